@@ -1,0 +1,29 @@
+// Answers the app's musical questions without a screen: one JSON line in, one JSON line out.
+import { readdirSync } from 'node:fs';
+import { join, parse } from 'node:path';
+import { createInterface } from 'node:readline';
+import type { Result } from '@domain/result';
+
+interface QuestionModule {
+	answer(question: unknown): Result<object>;
+}
+
+const QUESTIONS = readdirSync(join(__dirname, 'questions')).map((file) => parse(file).name);
+
+async function reply(line: string): Promise<object> {
+	const question: { ask: string } = JSON.parse(line);
+	if (!QUESTIONS.includes(question.ask)) return { error: `Ask one of: ${QUESTIONS.join(', ')}.` };
+	const { answer }: QuestionModule = await import(`./questions/${question.ask}.ts`);
+	const result = answer(question);
+	return result.ok ? result.value : { error: result.message };
+}
+
+async function main(): Promise<void> {
+	for await (const line of createInterface({ input: process.stdin })) {
+		if (line.trim() === '') continue;
+		const answer = await reply(line).catch((error: Error) => ({ error: error.message }));
+		console.log(JSON.stringify(answer));
+	}
+}
+
+void main();

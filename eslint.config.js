@@ -1,0 +1,109 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+const SUBJECTS = ['theory', 'song', 'harmony', 'accompaniment', 'midi'];
+const SHIPPED = ['app', 'components', 'hooks', 'lib', 'src'];
+const UNSHIPPED = ['test', 'e2e', 'scripts', 'dev'];
+const SHARED_COMPONENTS = ['ui', 'chord'];
+const COMPONENT_FOLDERS = require('node:fs').readdirSync(`${__dirname}/components`);
+
+const forbid = (target, from, except) => ({ target, from, except });
+
+const LAYERS = [
+	forbid(SHIPPED, UNSHIPPED),
+	forbid('src', ['app', 'components', 'hooks', 'lib']),
+	forbid('src/domain', ['src/application', 'src/infrastructure']),
+	forbid('src/domain', 'assets', ['data']),
+	...SUBJECTS.slice(0, -1).map((subject, index) =>
+		forbid(
+			`src/domain/${subject}`,
+			SUBJECTS.slice(index + 1).map((later) => `src/domain/${later}`),
+		),
+	),
+	forbid('src/application', ['src/infrastructure', 'assets']),
+	forbid('src/infrastructure', 'src/application', ['ports']),
+	forbid('lib', ['app', 'components', 'hooks', 'src/application', 'src/infrastructure']),
+	forbid('hooks', ['app', 'components', 'lib', 'src/infrastructure']),
+	forbid('components', ['app', 'src/application', 'src/infrastructure']),
+	forbid('components/ui', 'components/chord'),
+	...COMPONENT_FOLDERS.map((feature) =>
+		forbid(`components/${feature}`, 'components', [
+			...new Set([feature, ...SHARED_COMPONENTS]),
+		]),
+	),
+];
+
+// Metro does not tree-shake, so these roots would each add hundreds of kilobytes.
+const HEAVY_ROOTS = [
+	'lucide-react-native',
+	'date-fns',
+	'zod',
+	'@expo-google-fonts/google-sans-flex',
+];
+const NAVIGATION = { group: ['@react-navigation/*'], message: 'Only app/ knows navigation.' };
+const PLATFORM = {
+	regex: '^(react|expo)($|[-/])|^@(react-native|expo|gorhom|shopify)',
+	message: 'The domain and the application run without React Native or Expo.',
+};
+
+const restrictImports = (...patterns) => ({
+	'@typescript-eslint/no-restricted-imports': [
+		'error',
+		{
+			paths: HEAVY_ROOTS.map((name) => ({
+				name,
+				allowTypeImports: true,
+				message: 'Import the one module that you need.',
+			})),
+			patterns,
+		},
+	],
+});
+
+const typeScriptIn = (folders) => folders.map((folder) => `${folder}/**/*.{ts,tsx}`);
+
+module.exports = defineConfig([
+	{ ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results', 'playwright-report'] },
+	expo,
+	{
+		settings: {
+			'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
+			'import/ignore': ['node_modules'],
+		},
+		rules: {
+			'import/no-cycle': ['error', { ignoreExternal: true }],
+			'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYERS }],
+		},
+	},
+	{ files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+	{
+		files: typeScriptIn([...SHIPPED, 'scripts', 'dev']),
+		rules: {
+			'@typescript-eslint/explicit-function-return-type': [
+				'error',
+				{ allowExpressions: true },
+			],
+			'@typescript-eslint/consistent-type-imports': 'error',
+			'@typescript-eslint/no-explicit-any': 'error',
+		},
+	},
+	{ files: typeScriptIn(SHIPPED), rules: restrictImports(NAVIGATION) },
+	{ files: typeScriptIn(['app']), rules: restrictImports() },
+	{
+		files: typeScriptIn(['src/domain', 'src/application']),
+		rules: restrictImports(NAVIGATION, PLATFORM),
+	},
+	{
+		files: typeScriptIn(['app', 'components', 'hooks']),
+		rules: {
+			'no-restricted-syntax': [
+				'error',
+				{
+					selector:
+						'Literal[value=/^(#([0-9a-f]{3}|[0-9a-f]{6,8})$|rgba?\\(|hsla?\\()/i]',
+					message: 'Colours come from the theme.',
+				},
+			],
+		},
+	},
+]);

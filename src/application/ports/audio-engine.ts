@@ -1,0 +1,33 @@
+import type { InstrumentId } from '@domain/accompaniment/instrument';
+import type { Part } from '@domain/song/song';
+import type { Bpm, Pitch, Seconds } from '@domain/units';
+
+export type Channel = Part | 'melody' | 'live' | 'metronome';
+
+/** The metronome channel needs no instrument: it always has these two sounds. */
+export const CLICK_PITCH = { downbeat: 76, pulse: 77 } as const;
+
+export interface AudioEngine {
+	/** Decodes these instruments and may let go of others. Rejects where there is no audio. */
+	load(instruments: readonly InstrumentId[]): Promise<void>;
+	/** Takes the audio focus and starts the clock. Rejects where there is no audio. */
+	activate(): Promise<void>;
+	/** Hands the audio focus back to other apps. */
+	deactivate(): void;
+	/** Whether the engine is active with these instruments loaded, so a note can start at once. */
+	isReady(instruments: readonly InstrumentId[]): boolean;
+	now(): Seconds;
+	/** Chooses the loaded instrument that the channel's later `noteOn` calls play. */
+	setInstrument(channel: Channel, instrument: InstrumentId): void;
+	noteOn(channel: Channel, pitch: Pitch, velocity: number, time: Seconds): void;
+	/** Ends the channel's oldest held note of this pitch. Drums and clicks ring out regardless. */
+	noteOff(channel: Channel, pitch: Pitch, time: Seconds): void;
+	setTempo(tempo: Bpm, time: Seconds): void;
+	/** From 0 to 1. */
+	setVolume(volume: number): void;
+	/** Takes back the notes that would start at this time or later. */
+	withdrawFrom(time: Seconds): void;
+	stopAll(): void;
+	/** A call or another app took the audio, or the headphones came out. */
+	onInterruption(listener: () => void): void;
+}

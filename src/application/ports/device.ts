@@ -1,0 +1,16 @@
+import type { NewId } from '@domain/song/song';
+import type { Timestamp } from '@domain/units';
+
+export type Haptic = 'key' | 'confirm';
+
+/** The small things that the app asks of the phone. */
+export interface Device {
+	readonly newId: NewId;
+	now(): Timestamp;
+	vibrate(haptic: Haptic): void;
+	keepAwake(awake: boolean): void;
+	/** The app left the foreground, and may be ended without further notice. */
+	onBackground(listener: () => void): void;
+	/** Calls back every 25 ms and on every frame, until the returned function is called. */
+	startTicking(tick: () => void): () => void;
+}

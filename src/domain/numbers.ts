@@ -1,0 +1,13 @@
+export function clamp(value: number, min: number, max: number): number {
+	return Math.min(max, Math.max(min, value));
+}
+
+/** A remainder that is never negative: `modulo(-1, 12)` is 11. */
+export function modulo(value: number, divisor: number): number {
+	return ((value % divisor) + divisor) % divisor;
+}
+
+/** `range(2, 5)` is `[2, 3, 4]`. */
+export function range(from: number, to: number): number[] {
+	return Array.from({ length: Math.max(0, to - from) }, (_, index) => from + index);
+}

@@ -1,0 +1,108 @@
+import type { Chord } from '../theory/chord';
+import type { Key, ScaleType } from '../theory/key';
+import { METERS, type TimeSig } from '../theory/meter';
+import type { Beats, Bpm, Pitch, PitchClass, Timestamp } from '../units';
+
+export const MAX_TITLE_LENGTH = 60;
+export const MIN_TEMPO = 40;
+export const MAX_TEMPO = 240;
+export const DEFAULT_TEMPO = 100;
+export const MAX_BARS = 256;
+export const MAX_NOTES = 5000;
+export const MIN_CHORD_BEATS = 0.5;
+export const VOICING_OCTAVES = [3, 4, 5] as const;
+export const DEFAULT_VOICING_OCTAVE = 4;
+
+export const PARTS = ['drums', 'bass', 'harmony'] as const;
+export type Part = (typeof PARTS)[number];
+
+/** A pattern id for each part; null turns the part off. */
+export type Band = Readonly<Record<Part, string | null>>;
+
+/** Edits stay pure by taking their source of ids as an argument. */
+export type NewId = () => string;
+
+export interface Span {
+	readonly startBeat: Beats;
+	readonly lengthBeats: Beats;
+}
+
+/** Counted from 0, with `toBar` left out: the screen's "bars 3–4" is 2 to 4. */
+export interface BarRange {
+	readonly fromBar: number;
+	readonly toBar: number;
+}
+
+interface SongEntity {
+	readonly id: string;
+	readonly songId: string;
+}
+
+export interface ChordEvent extends SongEntity, Span, Chord {
+	readonly voicingOctave: number;
+}
+
+export interface MelodyNote extends SongEntity, Span {
+	readonly pitch: Pitch;
+	readonly velocity: number;
+	readonly takeId: string;
+}
+
+export interface Take extends SongEntity {
+	readonly createdAt: Timestamp;
+	readonly noteCount: number;
+}
+
+export interface PatternAssignment extends SongEntity, BarRange {
+	readonly part: Part;
+	readonly patternId: string;
+}
+
+export interface Song {
+	readonly id: string;
+	readonly title: string;
+	readonly keyRoot: PitchClass;
+	readonly scaleType: ScaleType;
+	readonly tempo: Bpm;
+	readonly timeSig: TimeSig;
+	readonly bars: number;
+	readonly loopStartBeat: Beats;
+	readonly loopEndBeat: Beats;
+	readonly loopOn: boolean;
+	readonly sourceProgressionId: string | null;
+	readonly createdAt: Timestamp;
+	readonly updatedAt: Timestamp;
+	/** In time order and never overlapping; a gap is a rest. */
+	readonly chords: readonly ChordEvent[];
+	/** In time order; two of one pitch never overlap. */
+	readonly notes: readonly MelodyNote[];
+	/** Oldest first; none is empty. */
+	readonly takes: readonly Take[];
+	/** Those of one part never overlap; where none covers a bar, the part is off. */
+	readonly assignments: readonly PatternAssignment[];
+}
+
+export function keyOf(song: Pick<Song, 'keyRoot' | 'scaleType'>): Key {
+	return { root: song.keyRoot, scale: song.scaleType };
+}
+
+export function barBeats(song: Pick<Song, 'timeSig'>): Beats {
+	return METERS[song.timeSig].barBeats;
+}
+
+export function songBeats(song: Pick<Song, 'timeSig' | 'bars'>): Beats {
+	return song.bars * barBeats(song);
+}
+
+/** The bar that holds a beat, counted from 0. */
+export function barAt(song: Pick<Song, 'timeSig'>, beat: Beats): number {
+	return Math.floor(beat / barBeats(song));
+}
+
+export function endOf(span: Span): Beats {
+	return span.startBeat + span.lengthBeats;
+}
+
+export function spanOfBars(song: Pick<Song, 'timeSig'>, { fromBar, toBar }: BarRange): Span {
+	return { startBeat: fromBar * barBeats(song), lengthBeats: (toBar - fromBar) * barBeats(song) };
+}
