@@ -1,0 +1,4 @@
+/** `counted(1, 'bar')` is "1 bar"; `counted(8, 'bar')` is "8 bars". */
+export function counted(count: number, noun: string): string {
+	return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

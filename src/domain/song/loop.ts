@@ -1,0 +1,29 @@
+import { clamp } from '../numbers';
+import { barAt, barBeats, songBeats, type BarRange, type Song, type Span } from './song';
+import { spanBetween } from './spans';
+
+export function loopSpan(song: Song): Span {
+	return spanBetween(song.loopStartBeat, song.loopEndBeat);
+}
+
+export function loopBars(song: Song): BarRange {
+	return { fromBar: barAt(song, song.loopStartBeat), toBar: barAt(song, song.loopEndBeat) };
+}
+
+export function loopsWholeSong(song: Song): boolean {
+	return song.loopStartBeat === 0 && song.loopEndBeat === songBeats(song);
+}
+
+/** Snaps to bar lines inside the song, and keeps at least one bar. */
+export function setLoop(song: Song, bars: BarRange): Song {
+	const fromBar = clamp(Math.round(bars.fromBar), 0, song.bars - 1);
+	const toBar = clamp(Math.round(bars.toBar), fromBar + 1, song.bars);
+	const loopStartBeat = fromBar * barBeats(song);
+	const loopEndBeat = toBar * barBeats(song);
+	const unchanged = loopStartBeat === song.loopStartBeat && loopEndBeat === song.loopEndBeat;
+	return unchanged ? song : { ...song, loopStartBeat, loopEndBeat };
+}
+
+export function setLoopOn(song: Song, loopOn: boolean): Song {
+	return song.loopOn === loopOn ? song : { ...song, loopOn };
+}

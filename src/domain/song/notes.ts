@@ -1,0 +1,33 @@
+import type { Beats, Pitch } from '../units';
+import { endOf, songBeats, type MelodyNote, type Song, type Take } from './song';
+
+function trimOverlaps(sorted: readonly MelodyNote[], endBeat: Beats): MelodyNote[] {
+	const nextStarts = new Map<Pitch, Beats>();
+	const kept: MelodyNote[] = [];
+	for (let index = sorted.length - 1; index >= 0; index--) {
+		const note = sorted[index];
+		const limit = nextStarts.get(note.pitch) ?? endBeat;
+		if (note.startBeat >= limit) continue;
+		kept.push(endOf(note) > limit ? { ...note, lengthBeats: limit - note.startBeat } : note);
+		nextStarts.set(note.pitch, note.startBeat);
+	}
+	return kept.reverse();
+}
+
+function recount(takes: readonly Take[], notes: readonly MelodyNote[]): Take[] {
+	const counts = new Map<string, number>();
+	for (const { takeId } of notes) counts.set(takeId, (counts.get(takeId) ?? 0) + 1);
+	return takes
+		.map((take) => ({ ...take, noteCount: counts.get(take.id) ?? 0 }))
+		.filter((take) => take.noteCount > 0);
+}
+
+/**
+ * The one way to change the melody. It orders the notes, ends each by the song's end and by the
+ * next of its pitch (of two that start together the later in the list stays), and recounts takes.
+ */
+export function withNotes(song: Song, notes: readonly MelodyNote[]): Song {
+	const sorted = [...notes].sort((a, b) => a.startBeat - b.startBeat);
+	const kept = trimOverlaps(sorted, songBeats(song));
+	return { ...song, notes: kept, takes: recount(song.takes, kept) };
+}

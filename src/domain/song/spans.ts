@@ -1,0 +1,66 @@
+import type { Beats } from '../units';
+import { endOf, type ChordEvent, type MelodyNote, type NewId, type Song, type Span } from './song';
+
+/** The index of the first of these time-ordered spans that starts at the beat or later. */
+export function indexFrom(spans: readonly Span[], beat: Beats): number {
+	let low = 0;
+	let high = spans.length;
+	while (low < high) {
+		const middle = (low + high) >>> 1;
+		if (spans[middle].startBeat < beat) low = middle + 1;
+		else high = middle;
+	}
+	return low;
+}
+
+export function spanBetween(startBeat: Beats, endBeat: Beats): Span {
+	return { startBeat, lengthBeats: endBeat - startBeat };
+}
+
+/** The chords that sound during any part of the span. */
+export function chordsIn({ chords }: Pick<Song, 'chords'>, span: Span): ChordEvent[] {
+	const first = indexFrom(chords, span.startBeat);
+	const heldOver = first > 0 && endOf(chords[first - 1]) > span.startBeat;
+	return chords.slice(heldOver ? first - 1 : first, indexFrom(chords, endOf(span)));
+}
+
+const longestNotes = new WeakMap<readonly MelodyNote[], Beats>();
+
+function longestOf(notes: readonly MelodyNote[]): Beats {
+	const longest =
+		longestNotes.get(notes) ??
+		notes.reduce((most, note) => Math.max(most, note.lengthBeats), 0);
+	longestNotes.set(notes, longest);
+	return longest;
+}
+
+/** The melody notes that sound during any part of the span. */
+export function notesIn({ notes }: Pick<Song, 'notes'>, span: Span): MelodyNote[] {
+	return notes
+		.slice(indexFrom(notes, span.startBeat - longestOf(notes)), indexFrom(notes, endOf(span)))
+		.filter((note) => endOf(note) > span.startBeat);
+}
+
+/** What lies before the beat; a span that crosses it is cut short. */
+export function before<T extends Span>(spans: readonly T[], beat: Beats): T[] {
+	return spans
+		.slice(0, indexFrom(spans, beat))
+		.map((span) =>
+			endOf(span) > beat ? { ...span, ...spanBetween(span.startBeat, beat) } : span,
+		);
+}
+
+/** What lies from the beat on; a span that crosses it keeps its tail, as a new entity. */
+export function after<T extends Span>(spans: readonly T[], beat: Beats, newId: NewId): T[] {
+	return spans
+		.filter((span) => endOf(span) > beat)
+		.map((span) =>
+			span.startBeat < beat
+				? { ...span, id: newId(), ...spanBetween(beat, endOf(span)) }
+				: span,
+		);
+}
+
+export function shifted<T extends Span>(spans: readonly T[], beats: Beats): T[] {
+	return spans.map((span) => ({ ...span, startBeat: span.startBeat + beats }));
+}

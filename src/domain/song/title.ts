@@ -1,0 +1,45 @@
+import { failure, success, type Result } from '../result';
+import { MAX_TITLE_LENGTH, type Song } from './song';
+
+/** Tidies spaces and line breaks. Length counts characters, so an emoji is one. */
+export function readTitle(text: string): Result<string> {
+	const title = text
+		.normalize('NFC')
+		.replace(/[\s\p{Cc}]+/gu, ' ')
+		.trim();
+	if (title === '') return failure('Give the song a title.');
+	if ([...title].length > MAX_TITLE_LENGTH)
+		return failure(`A title holds up to ${MAX_TITLE_LENGTH} characters.`);
+	return success(title);
+}
+
+export function renameSong(song: Song, text: string): Result<Song> {
+	const title = readTitle(text);
+	if (!title.ok) return title;
+	return success(title.value === song.title ? song : { ...song, title: title.value });
+}
+
+function firstFree(titles: readonly string[], candidate: (count: number) => string): string {
+	const taken = new Set(titles);
+	let count = 1;
+	while (taken.has(candidate(count))) count++;
+	return candidate(count);
+}
+
+export function untitledName(titles: readonly string[]): string {
+	return firstFree(titles, (count) => `Untitled ${count}`);
+}
+
+/** "Night Bus copy", then "Night Bus copy 2"; a long title is shortened to make room. */
+export function copyName(title: string, titles: readonly string[]): string {
+	const original = [...title.replace(/ copy( \d+)?$/, '')];
+	return firstFree(titles, (count) => {
+		const suffix = count === 1 ? ' copy' : ` copy ${count}`;
+		return (
+			original
+				.slice(0, MAX_TITLE_LENGTH - suffix.length)
+				.join('')
+				.trimEnd() + suffix
+		);
+	});
+}
