@@ -1,0 +1,60 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { DEFAULT_SETTINGS, type Settings } from '@domain/song/settings';
+import type { Notices } from './notices';
+import type { KeyValueStorage, WriteOutcome } from './ports/key-value-storage';
+import { SETTINGS_KEY } from './storage/keys';
+import { decodeSettings, encodeSettings } from './storage/settings-format';
+import { createStorageQueue } from './storage/storage-queue';
+
+const SAVE_ERRORS = {
+	full: 'Storage is full. Your settings will be saved when there is room.',
+	failed: 'Could not save your settings. Chordlark will keep trying.',
+};
+
+export interface SettingsService {
+	readonly store: StoreApi<Settings>;
+	load(): Promise<void>;
+	/** Takes effect at once, and is saved as soon as the storage allows. */
+	change(changes: Partial<Settings>): void;
+}
+
+interface Dependencies {
+	readonly storage: KeyValueStorage;
+	readonly notices: Notices;
+}
+
+export function createSettings({ storage, notices }: Dependencies): SettingsService {
+	const store = createStore<Settings>(() => DEFAULT_SETTINGS);
+	// Only these are written, so defaults shown after a failed read never replace real choices.
+	let chosen: Partial<Settings> = {};
+	let lastOutcome: WriteOutcome = 'written';
+
+	const queue = createStorageQueue(async () => {
+		const outcome = await storage.getItem(SETTINGS_KEY).then(
+			(stored) => storage.setItem(SETTINGS_KEY, encodeSettings(chosen, stored)),
+			(): WriteOutcome => 'failed',
+		);
+		if (outcome !== 'written' && outcome !== lastOutcome) notices.show(SAVE_ERRORS[outcome]);
+		lastOutcome = outcome;
+		return outcome;
+	});
+
+	return {
+		store,
+		load: () =>
+			queue.run(() =>
+				storage.getItem(SETTINGS_KEY).then(
+					(stored) => store.setState({ ...decodeSettings(stored), ...chosen }),
+					() =>
+						notices.show(
+							'Could not read your settings, so the defaults apply for now.',
+						),
+				),
+			),
+		change(changes) {
+			chosen = { ...chosen, ...changes };
+			store.setState(changes);
+			void queue.save();
+		},
+	};
+}
