@@ -1,0 +1,6 @@
+import { PATTERNS } from '@domain/accompaniment/pattern-library';
+import { success, type Result } from '@domain/result';
+
+export function answer(): Result<object> {
+	return success({ patterns: PATTERNS });
+}

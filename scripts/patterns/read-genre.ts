@@ -1,0 +1,39 @@
+import type { PackedPattern } from '@domain/accompaniment/packed-pattern';
+import type { Genre } from '@domain/accompaniment/pattern-library';
+import { readPattern } from './read-pattern';
+
+const HEADING = /^\[(?<id>[a-z-]+)\] (?<name>.+), (?<tempo>\d+) BPM$/;
+
+export interface GenreSource {
+	readonly genre: Genre;
+	readonly patterns: readonly PackedPattern[];
+}
+
+/** The runs of lines between blank ones, without the comments. */
+function paragraphsOf(text: string): string[][] {
+	return text
+		.split(/\n\s*\n/)
+		.map((paragraph) =>
+			paragraph
+				.split('\n')
+				.map((line) => line.trim())
+				.filter((line) => line !== '' && !line.startsWith('#')),
+		)
+		.filter((lines) => lines.length > 0);
+}
+
+/** Reads a genre's file: a heading, then a paragraph for each pattern. */
+export function readGenre(text: string): GenreSource {
+	const [[heading] = [''], ...paragraphs] = paragraphsOf(text);
+	const fields = HEADING.exec(heading)?.groups;
+	if (!fields) throw new Error(`"${heading}" should read like "[pop] Pop, 104 BPM"`);
+	const genre = { id: fields.id, name: fields.name, tempo: Number(fields.tempo) };
+	const patterns = paragraphs.map((lines) => {
+		try {
+			return readPattern(lines, genre.id);
+		} catch (error) {
+			throw new Error(`${lines[0]}: ${(error as Error).message}`, { cause: error });
+		}
+	});
+	return { genre, patterns };
+}
