@@ -1,0 +1,61 @@
+import { modulo } from '../numbers';
+import type { Beats, PitchClass, Semitones } from '../units';
+import { inScale, type Key } from './key';
+import { qualityOf, soundedIntervals } from './quality';
+
+export interface Chord {
+	readonly root: PitchClass;
+	readonly quality: string;
+	/** The note after the slash; null leaves the root in the bass. */
+	readonly bass: PitchClass | null;
+}
+
+/** A chord, or a rest, and how long it lasts. */
+export interface ChartEntry {
+	readonly chord: Chord | null;
+	readonly beats: Beats;
+}
+
+/** A chord with its root in the bass. The root may lie in any octave. */
+export function chordOn(root: Semitones, quality: string): Chord {
+	return { root: modulo(root, 12), quality, bass: null };
+}
+
+export function withBass({ root, quality }: Chord, bass: PitchClass | null): Chord {
+	return { root, quality, bass: bass === root ? null : bass };
+}
+
+/** The same text for the same chord, for use in a Map or as a list key. */
+export function chordId(chord: Chord): string {
+	return `${chord.root} ${chord.quality} ${bassOf(chord)}`;
+}
+
+export function bassOf(chord: Chord): PitchClass {
+	return chord.bass ?? chord.root;
+}
+
+/** The chord's notes from the root up, then a slash bass that is not one of them. */
+export function chordPitchClasses(chord: Chord): PitchClass[] {
+	const notes = qualityOf(chord.quality).intervals.map((step) => (chord.root + step) % 12);
+	return chord.bass === null || notes.includes(chord.bass) ? notes : [...notes, chord.bass];
+}
+
+export function isDiatonic(chord: Chord, key: Key): boolean {
+	return chordPitchClasses(chord).every((note) => inScale(note, key));
+}
+
+export function sameChord(a: Chord, b: Chord): boolean {
+	return a.root === b.root && a.quality === b.quality && bassOf(a) === bassOf(b);
+}
+
+/** The same notes over the same bass, whatever the names: G11 and G9sus4, or C6 and Am7/C. */
+export function soundsSame(a: Chord, b: Chord): boolean {
+	return bassOf(a) === bassOf(b) && soundedBits(a) === soundedBits(b);
+}
+
+function soundedBits(chord: Chord): number {
+	return soundedIntervals(chord.quality).reduce(
+		(bits, interval) => bits | (1 << ((chord.root + interval) % 12)),
+		1 << bassOf(chord),
+	);
+}

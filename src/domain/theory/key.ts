@@ -1,0 +1,110 @@
+import { Interval, Note, Scale, ScaleType as ScaleDictionary } from 'tonal';
+import { memoise } from '../memoise';
+import { modulo } from '../numbers';
+import { failure, success, type Result } from '../result';
+import type { Pitch, PitchClass, Semitones } from '../units';
+import { plainSymbols, quoted } from './typed-text';
+
+export const SCALE_TYPES = [
+	'major',
+	'minor',
+	'ionian',
+	'dorian',
+	'phrygian',
+	'lydian',
+	'mixolydian',
+	'aeolian',
+	'locrian',
+	'harmonic minor',
+	'melodic minor',
+] as const;
+export type ScaleType = (typeof SCALE_TYPES)[number];
+
+export interface Key {
+	readonly root: PitchClass;
+	readonly scale: ScaleType;
+}
+
+const MOODS: Readonly<Record<ScaleType, string>> = {
+	major: 'Bright and happy',
+	minor: 'Sad and serious',
+	ionian: 'Bright: the same notes as major',
+	dorian: 'Cool and soulful',
+	phrygian: 'Dark, with a Spanish edge',
+	lydian: 'Dreamy and floating',
+	mixolydian: 'Sunny and bluesy',
+	aeolian: 'Sad: the same notes as minor',
+	locrian: 'Tense and unsettled',
+	'harmonic minor': 'Dramatic and classical',
+	'melodic minor': 'Bittersweet and jazzy',
+};
+
+/** Where both names of a key have as many accidentals, these scales take the sharp one. */
+const SHARP_ON_A_TIE: readonly ScaleType[] = ['major', 'ionian', 'dorian', 'melodic minor'];
+
+const SCALE_SHORTHANDS = new Map<string, ScaleType>([
+	['', 'major'],
+	['M', 'major'],
+	['maj', 'major'],
+	['m', 'minor'],
+	['min', 'minor'],
+]);
+
+export function scaleMood(scale: ScaleType): string {
+	return MOODS[scale];
+}
+
+/** The seven notes of a scale, as semitones above its tonic. */
+export const scaleSteps = memoise((scale: ScaleType): readonly Semitones[] =>
+	ScaleDictionary.get(scale).intervals.map(Interval.semitones),
+);
+
+/** The degree of the scale that a note is, counted from 0, or -1 outside the scale. */
+export function scaleDegree(pitch: Pitch, key: Key): number {
+	return scaleSteps(key.scale).indexOf(modulo(pitch - key.root, 12));
+}
+
+export function inScale(pitch: Pitch, key: Key): boolean {
+	return scaleDegree(pitch, key) >= 0;
+}
+
+/** The scale's notes, spelled from whichever name of its tonic needs fewer accidentals. */
+export const scaleNotes = memoise(({ root, scale }: Key): readonly string[] => {
+	const [flat, sharp] = [Note.fromMidi(root), Note.fromMidiSharps(root)].map(
+		(tonic) => Scale.get([Note.pitchClass(tonic), scale]).notes,
+	);
+	const saved = countAccidentals(flat) - countAccidentals(sharp);
+	return saved > 0 || (saved === 0 && SHARP_ON_A_TIE.includes(scale)) ? sharp : flat;
+}, keyId);
+
+export function keyId(key: Key): string {
+	return `${key.root} ${key.scale}`;
+}
+
+export function tonicName(key: Key): string {
+	return scaleNotes(key)[0];
+}
+
+export function keyName(key: Key): string {
+	return `${tonicName(key)} ${key.scale}`;
+}
+
+/** Reads "A dorian", "bb harmonic minor", "F#m" or "C". */
+export function readKey(text: string): Result<Key> {
+	const words = plainSymbols(text)
+		.replace(/[\s_-]+/g, ' ')
+		.trim();
+	const [, tonic = '', name = ''] = /^([a-g][#b]?) ?(.*)$/i.exec(words) ?? [];
+	const scale =
+		SCALE_SHORTHANDS.get(name) ??
+		SCALE_SHORTHANDS.get(name.toLowerCase()) ??
+		SCALE_TYPES.find((type) => type === name.toLowerCase());
+	if (tonic === '' || scale === undefined) {
+		return failure(`${quoted(text)} is not a key. Try one like C major or A dorian.`);
+	}
+	return success({ root: Note.chroma(tonic.toLowerCase()), scale });
+}
+
+function countAccidentals(notes: readonly string[]): number {
+	return notes.reduce((count, note) => count + Note.accidentals(note).length, 0);
+}
