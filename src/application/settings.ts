@@ -18,12 +18,12 @@ export interface SettingsService {
 	change(changes: Partial<Settings>): void;
 }
 
-interface Dependencies {
+interface SettingsNeeds {
 	readonly storage: KeyValueStorage;
 	readonly notices: Notices;
 }
 
-export function createSettings({ storage, notices }: Dependencies): SettingsService {
+export function createSettings({ storage, notices }: SettingsNeeds): SettingsService {
 	const store = createStore<Settings>(() => DEFAULT_SETTINGS);
 	// Only these are written, so defaults shown after a failed read never replace real choices.
 	let chosen: Partial<Settings> = {};

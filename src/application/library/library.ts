@@ -1,0 +1,96 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { createSong, duplicateSong, type SongDraft } from '@domain/song/create-song';
+import type { Song } from '@domain/song/song';
+import { copyName, renameSong } from '@domain/song/title';
+import type { Editor } from '../editor';
+import type { Notices } from '../notices';
+import type { Device } from '../ports/device';
+import type { KeyValueStorage } from '../ports/key-value-storage';
+import { createSongRepository } from '../storage/song-repository';
+import { startAutosave } from './autosave';
+import { createShelf, type LibraryState } from './shelf';
+
+/** Every song. An action on one that cannot be read does nothing, and its entry then says why. */
+export interface Library {
+	readonly store: StoreApi<LibraryState>;
+	load(): Promise<void>;
+	/** Saves a new song and opens it in the editor. */
+	create(draft: SongDraft): void;
+	/** Whether the song is now open in the editor. */
+	open(id: string): Promise<boolean>;
+	/** Closes the editor and saves at once. */
+	close(): Promise<void>;
+	rename(id: string, title: string): Promise<void>;
+	duplicate(id: string): Promise<void>;
+	remove(id: string): Promise<void>;
+	/** Compares an entry with the stored song, once a launch, to find damage before a tap does. */
+	verify(id: string): Promise<void>;
+}
+
+interface LibraryNeeds {
+	readonly storage: KeyValueStorage;
+	readonly device: Pick<Device, 'newId' | 'now' | 'onBackground'>;
+	readonly notices: Notices;
+	readonly editor: Editor;
+}
+
+export function createLibrary({ storage, device, notices, editor }: LibraryNeeds): Library {
+	const openId = (): string | undefined => editor.store.getState().song?.id;
+	const shelf = createShelf(createSongRepository(storage), openId);
+	const verifiedIds = new Set<string>();
+	startAutosave({ editor, device, keep: shelf.keep, save: shelf.save });
+
+	function save(song: Song): Promise<void> {
+		shelf.keep(song);
+		return shelf.save();
+	}
+
+	return {
+		store: shelf.store,
+		load: shelf.load,
+		create(draft) {
+			const song = createSong(draft, device.newId, device.now());
+			editor.open(song);
+			void save(song);
+		},
+		async open(id) {
+			const song = await shelf.get(id);
+			if (song && id !== openId()) editor.open(song);
+			return id === openId();
+		},
+		close() {
+			editor.close();
+			return shelf.save();
+		},
+		async rename(id, title) {
+			if (id === openId()) {
+				editor.apply((song) => renameSong(song, title));
+				return shelf.save();
+			}
+			const song = await shelf.get(id);
+			if (!song) return;
+			const renamed = renameSong(song, title);
+			if (!renamed.ok) notices.show(renamed.message);
+			else if (renamed.value !== song)
+				await save({ ...renamed.value, updatedAt: device.now() });
+		},
+		async duplicate(id) {
+			const song = await shelf.get(id);
+			if (!song) return;
+			const titles = shelf.store.getState().entries.map((entry) => entry.title);
+			const title = copyName(song.title, titles);
+			notices.show(`Added “${title}”`);
+			await save(duplicateSong(song, title, device.newId, device.now()));
+		},
+		remove(id) {
+			shelf.discard(id);
+			if (id === openId()) editor.close();
+			return shelf.save();
+		},
+		async verify(id) {
+			if (verifiedIds.has(id)) return;
+			verifiedIds.add(id);
+			await shelf.get(id);
+		},
+	};
+}

@@ -1,0 +1,143 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { summarise, withEntries, type LibraryEntry } from '@domain/song/library-entry';
+import type { Song } from '@domain/song/song';
+import type { WriteOutcome } from '../ports/key-value-storage';
+import type { SongRepository } from '../storage/song-repository';
+import { createStorageQueue } from '../storage/storage-queue';
+
+const SAVE_ERRORS: Readonly<Record<WriteOutcome, string | null>> = {
+	written: null,
+	full: 'Storage is full. Free some space before you close Chordlark, and your changes will be saved.',
+	failed: 'Could not save your changes. Keep Chordlark open while it tries again.',
+};
+
+export interface LibraryState {
+	readonly status: 'loading' | 'ready' | 'failed';
+	/** The last edited first. */
+	readonly entries: readonly LibraryEntry[];
+	/** Stays until every change is written. */
+	readonly saveError: string | null;
+	/** The songs whose last write failed. */
+	readonly unsavedIds: readonly string[];
+}
+
+/** The stored songs, with the changes that are not yet written laid over them. */
+export interface Shelf {
+	readonly store: StoreApi<LibraryState>;
+	load(): Promise<void>;
+	/** The latest version, or null for a song that is gone or has a problem. Corrects its entry. */
+	get(id: string): Promise<Song | null>;
+	/** Holds a song in memory until a save has written it. */
+	keep(song: Song): void;
+	discard(id: string): void;
+	save(): Promise<void>;
+}
+
+export function createShelf(repository: SongRepository, openId: () => string | undefined): Shelf {
+	const store = createStore<LibraryState>(() => ({
+		status: 'loading',
+		entries: [],
+		saveError: null,
+		unsavedIds: [],
+	}));
+	const kept = new Map<string, Song>();
+	const discarded = new Set<string>();
+	const listed = new WeakSet<Song>();
+	const queue = createStorageQueue(writeChanges);
+
+	function list(changed: readonly LibraryEntry[]): void {
+		const present = changed.filter(({ id }) => !discarded.has(id));
+		if (present.length > 0)
+			store.setState({ entries: withEntries(store.getState().entries, present) });
+	}
+
+	function listKept(): void {
+		const songs = [...kept.values()].filter((song) => !listed.has(song));
+		songs.forEach((song) => listed.add(song));
+		list(songs.map(summarise));
+	}
+
+	/**
+	 * A song leaves the index before it is written and returns afterwards, so no power cut leaves
+	 * a wrong entry. The open song stays out, which makes each autosave a single write.
+	 */
+	async function indexSettledSongs(): Promise<void> {
+		const { status, entries } = store.getState();
+		const open = openId();
+		const settled = entries.filter(({ id }) => id !== open && !kept.has(id));
+		if (status === 'ready') await repository.writeIndex(settled);
+	}
+
+	async function writeChanges(): Promise<WriteOutcome> {
+		listKept();
+		const changed = [...kept];
+		const failures = new Map<string, WriteOutcome>();
+		// Deletions go first, since they make room.
+		for (const id of [...discarded]) {
+			const outcome = await repository.erase(id);
+			if (outcome === 'written') discarded.delete(id);
+			else failures.set(id, outcome);
+		}
+		await indexSettledSongs();
+		for (const [id, song] of changed) {
+			if (discarded.has(id)) continue;
+			const outcome = await repository.write(song);
+			if (outcome !== 'written') failures.set(id, outcome);
+			else if (kept.get(id) === song) kept.delete(id);
+		}
+		await indexSettledSongs();
+		return report(failures);
+	}
+
+	function report(failures: ReadonlyMap<string, WriteOutcome>): WriteOutcome {
+		const [outcome = 'written'] = failures.values();
+		const unsavedIds = [...failures.keys()];
+		if (!shallow(unsavedIds, store.getState().unsavedIds)) store.setState({ unsavedIds });
+		store.setState({ saveError: SAVE_ERRORS[outcome] });
+		return outcome;
+	}
+
+	async function load(): Promise<void> {
+		const stored = await repository.list().catch(() => null);
+		if (!stored) return store.setState({ status: 'failed' });
+		list(stored.filter(({ id }) => !kept.has(id)));
+		store.setState({ status: 'ready' });
+		await indexSettledSongs();
+	}
+
+	async function get(id: string): Promise<Song | null> {
+		const known = store.getState().entries.find((entry) => entry.id === id);
+		if (!known || kept.has(id)) return kept.get(id) ?? null;
+		const { entry, song } = await repository.read(id, known);
+		if (kept.has(id) || discarded.has(id)) return kept.get(id) ?? null;
+		if (entry !== known) {
+			list([entry]);
+			await indexSettledSongs();
+		}
+		return song;
+	}
+
+	return {
+		store,
+		load() {
+			store.setState({ status: 'loading' });
+			return queue.run(load);
+		},
+		get: (id) => queue.run(() => get(id)),
+		keep(song) {
+			if (!discarded.has(song.id)) kept.set(song.id, song);
+		},
+		discard(id) {
+			kept.delete(id);
+			discarded.add(id);
+			store.setState(({ entries }) => ({
+				entries: entries.filter((entry) => entry.id !== id),
+			}));
+		},
+		save() {
+			listKept();
+			return queue.save();
+		},
+	};
+}

@@ -1,0 +1,103 @@
+import { isPatternId } from '@domain/accompaniment/pattern-library';
+import type { SongProblem } from '@domain/song/library-entry';
+import type { Song } from '@domain/song/song';
+import { isQuality } from '@domain/theory/quality';
+import { parseObject, type JsonObject } from './json';
+import { isStoredSong, SONG_FORMAT, storedTitle, type StoredSong } from './stored-song';
+
+export type SongReading =
+	| { readonly problem: null; readonly song: Song }
+	| { readonly problem: SongProblem; readonly salvagedTitle?: string };
+
+function pack({ chords, notes, takes, assignments, ...header }: Song): StoredSong {
+	const takeIndexes = new Map(takes.map(({ id }, index) => [id, index]));
+	return {
+		format: SONG_FORMAT,
+		...header,
+		chords: chords.map((chord) => [
+			chord.id,
+			chord.startBeat,
+			chord.lengthBeats,
+			chord.root,
+			chord.quality,
+			chord.bass,
+			chord.voicingOctave,
+		]),
+		notes: notes.map((note) => [
+			note.id,
+			note.startBeat,
+			note.lengthBeats,
+			note.pitch,
+			note.velocity,
+			takeIndexes.get(note.takeId) ?? -1,
+		]),
+		takes: takes.map((take) => [take.id, take.createdAt]),
+		assignments: assignments.map((assignment) => [
+			assignment.id,
+			assignment.part,
+			assignment.patternId,
+			assignment.fromBar,
+			assignment.toBar,
+		]),
+	};
+}
+
+function unpack({
+	format: _format,
+	chords,
+	notes,
+	takes,
+	assignments,
+	...header
+}: StoredSong): Song {
+	const songId = header.id;
+	const takeIds = takes.map(([id]) => id);
+	const noteCounts = takes.map(() => 0);
+	const melody = notes.map(([id, startBeat, lengthBeats, pitch, velocity, takeIndex]) => {
+		noteCounts[takeIndex] += 1;
+		return { id, songId, startBeat, lengthBeats, pitch, velocity, takeId: takeIds[takeIndex] };
+	});
+	return {
+		...header,
+		chords: chords.map(([id, startBeat, lengthBeats, root, quality, bass, voicingOctave]) => {
+			return { id, songId, startBeat, lengthBeats, root, quality, bass, voicingOctave };
+		}),
+		notes: melody,
+		takes: takes
+			.map(([id, createdAt], index) => ({
+				id,
+				songId,
+				createdAt,
+				noteCount: noteCounts[index],
+			}))
+			.filter((take) => take.noteCount > 0),
+		assignments: assignments.map(([id, part, patternId, fromBar, toBar]) => {
+			return { id, songId, part, patternId, fromBar, toBar };
+		}),
+	};
+}
+
+function validate(value: JsonObject): StoredSong | SongProblem {
+	if (typeof value.format === 'number' && value.format > SONG_FORMAT) return 'newer';
+	if (!isStoredSong(value)) return 'damaged';
+	// No quality or pattern is ever removed, so an unknown name comes from a later release.
+	const knowsEveryName =
+		value.chords.every(([, , , , quality]) => isQuality(quality)) &&
+		value.assignments.every(([, , patternId]) => isPatternId(patternId));
+	return knowsEveryName ? value : 'newer';
+}
+
+/** Null for a song that would not open again, so that a faulty edit cannot replace a good copy. */
+export function encodeSong(song: Song): string | null {
+	const stored = pack(song);
+	return validate(stored) === stored ? JSON.stringify(stored) : null;
+}
+
+export function decodeSong(id: string, json: string | null): SongReading {
+	const value = parseObject(json);
+	// The key decides the id, or saving a song found under the wrong key would replace another.
+	const stored = validate({ ...value, id });
+	return typeof stored === 'string'
+		? { problem: stored, salvagedTitle: storedTitle.safeParse(value.title).data }
+		: { problem: null, song: unpack(stored) };
+}

@@ -1,0 +1,119 @@
+import { z } from 'zod/v3';
+import {
+	barBeats,
+	MAX_BARS,
+	MAX_NOTES,
+	MAX_TEMPO,
+	MAX_TITLE_LENGTH,
+	MIN_CHORD_BEATS,
+	MIN_TEMPO,
+	PARTS,
+	songBeats,
+	VOICING_OCTAVES,
+	type Part,
+} from '@domain/song/song';
+import { SCALE_TYPES } from '@domain/theory/key';
+import { TIME_SIGS } from '@domain/theory/meter';
+import type { Beats, Pitch, PitchClass, Timestamp } from '@domain/units';
+import { integer, number, oneOf, orNull, pitchClass, table, text, timestamp } from './table';
+
+export const SONG_FORMAT = 1;
+
+type ChordRow = [
+	id: string,
+	startBeat: Beats,
+	lengthBeats: Beats,
+	root: PitchClass,
+	quality: string,
+	bass: PitchClass | null,
+	voicingOctave: number,
+];
+type NoteRow = [
+	id: string,
+	startBeat: Beats,
+	lengthBeats: Beats,
+	pitch: Pitch,
+	velocity: number,
+	takeIndex: number,
+];
+type TakeRow = [id: string, createdAt: Timestamp];
+type AssignmentRow = [id: string, part: Part, patternId: string, fromBar: number, toBar: number];
+
+/** An unquantized note's start and length can add up to a hair beyond the song's end. */
+const ROUNDING_BEATS = 1e-6;
+
+export const storedTitle = z
+	.string()
+	.min(1)
+	.refine((title) => [...title].length <= MAX_TITLE_LENGTH);
+
+const storedSong = z.object({
+	format: z.literal(SONG_FORMAT),
+	id: z.string().min(1),
+	title: storedTitle,
+	keyRoot: z.custom<PitchClass>(pitchClass),
+	scaleType: z.enum(SCALE_TYPES),
+	tempo: z.number().int().min(MIN_TEMPO).max(MAX_TEMPO),
+	timeSig: z.enum(TIME_SIGS),
+	bars: z.number().int().min(1).max(MAX_BARS),
+	loopStartBeat: z.number().min(0),
+	loopEndBeat: z.number(),
+	loopOn: z.boolean(),
+	sourceProgressionId: z.string().nullable(),
+	createdAt: z.custom<Timestamp>(timestamp),
+	updatedAt: z.custom<Timestamp>(timestamp),
+	chords: table<ChordRow>(
+		text,
+		number(0),
+		number(MIN_CHORD_BEATS),
+		pitchClass,
+		text,
+		orNull(pitchClass),
+		oneOf<number>(VOICING_OCTAVES),
+	),
+	notes: table<NoteRow>(
+		text,
+		number(0),
+		number(Number.MIN_VALUE),
+		integer(0, 127),
+		integer(1, 127),
+		integer(0),
+	),
+	takes: table<TakeRow>(text, timestamp),
+	assignments: table<AssignmentRow>(text, oneOf(PARTS), text, integer(0), integer(1)),
+});
+
+export type StoredSong = z.infer<typeof storedSong>;
+
+function loopFits(song: StoredSong): boolean {
+	const { loopStartBeat, loopEndBeat } = song;
+	const onBarLines = [loopStartBeat, loopEndBeat].every((beat) => beat % barBeats(song) === 0);
+	return onBarLines && loopStartBeat < loopEndBeat && loopEndBeat <= songBeats(song);
+}
+
+function chordsFit(song: StoredSong): boolean {
+	return song.chords.every(([, startBeat, lengthBeats], index, chords) => {
+		const nextStart = chords[index + 1]?.[1] ?? songBeats(song);
+		return startBeat + lengthBeats <= nextStart;
+	});
+}
+
+function notesFit(song: StoredSong): boolean {
+	const endBeat = songBeats(song) + ROUNDING_BEATS;
+	let lastStart = 0;
+	for (const [, startBeat, lengthBeats, , , takeIndex] of song.notes) {
+		const inPlace = startBeat >= lastStart && startBeat + lengthBeats <= endBeat;
+		if (!inPlace || takeIndex >= song.takes.length) return false;
+		lastStart = startBeat;
+	}
+	return song.notes.length <= MAX_NOTES;
+}
+
+function bandFits({ assignments, bars }: StoredSong): boolean {
+	return assignments.every(([, , , fromBar, toBar]) => fromBar < toBar && toBar <= bars);
+}
+
+export function isStoredSong(value: unknown): value is StoredSong {
+	const { success, data } = storedSong.safeParse(value);
+	return success && [loopFits, chordsFit, notesFit, bandFits].every((fits) => fits(data));
+}
