@@ -1,0 +1,115 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { chordAudition } from '@domain/accompaniment/audition';
+import { barBeats, songBeats, type Song, type Span } from '@domain/song/song';
+import type { Chord } from '@domain/theory/chord';
+import type { Beats } from '@domain/units';
+import type { Editor } from './editor';
+import type { Transport } from './transport/transport';
+
+export const SONG_SOURCE = 'song';
+const AUDITION_SOURCE = 'audition';
+
+export interface PlaybackState {
+	/** Where the playhead waits. Stop returns to it; an interruption moves it to where it paused. */
+	readonly restingBeat: Beats;
+}
+
+/** Plays the editor's open song and follows its edits. */
+export interface Playback {
+	readonly store: StoreApi<PlaybackState>;
+	play(): void;
+	stop(): void;
+	toggle(): void;
+	seek(beat: Beats): void;
+	playhead(): Beats;
+	/** The band plays this song in place of the open one, until it is given null. */
+	tryOut(song: Song | null): void;
+	/** Sounds a chord on the piano as it would be voiced there, unless the band is playing. */
+	audition(span: Span, chord: Chord & { readonly voicingOctave?: number }): void;
+}
+
+interface PlaybackNeeds {
+	readonly editor: Pick<Editor, 'store'>;
+	readonly transport: Transport;
+}
+
+/** Where playing starts for a playhead: there, unless the loop is on and leaves it out. */
+export function startingBeat(song: Song, playhead: Beats): Beats {
+	const inLoop = playhead >= song.loopStartBeat && playhead < song.loopEndBeat;
+	return song.loopOn && !inLoop ? song.loopStartBeat : playhead;
+}
+
+export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
+	const store = createStore<PlaybackState>(() => ({ restingBeat: 0 }));
+	let tried: Song | null = null;
+
+	const heardSong = (): Song | null => tried ?? editor.store.getState().song;
+	const isPlaying = (): boolean => transport.store.getState().source === SONG_SOURCE;
+	const playhead = (): Beats =>
+		(isPlaying() ? transport.position() : null) ?? store.getState().restingBeat;
+	const stop = (): void => transport.stop(SONG_SOURCE);
+
+	function rest(song: Song, beat: Beats): void {
+		const lastBar = songBeats(song) - barBeats(song);
+		store.setState({ restingBeat: beat < songBeats(song) ? Math.max(0, beat) : lastBar });
+	}
+
+	function playFrom(song: Song, fromBeat: Beats): void {
+		transport.play({
+			song,
+			fromBeat,
+			source: SONG_SOURCE,
+			metronome: true,
+			onEnd: (ending) => {
+				if (ending === 'interrupted')
+					store.setState({ restingBeat: Math.floor(playhead()) });
+			},
+		});
+	}
+
+	function play(): void {
+		const song = heardSong();
+		if (song) playFrom(song, startingBeat(song, playhead()));
+	}
+
+	function follow(): void {
+		const song = heardSong();
+		if (song && isPlaying()) transport.update(song);
+	}
+
+	editor.store.subscribe(({ song }, { song: before }) => {
+		if (song === before) return;
+		if (song?.id !== before?.id) {
+			transport.stop();
+			tried = null;
+			store.setState({ restingBeat: 0 });
+		}
+		if (!song) return;
+		follow();
+		if (song.bars !== before?.bars) rest(song, store.getState().restingBeat);
+		if (song.assignments !== before?.assignments) transport.prepare(song);
+	});
+
+	return {
+		store,
+		play,
+		stop,
+		playhead,
+		toggle: () => (isPlaying() ? stop() : play()),
+		seek: (beat) => {
+			const song = heardSong();
+			if (!song) return;
+			rest(song, beat);
+			if (isPlaying()) playFrom(song, store.getState().restingBeat);
+		},
+		tryOut: (song) => {
+			tried = song;
+			follow();
+		},
+		audition: (span, chord) => {
+			const { song } = editor.store.getState();
+			if (!song || isPlaying()) return;
+			transport.play({ ...chordAudition(song, span, chord), source: AUDITION_SOURCE });
+		},
+	};
+}

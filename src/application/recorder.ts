@@ -1,0 +1,176 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { counted } from '@domain/plural';
+import { temporaryId } from '@domain/song/create-song';
+import { clearMelody, deleteLastTake } from '@domain/song/melody-edits';
+import type { Quantize } from '@domain/song/settings';
+import { barAt, barBeats, MAX_BARS, type Song } from '@domain/song/song';
+import { addTake, jamBacking, takeBacking } from '@domain/song/take';
+import type { Beats } from '@domain/units';
+import type { Editor } from './editor';
+import type { Library } from './library/library';
+import type { LiveKeys } from './live-keys';
+import type { Notices } from './notices';
+import { startingBeat, type Playback } from './playback';
+import type { Device } from './ports/device';
+import type { SettingsService } from './settings';
+import { createTakeCapture, type CapturedNote, type TakeCapture } from './take-capture';
+import type { Ending, Transport } from './transport/transport';
+
+export const JAM_SOURCE = 'jam';
+export const TAKE_SOURCE = 'take';
+
+export interface RecorderState {
+	/** Starts as the default in Settings. */
+	readonly quantize: Quantize;
+	readonly melodyMuted: boolean;
+	/** While recording, the song that the band plays, which may run past the open song's end. */
+	readonly backing: Song | null;
+	/** The take so far. It enters the song, as one undo step, when recording ends. */
+	readonly take: readonly CapturedNote[];
+}
+
+/** Jams and takes over the editor's open song. Both start with a bar's count-in. */
+export interface Recorder {
+	readonly store: StoreApi<RecorderState>;
+	playAlong(): void;
+	record(): void;
+	/** Ends a jam, or ends a take and keeps it. */
+	stop(): void;
+	setQuantize(quantize: Quantize): void;
+	setMelodyMuted(muted: boolean): void;
+	deleteLastTake(): void;
+	clearMelody(): void;
+}
+
+interface RecorderNeeds {
+	readonly device: Pick<Device, 'now'>;
+	readonly notices: Notices;
+	readonly settings: Pick<SettingsService, 'store'>;
+	readonly editor: Editor;
+	readonly library: Pick<Library, 'save'>;
+	readonly transport: Transport;
+	readonly playback: Pick<Playback, 'playhead'>;
+	readonly liveKeys: Pick<LiveKeys, 'store'>;
+}
+
+export function createRecorder(needs: RecorderNeeds): Recorder {
+	const { device, notices, settings, editor, library, transport, playback, liveKeys } = needs;
+	const store = createStore<RecorderState>(() => ({
+		quantize: settings.store.getState().quantize,
+		melodyMuted: false,
+		backing: null,
+		take: [],
+	}));
+	let capture: TakeCapture | null = null;
+
+	const openSong = (): Song | null => editor.store.getState().song;
+	const isJamming = (): boolean => transport.store.getState().source === JAM_SOURCE;
+	const audible = (song: Song): Song =>
+		store.getState().melodyMuted ? { ...song, notes: [] } : song;
+	const heardNow = (): Beats | null =>
+		transport.elapsed(settings.store.getState().recordingDelayMs / 1000);
+
+	function firstBeat(song: Song): Beats {
+		const playhead = (isJamming() ? transport.position() : null) ?? playback.playhead();
+		return barAt(song, startingBeat(song, playhead)) * barBeats(song);
+	}
+
+	function refreshBand(): void {
+		const { backing, take } = store.getState();
+		const song = openSong();
+		if (backing) {
+			// Round a loop, the passes already played are heard under the next.
+			const heard = backing.loopOn ? take.filter((note) => !note.held) : [];
+			transport.update(audible(addTake(backing, heard, temporaryId, 0)));
+		} else if (song && isJamming()) {
+			transport.update(audible(jamBacking(song)));
+		}
+	}
+
+	function keepTake(ended: TakeCapture, songId: string, ending: Ending): void {
+		for (const pitch of liveKeys.store.getState().held) ended.keyUp(pitch, heardNow() ?? 0);
+		capture = null;
+		store.setState({ backing: null, take: [] });
+		const before = openSong();
+		if (before?.id !== songId) return;
+		editor.apply((song, newId) => addTake(song, ended.notes(), newId, device.now()));
+		// In the background the app may be ended before an autosave comes round.
+		if (ending === 'interrupted') void library.save();
+		const bars = openSong()?.bars ?? 0;
+		if (ending === 'finished')
+			notices.show(`A song holds up to ${MAX_BARS} bars, so recording has stopped.`);
+		else if (bars > before.bars)
+			notices.show(`The song grew to ${bars} bars to hold your melody.`);
+	}
+
+	function removeNotes(edit: (song: Song) => Song): void {
+		const before = openSong()?.notes.length ?? 0;
+		editor.apply(edit);
+		const removed = before - (openSong()?.notes.length ?? 0);
+		if (removed > 0)
+			notices.show(`Deleted ${counted(removed, 'note')}`, {
+				label: 'Undo',
+				run: editor.undo,
+			});
+	}
+
+	liveKeys.store.subscribe(({ held }, { held: before }) => {
+		const elapsed = heardNow();
+		if (!capture || elapsed === null) return;
+		for (const pitch of before.filter((key) => !held.includes(key)))
+			capture.keyUp(pitch, elapsed);
+		for (const pitch of held.filter((key) => !before.includes(key))) {
+			const result = capture.keyDown(pitch, elapsed, store.getState().quantize);
+			if (result.ok) continue;
+			transport.stop(TAKE_SOURCE);
+			return notices.show(result.message);
+		}
+		store.setState({ take: capture.notes() });
+		if (held.length < before.length) refreshBand();
+	});
+	editor.store.subscribe(({ song }, before) => {
+		if (song !== before.song) refreshBand();
+	});
+	settings.store.subscribe(({ quantize }, before) => {
+		if (quantize !== before.quantize) store.setState({ quantize });
+	});
+
+	return {
+		store,
+		playAlong: () => {
+			transport.stop(TAKE_SOURCE);
+			const song = openSong();
+			if (!song) return;
+			const passage = {
+				song: audible(jamBacking(song)),
+				fromBeat: firstBeat(song),
+				countIn: true,
+			};
+			transport.play({ ...passage, source: JAM_SOURCE, metronome: true });
+		},
+		record: () => {
+			const song = openSong();
+			if (!song || capture) return;
+			const backing = takeBacking(song);
+			const passage = { song: audible(backing), fromBeat: firstBeat(song), countIn: true };
+			const started = createTakeCapture(backing, passage.fromBeat);
+			const onEnd = (ending: Ending): void => keepTake(started, song.id, ending);
+			transport.play({ ...passage, source: TAKE_SOURCE, metronome: true, onEnd });
+			capture = started;
+			store.setState({ backing });
+			// A toast would lie over the keys.
+			notices.dismiss();
+		},
+		stop: () => {
+			transport.stop(JAM_SOURCE);
+			transport.stop(TAKE_SOURCE);
+		},
+		setQuantize: (quantize) => store.setState({ quantize }),
+		setMelodyMuted: (melodyMuted) => {
+			store.setState({ melodyMuted });
+			refreshBand();
+		},
+		deleteLastTake: () => removeNotes(deleteLastTake),
+		clearMelody: () => removeNotes(clearMelody),
+	};
+}

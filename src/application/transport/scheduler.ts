@@ -1,0 +1,162 @@
+import { arrange, type PlayedNote } from '@domain/accompaniment/arrange';
+import { notesHeldAt } from '@domain/accompaniment/held-notes';
+import { barAt, barBeats, endOf, songBeats, type Song } from '@domain/song/song';
+import type { Beats, Seconds } from '@domain/units';
+import type { AudioEngine } from '../ports/audio-engine';
+import { createBeatClock } from './beat-clock';
+import { playClicks } from './metronome';
+import { createVoices, sameKey } from './voices';
+
+const LOOK_AHEAD: Seconds = 0.12;
+const TOP_UP: Seconds = 0.8;
+/** Time to hand a note to the engine before it is due. */
+const LEAD: Seconds = 0.012;
+/** A whole band's first beat takes longer to hand over than a tried chord. */
+const BAND_LEAD: Seconds = 0.035;
+/** A note later than this would sound out of time, and is dropped. */
+const TOO_LATE: Seconds = 0.03;
+
+export interface Passage {
+	readonly song: Song;
+	readonly fromBeat?: Beats;
+	/** Without one, the song plays to its end, or round its loop when that is on. */
+	readonly toBeat?: Beats;
+	/** A bar of clicks comes first. */
+	readonly countIn?: boolean;
+}
+
+export interface Scheduler {
+	/** Hands the engine the notes that have come into the look-ahead. */
+	tick(): void;
+	topUp(): void;
+	update(song: Song): void;
+	hasFinished(): boolean;
+	/** The song's beat at a time. It waits at the first beat during a count-in. */
+	beatAt(time: Seconds): Beats;
+	/** The beats played by a time, through every wrap; negative during a count-in. */
+	elapsedAt(time: Seconds): Beats;
+}
+
+/** Plays one passage by reading the arrangement in half-open windows, so no note comes twice. */
+export function createScheduler(
+	engine: AudioEngine,
+	passage: Passage,
+	metronomeOn: () => boolean,
+): Scheduler {
+	const { fromBeat = 0, toBeat, countIn = false } = passage;
+	let { song } = passage;
+	/** Everything before this beat has been handed over. */
+	let cursor = countIn ? fromBeat - barBeats(song) : fromBeat;
+	/** Long notes may have been missed, and come in on the next beat. */
+	let behind = false;
+
+	// Voicing a song can be slow the first time, so it is done before the clock is read.
+	arrange(song, fromBeat, fromBeat + 1);
+	const startTime = engine.now() + (toBeat === undefined ? BAND_LEAD : LEAD);
+	const clock = createBeatClock({ time: startTime, beat: cursor, tempo: song.tempo });
+	const voices = createVoices(engine, clock);
+	engine.setTempo(song.tempo, clock.timeOf(cursor));
+
+	const loops = (): boolean => song.loopOn && toBeat === undefined;
+	const countingIn = (): boolean => clock.unwrap(cursor) < fromBeat;
+	const cameRound = (): boolean => clock.unwrap(cursor) > cursor;
+	const heldNotes = (): PlayedNote[] => notesHeldAt(song, cursor, cameRound());
+	const elapsedAt = (time: Seconds): Beats => clock.unwrappedAt(time) - fromBeat;
+
+	function endBeat(): Beats {
+		if (!loops()) return toBeat ?? songBeats(song);
+		// Past the loop, as when it has just been moved, the bar is finished first.
+		return Math.max(song.loopEndBeat, (barAt(song, cursor) + 1) * barBeats(song));
+	}
+
+	function playWindow(untilBeat: Beats): void {
+		if (countingIn() || metronomeOn())
+			playClicks(engine, clock, song.timeSig, cursor, untilBeat);
+		if (countingIn()) return;
+		if (clock.unwrap(cursor) === fromBeat || (behind && Number.isInteger(cursor))) {
+			voices.join(heldNotes(), cursor);
+			behind = false;
+		}
+		for (const note of arrange(song, cursor, untilBeat, cameRound()))
+			voices.start(note, note.startBeat);
+	}
+
+	function reachEnd(): void {
+		// The band's only notes that overhang the loop's end are pushes into its first chord.
+		const ties = loops() && cursor === song.loopEndBeat;
+		voices.cut(cursor, (note) => !ties || note.track === 'melody');
+		if (!loops()) return;
+		clock.wrap(cursor, song.loopStartBeat);
+		cursor = song.loopStartBeat;
+		behind = true;
+	}
+
+	/** Moves the cursor up to a time, in windows that never cross a beat or the end. */
+	function advance(time: Seconds, visit: (untilBeat: Beats) => void): void {
+		while (clock.timeOf(cursor) < time && cursor < Math.min(endBeat(), clock.beatAt(time))) {
+			if (Number.isInteger(cursor) && song.tempo !== clock.tempo()) {
+				clock.changeTempo(cursor, song.tempo);
+				engine.setTempo(song.tempo, clock.timeOf(cursor));
+			}
+			const end = endBeat();
+			const untilBeat = Math.min(clock.beatAt(time), Math.floor(cursor) + 1, end);
+			visit(untilBeat);
+			voices.releaseDue(untilBeat);
+			cursor = untilBeat;
+			if (cursor === end) reachEnd();
+		}
+	}
+
+	function scheduleAhead(seconds: Seconds): void {
+		const now = engine.now();
+		voices.forgetEndedBy(now - TOO_LATE);
+		advance(now - TOO_LATE, () => (behind = true));
+		advance(now + seconds, playWindow);
+	}
+
+	function rewindTo(time: Seconds): void {
+		cursor = clock.rewindTo(time);
+		voices.withdrawFrom(clock.timeOf(cursor));
+		engine.setTempo(clock.tempo(), clock.timeOf(cursor));
+		behind = true;
+	}
+
+	/** A long chord gives way to an edit at once, without waiting to be struck again. */
+	function exchange(before: readonly PlayedNote[], after: readonly PlayedNote[]): void {
+		const among = (notes: readonly PlayedNote[], note: PlayedNote): boolean =>
+			notes.some((other) => sameKey(note, other) && note.instrument === other.instrument);
+		voices.cut(cursor, (note) => among(before, note) && !among(after, note));
+		voices.join(
+			after.filter((note) => note.track !== 'melody' && endOf(note) >= cursor + 1),
+			cursor,
+		);
+	}
+
+	function update(next: Song): void {
+		// An edit can arrive at the end of a stall, ahead of the next tick.
+		scheduleAhead(0);
+		const scheduledUntil = clock.timeOf(cursor);
+		// The next beat may lie inside the look-ahead, and a new tempo must not miss it.
+		const heardFrom = engine.now() + (next.tempo === song.tempo ? LOOK_AHEAD : LEAD);
+		if (heardFrom < scheduledUntil) rewindTo(heardFrom);
+		const before = heldNotes();
+		song = next;
+		if (cursor >= endBeat()) voices.cut(cursor, () => true);
+		else if (!countingIn()) exchange(before, heldNotes());
+		advance(Math.max(scheduledUntil, engine.now() + LOOK_AHEAD), playWindow);
+	}
+
+	advance(engine.now() + LOOK_AHEAD, playWindow);
+
+	return {
+		tick: () => scheduleAhead(LOOK_AHEAD),
+		topUp: () => scheduleAhead(TOP_UP),
+		update,
+		hasFinished: () => cursor >= endBeat() && engine.now() >= clock.timeOf(cursor),
+		beatAt: (time) =>
+			elapsedAt(time) < 0
+				? fromBeat
+				: clock.beatAt(Math.min(time, clock.timeOf(cursor) - LEAD)),
+		elapsedAt,
+	};
+}

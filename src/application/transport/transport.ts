@@ -1,0 +1,169 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { instrumentsOf } from '@domain/accompaniment/arrange';
+import type { InstrumentId } from '@domain/accompaniment/instrument';
+import type { Settings } from '@domain/song/settings';
+import type { Song } from '@domain/song/song';
+import type { Beats, Seconds } from '@domain/units';
+import type { AudioEngine } from '../ports/audio-engine';
+import type { Device } from '../ports/device';
+import { createAudioOutput, type AudioOutput } from './audio-output';
+import { createScheduler, type Passage, type Scheduler } from './scheduler';
+
+export type Ending = 'finished' | 'stopped' | 'interrupted';
+
+export interface PlayRequest extends Passage {
+	/** Names who plays, so that each button shows its own state and stops only its own sound. */
+	readonly source: string;
+	/** Clicks when the metronome setting is on. Auditions leave it out. */
+	readonly metronome?: boolean;
+	/** Called once, however the playing ends, while its position can still be read. */
+	readonly onEnd?: (ending: Ending) => void;
+}
+
+export interface TransportState {
+	/** Who is playing, or waiting for instruments to load. */
+	readonly source: string | null;
+	readonly loading: boolean;
+	readonly audioFailed: boolean;
+}
+
+/** Plays one song value at a time. Starting another replaces it. */
+export interface Transport {
+	readonly store: StoreApi<TransportState>;
+	readonly output: AudioOutput;
+	/** The first notes start before this returns, if the engine is ready. */
+	play(request: PlayRequest): void;
+	/** Goes on from the same place with another value of the song. */
+	update(song: Song): void;
+	/** Given a source, stops only that one. */
+	stop(source?: string): void;
+	/** The beat heard now. Cheap enough for every frame. */
+	position(): Beats | null;
+	/** The beats played by `ago` seconds back, through every wrap; negative in a count-in. */
+	elapsed(ago?: Seconds): Beats | null;
+	/** Loads a song's instruments ahead of Play. */
+	prepare(song: Song): void;
+	/** Schedules further ahead, once. Call it just before a heavy screen change. */
+	topUp(): void;
+}
+
+interface TransportNeeds {
+	readonly engine: AudioEngine;
+	readonly device: Pick<Device, 'keepAwake' | 'onBackground' | 'startTicking'>;
+	readonly settings: { readonly store: StoreApi<Settings> };
+}
+
+interface Run {
+	readonly request: PlayRequest;
+	readonly cleanUps: (() => void)[];
+	/** The latest value, which may be waiting for its instruments. */
+	song: Song;
+	/** Those of the value that is sounding. */
+	instruments: readonly InstrumentId[];
+	scheduler: Scheduler | null;
+}
+
+export function createTransport({ engine, device, settings }: TransportNeeds): Transport {
+	const store = createStore<TransportState>(() => ({
+		source: null,
+		loading: false,
+		audioFailed: false,
+	}));
+	const output = createAudioOutput(engine, (working) =>
+		store.setState({ audioFailed: !working }),
+	);
+	let current: Run | null = null;
+
+	function close(ending: Ending): void {
+		if (!current) return;
+		const run = current;
+		// What finishes by itself is left to ring out.
+		if (ending !== 'finished' && run.scheduler) engine.stopAll();
+		run.request.onEnd?.(ending);
+		current = null;
+		for (const cleanUp of run.cleanUps) cleanUp();
+	}
+
+	function end(ending: Ending): void {
+		close(ending);
+		store.setState({ source: null, loading: false });
+	}
+
+	function begin(run: Run): void {
+		const metronomeOn = (): boolean =>
+			!!run.request.metronome && settings.store.getState().metronome;
+		const scheduler = createScheduler(engine, { ...run.request, song: run.song }, metronomeOn);
+		run.scheduler = scheduler;
+		run.cleanUps.push(
+			device.startTicking(() => {
+				scheduler.tick();
+				if (scheduler.hasFinished()) end('finished');
+			}),
+		);
+		store.setState({ source: run.request.source, loading: false });
+	}
+
+	/** Sounds the run's latest song as soon as it can. Until then the last one plays on. */
+	async function sound(run: Run): Promise<void> {
+		const { song } = run;
+		const instruments = instrumentsOf(song);
+		const both = [...run.instruments, ...instruments];
+		if (!engine.isReady(instruments)) {
+			if (!run.scheduler) store.setState({ source: run.request.source, loading: true });
+			void output.keep('playing', both);
+			const working = await output.wake(instruments);
+			if (current !== run || run.song !== song) return;
+			if (!working) return end('stopped');
+		}
+		if (run.scheduler) run.scheduler.update(song);
+		else begin(run);
+		run.instruments = instruments;
+		void output.keep('playing', instruments);
+	}
+
+	function interrupt(): void {
+		// Live keys and the tail of a finished passage sound without a run.
+		if (!current?.scheduler) engine.stopAll();
+		end('interrupted');
+		output.sleep();
+	}
+
+	engine.onInterruption(interrupt);
+	device.onBackground(interrupt);
+	engine.setVolume(settings.store.getState().volume);
+	settings.store.subscribe(({ volume }, before) => {
+		if (volume !== before.volume) engine.setVolume(volume);
+	});
+	store.subscribe(({ source }, before) => {
+		if ((source === null) !== (before.source === null)) device.keepAwake(source !== null);
+	});
+
+	return {
+		store,
+		output,
+		play: (request) => {
+			close('stopped');
+			current = {
+				request,
+				song: request.song,
+				instruments: [],
+				scheduler: null,
+				cleanUps: [output.hold()],
+			};
+			void sound(current);
+		},
+		update: (song) => {
+			if (!current || current.song === song) return;
+			current.song = song;
+			void sound(current);
+		},
+		stop: (source) => {
+			if (source === undefined || source === current?.request.source) end('stopped');
+		},
+		position: () =>
+			current && (current.scheduler?.beatAt(engine.now()) ?? current.request.fromBeat ?? 0),
+		elapsed: (ago = 0) => current?.scheduler?.elapsedAt(engine.now() - ago) ?? null,
+		prepare: (song) => void output.keep('open song', instrumentsOf(song)),
+		topUp: () => current?.scheduler?.topUp(),
+	};
+}

@@ -1,0 +1,39 @@
+import type { Beats } from '../units';
+import type { Quantize } from './settings';
+
+export type Feel = 'straight' | 'eighths' | 'sixteenths';
+
+/** Where a grid's lines fall inside one beat, by the notes that swing. */
+const GRID_LINES: Readonly<Record<Exclude<Quantize, 'off'>, Record<Feel, readonly Beats[]>>> = {
+	'1/8': { straight: [0, 1 / 2], eighths: [0, 2 / 3], sixteenths: [0, 1 / 2] },
+	// Players divide swung eighths into triplets, not into uneven halves.
+	'1/16': {
+		straight: [0, 1 / 4, 1 / 2, 3 / 4],
+		eighths: [0, 1 / 3, 2 / 3],
+		sixteenths: [0, 1 / 3, 1 / 2, 5 / 6],
+	},
+};
+
+/** An unquantized note keeps the precision of a MIDI file. */
+const FINEST_STEPS_A_BEAT = 480;
+const SHORTEST_FREE_NOTE: Beats = 1 / 8;
+
+function linesAround(beat: Beats, lines: readonly Beats[]): Beats[] {
+	return [...lines, 1].map((line) => Math.floor(beat) + line);
+}
+
+/** The nearest grid line: at 1/16, 0.97 gives 1. */
+export function quantizeBeat(beat: Beats, grid: Quantize, feel: Feel): Beats {
+	if (grid === 'off') return Math.round(beat * FINEST_STEPS_A_BEAT) / FINEST_STEPS_A_BEAT;
+	return linesAround(beat, GRID_LINES[grid][feel]).reduce((nearest, line) =>
+		Math.abs(line - beat) < Math.abs(nearest - beat) ? line : nearest,
+	);
+}
+
+/** Where the shortest note that starts on this grid line ends. */
+export function earliestEnd(startBeat: Beats, grid: Quantize, feel: Feel): Beats {
+	if (grid === 'off') return startBeat + SHORTEST_FREE_NOTE;
+	return Math.min(
+		...linesAround(startBeat, GRID_LINES[grid][feel]).filter((line) => line > startBeat),
+	);
+}
