@@ -1,0 +1,99 @@
+// When a pitched part plays: its pattern's steps, fitted to the chord changes.
+import { endOf, MIN_CHORD_BEATS } from '../song/song';
+import { before, shifted } from '../song/spans';
+import type { Beats } from '../units';
+import type { Pattern, PitchedStep } from './pattern';
+import { placeSteps, type PlacedStep } from './placed-steps';
+import type { PitchedPart, Segment, SegmentInContext } from './segments';
+
+export type Hit = PlacedStep<PitchedStep>;
+
+/** How long before a change a step may be pushed. */
+export const PUSH_REACH: Beats = 1;
+const SHORTEST_TIE: Beats = 0.5;
+const SHORTEST_RESTRIKE: Beats = 1;
+const RESTRIKE_CLEARANCE: Beats = 0.5;
+
+/** Such a pattern plays bare roots and fifths, whatever the chord. */
+export function isPowerPattern(pattern: Pattern): boolean {
+	return /power/i.test(pattern.name);
+}
+
+function between({ step, pattern }: Hit, startBeat: Beats, endBeat: Beats): Hit {
+	return { startBeat, lengthBeats: endBeat - startBeat, step, pattern };
+}
+
+/** The steps that would play the coming chord. They leave this one time to be heard. */
+function pushesOutOf(segment: Segment, part: PitchedPart): Hit[] {
+	const pattern = segment[part];
+	if (!pattern) return [];
+	const change = endOf(segment);
+	const from = Math.max(change - PUSH_REACH, segment.startBeat + MIN_CHORD_BEATS);
+	return placeSteps<PitchedStep>(pattern, from, change).filter(({ step }) => step.push);
+}
+
+/** Whether a pushed step already plays what a step on the change would. */
+function standsInFor(push: Hit, { step, pattern }: Hit): boolean {
+	return pattern === push.pattern && (pattern.part === 'bass' || step.kind === push.step.kind);
+}
+
+/** Holds the last pushes over the change, in place of the steps that they anticipate. */
+function tieOver(pushes: readonly Hit[], change: Beats, steps: readonly Hit[]): Hit[] {
+	const lastBeat = pushes[pushes.length - 1].startBeat;
+	const replaces = (push: Hit, hit: Hit): boolean =>
+		push.startBeat === lastBeat && hit.startBeat === change && standsInFor(push, hit);
+	const nextBeat = steps.find((hit) => hit.startBeat > change)?.startBeat ?? Infinity;
+	const tied = pushes.map((push) => {
+		if (push.startBeat < lastBeat) return push;
+		const replaced = steps.find((hit) => replaces(push, hit));
+		const tieEnd = replaced ? endOf(replaced) : Math.min(change + SHORTEST_TIE, nextBeat);
+		return between(push, push.startBeat, Math.max(endOf(push), tieEnd));
+	});
+	return [...tied, ...steps.filter((hit) => !pushes.some((push) => replaces(push, hit)))];
+}
+
+/** What is left of the bass and `chord` steps that the change cuts, where enough is left. */
+function restrikes(pattern: Pattern, change: Beats): Hit[] {
+	return placeSteps<PitchedStep>(pattern, change - pattern.lengthBeats, change)
+		.filter((hit) => pattern.part === 'bass' || hit.step.kind === 'chord')
+		.filter((hit) => endOf(hit) - change >= SHORTEST_RESTRIKE)
+		.map((hit) => between(hit, change, endOf(hit)));
+}
+
+/** The plainest way for a pattern to state a chord. */
+function plainSteps(pattern: Pattern): readonly PitchedStep[] {
+	const steps = pattern.steps as readonly PitchedStep[];
+	const { beatOffset, lengthBeats, velocity } = steps[0];
+	if (pattern.part === 'bass') return [{ kind: 'root', beatOffset, lengthBeats, velocity }];
+	if (isPowerPattern(pattern)) return steps.filter((step) => step.beatOffset === beatOffset);
+	return [{ kind: 'chord', beatOffset, lengthBeats, velocity }];
+}
+
+/** What a chord that nothing pushed into needs at its start, given the wait for its first step. */
+function openingHits(pattern: Pattern, segment: Segment, wait: Beats): Hit[] {
+	if (wait <= RESTRIKE_CLEARANCE) return [];
+	const { startBeat, barBeats } = segment;
+	const struckAgain = restrikes(pattern, startBeat);
+	if (struckAgain.length > 0 || wait < barBeats) return struckAgain;
+	return plainSteps(pattern).map((step) => ({ startBeat, lengthBeats: barBeats, step, pattern }));
+}
+
+/** Where a part leaves a segment's chord: at its end, or earlier on a push. */
+export function partEnd(part: PitchedPart, { segment, next }: SegmentInContext): Beats {
+	const pushes = next?.[part] ? pushesOutOf(segment, part) : [];
+	return pushes.at(0)?.startBeat ?? endOf(segment);
+}
+
+/** The hits that play a segment's chord, in time order. Pushed ones start before the segment. */
+export function hitsOf(part: PitchedPart, context: SegmentInContext): Hit[] {
+	const { previous, segment } = context;
+	const pattern = segment[part];
+	if (!pattern) return [];
+	const start = segment.startBeat;
+	const pushesIn = previous ? shifted(pushesOutOf(previous, part), start - endOf(previous)) : [];
+	const end = partEnd(part, context);
+	const steps = placeSteps<PitchedStep>(pattern, start, end);
+	if (pushesIn.length > 0) return before(tieOver(pushesIn, start, steps), end);
+	const wait = (steps.at(0)?.startBeat ?? Infinity) - start;
+	return before([...openingHits(pattern, segment, wait), ...steps], end);
+}
