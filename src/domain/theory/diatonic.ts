@@ -1,6 +1,6 @@
 import { memoise } from '../memoise';
 import { modulo, range } from '../numbers';
-import type { Semitones } from '../units';
+import type { PitchClass, Semitones } from '../units';
 import { chordOn, type Chord } from './chord';
 import { keyId, scaleDegree, scaleSteps, type Key } from './key';
 import { hasTones, qualityWith, TONE } from './quality';
@@ -10,12 +10,17 @@ export const diatonicTriads = memoise((key: Key): readonly Chord[] => stack(key,
 
 export const diatonicSevenths = memoise((key: Key): readonly Chord[] => stack(key, 4), keyId);
 
+/** The key's own triad on a note, if the note is in the scale. */
+export function triadOn(root: PitchClass, key: Key): Chord | undefined {
+	return diatonicTriads(key)[scaleDegree(root, key)];
+}
+
 /** A chord's third. A sus or power chord has none, and stands for the one that the key gives it. */
 export function thirdOf(chord: Chord, key: Key): Semitones {
 	if (hasTones(chord.quality, TONE.majorThird)) return TONE.majorThird;
 	if (hasTones(chord.quality, TONE.minorThird)) return TONE.minorThird;
-	const degree = scaleDegree(chord.root, key);
-	return degree < 0 ? TONE.majorThird : thirdOf(diatonicTriads(key)[degree], key);
+	const own = triadOn(chord.root, key);
+	return own ? thirdOf(own, key) : TONE.majorThird;
 }
 
 /** On each degree, the chord made of every other note of the scale. */

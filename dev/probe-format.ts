@@ -1,0 +1,45 @@
+// The fields that the probe's questions and answers share. A field that cannot be read throws the
+// message that a user would see, which the probe gives as that question's error.
+import type { Result } from '@domain/result';
+import { MAX_BARS } from '@domain/song/song';
+import { readChart } from '@domain/theory/chart-reader';
+import type { ChartEntry, Chord } from '@domain/theory/chord';
+import { readChord } from '@domain/theory/chord-reader';
+import { readKey, type Key } from '@domain/theory/key';
+import type { TimeSig } from '@domain/theory/meter';
+import { qualityOf } from '@domain/theory/quality';
+import { chordSymbol, REST_SYMBOL } from '@domain/theory/spelling';
+
+export function askedKey(field: unknown): Key {
+	return accepted(readKey(textIn(field, 'a key, such as "A dorian"')));
+}
+
+export function askedChord(field: unknown, key: Key): Chord {
+	return accepted(readChord(textIn(field, 'a chord, such as "G7"'), key));
+}
+
+export function askedChart(field: unknown, key: Key, timeSig: TimeSig = '4/4'): ChartEntry[] {
+	return accepted(readChart(textIn(field, 'chords, such as "C G Am F"'), key, timeSig, MAX_BARS));
+}
+
+export function chordAnswer(chord: Chord, key: Key): object {
+	const { intervals } = qualityOf(chord.quality);
+	return { symbol: chordSymbol(chord, key), root: chord.root, intervals, bass: chord.bass };
+}
+
+export function chartAnswer(chart: readonly ChartEntry[], key: Key): object[] {
+	return chart.map(({ chord, beats }) => ({
+		...(chord ? chordAnswer(chord, key) : { symbol: REST_SYMBOL }),
+		beats,
+	}));
+}
+
+export function accepted<T>(result: Result<T>): T {
+	if (!result.ok) throw new Error(result.message);
+	return result.value;
+}
+
+function textIn(field: unknown, needed: string): string {
+	if (typeof field !== 'string') throw new Error(`The question needs ${needed}.`);
+	return field;
+}
