@@ -1,0 +1,62 @@
+import { chordPitchClasses, type Chord } from '../../theory/chord';
+import { inScale, type Key } from '../../theory/key';
+import { FACTS, leapShare, moveShare, placed, share, type Placed } from './facts';
+import type { Clues, Counts } from './model';
+
+const PHRASE_CHORDS = 4;
+const LONGEST_ECHO = 3;
+
+/** For each chord of the song so far: how many of the latest chords have led to it once before. */
+function echoes(history: readonly Placed[]): Map<string, number> {
+	const longest = new Map<string, number>();
+	history.forEach(({ degree }, index) => {
+		let length = 0;
+		while (
+			length < Math.min(index, LONGEST_ECHO) &&
+			history[index - 1 - length].degree === history[history.length - 1 - length].degree
+		) {
+			length++;
+		}
+		longest.set(degree, Math.max(length, longest.get(degree) ?? 0));
+	});
+	return longest;
+}
+
+/** Prepares the chords so far once, and returns what measures each triad that could follow. */
+export function nextClues(
+	counts: Counts,
+	key: Key,
+	chords: readonly Chord[],
+): (candidate: Chord) => Clues {
+	const history = chords.map((chord) => placed(chord, key));
+	const echoOf = echoes(history);
+	const heardNotes = new Set(chords.flatMap(chordPitchClasses));
+	const endsPhrase = history.length % PHRASE_CHORDS === 0;
+
+	return (candidate) => {
+		const proposed = placed(candidate, key);
+		const move = moveShare(counts, history, proposed);
+		const echo = echoOf.get(proposed.degree) ?? -1;
+		const newNotes = chordPitchClasses(candidate).filter((note) => !heardNotes.has(note));
+		const isAt = (index: number): boolean => history.at(index)?.degree === proposed.degree;
+		return {
+			move: Math.log(
+				history.length > 0 ? move : share(counts, FACTS.opening(proposed), move),
+			),
+			leap: Math.log(leapShare(counts, history, proposed)),
+			common: Math.log(moveShare(counts, [], proposed)),
+			used: Number(echo >= 0),
+			echoesOne: Number(echo >= 1),
+			echoesTwo: Number(echo >= 2),
+			echoesThree: Number(echo >= 3),
+			rocksBack: Number(isAt(-2)),
+			repeatsPhrase: Number(isAt(-PHRASE_CHORDS)),
+			startsOver: Number(endsPhrase && isAt(0)),
+			firstHome: Number(proposed.offset === 0 && history.every(({ offset }) => offset !== 0)),
+			rivalTriad: Number(
+				echo < 0 && history.some(({ offset }) => offset === proposed.offset),
+			),
+			strangeNotes: newNotes.filter((note) => !inScale(note, key)).length,
+		};
+	};
+}

@@ -1,0 +1,16 @@
+import type { Chord } from '../../theory/chord';
+
+export interface Scored {
+	readonly chord: Chord;
+	readonly score: number;
+}
+
+export function bestFirst<T extends { readonly score: number }>(items: readonly T[]): T[] {
+	return [...items].sort((a, b) => b.score - a.score);
+}
+
+/** The same order, but with the matching items moved to the end. */
+export function sunk<T>(items: readonly T[], sinks: (item: T) => boolean): T[] {
+	const low = items.filter(sinks);
+	return [...items.filter((item) => !low.includes(item)), ...low];
+}

@@ -1,0 +1,88 @@
+// Rules that find another way into the next chord.
+import { modulo } from '../../numbers';
+import { bassOf, chordOn, chordPitchClasses, withBass, type Chord } from '../../theory/chord';
+import { isDominantSeventh, TONE } from '../../theory/quality';
+import { isDominant } from '../../theory/role';
+import { chordSymbol } from '../../theory/spelling';
+import type { Semitones } from '../../units';
+import { isBuiltOn, rootInterval } from '../chord-shape';
+import type { Place } from '../place';
+import type { Rule } from './rule';
+
+const WHOLE_TONE: Semitones = 2;
+
+function nextName({ next, key }: Place): string {
+	return next ? chordSymbol(next, key) : '';
+}
+
+/** A diminished or augmented chord is too restless to arrive on. */
+function aimedAt(next: Chord | null, above: Semitones, ...qualities: string[]): Chord[] {
+	if (!next || (isBuiltOn(next, 'dim', 'aug') && !isDominantSeventh(next.quality))) return [];
+	return qualities.map((quality) => chordOn(next.root + above, quality));
+}
+
+/** How far the bass moves into and out of a chord in this place. */
+function bassLeaps({ previous, next }: Place, chord: Chord): Semitones[] {
+	return [previous, next].flatMap((neighbour) => {
+		if (!neighbour) return [];
+		const up = modulo(bassOf(neighbour) - bassOf(chord), 12);
+		return Math.min(up, 12 - up);
+	});
+}
+
+function smootherInversions(place: Place): Chord[] {
+	const widestLeap = (chord: Chord): Semitones => Math.max(...bassLeaps(place, chord));
+	if (widestLeap(place.chord) <= WHOLE_TONE) return [];
+	return chordPitchClasses(withBass(place.chord, null))
+		.slice(1, 4)
+		.map((note) => withBass(place.chord, note))
+		.filter((inversion) => widestLeap(inversion) <= WHOLE_TONE);
+}
+
+export const APPROACH_RULES: readonly Rule[] = [
+	{
+		label: 'tritone sub',
+		feel: 'bolder',
+		isClassic: true,
+		seat: 'tritone',
+		leadsOn: true,
+		propose: ({ chord, key }) =>
+			isDominant(chord, key) ? [chordOn(chord.root + TONE.flatFifth, '7')] : [],
+		describe: (place, proposed) =>
+			place.next && rootInterval(place.next, proposed) === 1
+				? `Slides down to ${nextName(place)}`
+				: 'A jazzy surprise',
+	},
+	{
+		label: 'secondary dominant',
+		feel: 'bolder',
+		isClassic: true,
+		seat: 'dominant',
+		leadsOn: true,
+		propose: ({ next }) => aimedAt(next, TONE.fifth, '7'),
+		describe: (place) => `Points straight at ${nextName(place)}`,
+	},
+	{
+		label: 'passing diminished',
+		feel: 'bolder',
+		leadsOn: true,
+		propose: ({ next }) => aimedAt(next, -1, 'dim7'),
+		describe: (place) => `Creeps up to ${nextName(place)}`,
+	},
+	{
+		label: 'backdoor dominant',
+		feel: 'bolder',
+		leadsOn: true,
+		propose: ({ next, key }) =>
+			next?.root === key.root && isBuiltOn(next, 'maj')
+				? aimedAt(next, -WHOLE_TONE, '7')
+				: [],
+		describe: () => 'A soulful way home',
+	},
+	{
+		label: 'smooth bass',
+		feel: 'softer',
+		propose: smootherInversions,
+		describe: () => 'The bass glides along',
+	},
+];

@@ -1,0 +1,112 @@
+// Rules that keep the root and change what stands on it.
+import { chordOn, isDiatonic, withBass, type Chord } from '../../theory/chord';
+import { thirdOf } from '../../theory/diatonic';
+import { hasTones, isDominantSeventh, isTension, qualityOf, TONE } from '../../theory/quality';
+import { isDominant } from '../../theory/role';
+import { hasSeventh, isBuiltOn, plainTriad, withQuality, withTones } from '../chord-shape';
+import type { Place } from '../place';
+import type { Rule } from './rule';
+
+function asQualities(chord: Chord, ...qualities: string[]): Chord[] {
+	return qualities.map((quality) => withQuality(chord, quality));
+}
+
+/** The major or minor triad that a chord without a third, or with an altered fifth, stands for. */
+function impliedTriad({ chord, key }: Place): Chord {
+	return chordOn(chord.root, thirdOf(chord, key) === TONE.majorThird ? 'maj' : 'm');
+}
+
+function plainerChords(place: Place): Chord[] {
+	const chord = withBass(place.chord, null);
+	if (isDominantSeventh(chord.quality)) return [chord, ...asQualities(chord, 'maj', '7')];
+	const tensions = qualityOf(chord.quality).intervals.filter(isTension);
+	return [chord, plainTriad(chord), ...withTones(chord, [], tensions)];
+}
+
+function resolvedChords(place: Place): Chord[] {
+	const { chord, key } = place;
+	if (!isBuiltOn(chord, 'sus4', 'sus2')) return [];
+	const tensions = qualityOf(chord.quality).intervals.filter(isTension);
+	const suspended = [TONE.second, TONE.fourth, ...tensions];
+	return [impliedTriad(place), ...withTones(chord, [thirdOf(chord, key)], suspended)];
+}
+
+export const RESHAPE_RULES: readonly Rule[] = [
+	{
+		label: 'sus4',
+		feel: 'richer',
+		isClassic: true,
+		seat: 'suspension',
+		propose: ({ chord }) =>
+			hasTones(chord.quality, TONE.minorSeventh)
+				? asQualities(chord, 'sus4', '7sus4')
+				: asQualities(chord, 'sus4'),
+		describe: () => 'Hangs in the air',
+	},
+	{
+		label: 'sus2',
+		feel: 'richer',
+		isClassic: true,
+		seat: 'suspension',
+		propose: ({ chord }) => asQualities(chord, 'sus2'),
+		describe: () => 'Airy and undecided',
+	},
+	{
+		label: 'resolved sus',
+		feel: 'softer',
+		propose: resolvedChords,
+		describe: () => 'Lands and settles',
+	},
+	{
+		label: 'plainer',
+		feel: 'softer',
+		propose: plainerChords,
+		describe: () => 'Simple and direct',
+	},
+	{
+		label: 'added third',
+		feel: 'richer',
+		propose: (place) => (isBuiltOn(place.chord, '5') ? [impliedTriad(place)] : []),
+		describe: () => 'Fills the chord in',
+	},
+	{
+		label: 'sixth',
+		feel: 'richer',
+		propose: ({ chord }) =>
+			hasSeventh(chord) && isBuiltOn(chord, 'maj', 'm')
+				? asQualities(chord, isBuiltOn(chord, 'm') ? 'm6' : '6')
+				: [],
+		describe: () => 'Sweet and old-time',
+	},
+	{
+		label: '7sus4',
+		feel: 'richer',
+		propose: ({ chord, key }) =>
+			asQualities(chord, '7sus4', '9sus4').filter(
+				(suspended) => isDominant(chord, key) || isDiatonic(suspended, key),
+			),
+		describe: () => 'A gentle, floating pull',
+	},
+	{
+		label: 'changed third',
+		feel: 'bolder',
+		propose: ({ chord }) => {
+			if (isBuiltOn(chord, 'maj')) return asQualities(chord, 'm', 'm7');
+			return isBuiltOn(chord, 'm', 'dim') ? asQualities(chord, 'maj', '7') : [];
+		},
+		describe: (_, proposed) => (isBuiltOn(proposed, 'm') ? 'Clouds over' : 'The sun comes out'),
+	},
+	{
+		label: 'blues seventh',
+		feel: 'bolder',
+		propose: ({ chord }) => (isBuiltOn(chord, 'maj', 'aug') ? asQualities(chord, '7') : []),
+		describe: () => 'Gritty and bluesy',
+	},
+	{
+		label: 'altered dominant',
+		feel: 'bolder',
+		propose: ({ chord, key }) =>
+			isDominant(chord, key) ? asQualities(chord, '7b9', '7#9', '7#5') : [],
+		describe: () => 'Tense and smoky',
+	},
+];

@@ -1,0 +1,84 @@
+import { soundsSame, type Chord } from '../theory/chord';
+import { rubbingNotes } from './melody-fit';
+import { modeLean } from './mode';
+import type { Place } from './place';
+import { proposalsFor, type Proposal } from './proposals';
+import { BUNDLED_MODEL, weigh, type Model } from './ranking/model';
+import { bestFirst, sunk, type Scored } from './ranking/order';
+import { substituteClues } from './ranking/substitute-clues';
+import type { Feel, Seat } from './rules/rule';
+
+const LIST_LENGTH = 12;
+
+export interface Substitute {
+	readonly chord: Chord;
+	/** The rule's name, such as "tritone sub". */
+	readonly label: string;
+	/** How it feels, in plain words. */
+	readonly words: string;
+	/** It rubs against a long or accented melody note. */
+	readonly clash: boolean;
+	/** It aims at the next chord, so it can take just the second half of the block. */
+	readonly leadsOn: boolean;
+}
+
+export interface Ranked extends Proposal, Scored {
+	readonly clash: boolean;
+}
+
+/** Likeliest first, leaving the melody aside. A copy of a neighbour changes least and goes last. */
+export function rank(
+	place: Place,
+	proposals: readonly Proposal[],
+	model: Model = BUNDLED_MODEL,
+): Ranked[] {
+	const cluesOf = substituteClues(model.counts, place);
+	const isCopy = (chord: Chord): boolean =>
+		[place.previous, place.next].some((neighbour) => neighbour && soundsSame(neighbour, chord));
+	const scored = proposals.map(({ chord, rules }) => ({
+		chord,
+		rules,
+		score: weigh(cluesOf(chord), model.weights.substitute) + modeLean(chord, place.key),
+		clash: rubbingNotes(chord, place.melody, place.key).length > 0,
+	}));
+	return sunk(bestFirst(scored), ({ chord }) => isCopy(chord));
+}
+
+/** The first list: one chord for each seat, and the best of the others. */
+export function substitutes(place: Place, model: Model = BUNDLED_MODEL): Substitute[] {
+	const ranked = rank(place, proposalsFor(place), model);
+	return shortlist(place, ranked, seated(ranked));
+}
+
+/** The list for one feel: all that its classic rules propose, and the best of the others. */
+export function substitutesByFeel(place: Place, feel: Feel): Substitute[] {
+	const proposals = proposalsFor(place).filter(({ rules }) => rules[0].feel === feel);
+	const ranked = rank(place, proposals);
+	const classics = ranked.filter(({ rules }) => rules.some((rule) => rule.isClassic));
+	return shortlist(place, ranked, classics);
+}
+
+/** A seat goes to the best chord that carries its rule's label, else to the best that it proposed. */
+function seated(ranked: readonly Ranked[]): Ranked[] {
+	const seats = new Map<Seat, Ranked>();
+	const offer = (seat: Seat | undefined, candidate: Ranked): void => {
+		if (seat && !seats.has(seat)) seats.set(seat, candidate);
+	};
+	for (const candidate of ranked) offer(candidate.rules[0].seat, candidate);
+	for (const candidate of ranked) candidate.rules.forEach(({ seat }) => offer(seat, candidate));
+	return [...seats.values()];
+}
+
+function shortlist(place: Place, ranked: readonly Ranked[], kept: readonly Ranked[]): Substitute[] {
+	const ordered = sunk(ranked, ({ clash }) => clash);
+	const chosen = [...new Set([...kept, ...ordered])].slice(0, LIST_LENGTH);
+	return ordered
+		.filter((candidate) => chosen.includes(candidate))
+		.map(({ chord, rules, clash }) => ({
+			chord,
+			label: rules[0].label,
+			words: rules[0].describe(place, chord),
+			clash,
+			leadsOn: rules.some((rule) => rule.leadsOn),
+		}));
+}
