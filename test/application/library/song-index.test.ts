@@ -1,0 +1,55 @@
+import { describe, expect, it } from 'vitest';
+import { encodeIndex } from '@application/storage/index-format';
+import { INDEX_KEY } from '@application/storage/keys';
+import { range } from '@domain/numbers';
+import { summarise } from '@domain/song/library-entry';
+import type { Song } from '@domain/song/song';
+import { randomSong } from '@/dev/random-song';
+import { storedEntries } from '@/dev/stored-entries';
+import { createMemoryStorage } from '../../stand-ins/memory-storage';
+import { launch, OLD, RECENT, twoStoredSongs } from './launch';
+
+const indexOf = (...songs: Song[]) => encodeIndex(songs.map(summarise));
+
+function launchWithIndex(json: string | null) {
+	const storage = twoStoredSongs();
+	if (json === null) storage.items.delete(INDEX_KEY);
+	else storage.items.set(INDEX_KEY, json);
+	return launch(storage);
+}
+
+describe('the index', () => {
+	it('lists 500 songs without reading one', async () => {
+		const songs = range(0, 500).map((seed) => randomSong({ seed, bars: 2 }));
+		const app = await launch(createMemoryStorage(storedEntries(songs)));
+		expect(app.state().entries).toEqual(songs.map(summarise).reverse());
+		expect(app.storage.reads).toEqual([INDEX_KEY]);
+		expect(app.storage.writes).toEqual([]);
+	});
+
+	it.each([
+		['missing', null],
+		['cut short', indexOf(OLD, RECENT).slice(0, 90)],
+		['of the wrong shape', '{"format":1,"songs":[[1,2]],"problems":[]}'],
+		['from a newer release', '{"format":2}'],
+		['short of a song', indexOf(OLD)],
+		['naming a song that is gone', indexOf(OLD, RECENT, { ...OLD, id: 'gone' })],
+	])('is rebuilt from the songs when it is %s', async (_, json) => {
+		const app = await launchWithIndex(json);
+		expect(app.state().entries).toEqual([RECENT, OLD].map(summarise));
+		expect(app.storage.items.get(INDEX_KEY)).toBe(indexOf(RECENT, OLD));
+	});
+
+	it('is done without when it cannot be read', async () => {
+		const storage = twoStoredSongs();
+		storage.failsToRead = (key) => key === INDEX_KEY;
+		expect((await launch(storage)).titles()).toEqual(['Recent', 'Old']);
+	});
+
+	it.each(['verify', 'open'] as const)('has a stale entry corrected by %s', async (action) => {
+		const app = await launchWithIndex(indexOf({ ...OLD, title: 'Stale' }, RECENT));
+		await app.library[action](OLD.id);
+		expect(app.titles()).toEqual(['Recent', 'Old']);
+		expect((await app.relaunch()).titles()).toEqual(['Recent', 'Old']);
+	});
+});
