@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Dimensions, StyleSheet, Text } from 'react-native';
+import { FONTS } from '@/lib/theme/typography';
+import { fittingSize } from './fit-text';
+
+interface ChordSymbolProps {
+	readonly symbol: string;
+	readonly color: string;
+	/** The room that it has; a long symbol shrinks to fit. */
+	readonly width: number;
+	readonly size: number;
+}
+
+const MAX_SYMBOL_SCALE = 1.3;
+
+/** Symbols follow the system's text size only as far as their tiles have room. */
+export function scaled(size: number): number {
+	return size * Math.min(Dimensions.get('window').fontScale, MAX_SYMBOL_SCALE);
+}
+
+export function ChordSymbol({ symbol, color, width, size }: ChordSymbolProps): ReactNode {
+	const fontSize = fittingSize(symbol, width, scaled(size));
+	return (
+		<Text
+			allowFontScaling={false}
+			numberOfLines={1}
+			style={[
+				styles.symbol,
+				{ color, fontSize, lineHeight: Math.round(scaled(size) * 1.25) },
+			]}
+		>
+			{symbol}
+		</Text>
+	);
+}
+
+const styles = StyleSheet.create({ symbol: { fontFamily: FONTS.bold } });

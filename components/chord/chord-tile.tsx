@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { useContentWidth } from '@/components/ui/app-size';
+import { InstantTouchable } from '@/components/ui/instant-touchable';
+import { SelectionRing } from '@/components/ui/selection-ring';
+import { RADIUS } from '@/lib/theme/shapes';
+import { useTheme } from '@/lib/theme/theme';
+import type { Chord } from '@domain/theory/chord';
+import type { Key } from '@domain/theory/key';
+import { chordRole } from '@domain/theory/role';
+import { roleWords, spokenChord } from '@domain/theory/speech';
+import { ChordLabel } from './chord-label';
+
+interface ChordTileProps extends Pick<ViewProps, 'style'> {
+	readonly chord: Chord;
+	readonly songKey: Key;
+	/** Small print in place of the numeral, such as "from C minor". */
+	readonly caption?: string;
+	readonly selected?: boolean;
+	/** A dashed outline, for a chord that is not in the song yet. */
+	readonly suggested?: boolean;
+	/** How many tiles share the screen's width, so that a long symbol can shrink to fit. */
+	readonly columns?: number;
+	readonly onPress: (chord: Chord) => void;
+}
+
+const GAP = 6;
+
+export const ChordTile = memo(function ChordTile({
+	chord,
+	songKey,
+	caption,
+	selected,
+	suggested,
+	columns = 4,
+	onPress,
+	style,
+}: ChordTileProps): ReactNode {
+	const role = chordRole(chord, songKey);
+	const { container, solid } = useTheme().roles[role];
+	const width = useContentWidth() / columns - GAP;
+	return (
+		<InstantTouchable
+			aria-label={`${spokenChord(chord, songKey)}, ${caption ?? roleWords(role)}`}
+			selected={selected}
+			onPress={() => onPress(chord)}
+			style={[
+				styles.tile,
+				suggested
+					? [styles.suggested, { borderColor: solid }]
+					: { backgroundColor: container },
+				style,
+			]}
+		>
+			<ChordLabel chord={chord} songKey={songKey} width={width} caption={caption} />
+			{selected && <SelectionRing radius={RADIUS.medium} />}
+		</InstantTouchable>
+	);
+});
+
+const styles = StyleSheet.create({
+	tile: {
+		minHeight: 52,
+		paddingVertical: 5,
+		borderRadius: RADIUS.medium,
+		alignItems: 'center',
+		justifyContent: 'center',
+	},
+	suggested: { borderWidth: 1.5, borderStyle: 'dashed' },
+});

@@ -1,0 +1,59 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/theme';
+import { Icon } from './icon';
+import { InstantTouchable } from './instant-touchable';
+import { Text } from './text';
+import type { TouchableProps } from './touchable';
+
+interface ChipProps extends Omit<TouchableProps, 'children'> {
+	readonly label: string;
+	readonly icon?: LucideIcon;
+	readonly trailingIcon?: LucideIcon;
+	/** Dashed in the colour of whatever lies outside the key. */
+	readonly outside?: boolean;
+}
+
+export function Chip({
+	label,
+	icon,
+	trailingIcon,
+	outside,
+	style,
+	...props
+}: ChipProps): ReactNode {
+	const styles = useStyles();
+	const chosen = props.selected && (outside ? styles.outsideSelected : styles.selected);
+	const ink = props.selected && !outside ? 'onPrimaryContainer' : 'onSurface';
+	return (
+		<InstantTouchable aria-label={label} style={[styles.target, style]} {...props}>
+			<View style={[styles.chip, outside && styles.outside, chosen]}>
+				{icon && <Icon icon={icon} size={16} color={ink} />}
+				<Text variant="titleSmall" color={ink} numberOfLines={1}>
+					{label}
+				</Text>
+				{trailingIcon && <Icon icon={trailingIcon} size={16} color={ink} />}
+			</View>
+		</InstantTouchable>
+	);
+}
+
+const useStyles = themedStyles(({ colors, roles }) => ({
+	target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+	chip: {
+		minHeight: 36,
+		paddingHorizontal: 12,
+		borderRadius: RADIUS.small,
+		borderWidth: 1,
+		borderColor: colors.outlineVariant,
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'center',
+		gap: 6,
+	},
+	selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
+	outside: { borderStyle: 'dashed', borderColor: roles.outside.solid },
+	outsideSelected: { borderStyle: 'solid', backgroundColor: roles.outside.container },
+}));

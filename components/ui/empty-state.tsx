@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconBadge } from './icon-badge';
+import { Text } from './text';
+
+interface EmptyStateProps {
+	readonly icon: LucideIcon;
+	readonly title: string;
+	/** Says what to do next. */
+	readonly message: string;
+	/** The button that does it. */
+	readonly children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+	return (
+		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+			<IconBadge icon={icon} size={96} />
+			<View style={styles.texts}>
+				<Text role="heading" aria-level={2} variant="titleLarge" style={styles.text}>
+					{title}
+				</Text>
+				<Text color="onSurfaceVariant" style={styles.text}>
+					{message}
+				</Text>
+			</View>
+			{children}
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	centre: {
+		flexGrow: 1,
+		padding: 32,
+		paddingBottom: 64,
+		gap: 16,
+		alignItems: 'center',
+		justifyContent: 'center',
+	},
+	texts: { width: '100%', maxWidth: 320, gap: 8 },
+	text: { textAlign: 'center' },
+});

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import type { ColorName } from '@/lib/theme/colors';
+import { GUTTER } from '@/lib/theme/shapes';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps
+	extends AccessibilityProps, Pick<TouchableProps, 'disabled' | 'selected' | 'style'> {
+	readonly title: string;
+	readonly titleColor?: ColorName;
+	readonly subtitle?: string;
+	readonly caption?: string;
+	/** Cuts each text to this many lines; without it they wrap. */
+	readonly lines?: number;
+	readonly leading?: ReactNode;
+	/** Drawn at the end, as part of the row's own target. */
+	readonly trailing?: ReactNode;
+	/** A control of its own beside the row, such as a menu button. */
+	readonly action?: ReactNode;
+	readonly onPress?: () => void;
+}
+
+export function ListRow({
+	title,
+	titleColor,
+	subtitle,
+	caption,
+	lines,
+	leading,
+	trailing,
+	action,
+	onPress,
+	style,
+	...props
+}: ListRowProps): ReactNode {
+	const content = (
+		<>
+			{leading}
+			<View style={styles.texts}>
+				<Text variant="titleMedium" color={titleColor} numberOfLines={lines}>
+					{title}
+				</Text>
+				{subtitle ? (
+					<Text color="onSurfaceVariant" numberOfLines={lines}>
+						{subtitle}
+					</Text>
+				) : null}
+				{caption ? (
+					<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={lines}>
+						{caption}
+					</Text>
+				) : null}
+			</View>
+			{trailing}
+		</>
+	);
+	const body = [styles.body, Boolean(action) && styles.besideAction];
+
+	return (
+		<View style={[styles.row, Boolean(action) && styles.withAction, style]}>
+			{onPress ? (
+				<Touchable
+					aria-label={[title, subtitle, caption].filter(Boolean).join(', ')}
+					onPress={onPress}
+					style={body}
+					{...props}
+				>
+					{content}
+				</Touchable>
+			) : (
+				<View style={body}>{content}</View>
+			)}
+			{action}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
+	withAction: { paddingRight: 12 },
+	body: {
+		flex: 1,
+		minHeight: 56,
+		paddingHorizontal: GUTTER,
+		paddingVertical: 10,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 14,
+	},
+	besideAction: { paddingRight: 4 },
+	texts: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLingering } from '@/hooks/use-lingering';
+import { DURATION } from '@/lib/theme/motion';
+import { useIsShortScreen } from './app-size';
+import { SHEET_HANDLE_HEIGHT, SheetFrame, type OverlayProps } from './sheet-frame';
+
+interface PanelSheetProps extends OverlayProps {
+	/** What a screen reader calls the sheet. */
+	readonly label: string;
+	/** How much of the screen behind stays in view. A small phone gives the sheet all of it. */
+	readonly peek?: number;
+	readonly children: ReactNode;
+}
+
+const FULL_HEIGHT = ['100%'];
+
+/**
+ * A tall sheet whose children fill it, with their own header, footer and plain scrolling lists.
+ * It stays mounted while closed, so that it opens at once, and it clears the keyboard.
+ */
+export function PanelSheet({
+	open,
+	onClose,
+	label,
+	peek = 48,
+	children,
+}: PanelSheetProps): ReactNode {
+	const { top, bottom } = useSafeAreaInsets();
+	const topInset = top + (useIsShortScreen() ? 8 : peek);
+	const shown = useLingering(open, DURATION.long);
+	const [firstIndex] = useState(open ? 0 : -1);
+	return (
+		<Portal>
+			<SheetFrame
+				open={open}
+				onClose={onClose}
+				label={label}
+				index={firstIndex}
+				topInset={topInset}
+				snapPoints={FULL_HEIGHT}
+				enableDynamicSizing={false}
+				enableContentPanningGesture={false}
+			>
+				<KeyboardAvoidingView
+					behavior="padding"
+					keyboardVerticalOffset={topInset + SHEET_HANDLE_HEIGHT}
+					style={shown ? styles.fill : styles.hidden}
+				>
+					<View style={[styles.fill, { marginBottom: bottom }]}>{children}</View>
+				</KeyboardAvoidingView>
+			</SheetFrame>
+		</Portal>
+	);
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });

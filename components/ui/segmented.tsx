@@ -1,0 +1,102 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/theme';
+import { InstantTouchable } from './instant-touchable';
+import { Text } from './text';
+
+interface SegmentedProps<T> {
+	/** What a screen reader calls the whole control. */
+	readonly label: string;
+	readonly options: readonly { readonly value: T; readonly label: string }[];
+	readonly value: T;
+	readonly onChange: (value: T) => void;
+	/** For more options than fit: it scrolls from edge to edge and brings its own gutters. */
+	readonly scrollable?: boolean;
+}
+
+const PEEK_AT_EARLIER = 96;
+
+export function Segmented<T extends string | number>({
+	label,
+	options,
+	value,
+	onChange,
+	scrollable,
+}: SegmentedProps<T>): ReactNode {
+	const styles = useStyles();
+	const scroller = useRef<ScrollView>(null);
+	const reveal = ({ nativeEvent }: LayoutChangeEvent): void =>
+		scroller.current?.scrollTo({
+			x: Math.max(0, nativeEvent.layout.x - PEEK_AT_EARLIER),
+			animated: false,
+		});
+
+	const segments = (
+		<View role="tablist" aria-label={label} style={styles.frame}>
+			{options.map((option, index) => {
+				const chosen = option.value === value;
+				return (
+					<InstantTouchable
+						key={option.value}
+						role="tab"
+						aria-label={option.label}
+						aria-selected={chosen}
+						onPress={() => onChange(option.value)}
+						onLayout={scrollable && chosen ? reveal : undefined}
+						style={[
+							styles.segment,
+							scrollable && styles.roomy,
+							index > 0 && styles.divided,
+							chosen && styles.chosen,
+						]}
+					>
+						<Text
+							variant="titleSmall"
+							color={chosen ? 'onSecondaryContainer' : 'onSurface'}
+							numberOfLines={1}
+						>
+							{option.label}
+						</Text>
+					</InstantTouchable>
+				);
+			})}
+		</View>
+	);
+
+	if (!scrollable) return segments;
+	return (
+		<ScrollView
+			ref={scroller}
+			horizontal
+			style={styles.scroller}
+			contentContainerStyle={styles.gutters}
+		>
+			{segments}
+		</ScrollView>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	frame: {
+		flexDirection: 'row',
+		borderWidth: 1,
+		borderColor: colors.outline,
+		borderRadius: RADIUS.full,
+		overflow: 'hidden',
+	},
+	segment: {
+		flexGrow: 1,
+		flexShrink: 1,
+		minWidth: TOUCH_TARGET,
+		minHeight: TOUCH_TARGET,
+		paddingHorizontal: 2,
+		alignItems: 'center',
+		justifyContent: 'center',
+	},
+	roomy: { paddingHorizontal: 18 },
+	divided: { borderLeftWidth: 1, borderColor: colors.outline },
+	chosen: { backgroundColor: colors.secondaryContainer },
+	scroller: { flexGrow: 0, flexShrink: 0 },
+	gutters: { paddingHorizontal: GUTTER },
+}));

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import Animated from 'react-native-reanimated';
+import { useFadeIn } from '@/lib/theme/motion';
+import { themedStyles } from '@/lib/theme/theme';
+
+const OUTSET = 3;
+
+/** Rings its parent, whose corners have this radius, without moving anything. */
+export function SelectionRing({ radius }: { readonly radius: number }): ReactNode {
+	return (
+		<Animated.View style={[useStyles().ring, { borderRadius: radius + OUTSET }, useFadeIn()]} />
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	ring: {
+		position: 'absolute',
+		inset: -OUTSET,
+		borderWidth: 2,
+		borderColor: colors.primary,
+		pointerEvents: 'none',
+	},
+}));

@@ -1,0 +1,111 @@
+import BottomSheet, {
+	BottomSheetBackdrop,
+	type BottomSheetBackdropProps,
+	type BottomSheetBackgroundProps,
+	type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackPress } from '@/hooks/use-back-press';
+import { MOTION, SCRIM_OPACITY } from '@/lib/theme/motion';
+import { RADIUS } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/theme';
+
+export const SHEET_HANDLE_HEIGHT = 20;
+
+export interface OverlayProps {
+	readonly open: boolean;
+	readonly onClose: () => void;
+}
+
+interface SheetFrameProps extends OverlayProps, Omit<BottomSheetProps, 'onClose'> {
+	readonly label: string;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+	return (
+		<BottomSheetBackdrop
+			{...props}
+			appearsOnIndex={0}
+			disappearsOnIndex={-1}
+			opacity={SCRIM_OPACITY}
+			accessibilityLabel="Close sheet"
+			accessibilityHint="Returns to the screen behind"
+		/>
+	);
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+	return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+	const styles = useStyles();
+	return (
+		<View style={styles.handle}>
+			<View style={styles.grip} />
+		</View>
+	);
+}
+
+/** What every sheet shares: its look, its motion and the ways of closing it. */
+export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps): ReactNode {
+	const styles = useStyles();
+	const sheet = useRef<BottomSheet>(null);
+	const { top } = useSafeAreaInsets();
+
+	useBackPress(open, onClose);
+	useEffect(() => {
+		if (!open) return sheet.current?.close(MOTION.exit);
+		sheet.current?.snapToIndex(0);
+		Keyboard.dismiss();
+		return () => Keyboard.dismiss();
+	}, [open]);
+
+	return (
+		<View
+			role="dialog"
+			aria-label={label}
+			aria-modal={open}
+			aria-hidden={!open}
+			onAccessibilityEscape={onClose}
+			style={[StyleSheet.absoluteFill, styles.frame, !open && styles.closed]}
+		>
+			<BottomSheet
+				ref={sheet}
+				accessible={false}
+				accessibilityRole={null}
+				accessibilityLabel={null}
+				topInset={top + 8}
+				animationConfigs={MOTION.enter}
+				enablePanDownToClose
+				enableOverDrag={false}
+				overDragResistanceFactor={0}
+				backdropComponent={Backdrop}
+				backgroundComponent={Background}
+				handleComponent={Handle}
+				onAnimate={(_from, to) => open && to === -1 && onClose()}
+				onClose={() => open && onClose()}
+				{...props}
+			/>
+		</View>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	frame: { overflow: 'hidden' },
+	closed: { pointerEvents: 'none' },
+	background: {
+		backgroundColor: colors.surfaceContainer,
+		borderTopLeftRadius: RADIUS.extraLarge,
+		borderTopRightRadius: RADIUS.extraLarge,
+	},
+	handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+	grip: {
+		width: 36,
+		height: 4,
+		borderRadius: RADIUS.full,
+		backgroundColor: colors.outlineVariant,
+	},
+}));

@@ -1,0 +1,72 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNotice } from '@/hooks/use-notice';
+import { useServices } from '@/hooks/use-services';
+import { useFadeIn } from '@/lib/theme/motion';
+import { GUTTER, RADIUS } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/theme';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const SHOWN_MS = 5000;
+const ABOVE_BOTTOM_BUTTONS = 88;
+
+/** Shows the current notice. Touches pass through it, so it never stands in the way of playing. */
+export function Toast(): ReactNode {
+	const styles = useStyles();
+	const { bottom } = useSafeAreaInsets();
+	const { notices } = useServices();
+	const notice = useNotice();
+	const fadeIn = useFadeIn();
+
+	useEffect(() => {
+		if (!notice) return;
+		AccessibilityInfo.announceForAccessibility(notice.message);
+		const timer = setTimeout(notices.dismiss, SHOWN_MS);
+		return () => clearTimeout(timer);
+	}, [notice, notices]);
+
+	if (!notice) return null;
+	const { message, action } = notice;
+	return (
+		<View style={[styles.place, { bottom: bottom + ABOVE_BOTTOM_BUTTONS }]}>
+			<View style={styles.message}>
+				<Animated.View style={fadeIn}>
+					<Text role="status" color="inverseOnSurface">
+						{message}
+					</Text>
+				</Animated.View>
+			</View>
+			{action && (
+				<Touchable
+					style={styles.action}
+					onPress={() => {
+						notices.dismiss();
+						action.run();
+					}}
+				>
+					<Text variant="labelLarge" color="inversePrimary">
+						{action.label}
+					</Text>
+				</Touchable>
+			)}
+		</View>
+	);
+}
+
+const useStyles = themedStyles(({ colors, shadow }) => ({
+	place: {
+		position: 'absolute',
+		left: GUTTER,
+		right: GUTTER,
+		flexDirection: 'row',
+		borderRadius: RADIUS.medium,
+		backgroundColor: colors.inverseSurface,
+		boxShadow: shadow,
+		pointerEvents: 'box-none',
+	},
+	message: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: 14, pointerEvents: 'none' },
+	action: { paddingHorizontal: GUTTER, justifyContent: 'center', borderRadius: RADIUS.medium },
+}));

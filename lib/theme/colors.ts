@@ -1,0 +1,108 @@
+import { argbFromHex, Hct, hexFromArgb, TonalPalette } from '@material/material-color-utilities';
+import type { Accent } from '@domain/song/settings';
+import type { Role } from '@domain/theory/role';
+
+const ACCENT_SEEDS: Readonly<Record<Accent, string>> = {
+	blue: '#1F5FD6',
+	teal: '#00838F',
+	green: '#3B7D23',
+	amber: '#B26A00',
+	rose: '#C2356B',
+	violet: '#6F43C0',
+};
+
+const ROLE_SEEDS: Readonly<Record<Role, string>> = {
+	home: '#00AE94',
+	away: '#C99100',
+	pull: '#F07672',
+	outside: '#B983E0',
+};
+
+export interface RoleColors {
+	/** A tile's ground. */
+	readonly container: string;
+	/** The chord symbol on that ground. */
+	readonly text: string;
+	/** Small print on that ground. */
+	readonly subtext: string;
+	/** Bars, outlines and lit keys. */
+	readonly solid: string;
+	/** A tinted white piano key and a tinted black one, the same in light and dark. */
+	readonly whiteKey: string;
+	readonly blackKey: string;
+}
+
+/** Picks a hue's tone for the light theme or for the dark one. */
+type Tones = (light: number, dark: number) => string;
+
+function tonesOf(seed: string, chroma: number, isDark: boolean): Tones {
+	const palette = TonalPalette.fromHueAndChroma(Hct.fromInt(argbFromHex(seed)).hue, chroma);
+	return (light, dark) => hexFromArgb(palette.tone(isDark ? dark : light));
+}
+
+const SCHEME = {
+	primary: ['primary', 40, 80],
+	onPrimary: ['primary', 100, 20],
+	primaryContainer: ['primary', 90, 30],
+	onPrimaryContainer: ['primary', 10, 90],
+	inversePrimary: ['primary', 80, 40],
+	secondaryContainer: ['secondary', 90, 30],
+	onSecondaryContainer: ['secondary', 10, 90],
+	background: ['neutral', 98, 6],
+	surfaceContainer: ['neutral', 94, 12],
+	surfaceContainerHigh: ['neutral', 92, 17],
+	surfaceContainerHighest: ['neutral', 89, 22],
+	/** Cards and trays that stand on a sheet. */
+	surfaceRaised: ['neutral', 100, 20],
+	onSurface: ['neutral', 10, 90],
+	inverseSurface: ['neutral', 20, 90],
+	inverseOnSurface: ['neutral', 95, 20],
+	onSurfaceVariant: ['variant', 30, 80],
+	outline: ['variant', 50, 60],
+	outlineVariant: ['variant', 80, 32],
+	error: ['error', 40, 80],
+	onError: ['error', 100, 20],
+	errorContainer: ['error', 90, 30],
+	onErrorContainer: ['error', 10, 90],
+	scrim: ['neutral', 0, 0],
+	whiteKey: ['neutral', 100, 96],
+	whiteKeyDimmed: ['neutral', 84, 66],
+	onWhiteKey: ['neutral', 10, 10],
+	blackKey: ['variant', 17, 14],
+	blackKeyDimmed: ['variant', 56, 38],
+	onBlackKey: ['neutral', 100, 100],
+} as const;
+
+export type ColorName = keyof typeof SCHEME;
+export type Colors = Readonly<Record<ColorName, string>>;
+
+export function colorsOf(accent: Accent, isDark: boolean): Colors {
+	const seed = ACCENT_SEEDS[accent];
+	const palettes = {
+		primary: tonesOf(seed, isDark ? 36 : 50, isDark),
+		secondary: tonesOf(seed, 16, isDark),
+		neutral: tonesOf(seed, 4, isDark),
+		variant: tonesOf(seed, 8, isDark),
+		error: tonesOf('#BA1A1A', 84, isDark),
+	};
+	const entries = Object.entries(SCHEME).map(([name, [palette, light, dark]]) => [
+		name,
+		palettes[palette](light, dark),
+	]);
+	return Object.fromEntries(entries) as Colors;
+}
+
+/** Colour means harmony, so these never follow the accent. */
+export function roleColorsOf(role: Role, isDark: boolean): RoleColors {
+	const seed = ROLE_SEEDS[role];
+	const soft = tonesOf(seed, role === 'home' ? 24 : 30, isDark);
+	const vivid = tonesOf(seed, 52, isDark);
+	return {
+		container: (isDark ? tonesOf(seed, 16, isDark) : soft)(90, 23),
+		text: vivid(12, 84),
+		subtext: vivid(30, 78),
+		solid: vivid(64, 72),
+		whiteKey: soft(89, 87),
+		blackKey: vivid(38, 38),
+	};
+}

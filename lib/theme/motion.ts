@@ -1,0 +1,24 @@
+import { Easing, useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+
+export const DURATION = { short: 100, medium: 200, long: 300 } as const;
+
+/** Material 3 timings for Reanimated, which skips them when the system asks for reduced motion. */
+export const MOTION = {
+	enter: { duration: DURATION.long, easing: Easing.bezier(0.05, 0.7, 0.1, 1) },
+	exit: { duration: DURATION.medium, easing: Easing.bezier(0.3, 0, 0.8, 0.15) },
+} as const;
+
+const FADE_IN: CSSAnimationProperties = {
+	animationName: { from: { opacity: 0 } },
+	animationDuration: DURATION.medium,
+	animationTimingFunction: 'ease-out',
+};
+
+/** A style that fades an `Animated.View` in as it mounts. */
+export function useFadeIn(): CSSAnimationProperties | null {
+	return useReducedMotion() ? null : FADE_IN;
+}
+
+export const PRESSED_OPACITY = 0.7;
+export const DISABLED_OPACITY = 0.38;
+export const SCRIM_OPACITY = 0.5;

@@ -1,0 +1,48 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { DEFAULT_SETTINGS, type Accent } from '@domain/song/settings';
+import type { Role } from '@domain/theory/role';
+import { colorsOf, roleColorsOf, type Colors, type RoleColors } from './colors';
+
+export interface Theme {
+	readonly isDark: boolean;
+	readonly colors: Colors;
+	readonly roles: Readonly<Record<Role, RoleColors>>;
+	/** The `boxShadow` of whatever floats over a screen. */
+	readonly shadow: string;
+}
+
+export function createTheme(accent: Accent, isDark: boolean): Theme {
+	return {
+		isDark,
+		colors: colorsOf(accent, isDark),
+		roles: {
+			home: roleColorsOf('home', isDark),
+			away: roleColorsOf('away', isDark),
+			pull: roleColorsOf('pull', isDark),
+			outside: roleColorsOf('outside', isDark),
+		},
+		shadow: `0 2px 8px rgba(0, 0, 0, ${isDark ? 0.5 : 0.18})`,
+	};
+}
+
+export const ThemeContext = createContext(createTheme(DEFAULT_SETTINGS.accent, false));
+
+export function useTheme(): Theme {
+	return useContext(ThemeContext);
+}
+
+/** Makes a hook for a style sheet that is built once for each theme. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
+	build: (theme: Theme) => T,
+): () => T {
+	const sheets = new WeakMap<Theme, T>();
+	const sheetFor = (theme: Theme): T => {
+		const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
+		sheets.set(theme, sheet);
+		return sheet;
+	};
+	return function useStyles(): T {
+		return sheetFor(useTheme());
+	};
+}
