@@ -11,6 +11,8 @@ export interface Device {
 	keepAwake(awake: boolean): void;
 	/** The app left the foreground, and may be ended without further notice. */
 	onBackground(listener: () => void): void;
+	/** The newest taker gets Android's back button or Escape, until it calls the returned function. */
+	takeBackPress(listener: () => void): () => void;
 	/** Calls back every 25 ms and on every frame, until the returned function is called. */
 	startTicking(tick: () => void): () => void;
 }

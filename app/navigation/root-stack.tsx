@@ -1,0 +1,52 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { useTheme } from '@/lib/theme/theme';
+import { AboutScreen } from '../screens/about-screen';
+import { BuildSongScreen } from '../screens/build-song-screen';
+import { EarharmonyScreen } from '../screens/earharmony-screen';
+import { EditorScreen } from '../screens/editor-screen';
+import { ExportScreen } from '../screens/export-screen';
+import { NewSongScreen } from '../screens/new-song-screen';
+import { ProgressionsScreen } from '../screens/progressions-screen';
+import { RecordScreen } from '../screens/record-screen';
+import { SettingsScreen } from '../screens/settings-screen';
+import { SongListScreen } from '../screens/song-list-screen';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const DOCUMENT_TITLE = { formatter: (): string => 'Chordlark' };
+
+// A finger that drags a loop handle or slides along the keys must not swipe the screen away.
+const NO_SWIPE_BACK = { gestureEnabled: false };
+
+export function RootStack(): ReactNode {
+	const { isDark, colors } = useTheme();
+	const theme = useMemo(
+		() => ({
+			...DefaultTheme,
+			dark: isDark,
+			colors: { ...DefaultTheme.colors, background: colors.background },
+		}),
+		[isDark, colors],
+	);
+	return (
+		<NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+			<Stack.Navigator
+				screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+			>
+				<Stack.Screen name="SongList" component={SongListScreen} />
+				<Stack.Screen name="NewSong" component={NewSongScreen} />
+				<Stack.Screen name="BuildSong" component={BuildSongScreen} />
+				<Stack.Screen name="Progressions" component={ProgressionsScreen} />
+				<Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
+				<Stack.Screen name="Earharmony" component={EarharmonyScreen} />
+				<Stack.Screen name="Record" component={RecordScreen} options={NO_SWIPE_BACK} />
+				<Stack.Screen name="Export" component={ExportScreen} />
+				<Stack.Screen name="Settings" component={SettingsScreen} />
+				<Stack.Screen name="About" component={AboutScreen} />
+			</Stack.Navigator>
+		</NavigationContainer>
+	);
+}

@@ -1,0 +1,18 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+type RouteName =
+	| 'SongList'
+	| 'NewSong'
+	| 'BuildSong'
+	| 'Progressions'
+	| 'Editor'
+	| 'Earharmony'
+	| 'Record'
+	| 'Export'
+	| 'Settings'
+	| 'About';
+
+/** No route takes parameters: the song that a screen works on is the editor's open one. */
+export type Routes = Record<RouteName, undefined>;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>;

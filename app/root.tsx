@@ -1,0 +1,39 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ServicesContext } from '@/hooks/use-services';
+import { FONT_FILES } from '@/lib/theme/typography';
+import { createServices, type Services } from '@application/create-services';
+import { createSampledEngine } from '@infrastructure/audio/sampled-engine';
+import { createDevice } from '@infrastructure/device/device';
+import { createFileSharer } from '@infrastructure/files/file-sharer';
+import { createAsyncStorage } from '@infrastructure/storage/async-storage';
+import { Shell } from './shell';
+
+function createRealServices(): Services {
+	return createServices({
+		engine: createSampledEngine(),
+		storage: createAsyncStorage(),
+		files: createFileSharer(),
+		device: createDevice(),
+	});
+}
+
+/** Builds the services, and holds the splash screen until the font and the chosen theme are in. */
+export function Root(): ReactNode {
+	const [services] = useState(createRealServices);
+	const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+	const [settingsLoaded, setSettingsLoaded] = useState(false);
+	const ready = settingsLoaded && (fontsLoaded || fontError !== null);
+
+	useEffect(() => {
+		void services.settings.load().then(() => setSettingsLoaded(true));
+		void services.library.load();
+	}, [services]);
+
+	useEffect(() => {
+		if (ready) hideSplash();
+	}, [ready]);
+
+	return <ServicesContext value={services}>{ready && <Shell />}</ServicesContext>;
+}

@@ -1,0 +1,55 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { RecoveryBoundary } from '@/components/recovery/recovery-boundary';
+import { Toast } from '@/components/ui/toast';
+import { useSetting } from '@/hooks/use-settings';
+import { MAX_APP_WIDTH } from '@/lib/theme/shapes';
+import { themedStyles, useTheme } from '@/lib/theme/theme';
+import { ThemeProvider } from '@/lib/theme/theme-provider';
+import { RootStack } from './navigation/root-stack';
+
+function Column(): ReactNode {
+	const styles = useStyles();
+	const { isDark, colors } = useTheme();
+	useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
+	return (
+		<GestureHandlerRootView style={styles.window}>
+			<StatusBar style={isDark ? 'light' : 'dark'} />
+			<View role="main" style={styles.column}>
+				<RecoveryBoundary>
+					<Portal.Host>
+						<RootStack />
+					</Portal.Host>
+				</RecoveryBoundary>
+				<Toast />
+			</View>
+		</GestureHandlerRootView>
+	);
+}
+
+/** The themed column that holds the screens, the sheets over them and the toast over all. */
+export function Shell(): ReactNode {
+	return (
+		<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+			<ThemeProvider mode={useSetting('theme')} accent={useSetting('accent')}>
+				<Column />
+			</ThemeProvider>
+		</SafeAreaProvider>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	window: { flex: 1, alignItems: 'center', backgroundColor: colors.surfaceContainerHighest },
+	column: {
+		flex: 1,
+		width: '100%',
+		maxWidth: MAX_APP_WIDTH,
+		overflow: 'hidden',
+		backgroundColor: colors.background,
+	},
+}));

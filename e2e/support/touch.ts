@@ -1,0 +1,48 @@
+import type { Locator, Page } from '@playwright/test';
+
+export interface Point {
+	x: number;
+	y: number;
+	id?: number;
+}
+
+export async function centreOf(target: Locator): Promise<Point> {
+	await target.scrollIntoViewIfNeeded();
+	const box = (await target.boundingBox())!;
+	return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Real touch events. Each call takes all the fingers that it concerns. */
+export async function fingers(page: Page) {
+	const client = await page.context().newCDPSession(page);
+	const send =
+		(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel') =>
+		(...touchPoints: Point[]) =>
+			client.send('Input.dispatchTouchEvent', { type, touchPoints });
+	return {
+		down: send('touchStart'),
+		move: send('touchMove'),
+		up: send('touchEnd'),
+		cancel: send('touchCancel'),
+	};
+}
+
+export async function drag(page: Page, from: Point, to: Point, steps = 12) {
+	const touch = await fingers(page);
+	await touch.down(from);
+	for (let step = 1; step <= steps; step++) {
+		const share = step / steps;
+		await touch.move({
+			x: from.x + (to.x - from.x) * share,
+			y: from.y + (to.y - from.y) * share,
+		});
+	}
+	await touch.up();
+}
+
+export async function longPress(target: Locator) {
+	const touch = await fingers(target.page());
+	await touch.down(await centreOf(target));
+	await target.page().waitForTimeout(800);
+	await touch.up();
+}

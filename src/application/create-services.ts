@@ -1,0 +1,48 @@
+import { createEditor, type Editor } from './editor';
+import { createExporter, type Exporter } from './exporter';
+import { createLibrary, type Library } from './library/library';
+import { createLiveKeys, type LiveKeys } from './live-keys';
+import { createNotices, type Notices } from './notices';
+import { createPlayback, type Playback } from './playback';
+import type { AudioEngine } from './ports/audio-engine';
+import type { Device } from './ports/device';
+import type { FileSharer } from './ports/file-sharer';
+import type { KeyValueStorage } from './ports/key-value-storage';
+import { createRecorder, type Recorder } from './recorder';
+import { createSettings, type SettingsService } from './settings';
+import { createTransport, type Transport } from './transport/transport';
+
+export interface Adapters {
+	readonly engine: AudioEngine;
+	readonly storage: KeyValueStorage;
+	readonly files: FileSharer;
+	readonly device: Device;
+}
+
+export interface Services {
+	readonly device: Device;
+	readonly notices: Notices;
+	readonly settings: SettingsService;
+	readonly editor: Editor;
+	readonly library: Library;
+	readonly transport: Transport;
+	readonly playback: Playback;
+	readonly liveKeys: LiveKeys;
+	readonly recorder: Recorder;
+	readonly exporter: Exporter;
+}
+
+/** Builds the whole app behind the screens, on real adapters or on stand-ins. */
+export function createServices(adapters: Adapters): Services {
+	const { device } = adapters;
+	const notices = createNotices();
+	const settings = createSettings({ ...adapters, notices });
+	const editor = createEditor({ device, notices });
+	const core = { device, notices, settings, editor };
+	const library = createLibrary({ ...adapters, ...core });
+	const transport = createTransport({ ...adapters, ...core });
+	const needs = { ...adapters, ...core, library, transport };
+	const players = { playback: createPlayback(needs), liveKeys: createLiveKeys(needs) };
+	const recorder = createRecorder({ ...needs, ...players });
+	return { ...core, ...players, library, transport, recorder, exporter: createExporter(needs) };
+}
