@@ -75,12 +75,17 @@ export function bandPatterns(band: Band): Pattern[] {
 	return PARTS.flatMap((part) => band[part] ?? []).map(patternById);
 }
 
+/** The genre of a band's first part that is on. */
+export function leadingGenre(band: Band): Genre {
+	return bandPatterns(band).map(genreOf)[0] ?? GENRES[0];
+}
+
 export function describeBand(band: Band): BandDescription {
 	const patterns = bandPatterns(band);
 	if (patterns.length === 0) return { title: 'No band', detail: 'Every part is off' };
 	const isMixed = patterns.some((pattern) => pattern.genre !== patterns[0].genre);
 	return {
-		title: isMixed ? 'Mixed band' : genreOf(patterns[0]).name,
+		title: isMixed ? 'Mixed band' : leadingGenre(band).name,
 		detail: patterns.map((pattern) => pattern.name).join(' · '),
 	};
 }

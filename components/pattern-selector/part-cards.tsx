@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { InstantTouchable } from '@/components/ui/instant-touchable';
+import { Text } from '@/components/ui/text';
+import { RADIUS } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/theme';
+import { genreOf, patternById } from '@domain/accompaniment/pattern-library';
+import { PARTS, type Band, type Part } from '@domain/song/song';
+import { PART_LOOKS } from './parts';
+
+interface PartCardsProps {
+	/** A part is left out where it changes within the bars. */
+	readonly band: Partial<Band>;
+	readonly shownPart: Part;
+	readonly onShow: (part: Part) => void;
+}
+
+function playing(patternId: string | null | undefined): { name: string; genre?: string } {
+	if (patternId === undefined) return { name: 'Varies' };
+	if (patternId === null) return { name: 'Off' };
+	const pattern = patternById(patternId);
+	return { name: pattern.name, genre: genreOf(pattern).name };
+}
+
+/** What each part plays. The chosen card's patterns are listed below. */
+export function PartCards({ band, shownPart, onShow }: PartCardsProps): ReactNode {
+	const styles = useStyles();
+	return (
+		<View role="tablist" aria-label="Part" style={styles.cards}>
+			{PARTS.map((part) => {
+				const { title, icon } = PART_LOOKS[part];
+				const { name, genre } = playing(band[part]);
+				return (
+					<InstantTouchable
+						key={part}
+						role="tab"
+						aria-selected={part === shownPart}
+						aria-label={[title, name, genre].filter(Boolean).join(', ')}
+						onPress={() => onShow(part)}
+						style={[styles.card, part === shownPart && styles.shown]}
+					>
+						<View style={styles.top}>
+							<Icon icon={icon} size={20} />
+							<Text
+								variant="labelSmall"
+								color="primary"
+								numberOfLines={1}
+								style={styles.genre}
+							>
+								{genre}
+							</Text>
+						</View>
+						<Text variant="titleSmall" numberOfLines={1}>
+							{title}
+						</Text>
+						<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+							{name}
+						</Text>
+					</InstantTouchable>
+				);
+			})}
+		</View>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	cards: { flexDirection: 'row', gap: 6 },
+	card: {
+		flex: 1,
+		padding: 8,
+		borderRadius: RADIUS.large,
+		borderWidth: 2,
+		borderColor: colors.surfaceRaised,
+		backgroundColor: colors.surfaceRaised,
+	},
+	shown: { borderColor: colors.primary },
+	top: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingBottom: 2 },
+	genre: { flex: 1, textAlign: 'right' },
+}));

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { steadyParts } from '@domain/accompaniment/band-sections';
+import { leadingGenre, type Genre } from '@domain/accompaniment/pattern-library';
+import { bandAt, setBand } from '@domain/song/band-edits';
+import type { Band, BarRange, Part, Song } from '@domain/song/song';
+import { useBandPreview } from './use-band-preview';
+import { useEditorState } from './use-editor';
+import { useServices } from './use-services';
+
+/** What the user has touched since the sheet opened. The song supplies the rest. */
+interface Draft {
+	readonly chosen: Partial<Band>;
+	readonly part: Part;
+	readonly genre?: Genre;
+	readonly bars?: BarRange;
+}
+
+export interface PatternSelection {
+	readonly song: Song;
+	readonly bars: BarRange;
+	/** The band of those bars once applied. A part that would still vary in them is left out. */
+	readonly band: Partial<Band>;
+	/** The genre and the part whose patterns are listed. */
+	readonly genre: Genre;
+	readonly part: Part;
+	readonly showGenre: (genre: Genre) => void;
+	readonly showPart: (part: Part) => void;
+	readonly setBars: (bars: BarRange) => void;
+	readonly choose: (patterns: Partial<Band>) => void;
+	readonly togglePreview: () => void;
+	/** Writes the chosen parts, and only those, as one undo step. */
+	readonly apply: () => void;
+}
+
+const UNTOUCHED: Draft = { chosen: {}, part: 'drums' };
+
+/** Null while the sheet is closed, so that it costs an edit nothing. */
+export function usePatternSelector(open: boolean): PatternSelection | null {
+	const { editor } = useServices();
+	const song = useEditorState((state) => (open ? state.song : null));
+	const preview = useBandPreview(open);
+	const [draft, setDraft] = useState(UNTOUCHED);
+	if (!song && draft !== UNTOUCHED) setDraft(UNTOUCHED);
+	if (!song) return null;
+
+	const bars = draft.bars ?? { fromBar: 0, toBar: song.bars };
+	const change = (changes: Partial<Draft>): void => setDraft((last) => ({ ...last, ...changes }));
+
+	return {
+		song,
+		bars,
+		band: { ...steadyParts(song, bars), ...draft.chosen },
+		genre: draft.genre ?? leadingGenre(bandAt(song, bars.fromBar)),
+		part: draft.part,
+		showGenre: (genre) => change({ genre }),
+		showPart: (part) => change({ part }),
+		setBars: (next) => {
+			preview.follow(song, next.fromBar, draft.chosen);
+			change({ bars: next });
+		},
+		choose: (patterns) => {
+			const chosen = { ...draft.chosen, ...patterns };
+			preview.hear(song, bars.fromBar, chosen);
+			change({ chosen });
+		},
+		togglePreview: () => preview.toggle(song, bars.fromBar, draft.chosen),
+		apply: () => editor.apply((current, newId) => setBand(current, bars, draft.chosen, newId)),
+	};
+}
