@@ -1,6 +1,6 @@
 const ACCENTS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['`\u2018\u2019]/g;
-const SEPARATORS = /[\s!"&(),./:;?[\]_|\u00b7\u2010-\u2027-]+/;
+const SEPARATORS = /[\s!"(),./:;?[\]_|\u00b7\u2010-\u2027-]+/;
 
 function fold(text: string): string {
 	return text
@@ -8,6 +8,7 @@ function fold(text: string): string {
 		.replace(ACCENTS, '')
 		.replace(/♭/g, 'b')
 		.replace(/♯/g, '#')
+		.replace(/&/g, 'and')
 		.toLowerCase();
 }
 

@@ -1,0 +1,16 @@
+import { success, type Result } from '@domain/result';
+import { progressionChart, progressionKey } from '@domain/song/progression';
+import { PROGRESSIONS } from '@domain/song/progression-library';
+import { chartAnswer } from '../probe-format';
+
+export function answer(): Result<object> {
+	return success({
+		progressions: PROGRESSIONS.map((progression) => ({
+			id: progression.id,
+			name: progression.name,
+			style: progression.style,
+			timeSig: progression.timeSig,
+			chords: chartAnswer(progressionChart(progression), progressionKey(progression)),
+		})),
+	});
+}
