@@ -18,9 +18,9 @@ export interface CatalogueEntry {
 export const CATALOGUE_SIZE = 12 * QUALITIES.length;
 const MAX_COMPLETIONS = 11;
 
-/** The twelve notes, from the tonic up. */
-export function chromaticNotes(key: Key): PitchClass[] {
-	return range(0, 12).map((step) => (key.root + step) % 12);
+/** The twelve notes, from a key's tonic or a chord's root up. */
+export function chromaticNotes({ root }: Key | Chord): PitchClass[] {
+	return range(0, 12).map((step) => (root + step) % 12);
 }
 
 /** One row of the free grid. */

@@ -13,7 +13,7 @@ import { quoted } from './typed-text';
 
 const EIGHTH: Beats = 0.5;
 /** More than the longest song needs with a long symbol on every eighth note. */
-const MAX_TEXT_LENGTH = 32_000;
+export const MAX_CHART_LENGTH = 32_000;
 
 /**
  * Reads typed chords into bars: "C G Am F" is a bar each, and "Dm7 G7 | C" shares the first.
@@ -27,7 +27,7 @@ export function readChart(
 	firstBarBeats: Beats = METERS[timeSig].barBeats,
 ): Reading<ChartEntry[]> {
 	const room = `There is room for ${counted(maxBars, 'bar')}.`;
-	if (text.length > MAX_TEXT_LENGTH) return failure(`That text is too long. ${room}`);
+	if (text.length > MAX_CHART_LENGTH) return failure(`That text is too long. ${room}`);
 
 	const split = splitChart(text);
 	if (!split.ok) return split;

@@ -18,7 +18,7 @@ const LETTER_SYMBOL = /^([a-g](?:bb?|##?)?)(.*?)(?:\/([a-g](?:bb?|##?)?))?$/i;
 const DEGREE = '[b#]?(?:vii|vi|v|iv|iii|ii|i|[1-7])';
 const DEGREE_SYMBOL = new RegExp(`^(${DEGREE})(.*?)(?:/(?:(${DEGREE})|([a-g][b#]?)))?$`, 'i');
 /** A suffix that already says what the third is, so a lower-case numeral adds nothing to it. */
-const NAMES_ITS_THIRD = /^(m(?!a(?!dd))|-|dim|[°oø]|5$)/;
+const NAMES_ITS_THIRD = /^(m(?!a(?!dd))|-|dim|[°oø]|5$)|sus/;
 
 interface SymbolParts {
 	readonly root: PitchClass;

@@ -30,7 +30,8 @@ export function rootName(chord: Chord, key: Key): string {
 export function toneName(chord: Chord, interval: Semitones, key: Key): string {
 	const isDiminishedSeventh = interval === TONE.sixth && isDiminished(chord.quality);
 	const written = ALTERED_TONES.get(interval) ?? USUAL_INTERVALS[interval % 12];
-	return Note.transpose(rootName(chord, key), isDiminishedSeventh ? '7d' : written);
+	const name = Note.transpose(rootName(chord, key), isDiminishedSeventh ? '7d' : written);
+	return Note.accidentals(name).length > 2 ? Note.simplify(name) : name;
 }
 
 /** A bass from outside both the chord and the scale is spelled from the root: Am/G#, C/Bb. */

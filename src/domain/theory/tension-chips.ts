@@ -83,6 +83,11 @@ export function tensionChips(
 	return [...chips.filter((chip) => chip.inScale), ...chips.filter((chip) => !chip.inScale)];
 }
 
+/** A chord tone as its chip names it: 13 semitones is "b9". */
+export function toneLabel(interval: Semitones): string | null {
+	return CHIPS.find(([, tone]) => tone === interval)?.[0] ?? null;
+}
+
 function isSus(tone: Semitones): boolean {
 	return tone === TONE.second || tone === TONE.fourth;
 }

@@ -1,0 +1,137 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { success, type Result } from '@domain/result';
+import { growTo } from '@domain/song/bar-edits';
+import { blockAt, type Block } from '@domain/song/blocks';
+import { setChord, writeChart } from '@domain/song/chord-edits';
+import { temporaryId } from '@domain/song/create-song';
+import {
+	DEFAULT_VOICING_OCTAVE,
+	endOf,
+	MIN_CHORD_BEATS,
+	type NewId,
+	type Song,
+} from '@domain/song/song';
+import type { ChartEntry, Chord } from '@domain/theory/chord';
+import type { Beats } from '@domain/units';
+import type { Editor, SongEdit } from './editor';
+import type { Playback } from './playback';
+import type { Device } from './ports/device';
+
+/** The block that the Picker is on, and the chord being tried in it. */
+export interface PickerVisit {
+	/** The open song. Past its end, it has one more bar, which is real only once it is confirmed. */
+	readonly song: Song;
+	readonly block: Block;
+	/** The chord that was touched, which tensions and a bass note build on. */
+	readonly picked: Chord | null;
+	readonly chord: Chord | null;
+	readonly voicingOctave: number;
+}
+
+interface PickerState {
+	/** Outlasts `end`, so that a closing sheet has something to show. */
+	readonly visit: PickerVisit | null;
+}
+
+/** Tries chords in the selected block by ear. Only `confirm` and `fill` change the song. */
+export interface ChordPicker {
+	readonly store: StoreApi<PickerState>;
+	begin(): void;
+	end(): void;
+	pick(chord: Chord): void;
+	adjust(change: Partial<Pick<PickerVisit, 'chord' | 'voicingOctave'>>): void;
+	/** Sounds a chord without choosing it. */
+	hear(chord: Chord): void;
+	/** Writes the tried chord, or a typed one in its place. False if there was none to write. */
+	confirm(typed?: Chord): boolean;
+	/** Moves to the following block. False after the last bar that a song can have. */
+	advance(): boolean;
+	/** Writes a typed chart from the block on. */
+	fill(chart: readonly ChartEntry[]): boolean;
+}
+
+interface ChordPickerNeeds {
+	readonly editor: Pick<Editor, 'store' | 'apply' | 'selectBlock'>;
+	readonly playback: Pick<Playback, 'audition' | 'tryOut'>;
+	readonly device: Pick<Device, 'vibrate'>;
+}
+
+function withTriedChord(song: Song, visit: PickerVisit, newId: NewId): Result<Song> {
+	const { block, chord, voicingOctave } = visit;
+	const grown = growTo(song, endOf(block), newId);
+	if (!grown.ok || !chord) return grown;
+	return success(setChord(grown.value, block, { ...chord, voicingOctave }, newId));
+}
+
+export function createChordPicker({ editor, playback, device }: ChordPickerNeeds): ChordPicker {
+	const store = createStore<PickerState>(() => ({ visit: null }));
+
+	function goTo(song: Song, beat: Beats): void {
+		const block = blockAt(song, beat);
+		const { chord } = block;
+		const voicingOctave = chord?.voicingOctave ?? DEFAULT_VOICING_OCTAVE;
+		store.setState({ visit: { song, block, picked: chord, chord, voicingOctave } });
+	}
+
+	function sound({ block, chord, voicingOctave }: PickerVisit): void {
+		if (chord) playback.audition(block, { ...chord, voicingOctave });
+	}
+
+	function tryOut(change: Partial<PickerVisit>): void {
+		const { song } = editor.store.getState();
+		const { visit: before } = store.getState();
+		if (!song || !before) return;
+		const visit = { ...before, ...change };
+		sound(visit);
+		const tried = withTriedChord(song, visit, temporaryId);
+		playback.tryOut(tried.ok ? tried.value : null);
+		store.setState({ visit });
+	}
+
+	function write({ block }: PickerVisit, edit: SongEdit): boolean {
+		if (!editor.apply(edit)) return false;
+		editor.selectBlock(block.startBeat);
+		playback.tryOut(null);
+		device.vibrate('confirm');
+		return true;
+	}
+
+	return {
+		store,
+		begin: () => {
+			const { song, selectedBeat } = editor.store.getState();
+			if (song) goTo(song, selectedBeat ?? 0);
+		},
+		end: () => playback.tryOut(null),
+		pick: (chord) => tryOut({ picked: chord, chord }),
+		adjust: tryOut,
+		hear: (chord) => {
+			const { visit } = store.getState();
+			if (visit) sound({ ...visit, chord });
+		},
+		confirm: (typed) => {
+			const { visit } = store.getState();
+			const chord = typed ?? visit?.chord;
+			if (!visit || !chord) return false;
+			return write(visit, (song, newId) => withTriedChord(song, { ...visit, chord }, newId));
+		},
+		advance: () => {
+			const { song } = editor.store.getState();
+			const { visit } = store.getState();
+			if (!song || !visit) return false;
+			const beat = endOf(visit.block);
+			const grown = growTo(song, beat + MIN_CHORD_BEATS, temporaryId);
+			if (!grown.ok) return false;
+			if (grown.value === song) editor.selectBlock(beat);
+			goTo(grown.value, beat);
+			return true;
+		},
+		fill: (chart) => {
+			const { visit } = store.getState();
+			if (!visit) return false;
+			return write(visit, (song, newId) =>
+				writeChart(song, visit.block.startBeat, chart, newId),
+			);
+		},
+	};
+}
