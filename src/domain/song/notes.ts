@@ -1,5 +1,13 @@
 import type { Beats, Pitch } from '../units';
-import { endOf, songBeats, type MelodyNote, type Song, type Take } from './song';
+import { songBeats, type MelodyNote, type Song, type Take } from './song';
+import { snapToTick } from './ticks';
+
+function snapped(note: MelodyNote): MelodyNote {
+	const startBeat = snapToTick(note.startBeat);
+	const lengthBeats = snapToTick(note.lengthBeats);
+	const unchanged = startBeat === note.startBeat && lengthBeats === note.lengthBeats;
+	return unchanged ? note : { ...note, startBeat, lengthBeats };
+}
 
 function trimOverlaps(sorted: readonly MelodyNote[], endBeat: Beats): MelodyNote[] {
 	const nextStarts = new Map<Pitch, Beats>();
@@ -7,8 +15,9 @@ function trimOverlaps(sorted: readonly MelodyNote[], endBeat: Beats): MelodyNote
 	for (let index = sorted.length - 1; index >= 0; index--) {
 		const note = sorted[index];
 		const limit = nextStarts.get(note.pitch) ?? endBeat;
-		if (note.startBeat >= limit) continue;
-		kept.push(endOf(note) > limit ? { ...note, lengthBeats: limit - note.startBeat } : note);
+		const room = snapToTick(limit - note.startBeat);
+		if (Math.min(room, note.lengthBeats) <= 0) continue;
+		kept.push(note.lengthBeats > room ? { ...note, lengthBeats: room } : note);
 		nextStarts.set(note.pitch, note.startBeat);
 	}
 	return kept.reverse();
@@ -27,7 +36,7 @@ function recount(takes: readonly Take[], notes: readonly MelodyNote[]): Take[] {
  * next of its pitch (of two that start together the later in the list stays), and recounts takes.
  */
 export function withNotes(song: Song, notes: readonly MelodyNote[]): Song {
-	const sorted = [...notes].sort((a, b) => a.startBeat - b.startBeat);
+	const sorted = notes.map(snapped).sort((a, b) => a.startBeat - b.startBeat);
 	const kept = trimOverlaps(sorted, songBeats(song));
 	return { ...song, notes: kept, takes: recount(song.takes, kept) };
 }
