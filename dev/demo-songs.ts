@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Note } from 'tonal';
 import { genreBand } from '@domain/accompaniment/pattern-library';
 import { createSong, type SongDraft } from '@domain/song/create-song';
@@ -7,7 +8,6 @@ import type { Beats, Timestamp } from '@domain/units';
 import { seededRandom } from './seeded-random';
 import { withTake, type PlainNote } from './with-take';
 
-const MINUTE_MS = 60_000;
 const DAY_MINUTES = 24 * 60;
 const VELOCITY = 96;
 
@@ -135,7 +135,7 @@ export function demoSongs(now: Timestamp = Date.now()): Song[] {
 	return DEMOS.map(({ genre, minutesAgo, chords, melody, ...draft }) => {
 		const band = genreBand(genre, draft.timeSig);
 		const chart = wordsOf(chords, barBeats(draft)).map(chartEntry);
-		const editedAt = now - minutesAgo * MINUTE_MS;
+		const editedAt = now - minutesAgo * millisecondsInMinute;
 		const song = createSong({ ...draft, band, chart, loopOn: true }, newId, editedAt);
 		return withTake(song, melodyOf(wordsOf(melody, barBeats(draft))), newId);
 	});

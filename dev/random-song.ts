@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { genreBand, genresFor } from '@domain/accompaniment/pattern-library';
 import { range } from '@domain/numbers';
 import { createSong, type SongDraft } from '@domain/song/create-song';
@@ -10,7 +11,6 @@ import { seededRandom, type SeededRandom } from './seeded-random';
 import { withTake, type PlainNote } from './with-take';
 
 const FIRST_EDIT = Date.UTC(2025, 0, 1);
-const MINUTE_MS = 60_000;
 const MIDDLE_C = 60;
 const SIXTEENTH: Beats = 0.25;
 
@@ -56,6 +56,10 @@ export function randomSong({ seed, bars, notes = 0, ...given }: RandomSongOption
 		...given,
 	};
 	const chart = randomChart(keyOf(draft), bars, barBeats(draft), random);
-	const song = createSong({ ...draft, chart }, random.newId, FIRST_EDIT + seed * MINUTE_MS);
+	const song = createSong(
+		{ ...draft, chart },
+		random.newId,
+		FIRST_EDIT + seed * millisecondsInMinute,
+	);
 	return withTake(song, randomMelody(song, notes, random), random.newId);
 }

@@ -18,6 +18,8 @@ export interface Library {
 	create(draft: SongDraft): void;
 	/** Whether the song is now open in the editor. */
 	open(id: string): Promise<boolean>;
+	/** Saves now, without waiting for the autosave. */
+	save(): Promise<void>;
 	/** Closes the editor and saves at once. */
 	close(): Promise<void>;
 	rename(id: string, title: string): Promise<void>;
@@ -40,7 +42,7 @@ export function createLibrary({ storage, device, notices, editor }: LibraryNeeds
 	const verifiedIds = new Set<string>();
 	startAutosave({ editor, device, keep: shelf.keep, save: shelf.save });
 
-	function save(song: Song): Promise<void> {
+	function put(song: Song): Promise<void> {
 		shelf.keep(song);
 		return shelf.save();
 	}
@@ -48,10 +50,11 @@ export function createLibrary({ storage, device, notices, editor }: LibraryNeeds
 	return {
 		store: shelf.store,
 		load: shelf.load,
+		save: shelf.save,
 		create(draft) {
 			const song = createSong(draft, device.newId, device.now());
 			editor.open(song);
-			void save(song);
+			void put(song);
 		},
 		async open(id) {
 			const song = await shelf.get(id);
@@ -72,7 +75,7 @@ export function createLibrary({ storage, device, notices, editor }: LibraryNeeds
 			const renamed = renameSong(song, title);
 			if (!renamed.ok) notices.show(renamed.message);
 			else if (renamed.value !== song)
-				await save({ ...renamed.value, updatedAt: device.now() });
+				await put({ ...renamed.value, updatedAt: device.now() });
 		},
 		async duplicate(id) {
 			const song = await shelf.get(id);
@@ -80,7 +83,7 @@ export function createLibrary({ storage, device, notices, editor }: LibraryNeeds
 			const titles = shelf.store.getState().entries.map((entry) => entry.title);
 			const title = copyName(song.title, titles);
 			notices.show(`Added “${title}”`);
-			await save(duplicateSong(song, title, device.newId, device.now()));
+			await put(duplicateSong(song, title, device.newId, device.now()));
 		},
 		remove(id) {
 			shelf.discard(id);

@@ -1,3 +1,4 @@
+import { textMatcher } from '../search-text';
 import { sameChord, type Chord } from '../theory/chord';
 import type { Song } from './song';
 
@@ -48,4 +49,13 @@ export function withEntries(
 	return [...changed, ...entries.filter(({ id }) => !changedIds.has(id))].sort(
 		(a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? 1 : -1),
 	);
+}
+
+export function searchByTitle(
+	entries: readonly LibraryEntry[],
+	query: string,
+): readonly LibraryEntry[] {
+	if (query === '') return entries;
+	const matches = textMatcher(query);
+	return entries.filter(({ title }) => matches(title));
 }

@@ -63,7 +63,7 @@ describe('autosave', () => {
 	it('saves at once in the background, with any edit that going there makes', async () => {
 		const app = await editOldSong();
 		app.device.onBackground(() => app.changeTempo(150));
-		app.background();
+		app.device.goToBackground();
 		await wait(0);
 		expect(await app.storedTempo()).toBe(150);
 	});

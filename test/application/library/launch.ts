@@ -1,14 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, vi } from 'vitest';
-import { createEditor } from '@application/editor';
-import { createLibrary } from '@application/library/library';
-import { createNotices } from '@application/notices';
 import { defaultBand } from '@domain/accompaniment/pattern-library';
 import type { SongDraft } from '@domain/song/create-song';
 import { setTempo } from '@domain/song/tempo';
 import { randomSong } from '@/dev/random-song';
 import { storedEntries } from '@/dev/stored-entries';
 import { createMemoryStorage } from '../../stand-ins/memory-storage';
+import { createTestApp } from '../../support/test-app';
 
 export const OLD = randomSong({ seed: 1, bars: 4, notes: 8, title: 'Old', tempo: 90 });
 export const RECENT = randomSong({ seed: 2, bars: 8, notes: 12, title: 'Recent', tempo: 90 });
@@ -32,27 +29,15 @@ export const wait = (ms: number) => vi.advanceTimersByTimeAsync(ms);
 export const twoStoredSongs = () => createMemoryStorage(storedEntries([OLD, RECENT]));
 
 export async function launch(storage = twoStoredSongs()) {
-	const backgroundListeners: (() => void)[] = [];
-	const device = {
-		newId: () => randomUUID(),
-		now: () => Date.now(),
-		onBackground: (listener: () => void) => backgroundListeners.push(listener),
-	};
-	const notices = createNotices();
-	const editor = createEditor({ device, notices });
-	const library = createLibrary({ storage, device, notices, editor });
+	const app = createTestApp(storage);
+	const { library, editor } = app;
 	await library.load();
 	return {
-		storage,
-		device,
-		notices,
-		editor,
-		library,
+		...app,
 		state: () => library.store.getState(),
 		titles: () => library.store.getState().entries.map(({ title }) => title),
 		song: () => editor.store.getState().song!,
 		changeTempo: (tempo: number) => editor.apply((song) => setTempo(song, tempo)),
-		background: () => backgroundListeners.forEach((listener) => listener()),
 		read: async (id: string) =>
 			(await library.open(id)) ? editor.store.getState().song : null,
 		/** Another run of the app, on a copy of the disk as it is now. */
