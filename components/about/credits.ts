@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CodeXml from 'lucide-react-native/icons/code-xml';
+import Piano from 'lucide-react-native/icons/piano';
+import Type from 'lucide-react-native/icons/type';
+import licences from '@/assets/data/licences.json';
+
+export interface Credit {
+	readonly icon: LucideIcon;
+	readonly subject: string;
+	readonly source: string;
+	readonly licence: string;
+	readonly notices: readonly { readonly heading: string; readonly text: string }[];
+}
+
+export const CREDITS: readonly Credit[] = [
+	{
+		icon: Piano,
+		subject: 'Instrument samples',
+		source: 'MuseScore General HQ, by S. Christian Collins, Frank Wen and others',
+		licence: 'MIT License',
+		notices: licences.samples,
+	},
+	{
+		icon: Type,
+		subject: 'Font',
+		source: 'Google Sans Flex, by Google',
+		licence: 'SIL Open Font License 1.1',
+		notices: licences.font,
+	},
+	{
+		icon: ChartColumn,
+		subject: 'Chord data',
+		source: 'The McGill Billboard corpus, by Burgoyne, Wild and Fujinaga',
+		licence: 'CC0 public domain dedication',
+		notices: [
+			{
+				heading: 'What it is for',
+				text: 'Chordlark ranks its suggestions by how often chords follow and replace one another in real songs. It holds counts drawn from the corpus, and none of the songs.',
+			},
+			{
+				heading: 'Source',
+				text: 'Burgoyne, Wild and Fujinaga, “An Expert Ground Truth Set for Audio Chord Recognition and Music Analysis”, ISMIR 2011. The songs were transcribed by the corpus’s own expert annotators.',
+			},
+			{
+				heading: 'Licence',
+				text: 'The corpus is dedicated to the public domain under Creative Commons CC0.',
+			},
+		],
+	},
+	{
+		icon: CodeXml,
+		subject: 'Open-source libraries',
+		source: 'React Native, Expo, Tonal, Lucide and others',
+		licence: 'MIT, ISC and Apache 2.0 licences',
+		notices: licences.libraries,
+	},
+];

@@ -1,0 +1,84 @@
+import Headphones from 'lucide-react-native/icons/headphones';
+import Magnet from 'lucide-react-native/icons/magnet';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/chip';
+import type { Choice } from '@/components/ui/choice-sheet';
+import { Group, GroupRow } from '@/components/ui/group';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { ValueSlider } from '@/components/ui/value-slider';
+import { useSettingState } from '@/hooks/use-settings';
+import { MAX_RECORDING_DELAY_MS, type Quantize } from '@domain/song/settings';
+import { ChoiceRow } from './choice-row';
+
+const GRIDS: readonly Choice<Quantize>[] = [
+	{ value: '1/8', label: '1/8 notes', detail: 'Most forgiving, for simple tunes' },
+	{ value: '1/16', label: '1/16 notes', detail: 'Keeps quicker rhythms' },
+	{ value: 'off', label: 'Off', detail: 'Exactly as you played' },
+];
+
+const USUAL_DELAYS = [
+	{ label: 'Speaker or cable', delayMs: 0 },
+	{ label: 'Wireless', delayMs: 200 },
+];
+
+function DelaySetting(): ReactNode {
+	const [delay, setDelay] = useSettingState('recordingDelayMs');
+	const [open, setOpen] = useState(false);
+	const reading = `${delay} ms`;
+	return (
+		<>
+			<GroupRow
+				icon={Headphones}
+				title="Recording delay"
+				subtitle={`${reading} · for wireless headphones`}
+				onPress={() => setOpen(true)}
+			/>
+			<Sheet open={open} onClose={() => setOpen(false)} title="Recording delay">
+				<Text color="onSurfaceVariant">
+					Wireless headphones play the band a little late, so your notes land late too.
+					Raise this until new recordings sit on the beat.
+				</Text>
+				<ValueSlider
+					label="Delay"
+					reading={reading}
+					value={delay}
+					min={0}
+					max={MAX_RECORDING_DELAY_MS}
+					step={10}
+					onChange={setDelay}
+				/>
+				<View style={styles.chips}>
+					{USUAL_DELAYS.map(({ label, delayMs }) => (
+						<Chip
+							key={label}
+							label={label}
+							selected={delay === delayMs}
+							onPress={() => setDelay(delayMs)}
+						/>
+					))}
+				</View>
+			</Sheet>
+		</>
+	);
+}
+
+export function RecordingSettings(): ReactNode {
+	return (
+		<Group title="Recording">
+			<ChoiceRow
+				setting="quantize"
+				icon={Magnet}
+				title="Default quantize"
+				explanation="Tidies the timing of the notes you record"
+				choices={GRIDS}
+			/>
+			<DelaySetting />
+		</Group>
+	);
+}
+
+const styles = StyleSheet.create({
+	chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+});

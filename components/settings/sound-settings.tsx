@@ -1,0 +1,69 @@
+import Metronome from 'lucide-react-native/icons/metronome';
+import Volume from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-x';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Group, GroupRow, ToggleRow } from '@/components/ui/group';
+import { ValueSlider } from '@/components/ui/value-slider';
+import { useServices } from '@/hooks/use-services';
+import { useSettingState } from '@/hooks/use-settings';
+import type { Pitch } from '@domain/units';
+
+const TRIAL_NOTE: Pitch = 72;
+
+/** Sounds a note at each new level, so that it can be set by ear. */
+function VolumeSetting(): ReactNode {
+	const { liveKeys } = useServices();
+	const [volume, setVolume] = useSettingState('volume');
+	const dragging = useRef(false);
+	const percent = Math.round(volume * 100);
+	const reading = percent === 0 ? 'Silent' : `${percent}%`;
+	return (
+		<>
+			<GroupRow
+				icon={percent === 0 ? VolumeOff : Volume}
+				title="Master volume"
+				subtitle={reading}
+			/>
+			<View style={styles.slider}>
+				<ValueSlider
+					bare
+					label="Master volume"
+					reading={reading}
+					value={percent}
+					min={0}
+					max={100}
+					step={5}
+					onChange={(next) => {
+						setVolume(next / 100);
+						if (!dragging.current) liveKeys.sound(TRIAL_NOTE);
+					}}
+					onDragStart={() => (dragging.current = true)}
+					onDragEnd={() => {
+						dragging.current = false;
+						liveKeys.sound(TRIAL_NOTE);
+					}}
+				/>
+			</View>
+		</>
+	);
+}
+
+export function SoundSettings(): ReactNode {
+	const [metronome, setMetronome] = useSettingState('metronome');
+	return (
+		<Group title="Sound">
+			<ToggleRow
+				role="switch"
+				icon={Metronome}
+				title="Metronome"
+				subtitle="Clicks as you play and record"
+				checked={metronome}
+				onChange={setMetronome}
+			/>
+			<VolumeSetting />
+		</Group>
+	);
+}
+
+const styles = StyleSheet.create({ slider: { paddingHorizontal: 14, paddingBottom: 10 } });

@@ -1,0 +1,51 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { dependencies } from '../../package.json';
+
+/** The font package's licence file leaves out the notice that the font files themselves carry. */
+const FONT_COPYRIGHT = 'Google Sans Flex. Copyright 2015 Google LLC. All Rights Reserved.';
+
+/** A shorter line ended by choice; a longer one was only wrapped to fit a terminal. */
+const WRAPPED_LINE = /(?<=.{50})\n(?!\n|.*©|Copyright)/g;
+
+interface Notice {
+	readonly heading: string;
+	readonly text: string;
+}
+
+/** Joins wrapped lines, so that a narrow screen can wrap them for itself. */
+function readProse(path: string): string {
+	return readFileSync(path, 'utf8')
+		.replace(/^[ \t]+|[ \t\r]+$|^-{4,}/gm, '')
+		.replace(/\n{3,}/g, '\n\n')
+		.trim()
+		.replace(WRAPPED_LINE, ' ');
+}
+
+function licenceOf(name: string): string {
+	const folder = `node_modules/${name}`;
+	const file = readdirSync(folder).find((entry) => /^licen[cs]e(\.\w+)?$/i.test(entry));
+	if (file) return readProse(`${folder}/${file}`);
+	const { license } = JSON.parse(readFileSync(`${folder}/package.json`, 'utf8'));
+	return `Published under the ${license} licence.`;
+}
+
+/** Each text once, under the names of the libraries that share it. */
+function libraryLicences(): Notice[] {
+	const namesByText = new Map<string, string[]>();
+	for (const name of Object.keys(dependencies)) {
+		const text = licenceOf(name);
+		namesByText.set(text, [...(namesByText.get(text) ?? []), name]);
+	}
+	return [...namesByText].map(([text, names]) => ({ heading: names.join(', '), text }));
+}
+
+export function collectLicences(): Record<string, Notice[]> {
+	const font = readProse('node_modules/@expo-google-fonts/google-sans-flex/LICENSE_FONT');
+	// Debian's file tells how it was packaged before it comes to the notices.
+	const [, samples] = readProse('assets/samples/LICENSE.txt').split('\nLicence:\n\n');
+	return {
+		samples: [{ heading: 'Licence', text: samples }],
+		font: [{ heading: 'Licence', text: `${FONT_COPYRIGHT}\n\n${font}` }],
+		libraries: libraryLicences(),
+	};
+}
