@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useServices } from '@/hooks/use-services';
+import { RecoveryScreen } from './recovery-screen';
+
+/** Songs live in the services, outside React, so they outlast a render error. */
+export function RecoveryBoundary({ children }: { readonly children: ReactNode }): ReactNode {
+	const { transport, library } = useServices();
+
+	function rescue(): void {
+		// Stopping comes first, because it writes a take in progress into the song.
+		transport.stop();
+		void library.close();
+	}
+
+	return (
+		<ErrorBoundary FallbackComponent={RecoveryScreen} onError={rescue}>
+			{children}
+		</ErrorBoundary>
+	);
+}
