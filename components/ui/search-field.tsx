@@ -44,7 +44,7 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
 const useStyles = themedStyles(({ colors }) => ({
 	field: {
 		paddingLeft: 14,
-		borderRadius: RADIUS.full,
+		borderRadius: RADIUS.extraLarge,
 		borderWidth: 2,
 		borderColor: colors.surfaceContainerHighest,
 		backgroundColor: colors.surfaceContainerHighest,
@@ -52,5 +52,5 @@ const useStyles = themedStyles(({ colors }) => ({
 		alignItems: 'center',
 	},
 	focused: { borderColor: colors.primary },
-	input: { flex: 1, paddingHorizontal: 10 },
+	input: { flex: 1, maxHeight: 110, paddingHorizontal: 10, paddingVertical: 12 },
 }));

@@ -5,6 +5,8 @@ import { blockAt, type Block } from '@domain/song/blocks';
 import { setChord, writeChart } from '@domain/song/chord-edits';
 import { temporaryId } from '@domain/song/create-song';
 import {
+	barAt,
+	barBeats,
 	DEFAULT_VOICING_OCTAVE,
 	endOf,
 	MIN_CHORD_BEATS,
@@ -42,6 +44,8 @@ export interface ChordPicker {
 	adjust(change: Partial<Pick<PickerVisit, 'chord' | 'voicingOctave'>>): void;
 	/** Sounds a chord without choosing it. */
 	hear(chord: Chord): void;
+	/** Starts the band a bar before the block, so that the tried chord is heard in its place. */
+	playIntoBlock(): void;
 	/** Writes the tried chord, or a typed one in its place. False if there was none to write. */
 	confirm(typed?: Chord): boolean;
 	/** Moves to the following block. False after the last bar that a song can have. */
@@ -52,7 +56,7 @@ export interface ChordPicker {
 
 interface ChordPickerNeeds {
 	readonly editor: Pick<Editor, 'store' | 'apply' | 'selectBlock'>;
-	readonly playback: Pick<Playback, 'audition' | 'tryOut'>;
+	readonly playback: Pick<Playback, 'audition' | 'tryOut' | 'play'>;
 	readonly device: Pick<Device, 'vibrate'>;
 }
 
@@ -108,6 +112,12 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 		hear: (chord) => {
 			const { visit } = store.getState();
 			if (visit) sound({ ...visit, chord });
+		},
+		playIntoBlock: () => {
+			const { visit } = store.getState();
+			if (!visit) return;
+			const barBefore = Math.max(0, barAt(visit.song, visit.block.startBeat) - 1);
+			playback.play(barBefore * barBeats(visit.song));
 		},
 		confirm: (typed) => {
 			const { visit } = store.getState();

@@ -1,7 +1,7 @@
 import { memoise } from '../memoise';
 import { chordOn, isDiatonic, sameChord, type Chord } from './chord';
 import { diatonicSevenths, diatonicTriads } from './diatonic';
-import { inScale, keyId, tonicName, type Key, type ScaleType } from './key';
+import { isMinorKey, keyId, tonicName, type Key, type ScaleType } from './key';
 import { hasTones, TONE } from './quality';
 import { chordSymbol } from './spelling';
 
@@ -38,10 +38,6 @@ export const borrowedChords = memoise((key: Key): readonly BorrowedChord[] => {
 			all.findIndex((other) => sameChord(other.chord, chord)) === index,
 	);
 }, keyId);
-
-function isMinorKey(key: Key): boolean {
-	return inScale(key.root + TONE.minorThird, key);
-}
 
 function from(key: Key, scale: ScaleType): string {
 	return `from ${tonicName(key)} ${scale}`;

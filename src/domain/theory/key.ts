@@ -3,6 +3,7 @@ import { memoise } from '../memoise';
 import { modulo } from '../numbers';
 import { failure, success, type Result } from '../result';
 import type { Pitch, PitchClass, Semitones } from '../units';
+import { TONE } from './quality';
 import { plainSymbols, quoted } from './typed-text';
 
 export const SCALE_TYPES = [
@@ -66,6 +67,10 @@ export function scaleDegree(pitch: Pitch, key: Key): number {
 
 export function inScale(pitch: Pitch, key: Key): boolean {
 	return scaleDegree(pitch, key) >= 0;
+}
+
+export function isMinorKey(key: Key): boolean {
+	return inScale(key.root + TONE.minorThird, key);
 }
 
 /** The scale's notes, spelled from whichever name of its tonic needs fewer accidentals. */

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Segmented } from '@/components/ui/segmented';
+import type { PickerVisit } from '@/hooks/use-chord-picker';
+import { useServices } from '@/hooks/use-services';
+import { GUTTER, RADIUS } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/theme';
+import { CATALOGUE_SIZE, type ChordGroup } from '@domain/theory/catalogue';
+import { withBass } from '@domain/theory/chord';
+import { diatonicTriads } from '@domain/theory/diatonic';
+import type { Key } from '@domain/theory/key';
+import { AllChords } from './all-chords';
+import { BorrowedChords } from './borrowed-chords';
+import { ChordKeyboard } from './chord-keyboard';
+import { ChordTools } from './chord-tools';
+import { DiatonicChords } from './diatonic-chords';
+import { TensionChords } from './tension-chords';
+
+interface ChordBrowserProps {
+	readonly visit: PickerVisit;
+	readonly songKey: Key;
+	readonly group: ChordGroup;
+	readonly onGroupChange: (group: ChordGroup) => void;
+	/** The buttons at the foot of the tray. */
+	readonly children: ReactNode;
+}
+
+const GROUPS: readonly { value: ChordGroup; label: string }[] = [
+	{ value: 'diatonic', label: 'Diatonic' },
+	{ value: 'tension', label: 'Tensions' },
+	{ value: 'borrowed', label: 'Borrowed' },
+	{ value: 'other', label: `All ${CATALOGUE_SIZE}` },
+];
+
+export function ChordBrowser({
+	visit,
+	songKey,
+	group,
+	onGroupChange,
+	children,
+}: ChordBrowserProps): ReactNode {
+	const styles = useStyles();
+	const { bottom } = useSafeAreaInsets();
+	const { chordPicker } = useServices();
+	const { song, block, picked, chord } = visit;
+	const { root, quality } = chord ?? diatonicTriads(songKey)[0];
+	const chosen = [chord, chord && withBass(chord, null), picked];
+	const list = { songKey, chosen, onPress: chordPicker.pick };
+	return (
+		<>
+			<ChordKeyboard chord={chord} songKey={songKey} onPress={chordPicker.hear} />
+			<View style={styles.groups}>
+				<Segmented
+					label="Chord groups"
+					options={GROUPS}
+					value={group}
+					onChange={onGroupChange}
+				/>
+			</View>
+			{group === 'diatonic' && <DiatonicChords song={song} block={block} {...list} />}
+			{group === 'tension' && <TensionChords root={root} {...list} />}
+			{group === 'borrowed' && <BorrowedChords {...list} />}
+			{group === 'other' && <AllChords root={root} quality={quality} {...list} />}
+			{/* The tray's colour runs on under the home bar. */}
+			<View style={[styles.tray, { marginBottom: -bottom, paddingBottom: bottom }]}>
+				<ChordTools visit={visit} />
+				{children}
+			</View>
+		</>
+	);
+}
+
+const useStyles = themedStyles(({ colors, shadow }) => ({
+	groups: { paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: 4 },
+	tray: {
+		paddingTop: 10,
+		borderTopLeftRadius: RADIUS.large,
+		borderTopRightRadius: RADIUS.large,
+		backgroundColor: colors.surfaceRaised,
+		boxShadow: shadow,
+	},
+}));

@@ -1,0 +1,91 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { PanelSheet } from '@/components/ui/panel-sheet';
+import type { OverlayProps } from '@/components/ui/sheet-frame';
+import { usePickerVisit, type PickerVisit } from '@/hooks/use-chord-picker';
+import { keyOf } from '@domain/song/song';
+import type { ChordGroup } from '@domain/theory/catalogue';
+import { ChordBrowser } from './chord-browser';
+import { ChordTyping } from './chord-typing';
+import { PickerActions } from './picker-actions';
+import { PickerHeader } from './picker-header';
+
+interface ChordPickerProps extends OverlayProps {
+	readonly onReharmonize: () => void;
+	/** Opens the block's menu: split, length and delete. */
+	readonly onMore: () => void;
+}
+
+/** Chooses a chord for the editor's selected block. */
+export function ChordPicker(props: ChordPickerProps): ReactNode {
+	return (
+		<PanelSheet open={props.open} onClose={props.onClose} label="Chord Picker">
+			<Visit {...props} />
+		</PanelSheet>
+	);
+}
+
+/** Watches the tried chord from inside the sheet, so that a touch does not render the sheet itself. */
+function Visit(props: ChordPickerProps): ReactNode {
+	const visit = usePickerVisit(props.open);
+	return visit && <Pages visit={visit} {...props} />;
+}
+
+function Pages({
+	visit,
+	open,
+	onClose,
+	onReharmonize,
+	onMore,
+}: ChordPickerProps & { readonly visit: PickerVisit }): ReactNode {
+	const { keyRoot, scaleType } = visit.song;
+	const songKey = useMemo(() => keyOf({ keyRoot, scaleType }), [keyRoot, scaleType]);
+	const [group, setGroup] = useState<ChordGroup>('diatonic');
+	const [typing, setTyping] = useState(false);
+	// Typed text outlasts the sheet until it is written, so that a stray swipe loses nothing.
+	const [text, setText] = useState('');
+
+	const [wasOpen, setWasOpen] = useState(open);
+	if (open !== wasOpen) {
+		setWasOpen(open);
+		if (open) {
+			setGroup('diatonic');
+			setTyping(false);
+		}
+	}
+
+	function finishTyping(): void {
+		setText('');
+		onClose();
+	}
+
+	if (typing) {
+		return (
+			<ChordTyping
+				visit={visit}
+				songKey={songKey}
+				text={text}
+				onChangeText={setText}
+				onBack={() => setTyping(false)}
+				onWritten={finishTyping}
+			/>
+		);
+	}
+	return (
+		<>
+			<PickerHeader
+				visit={visit}
+				onType={() => setTyping(true)}
+				onMore={onMore}
+				onClose={onClose}
+			/>
+			<ChordBrowser visit={visit} songKey={songKey} group={group} onGroupChange={setGroup}>
+				<PickerActions
+					canConfirm={visit.chord !== null}
+					canReharmonize={visit.block.chord !== null}
+					onReharmonize={onReharmonize}
+					onClose={onClose}
+				/>
+			</ChordBrowser>
+		</>
+	);
+}

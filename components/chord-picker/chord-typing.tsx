@@ -1,0 +1,90 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Info from 'lucide-react-native/icons/info';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { SearchField } from '@/components/ui/search-field';
+import { Text } from '@/components/ui/text';
+import type { PickerVisit } from '@/hooks/use-chord-picker';
+import { GUTTER } from '@/lib/theme/shapes';
+import { readChartAt } from '@domain/song/typed-chart';
+import { MAX_CHART_LENGTH } from '@domain/theory/chart-reader';
+import type { Key } from '@domain/theory/key';
+import { closestValue } from '@domain/theory/reading';
+import { TypedChart } from './typed-chart';
+import { TypedChord } from './typed-chord';
+import { TypingHelp } from './typing-help';
+
+interface ChordTypingProps {
+	readonly visit: PickerVisit;
+	readonly songKey: Key;
+	readonly text: string;
+	readonly onChangeText: (text: string) => void;
+	readonly onBack: () => void;
+	readonly onWritten: () => void;
+}
+
+const ONE_LINE = /^.{0,20}$/;
+
+export function ChordTyping({
+	visit,
+	songKey,
+	text,
+	onChangeText,
+	onBack,
+	onWritten,
+}: ChordTypingProps): ReactNode {
+	const { song, block } = visit;
+	const reading = useMemo(
+		() => (text.trim() === '' ? null : readChartAt(song, block.startBeat, text)),
+		[song, block, text],
+	);
+	const chart = reading && closestValue(reading);
+	const onlyChord = chart?.length === 1 ? chart[0].chord : null;
+	const result = { songKey, isNearest: !reading?.ok, onWritten };
+
+	return (
+		<>
+			<View style={styles.search}>
+				<IconButton icon={ChevronLeft} label="Back to the chords" onPress={onBack} />
+				{/* A one-line field would turn a pasted chart's line breaks into spaces, and merge its bars. */}
+				<SearchField
+					autoFocus
+					multiline
+					numberOfLines={ONE_LINE.test(text) ? 1 : 3}
+					maxLength={MAX_CHART_LENGTH + 1}
+					spellCheck={false}
+					enterKeyHint="enter"
+					label="Type or paste chords"
+					value={text}
+					onChangeText={onChangeText}
+					style={styles.fill}
+				/>
+			</View>
+			{reading === null && <TypingHelp onTry={onChangeText} />}
+			{reading?.ok === false && (
+				<View role="alert" aria-live="polite" style={styles.problem}>
+					<Icon icon={Info} size={20} color="error" />
+					<Text style={styles.fill}>{reading.message}</Text>
+				</View>
+			)}
+			{onlyChord && <TypedChord chord={onlyChord} {...result} />}
+			{chart && !onlyChord && (
+				<TypedChart chart={chart} song={song} startBeat={block.startBeat} {...result} />
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	search: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		paddingLeft: 4,
+		paddingRight: GUTTER,
+		paddingBottom: 4,
+	},
+	fill: { flex: 1 },
+	problem: { flexDirection: 'row', gap: 10, paddingHorizontal: GUTTER, paddingTop: 8 },
+});

@@ -1,0 +1,65 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChordTile } from '@/components/chord/chord-tile';
+import { Grid } from '@/components/ui/grid';
+import { GUTTER } from '@/lib/theme/shapes';
+import { diatonicTriads } from '@domain/theory/diatonic';
+import { scaleDegree } from '@domain/theory/key';
+import { qualityOf } from '@domain/theory/quality';
+import { tensionChords, type TensionFamily } from '@domain/theory/tensions';
+import type { PitchClass } from '@domain/units';
+import { ChordList, type ChordListProps } from './chord-list';
+
+interface TensionChordsProps extends ChordListProps {
+	readonly root: PitchClass;
+}
+
+const FAMILY_TITLES: Readonly<Record<TensionFamily, string>> = {
+	7: '7 · a little richer',
+	9: '9 · fuller',
+	11: '11 · wider',
+	13: '13 · the richest',
+	sus: 'sus · neither happy nor sad',
+	add: 'add · a dash of colour',
+	other: 'Also in the scale',
+};
+
+/** One degree at a time, family by family. Touching a degree picks its triad. */
+export function TensionChords({ root, ...list }: TensionChordsProps): ReactNode {
+	const { songKey, onPress } = list;
+	const triads = diatonicTriads(songKey);
+	const degree = Math.max(0, scaleDegree(root, songKey));
+	const sections = useMemo(
+		() =>
+			tensionChords(songKey, degree).map(({ family, chords }) => ({
+				title: FAMILY_TITLES[family],
+				columns: 2,
+				tiles: chords.map((chord) => ({
+					chord,
+					caption: qualityOf(chord.quality).description,
+				})),
+			})),
+		[songKey, degree],
+	);
+	return (
+		<>
+			<View style={styles.degrees}>
+				<Grid columns={triads.length} gap={3}>
+					{triads.map((triad, index) => (
+						<ChordTile
+							key={triad.root}
+							chord={triad}
+							songKey={songKey}
+							columns={triads.length}
+							selected={index === degree}
+							onPress={onPress}
+						/>
+					))}
+				</Grid>
+			</View>
+			<ChordList sections={sections} {...list} />
+		</>
+	);
+}
+
+const styles = StyleSheet.create({ degrees: { paddingHorizontal: GUTTER, paddingVertical: 6 } });
