@@ -1,0 +1,40 @@
+// Draws every icon from assets/images/logo.svg. Needs `rsvg-convert` (Debian's `librsvg2-bin`).
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+interface Icon {
+	readonly pixels: number;
+	/** The size of the drawing inside the picture. */
+	readonly zoom: number;
+	readonly css: string;
+}
+
+const FOLDER = 'assets/images';
+const SIDE = 1024;
+const NO_SKY = '#sky { display: none }';
+
+const ICONS: Readonly<Record<string, Icon>> = {
+	icon: { pixels: SIDE, zoom: 1, css: '' },
+	// Android's masks are only sure to leave a circle of 61% of the width.
+	'adaptive-icon': { pixels: SIDE, zoom: 0.68, css: NO_SKY },
+	'monochrome-icon': {
+		pixels: SIDE,
+		zoom: 0.68,
+		css: `${NO_SKY} #lark { filter: brightness(0) }`,
+	},
+	'splash-icon': { pixels: SIDE, zoom: 1, css: NO_SKY },
+	favicon: { pixels: 192, zoom: 1, css: '#sky { rx: 230px }' },
+};
+
+const logo = readFileSync(`${FOLDER}/logo.svg`, 'utf8');
+
+for (const [name, { pixels, zoom, css }] of Object.entries(ICONS)) {
+	const side = SIDE / zoom;
+	const corner = (SIDE - side) / 2;
+	const input = logo.replace(
+		/viewBox="[^"]*">/,
+		`viewBox="${corner} ${corner} ${side} ${side}"><style>${css}</style>`,
+	);
+	const size = [`--width=${pixels}`, `--height=${pixels}`];
+	execFileSync('rsvg-convert', [...size, `--output=${FOLDER}/${name}.png`], { input });
+}
