@@ -8,6 +8,7 @@ import {
 import { barBeats } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
 import { qualityOf, TONE } from '@domain/theory/quality';
+import type { Semitones } from '@domain/units';
 import type { CorpusChord } from '../corpus/harte-chord';
 import type { CorpusSong } from '../corpus/read-corpus';
 
@@ -36,7 +37,13 @@ function phraseOnwards(song: CorpusSong): Slot[][] {
 	return starts.map((start) => slots.filter(({ bar }) => bar >= start));
 }
 
-/** The song may enrich or invert a chord, but not change its third or its named bass. */
+/** A suspended fourth stands in for the major third that it holds back. */
+function tonesOf({ intervals }: CorpusChord, wanted: Chord): readonly Semitones[] {
+	const isSuspended = wanted.quality === 'maj' && intervals.includes(TONE.fourth);
+	return isSuspended ? [...intervals, TONE.majorThird] : intervals;
+}
+
+/** The song may enrich, suspend or invert a chord, but not change its third or its named bass. */
 function plays(played: CorpusChord | null, wanted: Chord): boolean {
 	if (played?.root !== wanted.root) return false;
 	const tones = qualityOf(wanted.quality).intervals.map((interval) => interval % 12);
@@ -45,7 +52,7 @@ function plays(played: CorpusChord | null, wanted: Chord): boolean {
 	return (
 		basses.includes(played.bass ?? played.root) &&
 		[...tones, TONE.minorThird, TONE.majorThird].every(
-			(tone) => played.intervals.includes(tone) === tones.includes(tone),
+			(tone) => tonesOf(played, wanted).includes(tone) === tones.includes(tone),
 		)
 	);
 }

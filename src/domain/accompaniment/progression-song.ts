@@ -7,27 +7,27 @@ import { genreBand, genresFor, type Genre } from './pattern-library';
 
 const PREVIEW_TEMPO: Bpm = 100;
 
-/** How a progression is to be played. */
+/** A progression, and how it is to be played. */
 export interface Treatment {
+	readonly progression: Progression;
 	readonly keyRoot: PitchClass;
 	readonly genre: Genre;
 	readonly tempo: Bpm;
 }
 
-/** The genre that suits a progression, among those with a band in its time signature. */
-export function presetGenre({ genre, style, timeSig }: Progression): Genre {
-	const genres = genresFor(timeSig);
-	return genres.find(({ id }) => id === (genre ?? styleFacts(style).genre)) ?? genres[0];
+function presetGenreId({ genre, style }: Progression): string {
+	return genre ?? styleFacts(style).genre;
 }
 
-/** A progression's own tempo belongs to its own genre: any other band brings its own. */
+/** A progression's own tempo belongs to its preset genre: any other band brings its own. */
 export function treatmentOf(
 	progression: Progression,
-	keyRoot: PitchClass = PREVIEW_ROOT,
-	genre: Genre = presetGenre(progression),
+	keyRoot = PREVIEW_ROOT,
+	genreId = presetGenreId(progression),
 ): Treatment {
-	const ownTempo = genre.id === presetGenre(progression).id ? progression.tempo : undefined;
-	return { keyRoot, genre, tempo: ownTempo ?? genre.tempo };
+	const [genre] = genresFor(progression.timeSig).filter(({ id }) => id === genreId);
+	const ownTempo = genreId === presetGenreId(progression) ? progression.tempo : undefined;
+	return { progression, keyRoot, genre, tempo: ownTempo ?? genre.tempo };
 }
 
 /** The Browser plays everything in one key and at one tempo, so that the chords can be compared. */
@@ -36,8 +36,7 @@ export function previewTreatment(progression: Progression): Treatment {
 }
 
 export function progressionDraft(
-	progression: Progression,
-	{ keyRoot, genre, tempo }: Treatment,
+	{ progression, keyRoot, genre, tempo }: Treatment,
 	title: string,
 ): SongDraft {
 	return {
@@ -54,6 +53,6 @@ export function progressionDraft(
 }
 
 /** A song for listening only: it is never stored. */
-export function progressionPreview(progression: Progression, treatment: Treatment): Song {
-	return createSong(progressionDraft(progression, treatment, progression.name), temporaryId, 0);
+export function progressionPreview(treatment: Treatment): Song {
+	return createSong(progressionDraft(treatment, treatment.progression.name), temporaryId, 0);
 }

@@ -63,8 +63,12 @@ export function progressionChart(
 	}));
 }
 
+export function progressionBeats(progression: Progression): Beats {
+	return progression.degrees.reduce((sum, { beats }) => sum + beats, 0);
+}
+
 export function progressionBars(progression: Progression): number {
-	return progression.degrees.reduce((sum, { beats }) => sum + beats, 0) / barBeats(progression);
+	return progressionBeats(progression) / barBeats(progression);
 }
 
 /** Chords without their lengths or repeats: C C F F C F is C F. */

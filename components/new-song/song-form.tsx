@@ -1,0 +1,99 @@
+import Music from 'lucide-react-native/icons/music';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyChooser } from '@/components/chord/key-chooser';
+import { ScaleSheet } from '@/components/chord/scale-sheet';
+import { Button } from '@/components/ui/button';
+import { Group, GroupRow } from '@/components/ui/group';
+import { SectionTitle } from '@/components/ui/section-title';
+import { Segmented } from '@/components/ui/segmented';
+import { TempoControl } from '@/components/ui/tempo-control';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import type { SongFormState } from '@/hooks/use-song-form';
+import { GUTTER } from '@/lib/theme/shapes';
+import { capitalised } from '@domain/plural';
+import { keyOf } from '@domain/song/song';
+import { scaleMood } from '@domain/theory/key';
+import { TIME_SIGS, type TimeSig } from '@domain/theory/meter';
+
+interface SongFormProps {
+	readonly form: SongFormState;
+	readonly onCreate: () => void;
+}
+
+const FEELS: Readonly<Record<TimeSig, string>> = {
+	'4/4': 'Four beats to a bar, like most songs',
+	'3/4': 'Three beats to a bar, like a waltz',
+	'6/8': 'Two swaying groups of three, like a lullaby',
+};
+
+const TIME_SIG_OPTIONS = TIME_SIGS.map((value) => ({ value, label: value }));
+
+export function SongForm({ form, onCreate }: SongFormProps): ReactNode {
+	const { fields, change, untitled, draft } = form;
+	const [choosingScale, setChoosingScale] = useState(false);
+	return (
+		<>
+			<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+				<TextField
+					label="Title"
+					selectTextOnFocus
+					value={fields.title}
+					placeholder={untitled}
+					error={draft.ok ? null : draft.message}
+					onChangeText={(title) => change({ title })}
+				/>
+				<View style={styles.field}>
+					<SectionTitle>Key</SectionTitle>
+					<KeyChooser value={keyOf(fields)} onChange={(keyRoot) => change({ keyRoot })} />
+				</View>
+				<Group title="Scale">
+					<GroupRow
+						icon={Music}
+						title={capitalised(fields.scaleType)}
+						subtitle={scaleMood(fields.scaleType)}
+						aria-label={`Scale: ${fields.scaleType}`}
+						onPress={() => setChoosingScale(true)}
+					/>
+				</Group>
+				<View style={styles.field}>
+					<SectionTitle>Time signature</SectionTitle>
+					<Segmented
+						label="Time signature"
+						options={TIME_SIG_OPTIONS}
+						value={fields.timeSig}
+						onChange={(timeSig) => change({ timeSig })}
+					/>
+					<Text variant="bodySmall" color="onSurfaceVariant">
+						{FEELS[fields.timeSig]}
+					</Text>
+				</View>
+				<TempoControl
+					tempo={fields.tempo}
+					timeSig={fields.timeSig}
+					onChange={(tempo) => change({ tempo })}
+				/>
+			</ScrollView>
+			<Button
+				label="Create song"
+				disabled={!draft.ok}
+				onPress={onCreate}
+				style={styles.create}
+			/>
+			<ScaleSheet
+				open={choosingScale}
+				onClose={() => setChoosingScale(false)}
+				subtitle="It sets the mood, and you can change it later."
+				value={fields.scaleType}
+				onChange={(scaleType) => change({ scaleType })}
+			/>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	fields: { paddingHorizontal: GUTTER, paddingVertical: 4, gap: 20 },
+	field: { gap: 8 },
+	create: { margin: GUTTER, marginTop: 8 },
+});

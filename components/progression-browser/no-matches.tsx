@@ -1,0 +1,44 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { counted } from '@domain/plural';
+import type { Style } from '@domain/song/progression-style';
+
+interface NoMatchesProps {
+	readonly chosenStyle: Style | null;
+	readonly inAllStyles: number;
+	readonly onAllStyles: () => void;
+	readonly onShowAll: () => void;
+	readonly onBuild: () => void;
+}
+
+export function NoMatches({
+	chosenStyle,
+	inAllStyles,
+	onAllStyles,
+	onShowAll,
+	onBuild,
+}: NoMatchesProps): ReactNode {
+	if (chosenStyle && inAllStyles > 0) {
+		return (
+			<EmptyState
+				icon={SearchX}
+				title={`Nothing in ${chosenStyle}`}
+				message={`This search finds ${counted(inAllStyles, 'progression')} in other styles.`}
+			>
+				<Button label="Search all styles" kind="tonal" onPress={onAllStyles} />
+			</EmptyState>
+		);
+	}
+	return (
+		<EmptyState
+			icon={SearchX}
+			title="No progressions found"
+			message="Try a name (doo-wop), a style (blues) or a few chords (C G Am F, or 1 5 6 4). Only some hits from before 1992 can be found by title."
+		>
+			<Button label="Show all progressions" kind="tonal" onPress={onShowAll} />
+			<Button label="Build my own" kind="text" onPress={onBuild} />
+		</EmptyState>
+	);
+}

@@ -1,0 +1,127 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/ui/banner';
+import { SearchField } from '@/components/ui/search-field';
+import { useUntitledName } from '@/hooks/use-library';
+import { useProgressionPreview } from '@/hooks/use-progression-preview';
+import { useProgressionSearch } from '@/hooks/use-progression-search';
+import { useAudioFailed } from '@/hooks/use-transport';
+import { GUTTER } from '@/lib/theme/shapes';
+import {
+	previewTreatment,
+	progressionDraft,
+	treatmentOf,
+	type Treatment,
+} from '@domain/accompaniment/progression-song';
+import type { SongDraft } from '@domain/song/create-song';
+import type { Progression } from '@domain/song/progression';
+import type { Style } from '@domain/song/progression-style';
+import { NoMatches } from './no-matches';
+import { PreviewPlayer } from './preview-player';
+import { ProgressionList } from './progression-list';
+import { StyleChips } from './style-chips';
+import { TreatmentSheet } from './treatment-sheet';
+
+interface ProgressionBrowserProps {
+	readonly onCreate: (draft: SongDraft) => void;
+	readonly onBuild: () => void;
+}
+
+export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProps): ReactNode {
+	const [query, setQuery] = useState('');
+	const [style, setStyle] = useState<Style | null>(null);
+	const [chosen, setChosen] = useState<Treatment | null>(null);
+	const [choosing, setChoosing] = useState(false);
+	const { matches, inAllStyles } = useProgressionSearch(query, style);
+	const { playing, loading, play, follow, stop } = useProgressionPreview();
+	const audioFailed = useAudioFailed();
+	const title = useUntitledName();
+
+	const preview = useCallback(
+		(progression: Progression) => {
+			play(previewTreatment(progression));
+			Keyboard.dismiss();
+		},
+		[play],
+	);
+	const treat = useCallback(
+		(treatment: Treatment) => {
+			follow(treatment);
+			setChosen(treatment);
+		},
+		[follow],
+	);
+	const choose = useCallback(
+		(progression: Progression) => {
+			treat(treatmentOf(progression));
+			setChoosing(true);
+		},
+		[treat],
+	);
+
+	return (
+		<View style={styles.browser}>
+			<SearchField
+				label="Search progressions"
+				placeholder="Name, song or chords, like 1 5 6 4"
+				value={query}
+				onChangeText={setQuery}
+				style={styles.gutters}
+			/>
+			<StyleChips value={style} onChange={setStyle} />
+			{audioFailed && (
+				<Banner
+					message="Sound could not start. You can still make a song."
+					style={styles.gutters}
+				/>
+			)}
+			{matches.length > 0 ? (
+				<ProgressionList
+					matches={matches}
+					playing={playing?.progression}
+					onChoose={choose}
+					onPreview={preview}
+					onStop={stop}
+				/>
+			) : (
+				<NoMatches
+					chosenStyle={style}
+					inAllStyles={inAllStyles}
+					onAllStyles={() => setStyle(null)}
+					onShowAll={() => {
+						setQuery('');
+						setStyle(null);
+					}}
+					onBuild={onBuild}
+				/>
+			)}
+			{playing && !choosing && (
+				<PreviewPlayer
+					treatment={playing}
+					loading={loading}
+					onStop={stop}
+					onUse={() => choose(playing.progression)}
+				/>
+			)}
+			{chosen && (
+				<TreatmentSheet
+					open={choosing}
+					onClose={() => {
+						stop();
+						setChoosing(false);
+					}}
+					treatment={chosen}
+					playing={playing !== null}
+					onChange={treat}
+					onTogglePreview={playing ? stop : () => play(chosen)}
+					onCreate={() => onCreate(progressionDraft(chosen, title))}
+				/>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	browser: { flex: 1, gap: 6 },
+	gutters: { marginHorizontal: GUTTER },
+});

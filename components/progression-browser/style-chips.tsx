@@ -1,0 +1,34 @@
+import { memo, type ReactNode } from 'react';
+import { Chip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
+import { STYLES, type Style } from '@domain/song/progression-style';
+
+interface StyleChipsProps {
+	/** Null is every style. */
+	readonly value: Style | null;
+	readonly onChange: (style: Style | null) => void;
+}
+
+export const StyleChips = memo(function StyleChips({
+	value,
+	onChange,
+}: StyleChipsProps): ReactNode {
+	return (
+		<ChipRow>
+			<Chip
+				label="All"
+				aria-label="All styles"
+				selected={value === null}
+				onPress={() => onChange(null)}
+			/>
+			{STYLES.map((style) => (
+				<Chip
+					key={style}
+					label={style}
+					selected={style === value}
+					onPress={() => onChange(style === value ? null : style)}
+				/>
+			))}
+		</ChipRow>
+	);
+});

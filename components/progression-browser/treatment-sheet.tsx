@@ -1,0 +1,93 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyChooser } from '@/components/chord/key-chooser';
+import { Button } from '@/components/ui/button';
+import { SectionTitle } from '@/components/ui/section-title';
+import { Segmented } from '@/components/ui/segmented';
+import { Sheet } from '@/components/ui/sheet';
+import type { OverlayProps } from '@/components/ui/sheet-frame';
+import { Text } from '@/components/ui/text';
+import { GUTTER } from '@/lib/theme/shapes';
+import { genresFor } from '@domain/accompaniment/pattern-library';
+import { treatmentOf, type Treatment } from '@domain/accompaniment/progression-song';
+import { progressionKey } from '@domain/song/progression';
+import { describeHeardIn } from '@domain/song/progression-text';
+import { describeTempo } from '@domain/song/tempo';
+import { keyName } from '@domain/theory/key';
+import { ChordStrip } from './chord-strip';
+
+interface TreatmentSheetProps extends OverlayProps {
+	readonly treatment: Treatment;
+	readonly playing: boolean;
+	readonly onChange: (treatment: Treatment) => void;
+	readonly onTogglePreview: () => void;
+	readonly onCreate: () => void;
+}
+
+const SONGS_NAMED = 3;
+
+/** Asks for the key and genre. Both are preset, so one tap is enough. */
+export function TreatmentSheet({
+	treatment,
+	playing,
+	onChange,
+	onTogglePreview,
+	onCreate,
+	...sheet
+}: TreatmentSheetProps): ReactNode {
+	const { progression, keyRoot, genre, tempo } = treatment;
+	const { name, about, heardIn, timeSig } = progression;
+	return (
+		<Sheet title={name} subtitle={about} {...sheet}>
+			<View style={styles.section}>
+				<ChordStrip treatment={treatment} />
+				{heardIn.length > 0 && (
+					<Text variant="bodySmall" color="onSurfaceVariant">
+						{describeHeardIn(heardIn.slice(0, SONGS_NAMED))}
+					</Text>
+				)}
+			</View>
+			<View style={styles.section}>
+				<SectionTitle>Key · {keyName(progressionKey(progression, keyRoot))}</SectionTitle>
+				<KeyChooser
+					value={progressionKey(progression, keyRoot)}
+					onChange={(root) => onChange({ ...treatment, keyRoot: root })}
+				/>
+			</View>
+			<View style={styles.section}>
+				<SectionTitle>Genre · {describeTempo(tempo, timeSig)}</SectionTitle>
+				<View style={styles.edgeToEdge}>
+					<Segmented
+						scrollable
+						label="Genre"
+						options={genresFor(timeSig).map((each) => ({
+							value: each.id,
+							label: each.name,
+						}))}
+						value={genre.id}
+						onChange={(genreId) => onChange(treatmentOf(progression, keyRoot, genreId))}
+					/>
+				</View>
+			</View>
+			<View style={styles.buttons}>
+				<Button
+					kind="tonal"
+					icon={playing ? Square : Play}
+					label={playing ? 'Stop' : 'Preview'}
+					onPress={onTogglePreview}
+					style={styles.preview}
+				/>
+				<Button grow label="Create song" onPress={onCreate} />
+			</View>
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({
+	section: { gap: 8 },
+	edgeToEdge: { marginHorizontal: -GUTTER },
+	buttons: { flexDirection: 'row', gap: 8, paddingTop: 4 },
+	preview: { minWidth: 124 },
+});
