@@ -31,6 +31,12 @@ export function hasSeventh({ quality }: Chord): boolean {
 	);
 }
 
+/** The share of these chords that are more than triads, from 0 to 1. */
+export function richShare(chords: readonly Chord[]): number {
+	const rich = chords.filter(({ quality }) => qualityOf(quality).intervals.length > 3);
+	return rich.length / Math.max(1, chords.length);
+}
+
 /** How far the root of `to` lies above that of `from`. A key's root is its tonic. */
 export function rootInterval(from: Chord | Key, to: Chord): Semitones {
 	return modulo(to.root - from.root, 12);

@@ -7,7 +7,7 @@ import { isBuiltOn, plainTriad } from './chord-shape';
 const COMMON_SCALES: readonly ScaleType[] = ['major', 'minor'];
 
 /** In log odds, like every score. */
-const SIGNATURE_LEAN = 1.5;
+const SIGNATURE_LEAN = 2;
 const OUTSIDE_LEAN = -1.5;
 
 export function isMinorKey(key: Key): boolean {

@@ -1,9 +1,9 @@
 import { soundsSame, type Chord } from '../theory/chord';
 import type { Place } from './place';
-import { APPROACH_RULES } from './rules/approach-rules';
+import { APPROACH_RULES, LEAD_IN_RULES } from './rules/approach-rules';
 import { OPEN_RULES } from './rules/open-rules';
-import { RESHAPE_RULES } from './rules/reshape-rules';
-import type { Rule } from './rules/rule';
+import { RESHAPE_RULES, SIMPLER_RULES, SUSPENSION_RULES } from './rules/reshape-rules';
+import type { Rule, Seat } from './rules/rule';
 import { SWAP_RULES } from './rules/swap-rules';
 import { COLOUR_RULES, TENSION_RULES } from './rules/tension-rules';
 
@@ -13,7 +13,10 @@ export const RULES: readonly Rule[] = [
 	...APPROACH_RULES,
 	...COLOUR_RULES,
 	...SWAP_RULES,
+	...SUSPENSION_RULES,
+	...SIMPLER_RULES,
 	...RESHAPE_RULES,
+	...LEAD_IN_RULES,
 	...OPEN_RULES,
 ];
 
@@ -35,4 +38,8 @@ export function proposalsFor(place: Place, rules: readonly Rule[] = RULES): Prop
 		}
 	}
 	return proposals;
+}
+
+export function hasSeat({ rules }: Proposal, seat: Seat): boolean {
+	return rules.some((rule) => rule.seat === seat);
 }

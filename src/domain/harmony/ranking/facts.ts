@@ -2,7 +2,7 @@
 import { modulo } from '../../numbers';
 import type { Chord } from '../../theory/chord';
 import type { Key } from '../../theory/key';
-import { hasTones, TONE } from '../../theory/quality';
+import { hasTones, isDiminished, isDominantSeventh, TONE } from '../../theory/quality';
 import type { Semitones } from '../../units';
 import { rootInterval, triadOf } from '../chord-shape';
 import { isMinorKey } from '../mode';
@@ -29,12 +29,17 @@ const SMOOTHING = 8;
 /** The share of an outcome about which nothing is known. */
 const UNSEEN = 0.005;
 
+/** An altered dominant moves like any other. No hit is in locrian, so its home counts as minor's. */
+function countedTriad({ root, quality }: Chord, key: Key): string {
+	if (isDominantSeventh(quality)) return 'maj';
+	return key.scale === 'locrian' && root === key.root && isDiminished(quality)
+		? 'm'
+		: triadOf(quality);
+}
+
 export function placed(chord: Chord, key: Key): Placed {
 	const offset = rootInterval(key, chord);
-	// No hit is in locrian, so its diminished home chord is counted as minor's.
-	const isLocrianHome =
-		key.scale === 'locrian' && offset === 0 && triadOf(chord.quality) === 'dim';
-	const triad = isLocrianHome ? 'm' : triadOf(chord.quality);
+	const triad = countedTriad(chord, key);
 	const form =
 		chord.bass === null
 			? chord.quality

@@ -44,7 +44,6 @@ export function nextClues(
 				history.length > 0 ? move : share(counts, FACTS.opening(proposed), move),
 			),
 			leap: Math.log(leapShare(counts, history, proposed)),
-			common: Math.log(moveShare(counts, [], proposed)),
 			used: Number(echo >= 0),
 			echoesOne: Number(echo >= 1),
 			echoesTwo: Number(echo >= 2),

@@ -1,14 +1,9 @@
-import { chordPitchClasses, isDiatonic, withBass, type Chord } from '../../theory/chord';
+import { chordPitchClasses, isDiatonic, sameChord, withBass, type Chord } from '../../theory/chord';
 import { inScale } from '../../theory/key';
-import { qualityOf } from '../../theory/quality';
-import { isBuiltOn } from '../chord-shape';
+import { isBuiltOn, richShare } from '../chord-shape';
 import type { Place } from '../place';
 import { FACTS, leapShare, moveShare, placed, share } from './facts';
 import type { Clues, Counts } from './model';
-
-function isRich({ quality }: Chord): boolean {
-	return qualityOf(quality).intervals.length > 3;
-}
 
 /** Prepares a place once, and returns what measures each candidate for it. */
 export function substituteClues(counts: Counts, place: Place): (candidate: Chord) => Clues {
@@ -17,7 +12,7 @@ export function substituteClues(counts: Counts, place: Place): (candidate: Chord
 	const before = previous ? [placed(previous, key)] : [];
 	const after = next && placed(next, key);
 	const beside = [previous, next].filter((neighbour) => neighbour !== null);
-	const richCompany = [chord, ...beside].filter(isRich).length / (beside.length + 1);
+	const richness = richShare([chord, ...beside]);
 	const ownNotes = chordPitchClasses(chord);
 	const nearbyNotes = [chord, ...beside].flatMap(chordPitchClasses);
 
@@ -28,6 +23,7 @@ export function substituteClues(counts: Counts, place: Place): (candidate: Chord
 		const formSwap = share(counts, FACTS.formSwap(original, proposed));
 		const anyForm = share(counts, FACTS.form(proposed));
 		const keepsRoot = candidate.root === chord.root;
+		const sharedNotes = notes.filter((note) => ownNotes.includes(note)).length / notes.length;
 		return {
 			exactSwap: Math.log(share(counts, FACTS.exactSwap(original, proposed), formSwap)),
 			degreeSwap: Math.log(
@@ -40,19 +36,22 @@ export function substituteClues(counts: Counts, place: Place): (candidate: Chord
 			form: Math.log(share(counts, FACTS.formOnDegree(proposed), anyForm)),
 			moveIn: Math.log(moveShare(counts, before, proposed)),
 			moveOut: after ? Math.log(moveShare(counts, [...before, proposed], after)) : 0,
-			leapIn: Math.log(leapShare(counts, before, proposed)),
 			leapOut: after ? Math.log(leapShare(counts, [...before, proposed], after)) : 0,
 			keepsRoot: Number(keepsRoot),
-			keepsRootWhenRich: keepsRoot ? richCompany : 0,
 			keepsRootOfOdd: Number(
 				keepsRoot &&
 					(!isBuiltOn(chord, 'maj', 'm') || !isDiatonic(withBass(chord, null), key)),
 			),
 			keepsTriad: Number(proposed.degree === original.degree),
-			sharedNotes: notes.filter((note) => ownNotes.includes(note)).length / notes.length,
-			rich: Number(isRich(candidate)),
-			richInRichCompany: isRich(candidate) ? richCompany : 0,
+			sharedNotes,
+			sharedWhenRich: richness * sharedNotes,
+			rich: richShare([candidate]),
+			richWhenRich: richness * richShare([candidate]),
 			strangeNotes: outside.filter((note) => !nearbyNotes.includes(note)).length,
+			keepsQuality: Number(
+				candidate.quality === chord.quality && !isBuiltOn(chord, 'maj', 'm'),
+			),
+			copiesNeighbour: Number(beside.some((neighbour) => sameChord(neighbour, candidate))),
 			neighbourRoot: Number(!keepsRoot && beside.some(({ root }) => root === candidate.root)),
 			slash: Number(candidate.bass !== null),
 		};

@@ -33,10 +33,12 @@ function bassLeaps({ previous, next }: Place, chord: Chord): Semitones[] {
 function smootherInversions(place: Place): Chord[] {
 	const widestLeap = (chord: Chord): Semitones => Math.max(...bassLeaps(place, chord));
 	if (widestLeap(place.chord) <= WHOLE_TONE) return [];
+	const canHoldBass = place.previous !== null;
 	return chordPitchClasses(withBass(place.chord, null))
 		.slice(1, 4)
 		.map((note) => withBass(place.chord, note))
-		.filter((inversion) => widestLeap(inversion) <= WHOLE_TONE);
+		.filter((inversion) => widestLeap(inversion) <= WHOLE_TONE)
+		.filter((inversion) => canHoldBass || widestLeap(inversion) > 0);
 }
 
 export const APPROACH_RULES: readonly Rule[] = [
@@ -84,5 +86,31 @@ export const APPROACH_RULES: readonly Rule[] = [
 		feel: 'softer',
 		propose: smootherInversions,
 		describe: () => 'The bass glides along',
+	},
+];
+
+/** Looser ways in, whose chords take another rule's label if there is one. */
+export const LEAD_IN_RULES: readonly Rule[] = [
+	{
+		label: 'two-five',
+		feel: 'softer',
+		propose: ({ next }) =>
+			next && isDominantSeventh(next.quality) ? aimedAt(next, TONE.fifth, 'm7', 'm7b5') : [],
+		describe: (place) => `Eases into ${nextName(place)}`,
+	},
+	{
+		label: 'early arrival',
+		feel: 'softer',
+		leadsOn: true,
+		propose: ({ next, key }) =>
+			next && isDominant(next, key) ? aimedAt(next, TONE.root, 'sus4', '7sus4') : [],
+		describe: (place) => `Hovers over ${nextName(place)}`,
+	},
+	{
+		label: 'chromatic approach',
+		feel: 'bolder',
+		leadsOn: true,
+		propose: ({ next }) => aimedAt(next, 1, '7'),
+		describe: (place) => `Slides down to ${nextName(place)}`,
 	},
 ];

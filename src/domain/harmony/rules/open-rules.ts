@@ -1,31 +1,78 @@
-// Rules that offer every chord of a scale, and leave the choice to the ranking.
-import { isDiatonic, sameChord, type Chord } from '../../theory/chord';
+// Rules that offer a whole family of the key's chords, and leave the choice to the ranking.
+import { chordOn, isDiatonic, sameChord, type Chord } from '../../theory/chord';
 import { diatonicTriads } from '../../theory/diatonic';
+import { chordRole, type Role } from '../../theory/role';
 import { isBuiltOn } from '../chord-shape';
 import { parallelKeys } from '../mode';
 import type { Place } from '../place';
 import type { Rule } from './rule';
 import { chordsOf, describeBorrowed } from './swap-rules';
 
-function movesOnBothSides({ previous, next }: Place, chord: Chord): boolean {
-	return [previous, next].every((neighbour) => !neighbour || !sameChord(neighbour, chord));
+const NEW_ROLE_WORDS: Readonly<Record<Role, string>> = {
+	home: 'Settles down instead',
+	away: 'Wanders off instead',
+	pull: 'Pulls home instead',
+	outside: 'Steps outside instead',
+};
+
+/** Those that are a change from the chord before and a change to the chord after. */
+function between({ previous, next }: Place, chords: readonly Chord[]): Chord[] {
+	return chords.filter((chord) =>
+		[previous, next].every((neighbour) => !neighbour || !sameChord(neighbour, chord)),
+	);
+}
+
+function outsiders(place: Place, chords: readonly Chord[]): Chord[] {
+	return between(place, chords).filter((chord) => !isDiatonic(chord, place.key));
+}
+
+function isSteady(chord: Chord): boolean {
+	return isBuiltOn(chord, 'maj', 'm');
+}
+
+function powerChords(place: Place): Chord[] {
+	if (!isBuiltOn(place.chord, '5')) return [];
+	const triads = [place.key, ...parallelKeys(place.key)].flatMap((key) => diatonicTriads(key));
+	return between(
+		place,
+		triads.filter(isSteady).map(({ root }) => chordOn(root, '5')),
+	);
+}
+
+function brightenedChords(place: Place): Chord[] {
+	const roots = diatonicTriads(place.key)
+		.filter(isSteady)
+		.map(({ root }) => root);
+	return outsiders(
+		place,
+		roots.flatMap((root) => [chordOn(root, 'maj'), chordOn(root, '7')]),
+	);
 }
 
 export const OPEN_RULES: readonly Rule[] = [
 	{
 		label: 'in the key',
 		feel: 'softer',
-		propose: (place) => chordsOf(place.key).filter((chord) => movesOnBothSides(place, chord)),
-		describe: () => 'A different path',
+		propose: (place) => between(place, chordsOf(place.key)),
+		describe: ({ key }, proposed) => NEW_ROLE_WORDS[chordRole(proposed, key)],
 	},
 	{
 		label: 'borrowed',
 		feel: 'bolder',
 		propose: (place) =>
-			parallelKeys(place.key)
-				.flatMap((parallel) => diatonicTriads(parallel))
-				.filter((chord) => isBuiltOn(chord, 'maj', 'm') && !isDiatonic(chord, place.key))
-				.filter((chord) => movesOnBothSides(place, chord)),
+			outsiders(place, parallelKeys(place.key).flatMap(chordsOf).filter(isSteady)),
 		describe: describeBorrowed,
+	},
+	{
+		label: 'outside the key',
+		feel: 'bolder',
+		propose: brightenedChords,
+		describe: () => 'A bright surprise',
+	},
+	{
+		label: 'power chord',
+		feel: 'bolder',
+		propose: powerChords,
+		describe: () => 'A new turn in the riff',
 	},
 ];

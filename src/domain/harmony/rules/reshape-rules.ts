@@ -3,7 +3,14 @@ import { chordOn, isDiatonic, withBass, type Chord } from '../../theory/chord';
 import { thirdOf } from '../../theory/diatonic';
 import { hasTones, isDominantSeventh, isTension, qualityOf, TONE } from '../../theory/quality';
 import { isDominant } from '../../theory/role';
-import { hasSeventh, isBuiltOn, plainTriad, withQuality, withTones } from '../chord-shape';
+import {
+	hasSeventh,
+	isBuiltOn,
+	plainTriad,
+	withQuality,
+	withSeventh,
+	withTones,
+} from '../chord-shape';
 import type { Place } from '../place';
 import type { Rule } from './rule';
 
@@ -31,7 +38,7 @@ function resolvedChords(place: Place): Chord[] {
 	return [impliedTriad(place), ...withTones(chord, [thirdOf(chord, key)], suspended)];
 }
 
-export const RESHAPE_RULES: readonly Rule[] = [
+export const SUSPENSION_RULES: readonly Rule[] = [
 	{
 		label: 'sus4',
 		feel: 'richer',
@@ -51,6 +58,9 @@ export const RESHAPE_RULES: readonly Rule[] = [
 		propose: ({ chord }) => asQualities(chord, 'sus2'),
 		describe: () => 'Airy and undecided',
 	},
+];
+
+export const SIMPLER_RULES: readonly Rule[] = [
 	{
 		label: 'resolved sus',
 		feel: 'softer',
@@ -63,12 +73,17 @@ export const RESHAPE_RULES: readonly Rule[] = [
 		propose: plainerChords,
 		describe: () => 'Simple and direct',
 	},
-	{
-		label: 'added third',
-		feel: 'richer',
-		propose: (place) => (isBuiltOn(place.chord, '5') ? [impliedTriad(place)] : []),
-		describe: () => 'Fills the chord in',
-	},
+];
+
+export const ADDED_THIRD: Rule = {
+	label: 'added third',
+	feel: 'richer',
+	propose: (place) => (isBuiltOn(place.chord, '5') ? [impliedTriad(place)] : []),
+	describe: () => 'Fills the chord in',
+};
+
+export const RESHAPE_RULES: readonly Rule[] = [
+	ADDED_THIRD,
 	{
 		label: 'sixth',
 		feel: 'richer',
@@ -77,6 +92,15 @@ export const RESHAPE_RULES: readonly Rule[] = [
 				? asQualities(chord, isBuiltOn(chord, 'm') ? 'm6' : '6')
 				: [],
 		describe: () => 'Sweet and old-time',
+	},
+	{
+		label: 'seventh for sixth',
+		feel: 'richer',
+		propose: ({ chord, key }) =>
+			hasTones(chord.quality, TONE.sixth) && !hasSeventh(chord)
+				? withSeventh(plainTriad(chord), key)
+				: [],
+		describe: () => 'Smoother and dreamier',
 	},
 	{
 		label: '7sus4',

@@ -1,10 +1,10 @@
 // Rules that put a related chord, of this key or its parallel, in the chord's place.
-import { chordOn, isDiatonic, type Chord } from '../../theory/chord';
+import { chordOn, isDiatonic, sameChord, type Chord } from '../../theory/chord';
 import { diatonicSevenths, diatonicTriads } from '../../theory/diatonic';
 import { scaleDegree, tonicName, type Key } from '../../theory/key';
 import { TONE } from '../../theory/quality';
 import { chordRole, type Role } from '../../theory/role';
-import { hasSeventh, isBuiltOn, withSeventh } from '../chord-shape';
+import { hasSeventh, isBuiltOn, plainTriad, withSeventh } from '../chord-shape';
 import { parallelKeys } from '../mode';
 import type { Place } from '../place';
 import type { Rule } from './rule';
@@ -35,7 +35,9 @@ function parallelChords({ chord, key }: Place): Chord[] {
 		const triad = diatonicTriads(parallel)[degree];
 		const seventh = diatonicSevenths(parallel)[degree];
 		const forms = hasSeventh(chord) || isBuiltOn(triad, 'dim') ? [seventh, triad] : [triad];
-		return forms.filter((form) => !isDiatonic(form, key));
+		return forms.filter(
+			(form) => !isDiatonic(form, key) && !sameChord(form, plainTriad(chord)),
+		);
 	});
 }
 
