@@ -1,7 +1,37 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { Beats } from '@domain/units';
 import { useServices } from './use-services';
+
+type Reading = () => Beats | null;
+
+interface FrameSampler {
+	readonly latest: Reading;
+	subscribe(onFrame: () => void): () => void;
+}
+
+const SILENCE: FrameSampler = { latest: () => null, subscribe: () => () => {} };
+
+function onEachFrame(callback: () => void): () => void {
+	let frame = requestAnimationFrame(function step() {
+		frame = requestAnimationFrame(step);
+		callback();
+	});
+	return () => cancelAnimationFrame(frame);
+}
+
+/** React wants a snapshot that holds still through a render, so the clock is read once a frame. */
+function sampleEachFrame(read: Reading): FrameSampler {
+	let latest = read();
+	return {
+		latest: () => latest,
+		subscribe: (onFrame) =>
+			onEachFrame(() => {
+				latest = read();
+				onFrame();
+			}),
+	};
+}
 
 /** True from the touch on Play, also while the instruments load. */
 export function useIsPlaying(source: string): boolean {
@@ -12,28 +42,31 @@ export function useAudioFailed(): boolean {
 	return useStore(useServices().transport.store, (state) => state.audioFailed);
 }
 
+function useReading<T>(source: string, read: Reading, select: (beats: Beats | null) => T): T {
+	const playing = useIsPlaying(source);
+	const sampler = useMemo(() => (playing ? sampleEachFrame(read) : SILENCE), [playing, read]);
+	return useSyncExternalStore(sampler.subscribe, () => select(sampler.latest()));
+}
+
 /**
  * Reads the playing beat on every frame (null while this source is silent) and renders again only
  * when the selected value changes, so `select` must give a primitive or a stable reference.
  */
 export function usePlayPosition<T>(source: string, select: (beat: Beats | null) => T): T {
+	return useReading(source, useServices().transport.position, select);
+}
+
+/** The same for the beats played so far, which are negative during a count-in. */
+export function useBeatsPlayed<T>(source: string, select: (beats: Beats | null) => T): T {
+	return useReading(source, useServices().transport.elapsed, select);
+}
+
+/** For what moves smoothly, with no render: calls back on every frame, and with null in silence. */
+export function usePlayFrames(source: string, onFrame: (beat: Beats | null) => void): void {
 	const { transport } = useServices();
 	const playing = useIsPlaying(source);
-	// React reads a snapshot more than once a render, so the clock is sampled once a frame.
-	const sampler = useMemo(() => {
-		let beat = playing ? transport.position() : null;
-		return {
-			beat: (): Beats | null => beat,
-			subscribe: (onFrame: () => void): (() => void) => {
-				if (!playing) return () => {};
-				let frame = requestAnimationFrame(function sample() {
-					beat = transport.position();
-					frame = requestAnimationFrame(sample);
-					onFrame();
-				});
-				return () => cancelAnimationFrame(frame);
-			},
-		};
-	}, [playing, transport]);
-	return useSyncExternalStore(sampler.subscribe, () => select(sampler.beat()));
+	useEffect(() => {
+		onFrame(playing ? transport.position() : null);
+		if (playing) return onEachFrame(() => onFrame(transport.position()));
+	}, [playing, onFrame, transport]);
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { chordAudition } from '@domain/accompaniment/audition';
+import { startingBeat } from '@domain/song/playhead';
 import { barBeats, songBeats, type Song, type Span } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
 import type { Beats } from '@domain/units';
@@ -17,7 +18,8 @@ export interface PlaybackState {
 /** Plays the editor's open song and follows its edits. */
 export interface Playback {
 	readonly store: StoreApi<PlaybackState>;
-	play(): void;
+	/** From the playhead, or from a given beat without moving where the playhead rests. */
+	play(fromBeat?: Beats): void;
 	stop(): void;
 	toggle(): void;
 	seek(beat: Beats): void;
@@ -31,12 +33,6 @@ export interface Playback {
 interface PlaybackNeeds {
 	readonly editor: Pick<Editor, 'store'>;
 	readonly transport: Transport;
-}
-
-/** Where playing starts for a playhead: there, unless the loop is on and leaves it out. */
-export function startingBeat(song: Song, playhead: Beats): Beats {
-	const inLoop = playhead >= song.loopStartBeat && playhead < song.loopEndBeat;
-	return song.loopOn && !inLoop ? song.loopStartBeat : playhead;
 }
 
 export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
@@ -67,9 +63,9 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 		});
 	}
 
-	function play(): void {
+	function play(fromBeat?: Beats): void {
 		const song = heardSong();
-		if (song) playFrom(song, startingBeat(song, playhead()));
+		if (song) playFrom(song, fromBeat ?? startingBeat(song, playhead()));
 	}
 
 	function follow(): void {

@@ -2,15 +2,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { counted } from '@domain/plural';
 import { temporaryId } from '@domain/song/create-song';
 import { clearMelody, deleteLastTake } from '@domain/song/melody-edits';
+import { countedInBeat } from '@domain/song/playhead';
 import type { Quantize } from '@domain/song/settings';
-import { barAt, barBeats, MAX_BARS, type Song } from '@domain/song/song';
+import { barBeats, MAX_BARS, type Song } from '@domain/song/song';
 import { addTake, jamBacking, takeBacking } from '@domain/song/take';
 import type { Beats } from '@domain/units';
 import type { Editor } from './editor';
 import type { Library } from './library/library';
 import type { LiveKeys } from './live-keys';
 import type { Notices } from './notices';
-import { startingBeat, type Playback } from './playback';
+import type { Playback } from './playback';
 import type { Device } from './ports/device';
 import type { SettingsService } from './settings';
 import { createTakeCapture, type CapturedNote, type TakeCapture } from './take-capture';
@@ -18,6 +19,8 @@ import type { Ending, Transport } from './transport/transport';
 
 export const JAM_SOURCE = 'jam';
 export const TAKE_SOURCE = 'take';
+
+const COUNTED_IN = { countIn: true, metronome: true };
 
 export interface RecorderState {
 	/** Starts as the default in Settings. */
@@ -36,6 +39,8 @@ export interface Recorder {
 	record(): void;
 	/** Ends a jam, or ends a take and keeps it. */
 	stop(): void;
+	/** Moves the playhead. A jam counts in again from there. */
+	moveToBar(bar: number): void;
 	setQuantize(quantize: Quantize): void;
 	setMelodyMuted(muted: boolean): void;
 	deleteLastTake(): void;
@@ -49,7 +54,7 @@ interface RecorderNeeds {
 	readonly editor: Editor;
 	readonly library: Pick<Library, 'save'>;
 	readonly transport: Transport;
-	readonly playback: Pick<Playback, 'playhead'>;
+	readonly playback: Pick<Playback, 'playhead' | 'seek'>;
 	readonly liveKeys: Pick<LiveKeys, 'store'>;
 }
 
@@ -72,7 +77,15 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 
 	function firstBeat(song: Song): Beats {
 		const playhead = (isJamming() ? transport.position() : null) ?? playback.playhead();
-		return barAt(song, startingBeat(song, playhead)) * barBeats(song);
+		return countedInBeat(song, playhead);
+	}
+
+	function playAlong(): void {
+		transport.stop(TAKE_SOURCE);
+		const song = openSong();
+		if (!song) return;
+		const passage = { song: audible(jamBacking(song)), fromBeat: firstBeat(song) };
+		transport.play({ ...passage, ...COUNTED_IN, source: JAM_SOURCE });
 	}
 
 	function refreshBand(): void {
@@ -137,33 +150,30 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 
 	return {
 		store,
-		playAlong: () => {
-			transport.stop(TAKE_SOURCE);
-			const song = openSong();
-			if (!song) return;
-			const passage = {
-				song: audible(jamBacking(song)),
-				fromBeat: firstBeat(song),
-				countIn: true,
-			};
-			transport.play({ ...passage, source: JAM_SOURCE, metronome: true });
-		},
+		playAlong,
 		record: () => {
 			const song = openSong();
 			if (!song || capture) return;
 			const backing = takeBacking(song);
-			const passage = { song: audible(backing), fromBeat: firstBeat(song), countIn: true };
+			const passage = { song: audible(backing), fromBeat: firstBeat(song) };
 			const started = createTakeCapture(backing, passage.fromBeat);
 			const onEnd = (ending: Ending): void => keepTake(started, song.id, ending);
-			transport.play({ ...passage, source: TAKE_SOURCE, metronome: true, onEnd });
+			transport.play({ ...passage, ...COUNTED_IN, source: TAKE_SOURCE, onEnd });
 			capture = started;
 			store.setState({ backing });
-			// A toast would lie over the keys.
+			// An Undo still on offer would change the song under the take.
 			notices.dismiss();
 		},
 		stop: () => {
 			transport.stop(JAM_SOURCE);
 			transport.stop(TAKE_SOURCE);
+		},
+		moveToBar: (bar) => {
+			const song = openSong();
+			if (song) playback.seek(bar * barBeats(song));
+			if (!isJamming()) return;
+			transport.stop();
+			playAlong();
 		},
 		setQuantize: (quantize) => store.setState({ quantize }),
 		setMelodyMuted: (melodyMuted) => {

@@ -58,6 +58,10 @@ export function createScheduler(
 	engine.setTempo(song.tempo, clock.timeOf(cursor));
 
 	const loops = (): boolean => song.loopOn && toBeat === undefined;
+	const startedPastLoop = (): boolean =>
+		passage.song.loopOn &&
+		passage.song.loopEndBeat === song.loopEndBeat &&
+		fromBeat >= song.loopEndBeat;
 	const countingIn = (): boolean => clock.unwrap(cursor) < fromBeat;
 	const cameRound = (): boolean => clock.unwrap(cursor) > cursor;
 	const heldNotes = (): PlayedNote[] => notesHeldAt(song, cursor, cameRound());
@@ -65,8 +69,10 @@ export function createScheduler(
 
 	function endBeat(): Beats {
 		if (!loops()) return toBeat ?? songBeats(song);
-		// Past the loop, as when it has just been moved, the bar is finished first.
-		return Math.max(song.loopEndBeat, (barAt(song, cursor) + 1) * barBeats(song));
+		if (cursor < song.loopEndBeat) return song.loopEndBeat;
+		// A loop that has been moved behind the playhead takes over at the end of the bar.
+		const barEnd = (barAt(song, cursor) + 1) * barBeats(song);
+		return startedPastLoop() ? Math.max(barEnd, songBeats(song)) : barEnd;
 	}
 
 	function playWindow(untilBeat: Beats): void {

@@ -2,6 +2,7 @@ import { clamp } from '../numbers';
 import type { Beats, Pitch, Semitones } from '../units';
 import { withNotes } from './notes';
 import { songBeats, type Song } from './song';
+import { snapToTick } from './ticks';
 
 /** Glass feels no weight, so every key is struck alike. */
 export const MELODY_VELOCITY = 100;
@@ -29,7 +30,7 @@ export function nudgeNote(song: Song, id: string, { semitones = 0, beats = 0 }: 
 		Math.min(note.pitch, LOWEST_MELODY_PITCH),
 		Math.max(note.pitch, HIGHEST_MELODY_PITCH),
 	);
-	const startBeat = Math.max(0, note.startBeat + beats);
+	const startBeat = Math.max(0, snapToTick(note.startBeat + beats));
 	const taken = song.notes.some(
 		(other) => other.pitch === pitch && other.startBeat === startBeat,
 	);

@@ -1,5 +1,6 @@
 import type { Beats } from '../units';
 import type { Quantize } from './settings';
+import { snapToTick, TICKS_A_BEAT } from './ticks';
 
 export type Feel = 'straight' | 'eighths' | 'sixteenths';
 
@@ -14,8 +15,6 @@ const GRID_LINES: Readonly<Record<Exclude<Quantize, 'off'>, Record<Feel, readonl
 	},
 };
 
-/** An unquantized note keeps the precision of a MIDI file. */
-const FINEST_STEPS_A_BEAT = 480;
 const SHORTEST_FREE_NOTE: Beats = 1 / 8;
 
 function linesAround(beat: Beats, lines: readonly Beats[]): Beats[] {
@@ -24,7 +23,7 @@ function linesAround(beat: Beats, lines: readonly Beats[]): Beats[] {
 
 /** The nearest grid line: at 1/16, 0.97 gives 1. */
 export function quantizeBeat(beat: Beats, grid: Quantize, feel: Feel): Beats {
-	if (grid === 'off') return Math.round(beat * FINEST_STEPS_A_BEAT) / FINEST_STEPS_A_BEAT;
+	if (grid === 'off') return snapToTick(beat);
 	return linesAround(beat, GRID_LINES[grid][feel]).reduce((nearest, line) =>
 		Math.abs(line - beat) < Math.abs(nearest - beat) ? line : nearest,
 	);
@@ -36,4 +35,14 @@ export function earliestEnd(startBeat: Beats, grid: Quantize, feel: Feel): Beats
 	return Math.min(
 		...linesAround(startBeat, GRID_LINES[grid][feel]).filter((line) => line > startBeat),
 	);
+}
+
+/** The grid line just after a beat, or just before it. With no grid, a sixteenth away. */
+export function adjacentLine(beat: Beats, direction: 1 | -1, grid: Quantize, feel: Feel): Beats {
+	if (grid === 'off') return beat + direction / 4;
+	const past = beat + direction / TICKS_A_BEAT / 2;
+	const ahead = linesAround(past, GRID_LINES[grid][feel]).filter(
+		(line) => (line - past) * direction > 0,
+	);
+	return direction > 0 ? Math.min(...ahead) : Math.max(...ahead);
 }

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { RecordView } from '@/components/record/record-view';
+import { useOpenSong } from '@/hooks/use-editor';
+import type { ScreenProps } from '../navigation/routes';
+
+export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
+	const song = useOpenSong();
+	return song && <RecordView song={song} onBack={navigation.goBack} />;
+}

@@ -1,0 +1,73 @@
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import type { OverlayProps } from '@/components/ui/sheet-frame';
+import { TempoControl } from '@/components/ui/tempo-control';
+import { Text } from '@/components/ui/text';
+import { ValueSlider } from '@/components/ui/value-slider';
+import { useCanRedo } from '@/hooks/use-editor';
+import { useServices } from '@/hooks/use-services';
+import type { Song } from '@domain/song/song';
+import { setTempo } from '@domain/song/tempo';
+
+interface OptionsSheetProps extends OverlayProps {
+	readonly song: Song;
+	readonly startBar: number;
+}
+
+export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): ReactNode {
+	const { editor, recorder } = useServices();
+	const canRedo = useCanRedo();
+	const closeAnd = (action: () => void) => (): void => {
+		sheet.onClose();
+		action();
+	};
+	return (
+		<Sheet title="Recording options" {...sheet}>
+			<Text color="onSurfaceVariant">
+				Coloured keys belong to the chord and always fit; grey keys may clash. 1/8 and 1/16
+				pull your notes into time, and Off keeps them as you played.
+			</Text>
+			<TempoControl
+				tempo={song.tempo}
+				timeSig={song.timeSig}
+				onChange={(tempo) => editor.apply((open) => setTempo(open, tempo))}
+				onDragStart={editor.beginGesture}
+				onDragEnd={editor.endGesture}
+			/>
+			{song.bars > 1 && (
+				<ValueSlider
+					label="Starting bar"
+					reading={`${startBar + 1} of ${song.bars}`}
+					value={startBar + 1}
+					min={1}
+					max={song.bars}
+					onChange={(bar) => recorder.moveToBar(bar - 1)}
+				/>
+			)}
+			<View style={styles.buttons}>
+				<Button
+					grow
+					kind="tonal"
+					icon={Redo2}
+					label="Redo"
+					disabled={!canRedo}
+					onPress={closeAnd(editor.redo)}
+				/>
+				<Button
+					grow
+					kind="tonal"
+					icon={Trash}
+					label="Clear melody"
+					disabled={song.notes.length === 0}
+					onPress={closeAnd(recorder.clearMelody)}
+				/>
+			</View>
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: 8 } });

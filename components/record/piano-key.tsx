@@ -1,0 +1,107 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { assistedPress } from '@/components/ui/assisted-press';
+import { selectedState } from '@/components/ui/selected-state';
+import { Text } from '@/components/ui/text';
+import { useIsKeyHeld } from '@/hooks/use-live-keys';
+import { useServices } from '@/hooks/use-services';
+import { RADIUS } from '@/lib/theme/shapes';
+import { themedStyles, useTheme } from '@/lib/theme/theme';
+import type { Fit, FittedNote } from '@domain/theory/note-fit';
+import type { Role } from '@domain/theory/role';
+import { spokenNote } from '@domain/theory/speech';
+import type { Pitch } from '@domain/units';
+import { BLACK_KEY_LENGTH, octaveOf, type KeyShape } from './keyboard-layout';
+
+interface PianoKeyProps extends FittedNote {
+	readonly shape: KeyShape;
+	readonly pitch: Pitch;
+	/** The sounding chord's, on a key that belongs to it. */
+	readonly tint: Role | null;
+}
+
+const FIT_WORDS: Readonly<Record<Fit, string>> = {
+	chord: 'in the chord',
+	scale: 'in the scale',
+	outside: 'may clash',
+};
+
+/** A screen reader or a computer's keyboard cannot hold a key, so it is held for them. */
+const ASSISTED_HOLD_MS = 250;
+
+export const PianoKey = memo(function PianoKey({
+	shape,
+	pitch,
+	name,
+	fit,
+	tint,
+}: PianoKeyProps): ReactNode {
+	const styles = useStyles();
+	const { colors, roles, isDark } = useTheme();
+	const { liveKeys } = useServices();
+	const held = useIsKeyHeld(pitch);
+
+	const kind = shape.black ? 'blackKey' : 'whiteKey';
+	const plain = colors[fit === 'outside' ? (`${kind}Dimmed` as const) : kind];
+	const [resting, lit] = tint
+		? [roles[tint][kind], roles[tint].solid]
+		: [plain, isDark ? colors.primary : colors.inversePrimary];
+	const isC = shape.step === 0;
+
+	function strike(): void {
+		liveKeys.press(pitch);
+		setTimeout(() => liveKeys.release(pitch), ASSISTED_HOLD_MS);
+	}
+
+	return (
+		<View
+			accessible
+			role="button"
+			aria-label={`${spokenNote(name)} ${octaveOf(pitch)}, ${FIT_WORDS[fit]}`}
+			style={[
+				styles.key,
+				styles[kind],
+				{
+					left: `${shape.left * 100}%`,
+					width: `${shape.width * 100}%`,
+					backgroundColor: held ? lit : resting,
+				},
+			]}
+			{...assistedPress(strike)}
+			{...selectedState(held)}
+		>
+			<Text
+				variant="labelMedium"
+				color={shape.black && !held ? 'onBlackKey' : 'onWhiteKey'}
+				maxFontSizeMultiplier={1.2}
+			>
+				{isC ? `C${octaveOf(pitch)}` : tint && name}
+			</Text>
+		</View>
+	);
+});
+
+const useStyles = themedStyles(({ colors, isDark }) => ({
+	key: {
+		position: 'absolute',
+		top: 0,
+		paddingBottom: 8,
+		alignItems: 'center',
+		justifyContent: 'flex-end',
+		cursor: 'pointer',
+		userSelect: 'none',
+	},
+	whiteKey: {
+		height: '100%',
+		borderWidth: 1,
+		borderColor: isDark ? colors.background : colors.surfaceContainerHighest,
+		borderBottomLeftRadius: RADIUS.medium,
+		borderBottomRightRadius: RADIUS.medium,
+	},
+	blackKey: {
+		height: `${BLACK_KEY_LENGTH * 100}%`,
+		zIndex: 1,
+		borderBottomLeftRadius: RADIUS.small,
+		borderBottomRightRadius: RADIUS.small,
+	},
+}));

@@ -1,0 +1,189 @@
+import type { Page } from '@playwright/test';
+import { seededRandom } from '@/dev/seeded-random';
+import { withTake } from '@/dev/with-take';
+import { defaultBand } from '@domain/accompaniment/pattern-library';
+import { createSong } from '@domain/song/create-song';
+import { chordOn } from '@domain/theory/chord';
+import {
+	expectSilence,
+	forgetNotes,
+	hearUntil,
+	isBass,
+	isClick,
+	isMelody,
+	listenToSound,
+	startedNotes,
+} from './support/sound';
+import { button, launchInEditor, openSong, tap } from './support/steps';
+import { expect, test } from './support/test';
+import { centreOf, fingers } from './support/touch';
+
+const { newId } = seededRandom(1);
+const SIXTEENTH_SECONDS = 0.125;
+const song = createSong(
+	{
+		title: 'Sketch',
+		keyRoot: 0,
+		scaleType: 'major',
+		tempo: 120,
+		timeSig: '4/4',
+		band: defaultBand('4/4'),
+		chart: [chordOn(0, 'maj'), chordOn(4, '7')].map((chord) => ({ chord, beats: 4 })),
+	},
+	newId,
+	Date.now(),
+);
+const take = (pitch: number, starts: number[]) =>
+	starts.map((startBeat) => ({ startBeat, lengthBeats: 0.5, pitch, velocity: 100 }));
+const oneTake = withTake(song, take(72, [0, 2, 4]), newId);
+const twoTakes = withTake(oneTake, take(64, [0, 1, 2, 3, 4, 5, 6, 7]), newId);
+
+const keyboard = (page: Page) => page.getByRole('group', { name: 'Keyboard' });
+const key = (page: Page, name: string) => button(keyboard(page), new RegExp(`^${name},`));
+const heldKeys = (page: Page) => keyboard(page).getByRole('button', { pressed: true });
+const card = (page: Page, name: string | RegExp) => page.getByRole('img', { name });
+const playedKeys = async (page: Page) =>
+	(await startedNotes(page)).filter(isMelody).map((note) => note.pitch);
+
+async function openRecord(page: Page, start = song) {
+	await listenToSound(page);
+	await launchInEditor(page, start);
+	await tap(page, 'Record');
+	await expect(keyboard(page)).toBeVisible();
+}
+
+async function countIn(page: Page, name: 'Record' | 'Play along') {
+	await tap(page, name);
+	await expect(card(page, /count-in/)).toBeVisible();
+	await expect(card(page, /count-in/)).toBeHidden();
+}
+
+test('eight taps at 1/16 become eight notes on the grid', async ({ page }) => {
+	await openRecord(page);
+	await expect(page.getByRole('tab', { name: '1/16', selected: true })).toBeVisible();
+	await countIn(page, 'Record');
+	for (const name of ['C 4', 'D 4', 'E 4', 'F 4', 'G 4', 'A 4', 'B 4', 'C 5'])
+		await key(page, name).tap();
+	await tap(page, 'Stop');
+	await expect(page.getByText('1 take · 8 notes')).toBeVisible();
+
+	await forgetNotes(page);
+	await tap(page, 'Play along');
+	const heard = await hearUntil(page, (notes) => notes.filter(isMelody).length >= 8);
+	const melody = heard.filter(isMelody).slice(0, 8);
+	expect(heard.filter(isClick)).toHaveLength(4);
+	expect(melody.map((note) => note.pitch)).toEqual([60, 62, 64, 65, 67, 69, 71, 72]);
+	for (const { time } of melody) {
+		const steps = (time - heard[0].time) / SIXTEENTH_SECONDS;
+		expect(steps).toBeCloseTo(Math.round(steps), 3);
+	}
+});
+
+test('Delete last take removes its eight notes and leaves the earlier ones', async ({ page }) => {
+	await openRecord(page, twoTakes);
+	await expect(page.getByText('2 takes · 11 notes')).toBeVisible();
+	await tap(page, 'Delete last take');
+	await expect(page.getByText('1 take · 3 notes')).toBeVisible();
+	await tap(page, 'Play along');
+	const heard = await hearUntil(page, (notes) => notes.filter(isMelody).length >= 3);
+	expect(new Set(heard.filter(isMelody).map((note) => note.pitch))).toEqual(new Set([72]));
+});
+
+test('Clear melody can be undone', async ({ page }) => {
+	await openRecord(page, twoTakes);
+	await tap(page, 'More options');
+	await tap(page, 'Clear melody');
+	await expect(page.getByText('Deleted 11 notes')).toBeVisible();
+	await expect(button(page, 'Delete last take')).toBeDisabled();
+	await button(page, 'Undo').first().tap();
+	await expect(page.getByText('2 takes · 11 notes')).toBeVisible();
+});
+
+test('a jam loops with the melody muted, and the chords and keys follow it', async ({ page }) => {
+	await openRecord(page, twoTakes);
+	await tap(page, 'Start from bar 2');
+	await expect(card(page, 'Now: E seven')).toBeVisible();
+	await expect(card(page, 'Next: C major')).toBeVisible();
+	await expect(button(page, 'G sharp 4, in the chord')).toBeVisible();
+	await expect(button(page, 'G 4, may clash')).toBeVisible();
+
+	await tap(page, 'Mute melody');
+	await countIn(page, 'Play along');
+	await expect(card(page, 'Now: C major')).toBeVisible();
+	await expect(button(page, 'G 4, in the chord')).toBeVisible();
+	await hearUntil(page, (notes) => notes.some((note) => isBass(note) && note.pitch % 12 === 0));
+	expect(await playedKeys(page)).toEqual([]);
+	await tap(page, 'Back');
+	await expectSilence(page);
+});
+
+test('keys take several fingers, slides and an octave shift', async ({ page }) => {
+	await openRecord(page);
+	await tap(page, 'Octave up');
+	const touch = await fingers(page);
+	const on = async (name: string, id: number) => ({ ...(await centreOf(key(page, name))), id });
+	const [thumb, middle] = [await on('C 5', 0), await on('E 5', 1)];
+	await touch.down(thumb, middle, await on('G 6', 2));
+	await expect(heldKeys(page)).toHaveCount(3);
+	await expect.poll(() => playedKeys(page)).toEqual([72, 76, 91]);
+	await touch.move(thumb, middle, await on('B flat 6', 2));
+	await touch.up(middle);
+	await expect(heldKeys(page)).toHaveCount(2);
+	await touch.up();
+	await expect(heldKeys(page)).toHaveCount(0);
+	expect(await playedKeys(page)).toEqual([72, 76, 91, 94]);
+	await expectSilence(page);
+});
+
+test('no key sticks when a finger slides off or the system takes the touch', async ({ page }) => {
+	await openRecord(page);
+	const touch = await fingers(page);
+	const point = await centreOf(key(page, 'D 5'));
+	for (const letGo of [() => touch.cancel(), () => touch.move({ x: point.x, y: 100 })]) {
+		await touch.down(point);
+		await expect(heldKeys(page)).toHaveCount(1);
+		await letGo();
+		await expect(heldKeys(page)).toHaveCount(0);
+		await expectSilence(page);
+	}
+});
+
+test('going to the background stops recording and stores the take', async ({ page }) => {
+	await openRecord(page);
+	await countIn(page, 'Record');
+	await key(page, 'C 4').tap();
+	const touch = await fingers(page);
+	await touch.down(await centreOf(key(page, 'E 4')));
+	await expect(heldKeys(page)).toHaveCount(1);
+	await page.evaluate(() => {
+		Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+		document.dispatchEvent(new Event('visibilitychange'));
+	});
+	await expect(button(page, 'Record')).toBeVisible();
+	await expectSilence(page);
+	await touch.up();
+
+	await page.reload();
+	await openSong(page, song.title);
+	await tap(page, 'Record');
+	await expect(page.getByText('1 take · 2 notes')).toBeVisible();
+});
+
+test('leaving in the middle of a take keeps it', async ({ page }) => {
+	await openRecord(page);
+	await countIn(page, 'Record');
+	await key(page, 'C 4').tap();
+	await tap(page, 'Back');
+	await expectSilence(page);
+	await tap(page, 'Record');
+	await expect(page.getByText('1 take · 1 note')).toBeVisible();
+});
+
+test('every key is in view and as wide as a thumb on a small phone', async ({ page }) => {
+	await page.setViewportSize({ width: 360, height: 640 });
+	await openRecord(page);
+	await expect(keyboard(page)).toBeInViewport({ ratio: 1 });
+	const { width, height } = (await key(page, 'C 4').boundingBox())!;
+	expect(width).toBeGreaterThanOrEqual(44);
+	expect(height).toBeGreaterThanOrEqual(120);
+});

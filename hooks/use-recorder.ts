@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { SONG_SOURCE } from '@application/playback';
+import { JAM_SOURCE, TAKE_SOURCE, type RecorderState } from '@application/recorder';
+import { countedInBeat } from '@domain/song/playhead';
+import { barBeats, type Song } from '@domain/song/song';
+import { jamBacking } from '@domain/song/take';
+import { METERS } from '@domain/theory/meter';
+import type { Beats } from '@domain/units';
+import { useServices } from './use-services';
+import { useBeatsPlayed, usePlayPosition } from './use-transport';
+
+/** What the Record screen follows: a take, a jam, or the song still playing from the Editor. */
+export interface Performance {
+	readonly activity: 'idle' | 'playing' | 'recording';
+	readonly source: string;
+	/** The song as the band plays it, or would. */
+	readonly song: Song;
+	/** Where the next take or jam begins. */
+	readonly startBeat: Beats;
+}
+
+const FOLLOWED_SOURCES = [SONG_SOURCE, JAM_SOURCE, TAKE_SOURCE];
+
+export function useRecorderState<T>(select: (state: RecorderState) => T): T {
+	return useStore(useServices().recorder.store, select);
+}
+
+export function usePerformance(song: Song): Performance {
+	const { transport, playback } = useServices();
+	const source = useStore(transport.store, (state) =>
+		FOLLOWED_SOURCES.find((one) => one === state.source),
+	);
+	const startBeat = useStore(playback.store, (state) => countedInBeat(song, state.restingBeat));
+	const backing = useRecorderState((state) => state.backing);
+	return useMemo(() => {
+		if (backing)
+			return { activity: 'recording', source: TAKE_SOURCE, song: backing, startBeat };
+		return {
+			activity: source ? 'playing' : 'idle',
+			source: source ?? JAM_SOURCE,
+			song: source === SONG_SOURCE ? song : jamBacking(song),
+			startBeat,
+		};
+	}, [backing, song, source, startBeat]);
+}
+
+/** Like `usePlayPosition`, but in silence it rests where the next take begins. */
+export function usePerformedBeat<T>(
+	{ source, startBeat }: Performance,
+	select: (beat: Beats) => T,
+): T {
+	return usePlayPosition(source, (beat) => select(beat ?? startBeat));
+}
+
+/** The pulse of the count-in, from 1, or null outside one. */
+export function useCountIn({ source, song }: Performance): number | null {
+	return useBeatsPlayed(source, (beats) => {
+		if (beats === null || beats >= 0) return null;
+		return (
+			Math.floor(Math.max(0, beats + barBeats(song)) / METERS[song.timeSig].pulseBeats) + 1
+		);
+	});
+}

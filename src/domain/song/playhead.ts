@@ -1,0 +1,20 @@
+import type { Beats } from '../units';
+import { blockAt, nextBlock, type Block } from './blocks';
+import { barAt, barBeats, endOf, type Song } from './song';
+
+/** Where playing starts: at the playhead, unless the loop is on and leaves it out. */
+export function startingBeat(song: Song, playhead: Beats): Beats {
+	const inLoop = playhead >= song.loopStartBeat && playhead < song.loopEndBeat;
+	return song.loopOn && !inLoop ? song.loopStartBeat : playhead;
+}
+
+/** A count-in leads to the start of that bar. */
+export function countedInBeat(song: Song, playhead: Beats): Beats {
+	return barAt(song, startingBeat(song, playhead)) * barBeats(song);
+}
+
+/** The block that is heard after this one, round the loop if it is on. */
+export function comingBlock(song: Song, block: Block): Block | null {
+	const wraps = song.loopOn && endOf(block) >= song.loopEndBeat;
+	return wraps ? blockAt(song, song.loopStartBeat) : nextBlock(song, block);
+}

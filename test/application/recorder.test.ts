@@ -1,0 +1,185 @@
+import { describe, expect, it } from 'vitest';
+import { genreBand } from '@domain/accompaniment/pattern-library';
+import { range } from '@domain/numbers';
+import { MAX_NOTES, type Song } from '@domain/song/song';
+import { randomSong } from '@/dev/random-song';
+import { chartSong, looping, openPlayer, settle, withTune } from '../support/player';
+
+const fourBars = chartSong('C G Am F');
+
+async function openRecorder(start: Song = fourBars) {
+	const player = await openPlayer(start);
+	const { engine, transport, liveKeys, editor, notices, wait } = player;
+	/** Waits until this many beats after the count-in. */
+	function reach(beat: number) {
+		const secondsLeft = () => ((beat - transport.elapsed()!) * 60) / start.tempo;
+		wait(secondsLeft() - 0.025);
+		engine.advance(secondsLeft());
+	}
+	function tap(beat: number, pitch = 60, beats = 0.2) {
+		reach(beat);
+		liveKeys.press(pitch);
+		reach(beat + beats);
+		liveKeys.release(pitch);
+	}
+	const song = () => editor.store.getState().song!;
+	const starts = () => song().notes.map((note) => note.startBeat);
+	const notice = () => notices.store.getState().current;
+	return { ...player, reach, tap, song, starts, notice };
+}
+
+describe('recording', () => {
+	it('lands taps at -0.05 and 0.97 on 0 and 1, and ignores the rest of the count-in', async () => {
+		const { recorder, tap, starts } = await openRecorder();
+		recorder.record();
+		[-2, -0.05, 0.97].forEach((beat) => tap(beat));
+		recorder.stop();
+		expect(starts()).toEqual([0, 1]);
+	});
+
+	it('lands a tap at 0.65 s on beat 1, at 120 BPM with a 150 ms delay', async () => {
+		const { recorder, settings, tap, starts } = await openRecorder();
+		settings.change({ recordingDelayMs: 150, quantize: 'off' });
+		recorder.record();
+		tap((0.65 * 120) / 60);
+		recorder.stop();
+		expect(starts()).toEqual([1]);
+	});
+
+	it('swings the grid with the drums', async () => {
+		const { recorder, tap, starts } = await openRecorder(
+			chartSong('C7', { band: genreBand('swing', '4/4') }),
+		);
+		recorder.setQuantize('1/8');
+		recorder.record();
+		tap(0.55);
+		recorder.stop();
+		expect(starts()).toEqual([2 / 3]);
+	});
+
+	it("starts from the playhead's bar, and shows each note as it lands", async () => {
+		const { recorder, playback, liveKeys, reach } = await openRecorder();
+		playback.seek(9);
+		recorder.record();
+		reach(1);
+		liveKeys.press(64);
+		expect(recorder.store.getState().take).toMatchObject([
+			{ pitch: 64, startBeat: 9, held: true },
+		]);
+	});
+
+	it('makes a take, its deletion and a cleared melody one undo step each', async () => {
+		const { recorder, editor, tap, song } = await openRecorder(
+			withTune(fourBars, [[0, 1, 72]]),
+		);
+		recorder.record();
+		range(0, 8).forEach((beat) => tap(beat));
+		const counts = [
+			recorder.stop,
+			recorder.deleteLastTake,
+			recorder.clearMelody,
+			editor.undo,
+			editor.undo,
+			editor.undo,
+		].map((step) => {
+			step();
+			return song().notes.length;
+		});
+		expect(counts).toEqual([9, 1, 0, 1, 9, 1]);
+	});
+
+	it('keeps no empty take', async () => {
+		const { recorder, reach, song } = await openRecorder();
+		recorder.record();
+		reach(40);
+		recorder.stop();
+		expect(song()).toBe(fourBars);
+	});
+
+	it('makes a 16-bar song of a 16-bar tune over four looped bars', async () => {
+		const { recorder, engine, tap, song, notice } = await openRecorder(looping(fourBars, 0, 4));
+		recorder.record();
+		range(0, 16).forEach((bar) => tap(bar * 4));
+		expect(engine.notesOn('bass').at(-1)!.beat).toBeGreaterThan(60);
+		recorder.stop();
+		expect(song()).toMatchObject({ bars: 16, loopEndBeat: 64, loopOn: true });
+		expect(song().chords.map((chord) => chord.root)).toEqual(
+			range(0, 4).flatMap(() => [0, 7, 9, 5]),
+		);
+		expect(notice()?.message).toMatch('grew to 16 bars');
+	});
+
+	it('wraps in a loop over part of the song, and plays each pass under the next', async () => {
+		const { recorder, engine, tap, song, starts } = await openRecorder(looping(fourBars, 1, 2));
+		recorder.record();
+		tap(1, 60);
+		tap(6, 64);
+		recorder.stop();
+		expect(starts()).toEqual([5, 6]);
+		expect(song().bars).toBe(4);
+		expect(engine.notesOn('melody').map((note) => note.pitch)).toEqual([60]);
+	});
+
+	it('stops with a notice at the end of bar 256', async () => {
+		const { recorder, playback, tap, wait, song, notice } = await openRecorder(
+			randomSong({ seed: 1, bars: 255, tempo: 120 }),
+		);
+		playback.seek(254 * 4);
+		recorder.record();
+		tap(4);
+		tap(7.95, 62, 0.01);
+		wait(1);
+		expect(song()).toMatchObject({ bars: 256, notes: [{ startBeat: 1020 }] });
+		expect(notice()?.message).toMatch('up to 256 bars');
+	});
+
+	it('stops with a notice at 5,000 notes', async () => {
+		const { recorder, liveKeys, tap, song, notice } = await openRecorder(
+			randomSong({ seed: 1, bars: 256, notes: MAX_NOTES - 1 }),
+		);
+		recorder.record();
+		tap(0, 48);
+		liveKeys.press(50);
+		expect(song().notes).toHaveLength(MAX_NOTES);
+		expect(notice()?.message).toMatch('up to 5,000 melody notes');
+	});
+
+	it.each(['a call', 'backgrounding'])(
+		'stores the take at once, held key too, on %s',
+		async (cause) => {
+			const { recorder, engine, device, storage, liveKeys, reach, song } =
+				await openRecorder();
+			recorder.record();
+			reach(1);
+			liveKeys.press(67);
+			reach(3);
+			if (cause === 'a call') engine.interrupt();
+			else device.goToBackground();
+			await settle();
+			expect(song().notes).toMatchObject([{ pitch: 67, startBeat: 1, lengthBeats: 2 }]);
+			expect([...storage.items.values()].join()).toContain(song().takes[0].id);
+		},
+	);
+});
+
+describe('playing along', () => {
+	it('counts in, loops a song whose loop is off, and records nothing', async () => {
+		const { recorder, engine, transport, tap, song } = await openRecorder();
+		recorder.playAlong();
+		tap(17);
+		expect(engine.notesOn('metronome')).toHaveLength(4);
+		expect(transport.position()).toBeCloseTo(1.2);
+		recorder.stop();
+		expect(song()).toBe(fourBars);
+	});
+
+	it('mutes the melody and brings it back without stopping', async () => {
+		const { recorder, engine, reach } = await openRecorder(withTune(fourBars, [[2, 1, 72]]));
+		recorder.setMelodyMuted(true);
+		recorder.playAlong();
+		reach(16);
+		recorder.setMelodyMuted(false);
+		reach(32);
+		expect(engine.notesOn('melody').map((note) => note.beat)).toEqual([4 + 16 + 2]);
+	});
+});
