@@ -1,10 +1,11 @@
+import { snapToTick } from '../song/ticks';
 import { definingIntervals } from '../theory/quality';
 import type { Beats, Pitch } from '../units';
 import { degreesOf } from './chord-degrees';
 import { hitsOf, isPowerPattern, partEnd, type Hit } from './hits';
 import type { PitchedStep } from './pattern';
 import { noteOf } from './placed-steps';
-import { withoutOverlaps, type PlayedNote } from './played-note';
+import { byStart, withoutOverlaps, type PlayedNote } from './played-note';
 import { bassPitch, foldInto, HARMONY_REGISTER, inOctave } from './registers';
 import type { Segment, SegmentInContext } from './segments';
 import type { Voicing } from './voicing';
@@ -28,13 +29,18 @@ function unshiftedPitches(step: PitchedStep, { chord, voicing }: Segment): reado
 	return [step.kind === 'root' ? root : root + degreesOf(chord.quality).fifth];
 }
 
+/** A short hit is strummed faster, so that it is over by halfway. */
+function strumGap(hit: Hit, strings: number): Beats {
+	return snapToTick(Math.min(STRUM_GAP, hit.lengthBeats / (2 * strings)));
+}
+
 function patternNotes(hits: readonly Hit[], segment: Segment): PlayedNote[] {
 	const notes: PlayedNote[] = [];
 	for (const hit of hits) {
 		const { step } = hit;
 		const pitches = unshiftedPitches(step, segment);
 		const isStrummed = step.kind === 'chord' && step.strum !== undefined;
-		const gap = isStrummed ? Math.min(STRUM_GAP, hit.lengthBeats / (2 * pitches.length)) : 0;
+		const gap = isStrummed ? strumGap(hit, pitches.length) : 0;
 		const shift = 12 * (step.octave ?? 0);
 		pitches.forEach((pitch, order) => {
 			notes.push(noteOf(hit, foldInto(HARMONY_REGISTER, pitch + shift), order * gap));
@@ -76,9 +82,7 @@ export function harmonyNotes(context: SegmentInContext): PlayedNote[] {
 	if (!segment.harmony) return [];
 	const hits = hitsOf('harmony', context);
 	const played = patternNotes(hits, segment);
-	return withoutOverlaps([
-		...(segment.bass ? [] : standInBass(hits, context)),
-		...played,
-		...(isPowerPattern(segment.harmony) ? [] : missedNotes(hits[0], segment, played)),
-	]);
+	const missed = isPowerPattern(segment.harmony) ? [] : missedNotes(hits[0], segment, played);
+	const bass = segment.bass ? [] : standInBass(hits, context);
+	return withoutOverlaps(played.concat(missed, bass).sort(byStart));
 }

@@ -1,6 +1,5 @@
 // When a pitched part plays: its pattern's steps, fitted to the chord changes.
 import { endOf, MIN_CHORD_BEATS } from '../song/song';
-import { before, shifted } from '../song/spans';
 import type { Beats } from '../units';
 import type { Pattern, PitchedStep } from './pattern';
 import { placeSteps, type PlacedStep } from './placed-steps';
@@ -30,6 +29,14 @@ function pushesOutOf(segment: Segment, part: PitchedPart): Hit[] {
 	const change = endOf(segment);
 	const from = Math.max(change - PUSH_REACH, segment.startBeat + MIN_CHORD_BEATS);
 	return placeSteps<PitchedStep>(pattern, from, change).filter(({ step }) => step.push);
+}
+
+/** Pushes over the loop's wrap are placed just before the loop's start. */
+function pushesInto(change: Beats, previous: Segment, part: PitchedPart): Hit[] {
+	const jump = change - endOf(previous);
+	return pushesOutOf(previous, part).map((push) =>
+		between(push, push.startBeat + jump, endOf(push) + jump),
+	);
 }
 
 /** Whether a pushed step already plays what a step on the change would. */
@@ -69,10 +76,14 @@ function plainSteps(pattern: Pattern): readonly PitchedStep[] {
 	return [{ kind: 'chord', beatOffset, lengthBeats, velocity }];
 }
 
-/** What a chord that nothing pushed into needs at its start, given the wait for its first step. */
-function openingHits(pattern: Pattern, segment: Segment, wait: Beats): Hit[] {
+/** What a chord that nothing pushed into needs at its start, ahead of its own steps. */
+function openingHits(
+	pattern: Pattern,
+	{ startBeat, barBeats }: Segment,
+	steps: readonly Hit[],
+): Hit[] {
+	const wait = steps.length > 0 ? steps[0].startBeat - startBeat : Infinity;
 	if (wait <= RESTRIKE_CLEARANCE) return [];
-	const { startBeat, barBeats } = segment;
 	const struckAgain = restrikes(pattern, startBeat);
 	if (struckAgain.length > 0 || wait < barBeats) return struckAgain;
 	return plainSteps(pattern).map((step) => ({ startBeat, lengthBeats: barBeats, step, pattern }));
@@ -90,10 +101,12 @@ export function hitsOf(part: PitchedPart, context: SegmentInContext): Hit[] {
 	const pattern = segment[part];
 	if (!pattern) return [];
 	const start = segment.startBeat;
-	const pushesIn = previous ? shifted(pushesOutOf(previous, part), start - endOf(previous)) : [];
 	const end = partEnd(part, context);
 	const steps = placeSteps<PitchedStep>(pattern, start, end);
-	if (pushesIn.length > 0) return before(tieOver(pushesIn, start, steps), end);
-	const wait = (steps.at(0)?.startBeat ?? Infinity) - start;
-	return before([...openingHits(pattern, segment, wait), ...steps], end);
+	const pushes = previous ? pushesInto(start, previous, part) : [];
+	const hits =
+		pushes.length > 0
+			? tieOver(pushes, start, steps)
+			: openingHits(pattern, segment, steps).concat(steps);
+	return hits.map((hit) => (endOf(hit) > end ? between(hit, hit.startBeat, end) : hit));
 }

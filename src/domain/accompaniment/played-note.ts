@@ -1,5 +1,5 @@
 import { endOf, type Part, type Span } from '../song/song';
-import type { Pitch } from '../units';
+import type { Beats, Pitch } from '../units';
 import type { InstrumentId } from './instrument';
 
 export type Track = Part | 'melody';
@@ -15,19 +15,25 @@ export function byStart(a: Span, b: Span): number {
 	return a.startBeat - b.startBeat;
 }
 
-/** One part's notes in time order, each ending where its pitch is struck again. */
+/** Where a note's pitch is struck again, if that is while the note still sounds. */
+function restrikeOf(notes: readonly PlayedNote[], index: number): Beats | null {
+	const end = endOf(notes[index]);
+	for (let later = index + 1; later < notes.length && notes[later].startBeat < end; later++) {
+		if (notes[later].pitch === notes[index].pitch) return notes[later].startBeat;
+	}
+	return null;
+}
+
+/**
+ * Ends each of one part's time-ordered notes where its pitch is struck again. Of two that start
+ * together, the later in the list stays.
+ */
 export function withoutOverlaps(notes: readonly PlayedNote[]): PlayedNote[] {
 	const kept: PlayedNote[] = [];
-	const lastOfPitch = new Map<Pitch, number>();
-	for (const note of [...notes].sort(byStart)) {
-		const index = lastOfPitch.get(note.pitch);
-		if (index !== undefined && endOf(kept[index]) > note.startBeat) {
-			const lengthBeats = note.startBeat - kept[index].startBeat;
-			if (lengthBeats === 0) continue;
-			kept[index] = { ...kept[index], lengthBeats };
-		}
-		lastOfPitch.set(note.pitch, kept.length);
-		kept.push(note);
-	}
+	notes.forEach((note, index) => {
+		const cut = restrikeOf(notes, index);
+		if (cut === null) kept.push(note);
+		else if (cut > note.startBeat) kept.push({ ...note, lengthBeats: cut - note.startBeat });
+	});
 	return kept;
 }

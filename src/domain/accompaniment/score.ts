@@ -1,75 +1,76 @@
 import { memoise } from '../memoise';
 import { bandsOf } from '../song/band-edits';
-import { barBeats, endOf, type Song } from '../song/song';
-import { before, indexFrom, shifted } from '../song/spans';
+import { endOf, type Part, type Song } from '../song/song';
+import { indexFrom, shifted } from '../song/spans';
 import type { Beats } from '../units';
 import { bassNotes } from './bass-notes';
+import { drumNotes } from './drum-notes';
 import { harmonyNotes } from './harmony-notes';
-import { playedPattern } from './held-pattern';
-import type { DrumStep } from './pattern';
-import { noteOf, placeSteps } from './placed-steps';
-import { withoutOverlaps, type PlayedNote } from './played-note';
-import { segmentsOf, type Segment } from './segments';
+import { PUSH_REACH } from './hits';
+import type { PlayedNote } from './played-note';
+import { segmentsOf, type Segment, type SegmentInContext } from './segments';
 
-/** What the band plays in one song value. Each piece is worked out when it is first asked for. */
-export interface Score {
-	readonly segments: readonly Segment[];
-	drums(bar: number): readonly PlayedNote[];
-	/** The bass and harmony notes of a segment's chord, pushed ones included. */
-	pitched(segment: Segment, afterWrap: boolean): readonly PlayedNote[];
-	/** The notes at the loop's end that push into its first chord. */
-	pushedOverWrap(): readonly PlayedNote[];
+/** One part's notes that start in a half-open range, in time order. */
+type Player = (fromBeat: Beats, toBeat: Beats, afterWrap: boolean) => PlayedNote[];
+
+/** What the band plays in one song value. A chord's notes are worked out when first asked for. */
+export type Score = Readonly<Record<Part, Player>>;
+
+function startingAt(segments: readonly Segment[], beat: Beats): Segment | null {
+	const segment = segments.at(indexFrom(segments, beat));
+	return segment?.startBeat === beat ? segment : null;
 }
 
-function drumNotes(patternId: string | null, fromBeat: Beats, toBeat: Beats): PlayedNote[] {
-	if (patternId === null) return [];
-	const hits = placeSteps<DrumStep>(playedPattern(patternId), fromBeat, toBeat);
-	return withoutOverlaps(before(hits, toBeat).map((hit) => noteOf(hit, hit.step.note)));
+function endingAt(segments: readonly Segment[], beat: Beats): Segment | null {
+	const index = indexFrom(segments, beat) - 1;
+	return index >= 0 && endOf(segments[index]) === beat ? segments[index] : null;
+}
+
+function chordPlayer(
+	{ loopOn, loopStartBeat, loopEndBeat }: Song,
+	segments: readonly Segment[],
+	notesOf: (context: SegmentInContext) => PlayedNote[],
+): Player {
+	const loopFirst = loopOn ? startingAt(segments, loopStartBeat) : null;
+	const loopLast = loopOn ? endingAt(segments, loopEndBeat) : null;
+
+	function notesAfter(previous: Segment | null, segment: Segment): PlayedNote[] {
+		const next = segment === loopLast ? loopFirst : startingAt(segments, endOf(segment));
+		return notesOf({ previous, segment, next });
+	}
+
+	const firstAfterWrap = loopFirst ? notesAfter(loopLast, loopFirst) : [];
+	const pushedOverWrap = shifted(
+		firstAfterWrap.filter((note) => note.startBeat < loopStartBeat),
+		loopEndBeat - loopStartBeat,
+	);
+	const inOrder = memoise((segment: Segment) => {
+		const previous = endingAt(segments, segment.startBeat);
+		const notes = notesAfter(previous === loopLast ? null : previous, segment);
+		return segment === loopLast ? notes.concat(pushedOverWrap) : notes;
+	});
+
+	return (fromBeat, toBeat, afterWrap) => {
+		const notes: PlayedNote[] = [];
+		const first = Math.max(0, indexFrom(segments, fromBeat) - 1);
+		const end = indexFrom(segments, Math.ceil(toBeat) + PUSH_REACH);
+		for (const segment of segments.slice(first, end)) {
+			const played = afterWrap && segment === loopFirst ? firstAfterWrap : inOrder(segment);
+			for (const note of played) {
+				if (note.startBeat >= fromBeat && note.startBeat < toBeat) notes.push(note);
+			}
+		}
+		return notes;
+	};
 }
 
 function writeScore(song: Song): Score {
-	const { loopOn, loopStartBeat, loopEndBeat } = song;
 	const bands = bandsOf(song);
 	const segments = segmentsOf(song, bands);
-
-	function startingAt(beat: Beats): Segment | null {
-		const segment = segments.at(indexFrom(segments, beat));
-		return segment?.startBeat === beat ? segment : null;
-	}
-
-	function endingAt(beat: Beats): Segment | null {
-		const index = indexFrom(segments, beat) - 1;
-		return index >= 0 && endOf(segments[index]) === beat ? segments[index] : null;
-	}
-
-	function wrapsAt(beat: Beats): boolean {
-		return loopOn && beat === loopEndBeat;
-	}
-
-	function notesAfter(previous: Segment | null, segment: Segment): PlayedNote[] {
-		const next = startingAt(wrapsAt(endOf(segment)) ? loopStartBeat : endOf(segment));
-		const context = { previous, segment, next };
-		return bassNotes(context).concat(harmonyNotes(context));
-	}
-
-	const inOrder = memoise((segment: Segment) =>
-		notesAfter(wrapsAt(segment.startBeat) ? null : endingAt(segment.startBeat), segment),
-	);
-	const wrapped = memoise((segment: Segment) => notesAfter(endingAt(loopEndBeat), segment));
-	const loopOpening = loopOn ? startingAt(loopStartBeat) : null;
-
 	return {
-		segments,
-		drums: memoise((bar: number) =>
-			drumNotes(bands[bar].drums, bar * barBeats(song), (bar + 1) * barBeats(song)),
-		),
-		pitched: (segment, afterWrap) =>
-			afterWrap && segment === loopOpening ? wrapped(segment) : inOrder(segment),
-		pushedOverWrap() {
-			const notes = loopOpening ? wrapped(loopOpening) : [];
-			const pushed = notes.filter((note) => note.startBeat < loopStartBeat);
-			return shifted(pushed, loopEndBeat - loopStartBeat);
-		},
+		drums: (fromBeat, toBeat) => drumNotes(song, bands, fromBeat, toBeat),
+		bass: chordPlayer(song, segments, bassNotes),
+		harmony: chordPlayer(song, segments, harmonyNotes),
 	};
 }
 

@@ -61,12 +61,14 @@ function reach(from: Voicing, to: Voicing): Semitones {
 }
 
 function nearestVoicing(chord: ChordEvent, last: Voicing | undefined): Voicing {
-	const choices = choicesFor(chord);
-	const costs = choices.map(({ voicing, cost }) => {
-		if (voicing === last) return -Infinity;
-		return last ? cost + reach(last, voicing) + reach(voicing, last) : cost;
-	});
-	return choices[costs.indexOf(Math.min(...costs))].voicing;
+	let best: Choice = { voicing: [], cost: Infinity };
+	for (const { voicing, cost: ownCost } of choicesFor(chord)) {
+		if (voicing === last) return last;
+		if (ownCost >= best.cost) continue;
+		const cost = last ? ownCost + reach(last, voicing) + reach(voicing, last) : ownCost;
+		if (cost < best.cost) best = { voicing, cost };
+	}
+	return best.voicing;
 }
 
 // An edit keeps the other chord objects, so only the few chords after it are voiced again.

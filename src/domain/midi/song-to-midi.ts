@@ -1,14 +1,17 @@
-import { arrange } from '../accompaniment/arrange';
+import { arrangeTrack } from '../accompaniment/arrange';
 import { heldChords } from '../accompaniment/audition';
 import { INSTRUMENTS } from '../accompaniment/instrument';
 import type { PlayedNote } from '../accompaniment/played-note';
+import { memoise } from '../memoise';
 import { setLoopOn } from '../song/loop';
 import { barAt, barBeats, endOf, keyOf, songBeats, type Song } from '../song/song';
+import { TICKS_A_BEAT, ticksOf } from '../song/ticks';
+import { chordId, type Chord } from '../theory/chord';
 import { chordSymbol } from '../theory/spelling';
-import type { Beats } from '../units';
 import { EXPORT_TRACKS, TRACK_NAMES, type ExportTrack } from './export-tracks';
-import { midiBytes, TICKS_PER_BEAT, type MidiEvent, type Ticks } from './midi-bytes';
-import * as event from './midi-events';
+import { midiBytes } from './midi-bytes';
+import { keySignature, marker, tempo, timeSignature, trackName } from './meta-events';
+import { TrackWriter } from './track-writer';
 
 /** Counted from 0, so music software shows the drums on channel 10. */
 const CHANNELS: Readonly<Record<ExportTrack, number>> = {
@@ -19,64 +22,48 @@ const CHANNELS: Readonly<Record<ExportTrack, number>> = {
 	drums: 9,
 };
 
-const PITCH_COUNT = 128;
-
-function tickAt(beat: Beats): Ticks {
-	return Math.round(beat * TICKS_PER_BEAT);
-}
-
-function conductorEvents(song: Song): MidiEvent[] {
+function conductorTrack(song: Song): TrackWriter {
+	const writer = new TrackWriter();
 	const key = keyOf(song);
-	return [
-		event.trackName(song.title),
-		event.tempo(song.tempo),
-		event.timeSignature(song.timeSig),
-		event.keySignature(key),
-		...song.chords.map((chord) =>
-			event.marker(tickAt(chord.startBeat), chordSymbol(chord, key)),
-		),
-	];
+	writer.meta(0, trackName(song.title));
+	writer.meta(0, tempo(song.tempo));
+	writer.meta(0, timeSignature(song.timeSig));
+	writer.meta(0, keySignature(key));
+	const markerOf = memoise((chord: Chord) => marker(chordSymbol(chord, key)), chordId);
+	for (const chord of song.chords) writer.meta(ticksOf(chord.startBeat), markerOf(chord));
+	return writer;
 }
 
-function partEvents(song: Song, track: ExportTrack, notes: readonly PlayedNote[]): MidiEvent[] {
-	const channel = CHANNELS[track];
-	const events = [event.trackName(TRACK_NAMES[track])];
-	// Unquantized notes can lie less than a tick apart, and must still neither vanish nor overlap.
-	const freeFrom = new Array<Ticks>(PITCH_COUNT).fill(0);
+function partTrack(song: Song, track: ExportTrack, notes: readonly PlayedNote[]): TrackWriter {
+	const writer = new TrackWriter(CHANNELS[track]);
+	writer.meta(0, trackName(TRACK_NAMES[track]));
 	notes.forEach((note, index) => {
 		if (index === 0 || note.instrument !== notes[index - 1].instrument) {
 			const bar = index === 0 ? 0 : barAt(song, note.startBeat);
-			const { program } = INSTRUMENTS[note.instrument];
-			events.push(event.programChange(tickAt(bar * barBeats(song)), channel, program));
+			writer.program(ticksOf(bar * barBeats(song)), INSTRUMENTS[note.instrument].program);
 		}
-		const on = Math.max(tickAt(note.startBeat), freeFrom[note.pitch]);
-		const off = Math.max(tickAt(endOf(note)), on + 1);
-		freeFrom[note.pitch] = off;
-		events.push(event.noteOn(on, channel, note.pitch, note.velocity));
-		events.push(event.noteOff(off, channel, note.pitch));
+		writer.note(ticksOf(note.startBeat), ticksOf(endOf(note)), note.pitch, note.velocity);
 	});
-	return events;
+	return writer;
 }
 
-/** Every track lasts to the last bar line, so that the file loops in other software. */
-function closed(song: Song, events: readonly MidiEvent[]): MidiEvent[] {
-	const end = events.reduce((last, { tick }) => Math.max(last, tick), tickAt(songBeats(song)));
-	return events.concat(event.endOfTrack(end));
+function notesOf(song: Song, track: ExportTrack): PlayedNote[] {
+	return track === 'chords'
+		? arrangeTrack(heldChords(song), 'harmony', 0, songBeats(song))
+		: arrangeTrack(song, track, 0, songBeats(song));
 }
 
-function playedThrough(song: Song): PlayedNote[] {
-	return arrange(setLoopOn(song, false), 0, songBeats(song));
-}
-
-/** The song from start to end as a Standard MIDI File. A track without notes is left out. */
+/**
+ * The song from start to end as a Standard MIDI File. A track without notes is left out. The others
+ * last to the final bar line, so that the file loops in other software.
+ */
 export function songToMidi(song: Song, tracks: readonly ExportTrack[]): Uint8Array<ArrayBuffer> {
-	const played = playedThrough(song);
+	const unlooped = setLoopOn(song, false);
 	const parts = EXPORT_TRACKS.filter((track) => tracks.includes(track)).flatMap((track) => {
-		const notes =
-			track === 'chords'
-				? playedThrough(heldChords({ ...song, notes: [] }))
-				: played.filter((note) => note.track === track);
-		return notes.length > 0 ? [partEvents(song, track, notes)] : [];
+		const notes = notesOf(unlooped, track);
+		return notes.length > 0 ? partTrack(song, track, notes) : [];
 	});
-	return midiBytes([conductorEvents(song), ...parts].map((events) => closed(song, events)));
+	const end = ticksOf(songBeats(song));
+	const data = [conductorTrack(song), ...parts].map((writer) => writer.finish(end));
+	return midiBytes(data, TICKS_A_BEAT);
 }

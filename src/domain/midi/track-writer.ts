@@ -1,0 +1,90 @@
+import type { Pitch } from '../units';
+import type { Ticks } from './midi-bytes';
+import { END_OF_TRACK, type MetaEvent } from './meta-events';
+
+const STATUS = { noteOff: 0x80, noteOn: 0x90, programChange: 0xc0, meta: 0xff } as const;
+const FIRST_CAPACITY = 4096;
+
+interface SoundingNote {
+	readonly pitch: Pitch;
+	readonly off: Ticks;
+}
+
+/** Takes one track's events and notes in time order, and puts each note-off in its place. */
+export class TrackWriter {
+	private data = new Uint8Array(FIRST_CAPACITY);
+	private length = 0;
+	private now: Ticks = 0;
+	/** The next to end comes last. */
+	private readonly sounding: SoundingNote[] = [];
+	private readonly channel: number;
+
+	constructor(channel = 0) {
+		this.channel = channel;
+	}
+
+	meta(tick: Ticks, { type, data }: MetaEvent): void {
+		this.releaseUntil(tick);
+		this.begin(tick, STATUS.meta, type);
+		this.variableLength(data.length);
+		for (const byte of data) this.byte(byte);
+	}
+
+	program(tick: Ticks, program: number): void {
+		this.releaseUntil(tick);
+		this.begin(tick, STATUS.programChange | this.channel, program);
+	}
+
+	note(on: Ticks, off: Ticks, pitch: Pitch, velocity: number): void {
+		this.releaseUntil(on);
+		this.begin(on, STATUS.noteOn | this.channel, pitch);
+		this.byte(velocity);
+		const { sounding } = this;
+		let place = sounding.length;
+		for (; place > 0 && sounding[place - 1].off <= off; place--) {
+			sounding[place] = sounding[place - 1];
+		}
+		sounding[place] = { pitch, off };
+	}
+
+	/** Ends the track at this tick, or with its last note if that is later. */
+	finish(tick: Ticks): Uint8Array {
+		this.meta(Math.max(tick, this.sounding.at(0)?.off ?? 0), END_OF_TRACK);
+		return this.data.subarray(0, this.length);
+	}
+
+	private releaseUntil(tick: Ticks): void {
+		const { sounding } = this;
+		while (sounding.length > 0 && sounding[sounding.length - 1].off <= tick) {
+			const { pitch, off } = sounding[sounding.length - 1];
+			sounding.pop();
+			this.begin(off, STATUS.noteOff | this.channel, pitch);
+			this.byte(0);
+		}
+	}
+
+	/** Every event opens with the time since the last, its status and one more byte. */
+	private begin(tick: Ticks, status: number, first: number): void {
+		this.variableLength(tick - this.now);
+		this.now = tick;
+		this.byte(status);
+		this.byte(first);
+	}
+
+	/** Seven bits a byte, with the top bit set on all but the last: 480 is 83 60. */
+	private variableLength(value: number, topBit = 0): void {
+		if (value > 0x7f) this.variableLength(value >> 7, 0x80);
+		this.byte(topBit | (value & 0x7f));
+	}
+
+	private byte(value: number): void {
+		if (this.length === this.data.length) this.grow();
+		this.data[this.length++] = value;
+	}
+
+	private grow(): void {
+		const larger = new Uint8Array(2 * this.data.length);
+		larger.set(this.data);
+		this.data = larger;
+	}
+}
