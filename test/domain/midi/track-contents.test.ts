@@ -1,0 +1,38 @@
+import { expect, it } from 'vitest';
+import { withTune } from '@/test/support/player';
+import { songOf } from '@/test/support/song-of';
+import { genreBand } from '@domain/accompaniment/pattern-library';
+import { EXPORT_TRACKS } from '@domain/midi/export-tracks';
+import { trackContents } from '@domain/midi/track-contents';
+import { setBand } from '@domain/song/band-edits';
+import { temporaryId } from '@domain/song/create-song';
+
+const band = genreBand('bossa-nova', '4/4');
+const wordsOf = (song) => EXPORT_TRACKS.map((track) => trackContents(song, track).words);
+
+it('says what each track holds', () => {
+	const song = withTune(songOf('C F', { band }), [[0, 1, 72]]);
+	const mixed = setBand(
+		song,
+		{ fromBar: 1, toBar: 2 },
+		{ drums: 'pop-drums-backbeat' },
+		temporaryId,
+	);
+	expect(wordsOf(mixed)).toEqual([
+		'1 note',
+		'Nylon comp',
+		'Root and fifth',
+		'2 patterns',
+		'Plain held piano chords',
+	]);
+});
+
+it('says why a track holds nothing', () => {
+	expect(wordsOf(songOf('N.C.', { band: { ...band, drums: null } }))).toEqual([
+		'No melody yet',
+		'No chords yet',
+		'No chords yet',
+		'Off in this song',
+		'No chords yet',
+	]);
+});
