@@ -1,0 +1,73 @@
+import {
+	barBeats,
+	endOf,
+	MAX_BARS,
+	MAX_NOTES,
+	MIN_CHORD_BEATS,
+	PARTS,
+	songBeats,
+	spanOfBars,
+	type Song,
+	type Span,
+} from '@domain/song/song';
+
+/** Thirds of a beat do not add up exactly. */
+const ROUNDING = 1e-9;
+
+const apart = (spans: readonly Span[]) =>
+	spans.every(
+		(span, index) => index === 0 || endOf(spans[index - 1]) <= span.startBeat + ROUNDING,
+	);
+
+const inside = (song: Song, spans: readonly Span[]) =>
+	spans.every((span) => span.startBeat >= 0 && endOf(span) <= songBeats(song) + ROUNDING);
+
+const entitiesOf = (song: Song) => [
+	...song.chords,
+	...song.notes,
+	...song.takes,
+	...song.assignments,
+];
+
+const RULES: Record<string, (song: Song) => boolean> = {
+	'the song keeps to its limits': ({ bars, notes }) =>
+		bars >= 1 && bars <= MAX_BARS && notes.length <= MAX_NOTES,
+	'chords never overlap': ({ chords }) => apart(chords),
+	'chords last half a beat or more': ({ chords }) =>
+		chords.every(({ lengthBeats }) => lengthBeats >= MIN_CHORD_BEATS),
+	'chords and notes stay inside the song': (song) =>
+		inside(song, [...song.chords, ...song.notes]),
+	'notes are in time order': ({ notes }) =>
+		apart(notes.map(({ startBeat }) => ({ startBeat, lengthBeats: 0 }))),
+	'every note has a length': ({ notes }) =>
+		notes.every(({ lengthBeats }) => lengthBeats > ROUNDING),
+	'notes of one pitch never overlap': ({ notes }) =>
+		[...new Set(notes.map(({ pitch }) => pitch))].every((pitch) =>
+			apart(notes.filter((note) => note.pitch === pitch)),
+		),
+	'the loop is whole bars of the song': (song) =>
+		[song.loopStartBeat, song.loopEndBeat].every((beat) => beat % barBeats(song) === 0) &&
+		song.loopStartBeat >= 0 &&
+		song.loopStartBeat < song.loopEndBeat &&
+		song.loopEndBeat <= songBeats(song),
+	'take counts are true': ({ takes, notes }) =>
+		takes.every(
+			({ id, noteCount }) =>
+				noteCount > 0 && noteCount === notes.filter(({ takeId }) => takeId === id).length,
+		) && takes.reduce((sum, { noteCount }) => sum + noteCount, 0) === notes.length,
+	'a part has one pattern at a time, inside the song': (song) =>
+		PARTS.every((part) => {
+			const spans = song.assignments
+				.filter((assignment) => assignment.part === part)
+				.map((bars) => spanOfBars(song, bars));
+			return apart(spans) && inside(song, spans);
+		}),
+	'ids are unique': (song) =>
+		new Set(entitiesOf(song).map(({ id }) => id)).size === entitiesOf(song).length,
+	'everything belongs to the song': (song) =>
+		entitiesOf(song).every(({ songId }) => songId === song.id),
+};
+
+export function brokenRules(song: Song): string[] {
+	return Object.keys(RULES).filter((rule) => !RULES[rule](song));
+}

@@ -1,0 +1,80 @@
+import { deepStrictEqual } from 'node:assert';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import type { Editor } from '@application/editor';
+import { decodeSong, encodeSong } from '@application/storage/song-format';
+import type { Song } from '@domain/song/song';
+import { TIME_SIGS } from '@domain/theory/meter';
+import { randomSong } from '@/dev/random-song';
+import { storedEntries } from '@/dev/stored-entries';
+import { createMemoryStorage } from '../../stand-ins/memory-storage';
+import { fakeTheClock, launch } from '../library/launch';
+import { brokenRules } from './broken-rules';
+import { chosenEdit, editChoice, type EditChoice } from './edits';
+
+fakeTheClock();
+
+type Step = 'undo' | 'redo' | EditChoice | { readonly gesture: EditChoice[] };
+
+const step: fc.Arbitrary<Step> = fc.oneof(
+	{ weight: 12, arbitrary: editChoice },
+	{ weight: 5, arbitrary: fc.constantFrom('undo', 'undo', 'redo') },
+	{ weight: 1, arbitrary: fc.record({ gesture: fc.array(editChoice, { maxLength: 4 }) }) },
+);
+
+const firstSong = fc.record({
+	seed: fc.nat(1000),
+	bars: fc.integer({ min: 1, max: 12 }),
+	notes: fc.nat(20),
+	timeSig: fc.constantFrom(...TIME_SIGS),
+});
+
+/** A plain record of every version, to hold the editor's history against. */
+function follow(editor: Editor) {
+	const current = () => editor.store.getState().song!;
+	const versions: Song[] = [current()];
+	let position = 0;
+
+	return function take(next: Step): void {
+		if (next === 'undo') {
+			editor.undo();
+			position = Math.max(0, position - 1);
+		} else if (next === 'redo') {
+			editor.redo();
+			position = Math.min(versions.length - 1, position + 1);
+		} else {
+			if ('gesture' in next) editor.beginGesture();
+			for (const edit of 'gesture' in next ? next.gesture : [next])
+				editor.apply(chosenEdit(edit));
+			editor.endGesture();
+			if (current() !== versions[position]) versions.splice(++position, Infinity, current());
+		}
+		expect(current()).toBe(versions[position]);
+	};
+}
+
+it('random edits, undos and redos keep a song sound, and it is stored exactly', async () => {
+	const steps = fc.array(step, { maxLength: 50, size: 'max' });
+	await fc.assert(
+		fc.asyncProperty(firstSong, steps, async (options, session) => {
+			const first = randomSong(options);
+			const app = await launch(createMemoryStorage(storedEntries([first])));
+			await app.library.open(first.id);
+			const take = follow(app.editor);
+			const firstSeen = new Map([[app.song(), encodeSong(first)]]);
+			for (const next of session) {
+				take(next);
+				const song = app.song();
+				expect(brokenRules(song)).toEqual([]);
+				// Reading back the first encoding also shows that no later edit changed this version.
+				if (!firstSeen.has(song)) firstSeen.set(song, encodeSong(song));
+				deepStrictEqual(decodeSong(song.id, firstSeen.get(song)!), { problem: null, song });
+			}
+			const last = app.song();
+			await app.library.close();
+			const stored = await (await app.relaunch()).read(first.id);
+			deepStrictEqual({ ...stored, updatedAt: last.updatedAt }, last);
+		}),
+		{ seed: 2026, numRuns: 300 },
+	);
+});
