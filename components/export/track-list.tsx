@@ -1,0 +1,42 @@
+import Rows3 from 'lucide-react-native/icons/rows-3';
+import Music from 'lucide-react-native/icons/music';
+import type { ReactNode } from 'react';
+import { PART_LOOKS } from '@/components/chord/part-looks';
+import { Group, ToggleRow } from '@/components/ui/group';
+import { EXPORT_TRACKS, TRACK_NAMES, type ExportTrack } from '@domain/midi/export-tracks';
+import { trackContents } from '@domain/midi/track-contents';
+import type { Song } from '@domain/song/song';
+
+interface TrackListProps {
+	readonly song: Song;
+	readonly ticked: readonly ExportTrack[];
+	readonly onChange: (track: ExportTrack, ticked: boolean) => void;
+}
+
+const TRACK_LOOKS = {
+	...PART_LOOKS,
+	melody: { title: TRACK_NAMES.melody, icon: Music },
+	chords: { title: TRACK_NAMES.chords, icon: Rows3 },
+};
+
+export function TrackList({ song, ticked, onChange }: TrackListProps): ReactNode {
+	return (
+		<Group title="Tracks">
+			{EXPORT_TRACKS.map((track) => {
+				const { isEmpty, words } = trackContents(song, track);
+				return (
+					<ToggleRow
+						key={track}
+						role="checkbox"
+						icon={TRACK_LOOKS[track].icon}
+						title={TRACK_LOOKS[track].title}
+						subtitle={words}
+						disabled={isEmpty}
+						checked={ticked.includes(track)}
+						onChange={(checked) => onChange(track, checked)}
+					/>
+				);
+			})}
+		</Group>
+	);
+}
