@@ -1,0 +1,26 @@
+import { z } from 'zod/v3';
+import { MAX_NOTES } from '@domain/song/song';
+import type { PlainNote } from './with-take';
+
+const VELOCITY = 100;
+
+const MELODY = z.array(
+	z.object({
+		startBeat: z.number().finite().min(0),
+		lengthBeats: z.number().finite().positive(),
+		pitch: z.number().int().min(0).max(127),
+		velocity: z.number().int().min(1).max(127).default(VELOCITY),
+	}),
+);
+
+/** A probe question's `melody`. Like the other fields, it throws what is wrong with it. */
+export function askedMelody(field: unknown): PlainNote[] {
+	const melody = MELODY.safeParse(field ?? []);
+	if (!melody.success) {
+		throw new Error(
+			'Each melody note needs a startBeat from 0, a lengthBeats above 0 and a pitch from 0 to 127.',
+		);
+	}
+	if (melody.data.length > MAX_NOTES) throw new Error(`A song holds up to ${MAX_NOTES} notes.`);
+	return melody.data;
+}
