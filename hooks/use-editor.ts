@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { EditorState } from '@application/editor';
-import type { Song } from '@domain/song/song';
+import { blockAt, type Block } from '@domain/song/blocks';
+import type { MelodyNote, Song } from '@domain/song/song';
 import { useServices } from './use-services';
 
 export function useEditorState<T>(select: (state: EditorState) => T): T {
@@ -18,4 +20,18 @@ export function useCanUndo(): boolean {
 
 export function useCanRedo(): boolean {
 	return useStore(useServices().editor.history, (history) => history.futureStates.length > 0);
+}
+
+export function useSelectedBlock(): Block | null {
+	return useEditorState(
+		useShallow(({ song, selectedBeat }) =>
+			song && selectedBeat !== null ? blockAt(song, selectedBeat) : null,
+		),
+	);
+}
+
+export function useSelectedNote(): MelodyNote | undefined {
+	return useEditorState(({ song, selectedNoteId }) =>
+		selectedNoteId === null ? undefined : song?.notes.find(({ id }) => id === selectedNoteId),
+	);
 }

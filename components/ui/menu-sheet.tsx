@@ -18,9 +18,12 @@ interface MenuSheetProps extends Omit<SheetProps, 'children' | 'flush'> {
 }
 
 /** A list of actions. Choosing one closes the sheet, then runs it. */
-export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactNode {
+export function MenuItems({
+	items,
+	onClose,
+}: Pick<MenuSheetProps, 'items' | 'onClose'>): ReactNode {
 	return (
-		<Sheet flush {...sheet}>
+		<>
 			{items.map(({ icon, label, detail, destructive, disabled, onPress }) => (
 				<ListRow
 					key={label}
@@ -32,11 +35,19 @@ export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactNode {
 					}
 					disabled={disabled}
 					onPress={() => {
-						sheet.onClose();
+						onClose();
 						onPress();
 					}}
 				/>
 			))}
+		</>
+	);
+}
+
+export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactNode {
+	return (
+		<Sheet flush {...sheet}>
+			<MenuItems items={items} onClose={sheet.onClose} />
 		</Sheet>
 	);
 }

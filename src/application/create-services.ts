@@ -1,3 +1,4 @@
+import { createChordPicker, type ChordPicker } from './chord-picker';
 import { createEditor, type Editor } from './editor';
 import { createExporter, type Exporter } from './exporter';
 import { createLibrary, type Library } from './library/library';
@@ -27,6 +28,7 @@ export interface Services {
 	readonly library: Library;
 	readonly transport: Transport;
 	readonly playback: Playback;
+	readonly chordPicker: ChordPicker;
 	readonly liveKeys: LiveKeys;
 	readonly recorder: Recorder;
 	readonly exporter: Exporter;
@@ -44,5 +46,13 @@ export function createServices(adapters: Adapters): Services {
 	const needs = { ...adapters, ...core, library, transport };
 	const players = { playback: createPlayback(needs), liveKeys: createLiveKeys(needs) };
 	const recorder = createRecorder({ ...needs, ...players });
-	return { ...core, ...players, library, transport, recorder, exporter: createExporter(needs) };
+	return {
+		...core,
+		...players,
+		library,
+		transport,
+		recorder,
+		chordPicker: createChordPicker({ ...core, ...players }),
+		exporter: createExporter(needs),
+	};
 }

@@ -7,7 +7,7 @@ export interface BandSection extends BarRange {
 }
 
 /** The song cut wherever its band changes. */
-export function bandSections(song: Song): BandSection[] {
+export function bandSections(song: Pick<Song, 'bars' | 'assignments'>): BandSection[] {
 	const bands = bandsOf(song);
 	const starts = range(0, song.bars).filter(
 		(bar) => bar === 0 || !sameBand(bands[bar], bands[bar - 1]),

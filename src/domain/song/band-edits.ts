@@ -27,7 +27,7 @@ export function bandsIn({ assignments }: Pick<Song, 'assignments'>, bars: BarRan
 	return bands;
 }
 
-export function bandsOf(song: Song): Band[] {
+export function bandsOf(song: Pick<Song, 'bars' | 'assignments'>): Band[] {
 	return bandsIn(song, { fromBar: 0, toBar: song.bars });
 }
 

@@ -1,12 +1,10 @@
-import { clamp } from '../numbers';
-import type { BarRange } from './song';
+import { barAt, barBeats, endOf, type BarRange, type Song, type Span } from './song';
 
 export type RangeEdge = keyof BarRange;
 
-/** Moves one end to the nearest bar line. It stops a bar short of the other end, which stays put. */
-export function moveEdge(bars: BarRange, edge: RangeEdge, bar: number, songBars: number): BarRange {
-	const [min, max] = edge === 'fromBar' ? [0, bars.toBar - 1] : [bars.fromBar + 1, songBars];
-	return { ...bars, [edge]: clamp(Math.round(bar), min, max) };
+/** The bars that a span touches. */
+export function barsOfSpan(song: Pick<Song, 'timeSig'>, span: Span): BarRange {
+	return { fromBar: barAt(song, span.startBeat), toBar: Math.ceil(endOf(span) / barBeats(song)) };
 }
 
 /** Puts one end on an exact bar line, and pushes the other end along if it is in the way. */

@@ -27,3 +27,10 @@ export function setLoop(song: Song, bars: BarRange): Song {
 export function setLoopOn(song: Song, loopOn: boolean): Song {
 	return song.loopOn === loopOn ? song : { ...song, loopOn };
 }
+
+/** Moves one end to the nearest bar line. It stops a bar short of the other end, which stays put. */
+export function moveLoopEdge(song: Song, edge: keyof BarRange, barLine: number): Song {
+	const loop = loopBars(song);
+	const limited = edge === 'fromBar' ? Math.min(barLine, loop.toBar - 1) : barLine;
+	return setLoop(song, { ...loop, [edge]: limited });
+}

@@ -1,0 +1,117 @@
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { ChordPicker } from '@/components/chord-picker/chord-picker';
+import type { Destination } from '@/components/editor/destinations';
+import { EditorActions } from '@/components/editor/editor-actions';
+import { EditorDock } from '@/components/editor/editor-dock';
+import { EditorSheets } from '@/components/editor/editor-sheets';
+import { LoopStrip } from '@/components/editor/loop-strip';
+import { NextChords } from '@/components/editor/next-chords';
+import { TimelineTools } from '@/components/editor/timeline-tools';
+import { TransportBar } from '@/components/editor/transport-bar';
+import { PatternSelector } from '@/components/pattern-selector/pattern-selector';
+import { ZOOMS } from '@/components/timeline/row-layout';
+import { Timeline, type TimelineHandle } from '@/components/timeline/timeline';
+import { Screen } from '@/components/ui/screen';
+import { SongBanners } from '@/components/ui/song-banners';
+import { useElapsed } from '@/hooks/use-elapsed';
+import { useOpenSong } from '@/hooks/use-editor';
+import { useServices } from '@/hooks/use-services';
+import { DURATION } from '@/lib/theme/motion';
+import { GUTTER } from '@/lib/theme/shapes';
+import { describeSong } from '@domain/song/describe-song';
+import type { Routes, ScreenProps } from '../navigation/routes';
+
+const SCREENS: Partial<Record<Destination, keyof Routes>> = {
+	earharmony: 'Earharmony',
+	record: 'Record',
+	export: 'Export',
+};
+
+const BANNER_MARGINS = { marginHorizontal: GUTTER, marginTop: 8 };
+
+export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
+	const { library, transport } = useServices();
+	const song = useOpenSong();
+	const timeline = useRef<TimelineHandle>(null);
+	const [shown, setShown] = useState<Destination | null>(null);
+	const [zoom, setZoom] = useState(0);
+	// The two big sheets open faster if they are mounted, but not at the cost of the first paint.
+	const settled = useElapsed(DURATION.long);
+
+	useEffect(
+		() => navigation.addListener('beforeRemove', () => void library.close()),
+		[navigation, library],
+	);
+
+	const close = useLatestCallback(() => setShown(null));
+	const open = useLatestCallback((destination: Destination) => {
+		const screen = SCREENS[destination];
+		transport.topUp();
+		setShown(screen ? null : destination);
+		if (screen) navigation.navigate(screen);
+	});
+	const openPicker = useLatestCallback(() => open('picker'));
+	const openBlockMenu = useLatestCallback(() => open('blockMenu'));
+	const openEarharmony = useLatestCallback(() => open('earharmony'));
+	const showEnd = useLatestCallback(() => timeline.current?.showEnd());
+	const footer = useMemo(
+		() => song && <NextChords song={song} onAdded={showEnd} />,
+		[song, showEnd],
+	);
+
+	if (!song || !footer) return null;
+	return (
+		<Screen
+			title={song.title}
+			subtitle={describeSong(song)}
+			titleAction={{
+				label: 'rename, or change key or scale',
+				onPress: () => open('songMenu'),
+			}}
+			onBack={navigation.goBack}
+			actions={<EditorActions onOpen={open} />}
+			stage={
+				<>
+					<TransportBar song={song} onOpen={open} />
+					<LoopStrip song={song} />
+				</>
+			}
+		>
+			<SongBanners style={BANNER_MARGINS} />
+			<Timeline
+				ref={timeline}
+				song={song}
+				barsPerRow={ZOOMS[zoom]}
+				footer={footer}
+				onOpenPicker={openPicker}
+				onOpenMenu={openBlockMenu}
+			/>
+			<EditorDock
+				song={song}
+				onOpen={open}
+				tools={
+					<TimelineTools
+						song={song}
+						zoom={zoom}
+						closestZoom={ZOOMS.length - 1}
+						onZoom={setZoom}
+						onOpen={open}
+					/>
+				}
+			/>
+			{(settled || shown === 'picker') && (
+				<ChordPicker
+					open={shown === 'picker'}
+					onClose={close}
+					onReharmonize={openEarharmony}
+					onMore={openBlockMenu}
+				/>
+			)}
+			{(settled || shown === 'patterns') && (
+				<PatternSelector open={shown === 'patterns'} onClose={close} />
+			)}
+			<EditorSheets song={song} shown={shown} onOpen={open} onClose={close} />
+		</Screen>
+	);
+}

@@ -1,0 +1,108 @@
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarRangeControl } from '@/components/ui/bar-range-control';
+import { MenuItems, type MenuItem } from '@/components/ui/menu-sheet';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useSelectedBlock } from '@/hooks/use-editor';
+import { useServices } from '@/hooks/use-services';
+import { GUTTER } from '@/lib/theme/shapes';
+import { counted } from '@domain/plural';
+import type { Result } from '@domain/result';
+import { deleteBars, insertBars, repeatBars } from '@domain/song/bar-edits';
+import { barsOfSpan, describeBars } from '@domain/song/bar-range';
+import { outlineChords } from '@domain/song/describe-song';
+import { loopBars } from '@domain/song/loop';
+import type { BarRange, NewId, Song } from '@domain/song/song';
+import type { SongProps, SongSheetProps } from './destinations';
+
+interface BarsFormProps extends SongProps {
+	readonly firstBars: BarRange;
+	readonly onClose: () => void;
+}
+
+function BarsForm({ song, firstBars, onClose }: BarsFormProps): ReactNode {
+	const { editor, notices } = useServices();
+	const [bars, setBars] = useState(firstBars);
+	const named = describeBars(bars);
+	const count = bars.toBar - bars.fromBar;
+	const emptyBars = counted(count, 'empty bar');
+	const act = (done: string, edit: (newId: NewId) => Result<Song>) => () => {
+		if (editor.apply((_current, newId) => edit(newId))) notices.show(done);
+	};
+
+	const items: MenuItem[] = [
+		{
+			icon: CopyPlus,
+			label: 'Repeat right after',
+			onPress: act(`Repeated ${named}.`, (newId) =>
+				repeatBars(song, bars, bars.toBar, newId),
+			),
+		},
+		{
+			icon: ArrowRightToLine,
+			label: 'Repeat at the end',
+			onPress: act(`Repeated ${named} at the end.`, (newId) =>
+				repeatBars(song, bars, song.bars, newId),
+			),
+		},
+		{
+			icon: SquarePlus,
+			label: `Insert ${emptyBars} before`,
+			onPress: act(`Inserted ${emptyBars}.`, (newId) =>
+				insertBars(song, bars.fromBar, count, newId),
+			),
+		},
+		{
+			icon: SquarePlus,
+			label: `Insert ${emptyBars} after`,
+			onPress: act(`Inserted ${emptyBars}.`, (newId) =>
+				insertBars(song, bars.toBar, count, newId),
+			),
+		},
+		{
+			icon: Trash,
+			label: `Delete ${named}`,
+			destructive: true,
+			onPress: act(`Deleted ${named}.`, (newId) => deleteBars(song, bars, newId)),
+		},
+	];
+
+	return (
+		<>
+			<View style={styles.range}>
+				<BarRangeControl bars={bars} songBars={song.bars} onChange={setBars} />
+				<Text color="primary" variant="titleSmall" numberOfLines={1}>
+					{outlineChords(song, bars)}
+				</Text>
+			</View>
+			<MenuItems items={items} onClose={onClose} />
+		</>
+	);
+}
+
+interface BarsSheetProps extends SongSheetProps {
+	/** Starts on the selected block's bars rather than the loop's. */
+	readonly fromSelection: boolean;
+}
+
+export function BarsSheet({ song, fromSelection, ...sheet }: BarsSheetProps): ReactNode {
+	const block = useSelectedBlock();
+	return (
+		<Sheet title="Bars" subtitle="Their chords, melody and band go together." flush {...sheet}>
+			<BarsForm
+				song={song}
+				firstBars={fromSelection && block ? barsOfSpan(song, block) : loopBars(song)}
+				onClose={sheet.onClose}
+			/>
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({
+	range: { paddingHorizontal: GUTTER, paddingVertical: 4, gap: 12 },
+});

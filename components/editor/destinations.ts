@@ -1,0 +1,35 @@
+import type { OverlayProps } from '@/components/ui/sheet-frame';
+import type { Song } from '@domain/song/song';
+
+/** Every sheet, dialog and screen that the Editor leads to. */
+export type Destination =
+	| 'picker'
+	| 'patterns'
+	| 'blockMenu'
+	| 'length'
+	| 'bars'
+	| 'selectedBars'
+	| 'tempo'
+	| 'loop'
+	| 'songMenu'
+	| 'rename'
+	| 'key'
+	| 'scale'
+	| 'earharmony'
+	| 'record'
+	| 'export';
+
+export interface OpenProps {
+	readonly onOpen: (destination: Destination) => void;
+}
+
+export interface SongProps {
+	readonly song: Song;
+}
+
+export type SongSheetProps = OverlayProps & SongProps;
+
+export interface SheetsProps extends SongProps, OpenProps {
+	readonly shown: Destination | null;
+	readonly onClose: () => void;
+}

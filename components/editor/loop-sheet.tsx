@@ -1,0 +1,39 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { BarRangeControl } from '@/components/ui/bar-range-control';
+import { Chip } from '@/components/ui/chip';
+import { Grid } from '@/components/ui/grid';
+import { Sheet } from '@/components/ui/sheet';
+import { useServices } from '@/hooks/use-services';
+import { loopBars, loopsWholeSong, setLoop, setLoopOn } from '@domain/song/loop';
+import type { BarRange } from '@domain/song/song';
+import type { SongSheetProps } from './destinations';
+
+export function LoopSheet({ song, ...sheet }: SongSheetProps): ReactNode {
+	const { editor } = useServices();
+	const change = (bars: BarRange): boolean => editor.apply((current) => setLoop(current, bars));
+	return (
+		<Sheet title="Loop" subtitle="The bars that play round and round." {...sheet}>
+			<BarRangeControl
+				bars={loopBars(song)}
+				songBars={song.bars}
+				onChange={change}
+				onDragStart={editor.beginGesture}
+				onDragEnd={editor.endGesture}
+			/>
+			<Grid columns={2} gap={8}>
+				<Chip
+					label="Whole song"
+					selected={loopsWholeSong(song)}
+					onPress={() => change({ fromBar: 0, toBar: song.bars })}
+				/>
+				<Chip
+					icon={Repeat}
+					label={song.loopOn ? 'Loop is on' : 'Loop is off'}
+					selected={song.loopOn}
+					onPress={() => editor.apply((current) => setLoopOn(current, !current.loopOn))}
+				/>
+			</Grid>
+		</Sheet>
+	);
+}

@@ -1,0 +1,72 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { ChordTile } from '@/components/chord/chord-tile';
+import { Grid } from '@/components/ui/grid';
+import { IconButton } from '@/components/ui/icon-button';
+import { SectionTitle } from '@/components/ui/section-title';
+import { useServices } from '@/hooks/use-services';
+import { useSteady } from '@/hooks/use-steady';
+import { GUTTER, RADIUS } from '@/lib/theme/shapes';
+import { nextChords } from '@domain/harmony/next-chords';
+import { insertBars } from '@domain/song/bar-edits';
+import { appendChord, spanAfterLastChord } from '@domain/song/chord-edits';
+import { keyOf } from '@domain/song/song';
+import type { Chord } from '@domain/theory/chord';
+import type { SongProps } from './destinations';
+
+interface NextChordsProps extends SongProps {
+	readonly onAdded: () => void;
+}
+
+/** Four chords that could follow the song's last, and the button that adds an empty bar. */
+export function NextChords({ song, onAdded }: NextChordsProps): ReactNode {
+	const { editor, playback, device } = useServices();
+	const songKey = useSteady(keyOf(song));
+	const suggestions = useMemo(() => nextChords(song), [song]);
+
+	const add = useLatestCallback((chord: Chord) => {
+		playback.audition(spanAfterLastChord(song), chord);
+		if (editor.apply((current, newId) => appendChord(current, chord, newId)))
+			device.vibrate('confirm');
+		onAdded();
+	});
+
+	function addBar(): void {
+		editor.apply((current, newId) => insertBars(current, current.bars, 1, newId));
+		onAdded();
+	}
+
+	return (
+		<View role="group" aria-label="What comes next?" style={styles.section}>
+			<SectionTitle>
+				{song.chords.length > 0 ? 'What comes next?' : 'Start with one of these'}
+			</SectionTitle>
+			<Grid columns={5}>
+				{suggestions.map((chord, place) => (
+					<ChordTile
+						key={place}
+						suggested
+						columns={5}
+						chord={chord}
+						songKey={songKey}
+						onPress={add}
+					/>
+				))}
+				<IconButton
+					icon={Plus}
+					label="Add a bar"
+					kind="accent"
+					style={styles.addBar}
+					onPress={addBar}
+				/>
+			</Grid>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	section: { padding: GUTTER, gap: 8 },
+	addBar: { width: '100%', flexGrow: 1, borderRadius: RADIUS.medium },
+});

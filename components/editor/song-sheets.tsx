@@ -1,0 +1,76 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Palette from 'lucide-react-native/icons/palette';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { KeyChooser } from '@/components/chord/key-chooser';
+import { ScaleSheet } from '@/components/chord/scale-sheet';
+import { MenuSheet } from '@/components/ui/menu-sheet';
+import { RenameDialog } from '@/components/ui/rename-dialog';
+import { Sheet } from '@/components/ui/sheet';
+import { useServices } from '@/hooks/use-services';
+import { setScale, transposeSong } from '@domain/song/key-edits';
+import { keyOf } from '@domain/song/song';
+import { renameSong } from '@domain/song/title';
+import { diatonicTriads } from '@domain/theory/diatonic';
+import { tonicName } from '@domain/theory/key';
+import type { PitchClass } from '@domain/units';
+import type { SheetsProps } from './destinations';
+
+/** What the title opens: the song's name, key and scale. */
+export function SongSheets({ song, shown, onOpen, onClose }: SheetsProps): ReactNode {
+	const { editor, playback } = useServices();
+
+	function moveTo(root: PitchClass): void {
+		playback.audition(
+			{ startBeat: 0, lengthBeats: 1 },
+			diatonicTriads({ root, scale: song.scaleType })[0],
+		);
+		editor.apply((current) => transposeSong(current, root));
+	}
+
+	return (
+		<>
+			<MenuSheet
+				open={shown === 'songMenu'}
+				onClose={onClose}
+				title={song.title}
+				items={[
+					{ icon: Pencil, label: 'Rename', onPress: () => onOpen('rename') },
+					{
+						icon: ArrowUpDown,
+						label: 'Change key',
+						detail: `Now ${tonicName(keyOf(song))}. Move it higher or lower.`,
+						onPress: () => onOpen('key'),
+					},
+					{
+						icon: Palette,
+						label: 'Change scale',
+						detail: `Now ${song.scaleType}. Get other chords to pick.`,
+						onPress: () => onOpen('scale'),
+					},
+				]}
+			/>
+			<RenameDialog
+				open={shown === 'rename'}
+				onClose={onClose}
+				title={song.title}
+				onRename={(title) => editor.apply((current) => renameSong(current, title))}
+			/>
+			<Sheet
+				open={shown === 'key'}
+				onClose={onClose}
+				title="Key"
+				subtitle="Chords and melody move together."
+			>
+				<KeyChooser value={keyOf(song)} onChange={moveTo} />
+			</Sheet>
+			<ScaleSheet
+				open={shown === 'scale'}
+				onClose={onClose}
+				subtitle="Your chords and melody stay as they are."
+				value={song.scaleType}
+				onChange={(scale) => editor.apply((current) => setScale(current, scale))}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,87 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '@/components/ui/app-size';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { PlayButton } from '@/components/ui/play-button';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useIsSongPlaying, usePlayheadBar } from '@/hooks/use-playback';
+import { useServices } from '@/hooks/use-services';
+import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
+import { barNumbers, describeBars } from '@domain/song/bar-range';
+import { loopBars, setLoopOn } from '@domain/song/loop';
+import { describeTempo } from '@domain/song/tempo';
+import type { OpenProps, SongProps } from './destinations';
+
+function SongPlayButton(): ReactNode {
+	const { playback } = useServices();
+	return (
+		<PlayButton
+			playing={useIsSongPlaying()}
+			size={useIsShortScreen() ? 48 : 56}
+			onPress={playback.toggle}
+		/>
+	);
+}
+
+function PlayheadBar({ song }: SongProps): ReactNode {
+	return <Text variant="titleMedium" numberOfLines={1}>{`Bar ${usePlayheadBar(song) + 1}`}</Text>;
+}
+
+export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode {
+	const { editor } = useServices();
+	const loop = loopBars(song);
+	return (
+		<View style={styles.bar}>
+			<SongPlayButton />
+			<IconButton
+				icon={Repeat}
+				label="Loop"
+				kind={song.loopOn ? 'accent' : 'outlined'}
+				selected={song.loopOn}
+				onPress={() => editor.apply((current) => setLoopOn(current, !current.loopOn))}
+			/>
+			<Button
+				icon={Gauge}
+				label={`${song.tempo} BPM`}
+				aria-label={`Tempo, ${describeTempo(song.tempo, song.timeSig)}`}
+				kind="outlined"
+				style={styles.tempo}
+				onPress={() => onOpen('tempo')}
+			/>
+			<Touchable
+				aria-label={`Loop range, ${describeBars(loop)}`}
+				style={styles.position}
+				onPress={() => onOpen('loop')}
+			>
+				<PlayheadBar song={song} />
+				<Text variant="labelMedium" color="primary" style={styles.loop}>
+					{`Loop ${barNumbers(loop)}`}
+				</Text>
+			</Touchable>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	bar: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 8,
+		paddingLeft: GUTTER,
+		paddingRight: GUTTER - 6,
+	},
+	tempo: { minHeight: TOUCH_TARGET, paddingHorizontal: 12, gap: 6 },
+	position: {
+		flex: 1,
+		minHeight: TOUCH_TARGET,
+		paddingRight: 6,
+		borderRadius: RADIUS.small,
+		alignItems: 'flex-end',
+		justifyContent: 'center',
+	},
+	loop: { textAlign: 'right' },
+});

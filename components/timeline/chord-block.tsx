@@ -1,0 +1,77 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ChordLabel } from '@/components/chord/chord-label';
+import { Icon } from '@/components/ui/icon';
+import { InstantTouchable } from '@/components/ui/instant-touchable';
+import { SelectionRing } from '@/components/ui/selection-ring';
+import { RADIUS } from '@/lib/theme/shapes';
+import { themedStyles, useTheme } from '@/lib/theme/theme';
+import type { Chord } from '@domain/theory/chord';
+import type { Key } from '@domain/theory/key';
+import { chordRole } from '@domain/theory/role';
+import { roleWords, spokenChord } from '@domain/theory/speech';
+import type { Beats } from '@domain/units';
+
+interface ChordBlockProps {
+	/** Null for a rest. */
+	readonly chord: Chord | null;
+	readonly songKey: Key;
+	readonly startBeat: Beats;
+	/** Counted from 1. */
+	readonly barNumber: number;
+	readonly width: number;
+	readonly selected: boolean;
+	readonly onPress: (beat: Beats) => void;
+}
+
+const PLUS_SIZE = 18;
+
+export const ChordBlock = memo(function ChordBlock({
+	chord,
+	songKey,
+	startBeat,
+	barNumber,
+	width,
+	selected,
+	onPress,
+}: ChordBlockProps): ReactNode {
+	const styles = useStyles();
+	const { roles } = useTheme();
+	const role = chord && chordRole(chord, songKey);
+	const gap = width > 24 ? 4 : 2;
+	const spoken =
+		chord && role
+			? `${spokenChord(chord, songKey)}, bar ${barNumber}, ${roleWords(role)}`
+			: `No chord, bar ${barNumber}, add one`;
+	return (
+		<InstantTouchable
+			testID="block"
+			aria-label={spoken}
+			selected={selected}
+			onPress={() => onPress(startBeat)}
+			style={[styles.target, { width, paddingHorizontal: gap / 2 }]}
+		>
+			<View
+				style={[
+					styles.face,
+					role ? { backgroundColor: roles[role].container } : styles.rest,
+				]}
+			>
+				{chord && (
+					<ChordLabel chord={chord} songKey={songKey} width={width - gap} size={19} />
+				)}
+				{!chord && width > 1.5 * PLUS_SIZE && (
+					<Icon icon={Plus} size={PLUS_SIZE} color="onSurfaceVariant" />
+				)}
+				{selected && <SelectionRing radius={RADIUS.medium} />}
+			</View>
+		</InstantTouchable>
+	);
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+	target: { paddingVertical: 4 },
+	face: { flex: 1, borderRadius: RADIUS.medium, alignItems: 'center', justifyContent: 'center' },
+	rest: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.outline },
+}));

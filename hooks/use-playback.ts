@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { useStore } from 'zustand';
+import { SONG_SOURCE } from '@application/playback';
+import { barAt, type Song } from '@domain/song/song';
+import type { Beats } from '@domain/units';
+import { useServices } from './use-services';
+import { useIsPlaying, usePlayFrames, usePlayPosition } from './use-transport';
+
+export function useIsSongPlaying(): boolean {
+	return useIsPlaying(SONG_SOURCE);
+}
+
+export function useRestingBeat(): Beats {
+	return useStore(useServices().playback.store, (state) => state.restingBeat);
+}
+
+/** The playhead's bar, counted from 0. */
+export function usePlayheadBar(song: Song): number {
+	const restingBeat = useRestingBeat();
+	return usePlayPosition(SONG_SOURCE, (beat) =>
+		Math.min(song.bars - 1, barAt(song, beat ?? restingBeat)),
+	);
+}
+
+/** Reports the playhead on every frame of playing, and whenever it is moved, without rendering. */
+export function usePlayheadFrames(onMove: (beat: Beats, playing: boolean) => void): void {
+	const restingBeat = useRestingBeat();
+	const report = useLatestCallback(onMove);
+	usePlayFrames(
+		SONG_SOURCE,
+		useCallback((beat) => report(beat ?? restingBeat, beat !== null), [report, restingBeat]),
+	);
+}

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { blockAt, type Block } from '@domain/song/blocks';
+import { barBeats, type MelodyNote } from '@domain/song/song';
+import type { Beats } from '@domain/units';
+import { useServices } from './use-services';
+
+export interface BlockOpeners {
+	readonly onOpenPicker: () => void;
+	readonly onOpenMenu: () => void;
+}
+
+export interface TimelineActions {
+	readonly onSeek: (bar: number) => void;
+	readonly onPressBlock: (beat: Beats) => void;
+	readonly onHoldBlock: (beat: Beats) => void;
+	readonly onPressNote: (note: MelodyNote) => void;
+}
+
+export function useTimelineActions({ onOpenPicker, onOpenMenu }: BlockOpeners): TimelineActions {
+	const { device, editor, liveKeys, playback } = useServices();
+	return useMemo(() => {
+		const withBlock = (act: (block: Block) => void) => (beat: Beats) => {
+			const { song } = editor.store.getState();
+			if (song) act(blockAt(song, beat));
+		};
+		return {
+			onSeek: (bar) => {
+				const { song } = editor.store.getState();
+				if (song) playback.seek(bar * barBeats(song));
+			},
+			onPressBlock: withBlock((block) => {
+				if (block.chord) playback.audition(block, block.chord);
+				editor.selectBlock(block.startBeat);
+				onOpenPicker();
+			}),
+			onHoldBlock: withBlock((block) => {
+				device.vibrate('confirm');
+				editor.selectBlock(block.startBeat);
+				onOpenMenu();
+			}),
+			onPressNote: (note) => {
+				liveKeys.sound(note.pitch);
+				editor.selectNote(note.id);
+			},
+		};
+	}, [device, editor, liveKeys, playback, onOpenPicker, onOpenMenu]);
+}

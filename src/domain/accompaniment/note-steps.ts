@@ -1,0 +1,15 @@
+import { nudgeNote } from '../song/melody-edits';
+import { adjacentLine } from '../song/quantize';
+import type { Quantize } from '../song/settings';
+import type { MelodyNote, Song } from '../song/song';
+import { feelAt } from './feel';
+
+export type NoteStep = 'up' | 'down' | 'earlier' | 'later';
+
+/** Moves a note by a semitone, or to the next line of the grid, which swings when the drums do. */
+export function stepNote(song: Song, note: MelodyNote, step: NoteStep, grid: Quantize): Song {
+	const direction = step === 'up' || step === 'later' ? 1 : -1;
+	if (step === 'up' || step === 'down') return nudgeNote(song, note.id, { semitones: direction });
+	const line = adjacentLine(note.startBeat, direction, grid, feelAt(song, note.startBeat));
+	return nudgeNote(song, note.id, { beats: line - note.startBeat });
+}

@@ -1,0 +1,24 @@
+import { randomUUID as newId } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { withTake } from '@/dev/with-take';
+import { stepNote } from '@domain/accompaniment/note-steps';
+import { genreBand } from '@domain/accompaniment/pattern-library';
+import { songOf } from '../../support/song-of';
+
+it.each([
+	['pop', '1/16', 1, 'later', 1.25],
+	['pop', '1/16', 1, 'earlier', 0.75],
+	['pop', '1/8', 1.25, 'earlier', 1],
+	['pop', '1/8', 0, 'earlier', 0],
+	['pop', 'off', 1.1, 'later', 1.35],
+	['swing', '1/8', 1, 'later', 5 / 3],
+	['swing', '1/8', 5 / 3, 'later', 2],
+	['swing', '1/8', 5 / 3, 'earlier', 1],
+])('over %s at %s, a note on %d steps %s to %d', (genre, grid, startBeat, step, expected) => {
+	const song = withTake(
+		songOf('C', { band: genreBand(genre, '4/4') }),
+		[{ startBeat, lengthBeats: 0.5, pitch: 60 }],
+		newId,
+	);
+	expect(stepNote(song, song.notes[0], step, grid).notes[0].startBeat).toBeCloseTo(expected, 9);
+});

@@ -1,0 +1,53 @@
+import { argbFromHex, Contrast, lstarFromArgb } from '@material/material-color-utilities';
+import { describe, expect, it } from 'vitest';
+import { colorsOf, roleColorsOf } from '@/lib/theme/colors';
+import { ACCENTS } from '@domain/song/settings';
+import { ROLES } from '@domain/theory/role';
+
+const contrast = (...pair) =>
+	Contrast.ratioOfTones(...pair.map((hex) => lstarFromArgb(argbFromHex(hex))));
+
+const SURFACES = [
+	'background',
+	'surfaceContainer',
+	'surfaceContainerHigh',
+	'surfaceContainerHighest',
+	'surfaceRaised',
+	'primaryContainer',
+	'secondaryContainer',
+];
+const GROUNDS = {
+	onSurface: SURFACES,
+	onSurfaceVariant: SURFACES,
+	primary: SURFACES,
+	error: SURFACES,
+	onPrimary: ['primary'],
+	onPrimaryContainer: ['primaryContainer'],
+	onSecondaryContainer: ['secondaryContainer'],
+	onError: ['error'],
+	onErrorContainer: ['errorContainer'],
+	inverseOnSurface: ['inverseSurface'],
+};
+
+describe.each([
+	['light', false],
+	['dark', true],
+])('the %s theme', (_name, isDark) => {
+	it.each(ACCENTS)('keeps text at 4.5 to 1 with the %s accent', (accent) => {
+		const colors = colorsOf(accent, isDark);
+		for (const [ink, grounds] of Object.entries(GROUNDS)) {
+			for (const ground of grounds)
+				expect(
+					contrast(colors[ink], colors[ground]),
+					`${ink} on ${ground}`,
+				).toBeGreaterThanOrEqual(4.5);
+		}
+	});
+
+	it.each(ROLES)('keeps the text of a %s chord at 4.5 to 1', (role) => {
+		const { container, text, subtext } = roleColorsOf(role, isDark);
+		expect(
+			Math.min(contrast(text, container), contrast(subtext, container)),
+		).toBeGreaterThanOrEqual(4.5);
+	});
+});

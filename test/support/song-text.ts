@@ -1,0 +1,17 @@
+import { blocksIn } from '@domain/song/blocks';
+import { barBeats, keyOf, songBeats } from '@domain/song/song';
+import { chordSymbol } from '@domain/theory/spelling';
+
+/** The chord lane as text: "-" is a rest, and ":2" gives the beats of whatever is not one bar. */
+export function laneOf(song) {
+	return blocksIn(song, { startBeat: 0, lengthBeats: songBeats(song) })
+		.map(({ chord, lengthBeats }) => {
+			const name = chord ? chordSymbol(chord, keyOf(song)) : '-';
+			return lengthBeats === barBeats(song) ? name : `${name}:${lengthBeats}`;
+		})
+		.join(' ');
+}
+
+/** Each note as `[start, length, pitch]`. */
+export const tuneOf = (song) =>
+	song.notes.map((note) => [note.startBeat, note.lengthBeats, note.pitch]);
