@@ -1,4 +1,4 @@
-import { between, onsetFrame, peak, spectrum } from '@/scripts/samples/signal';
+import { frames, peak, spectrum } from '@/scripts/samples/signal';
 import { range } from '@domain/numbers';
 import { SAMPLE_RATE } from '@infrastructure/audio/sample';
 
@@ -7,10 +7,15 @@ export function peakDb(audio) {
 	return 20 * Math.log10(peak(audio));
 }
 
-/** When the hit that is due at about this time begins: where it reaches a tenth of its peak. */
+/** When the hit that is due at about this time begins: where the treble's energy jumps most. */
 export function onsetNear(audio, time, reach = 0.03) {
-	const from = Math.max(0, time - reach);
-	return from + onsetFrame(between(audio, from, time + reach), 0.1) / SAMPLE_RATE;
+	const slope = (frame) => (audio[frame] ?? 0) - (audio[frame - 1] ?? 0);
+	const energy = (from, to) => range(from, to).reduce((sum, at) => sum + slope(at) ** 2, 1e-6);
+	const jumps = range(frames(time - reach), frames(time + reach)).map((frame) => ({
+		frame,
+		size: energy(frame, frame + frames(0.001)) / energy(frame - frames(0.004), frame),
+	}));
+	return jumps.reduce((best, jump) => (jump.size > best.size ? jump : best)).frame / SAMPLE_RATE;
 }
 
 /** The strength of each pitch class from C2 to B5, C first; the strongest is 1. */

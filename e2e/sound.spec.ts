@@ -1,0 +1,37 @@
+import { demoSongs } from '@/dev/demo-songs';
+import {
+	decodedBytes,
+	expectSilence,
+	hearUntil,
+	isBass,
+	isDrum,
+	isHarmony,
+	isMelody,
+	listenToSound,
+	pitchClassesOf,
+} from './support/sound';
+import { launchInEditor, tap } from './support/steps';
+import { expect, test } from './support/test';
+
+const [nightBus] = demoSongs();
+
+test('the browser plays the samples of every part, and frees every voice on Stop', async ({
+	page,
+}) => {
+	await listenToSound(page);
+	await launchInEditor(page, nightBus);
+	await tap(page, 'Play');
+
+	const notes = await hearUntil(page, (heard) =>
+		[isDrum, isBass, isHarmony, isMelody].every((is) => heard.some(is)),
+	);
+	const firstBeat = notes.filter((note) => note.time < notes[0].time + 60 / nightBus.tempo);
+	expect(pitchClassesOf(firstBeat.filter(isHarmony))).toEqual([0, 4, 7]);
+	expect(notes.find(isBass).pitch).toBe(36);
+	expect(notes.find(isMelody).pitch).toBe(nightBus.notes[0].pitch);
+
+	await tap(page, 'Stop');
+	await expectSilence(page);
+	expect(await decodedBytes(page)).toBeGreaterThan(10e6);
+	expect(await decodedBytes(page)).toBeLessThan(40e6);
+});

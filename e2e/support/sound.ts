@@ -1,0 +1,155 @@
+import { expect, type Page } from '@playwright/test';
+import { MELODY_INSTRUMENT } from '@domain/accompaniment/instrument';
+
+/** A sample that the browser was really told to play. Times are seconds on the audio clock. */
+export interface StartedNote {
+	/** An instrument id such as 'piano' or 'standard_kit', or 'click' for the metronome. */
+	instrument: string;
+	pitch: number;
+	/** When it was asked to start. */
+	time: number;
+	/** The clock when it was asked for. The note is late if this is after `time`. */
+	scheduledAt: number;
+	/** `performance.now()` when it was asked for, to set beside an event's `timeStamp`. */
+	scheduledAtMs: number;
+	/** When it was last told to stop, its fade included. */
+	stopsAt: number | null;
+	/** Taken back before it sounded. */
+	withdrawn: boolean;
+	ended: boolean;
+}
+
+interface Listener {
+	notes: StartedNote[];
+	now(): number;
+	decodedBytes(): number;
+}
+
+declare global {
+	interface Window {
+		sound: Listener;
+	}
+}
+
+/** Runs in the page. It follows each file from its URL to its bytes, its buffer and its voices. */
+function wrapWebAudio() {
+	const urls = new WeakMap<object, string>();
+	const voices = new WeakMap<object, StartedNote>();
+	const buffers: WeakRef<AudioBuffer>[] = [];
+	const notes: StartedNote[] = [];
+	const clocks = new Set<BaseAudioContext>();
+
+	const { arrayBuffer } = Response.prototype;
+	Response.prototype.arrayBuffer = async function () {
+		const bytes = await arrayBuffer.call(this);
+		urls.set(bytes, decodeURIComponent(this.url));
+		return bytes;
+	};
+
+	const { decodeAudioData } = BaseAudioContext.prototype;
+	BaseAudioContext.prototype.decodeAudioData = async function (bytes) {
+		clocks.add(this);
+		const buffer = await decodeAudioData.call(this, bytes);
+		urls.set(buffer, urls.get(bytes));
+		buffers.push(new WeakRef(buffer));
+		return buffer;
+	};
+
+	const { start, stop } = AudioBufferSourceNode.prototype;
+	AudioBufferSourceNode.prototype.start = function (time = 0, ...rest) {
+		start.call(this, time, ...rest);
+		const [, instrument, root] = /([a-z_]+)_(\d+)\.(?:\w+\.)?flac/.exec(urls.get(this.buffer));
+		const note: StartedNote = {
+			instrument,
+			pitch: Number(root) + Math.round(12 * Math.log2(this.playbackRate.value)),
+			time,
+			scheduledAt: this.context.currentTime,
+			scheduledAtMs: performance.now(),
+			stopsAt: null,
+			withdrawn: false,
+			ended: false,
+		};
+		notes.push(note);
+		voices.set(this, note);
+		this.addEventListener('ended', () => (note.ended = true), { once: true });
+	};
+	AudioBufferSourceNode.prototype.stop = function (time = 0) {
+		stop.call(this, time);
+		const note = voices.get(this);
+		note.stopsAt = Math.max(time, this.context.currentTime);
+		note.withdrawn = note.stopsAt <= note.time;
+	};
+
+	window.sound = {
+		notes,
+		now: () => [...clocks][0]?.currentTime ?? 0,
+		decodedBytes: () => buffers.reduce((sum, each) => sum + 4 * (each.deref()?.length ?? 0), 0),
+	};
+}
+
+/** Call before the page loads. It watches the browser's audio calls; the app knows nothing of it. */
+export async function listenToSound(page: Page) {
+	await page.addInitScript(wrapWebAudio);
+}
+
+/** Every note since `forgetNotes`, in the order asked for, withdrawn ones included. */
+export function startedNotes(page: Page) {
+	return page.evaluate(() => window.sound.notes);
+}
+
+/** The notes since `forgetNotes` that have begun to sound, in time order. */
+export function heardNotes(page: Page) {
+	return page.evaluate(() =>
+		window.sound.notes
+			.filter((note) => !note.withdrawn && note.time <= window.sound.now())
+			.sort((a, b) => a.time - b.time || a.pitch - b.pitch),
+	);
+}
+
+export async function forgetNotes(page: Page) {
+	await page.evaluate(() => void (window.sound.notes.length = 0));
+}
+
+/** Waits until the notes heard are enough, then gives them. */
+export async function hearUntil(
+	page: Page,
+	enough = (notes: StartedNote[]) => notes.length > 0,
+	timeout = 30_000,
+) {
+	let notes: StartedNote[] = [];
+	const listen = async () => enough((notes = await heardNotes(page)));
+	await expect.poll(listen, { timeout, intervals: [100], message: `heard ${enough}` }).toBe(true);
+	return notes;
+}
+
+/** How many of the notes since `forgetNotes` are sounding or waiting to. */
+export function liveVoices(page: Page) {
+	return page.evaluate(
+		() => window.sound.notes.filter((note) => !note.ended && !note.withdrawn).length,
+	);
+}
+
+export async function expectSilence(page: Page) {
+	await expect.poll(() => liveVoices(page), { message: 'voices left' }).toBe(0);
+}
+
+export function audioNow(page: Page) {
+	return page.evaluate(() => window.sound.now());
+}
+
+/** The size of the decoded samples that have not been garbage-collected. */
+export function decodedBytes(page: Page) {
+	return page.evaluate(() => window.sound.decodedBytes());
+}
+
+export const isDrum = (note: StartedNote) => note.instrument.endsWith('_kit');
+export const isBass = (note: StartedNote) => note.instrument.endsWith('_bass');
+export const isClick = (note: StartedNote) => note.instrument === 'click';
+export const isMelody = (note: StartedNote) => note.instrument === MELODY_INSTRUMENT;
+export const isHarmony = (note: StartedNote) =>
+	![isDrum, isBass, isClick, isMelody].some((is) => is(note));
+
+/** The pitch classes of some pitched notes, rising, each once. */
+export function pitchClassesOf(notes: StartedNote[]) {
+	return [...new Set(notes.map((note) => note.pitch % 12))].sort((a, b) => a - b);
+}
