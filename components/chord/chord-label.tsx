@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Text } from '@/components/ui/text';
 import { useTheme } from '@/lib/theme/theme';
-import { FONTS } from '@/lib/theme/typography';
 import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
-import { numeralText } from '@domain/theory/numeral';
+import { chordNumeral } from '@domain/theory/numeral';
 import { chordRole } from '@domain/theory/role';
 import { chordSymbol, rootName } from '@domain/theory/spelling';
-import { ChordSymbol, scaled } from './chord-symbol';
+import { ChordNumeral } from './chord-numeral';
+import { ChordSymbol } from './chord-symbol';
 import { fittingSize } from './fit-text';
 
 interface ChordLabelProps {
@@ -21,8 +22,6 @@ interface ChordLabelProps {
 
 const SIDE_ROOM = 6;
 const SMALLEST_SYMBOL = 9;
-const SMALLEST_CAPTION = 9;
-const CAPTION_SIZE = 12;
 
 /** A symbol over its numeral. Short of room it shows the root alone, and then nothing. */
 export function ChordLabel({
@@ -40,22 +39,24 @@ export function ChordLabel({
 	);
 	if (!symbol) return null;
 
-	const smallPrint = caption ?? numeralText(chord, songKey);
-	const fontSize = caption ? CAPTION_SIZE : fittingSize(smallPrint, room, scaled(CAPTION_SIZE));
 	return (
 		<>
 			<ChordSymbol symbol={symbol} color={ink.text} width={room} size={size} />
-			{symbol === whole && fontSize >= SMALLEST_CAPTION && (
-				<Text
-					allowFontScaling={Boolean(caption)}
-					maxFontSizeMultiplier={scaled(1)}
-					style={[styles.caption, { color: ink.subtext, fontSize }]}
-				>
-					{smallPrint}
+			{caption ? (
+				<Text variant="bodySmall" style={[styles.caption, { color: ink.subtext }]}>
+					{caption}
 				</Text>
+			) : (
+				symbol === whole && (
+					<ChordNumeral
+						{...chordNumeral(chord, songKey)}
+						color={ink.subtext}
+						width={room}
+					/>
+				)
 			)}
 		</>
 	);
 }
 
-const styles = StyleSheet.create({ caption: { fontFamily: FONTS.regular, textAlign: 'center' } });
+const styles = StyleSheet.create({ caption: { textAlign: 'center' } });

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { FONTS } from '@/lib/theme/typography';
+import type { Numeral } from '@domain/theory/numeral';
+import { scaled } from './chord-symbol';
+import { fittingSize } from './fit-text';
+
+interface ChordNumeralProps extends Numeral {
+	readonly color: string;
+	readonly width: number;
+}
+
+const SIZE = 13;
+const SMALLEST_SIZE = 10;
+const SUFFIX_SCALE = 0.8;
+
+/** The suffix is raised, or "Iadd9" would read as a word. Short of room it shows nothing. */
+export function ChordNumeral({ degree, suffix, color, width }: ChordNumeralProps): ReactNode {
+	const size = fittingSize(degree + suffix, width, scaled(SIZE));
+	if (size < SMALLEST_SIZE) return null;
+	const print = (text: string, fontSize: number): ReactNode => (
+		<Text allowFontScaling={false} style={[styles.text, { color, fontSize }]}>
+			{text}
+		</Text>
+	);
+	if (suffix === '') return print(degree, size);
+	return (
+		<View style={styles.numeral}>
+			{print(degree, size)}
+			{print(suffix, size * SUFFIX_SCALE)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	numeral: { flexDirection: 'row', alignItems: 'flex-start', gap: 1 },
+	text: { fontFamily: FONTS.regular },
+});
