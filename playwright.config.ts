@@ -6,6 +6,7 @@ const runningApp = process.env.E2E_URL;
 
 export default defineConfig({
 	testDir: 'e2e',
+	tsconfig: 'e2e/tsconfig.json',
 	fullyParallel: true,
 	// Tests listen to a band in real time, and more browsers than this starve its clock.
 	workers: '50%',

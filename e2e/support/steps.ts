@@ -55,7 +55,7 @@ export const timelineChords = (page: Page) =>
 		elements
 			.map((element) => ({
 				box: element.getBoundingClientRect(),
-				symbol: element.firstChild?.textContent ?? '',
+				symbol: element.firstChild.firstChild?.textContent ?? '',
 			}))
 			.sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
 			.map(({ symbol }) => symbol),
