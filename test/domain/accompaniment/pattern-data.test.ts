@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
+import { isPowerPattern } from '@domain/accompaniment/hits';
 import { DRUM_NOTES, MELODY_INSTRUMENT } from '@domain/accompaniment/instrument';
 import { TICKS_PER_BEAT } from '@domain/accompaniment/packed-pattern';
 import {
@@ -146,7 +147,7 @@ describe('every pattern', () => {
 	it('of bare roots and fifths has "power" in its name, and no other has', () => {
 		const isBare = ({ part, steps }) =>
 			part === 'harmony' && steps.every(({ kind }) => kind === 'root' || kind === 'fifth');
-		expect(idsWhere(isBare)).toEqual(idsWhere(({ name }) => /power/i.test(name)));
+		expect(idsWhere(isBare)).toEqual(idsWhere(isPowerPattern));
 	});
 });
 
@@ -157,8 +158,8 @@ describe("a genre's default band", () => {
 	});
 
 	it('plays power chords only in punk and rock', () => {
-		const isMisplaced = ({ name, genre }) =>
-			/power/i.test(name) && !/^(punk|rock)$/.test(genre);
+		const isMisplaced = (pattern) =>
+			isPowerPattern(pattern) && !['punk', 'rock'].includes(pattern.genre);
 		expect(idsWhere(isMisplaced, BANDS.flat())).toEqual([]);
 	});
 
