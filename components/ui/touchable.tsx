@@ -25,7 +25,7 @@ export function Touchable({
 			borderless
 			role="button"
 			onPress={() => onPress()}
-			style={[style, props.disabled && styles.disabled]}
+			style={[props.disabled && styles.disabled, style]}
 			{...selectedState(selected)}
 			{...props}
 		>
