@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { PART_LOOKS } from '@/components/chord/part-looks';
 import { Icon } from '@/components/ui/icon';
 import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
@@ -7,7 +8,6 @@ import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { genreOf, patternById } from '@domain/accompaniment/pattern-library';
 import { PARTS, type Band, type Part } from '@domain/song/song';
-import { PART_LOOKS } from './parts';
 
 interface PartCardsProps {
 	/** A part is left out where it changes within the bars. */
@@ -15,6 +15,9 @@ interface PartCardsProps {
 	readonly shownPart: Part;
 	readonly onShow: (part: Part) => void;
 }
+
+/** Lets "Keys/guitar" wrap at its slash under large text. */
+const LINE_BREAK_CHANCE = '\u200B';
 
 function playing(patternId: string | null | undefined): { name: string; genre?: string } {
 	if (patternId === undefined) return { name: 'Varies' };
@@ -41,20 +44,15 @@ export function PartCards({ band, shownPart, onShow }: PartCardsProps): ReactNod
 						style={[styles.card, part === shownPart && styles.shown]}
 					>
 						<View style={styles.top}>
-							<Icon icon={icon} size={20} />
-							<Text
-								variant="labelSmall"
-								color="primary"
-								numberOfLines={1}
-								style={styles.genre}
-							>
+							<Icon icon={icon} size={18} />
+							<Text variant="labelSmall" color="primary" style={styles.genre}>
 								{genre}
 							</Text>
 						</View>
-						<Text variant="titleSmall" numberOfLines={1}>
-							{title}
+						<Text variant="titleSmall">
+							{title.replace('/', `/${LINE_BREAK_CHANCE}`)}
 						</Text>
-						<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+						<Text variant="bodySmall" color="onSurfaceVariant">
 							{name}
 						</Text>
 					</InstantTouchable>
@@ -68,13 +66,15 @@ const useStyles = themedStyles(({ colors }) => ({
 	cards: { flexDirection: 'row', gap: 6 },
 	card: {
 		flex: 1,
-		padding: 8,
+		paddingHorizontal: 7,
+		paddingTop: 2,
+		paddingBottom: 8,
 		borderRadius: RADIUS.large,
 		borderWidth: 2,
 		borderColor: colors.surfaceRaised,
 		backgroundColor: colors.surfaceRaised,
 	},
 	shown: { borderColor: colors.primary },
-	top: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingBottom: 2 },
+	top: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: 28 },
 	genre: { flex: 1, textAlign: 'right' },
 }));

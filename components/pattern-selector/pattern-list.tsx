@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PART_LOOKS } from '@/components/chord/part-looks';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { INSTRUMENTS } from '@domain/accompaniment/instrument';
@@ -7,7 +8,6 @@ import type { Pattern } from '@domain/accompaniment/pattern';
 import { genrePatterns, type Genre } from '@domain/accompaniment/pattern-library';
 import type { Part } from '@domain/song/song';
 import type { TimeSig } from '@domain/theory/meter';
-import { PART_LOOKS } from './parts';
 import { PatternRow } from './pattern-row';
 import { PreviewCursor } from './preview-cursor';
 import { RhythmPicture } from './rhythm-picture';

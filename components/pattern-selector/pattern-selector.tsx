@@ -7,6 +7,7 @@ import { Frozen } from '@/components/ui/frozen';
 import { PanelSheet } from '@/components/ui/panel-sheet';
 import { Segmented } from '@/components/ui/segmented';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
+import { SongBanners } from '@/components/ui/song-banners';
 import { usePatternSelector, type PatternSelection } from '@/hooks/use-pattern-selector';
 import { GUTTER } from '@/lib/theme/shapes';
 import { genreBand, genresFor } from '@domain/accompaniment/pattern-library';
@@ -48,6 +49,7 @@ function SelectorContent({ selection, onClose }: SelectorContentProps): ReactNod
 				onChange={(index) => selection.showGenre(genres[index])}
 			/>
 			<ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+				<SongBanners />
 				<Button
 					kind="tonal"
 					icon={hasWholeBand ? Check : Users}

@@ -11,7 +11,7 @@ const STROKE = 2.75;
 /** From a cell's edge to the middle of its stroke's round end. */
 const INSET = 2.25;
 const FAINT_OPACITY = 0.4;
-const TAIL_OPACITY = 0.22;
+const TAIL_OPACITY = 0.3;
 
 function strikeOf({ start, lane }: RhythmMark): string {
 	const top = lane === null ? 0 : HEIGHT - (lane + 1) * LANE_HEIGHT;
