@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
@@ -26,11 +26,18 @@ export function Segmented<T extends string | number>({
 }: SegmentedProps<T>): ReactNode {
 	const styles = useStyles();
 	const scroller = useRef<ScrollView>(null);
-	const reveal = ({ nativeEvent }: LayoutChangeEvent): void =>
-		scroller.current?.scrollTo({
-			x: Math.max(0, nativeEvent.layout.x - PEEK_AT_EARLIER),
-			animated: false,
-		});
+	const offsets = useRef(new Map<T, number>());
+
+	const reveal = useCallback((shown: T, animated: boolean): void => {
+		const x = Math.max(0, (offsets.current.get(shown) ?? 0) - PEEK_AT_EARLIER);
+		scroller.current?.scrollTo({ x, animated });
+	}, []);
+	useEffect(() => reveal(value, true), [reveal, value]);
+
+	function place(option: T, { nativeEvent }: LayoutChangeEvent): void {
+		offsets.current.set(option, nativeEvent.layout.x);
+		if (option === value) reveal(value, false);
+	}
 
 	const segments = (
 		<View role="tablist" aria-label={label} style={styles.frame}>
@@ -43,7 +50,7 @@ export function Segmented<T extends string | number>({
 						aria-label={option.label}
 						aria-selected={chosen}
 						onPress={() => onChange(option.value)}
-						onLayout={scrollable && chosen ? reveal : undefined}
+						onLayout={scrollable ? (event) => place(option.value, event) : undefined}
 						style={[
 							styles.segment,
 							scrollable && styles.roomy,
