@@ -9,7 +9,11 @@ const LEAST_COUNT = 3;
 function factsOf({ key, chords, swaps }: Lesson): Fact[] {
 	const forms = chords
 		.map((chord) => placed(chord, key))
-		.flatMap((chord) => [FACTS.form(chord), FACTS.formOnDegree(chord)]);
+		.flatMap((chord, index, all) => [
+			FACTS.form(chord),
+			FACTS.formOnDegree(chord),
+			...(index > 0 ? [FACTS.formBefore(all[index - 1], chord)] : []),
+		]);
 
 	const moves = changesOf(chords)
 		.map((chord) => placed(chord, key))

@@ -1,4 +1,5 @@
 import { createChordPicker, type ChordPicker } from './chord-picker';
+import { createEarharmony, type Earharmony } from './earharmony';
 import { createEditor, type Editor } from './editor';
 import { createExporter, type Exporter } from './exporter';
 import { createLibrary, type Library } from './library/library';
@@ -29,6 +30,7 @@ export interface Services {
 	readonly transport: Transport;
 	readonly playback: Playback;
 	readonly chordPicker: ChordPicker;
+	readonly earharmony: Earharmony;
 	readonly liveKeys: LiveKeys;
 	readonly recorder: Recorder;
 	readonly exporter: Exporter;
@@ -53,6 +55,7 @@ export function createServices(adapters: Adapters): Services {
 		transport,
 		recorder,
 		chordPicker: createChordPicker({ ...core, ...players }),
+		earharmony: createEarharmony({ ...needs, ...players }),
 		exporter: createExporter(needs),
 	};
 }

@@ -1,6 +1,6 @@
 import { range } from '../numbers';
 import { bandAt, withBands } from '../song/band-edits';
-import { neighbours, type Neighbours } from '../song/blocks';
+import { neighbours } from '../song/blocks';
 import { setChord } from '../song/chord-edits';
 import { temporaryId } from '../song/create-song';
 import { barAt, barBeats, endOf, MIN_CHORD_BEATS, type Song, type Span } from '../song/song';
@@ -15,7 +15,7 @@ const CHORD: Seconds = 5;
 const LEAD_OUT: Seconds = 2;
 
 /** A temporary song of three chords. The tried one sounds from `chordBeat` until `nextBeat`. */
-export interface ContextAudition extends Neighbours {
+export interface ContextAudition {
 	readonly song: Song;
 	readonly fromBeat: Beats;
 	readonly chordBeat: Beats;
@@ -57,8 +57,6 @@ export function contextAudition(original: Song, span: Span, chord: Chord): Conte
 			range(0, bars).map(() => band),
 			temporaryId,
 		),
-		previous,
-		next,
 		fromBeat: chordBeat - leadIn,
 		chordBeat,
 		nextBeat,

@@ -1,6 +1,5 @@
 import { isDiatonic, type Chord } from '../theory/chord';
-import { inScale, type Key, type ScaleType } from '../theory/key';
-import { TONE } from '../theory/quality';
+import { isMinorKey, type Key, type ScaleType } from '../theory/key';
 import { isBuiltOn, plainTriad } from './chord-shape';
 
 /** The two scales that the counted songs are in. */
@@ -9,10 +8,6 @@ const COMMON_SCALES: readonly ScaleType[] = ['major', 'minor'];
 /** In log odds, like every score. */
 const SIGNATURE_LEAN = 2;
 const OUTSIDE_LEAN = -1.5;
-
-export function isMinorKey(key: Key): boolean {
-	return inScale(key.root + TONE.minorThird, key);
-}
 
 export function isModal(key: Key): boolean {
 	return !COMMON_SCALES.includes(key.scale);

@@ -1,11 +1,10 @@
 // What is counted in real songs. The corpus script and the ranking both name a count through these.
 import { modulo } from '../../numbers';
 import type { Chord } from '../../theory/chord';
-import type { Key } from '../../theory/key';
+import { isMinorKey, type Key } from '../../theory/key';
 import { hasTones, isDiminished, isDominantSeventh, TONE } from '../../theory/quality';
 import type { Semitones } from '../../units';
 import { rootInterval, triadOf } from '../chord-shape';
-import { isMinorKey } from '../mode';
 import type { Counts } from './model';
 
 /** A chord as it stands in its key, named from coarse to fine: in C, G9 is degree "7:maj", exactly "7:9". */
@@ -24,7 +23,7 @@ export interface Placed {
 export type Fact = readonly [context: string, outcome: string];
 
 /** How many songs it takes before a context's own counts outweigh the coarser estimate. */
-const SMOOTHING = 8;
+const SMOOTHING = 16;
 
 /** The share of an outcome about which nothing is known. */
 const UNSEEN = 0.005;
@@ -65,6 +64,7 @@ export const FACTS = {
 	opening: (a: Placed): Fact => [`opening ${a.mode}`, a.degree],
 	form: (a: Placed): Fact => [`form ${a.triad}`, a.form],
 	formOnDegree: (a: Placed): Fact => [`form ${a.mode} ${a.degree}`, a.form],
+	formBefore: (a: Placed, b: Placed): Fact => [`form ${a.mode} ${a.degree} ${b.degree}`, a.form],
 	leap: (a: Placed, b: Placed): Fact => [`leap ${a.kind}`, `${leap(a, b)}:${b.triad}`],
 	secondLeap: (a: Placed, b: Placed, c: Placed): Fact => [
 		`leap ${a.triad} ${leap(a, b)}:${b.kind}`,

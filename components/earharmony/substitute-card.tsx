@@ -1,0 +1,86 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChordSymbol } from '@/components/chord/chord-symbol';
+import { InstantTouchable } from '@/components/ui/instant-touchable';
+import { SelectionRing } from '@/components/ui/selection-ring';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/hooks/use-services';
+import { RADIUS } from '@/lib/theme/shapes';
+import { useTheme } from '@/lib/theme/theme';
+import type { Substitute } from '@domain/harmony/substitutes';
+import type { Key } from '@domain/theory/key';
+import { numeralText } from '@domain/theory/numeral';
+import { chordRole } from '@domain/theory/role';
+import { spokenChord } from '@domain/theory/speech';
+import { chordSymbol } from '@domain/theory/spelling';
+
+interface SubstituteCardProps {
+	readonly substitute: Substitute;
+	readonly songKey: Key;
+	readonly width: number;
+	readonly selected: boolean;
+}
+
+const PADDING = 12;
+const RUBS = 'rubs melody';
+
+export const SubstituteCard = memo(function SubstituteCard({
+	substitute,
+	songKey,
+	width,
+	selected,
+}: SubstituteCardProps): ReactNode {
+	const { earharmony } = useServices();
+	const { chord, label, words, clash } = substitute;
+	const ink = useTheme().roles[chordRole(chord, songKey)];
+	return (
+		<InstantTouchable
+			aria-label={[spokenChord(chord, songKey), label, words, ...(clash ? [RUBS] : [])].join(
+				', ',
+			)}
+			selected={selected}
+			onPress={() => earharmony.tryOut({ substitute })}
+			style={[styles.card, { backgroundColor: ink.container }]}
+		>
+			<View style={styles.heading}>
+				<ChordSymbol
+					symbol={chordSymbol(chord, songKey)}
+					color={ink.text}
+					width={width - 2 * PADDING}
+					size={20}
+				/>
+				<View style={styles.aside}>
+					{clash && <TriangleAlert size={13} color={ink.text} />}
+					<Text variant="bodySmall" style={{ color: clash ? ink.text : ink.subtext }}>
+						{clash ? RUBS : numeralText(chord, songKey)}
+					</Text>
+				</View>
+			</View>
+			<Text variant="titleSmall" style={{ color: ink.text }}>
+				{words}
+			</Text>
+			<Text variant="bodySmall" style={{ color: ink.subtext }}>
+				{label}
+			</Text>
+			{selected && <SelectionRing radius={RADIUS.large} />}
+		</InstantTouchable>
+	);
+});
+
+const styles = StyleSheet.create({
+	card: {
+		flexGrow: 1,
+		paddingHorizontal: PADDING,
+		paddingVertical: 9,
+		borderRadius: RADIUS.large,
+	},
+	heading: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'center',
+		justifyContent: 'space-between',
+		columnGap: 4,
+	},
+	aside: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+});

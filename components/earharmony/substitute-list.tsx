@@ -1,0 +1,64 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useContentWidth } from '@/components/ui/app-size';
+import { Chip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
+import { Grid } from '@/components/ui/grid';
+import { GUTTER } from '@/lib/theme/shapes';
+import { placeOf } from '@domain/harmony/place';
+import { FEELS, type Feel } from '@domain/harmony/rules/rule';
+import { substitutes, substitutesByFeel } from '@domain/harmony/substitutes';
+import type { Trial } from '@domain/harmony/trial';
+import { capitalised } from '@domain/plural';
+import { chordId } from '@domain/theory/chord';
+import { SubstituteCard } from './substitute-card';
+
+const GAP = 8;
+const ROOMY_CARD = 190;
+
+export function SubstituteList({ trial }: { readonly trial: Trial }): ReactNode {
+	const { song, chord, substitute: tried } = trial;
+	const [feel, setFeel] = useState<Feel | null>(null);
+	const place = useMemo(() => placeOf(song, chord), [song, chord]);
+	const list = useMemo(
+		() => (feel ? substitutesByFeel(place, feel) : substitutes(place)),
+		[place, feel],
+	);
+	const width = useContentWidth();
+	const columns = Math.max(2, Math.floor(width / ROOMY_CARD));
+
+	return (
+		// Each chord's list starts at its best card.
+		<ScrollView key={`${chord.id} ${chordId(chord)}`}>
+			<ChipRow>
+				{[null, ...FEELS].map((option) => (
+					<Chip
+						key={option}
+						label={option ? capitalised(option) : 'Top picks'}
+						selected={option === feel}
+						onPress={() => setFeel(option)}
+					/>
+				))}
+			</ChipRow>
+			<View role="group" aria-label="Substitutes" style={styles.cards}>
+				<Grid columns={columns} gap={GAP}>
+					{list.map((substitute) => (
+						<SubstituteCard
+							key={chordId(substitute.chord)}
+							substitute={substitute}
+							songKey={place.key}
+							width={(width + GAP) / columns - GAP}
+							selected={
+								tried !== null && chordId(tried.chord) === chordId(substitute.chord)
+							}
+						/>
+					))}
+				</Grid>
+			</View>
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	cards: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GAP },
+});

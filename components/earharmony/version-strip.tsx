@@ -1,0 +1,117 @@
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { ChordLabel } from '@/components/chord/chord-label';
+import { useContentWidth } from '@/components/ui/app-size';
+import { InstantTouchable } from '@/components/ui/instant-touchable';
+import { SelectionRing } from '@/components/ui/selection-ring';
+import { useServices } from '@/hooks/use-services';
+import { RADIUS } from '@/lib/theme/shapes';
+import { useTheme } from '@/lib/theme/theme';
+import type { SongVersion } from '@domain/harmony/versions/versions';
+import { barAt, keyOf, type ChordEvent, type Song } from '@domain/song/song';
+import { indexFrom } from '@domain/song/spans';
+import { chordRole } from '@domain/theory/role';
+import { spokenChord } from '@domain/theory/speech';
+import { chordSymbol } from '@domain/theory/spelling';
+
+export interface VersionStripProps {
+	readonly song: Song;
+	readonly chords: readonly ChordEvent[];
+	readonly version: SongVersion;
+	readonly sounding: ChordEvent | null;
+}
+
+interface TileProps extends Pick<VersionStripProps, 'song' | 'version'> {
+	readonly chord: ChordEvent;
+	readonly width: number;
+	readonly lit: boolean;
+}
+
+const INSET = 12;
+const GAP = 6;
+const TILES_IN_VIEW = 4;
+
+const Tile = memo(function Tile({ song, version, chord, width, lit }: TileProps): ReactNode {
+	const { earharmony } = useServices();
+	const { colors, roles } = useTheme();
+	const key = keyOf(song);
+	const change = version.changes.get(chord.id);
+	const shown = change ?? chord;
+	const ground = roles[chordRole(shown, key)].container;
+	const fate = change ? `was ${spokenChord(chord, key)}` : 'kept';
+	return (
+		<InstantTouchable
+			aria-label={`${spokenChord(shown, key)}, ${fate}, play from bar ${barAt(song, chord.startBeat) + 1}`}
+			onPress={() => earharmony.tryOut({ version }, chord.startBeat)}
+			style={[
+				styles.tile,
+				{ width },
+				change
+					? { backgroundColor: ground, borderColor: ground }
+					: { borderColor: colors.outlineVariant },
+			]}
+		>
+			<ChordLabel
+				chord={shown}
+				songKey={key}
+				width={width - GAP}
+				size={16}
+				caption={change ? `was ${chordSymbol(chord, key)}` : 'kept'}
+			/>
+			{lit && <SelectionRing radius={RADIUS.medium} />}
+		</InstantTouchable>
+	);
+});
+
+/** Every chord of a version, with the changed ones in colour. It turns the page as they play. */
+export function VersionStrip({ song, chords, version, sounding }: VersionStripProps): ReactNode {
+	const list = useRef<FlatList<ChordEvent>>(null);
+	// Part of a further tile shows that there is more to scroll to.
+	const inView = chords.length > TILES_IN_VIEW ? TILES_IN_VIEW + 0.25 : TILES_IN_VIEW;
+	const stride = (useContentWidth() - 2 * INSET + GAP) / inView;
+	const page = sounding && Math.floor(indexFrom(chords, sounding.startBeat) / TILES_IN_VIEW);
+
+	useEffect(() => {
+		if (page !== null)
+			list.current?.scrollToOffset({
+				offset: page * TILES_IN_VIEW * stride,
+				animated: false,
+			});
+	}, [page, stride]);
+
+	return (
+		<FlatList
+			ref={list}
+			horizontal
+			data={chords}
+			initialNumToRender={TILES_IN_VIEW + 1}
+			maxToRenderPerBatch={TILES_IN_VIEW}
+			windowSize={3}
+			showsHorizontalScrollIndicator={false}
+			getItemLayout={(_, index) => ({ index, length: stride, offset: index * stride })}
+			contentContainerStyle={styles.strip}
+			renderItem={({ item }) => (
+				<Tile
+					song={song}
+					version={version}
+					chord={item}
+					width={stride - GAP}
+					lit={item === sounding}
+				/>
+			)}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	strip: { paddingHorizontal: INSET - GAP / 2, paddingTop: 3, paddingBottom: INSET },
+	tile: {
+		minHeight: 48,
+		marginHorizontal: GAP / 2,
+		paddingVertical: 4,
+		borderWidth: 1,
+		borderRadius: RADIUS.medium,
+		alignItems: 'center',
+		justifyContent: 'center',
+	},
+});
