@@ -4,7 +4,7 @@ import BottomSheet, {
 	type BottomSheetBackgroundProps,
 	type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackPress } from '@/hooks/use-back-press';
@@ -59,6 +59,10 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 	useEffect(() => {
 		if (!open) return sheet.current?.close(MOTION.exit);
 		sheet.current?.snapToIndex(0);
+	}, [open]);
+	// A layout effect ends before a dialog that the sheet leads to can take the keyboard.
+	useLayoutEffect(() => {
+		if (!open) return;
 		Keyboard.dismiss();
 		return () => Keyboard.dismiss();
 	}, [open]);
