@@ -1,4 +1,4 @@
-import { endOf, type Part, type Span } from '../song/song';
+import type { Part, Span } from '../song/song';
 import type { Beats, Pitch } from '../units';
 import type { InstrumentId } from './instrument';
 
@@ -17,9 +17,10 @@ export function byStart(a: Span, b: Span): number {
 
 /** Where a note's pitch is struck again, if that is while the note still sounds. */
 function restrikeOf(notes: readonly PlayedNote[], index: number): Beats | null {
-	const end = endOf(notes[index]);
+	const { pitch, startBeat, lengthBeats } = notes[index];
+	const end = startBeat + lengthBeats;
 	for (let later = index + 1; later < notes.length && notes[later].startBeat < end; later++) {
-		if (notes[later].pitch === notes[index].pitch) return notes[later].startBeat;
+		if (notes[later].pitch === pitch) return notes[later].startBeat;
 	}
 	return null;
 }

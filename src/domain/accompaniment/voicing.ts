@@ -45,7 +45,8 @@ const choicesFor = memoise(
 	(chord: ChordEvent): readonly Choice[] =>
 		shapesOf(chord.quality, chord.bass !== null)
 			.map((shape) => place(shape, chord))
-			.map((voicing) => ({ voicing, cost: costOf(voicing, chord.voicingOctave) })),
+			.map((voicing) => ({ voicing, cost: costOf(voicing, chord.voicingOctave) }))
+			.sort((a, b) => a.cost - b.cost),
 	(chord) => `${chord.root} ${chord.quality} ${chord.voicingOctave} ${chord.bass !== null}`,
 );
 

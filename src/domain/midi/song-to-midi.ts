@@ -1,10 +1,10 @@
 import { arrangeTrack } from '../accompaniment/arrange';
 import { heldChords } from '../accompaniment/audition';
-import { INSTRUMENTS } from '../accompaniment/instrument';
+import { INSTRUMENTS, type InstrumentId } from '../accompaniment/instrument';
 import type { PlayedNote } from '../accompaniment/played-note';
 import { memoise } from '../memoise';
 import { setLoopOn } from '../song/loop';
-import { barAt, barBeats, endOf, keyOf, songBeats, type Song } from '../song/song';
+import { barAt, barBeats, keyOf, songBeats, type Song } from '../song/song';
 import { TICKS_A_BEAT, ticksOf } from '../song/ticks';
 import { chordId, type Chord } from '../theory/chord';
 import { chordSymbol } from '../theory/spelling';
@@ -37,13 +37,15 @@ function conductorTrack(song: Song): TrackWriter {
 function partTrack(song: Song, track: ExportTrack, notes: readonly PlayedNote[]): TrackWriter {
 	const writer = new TrackWriter(CHANNELS[track]);
 	writer.meta(0, trackName(TRACK_NAMES[track]));
-	notes.forEach((note, index) => {
-		if (index === 0 || note.instrument !== notes[index - 1].instrument) {
-			const bar = index === 0 ? 0 : barAt(song, note.startBeat);
-			writer.program(ticksOf(bar * barBeats(song)), INSTRUMENTS[note.instrument].program);
+	let current: InstrumentId | null = null;
+	for (const { instrument, startBeat, lengthBeats, pitch, velocity } of notes) {
+		if (instrument !== current) {
+			const bar = current === null ? 0 : barAt(song, startBeat);
+			writer.program(ticksOf(bar * barBeats(song)), INSTRUMENTS[instrument].program);
+			current = instrument;
 		}
-		writer.note(ticksOf(note.startBeat), ticksOf(endOf(note)), note.pitch, note.velocity);
-	});
+		writer.note(ticksOf(startBeat), ticksOf(startBeat + lengthBeats), pitch, velocity);
+	}
 	return writer;
 }
 
