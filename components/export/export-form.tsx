@@ -40,20 +40,30 @@ export function ExportForm({ song }: ExportFormProps): ReactNode {
 				/>
 				<TrackList song={song} ticked={tracks} onChange={setTicked} />
 				<Text variant="bodySmall" color="onSurfaceVariant">
-					A MIDI file holds the notes of your whole song, not a recording. Open it in
-					other music software to change the sounds or print a score.
+					A MIDI file holds your song’s notes, not a recording. Other music software can
+					play it, change its sounds or print it as a score.
 				</Text>
 			</ScrollView>
 			<View style={styles.footer}>
 				{error !== null && hasTracks && (
 					<Banner message={error} action={{ label: 'Retry', onPress: exportFile }} />
 				)}
-				<Button
-					label={hasTracks ? 'Export MIDI' : whyOff(song)}
-					icon={hasTracks ? Share : undefined}
-					disabled={!hasTracks || isExporting}
-					onPress={exportFile}
-				/>
+				{hasTracks ? (
+					<Button
+						label="Export MIDI"
+						icon={Share}
+						disabled={isExporting}
+						onPress={exportFile}
+					/>
+				) : (
+					<Button
+						label={whyOff(song)}
+						kind="neutral"
+						disabled
+						onPress={exportFile}
+						style={styles.legible}
+					/>
+				)}
 			</View>
 		</>
 	);
@@ -61,5 +71,6 @@ export function ExportForm({ song }: ExportFormProps): ReactNode {
 
 const styles = StyleSheet.create({
 	content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8, gap: 16 },
+	legible: { opacity: 1 },
 	footer: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: GUTTER, gap: 8 },
 });

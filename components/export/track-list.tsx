@@ -1,8 +1,8 @@
-import Rows3 from 'lucide-react-native/icons/rows-3';
 import Music from 'lucide-react-native/icons/music';
+import Rows3 from 'lucide-react-native/icons/rows-3';
 import type { ReactNode } from 'react';
 import { PART_LOOKS } from '@/components/chord/part-looks';
-import { Group, ToggleRow } from '@/components/ui/group';
+import { Group, GroupRow, ToggleRow } from '@/components/ui/group';
 import { EXPORT_TRACKS, TRACK_NAMES, type ExportTrack } from '@domain/midi/export-tracks';
 import { trackContents } from '@domain/midi/track-contents';
 import type { Song } from '@domain/song/song';
@@ -24,16 +24,17 @@ export function TrackList({ song, ticked, onChange }: TrackListProps): ReactNode
 		<Group title="Tracks">
 			{EXPORT_TRACKS.map((track) => {
 				const { isEmpty, words } = trackContents(song, track);
-				return (
+				const { icon, title } = TRACK_LOOKS[track];
+				const row = { icon, title, subtitle: words };
+				return isEmpty ? (
+					<GroupRow key={track} titleColor="onSurfaceVariant" {...row} />
+				) : (
 					<ToggleRow
 						key={track}
 						role="checkbox"
-						icon={TRACK_LOOKS[track].icon}
-						title={TRACK_LOOKS[track].title}
-						subtitle={words}
-						disabled={isEmpty}
 						checked={ticked.includes(track)}
 						onChange={(checked) => onChange(track, checked)}
+						{...row}
 					/>
 				);
 			})}
