@@ -37,6 +37,8 @@ export async function drag(page: Page, from: Point, to: Point, steps = 12) {
 			y: from.y + (to.y - from.y) * share,
 		});
 	}
+	// Lifting a moving finger starts a fling, and the browser spends the next tap on stopping it.
+	await page.waitForTimeout(150);
 	await touch.up();
 }
 
