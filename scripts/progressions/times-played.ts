@@ -57,15 +57,15 @@ function plays(played: CorpusChord | null, wanted: Chord): boolean {
 	);
 }
 
+/** Whether the chords come in order, with nothing between them, inside a number of bars. */
 function opensWith(slots: readonly Slot[], chords: readonly Chord[], bars: number): boolean {
-	const rounds = chords.length < TELLING_LENGTH && bars <= MAX_LOOP_BARS ? 2 : 1;
-	const lastBar = slots[0].bar + rounds * bars * Math.max(...BAR_SCALES);
+	const lastBar = slots[0].bar + bars;
 	let heard = 0;
 	for (const { chord, bar } of slots) {
 		if (bar >= lastBar) return false;
-		if (plays(chord, chords[heard % chords.length])) heard++;
-		else if (heard === 0 || !plays(chord, chords[(heard - 1) % chords.length])) return false;
-		if (heard === rounds * chords.length) return true;
+		if (plays(chord, chords[heard])) heard++;
+		else if (heard === 0 || !plays(chord, chords[heard - 1])) return false;
+		if (heard === chords.length) return true;
 	}
 	return false;
 }
@@ -87,8 +87,12 @@ export function timesPlayed(song: CorpusSong, progressions: readonly Progression
 	return progressions.map((progression) => {
 		const chords = progressionOutline(progression);
 		const bars = progressionBars(progression);
-		return phrases
-			.filter((slots) => opensWith(slots, chords, bars))
-			.filter((slots) => bars <= MAX_LOOP_BARS || keepsLengths(slots, progression)).length;
+		const loops = (slots: readonly Slot[]): boolean =>
+			bars <= MAX_LOOP_BARS && opensWith(slots, [...chords, ...chords], 2 * MAX_LOOP_BARS);
+		const playsAsWritten = (slots: readonly Slot[]): boolean =>
+			chords.length >= TELLING_LENGTH &&
+			opensWith(slots, chords, bars * Math.max(...BAR_SCALES)) &&
+			keepsLengths(slots, progression);
+		return phrases.filter((slots) => loops(slots) || playsAsWritten(slots)).length;
 	});
 }

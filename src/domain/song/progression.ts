@@ -86,13 +86,19 @@ export function progressionOutline(progression: Progression, root = PREVIEW_ROOT
 	return outline(progressionChart(progression, root).map(({ chord }) => chord));
 }
 
+/** The beats on which another chord starts. */
+export function changeBeats(progression: Progression): Beats[] {
+	const changes: Beats[] = [];
+	let beat = 0;
+	progressionChart(progression).forEach(({ chord, beats }, at, chart) => {
+		if (at === 0 || !sameChord(chord, chart[at - 1].chord)) changes.push(beat);
+		beat += beats;
+	});
+	return changes;
+}
+
 /** Which chord of the outline sounds at a beat. */
 export function outlineIndexAt(progression: Progression, beat: Beats): number {
-	const chart = progressionChart(progression);
-	let changes = 0;
-	let start = chart[0].beats;
-	for (let at = 1; at < chart.length && start <= beat; start += chart[at++].beats) {
-		if (!sameChord(chart[at].chord, chart[at - 1].chord)) changes++;
-	}
-	return changes % progressionOutline(progression).length;
+	const passed = changeBeats(progression).filter((change) => change > 0 && change <= beat);
+	return passed.length % progressionOutline(progression).length;
 }

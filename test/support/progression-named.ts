@@ -1,0 +1,7 @@
+import { PROGRESSIONS } from '@domain/song/progression-library';
+
+export function progressionNamed(name: string) {
+	const progression = PROGRESSIONS.find((each) => each.name === name);
+	if (!progression) throw new Error(`No progression is called ${name}.`);
+	return progression;
+}
