@@ -6,6 +6,7 @@ import {
 	type Treatment,
 } from '@domain/accompaniment/progression-song';
 import { PROGRESSIONS } from '@domain/song/progression-library';
+import type { Beats } from '@domain/units';
 import { useServices } from './use-services';
 import { useIsPlaying } from './use-transport';
 
@@ -14,8 +15,8 @@ export const PROGRESSION_SOURCE = 'progression preview';
 interface ProgressionPreview {
 	readonly playing: Treatment | null;
 	readonly loading: boolean;
-	readonly play: (treatment: Treatment) => void;
-	/** Changes the key or band of what is playing without a break, and starts nothing. */
+	readonly play: (treatment: Treatment, fromBeat?: Beats) => void;
+	/** The progression that is playing takes the new key or band without a break; any other stops. */
 	readonly follow: (treatment: Treatment) => void;
 	readonly stop: () => void;
 }
@@ -30,8 +31,9 @@ export function useProgressionPreview(): ProgressionPreview {
 	const stop = useCallback(() => transport.stop(PROGRESSION_SOURCE), [transport]);
 
 	const play = useCallback(
-		(treatment: Treatment) => {
-			transport.play({ song: progressionPreview(treatment), source: PROGRESSION_SOURCE });
+		(treatment: Treatment, fromBeat?: Beats) => {
+			const song = progressionPreview(treatment);
+			transport.play({ song, fromBeat, source: PROGRESSION_SOURCE });
 			setLatest(treatment);
 		},
 		[transport],

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyChooser } from '@/components/chord/key-chooser';
 import { ScaleSheet } from '@/components/chord/scale-sheet';
+import { useIsShortScreen } from '@/components/ui/app-size';
 import { Button } from '@/components/ui/button';
 import { Group, GroupRow } from '@/components/ui/group';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Segmented } from '@/components/ui/segmented';
 import { TempoControl } from '@/components/ui/tempo-control';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import type { SongFormState } from '@/hooks/use-song-form';
 import { GUTTER } from '@/lib/theme/shapes';
@@ -23,9 +23,9 @@ interface SongFormProps {
 }
 
 const FEELS: Readonly<Record<TimeSig, string>> = {
-	'4/4': 'Four beats to a bar, like most songs',
-	'3/4': 'Three beats to a bar, like a waltz',
-	'6/8': 'Two swaying groups of three, like a lullaby',
+	'4/4': 'like most songs',
+	'3/4': 'like a waltz',
+	'6/8': 'swaying, like a lullaby',
 };
 
 const TIME_SIG_OPTIONS = TIME_SIGS.map((value) => ({ value, label: value }));
@@ -33,9 +33,13 @@ const TIME_SIG_OPTIONS = TIME_SIGS.map((value) => ({ value, label: value }));
 export function SongForm({ form, onCreate }: SongFormProps): ReactNode {
 	const { fields, change, untitled, draft } = form;
 	const [choosingScale, setChoosingScale] = useState(false);
+	const isShort = useIsShortScreen();
 	return (
 		<>
-			<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+			<ScrollView
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={[styles.fields, isShort && styles.close]}
+			>
 				<TextField
 					label="Title"
 					selectTextOnFocus
@@ -58,16 +62,13 @@ export function SongForm({ form, onCreate }: SongFormProps): ReactNode {
 					/>
 				</Group>
 				<View style={styles.field}>
-					<SectionTitle>Time signature</SectionTitle>
+					<SectionTitle>Time signature · {FEELS[fields.timeSig]}</SectionTitle>
 					<Segmented
 						label="Time signature"
 						options={TIME_SIG_OPTIONS}
 						value={fields.timeSig}
 						onChange={(timeSig) => change({ timeSig })}
 					/>
-					<Text variant="bodySmall" color="onSurfaceVariant">
-						{FEELS[fields.timeSig]}
-					</Text>
 				</View>
 				<TempoControl
 					tempo={fields.tempo}
@@ -93,7 +94,8 @@ export function SongForm({ form, onCreate }: SongFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	fields: { paddingHorizontal: GUTTER, paddingVertical: 4, gap: 20 },
+	fields: { paddingHorizontal: GUTTER, gap: 24 },
+	close: { gap: 14 },
 	field: { gap: 8 },
 	create: { margin: GUTTER, marginTop: 8 },
 });

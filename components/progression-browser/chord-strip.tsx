@@ -1,67 +1,82 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SelectionRing } from '@/components/ui/selection-ring';
-import { Text } from '@/components/ui/text';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { ChordTile } from '@/components/chord/chord-tile';
+import { useContentWidth } from '@/components/ui/app-size';
 import { PROGRESSION_SOURCE } from '@/hooks/use-progression-preview';
 import { usePlayPosition } from '@/hooks/use-transport';
-import { RADIUS } from '@/lib/theme/shapes';
-import { useTheme } from '@/lib/theme/theme';
-import { FONTS } from '@/lib/theme/typography';
 import type { Treatment } from '@domain/accompaniment/progression-song';
-import { outlineIndexAt, progressionKey, progressionOutline } from '@domain/song/progression';
-import { chordRole } from '@domain/theory/role';
-import { spokenChord } from '@domain/theory/speech';
-import { chordSymbol } from '@domain/theory/spelling';
+import {
+	changeBeats,
+	outlineIndexAt,
+	progressionKey,
+	progressionOutline,
+} from '@domain/song/progression';
+import type { Beats } from '@domain/units';
 
 interface ChordStripProps {
 	readonly treatment: Treatment;
-	/** Shows this many chords at a time, turning the page as they play. */
-	readonly pageSize?: number;
+	/** How far inside the screen's gutters it lies. */
+	readonly inset?: number;
+	readonly onPlayFrom: (beat: Beats) => void;
 }
 
-/** A progression's chords in the chosen key, with a ring round the one that is sounding. */
-export function ChordStrip({ treatment, pageSize }: ChordStripProps): ReactNode {
-	const { roles } = useTheme();
+const GAP = 6;
+const MOST_THAT_FIT = 4;
+/** Part of one more tile shows that the strip scrolls. */
+const PEEK = 0.5;
+const RING_ROOM = 4;
+
+/** A progression's chords in the chosen key. It rings the sounding one and keeps it in view. */
+export function ChordStrip({ treatment, inset = 0, onPlayFrom }: ChordStripProps): ReactNode {
 	const { progression, keyRoot } = treatment;
-	const key = progressionKey(progression, keyRoot);
-	const chords = progressionOutline(progression, keyRoot);
+	const key = useMemo(() => progressionKey(progression, keyRoot), [progression, keyRoot]);
+	const tiles = useMemo(
+		() =>
+			progressionOutline(progression, keyRoot).map((chord, index) => ({
+				chord,
+				onPress: () => onPlayFrom(changeBeats(progression)[index]),
+			})),
+		[progression, keyRoot, onPlayFrom],
+	);
 	const sounding = usePlayPosition(PROGRESSION_SOURCE, (beat) =>
 		beat === null ? null : outlineIndexAt(progression, beat),
 	);
 
-	const count = Math.min(pageSize ?? Infinity, chords.length);
-	const first = Math.min(Math.floor((sounding ?? 0) / count) * count, chords.length - count);
-	const spoken =
-		sounding === null
-			? `Chords: ${chords.map((chord) => spokenChord(chord, key)).join(', ')}`
-			: `Now playing ${spokenChord(chords[sounding], key)}`;
+	const columns = Math.min(tiles.length, MOST_THAT_FIT + PEEK);
+	const stride = (useContentWidth() - 2 * inset + GAP) / columns;
+	const tileStyle = useMemo(() => ({ width: stride - GAP }), [stride]);
+	const scroller = useRef<ScrollView>(null);
+	const animated = !useReducedMotion();
+	useEffect(() => {
+		if (sounding === null) return;
+		scroller.current?.scrollTo({ x: Math.max(0, sounding - 1) * stride, animated });
+	}, [sounding, stride, animated]);
 
 	return (
-		<View accessible role="img" aria-label={spoken} style={styles.strip}>
-			{chords.slice(first, first + count).map((chord, place) => {
-				const ink = roles[chordRole(chord, key)];
-				return (
-					<View key={place} style={[styles.chord, { backgroundColor: ink.container }]}>
-						<Text variant="labelLarge" style={[styles.symbol, { color: ink.text }]}>
-							{chordSymbol(chord, key)}
-						</Text>
-						{first + place === sounding && <SelectionRing radius={RADIUS.small} />}
-					</View>
-				);
-			})}
-		</View>
+		<ScrollView
+			ref={scroller}
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			style={styles.strip}
+			contentContainerStyle={styles.tiles}
+		>
+			{tiles.map((tile, index) => (
+				<ChordTile
+					key={index}
+					songKey={key}
+					columns={columns}
+					selected={index === sounding}
+					style={tileStyle}
+					{...tile}
+				/>
+			))}
+		</ScrollView>
 	);
 }
 
 const styles = StyleSheet.create({
-	strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-	chord: {
-		flexGrow: 1,
-		minWidth: 44,
-		paddingHorizontal: 6,
-		paddingVertical: 7,
-		borderRadius: RADIUS.small,
-		alignItems: 'center',
-	},
-	symbol: { fontFamily: FONTS.bold },
+	strip: { margin: -RING_ROOM, flexGrow: 0 },
+	tiles: { padding: RING_ROOM, gap: GAP },
 });

@@ -6,27 +6,31 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useFadeIn } from '@/lib/theme/motion';
-import { RADIUS } from '@/lib/theme/shapes';
+import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import type { Treatment } from '@domain/accompaniment/progression-song';
 import { progressionKey } from '@domain/song/progression';
 import { keyName } from '@domain/theory/key';
+import type { Beats } from '@domain/units';
 import { ChordStrip } from './chord-strip';
 import { PreviewProgress } from './preview-progress';
 
 interface PreviewPlayerProps {
 	readonly treatment: Treatment;
 	readonly loading: boolean;
+	readonly onPlayFrom: (beat: Beats) => void;
 	readonly onStop: () => void;
 	readonly onUse: () => void;
 }
 
-const CHORDS_SHOWN = 4;
+const MARGIN = 12;
+const PADDING = 12;
 
 /** The card that floats over the list while a progression plays. */
 export function PreviewPlayer({
 	treatment,
 	loading,
+	onPlayFrom,
 	onStop,
 	onUse,
 }: PreviewPlayerProps): ReactNode {
@@ -48,7 +52,11 @@ export function PreviewPlayer({
 				</View>
 				<Button label="Use this" onPress={onUse} />
 			</View>
-			<ChordStrip treatment={treatment} pageSize={CHORDS_SHOWN} />
+			<ChordStrip
+				treatment={treatment}
+				inset={MARGIN + PADDING - GUTTER}
+				onPlayFrom={onPlayFrom}
+			/>
 		</Animated.View>
 	);
 }
@@ -56,12 +64,11 @@ export function PreviewPlayer({
 const useStyles = themedStyles(({ colors, shadow }) => ({
 	card: {
 		position: 'absolute',
-		left: 12,
-		right: 12,
-		bottom: 12,
-		padding: 10,
-		paddingTop: 12,
-		gap: 8,
+		left: MARGIN,
+		right: MARGIN,
+		bottom: MARGIN,
+		padding: PADDING,
+		gap: 10,
 		borderRadius: RADIUS.large,
 		overflow: 'hidden',
 		backgroundColor: colors.surfaceRaised,

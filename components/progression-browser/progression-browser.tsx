@@ -1,11 +1,10 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Banner } from '@/components/ui/banner';
 import { SearchField } from '@/components/ui/search-field';
+import { SongBanners } from '@/components/ui/song-banners';
 import { useUntitledName } from '@/hooks/use-library';
 import { useProgressionPreview } from '@/hooks/use-progression-preview';
 import { useProgressionSearch } from '@/hooks/use-progression-search';
-import { useAudioFailed } from '@/hooks/use-transport';
 import { GUTTER } from '@/lib/theme/shapes';
 import {
 	previewTreatment,
@@ -34,7 +33,6 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 	const [choosing, setChoosing] = useState(false);
 	const { matches, inAllStyles } = useProgressionSearch(query, style);
 	const { playing, loading, play, follow, stop } = useProgressionPreview();
-	const audioFailed = useAudioFailed();
 	const title = useUntitledName();
 
 	const preview = useCallback(
@@ -69,12 +67,7 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 				style={styles.gutters}
 			/>
 			<StyleChips value={style} onChange={setStyle} />
-			{audioFailed && (
-				<Banner
-					message="Sound could not start. You can still make a song."
-					style={styles.gutters}
-				/>
-			)}
+			<SongBanners style={styles.gutters} />
 			{matches.length > 0 ? (
 				<ProgressionList
 					matches={matches}
@@ -99,6 +92,7 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 				<PreviewPlayer
 					treatment={playing}
 					loading={loading}
+					onPlayFrom={(beat) => play(playing, beat)}
 					onStop={stop}
 					onUse={() => choose(playing.progression)}
 				/>
@@ -113,7 +107,8 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 					treatment={chosen}
 					playing={playing !== null}
 					onChange={treat}
-					onTogglePreview={playing ? stop : () => play(chosen)}
+					onPlayFrom={(beat) => play(chosen, beat)}
+					onStop={stop}
 					onCreate={() => onCreate(progressionDraft(chosen, title))}
 				/>
 			)}

@@ -16,13 +16,15 @@ import { progressionKey } from '@domain/song/progression';
 import { describeHeardIn } from '@domain/song/progression-text';
 import { describeTempo } from '@domain/song/tempo';
 import { keyName } from '@domain/theory/key';
+import type { Beats } from '@domain/units';
 import { ChordStrip } from './chord-strip';
 
 interface TreatmentSheetProps extends OverlayProps {
 	readonly treatment: Treatment;
 	readonly playing: boolean;
 	readonly onChange: (treatment: Treatment) => void;
-	readonly onTogglePreview: () => void;
+	readonly onPlayFrom: (beat: Beats) => void;
+	readonly onStop: () => void;
 	readonly onCreate: () => void;
 }
 
@@ -33,7 +35,8 @@ export function TreatmentSheet({
 	treatment,
 	playing,
 	onChange,
-	onTogglePreview,
+	onPlayFrom,
+	onStop,
 	onCreate,
 	...sheet
 }: TreatmentSheetProps): ReactNode {
@@ -42,7 +45,7 @@ export function TreatmentSheet({
 	return (
 		<Sheet title={name} subtitle={about} {...sheet}>
 			<View style={styles.section}>
-				<ChordStrip treatment={treatment} />
+				<ChordStrip treatment={treatment} onPlayFrom={onPlayFrom} />
 				{heardIn.length > 0 && (
 					<Text variant="bodySmall" color="onSurfaceVariant">
 						{describeHeardIn(heardIn.slice(0, SONGS_NAMED))}
@@ -76,7 +79,7 @@ export function TreatmentSheet({
 					kind="tonal"
 					icon={playing ? Square : Play}
 					label={playing ? 'Stop' : 'Preview'}
-					onPress={onTogglePreview}
+					onPress={playing ? onStop : () => onPlayFrom(0)}
 					style={styles.preview}
 				/>
 				<Button grow label="Create song" onPress={onCreate} />

@@ -54,7 +54,13 @@ function wordSearch(words: readonly string[]): (progression: Progression) => Ran
 		const names = [name, ...alsoCalled];
 		const styles = [...styleNames(style), timeSig];
 		const tags = [...names, ...styles, genre, defaultScaleType, progressionFacts(progression)];
-		const reasons = [isCalled(names), isCalled(styles), mentions(...names), mentions(...tags)];
+		const reasons = [
+			isCalled(names),
+			isCalled(styles),
+			tailsOf(name)[0].startsWith(phrases[0]),
+			mentions(...names),
+			mentions(...tags),
+		];
 		if (reasons.includes(true)) return { progression, rank: reasons.indexOf(true) };
 
 		const recording = progression.heardIn.find(({ title, artist }) => mentions(title, artist));
@@ -75,8 +81,12 @@ export function searchProgressions(query: string): ProgressionMatch[] {
 	if (query.trim() === '') return PROGRESSIONS.map((progression) => ({ progression }));
 	if (query.length > MAX_QUERY_LENGTH) return [];
 
-	const distance = chordSearch(query);
-	if (distance) return ranked((progression) => ({ progression, rank: distance(progression) }));
 	const words = searchWords(query);
-	return words.length > 0 ? ranked(wordSearch(words)) : [];
+	const distance = chordSearch(query);
+	if (!distance) return words.length > 0 ? ranked(wordSearch(words)) : [];
+	// "Three six two five" is a name as well as four chords.
+	return ranked((progression) => ({
+		progression,
+		rank: tailsOf(progression.name)[0] === words.join('') ? -1 : distance(progression),
+	}));
 }
