@@ -1,0 +1,59 @@
+import { describe, expect, it } from 'vitest';
+import { progressionNamed } from '@/test/support/progression-named';
+import { describeBand } from '@domain/accompaniment/pattern-library';
+import {
+	previewTreatment,
+	progressionDraft,
+	progressionPreview,
+	treatmentOf,
+} from '@domain/accompaniment/progression-song';
+import { bandAt } from '@domain/song/band-edits';
+import { progressionBars } from '@domain/song/progression';
+import { PROGRESSIONS } from '@domain/song/progression-library';
+import { MAX_TEMPO, MIN_TEMPO, songBeats } from '@domain/song/song';
+
+describe('a song from a progression', () => {
+	it.each([
+		['Four-chord anthem', 'Pop'],
+		['Two-five-one', 'Jazz swing'],
+		['Twelve-bar blues', 'Blues shuffle'],
+		['Study beat', 'Hip-hop'],
+		['Bossa nova opening', 'Bossa nova'],
+	])('gives %s the %s band', (name, band) => {
+		const draft = progressionDraft(treatmentOf(progressionNamed(name)), 'Mine');
+		expect(describeBand(draft.band).title).toBe(band);
+	});
+
+	it('is ready to play, whichever progression it is', () => {
+		for (const progression of PROGRESSIONS) {
+			const treatment = treatmentOf(progression, 2);
+			const song = progressionPreview(treatment);
+			expect(song).toMatchObject({
+				sourceProgressionId: progression.id,
+				keyRoot: 2,
+				scaleType: progression.defaultScaleType,
+				timeSig: progression.timeSig,
+				bars: progressionBars(progression),
+				loopOn: true,
+				loopStartBeat: 0,
+				loopEndBeat: songBeats(song),
+			});
+			expect(describeBand(bandAt(song, song.bars - 1)).title).toBe(treatment.genre.name);
+			expect(song.tempo).toBeGreaterThanOrEqual(MIN_TEMPO);
+			expect(song.tempo).toBeLessThanOrEqual(MAX_TEMPO);
+		}
+	});
+
+	it('keeps its own tempo with its own genre, and takes the tempo of any other', () => {
+		const rhythmChanges = progressionNamed('Rhythm changes');
+		const asBallad = treatmentOf(rhythmChanges, 0, 'ballad');
+		expect(treatmentOf(rhythmChanges).tempo).toBe(168);
+		expect(asBallad.tempo).toBe(asBallad.genre.tempo);
+		expect(describeBand(progressionDraft(asBallad, 'Mine').band).title).toBe('Ballad');
+	});
+
+	it('is previewed in C at 100 BPM', () => {
+		const song = progressionPreview(previewTreatment(progressionNamed('Rhythm changes')));
+		expect(song).toMatchObject({ keyRoot: 0, tempo: 100 });
+	});
+});
