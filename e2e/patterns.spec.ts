@@ -108,7 +108,7 @@ test('a bar range gets its own band, which outlasts a new bass for the whole son
 		await tap(page, step);
 	}
 	await tap(page, 'Done');
-	await expect(button(page, 'Only bars 3–6, choose bars')).toBeVisible();
+	await expect(button(page, 'Bars 3–6, choose bars')).toBeVisible();
 	await tab(page, 'Rock').tap();
 	await tap(page, 'Use the whole Rock band');
 	const previewed = await hearUntil(page, (heard) => heard.filter(isBass).length >= 4);

@@ -22,6 +22,9 @@ interface SelectorContentProps {
 	readonly onClose: () => void;
 }
 
+/** The song's title and tempo stay in view above the sheet. */
+const EDITOR_BAR_HEIGHT = 124;
+
 function SelectorContent({ selection, onClose }: SelectorContentProps): ReactNode {
 	const { song, bars, band, genre, part, choose } = selection;
 	const genres = genresFor(song.timeSig);
@@ -71,14 +74,21 @@ function SelectorContent({ selection, onClose }: SelectorContentProps): ReactNod
 	);
 }
 
-/** Chooses the band of the open song, or of some of its bars. */
-export function PatternSelector({ open, onClose }: OverlayProps): ReactNode {
+/** The state lives inside the sheet, so that a tap does not render the sheet itself again. */
+function SelectorPanel({ open, onClose }: OverlayProps): ReactNode {
 	const selection = usePatternSelector(open);
 	return (
-		<PanelSheet open={open} onClose={onClose} label="Pattern" peek={124}>
-			<Frozen when={!selection}>
-				{selection && <SelectorContent selection={selection} onClose={onClose} />}
-			</Frozen>
+		<Frozen when={!selection}>
+			{selection && <SelectorContent selection={selection} onClose={onClose} />}
+		</Frozen>
+	);
+}
+
+/** Chooses the band of the open song, or of some of its bars. */
+export function PatternSelector({ open, onClose }: OverlayProps): ReactNode {
+	return (
+		<PanelSheet open={open} onClose={onClose} label="Pattern" peek={EDITOR_BAR_HEIGHT}>
+			<SelectorPanel open={open} onClose={onClose} />
 		</PanelSheet>
 	);
 }

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
+import { capitalised } from '@domain/plural';
 import { describeBars } from '@domain/song/bar-range';
 import { BarsSheet, WHOLE_SONG, type BarsProps } from './bars-sheet';
 
@@ -19,7 +20,7 @@ export function SelectorHeader({ onClose, ...range }: SelectorHeaderProps): Reac
 	const [choosingBars, setChoosingBars] = useState(false);
 	const { song, bars } = range;
 	const target =
-		bars.toBar - bars.fromBar === song.bars ? WHOLE_SONG : `Only ${describeBars(bars)}`;
+		bars.toBar - bars.fromBar === song.bars ? WHOLE_SONG : capitalised(describeBars(bars));
 
 	function chooseBars(): void {
 		transport.topUp();
