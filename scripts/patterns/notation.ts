@@ -8,7 +8,7 @@ export const NORMAL_TOUCH = 'x';
 export const PUSH = '>';
 
 /** The labels of rows of notes, and how many octaves each shifts by. */
-export const REGISTERS: Readonly<Record<string, number>> = { high: 1, play: 0, low: -1, deep: -2 };
+export const REGISTERS: Readonly<Record<string, number>> = { high: 1, play: 0, low: -1 };
 
 const DEGREES: Readonly<Record<string, PitchedSound>> = {
 	1: { kind: 'root' },
