@@ -30,22 +30,31 @@ export function useProgressionPreview(): ProgressionPreview {
 
 	const stop = useCallback(() => transport.stop(PROGRESSION_SOURCE), [transport]);
 
+	// The player or the sheet is drawn next, which can take longer than the band looks ahead.
+	const show = useCallback(
+		(treatment: Treatment) => {
+			transport.topUp();
+			setLatest(treatment);
+		},
+		[transport],
+	);
+
 	const play = useCallback(
 		(treatment: Treatment, fromBeat?: Beats) => {
 			const song = progressionPreview(treatment);
 			transport.play({ song, fromBeat, source: PROGRESSION_SOURCE });
-			setLatest(treatment);
+			show(treatment);
 		},
-		[transport],
+		[show, transport],
 	);
 
 	const follow = useCallback(
 		(treatment: Treatment) => {
 			if (playing?.progression !== treatment.progression) return stop();
 			transport.update(progressionPreview(treatment));
-			setLatest(treatment);
+			show(treatment);
 		},
-		[playing, stop, transport],
+		[playing, show, stop, transport],
 	);
 
 	useEffect(() => {

@@ -6,7 +6,7 @@ import { bassOf, type Chord } from '../theory/chord';
 import type { Key, ScaleType } from '../theory/key';
 import { hasTones, TONE } from '../theory/quality';
 import { plainSymbols } from '../theory/typed-text';
-import { outline, PREVIEW_ROOT, progressionOutline, type Progression } from './progression';
+import { outline, outlineInC, PREVIEW_ROOT, type Progression } from './progression';
 
 /** What each way of missing the typed chords costs. A progression's costs add up; low is good. */
 const COST = {
@@ -29,8 +29,6 @@ const MIN_RUN = 3;
 const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven'];
 /** Any slash but the one in 6/9. */
 const SLASH = /\/(?!9)/;
-
-const outlineOf = memoise((progression: Progression) => progressionOutline(progression));
 
 function spacedOut(query: string): string {
 	// Several slashes in a word cannot be a bass note, so they part chords: "I/V/vi/IV".
@@ -93,7 +91,7 @@ export function chordSearch(query: string): ((progression: Progression) => numbe
 	const areNumerals = elsewhere[0]?.root !== typedIn('major')[0].root;
 
 	return (progression) => {
-		const loop = outlineOf(progression);
+		const loop = outlineInC(progression);
 		const typed = typedIn(areNumerals ? progression.defaultScaleType : 'major');
 		// Names match in any key, but a numeral says which degree it means.
 		const costs = range(0, loop.length)

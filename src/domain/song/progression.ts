@@ -1,3 +1,4 @@
+import { memoise } from '../memoise';
 import { modulo, range } from '../numbers';
 import { sameChord, type Chord } from '../theory/chord';
 import type { Key, ScaleType } from '../theory/key';
@@ -86,8 +87,13 @@ export function progressionOutline(progression: Progression, root = PREVIEW_ROOT
 	return outline(progressionChart(progression, root).map(({ chord }) => chord));
 }
 
+/** Kept, because a search reads it on every keystroke and a preview on every frame. */
+export const outlineInC = memoise((progression: Progression): readonly Chord[] =>
+	progressionOutline(progression),
+);
+
 /** The beats on which another chord starts. */
-export function changeBeats(progression: Progression): Beats[] {
+export const changeBeats = memoise((progression: Progression): readonly Beats[] => {
 	const changes: Beats[] = [];
 	let beat = 0;
 	progressionChart(progression).forEach(({ chord, beats }, at, chart) => {
@@ -95,10 +101,10 @@ export function changeBeats(progression: Progression): Beats[] {
 		beat += beats;
 	});
 	return changes;
-}
+});
 
 /** Which chord of the outline sounds at a beat. */
 export function outlineIndexAt(progression: Progression, beat: Beats): number {
 	const passed = changeBeats(progression).filter((change) => change > 0 && change <= beat);
-	return passed.length % progressionOutline(progression).length;
+	return passed.length % outlineInC(progression).length;
 }
