@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChordNumeral } from '@/components/chord/chord-numeral';
 import { ChordSymbol } from '@/components/chord/chord-symbol';
 import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { SelectionRing } from '@/components/ui/selection-ring';
@@ -10,7 +11,7 @@ import { RADIUS } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import type { Substitute } from '@domain/harmony/substitutes';
 import type { Key } from '@domain/theory/key';
-import { numeralText } from '@domain/theory/numeral';
+import { chordNumeral } from '@domain/theory/numeral';
 import { chordRole } from '@domain/theory/role';
 import { spokenChord } from '@domain/theory/speech';
 import { chordSymbol } from '@domain/theory/spelling';
@@ -50,12 +51,20 @@ export const SubstituteCard = memo(function SubstituteCard({
 					width={width - 2 * PADDING}
 					size={20}
 				/>
-				<View style={styles.aside}>
-					{clash && <TriangleAlert size={13} color={ink.text} />}
-					<Text variant="bodySmall" style={{ color: clash ? ink.text : ink.subtext }}>
-						{clash ? RUBS : numeralText(chord, songKey)}
-					</Text>
-				</View>
+				{clash ? (
+					<View style={styles.warning}>
+						<TriangleAlert size={13} color={ink.text} />
+						<Text variant="labelSmall" style={{ color: ink.text }}>
+							{RUBS}
+						</Text>
+					</View>
+				) : (
+					<ChordNumeral
+						{...chordNumeral(chord, songKey)}
+						color={ink.subtext}
+						width={width / 3}
+					/>
+				)}
 			</View>
 			<Text variant="titleSmall" style={{ color: ink.text }}>
 				{words}
@@ -82,5 +91,5 @@ const styles = StyleSheet.create({
 		justifyContent: 'space-between',
 		columnGap: 4,
 	},
-	aside: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+	warning: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

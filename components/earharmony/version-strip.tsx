@@ -63,13 +63,16 @@ const Tile = memo(function Tile({ song, version, chord, width, lit }: TileProps)
 	);
 });
 
-/** Every chord of a version, with the changed ones in colour. It turns the page as they play. */
+/** Every chord of a version, with the changed ones in colour. It opens on a change, and follows the sound. */
 export function VersionStrip({ song, chords, version, sounding }: VersionStripProps): ReactNode {
 	const list = useRef<FlatList<ChordEvent>>(null);
 	// Part of a further tile shows that there is more to scroll to.
 	const inView = chords.length > TILES_IN_VIEW ? TILES_IN_VIEW + 0.25 : TILES_IN_VIEW;
 	const stride = (useContentWidth() - 2 * INSET + GAP) / inView;
 	const page = sounding && Math.floor(indexFrom(chords, sounding.startBeat) / TILES_IN_VIEW);
+	const firstChange = chords.findIndex(({ id }) => version.changes.has(id));
+	const opening =
+		firstChange < TILES_IN_VIEW ? 0 : Math.min(firstChange, chords.length - TILES_IN_VIEW);
 
 	useEffect(() => {
 		if (page !== null)
@@ -84,6 +87,7 @@ export function VersionStrip({ song, chords, version, sounding }: VersionStripPr
 			ref={list}
 			horizontal
 			data={chords}
+			initialScrollIndex={opening}
 			initialNumToRender={TILES_IN_VIEW + 1}
 			maxToRenderPerBatch={TILES_IN_VIEW}
 			windowSize={3}

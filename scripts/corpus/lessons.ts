@@ -17,7 +17,7 @@ export interface Lesson {
 	readonly swaps: readonly Swap[];
 }
 
-/** Outside a phrase's own lines, a passage repeats when this many chords match on either side. */
+/** A passage repeats when the rest of its phrase matches, or this many chords on either side. */
 const MATCHING_CHORDS = 2;
 
 function chordsOf(bars: readonly CorpusBar[]): Chord[] {

@@ -87,7 +87,6 @@ export function createEarharmony({
 		const { song } = editor.store.getState();
 		const chord = song && nearestChord(song, beat);
 		if (!chord) return;
-		stop();
 		editor.selectBlock(chord.startBeat);
 		store.setState({
 			trial: { song, scope, chord, substitute: null, secondHalf: false, version: null },
@@ -143,6 +142,9 @@ export function createEarharmony({
 		setScope: (scope) => {
 			const { trial, backing } = store.getState();
 			if (!trial || scope === trial.scope) return;
+			stop();
+			// The song itself may be playing, and versions take a moment to work out.
+			transport.topUp();
 			goTo(trial.chord.startBeat, scope);
 			// One chord is clearest on the piano, and a whole song needs its band.
 			store.setState({ backing: { ...backing, band: scope !== 'chord' } });
@@ -161,8 +163,10 @@ export function createEarharmony({
 			);
 		},
 		apply: () => {
-			const { trial, appliedAt } = store.getState();
+			const { trial, heard, appliedAt } = store.getState();
 			if (!trial || !hasChange(trial)) return;
+			// A chord that is applied in mid-audition is heard out.
+			if (trial.version || heard.original) stop();
 			editor.apply((song, newId) => triedSong({ ...trial, song }, newId));
 			device.vibrate('confirm');
 			store.setState({ appliedAt: [...appliedAt, trial.chord.startBeat] });
@@ -172,6 +176,7 @@ export function createEarharmony({
 			const { trial, appliedAt } = store.getState();
 			const beat = appliedAt.at(-1);
 			if (!trial || beat === undefined) return;
+			stop();
 			editor.undo();
 			store.setState({ appliedAt: appliedAt.slice(0, -1) });
 			goTo(beat, trial.scope);

@@ -62,10 +62,19 @@ export function withTones(
 	added: readonly Semitones[],
 	removed: readonly Semitones[] = [],
 ): Chord[] {
-	const kept = qualityOf(chord.quality).intervals.filter((tone) => !removed.includes(tone));
-	const quality = qualityWith([...new Set([...kept, ...added])]);
-	return quality && quality.name !== chord.quality ? [withQuality(chord, quality.name)] : [];
+	const quality = changedQuality([chord.quality, added, removed]);
+	return quality && quality !== chord.quality ? [withQuality(chord, quality)] : [];
 }
+
+type ToneChange = [quality: string, added: readonly Semitones[], removed: readonly Semitones[]];
+
+const changedQuality = memoise(
+	([quality, added, removed]: ToneChange): string | undefined => {
+		const kept = qualityOf(quality).intervals.filter((tone) => !removed.includes(tone));
+		return qualityWith([...new Set([...kept, ...added])])?.name;
+	},
+	(change) => change.join(' '),
+);
 
 /** The chord with the seventh that the scale gives it; none if it has a seventh already. */
 export function withSeventh(chord: Chord, key: Key): Chord[] {

@@ -1,7 +1,7 @@
 import bundled from '../../../../assets/data/chord-counts.json';
 
 /** What was heard in one context: the sum of the counts, and the number of songs for each outcome. */
-export interface Tally {
+interface Tally {
 	readonly n: number;
 	readonly of: Readonly<Record<string, number | undefined>>;
 }

@@ -8,12 +8,17 @@ import type { Place } from '../place';
 import type { Rule } from './rule';
 import { chordsOf, describeBorrowed } from './swap-rules';
 
-const NEW_ROLE_WORDS: Readonly<Record<Role, string>> = {
-	home: 'Settles down instead',
-	away: 'Wanders off instead',
-	pull: 'Pulls home instead',
-	outside: 'Steps outside instead',
+/** For a major chord, then for any other. */
+const NEW_ROLE_WORDS: Readonly<Record<Role, readonly [string, string]>> = {
+	home: ['Settled and sure', 'Settled, a little sad'],
+	away: ['A bright detour', 'A moody detour'],
+	pull: ['A firm pull home', 'A soft pull home'],
+	outside: ['A bright surprise', 'A dark surprise'],
 };
+
+function describeNewRole({ key }: Place, proposed: Chord): string {
+	return NEW_ROLE_WORDS[chordRole(proposed, key)][isBuiltOn(proposed, 'maj') ? 0 : 1];
+}
 
 /** Those that are a change from the chord before and a change to the chord after. */
 function between({ previous, next }: Place, chords: readonly Chord[]): Chord[] {
@@ -54,7 +59,7 @@ export const OPEN_RULES: readonly Rule[] = [
 		label: 'in the key',
 		feel: 'softer',
 		propose: (place) => between(place, chordsOf(place.key)),
-		describe: ({ key }, proposed) => NEW_ROLE_WORDS[chordRole(proposed, key)],
+		describe: describeNewRole,
 	},
 	{
 		label: 'borrowed',
@@ -67,7 +72,7 @@ export const OPEN_RULES: readonly Rule[] = [
 		label: 'outside the key',
 		feel: 'bolder',
 		propose: brightenedChords,
-		describe: () => 'A bright surprise',
+		describe: describeNewRole,
 	},
 	{
 		label: 'power chord',

@@ -49,7 +49,7 @@ const TENSIONS: readonly Tension[] = [
 	{ number: 7, words: 'Fuller and warmer', add: ({ chord, key }) => withSeventh(chord, key) },
 	{
 		number: 9,
-		words: 'Open and shimmering',
+		words: 'Open and bright',
 		seat: 'ninth',
 		add: (place) => withTones(place.chord, [keyTension(place, TONE.ninth)]),
 	},

@@ -14,7 +14,7 @@ const DOWN_A_SEMITONE: Semitones = TONE.majorSeventh;
 export type Step = readonly [from: ChordEvent, to: ChordEvent];
 
 /** A chord's replacement in a version, if it has one. */
-export type Choose = (chord: ChordEvent) => Proposal | undefined;
+type Choose = (chord: ChordEvent) => Proposal | undefined;
 
 function pulls(chord: Chord, key: Key): boolean {
 	return isDominant(chord, key) || (isBuiltOn(chord, 'maj') && !isDiatonic(chord, key));

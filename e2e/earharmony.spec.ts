@@ -1,0 +1,201 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { seededRandom } from '@/dev/seeded-random';
+import { withTake } from '@/dev/with-take';
+import { songOf } from '@/test/support/song-of';
+import { setLoop } from '@domain/song/loop';
+import {
+	expectSilence,
+	forgetNotes,
+	hearUntil,
+	isDrum,
+	isHarmony,
+	isMelody,
+	listenToSound,
+	pitchClassesOf,
+	type StartedNote,
+} from './support/sound';
+import { blockInBar, button, expectChords, launchInEditor, sheet, tap } from './support/steps';
+import { expect, test } from './support/test';
+
+const anthem = songOf('C G Am F');
+const heldB = withTake(
+	anthem,
+	[{ startBeat: 4, lengthBeats: 4, pitch: 71, velocity: 100 }],
+	seededRandom(2).newId,
+);
+const [C, G, Am, Db7] = [
+	[0, 4, 7],
+	[2, 7, 11],
+	[0, 4, 9],
+	[1, 5, 8, 11],
+];
+
+const cards = (page: Page) => page.getByRole('group', { name: 'Substitutes' }).getByRole('button');
+const onsets = (notes: StartedNote[]) => [
+	...new Set(notes.filter(isHarmony).map(({ time }) => time)),
+];
+
+async function open(page: Page, song, steps = 0, settings?) {
+	await listenToSound(page);
+	await launchInEditor(page, song, settings);
+	await tap(page, 'Reharmonize');
+	for (let step = 0; step < steps; step++) {
+		await tap(page, 'Next chord');
+		await hearUntil(page);
+	}
+}
+
+async function hearThreeChords(page: Page, name: string | RegExp) {
+	await expectSilence(page);
+	await forgetNotes(page);
+	await tap(page, name);
+	const notes = await hearUntil(page, (heard) => onsets(heard).length >= 3);
+	const times = onsets(notes);
+	return {
+		notes,
+		times,
+		chords: times.map((time) => pitchClassesOf(notes.filter((note) => note.time === time))),
+	};
+}
+
+test('G becomes Db7 by "tritone sub", is heard in context, and Undo restores it', async ({
+	page,
+}) => {
+	await listenToSound(page);
+	await launchInEditor(page, anthem);
+	await blockInBar(page, 2).tap();
+	await hearUntil(page);
+	await tap(sheet(page), /^(Earharmony|Reharmonize)/);
+	await expect(page.getByText('Instead of G in bar 2')).toBeVisible();
+	await expect(cards(page)).toHaveCount(12);
+	await expect(button(page, 'Apply')).toBeDisabled();
+
+	expect((await hearThreeChords(page, /tritone sub/)).chords).toEqual([C, Db7, Am]);
+	expect((await hearThreeChords(page, 'Hear original')).chords).toEqual([C, G, Am]);
+
+	await tap(page, 'Apply');
+	await expect(page.getByText('Instead of Db7 in bar 2')).toBeVisible();
+	await tap(page, 'Undo');
+	await expect(page.getByText('Instead of G in bar 2')).toBeVisible();
+
+	await tap(page, /tritone sub/);
+	await tap(page, 'Apply');
+	await tap(page, 'Back');
+	await expectChords(page, 'C Db7 Am F');
+	await tap(page, 'Undo');
+	await expectChords(page, 'C G Am F');
+});
+
+test('at 40 BPM the candidate comes within 1.5 s, and the cards light in turn', async ({
+	page,
+}) => {
+	await open(page, { ...anthem, tempo: 40 }, 1);
+	const lit = await button(page, /^This chord:/).evaluateHandle((card) => {
+		const labels: string[] = [];
+		new MutationObserver(() => {
+			const label = card.parentElement.querySelector('[aria-pressed=true]')?.ariaLabel;
+			if (label) labels.push(label.split(',')[0]);
+		}).observe(card.parentElement, { subtree: true, attributeFilter: ['aria-pressed'] });
+		return labels;
+	});
+
+	const { notes, times } = await hearThreeChords(page, /tritone sub/);
+	expect(times[1] - notes[0].scheduledAt).toBeLessThan(1.5);
+	await expect
+		.poll(() => lit.jsonValue())
+		.toEqual(['Before: C major', 'This chord: D flat seven', 'After: A minor']);
+});
+
+test('the melody marks what rubs, and is heard with the band', async ({ page }) => {
+	await open(page, heldB, 1);
+	await expect(cards(page).filter({ hasText: 'rubs melody' })).toHaveText([/^Gsus4/, /^Gm/]);
+
+	await tap(page, /^G seven, add 7/);
+	await hearUntil(page, (notes) => notes.some(isMelody));
+	await tap(page, 'Band');
+	await hearUntil(page, (notes) => notes.some(isDrum));
+	await tap(page, 'Back');
+	await expectSilence(page);
+	await expectChords(page, 'C G Am F');
+});
+
+test('a feel reaches chords that the first list leaves out', async ({ page }) => {
+	await open(page, anthem, 1);
+	await expect(button(page, /add 11/)).toHaveCount(0);
+	await tap(page, 'Richer');
+	await tap(page, /add 11/);
+	await tap(page, 'Apply');
+	await tap(page, 'Back');
+	await expectChords(page, 'C Gadd11 Am F');
+});
+
+test('a chord that leads on can take the second half', async ({ page }) => {
+	await open(page, songOf('C Am'));
+	await tap(page, /add 9/);
+	await expect(page.getByRole('switch')).toHaveCount(0);
+	await tap(page, /secondary dominant/);
+	await page.getByRole('switch', { name: 'Second half only' }).tap();
+	await tap(page, 'Apply');
+	await tap(page, 'Back');
+	await expectChords(page, 'C E7 Am');
+});
+
+test('a version of the whole song plays, shows its changes and applies as one step', async ({
+	page,
+}) => {
+	await open(page, anthem);
+	await page.getByRole('tab', { name: 'Whole song' }).tap();
+	await expect(button(page, /^Play \w+er,/)).toHaveText([/^Richer/, /^Jazzier/, /^Darker/]);
+	await expect(button(page.getByRole('group', { name: 'Darker' }), /play from bar/)).toHaveText([
+		'Ckept',
+		'Gmwas G',
+		'Abwas Am',
+		'Fmwas F',
+	]);
+
+	await tap(page, /^Play Darker/);
+	await hearUntil(
+		page,
+		(notes) =>
+			notes.some(isDrum) && notes.some((note) => isHarmony(note) && note.pitch % 12 === 10),
+	);
+	await tap(page, 'Apply');
+	await tap(page, 'Back');
+	await expectChords(page, 'C Gm Ab Fm');
+	await tap(page, 'Undo');
+	await expectChords(page, 'C G Am F');
+});
+
+test('a version of the loop leaves the other bars', async ({ page }) => {
+	await open(page, setLoop(anthem, { fromBar: 2, toBar: 4 }));
+	await page.getByRole('tab', { name: 'Whole song' }).tap();
+	await tap(page, 'Loop, bars 3–4');
+	await tap(page, /^Play Richer/);
+	await tap(page, 'Apply');
+	await tap(page, 'Back');
+	await expectChords(page, 'C G Am7 Fadd9');
+});
+
+test('without chords it says what to do', async ({ page }) => {
+	await open(page, songOf('N.C. N.C.'));
+	await expect(page.getByRole('heading', { name: 'No chords yet' })).toBeVisible();
+	await tap(page, 'Back to the song');
+	await expectChords(page, '- -');
+});
+
+for (const theme of ['light', 'dark']) {
+	test(`axe finds nothing serious on a small phone, in the ${theme} theme`, async ({ page }) => {
+		const serious = async () =>
+			(await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) =>
+				['serious', 'critical'].includes(impact),
+			);
+		await page.setViewportSize({ width: 360, height: 640 });
+		await open(page, heldB, 1, { theme });
+		await tap(page, /tritone sub/);
+		await expect(button(page, 'Apply')).toBeInViewport({ ratio: 1 });
+		expect(await serious()).toEqual([]);
+		await page.getByRole('tab', { name: 'Whole song' }).tap();
+		expect(await serious()).toEqual([]);
+	});
+}

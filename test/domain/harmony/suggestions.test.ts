@@ -1,0 +1,88 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { fittingChords } from '@domain/harmony/fitting-chords';
+import { nextChords } from '@domain/harmony/next-chords';
+import { blockAt } from '@domain/song/blocks';
+import { keyOf } from '@domain/song/song';
+import { isDiatonic } from '@domain/theory/chord';
+import { SCALE_TYPES } from '@domain/theory/key';
+import { unrulySongs } from '../../support/band-rules';
+import { songIn, symbolsOf } from '../../support/harmony';
+import { withTune } from '../../support/player';
+
+const after = (song) => symbolsOf(song, nextChords(song));
+const fitting = (song, beat) => symbolsOf(song, fittingChords(song, blockAt(song, beat)));
+
+describe('what comes next', () => {
+	it.each([
+		['C', 'C G Am', 'F'],
+		['C', 'C E7', 'Am'],
+		['A minor', 'Am Dm E7', 'Am'],
+		['D dorian', 'Dm', 'G C'],
+		['E phrygian', 'Em', 'F'],
+		['F lydian', 'F', 'G'],
+		['G mixolydian', 'G', 'F'],
+		['B locrian', 'Bdim C', 'Bdim'],
+		['A harmonic minor', 'Am', 'E'],
+		['C', 'Dm7 G7', 'Cmaj7'],
+		['C', 'Cmaj7 Em7b5', 'A7'],
+		['C', 'Cmaj7 Fm7', 'Bb7'],
+		['A', 'A7', 'D7'],
+		['E minor', 'E5 G5', 'A5'],
+	])('in %s, after %s, holds %s', (key, text, expected) => {
+		expect(after(songIn(key, text))).toEqual(expect.arrayContaining(expected.split(' ')));
+	});
+
+	it('offers a move that the song has made before, however odd', () => {
+		expect(after(songIn('C', 'C Ab'))).not.toContain('E');
+		expect(after(songIn('C', 'C Ab E F C Ab'))).toContain('E');
+	});
+
+	it.each(SCALE_TYPES)(
+		'opens an empty song in %s on its tonic, with chords of its own',
+		(scale) => {
+			const song = songIn(`A ${scale}`, 'N.C.');
+			const chords = nextChords(song);
+			expect(chords[0].root).toBe(9);
+			expect(chords.filter((chord) => isDiatonic(chord, keyOf(song)))).toHaveLength(4);
+		},
+	);
+
+	it('offers D and not Dm in A dorian', () => {
+		for (const text of ['Am', 'Am C', 'Am G', 'Am Em']) {
+			const offered = after(songIn('A dorian', text));
+			expect(offered).toContain('D');
+			expect(offered).not.toContain('Dm');
+		}
+	});
+
+	it('suits a melody that is already there', () => {
+		const song = songIn('C', 'C | N.C.');
+		expect(after(song)).toContain('G');
+		expect(after(withTune(song, [[4, 4, 72]]))).not.toContain('G');
+	});
+});
+
+describe('what fits between', () => {
+	it('fills a rest with chords that are neither neighbour', () => {
+		const chords = fitting(songIn('C', 'C | N.C. | Am | F'), 4);
+		expect(chords).toEqual(expect.arrayContaining(['G', 'Em']));
+		expect(chords.filter((symbol) => ['C', 'Am'].includes(symbol))).toEqual([]);
+	});
+
+	it('leaves out what rubs against the melody', () => {
+		const song = songIn('C', 'C F Am');
+		expect(fitting(song, 4)).toContain('G');
+		expect(fitting(withTune(song, [[4, 4, 72]]), 4)).not.toContain('G');
+	});
+});
+
+it('always gives four different chords', () => {
+	fc.assert(
+		fc.property(unrulySongs, fc.nat(40), (song, beat) => {
+			expect(new Set(after(song)).size).toBe(4);
+			expect(new Set(fitting(song, beat)).size).toBe(4);
+		}),
+		{ seed: 4, numRuns: 150 },
+	);
+});
