@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+import { demoSongs } from '@/dev/demo-songs';
+import { randomSong } from '@/dev/random-song';
+import { range } from '@domain/numbers';
+import { chooseForSong, expectTitles, songRow, storedText } from './support/library';
+import { button, expectChords, launch, openSong, sheet, tap } from './support/steps';
+import { expect, test } from './support/test';
+
+const threeSongs = () => demoSongs().slice(0, 3);
+const search = (page: Page) => page.getByRole('searchbox', { name: 'Search songs' });
+
+test('acceptance 1: a fresh install shows "No songs yet" and a New Song button', async ({
+	page,
+}) => {
+	await launch(page);
+	await expect(page.getByText('No songs yet')).toBeVisible();
+	await tap(page, 'New Song');
+	await expect(page.getByText('Build my own')).toBeVisible();
+});
+
+test('acceptance 12: a deleted song and all its parts are gone after a relaunch', async ({
+	page,
+}) => {
+	const [song, ...others] = threeSongs();
+	await launch(page, [song, ...others]);
+	await chooseForSong(page, 'Night Bus', 'Delete');
+	await tap(sheet(page, 'Delete this song?'), 'Cancel');
+	expect(await storedText(page)).toContain(song.notes[0].id);
+
+	await chooseForSong(page, 'Night Bus', 'Delete');
+	await tap(sheet(page, 'Delete this song?'), 'Delete');
+	await expectTitles(page, ['Sunday Kitchen', 'Paper Lanterns']);
+	await page.reload();
+	await expectTitles(page, ['Sunday Kitchen', 'Paper Lanterns']);
+	const stored = await storedText(page);
+	const entities = [song, ...song.chords, ...song.notes, ...song.takes, ...song.assignments];
+	expect(entities.filter(({ id }) => stored.includes(id))).toEqual([]);
+});
+
+test('a row shows key, tempo and the last edit, and an edit brings it to the top', async ({
+	page,
+}) => {
+	await launch(page, threeSongs());
+	await expect(songRow(page, 'Paper Lanterns')).toHaveAccessibleName(
+		'Paper Lanterns, A dorian · 84 BPM, 1 day ago',
+	);
+	await openSong(page, 'Paper Lanterns');
+	await tap(page, 'Add a bar');
+	await tap(page, 'Back');
+	await expectTitles(page, ['Paper Lanterns', 'Night Bus', 'Sunday Kitchen']);
+	await expect(songRow(page, 'Paper Lanterns')).toContainText('just now');
+});
+
+test('search finds a title however it is typed, and says when nothing matches', async ({
+	page,
+}) => {
+	await launch(page, threeSongs());
+	await search(page).fill('  KITCHEN sún');
+	await expectTitles(page, ['Sunday Kitchen']);
+	await search(page).fill('.*');
+	await expect(page.getByText('No matching songs')).toBeVisible();
+	await tap(page, 'Show all songs');
+	await expectTitles(page, ['Night Bus', 'Sunday Kitchen', 'Paper Lanterns']);
+});
+
+test('a song is duplicated and renamed, and a bad title is refused', async ({ page }) => {
+	await launch(page, threeSongs().slice(0, 1));
+	await chooseForSong(page, 'Night Bus', 'Duplicate');
+	await chooseForSong(page, 'Night Bus copy', 'Rename');
+	const dialog = sheet(page, 'Rename song');
+	const title = dialog.getByRole('textbox', { name: 'Title' });
+	await expect(title).toBeFocused();
+	await title.fill('a'.repeat(61));
+	await tap(dialog, 'Rename');
+	await expect(dialog).toContainText('A title holds up to 60 characters.');
+	await title.fill(' 밤  버스 ');
+	await title.press('Enter');
+	await expectTitles(page, ['밤 버스', 'Night Bus']);
+	await page.reload();
+	await openSong(page, '밤 버스');
+	await expectChords(page, 'C G Am F Dm7 G7 F Fm Cadd9');
+});
+
+test('500 songs draw only a screenful, and search reaches the oldest', async ({ page }) => {
+	await launch(
+		page,
+		range(100, 600).map((seed) => randomSong({ seed, bars: 4 })),
+	);
+	await expect(songRow(page, 'Song 599')).toBeVisible();
+	expect(await button(page, /^Options for/).count()).toBeLessThan(30);
+	await search(page).fill('song 100');
+	await expectTitles(page, ['Song 100']);
+});
+
+test('a copy made far down the list is brought into view', async ({ page }) => {
+	await launch(
+		page,
+		range(10, 40).map((seed) => randomSong({ seed, bars: 4 })),
+	);
+	await songRow(page, 'Song 39').hover();
+	await expect(async () => {
+		await page.mouse.wheel(0, 5000);
+		await expect(songRow(page, 'Song 10')).toBeInViewport({ ratio: 1, timeout: 500 });
+	}).toPass();
+	await chooseForSong(page, 'Song 10', 'Duplicate');
+	await expect(songRow(page, 'Song 10 copy')).toBeInViewport();
+});

@@ -1,0 +1,158 @@
+import { test as noisyTest, type Page } from '@playwright/test';
+import { demoSongs } from '@/dev/demo-songs';
+import { INDEX_KEY, songKey } from '@application/storage/keys';
+import { expectTitles, songRow } from './support/library';
+import {
+	blocks,
+	button,
+	expectChords,
+	launch,
+	launchInEditor,
+	openSong,
+	sheet,
+	tap,
+	timelineChords,
+} from './support/steps';
+import { expect, test } from './support/test';
+
+const [NIGHT_BUS, KITCHEN, LANTERNS] = demoSongs();
+const CHORDS = 'C G Am F Dm7 G7 F Fm Cadd9';
+
+const store = (page: Page, key: string, value: string) =>
+	page.evaluate((entry) => localStorage.setItem(entry.key, entry.value), { key, value });
+
+const stored = (page: Page, key: string) =>
+	page.evaluate((name) => localStorage.getItem(name), key);
+
+/** Uses up the browser's real quota, to the last character. */
+const fillTheDisk = (page: Page) =>
+	page.evaluate(() => {
+		let length = 0;
+		for (let step = 2 ** 23; step >= 1; step /= 2) {
+			try {
+				localStorage.setItem('filler', 'x'.repeat(length + step));
+				length += step;
+			} catch {}
+		}
+	});
+
+/** Adds the first suggested chord, which makes the stored song longer. Gives the chords then. */
+async function addChord(page: Page) {
+	await page.getByRole('group', { name: 'What comes next?' }).getByRole('button').first().tap();
+	await expect(blocks(page)).toHaveCount(10);
+	return (await timelineChords(page)).join(' ');
+}
+
+async function expectAfterRelaunch(page: Page, chords: string) {
+	await page.reload();
+	await openSong(page, 'Night Bus');
+	await expectChords(page, chords);
+}
+
+test('an edit is saved by itself', async ({ page }) => {
+	await launchInEditor(page, NIGHT_BUS);
+	await tap(page, 'Add a bar');
+	await expect.poll(() => stored(page, songKey(NIGHT_BUS.id))).toContain('"bars":9');
+	await expectAfterRelaunch(page, `${CHORDS} -`);
+});
+
+test('an edit made the moment before the app closes is kept', async ({ page }) => {
+	await launchInEditor(page, NIGHT_BUS);
+	await tap(page, 'Add a bar');
+	await expectAfterRelaunch(page, `${CHORDS} -`);
+});
+
+test('on a full disk the song is kept, exports, and is saved once there is room', async ({
+	page,
+}) => {
+	const error = page.getByRole('alert').filter({ hasText: 'Storage is full' });
+	await launchInEditor(page, NIGHT_BUS);
+	await fillTheDisk(page);
+	const chords = await addChord(page);
+	await expect(error).toBeVisible();
+
+	await tap(page, 'Back');
+	await expect(songRow(page, 'Night Bus')).toContainText('Not saved yet');
+	await expect(error).toBeVisible();
+	await openSong(page, 'Night Bus');
+	await expectChords(page, chords);
+
+	await tap(page, 'Export');
+	const download = page.waitForEvent('download');
+	await tap(page, /^Export MIDI/);
+	expect((await download).suggestedFilename()).toBe('Night Bus.mid');
+	await tap(page, 'Back');
+
+	await expect(error).toBeVisible();
+	await page.evaluate(() => localStorage.removeItem('filler'));
+	await expect(error).toBeHidden();
+	await expectAfterRelaunch(page, chords);
+});
+
+test('damaged and newer songs are listed as such and left alone, and the others open', async ({
+	page,
+}) => {
+	const cutShort = '{"format":1,"title":"Sunday Ki';
+	const newer = '{"format":2,"title":"Paper Lanterns"}';
+	await launch(page, [NIGHT_BUS, KITCHEN, LANTERNS]);
+	await store(page, songKey(KITCHEN.id), cutShort);
+	await store(page, songKey(LANTERNS.id), newer);
+	await page.reload();
+	await expect(songRow(page, 'Sunday Kitchen')).toContainText('Damaged');
+	await expect(songRow(page, 'Paper Lanterns')).toContainText('From a newer Chordlark');
+
+	await songRow(page, 'Paper Lanterns').tap();
+	await expect(sheet(page)).toContainText('Update the app to open it');
+	await expect(button(page, 'Rename')).toHaveCount(0);
+	await tap(sheet(page), 'Close');
+	await openSong(page, 'Night Bus');
+	await tap(page, 'Add a bar');
+	await expectAfterRelaunch(page, `${CHORDS} -`);
+	expect(await stored(page, songKey(KITCHEN.id))).toBe(cutShort);
+	expect(await stored(page, songKey(LANTERNS.id))).toBe(newer);
+});
+
+test('a damaged index is rebuilt from the songs', async ({ page }) => {
+	await launch(page, [NIGHT_BUS, KITCHEN]);
+	await store(page, INDEX_KEY, '{"format":1,"so');
+	await page.reload();
+	await expectTitles(page, ['Night Bus', 'Sunday Kitchen']);
+	expect(await stored(page, INDEX_KEY)).toContain(KITCHEN.id);
+});
+
+test('a failed read is not shown as an empty library', async ({ page }) => {
+	await launch(page, [NIGHT_BUS]);
+	await page.addInitScript(() => {
+		const { key } = Storage.prototype;
+		Storage.prototype.key = function (index) {
+			if (!sessionStorage.mended) throw new Error('The disk does not answer.');
+			return key.call(this, index);
+		};
+	});
+	await page.reload();
+	await expect(page.getByText('Could not read your songs')).toBeVisible();
+	await expect(page.getByText('No songs yet')).toHaveCount(0);
+	await page.evaluate(() => (sessionStorage.mended = true));
+	await tap(page, 'Try again');
+	await expectTitles(page, ['Night Bus']);
+});
+
+// React reports a caught render error on the console, so this one test cannot demand a clean one.
+noisyTest('a render error shows the recovery screen and loses no edit', async ({ page }) => {
+	await launchInEditor(page, NIGHT_BUS);
+	await tap(page, 'Add a bar');
+	await page.evaluate(() => {
+		const createElement = document.createElement.bind(document);
+		document.createElement = (tag: string) => {
+			if (tag === 'input') throw new Error('The file name field cannot be drawn.');
+			return createElement(tag);
+		};
+	});
+	await tap(page, 'Export');
+	await expect(page.getByText('All your edits are saved.')).toBeVisible();
+	expect(await stored(page, songKey(NIGHT_BUS.id))).toContain('"bars":9');
+	await page.evaluate(() => Reflect.deleteProperty(document, 'createElement'));
+	await tap(page, 'Back to my songs');
+	await openSong(page, 'Night Bus');
+	await expectChords(page, `${CHORDS} -`);
+});
