@@ -12,12 +12,8 @@ import { ACCENTS, type Accent, type ThemeChoice } from '@domain/song/settings';
 import { ChoiceRow } from './choice-row';
 
 function Swatch({ accent }: { readonly accent: Accent }): ReactNode {
-	const { primary, primaryContainer } = colorsOf(accent, useTheme().isDark);
-	return (
-		<View
-			style={[styles.swatch, { backgroundColor: primary, borderColor: primaryContainer }]}
-		/>
-	);
+	const { primary } = colorsOf(accent, useTheme().isDark);
+	return <View style={[styles.swatch, { backgroundColor: primary }]} />;
 }
 
 const THEME_CHOICES: readonly Choice<ThemeChoice>[] = [
@@ -48,5 +44,5 @@ export function AppearanceSettings(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	swatch: { width: 36, height: 36, borderWidth: 5, borderRadius: RADIUS.full },
+	swatch: { width: 32, height: 32, borderRadius: RADIUS.full },
 });

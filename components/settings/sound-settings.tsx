@@ -57,7 +57,7 @@ export function SoundSettings(): ReactNode {
 				role="switch"
 				icon={Metronome}
 				title="Metronome"
-				subtitle="Clicks as you play and record"
+				subtitle="Clicks along with the band"
 				checked={metronome}
 				onChange={setMetronome}
 			/>

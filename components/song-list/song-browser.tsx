@@ -27,10 +27,7 @@ export function SongBrowser({ onOpened, onNewSong }: SongListProps): ReactNode {
 	const found = useMemo(() => searchByTitle(entries, query), [entries, query]);
 	const menuEntry = entries.find(({ id }) => id === menu.id);
 
-	const showMenu = useCallback((id: string) => {
-		Keyboard.dismiss();
-		setMenu({ id, open: true });
-	}, []);
+	const showMenu = useCallback((id: string) => setMenu({ id, open: true }), []);
 
 	const open = useCallback(
 		async (id: string) => {

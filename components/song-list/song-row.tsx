@@ -66,7 +66,6 @@ export const SongRow = memo(function SongRow({
 			{...content}
 			title={title}
 			caption={unsaved ? 'Not saved yet' : caption}
-			lines={2}
 			onPress={() => onOpen(id)}
 			action={
 				<IconButton

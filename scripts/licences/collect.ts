@@ -2,10 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { dependencies } from '../../package.json';
 
 /** The font package's licence file leaves out the notice that the font files themselves carry. */
-const FONT_COPYRIGHT = 'Google Sans Flex. Copyright 2015 Google LLC. All Rights Reserved.';
+const FONT_COPYRIGHT = 'Copyright 2015 Google LLC. All Rights Reserved.';
 
-/** A shorter line ended by choice; a longer one was only wrapped to fit a terminal. */
-const WRAPPED_LINE = /(?<=.{50})\n(?!\n|.*©|Copyright)/g;
+/** The end of a line that was wrapped to fit a terminal, unless a new notice follows it. */
+const WRAPPED_LINE = /(?<=.{50})\n(?!\n|Copyright|.*(©|Public Domain))/g;
 
 interface Notice {
 	readonly heading: string;
@@ -44,8 +44,8 @@ export function collectLicences(): Record<string, Notice[]> {
 	// Debian's file tells how it was packaged before it comes to the notices.
 	const [, samples] = readProse('assets/samples/LICENSE.txt').split('\nLicence:\n\n');
 	return {
-		samples: [{ heading: 'Licence', text: samples }],
-		font: [{ heading: 'Licence', text: `${FONT_COPYRIGHT}\n\n${font}` }],
+		samples: [{ heading: 'MuseScore General HQ', text: samples }],
+		font: [{ heading: 'Google Sans Flex', text: `${FONT_COPYRIGHT}\n\n${font}` }],
 		libraries: libraryLicences(),
 	};
 }
