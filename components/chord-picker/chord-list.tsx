@@ -5,7 +5,10 @@ import { sameChord, type Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import { TileRow, type Row } from './tile-row';
 
-export type Section = Required<Row>;
+/** Wraps into as many rows as its tiles need, and with none it is left out. */
+export interface Section extends Row {
+	readonly title: string;
+}
 
 export interface ChordListProps {
 	readonly songKey: Key;
@@ -19,9 +22,10 @@ interface SectionsProps extends ChordListProps {
 	readonly header?: ReactElement;
 }
 
-function rowsOf({ title, columns, tiles }: Section): Row[] {
+function rowsOf({ title, aside, columns, tiles }: Section): Row[] {
 	return range(0, Math.ceil(tiles.length / columns)).map((index) => ({
 		title: index === 0 ? title : undefined,
+		aside,
 		columns,
 		tiles: tiles.slice(index * columns, (index + 1) * columns),
 	}));

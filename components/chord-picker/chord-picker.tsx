@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { Frozen } from '@/components/ui/frozen';
 import { PanelSheet } from '@/components/ui/panel-sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { usePickerVisit, type PickerVisit } from '@/hooks/use-chord-picker';
@@ -58,19 +59,16 @@ function Pages({
 		onClose();
 	}
 
-	if (typing) {
-		return (
-			<ChordTyping
-				visit={visit}
-				songKey={songKey}
-				text={text}
-				onChangeText={setText}
-				onBack={() => setTyping(false)}
-				onWritten={finishTyping}
-			/>
-		);
-	}
-	return (
+	const page = typing ? (
+		<ChordTyping
+			visit={visit}
+			songKey={songKey}
+			text={text}
+			onChangeText={setText}
+			onBack={() => setTyping(false)}
+			onWritten={finishTyping}
+		/>
+	) : (
 		<>
 			<PickerHeader
 				visit={visit}
@@ -88,4 +86,5 @@ function Pages({
 			</ChordBrowser>
 		</>
 	);
+	return <Frozen when={!open}>{page}</Frozen>;
 }

@@ -3,10 +3,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { SectionTitle } from '@/components/ui/section-title';
+import { Text } from '@/components/ui/text';
 import type { PickerVisit } from '@/hooks/use-chord-picker';
 import { useIsSongPlaying } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
@@ -50,7 +51,14 @@ export function ChordTools({ visit }: { readonly visit: PickerVisit }): ReactNod
 	};
 	return (
 		<>
-			<SectionTitle style={styles.title}>{titles[tool]}</SectionTitle>
+			<View style={styles.titles}>
+				<SectionTitle style={styles.title}>{titles[tool]}</SectionTitle>
+				{chord && tool !== 'octave' && (
+					<Text variant="bodySmall" color="onSurfaceVariant">
+						dashed: outside the key
+					</Text>
+				)}
+			</View>
 			<ChipRow key={tool}>
 				{tool === 'tension' && (
 					<TensionChips
@@ -85,4 +93,7 @@ export function ChordTools({ visit }: { readonly visit: PickerVisit }): ReactNod
 	);
 }
 
-const styles = StyleSheet.create({ title: { paddingHorizontal: GUTTER } });
+const styles = StyleSheet.create({
+	titles: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GUTTER },
+	title: { flex: 1 },
+});

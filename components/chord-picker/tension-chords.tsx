@@ -14,14 +14,14 @@ interface TensionChordsProps extends ChordListProps {
 	readonly root: PitchClass;
 }
 
-const FAMILY_TITLES: Readonly<Record<TensionFamily, string>> = {
-	7: '7 · a little richer',
-	9: '9 · fuller',
-	11: '11 · wider',
-	13: '13 · the richest',
-	sus: 'sus · neither happy nor sad',
-	add: 'add · a dash of colour',
-	other: 'Also in the scale',
+const FAMILY_WORDS: Readonly<Record<TensionFamily, string>> = {
+	7: 'richer',
+	9: 'fuller',
+	11: 'wider',
+	13: 'richest',
+	sus: 'floating',
+	add: 'sweeter',
+	other: 'in scale',
 };
 
 /** One degree at a time, family by family. Touching a degree picks its triad. */
@@ -32,8 +32,9 @@ export function TensionChords({ root, ...list }: TensionChordsProps): ReactNode 
 	const sections = useMemo(
 		() =>
 			tensionChords(songKey, degree).map(({ family, chords }) => ({
-				title: FAMILY_TITLES[family],
-				columns: 2,
+				title: family,
+				aside: FAMILY_WORDS[family],
+				columns: Math.min(2, chords.length),
 				tiles: chords.map((chord) => ({
 					chord,
 					caption: qualityOf(chord.quality).description,

@@ -6,7 +6,7 @@ const EXAMPLES = [
 	['Dm7', 'One chord, for this block'],
 	['C G Am F', 'A bar each, from here on'],
 	['Dm7 G7 | C', 'Chords between bar lines share a bar'],
-	['1 5 6 4', 'Numbers or numerals follow the key'],
+	['1-5-6-4', 'Numbers or numerals follow the key'],
 	['C | % | N.C.', '% repeats a bar, and N.C. is a rest'],
 ];
 

@@ -3,7 +3,8 @@ import { range } from '../numbers';
 import { counted } from '../plural';
 import { failure, success, type Failure } from '../result';
 import type { Beats } from '../units';
-import { HOLD, isNumberWord, isRestWord, splitChart } from './chart-words';
+import { HOLD, splitChart } from './chart-bars';
+import { isNumberWord, isRestWord } from './chart-words';
 import type { ChartEntry, Chord } from './chord';
 import { readChord } from './chord-reader';
 import type { Key } from './key';
@@ -12,6 +13,7 @@ import { closestValue, isNearMiss, type Reading } from './reading';
 import { quoted } from './typed-text';
 
 const EIGHTH: Beats = 0.5;
+const MAX_NAMED_MISSES = 2;
 /** More than the longest song needs with a long symbol on every eighth note. */
 export const MAX_CHART_LENGTH = 32_000;
 
@@ -64,8 +66,10 @@ export function readChart(
 	}
 
 	if (misses.length === 0) return success(chart);
-	const messages = new Set(misses.map((miss) => miss.message));
-	return { ...failure([...messages].join(' ')), nearest: chart };
+	const messages = [...new Set(misses.map((miss) => miss.message))];
+	const unnamed = messages.splice(MAX_NAMED_MISSES).length;
+	if (unnamed > 0) messages.push(`The same goes for ${counted(unnamed, 'other chord')}.`);
+	return { ...failure(messages.join(' ')), nearest: chart };
 }
 
 /** Words that each read as a chord, but probably not as the one that was meant. */

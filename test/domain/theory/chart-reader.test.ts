@@ -47,6 +47,8 @@ describe('reading a chart', () => {
 		['C % N.C.', '3/4', 'C:3 C:3 rest:3'],
 		['C / / G | F / / /', '4/4', 'C:3 G:1 F:4'],
 		['|: C | G :| F', '4/4', 'C:4 G:4 C:4 G:4 F:4'],
+		['|: C :| ||: F\n:||', '3/4', 'C:3 C:3 F:3 F:3'],
+		['C F G, C', '4/4', 'C:4 F:4 G:4 C:4'],
 		['1 b7 4', '4/4', 'C:4 Bb:4 F:4'],
 		['e7 b7', '4/4', 'E7:4 B7:4'],
 		['2-7 57 1', '4/4', 'Dm7:4 G7:4 C:4'],
@@ -81,6 +83,9 @@ describe('refusing a chart', () => {
 		['% C', '“%” needs a bar of its own'],
 		['D / F# G', '“/” holds a chord'],
 		['C C C C C C C C C |', 'There is room for 8 chords'],
+		['Dm7 G7, Cmaj7', '“Dm7 G7” could be one bar or two'],
+		['Dm7 G7\tCmaj7', '“Dm7 G7” could be one bar or two'],
+		['C |  | G', 'A bar is empty'],
 		[' | ', 'Type some chords'],
 	])('%j: %s', (text, cause) => {
 		expect(read(text)).toEqual({ ok: false, message: expect.stringContaining(cause) });

@@ -1,0 +1,246 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
+import { defaultBand } from '@domain/accompaniment/pattern-library';
+import { createSong } from '@domain/song/create-song';
+import { chordOn } from '@domain/theory/chord';
+import {
+	forgetNotes,
+	hearUntil,
+	isBass,
+	listenToSound,
+	pitchClassesOf,
+	startedNotes,
+} from './support/sound';
+import { blockInBar, button, expectChords, launchInEditor, sheet, tap } from './support/steps';
+import { expect, test } from './support/test';
+import { centreOf, drag } from './support/touch';
+
+const C_G_AM_F = [chordOn(0, 'maj'), chordOn(7, 'maj'), chordOn(9, 'm'), chordOn(5, 'maj')].map(
+	(chord) => ({ chord, beats: 4 }),
+);
+
+async function openPicker(page: Page, bar: number, fields = {}) {
+	const draft = {
+		title: 'Sketch',
+		keyRoot: 0,
+		scaleType: 'major',
+		tempo: 120,
+		timeSig: '4/4',
+		band: defaultBand('4/4'),
+		...fields,
+	} as const;
+	await listenToSound(page);
+	await launchInEditor(
+		page,
+		createSong(draft, () => crypto.randomUUID(), Date.now()),
+	);
+	await blockInBar(page, bar).tap();
+	return sheet(page, 'Chord Picker');
+}
+
+const tiles = (picker: Locator) => picker.getByTestId('chord-list').getByRole('button');
+const tileSymbols = async (picker: Locator) =>
+	(await tiles(picker).allInnerTexts()).map((text) => text.split('\n')[0]).join(' ');
+const tile = (picker: Locator, spoken: string) => button(picker, new RegExp(`^${spoken},`)).last();
+const showGroup = (picker: Locator, name: string) => picker.getByRole('tab', { name }).tap();
+const expectChosen = (picker: Locator, symbol: string) =>
+	expect(
+		picker.getByRole('heading', { level: 1 }).getByText(symbol, { exact: true }),
+	).toBeVisible();
+
+async function type(picker: Locator, text: string) {
+	await tap(picker, 'Search or type chords');
+	await picker.getByRole('searchbox').fill(text);
+}
+
+test('acceptance check 3: A dorian lists its own chords first, of more than 500', async ({
+	page,
+}) => {
+	const picker = await openPicker(page, 1, { keyRoot: 9, scaleType: 'dorian' });
+	await expect
+		.poll(() => tileSymbols(picker))
+		.toContain('Am Bm C D Em F#dim G Am7 Bm7 Cmaj7 D7 Em7 F#m7b5 Gmaj7');
+	const total = await picker.getByRole('tab', { name: 'All' }).innerText();
+	expect(Number(total.replace('All ', ''))).toBeGreaterThan(500);
+});
+
+test('builds Dm9, G13 and Cmaj9/E with taps alone, in one visit', async ({ page }) => {
+	const picker = await openPicker(page, 1);
+	await tile(picker, 'D minor').tap();
+	await tap(picker, 'Tension nine');
+	await expectChosen(picker, 'Dmadd9');
+	await tap(picker, 'Tension seven');
+	await expect(button(picker, 'Hear the notes: D, F, A, C, E as the nine')).toBeVisible();
+	await tap(picker, 'Confirm and next');
+
+	await tile(picker, 'G major').tap();
+	await tap(picker, 'Tension thirteen');
+	await expect(picker.getByText('Pulls home. Rich and jazzy')).toBeVisible();
+	await tap(picker, 'Confirm and next');
+
+	await tile(picker, 'C major').tap();
+	await tap(picker, 'Tension major seven');
+	await tap(picker, 'Tension nine');
+	await tap(picker, 'Bass note: C');
+	await tap(picker, 'E in the bass');
+	await tap(picker, 'Confirm');
+	await expectChords(page, 'Dm9 G13 Cmaj9/E -');
+
+	await tap(page, 'Undo');
+	await expectChords(page, 'Dm9 G13 - -');
+});
+
+test('goes on past the last bar, and adds only the bars that were confirmed', async ({ page }) => {
+	const picker = await openPicker(page, 4, { chart: C_G_AM_F });
+	await tap(picker, 'Confirm and next');
+	await tile(picker, 'D minor').tap();
+	await tap(picker, 'Confirm and next');
+	await expectChosen(picker, 'Bar 6');
+	await tap(picker, 'Close');
+	await expectChords(page, 'C G Am F Dm');
+});
+
+test('a touch sounds the chord, a scroll does not, and closing writes nothing', async ({
+	page,
+}) => {
+	const picker = await openPicker(page, 2, { chart: C_G_AM_F });
+	await expectChosen(picker, 'G');
+	await expect(picker.getByText('Fits between C and Am')).toBeVisible();
+
+	await showGroup(picker, 'Borrowed');
+	await hearUntil(page);
+	await forgetNotes(page);
+	await tap(picker, 'F minor, from C minor');
+	const notes = await hearUntil(page, (heard) => heard.length >= 4);
+	expect(pitchClassesOf(notes)).toEqual([0, 5, 8]);
+	expect(notes[0]).toMatchObject({ instrument: 'piano', pitch: 41 });
+
+	await forgetNotes(page);
+	const from = await centreOf(tile(picker, 'B flat major'));
+	await drag(page, from, { x: from.x, y: from.y - 150 });
+	await expect(tile(picker, 'C minor')).not.toBeInViewport();
+	expect(await startedNotes(page)).toEqual([]);
+
+	await tap(picker, 'Close');
+	await expectChords(page, 'C G Am F');
+	await expect(blockInBar(page, 2)).toHaveAttribute('aria-pressed', 'true');
+});
+
+test('the band plays the tried chord in its block', async ({ page }) => {
+	const picker = await openPicker(page, 2, { chart: C_G_AM_F, loopOn: true });
+	await showGroup(picker, 'Borrowed');
+	await tap(picker, 'Hear it with the band');
+	await tile(picker, 'E flat major').tap();
+	await hearUntil(page, (heard) => pitchClassesOf(heard.filter(isBass)).includes(3));
+	await expectChords(page, 'C G Am F');
+});
+
+test('Tensions and All each reach a chord in three taps', async ({ page }) => {
+	const picker = await openPicker(page, 1);
+	await showGroup(picker, 'Tensions');
+	await tile(picker, 'G major').tap();
+	await tile(picker, 'G nine sus four').tap();
+	await tap(picker, 'Confirm and next');
+
+	await showGroup(picker, 'All');
+	await tap(picker, 'Root E flat');
+	await tile(picker, 'E flat seven sharp nine').tap();
+	await tap(picker, 'Confirm');
+	await expectChords(page, 'G9sus4 Eb7#9 - -');
+});
+
+test('leads to Earharmony and to the block menu', async ({ page }) => {
+	const picker = await openPicker(page, 2, { chart: C_G_AM_F });
+	await tap(picker, 'More: split, length, delete');
+	await tap(sheet(page), /^Split/);
+	await expectChords(page, 'C G G Am F');
+
+	await blockInBar(page, 3).tap();
+	await tap(picker, 'Earharmony');
+	await expect(page.getByText('Instead of Am in bar 3')).toBeVisible();
+});
+
+test('a typed chord outside the catalogue is named, and the nearest offered', async ({ page }) => {
+	const picker = await openPicker(page, 2, { chart: C_G_AM_F });
+	await type(picker, 'g13♭9♯11');
+	await expect(picker.getByRole('alert')).toContainText('is not in the catalogue');
+	await tap(picker, 'Confirm G13b9');
+	await expectChords(page, 'C G13b9 Am F');
+});
+
+test('pasted lines fill bars after a preview, as one undo step', async ({ page }) => {
+	const picker = await openPicker(page, 3, { chart: C_G_AM_F });
+	await type(picker, 'Dm7 G7 | CΔ7\nN.C. | d/f#');
+	await expect.poll(() => tileSymbols(picker)).toBe('Dm7 G7 Cmaj7 D/F#');
+	await expectChords(page, 'C G Am F');
+	await tap(picker, 'Confirm bars 3–6');
+	await expectChords(page, 'C G Dm7 G7 Cmaj7 - D/F#');
+	await tap(page, 'Undo');
+	await expectChords(page, 'C G Am F');
+});
+
+test('text that cannot be used says why, offers nothing to confirm, and is kept', async ({
+	page,
+}) => {
+	const picker = await openPicker(page, 1, { chart: C_G_AM_F });
+	await type(picker, 'C '.repeat(300));
+	await expect(picker.getByRole('alert')).toHaveText(
+		'That is 300 bars. There is room for 256 bars.',
+	);
+	await picker.getByRole('searchbox').fill('C G Xm F');
+	await expect(picker.getByRole('alert')).toContainText('“Xm” is not a chord');
+	await expect(button(picker, /^Confirm/)).toHaveCount(0);
+
+	await page.keyboard.press('Escape');
+	await blockInBar(page, 1).tap();
+	await tap(picker, 'Search or type chords');
+	await expect(picker.getByRole('searchbox')).toHaveValue('C G Xm F');
+});
+
+test.describe('on a small phone', () => {
+	test.use({ viewport: { width: 360, height: 640 } });
+
+	test('the sheet is whole, also in the room that a keyboard leaves', async ({ page }) => {
+		const picker = await openPicker(page, 2, { chart: C_G_AM_F });
+		for (const name of [
+			'Close',
+			/^B diminished,/,
+			'Tension nine',
+			'Octave: 4',
+			'Earharmony',
+			'Confirm',
+			'Confirm and next',
+		]) {
+			await expect(button(picker, name).last()).toBeInViewport({ ratio: 1 });
+		}
+
+		await type(picker, '1 4 5 1');
+		await page.setViewportSize({ width: 360, height: 340 });
+		for (const part of [
+			picker.getByRole('searchbox'),
+			tiles(picker).last(),
+			button(picker, 'Confirm bars 2–5'),
+		]) {
+			await expect(part).toBeInViewport({ ratio: 1 });
+		}
+	});
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+	test(`axe finds nothing serious in the ${colorScheme} theme`, async ({ page }) => {
+		await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+		const picker = await openPicker(page, 2, { chart: C_G_AM_F });
+		const steps = ['Diatonic', 'Tensions', 'Borrowed', 'All'].map(
+			(name) => () => showGroup(picker, name),
+		);
+		for (const step of [...steps, () => type(picker, 'C | N.C. | Gdim9')]) {
+			await step();
+			const { violations } = await new AxeBuilder({ page })
+				.include('[aria-label="Chord Picker"]')
+				.analyze();
+			expect(
+				violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
+			).toEqual([]);
+		}
+	});
+}

@@ -1,0 +1,161 @@
+import { describe, expect, it } from 'vitest';
+import { seededRandom } from '@/dev/seeded-random';
+import { range } from '@domain/numbers';
+import { readChartAt } from '@domain/song/typed-chart';
+import { chordOn } from '@domain/theory/chord';
+import { definingIntervals, QUALITIES } from '@domain/theory/quality';
+import { chord, symbols } from '../domain/theory/keys';
+import { chartSong, openPlayer, pitchClassesOf, settle } from '../support/player';
+
+async function openPicker(text, beat = 0) {
+	const app = await openPlayer(chartSong(text));
+	app.editor.selectBlock(beat);
+	app.chordPicker.begin();
+	return {
+		...app,
+		song: () => app.editor.store.getState().song,
+		written: () => symbols(app.editor.store.getState().song.chords),
+		visit: () => app.chordPicker.store.getState().visit,
+		/** The pitches that an action starts before any time has passed, lowest first. */
+		sounded(action) {
+			app.wait(0.2);
+			const earlier = app.engine.notes.length;
+			action();
+			return app.engine.notes
+				.slice(earlier)
+				.map(({ pitch }) => pitch)
+				.sort((a, b) => a - b);
+		},
+	};
+}
+
+const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
+
+describe('trying a chord', () => {
+	it("sounds every quality's defining notes at once, over its root", async () => {
+		const app = await openPicker('C G', 4);
+		for (const root of [0, 7, 10]) {
+			for (const { name } of QUALITIES) {
+				const [bass, ...voicing] = app.sounded(() =>
+					app.chordPicker.pick(chordOn(root, name)),
+				);
+				const wanted = definingIntervals(name).map((interval) => (root + interval) % 12);
+				expect(bass, name).toBe(36 + root);
+				expect(
+					voicing.map((pitch) => pitch % 12),
+					name,
+				).toEqual(expect.arrayContaining(wanted));
+			}
+		}
+	});
+
+	it('cuts the last audition', async () => {
+		const app = await openPicker('C');
+		app.sounded(() => app.chordPicker.pick(chord('Dm')));
+		app.sounded(() => app.chordPicker.pick(chord('C/E')));
+		expect(pitchClassesOf(app.engine.heldNotes())).toEqual([0, 4, 7]);
+	});
+
+	it('moves with the voicing octave', async () => {
+		const app = await openPicker('C G', 4);
+		const [low, middle, high] = [3, 4, 5].map((voicingOctave) =>
+			mean(app.sounded(() => app.chordPicker.adjust({ voicingOctave })).slice(1)),
+		);
+		expect(middle - low).toBeGreaterThan(3);
+		expect(high - middle).toBeGreaterThan(3);
+	});
+
+	it('never drifts from its register over 256 random chords', async () => {
+		const app = await openPicker('N.C.');
+		const random = seededRandom(3);
+		const centres = range(0, 256).map(() => {
+			const next = chordOn(random.below(12), random.pick(QUALITIES).name);
+			const [, ...voicing] = app.sounded(() => app.chordPicker.pick(next));
+			app.chordPicker.confirm();
+			app.chordPicker.advance();
+			return mean(voicing);
+		});
+		expect(app.song().chords).toHaveLength(256);
+		expect(Math.min(...centres)).toBeGreaterThanOrEqual(57);
+		expect(Math.max(...centres)).toBeLessThanOrEqual(72);
+		expect(Math.abs(mean(centres.slice(0, 64)) - mean(centres.slice(-64)))).toBeLessThan(2);
+	});
+
+	it('has the band play it while the song plays, until the Picker closes', async () => {
+		const app = await openPicker('C G Am F', 4);
+		const bassInBarTwo = async () => {
+			const earlier = app.engine.notes.length;
+			app.chordPicker.playIntoBlock();
+			await settle();
+			app.wait(2.5);
+			app.playback.stop();
+			const notes = app.engine.notes.slice(earlier);
+			return notes.find(({ channel, beat }) => channel === 'bass' && beat === 4).pitch % 12;
+		};
+		app.chordPicker.pick(chord('E7'));
+		expect(await bassInBarTwo()).toBe(4);
+		app.chordPicker.end();
+		expect(await bassInBarTwo()).toBe(7);
+	});
+
+	it('leaves the song as it was and the block selected', async () => {
+		const app = await openPicker('C G', 4);
+		const song = app.song();
+		app.chordPicker.pick(chord('Em'));
+		app.chordPicker.end();
+		expect(app.song()).toBe(song);
+		expect(app.editor.store.getState().selectedBeat).toBe(4);
+		expect(app.device.haptics).toEqual([]);
+	});
+});
+
+describe('confirming', () => {
+	it('writes the chord, its bass and its octave as one undo step, with a haptic', async () => {
+		const app = await openPicker('C G', 4);
+		app.chordPicker.pick(chord('Dm'));
+		app.chordPicker.adjust({ chord: chord('Dm9/F') });
+		app.chordPicker.adjust({ voicingOctave: 5 });
+		app.chordPicker.confirm();
+		expect(app.written()).toBe('C Dm9/F');
+		expect(app.song().chords[1].voicingOctave).toBe(5);
+		expect(app.device.haptics).toEqual(['confirm']);
+		app.editor.undo();
+		expect(app.written()).toBe('C G');
+	});
+
+	it('does nothing on a rest until a chord is picked', async () => {
+		const app = await openPicker('N.C.');
+		expect(app.chordPicker.confirm()).toBe(false);
+	});
+
+	it('moves on past the last bar, but adds a bar only for a confirmed chord', async () => {
+		const app = await openPicker('C');
+		app.chordPicker.advance();
+		expect(app.visit().block).toEqual({ startBeat: 4, lengthBeats: 4, chord: null });
+		expect(app.song().bars).toBe(1);
+		app.chordPicker.pick(chord('F'));
+		app.chordPicker.confirm();
+		expect(app.song().bars).toBe(2);
+	});
+
+	it('cannot move past bar 256', async () => {
+		const app = await openPicker('C '.repeat(256), 255 * 4);
+		expect(app.chordPicker.advance()).toBe(false);
+	});
+});
+
+describe('a typed chart', () => {
+	it("fills from the block on, on the song's bar lines, as one undo step", async () => {
+		const app = await openPicker('C G | Am', 2);
+		app.chordPicker.fill(readChartAt(app.song(), 2, 'Em F G7').value);
+		expect(app.written()).toBe('C Em F G7');
+		expect(app.song().chords.map(({ startBeat }) => startBeat)).toEqual([0, 2, 4, 8]);
+		app.editor.undo();
+		expect(app.written()).toBe('C G Am');
+	});
+
+	it('is refused where it would pass bar 256', () => {
+		const reading = readChartAt(chartSong('C '.repeat(255)), 254 * 4, 'C G Am');
+		expect(reading.message).toBe('That is 3 bars. There is room for 2 bars.');
+	});
+});

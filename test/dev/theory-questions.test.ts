@@ -1,0 +1,31 @@
+import { expect, it } from 'vitest';
+import { answer as catalogue } from '@/dev/questions/catalogue';
+import { answer as parse } from '@/dev/questions/parse';
+
+it('parse gives each chord and rest with its beats', () => {
+	expect(parse({ key: 'C major', text: 'G7/B N.C. | C' }).value.chords).toEqual([
+		{ symbol: 'G7/B', root: 7, intervals: [0, 4, 7, 10], bass: 11, beats: 2 },
+		{ symbol: 'N.C.', beats: 2 },
+		{ symbol: 'C', root: 0, intervals: [0, 4, 7], bass: null, beats: 4 },
+	]);
+});
+
+it.each([
+	[{ key: 'C major', text: 'C Cdim9' }, '“Cdim9” is not in the catalogue'],
+	[{ key: 'H major', text: 'C' }, '“H major” is not a key'],
+	[{ key: 'C major' }, 'The question needs chords'],
+])('parse refuses %j', (question, message) => {
+	expect(() => parse(question)).toThrow(message);
+});
+
+it("catalogue gives the Picker's whole list with each chord's group", () => {
+	const { chords } = catalogue({ key: 'A dorian' }).value;
+	expect(chords.length).toBeGreaterThanOrEqual(768);
+	expect(chords[0]).toEqual({
+		symbol: 'Am',
+		root: 9,
+		intervals: [0, 3, 7],
+		bass: null,
+		group: 'diatonic',
+	});
+});
