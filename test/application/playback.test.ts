@@ -1,8 +1,13 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { randomSong } from '@/dev/random-song';
 import { instrumentsOf } from '@domain/accompaniment/arrange';
 import { deleteBars } from '@domain/song/bar-edits';
+import { blockAt } from '@domain/song/blocks';
 import { setChord } from '@domain/song/chord-edits';
 import { temporaryId } from '@domain/song/create-song';
+import { setLoopOn } from '@domain/song/loop';
+import { setTempo } from '@domain/song/tempo';
 import { chordOn } from '@domain/theory/chord';
 import type { StandInEngine } from '../stand-ins/audio-engine';
 import { chartSong, looping, openPlayer, pitchClassesOf } from '../support/player';
@@ -114,6 +119,55 @@ describe('playback', () => {
 		wait(2);
 		expect(engine).toMatchObject({ stopAlls: 1, active: false });
 		expect(playback.playhead()).toBe(5);
+	});
+
+	it('leaves no note hanging, doubled or late through random edits, top-ups and stalls', async () => {
+		const steps = fc.array(fc.tuple(fc.nat(7), fc.nat(3), fc.nat(20)), {
+			minLength: 20,
+			maxLength: 40,
+		});
+		const property = fc.asyncProperty(fc.nat(9999), steps, async (seed, chosen) => {
+			const start = looping(randomSong({ seed, bars: 6, notes: 16 }), 0, 2);
+			const { engine, editor, transport, playback, wait } = await openPlayer(start);
+			playback.play();
+			for (const [action, bar, amount] of chosen) {
+				const bars = { fromBar: bar, toBar: bar + 1 };
+				const actions = [
+					() =>
+						editor.apply((open, newId) =>
+							setChord(open, blockAt(open, bar * 4), chordOn(amount, '7'), newId),
+						),
+					() => editor.apply((open) => setTempo(open, 40 + amount * 10)),
+					() => editor.apply((open) => looping(open, bar, bar + 1)),
+					() =>
+						editor.apply((open, newId) =>
+							bar < open.bars ? deleteBars(open, bars, newId) : open,
+						),
+					() => engine.advance(amount / 10),
+					editor.undo,
+					transport.topUp,
+					transport.topUp,
+				];
+				actions[action]();
+				wait(amount / 40);
+			}
+			editor.apply((open) => setLoopOn(open, false));
+			wait(40);
+
+			expect(transport.position()).toBeNull();
+			expect(engine.heldNotes()).toEqual([]);
+			expect(engine.strayOffs).toBe(0);
+			const onsets = engine.notes.map(({ channel, pitch, time }) =>
+				[channel, pitch, time.toFixed(4)].join(),
+			);
+			expect(new Set(onsets).size).toBe(onsets.length);
+			expect(
+				engine.notes.filter(
+					(note) => note.sentAt - note.time > 0.04 || note.offTime! < note.time,
+				),
+			).toEqual([]);
+		});
+		await fc.assert(property, { seed: 1, numRuns: 100 });
 	});
 
 	it('stops when the song is closed', async () => {

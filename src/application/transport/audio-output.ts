@@ -21,10 +21,7 @@ export interface AudioOutput {
 	sleep(): void;
 }
 
-export function createAudioOutput(
-	engine: AudioEngine,
-	report: (working: boolean) => void,
-): AudioOutput {
+export function createAudioOutput(engine: AudioEngine, onFailure: () => void): AudioOutput {
 	const kept: Record<Purpose, readonly InstrumentId[]> = { 'open song': [], playing: [] };
 	let holds = 0;
 	let idleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -34,12 +31,13 @@ export function createAudioOutput(
 	}
 
 	async function attempt(work: () => Promise<void>): Promise<boolean> {
-		const working = await work().then(
-			() => true,
-			() => false,
-		);
-		report(working);
-		return working;
+		try {
+			await work();
+			return true;
+		} catch {
+			onFailure();
+			return false;
+		}
 	}
 
 	function sleep(): void {

@@ -7,6 +7,7 @@ interface Stretch {
 	readonly tempo: Bpm;
 	/** The beats that wraps have taken off so far. */
 	readonly wrapped: Beats;
+	readonly lastWrap?: { readonly fromBeat: Beats; readonly toBeat: Beats };
 }
 
 /**
@@ -20,9 +21,12 @@ export interface BeatClock {
 	unwrap(beat: Beats): Beats;
 	timeOfUnwrapped(beat: Beats): Seconds;
 	beatAt(time: Seconds): Beats;
+	/** That beat rounded down to an exact binary fraction: a cut there loses or doubles no note. */
+	stepAt(time: Seconds): Beats;
 	unwrappedAt(time: Seconds): Beats;
 	changeTempo(beat: Beats, tempo: Bpm): void;
 	wrap(fromBeat: Beats, toBeat: Beats): void;
+	lastWrapWas(fromBeat: Beats, toBeat: Beats): boolean;
 	/** Drops the tempo changes and wraps after a time, and gives the beat to go on from. */
 	rewindTo(time: Seconds): Beats;
 }
@@ -30,10 +34,9 @@ export interface BeatClock {
 /** Longer than a top-up and a recording delay together, the furthest that anyone looks back. */
 const MEMORY: Seconds = 4;
 
-/** A rewind lands on an exact binary fraction, so rounding cannot lose or double a note. */
-const REWIND_STEPS_A_BEAT = 256;
+const STEPS_A_BEAT = 256;
 
-export function createBeatClock(start: Omit<Stretch, 'wrapped'>): BeatClock {
+export function createBeatClock(start: Pick<Stretch, 'time' | 'beat' | 'tempo'>): BeatClock {
 	const stretches: Stretch[] = [{ ...start, wrapped: 0 }];
 	const latest = (): Stretch => stretches[stretches.length - 1];
 
@@ -53,6 +56,10 @@ export function createBeatClock(start: Omit<Stretch, 'wrapped'>): BeatClock {
 		return stretch.beat + ((time - stretch.time) * stretch.tempo) / 60;
 	}
 
+	function stepAt(time: Seconds): Beats {
+		return Math.floor(beatAt(time) * STEPS_A_BEAT) / STEPS_A_BEAT;
+	}
+
 	function beginStretch(atBeat: Beats, change: Partial<Stretch>): void {
 		const time = timeOf(atBeat);
 		stretches.push({ ...latest(), time, beat: atBeat, ...change });
@@ -65,14 +72,22 @@ export function createBeatClock(start: Omit<Stretch, 'wrapped'>): BeatClock {
 		unwrap: (beat) => beat + latest().wrapped,
 		timeOfUnwrapped: (beat) => timeOf(beat - latest().wrapped),
 		beatAt,
+		stepAt,
 		unwrappedAt: (time) => beatAt(time) + stretches[indexAt(time)].wrapped,
 		changeTempo: (beat, tempo) => beginStretch(beat, { tempo }),
 		wrap: (fromBeat, toBeat) =>
-			beginStretch(fromBeat, { beat: toBeat, wrapped: latest().wrapped + fromBeat - toBeat }),
+			beginStretch(fromBeat, {
+				beat: toBeat,
+				wrapped: latest().wrapped + fromBeat - toBeat,
+				lastWrap: { fromBeat, toBeat },
+			}),
+		lastWrapWas: (fromBeat, toBeat) => {
+			const { lastWrap } = latest();
+			return lastWrap?.fromBeat === fromBeat && lastWrap.toBeat === toBeat;
+		},
 		rewindTo: (time) => {
 			stretches.length = indexAt(time) + 1;
-			const beat = Math.floor(beatAt(time) * REWIND_STEPS_A_BEAT) / REWIND_STEPS_A_BEAT;
-			return Math.max(latest().beat, beat);
+			return Math.max(latest().beat, stepAt(time));
 		},
 	};
 }

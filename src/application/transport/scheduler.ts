@@ -1,5 +1,6 @@
 import { arrange, type PlayedNote } from '@domain/accompaniment/arrange';
 import { notesHeldAt } from '@domain/accompaniment/held-notes';
+import { scoreOf } from '@domain/accompaniment/score';
 import { barAt, barBeats, endOf, songBeats, type Song } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
 import type { AudioEngine } from '../ports/audio-engine';
@@ -50,8 +51,8 @@ export function createScheduler(
 	/** Long notes may have been missed, and come in on the next beat. */
 	let behind = false;
 
-	// Voicing a song can be slow the first time, so it is done before the clock is read.
-	arrange(song, fromBeat, fromBeat + 1);
+	// Scoring a long song takes a while, so it is always done before the clock is read.
+	scoreOf(song);
 	const startTime = engine.now() + (toBeat === undefined ? BAND_LEAD : LEAD);
 	const clock = createBeatClock({ time: startTime, beat: cursor, tempo: song.tempo });
 	const voices = createVoices(engine, clock);
@@ -63,7 +64,7 @@ export function createScheduler(
 		passage.song.loopEndBeat === song.loopEndBeat &&
 		fromBeat >= song.loopEndBeat;
 	const countingIn = (): boolean => clock.unwrap(cursor) < fromBeat;
-	const cameRound = (): boolean => clock.unwrap(cursor) > cursor;
+	const cameRound = (): boolean => clock.lastWrapWas(song.loopEndBeat, song.loopStartBeat);
 	const heldNotes = (): PlayedNote[] => notesHeldAt(song, cursor, cameRound());
 	const elapsedAt = (time: Seconds): Beats => clock.unwrappedAt(time) - fromBeat;
 
@@ -99,13 +100,13 @@ export function createScheduler(
 
 	/** Moves the cursor up to a time, in windows that never cross a beat or the end. */
 	function advance(time: Seconds, visit: (untilBeat: Beats) => void): void {
-		while (clock.timeOf(cursor) < time && cursor < Math.min(endBeat(), clock.beatAt(time))) {
+		while (clock.timeOf(cursor) < time && cursor < Math.min(endBeat(), clock.stepAt(time))) {
 			if (Number.isInteger(cursor) && song.tempo !== clock.tempo()) {
 				clock.changeTempo(cursor, song.tempo);
 				engine.setTempo(song.tempo, clock.timeOf(cursor));
 			}
 			const end = endBeat();
-			const untilBeat = Math.min(clock.beatAt(time), Math.floor(cursor) + 1, end);
+			const untilBeat = Math.min(clock.stepAt(time), Math.floor(cursor) + 1, end);
 			visit(untilBeat);
 			voices.releaseDue(untilBeat);
 			cursor = untilBeat;
@@ -122,7 +123,6 @@ export function createScheduler(
 
 	function rewindTo(time: Seconds): void {
 		cursor = clock.rewindTo(time);
-		voices.withdrawFrom(clock.timeOf(cursor));
 		engine.setTempo(clock.tempo(), clock.timeOf(cursor));
 		behind = true;
 	}
@@ -139,12 +139,14 @@ export function createScheduler(
 	}
 
 	function update(next: Song): void {
+		scoreOf(next);
 		// An edit can arrive at the end of a stall, ahead of the next tick.
-		scheduleAhead(0);
+		scheduleAhead(LEAD);
 		const scheduledUntil = clock.timeOf(cursor);
 		// The next beat may lie inside the look-ahead, and a new tempo must not miss it.
 		const heardFrom = engine.now() + (next.tempo === song.tempo ? LOOK_AHEAD : LEAD);
 		if (heardFrom < scheduledUntil) rewindTo(heardFrom);
+		voices.withdrawFrom(clock.timeOf(cursor));
 		const before = heldNotes();
 		song = next;
 		if (cursor >= endBeat()) voices.cut(cursor, () => true);

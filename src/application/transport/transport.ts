@@ -16,7 +16,7 @@ export interface PlayRequest extends Passage {
 	readonly source: string;
 	/** Clicks when the metronome setting is on. Auditions leave it out. */
 	readonly metronome?: boolean;
-	/** Called once, however the playing ends, while its position can still be read. */
+	/** Called however it ends, while its position can still be read. It must not play or stop. */
 	readonly onEnd?: (ending: Ending) => void;
 }
 
@@ -69,9 +69,7 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 		loading: false,
 		audioFailed: false,
 	}));
-	const output = createAudioOutput(engine, (working) =>
-		store.setState({ audioFailed: !working }),
-	);
+	const output = createAudioOutput(engine, () => store.setState({ audioFailed: true }));
 	let current: Run | null = null;
 
 	function close(ending: Ending): void {
@@ -100,7 +98,7 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 				if (scheduler.hasFinished()) end('finished');
 			}),
 		);
-		store.setState({ source: run.request.source, loading: false });
+		store.setState({ source: run.request.source, loading: false, audioFailed: false });
 	}
 
 	/** Sounds the run's latest song as soon as it can. Until then the last one plays on. */
