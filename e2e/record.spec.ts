@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 import { seededRandom } from '@/dev/seeded-random';
 import { withTake } from '@/dev/with-take';
-import { defaultBand } from '@domain/accompaniment/pattern-library';
-import { createSong } from '@domain/song/create-song';
-import { chordOn } from '@domain/theory/chord';
+import { songOf } from '@/test/support/song-of';
 import {
 	expectSilence,
 	forgetNotes,
@@ -20,19 +18,7 @@ import { centreOf, fingers } from './support/touch';
 
 const { newId } = seededRandom(1);
 const SIXTEENTH_SECONDS = 0.125;
-const song = createSong(
-	{
-		title: 'Sketch',
-		keyRoot: 0,
-		scaleType: 'major',
-		tempo: 120,
-		timeSig: '4/4',
-		band: defaultBand('4/4'),
-		chart: [chordOn(0, 'maj'), chordOn(4, '7')].map((chord) => ({ chord, beats: 4 })),
-	},
-	newId,
-	Date.now(),
-);
+const song = songOf('C E7', { tempo: 120 });
 const take = (pitch: number, starts: number[]) =>
 	starts.map((startBeat) => ({ startBeat, lengthBeats: 0.5, pitch, velocity: 100 }));
 const oneTake = withTake(song, take(72, [0, 2, 4]), newId);
@@ -139,13 +125,24 @@ test('no key sticks when a finger slides off or the system takes the touch', asy
 	await openRecord(page);
 	const touch = await fingers(page);
 	const point = await centreOf(key(page, 'D 5'));
-	for (const letGo of [() => touch.cancel(), () => touch.move({ x: point.x, y: 100 })]) {
+	const slideOff = async () => {
+		for (const y of [300, 200, 100]) await touch.move({ x: point.x, y });
+	};
+	for (const letGo of [touch.cancel, slideOff]) {
 		await touch.down(point);
 		await expect(heldKeys(page)).toHaveCount(1);
 		await letGo();
 		await expect(heldKeys(page)).toHaveCount(0);
 		await expectSilence(page);
 	}
+});
+
+test('Enter and Space each sound the focused key once', async ({ page }) => {
+	await openRecord(page);
+	await key(page, 'C 4').press('Enter');
+	await key(page, 'D 4').press('Space');
+	await expectSilence(page);
+	expect(await playedKeys(page)).toEqual([60, 62]);
 });
 
 test('going to the background stops recording and stores the take', async ({ page }) => {

@@ -7,6 +7,7 @@ import { barBeats, type Song } from '@domain/song/song';
 import { jamBacking } from '@domain/song/take';
 import { METERS } from '@domain/theory/meter';
 import type { Beats } from '@domain/units';
+import { useRestingBeat } from './use-playback';
 import { useServices } from './use-services';
 import { useBeatsPlayed, usePlayPosition } from './use-transport';
 
@@ -27,11 +28,11 @@ export function useRecorderState<T>(select: (state: RecorderState) => T): T {
 }
 
 export function usePerformance(song: Song): Performance {
-	const { transport, playback } = useServices();
+	const { transport } = useServices();
 	const source = useStore(transport.store, (state) =>
 		FOLLOWED_SOURCES.find((one) => one === state.source),
 	);
-	const startBeat = useStore(playback.store, (state) => countedInBeat(song, state.restingBeat));
+	const startBeat = countedInBeat(song, useRestingBeat());
 	const backing = useRecorderState((state) => state.backing);
 	return useMemo(() => {
 		if (backing)

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { usePerformedBeat, type Performance } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { range } from '@domain/numbers';
@@ -30,7 +30,10 @@ export function Keyboard({ performance, lowest }: KeyboardProps): ReactNode {
 		() =>
 			Gesture.Manual()
 				.runOnJS(true)
-				.onTouchesDown(({ changedTouches }) => changedTouches.forEach(fingers.place))
+				.onTouchesDown(({ changedTouches, pointerType }) => {
+					// Enter and Space arrive as touches too, but the focused key answers those itself.
+					if (pointerType !== PointerType.KEY) changedTouches.forEach(fingers.place);
+				})
 				.onTouchesMove(({ changedTouches }) => changedTouches.forEach(fingers.place))
 				.onTouchesUp(({ changedTouches, numberOfTouches }) =>
 					numberOfTouches === 0

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { ValueSlider } from '@/components/ui/value-slider';
 import { useCanRedo } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
+import { playedBars } from '@domain/song/playhead';
 import type { Song } from '@domain/song/song';
 import { setTempo } from '@domain/song/tempo';
 
@@ -21,6 +22,7 @@ interface OptionsSheetProps extends OverlayProps {
 export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): ReactNode {
 	const { editor, recorder } = useServices();
 	const canRedo = useCanRedo();
+	const { fromBar, toBar } = playedBars(song);
 	const closeAnd = (action: () => void) => (): void => {
 		sheet.onClose();
 		action();
@@ -38,13 +40,13 @@ export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): R
 				onDragStart={editor.beginGesture}
 				onDragEnd={editor.endGesture}
 			/>
-			{song.bars > 1 && (
+			{toBar - fromBar > 1 && (
 				<ValueSlider
 					label="Starting bar"
 					reading={`${startBar + 1} of ${song.bars}`}
 					value={startBar + 1}
-					min={1}
-					max={song.bars}
+					min={fromBar + 1}
+					max={toBar}
 					onChange={(bar) => recorder.moveToBar(bar - 1)}
 				/>
 			)}

@@ -50,7 +50,7 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 	}
 
 	const actions = (
-		<>
+		<View style={styles.actions}>
 			<IconButton
 				icon={Undo2}
 				label="Undo"
@@ -63,7 +63,7 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 				disabled={recording}
 				onPress={openOptions}
 			/>
-		</>
+		</View>
 	);
 
 	return (
@@ -92,6 +92,8 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+	// Leaves the title whole on a narrow phone with large text.
+	actions: { flexDirection: 'row', marginLeft: -10, marginRight: -4 },
 	content: { flex: 1, paddingHorizontal: GUTTER, paddingBottom: GUTTER, gap: 12 },
 	tight: { paddingBottom: 8, gap: 8 },
 });

@@ -15,8 +15,9 @@ import { usePlayFrames } from '@/hooks/use-transport';
 import { TOUCH_TARGET } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import { clamp, range } from '@domain/numbers';
+import { playedBars } from '@domain/song/playhead';
 import { barAt, barBeats, endOf, spanOfBars, type Span } from '@domain/song/song';
-import { notesIn } from '@domain/song/spans';
+import { notesIn, spanBetween } from '@domain/song/spans';
 import { PHRASE_BARS } from '@domain/song/take';
 import type { Beats } from '@domain/units';
 
@@ -25,16 +26,65 @@ interface PhraseProps extends Span {
 	readonly width: number;
 }
 
-const GAP = 4;
+interface BarButtonProps {
+	readonly performance: Performance;
+	readonly bar: number;
+}
 
-function Notes({ performance: { song }, width, ...span }: PhraseProps): ReactNode {
-	const height = useIsShortScreen() ? 48 : 72;
-	const notes = notesIn(song, span);
-	const landed = useRecorderState((state) => state.take).filter(
-		(note) => note.startBeat < endOf(span) && endOf(note) > span.startBeat,
+const GAP = 4;
+/** A held note is drawn longer by this much at a time. */
+const GROWTH_STEP: Beats = 0.25;
+/** A share of the melody's range, left free above it. */
+const ROOM_FOR_NUMBERS = 0.35;
+
+function Notes({ performance, width, ...span }: PhraseProps): ReactNode {
+	const { song } = performance;
+	const height = useIsShortScreen() ? 52 : 76;
+	const take = useRecorderState((state) => state.take);
+	const isHolding = take.some((note) => note.held);
+	const heldUntil = usePerformedBeat(performance, (beat) =>
+		isHolding ? beat - (beat % GROWTH_STEP) : 0,
 	);
-	const lane = { span, width, height, ...pitchRangeOf([...notes, ...landed]) };
+	const landed = take
+		.map((note) =>
+			note.held && heldUntil > endOf(note)
+				? { ...note, ...spanBetween(note.startBeat, heldUntil) }
+				: note,
+		)
+		.filter((note) => note.startBeat < endOf(span) && endOf(note) > span.startBeat);
+	const notes = notesIn(song, span);
+	const { lowest, highest } = pitchRangeOf([...notes, ...landed]);
+	const lane = {
+		span,
+		width,
+		height,
+		lowest,
+		highest: highest + ROOM_FOR_NUMBERS * (highest - lowest),
+	};
 	return <MelodyLane lane={lane} barBeats={barBeats(song)} notes={notes} marked={landed} />;
+}
+
+function BarButton({ performance: { song, activity }, bar }: BarButtonProps): ReactNode {
+	const { recorder } = useServices();
+	const { fromBar, toBar } = playedBars(song);
+	const inReach = bar >= fromBar && bar < toBar;
+	const place = [styles.bar, { left: `${((bar % PHRASE_BARS) * 100) / PHRASE_BARS}%` as const }];
+	const number = (
+		<Text variant="labelSmall" color="onSurfaceVariant">
+			{bar + 1}
+		</Text>
+	);
+	if (activity === 'recording') return inReach && <View style={place}>{number}</View>;
+	return (
+		<InstantTouchable
+			aria-label={`Start from bar ${bar + 1}`}
+			disabled={!inReach}
+			onPress={() => recorder.moveToBar(bar)}
+			style={place}
+		>
+			{number}
+		</InstantTouchable>
+	);
 }
 
 function Playhead({ performance, width, startBeat, lengthBeats }: PhraseProps): ReactNode {
@@ -63,7 +113,7 @@ export function TakeLane({ performance }: { readonly performance: Performance })
 	const { recorder } = useServices();
 	const muted = useRecorderState((state) => state.melodyMuted);
 	const width = useContentWidth() - TOUCH_TARGET - GAP;
-	const { song, activity } = performance;
+	const { song } = performance;
 	const fromBar =
 		PHRASE_BARS *
 		usePerformedBeat(performance, (beat) => Math.floor(barAt(song, beat) / PHRASE_BARS));
@@ -74,21 +124,9 @@ export function TakeLane({ performance }: { readonly performance: Performance })
 		<View style={styles.row}>
 			<View role="group" aria-label="Melody">
 				<Notes {...phrase} />
-				<View style={[StyleSheet.absoluteFill, styles.bars]}>
-					{range(fromBar, Math.min(toBar, song.bars)).map((bar) => (
-						<InstantTouchable
-							key={bar - fromBar}
-							aria-label={`Start from bar ${bar + 1}`}
-							disabled={activity === 'recording'}
-							onPress={() => recorder.moveToBar(bar)}
-							style={[styles.bar, { width: width / PHRASE_BARS }]}
-						>
-							<Text variant="labelSmall" color="onSurfaceVariant">
-								{bar + 1}
-							</Text>
-						</InstantTouchable>
-					))}
-				</View>
+				{range(fromBar, Math.min(toBar, song.bars)).map((bar) => (
+					<BarButton key={bar - fromBar} performance={performance} bar={bar} />
+				))}
 				<Playhead {...phrase} />
 			</View>
 			<IconButton
@@ -104,12 +142,17 @@ export function TakeLane({ performance }: { readonly performance: Performance })
 
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-	bars: { flexDirection: 'row' },
-	bar: { paddingLeft: 6, paddingTop: 2 },
+	bar: {
+		position: 'absolute',
+		width: `${100 / PHRASE_BARS}%`,
+		height: '100%',
+		paddingLeft: 6,
+		paddingTop: 2,
+	},
 	playhead: {
 		position: 'absolute',
-		top: 0,
-		bottom: 0,
+		top: 6,
+		bottom: 6,
 		width: 2,
 		borderRadius: 1,
 		pointerEvents: 'none',

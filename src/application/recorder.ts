@@ -139,7 +139,7 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 			return notices.show(result.message);
 		}
 		store.setState({ take: capture.notes() });
-		if (held.length < before.length) refreshBand();
+		if (held.length < before.length && store.getState().backing?.loopOn) refreshBand();
 	});
 	editor.store.subscribe(({ song }, before) => {
 		if (song !== before.song) refreshBand();

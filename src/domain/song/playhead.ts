@@ -1,6 +1,12 @@
 import type { Beats } from '../units';
 import { blockAt, nextBlock, type Block } from './blocks';
-import { barAt, barBeats, endOf, type Song } from './song';
+import { loopBars } from './loop';
+import { barAt, barBeats, endOf, type BarRange, type Song } from './song';
+
+/** The bars that playing can start in: the loop's while it is on. */
+export function playedBars(song: Song): BarRange {
+	return song.loopOn ? loopBars(song) : { fromBar: 0, toBar: song.bars };
+}
 
 /** Where playing starts: at the playhead, unless the loop is on and leaves it out. */
 export function startingBeat(song: Song, playhead: Beats): Beats {

@@ -5,6 +5,7 @@ import { temporaryId } from './create-song';
 import { loopSpan, loopsWholeSong, setLoop, setLoopOn } from './loop';
 import { MELODY_VELOCITY } from './melody-edits';
 import { withNotes } from './notes';
+import { playedBars } from './playhead';
 import { earliestEnd, quantizeBeat, type Feel } from './quantize';
 import type { Quantize } from './settings';
 import { barAt, MAX_BARS, type NewId, type Song, type Span } from './song';
@@ -43,7 +44,7 @@ export function takeBacking(song: Song): Song {
 
 /** What the band plays under a jam: the loop if it is on, or else the whole song, looped. */
 export function jamBacking(song: Song): Song {
-	return song.loopOn ? song : setLoopOn(setLoop(song, { fromBar: 0, toBar: song.bars }), true);
+	return setLoopOn(setLoop(song, playedBars(song)), true);
 }
 
 /** The note that a tap writes, or null for one that belongs to the count-in. */
