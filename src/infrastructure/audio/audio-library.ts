@@ -7,5 +7,6 @@ import type * as AudioLibrary from 'react-native-audio-api';
  */
 export async function loadAudioLibrary(): Promise<typeof AudioLibrary> {
 	TurboModuleRegistry.getEnforcing('AudioAPIModule');
-	return import('react-native-audio-api');
+	// eslint-disable-next-line @typescript-eslint/no-require-imports -- React Native's lazy import
+	return require('react-native-audio-api');
 }

@@ -1,0 +1,27 @@
+// Jest runs only test/phone, which mounts the whole app as each phone would. Vitest runs the rest.
+const UNCOMPILED = ['@gorhom', '@material', '@shopify/flash-list', 'chord-symbol'];
+
+function phone(platform) {
+	const preset = `jest-expo/${platform}`;
+	const [packages, ...others] = require(`${preset}/jest-preset`).transformIgnorePatterns;
+	return {
+		preset,
+		displayName: platform,
+		testMatch: ['<rootDir>/test/phone/*.test.ts', `<rootDir>/test/phone/${platform}/*.test.ts`],
+		setupFiles: ['react-native-gesture-handler/jestSetup'],
+		setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+		transform: { '\\.flac$': '<rootDir>/test/stand-ins/flac-asset.js' },
+		transformIgnorePatterns: [
+			packages.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`),
+			...others,
+		],
+		moduleNameMapper: {
+			// The entry that Metro takes. The worklets of its CommonJS build capture whole modules.
+			'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+			'^lucide-react-native/icons/(.*)$':
+				'<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+		},
+	};
+}
+
+module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 180_000 };

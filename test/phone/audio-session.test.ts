@@ -1,0 +1,137 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { songOf } from '../support/song-of';
+import {
+	audio,
+	button,
+	launchInEditor,
+	moveAppTo,
+	openSong,
+	relaunch,
+	tap,
+	wait,
+} from './support/phone';
+
+const SONG = songOf('C | G | Am | F', { loopOn: true });
+const NO_SOUND = /^Sound could not start/;
+
+async function playSong() {
+	await launchInEditor(SONG);
+	await tap('Play');
+	expect(audio.sounding()).not.toEqual([]);
+}
+
+function expectPaused() {
+	expect(button('Play')).toBeOnTheScreen();
+	expect(audio.sounding()).toEqual([]);
+	expect(audio).toMatchObject({ hasFocus: false, context: { state: 'suspended' } });
+}
+
+describe('the audio session', () => {
+	it('leaves other apps playing until Play, then sounds through the silent switch', async () => {
+		await launchInEditor(SONG);
+		expect(audio).toMatchObject({ hasFocus: false, sessionActive: false });
+
+		await tap('Play');
+		expect(audio).toMatchObject({ category: 'playback', hasFocus: true, sessionActive: true });
+		expect(audio.context.sampleRate).toBe(48_000);
+	});
+
+	it('is handed back once the app has been quiet for a while', async () => {
+		await playSong();
+		await tap('Stop');
+		expect(audio.hasFocus).toBe(true);
+
+		await wait(31_000);
+		expectPaused();
+		expect(audio.sessionActive).toBe(false);
+	});
+
+	it('pauses for a call or another app, and plays again only when asked', async () => {
+		await playSong();
+		await wait(200, audio.startCall);
+		expectPaused();
+
+		await wait(200, audio.endCall);
+		expectPaused();
+		await tap('Play');
+		expect(audio.sounding()).not.toEqual([]);
+	});
+
+	it('plays on when headphones go in, and pauses when they come out', async () => {
+		await playSong();
+		await wait(500, () => audio.plugHeadphones(true));
+		expect(button('Stop')).toBeOnTheScreen();
+
+		await wait(500, () => audio.plugHeadphones(false));
+		expectPaused();
+	});
+
+	it('ends a recording on backgrounding, and the take outlives the app', async () => {
+		await launchInEditor(SONG);
+		await tap('Record');
+		expect(button('Delete last take')).toBeDisabled();
+		await tap('Record');
+		await wait(2500);
+		fireEvent(button(/^G 4,/), 'accessibilityTap');
+		await wait(100);
+		expect(audio.sounding()).toContainEqual(
+			expect.objectContaining({ instrument: 'flute', pitch: 67 }),
+		);
+
+		await moveAppTo('background');
+		expect(audio.sounding()).toEqual([]);
+		expect(audio.hasFocus).toBe(false);
+
+		await relaunch();
+		await openSong(SONG.title);
+		await tap('Play');
+		const melody = audio.voices.filter((voice) => voice.instrument === 'flute');
+		expect(melody.map((voice) => voice.pitch)).toEqual([67]);
+	});
+
+	it('queues no volume changes in silence, where a phone would drop the last of them', async () => {
+		await launchInEditor(SONG);
+		await tap('Back');
+		await tap('Settings');
+		const queued = audio.gainEvents;
+		const slider = screen.getByLabelText('Master volume');
+		fireEvent(slider, 'slidingStart');
+		for (const percent of [70, 50, 35]) fireEvent(slider, 'valueChange', percent);
+		expect(screen.getByText('35%')).toBeOnTheScreen();
+		expect(audio.gainEvents).toBe(queued);
+	});
+
+	it('shows a notice where the audio module is missing, and the song stays editable', async () => {
+		await launchInEditor(SONG, { audioModule: null });
+		await tap('Play');
+		expect(screen.getByText(NO_SOUND)).toBeOnTheScreen();
+
+		await tap(/^G( major)?, bar 2,/);
+		await tap(/^B diminished, /);
+		await tap('Confirm');
+		expect(button(/^B diminished, bar 2,/)).toBeOnTheScreen();
+		await tap('Export');
+		await tap('Export MIDI');
+		expect(shareAsync).toHaveBeenCalledTimes(1);
+		expect(audio.context).toBeNull();
+	});
+
+	if (Platform.OS === 'ios') {
+		it('says so when a call keeps the audio, and recovers after it', async () => {
+			await launchInEditor(SONG);
+			// The library logs each refusal.
+			jest.spyOn(console, 'log').mockImplementation(() => undefined);
+			audio.startCall();
+			await tap('Play');
+			expect(screen.getByText(NO_SOUND)).toBeOnTheScreen();
+
+			audio.endCall();
+			await tap('Play');
+			expect(screen.queryByText(NO_SOUND)).toBeNull();
+			expect(audio.sounding()).not.toEqual([]);
+		});
+	}
+});

@@ -1,0 +1,73 @@
+import { jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { Root } from '@/app/root';
+import { storedEntries } from '@/dev/stored-entries';
+import { createNativeAudio } from '../../stand-ins/native-audio';
+
+export const audio = createNativeAudio(Platform.OS);
+
+const SETTLE_MS = 600;
+const STEPS = 4;
+
+/** Lets time pass, after something that the phone does. */
+export async function wait(ms, event = () => {}) {
+	await act(async () => event());
+	// React draws only between acts, and what it draws starts timers of its own.
+	for (let step = 0; step < STEPS; step++)
+		await act(() => jest.advanceTimersByTimeAsync(ms / STEPS));
+}
+
+export const button = (name) => screen.getByRole('button', { name });
+
+/** Starts the app again on whatever the last run stored. */
+export async function relaunch() {
+	screen.unmount();
+	await start();
+}
+
+async function start() {
+	jest.clearAllTimers();
+	jest.mocked(AppState.addEventListener).mockClear();
+	audio.reset();
+	render(<Root />);
+	await wait(SETTLE_MS);
+}
+
+/** A fresh install that holds these songs. */
+export async function launch(songs = [], { audioModule = audio.module } = {}) {
+	NativeModules.AudioAPIModule = audioModule;
+	await AsyncStorage.clear();
+	if (songs.length > 0) await AsyncStorage.multiSet(storedEntries(songs));
+	await start();
+}
+
+export const openSong = (title) => tap(new RegExp(`^${title}`));
+
+export async function launchInEditor(song, options) {
+	await launch([song], options);
+	await openSong(song.title);
+}
+
+/** A finger down and up, through the responder system as on a phone. */
+export async function tap(name) {
+	const target = button(name);
+	const touch = {
+		persist() {},
+		currentTarget: { measure() {} },
+		nativeEvent: { pageX: 0, pageY: 0, timestamp: Date.now() },
+	};
+	fireEvent(target, 'responderGrant', touch);
+	fireEvent(target, 'responderRelease', touch);
+	await wait(SETTLE_MS);
+}
+
+export function moveAppTo(state) {
+	const { calls } = jest.mocked(AppState.addEventListener).mock;
+	return wait(100, () =>
+		calls.forEach(([event, listener]) => event === 'change' && listener(state)),
+	);
+}
+
+export const pressBack = () => wait(SETTLE_MS, () => DeviceEventEmitter.emit('hardwareBackPress'));

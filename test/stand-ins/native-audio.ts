@@ -1,0 +1,133 @@
+const SPEAKER = { id: '1', name: 'Phone', category: 'Built-in Speaker' };
+const HEADPHONES = { id: '2', name: 'Phone', category: 'Wired Headphones' };
+
+const nothing = () => undefined;
+
+const param = () => ({
+	value: 1,
+	checkCurveExclusion: () => ({ status: 'success' }),
+	setValueAtTime: nothing,
+	linearRampToValueAtTime: nothing,
+	cancelScheduledValues: nothing,
+});
+
+/**
+ * Stands in for the native half of react-native-audio-api, so that the library's own JavaScript
+ * runs: `module` is its TurboModule, whose `install` adds the globals that the C++ would.
+ */
+export function createNativeAudio(platform) {
+	const listeners = new Map();
+	let subscriptions = 0;
+
+	const emit = (name, event) =>
+		[...listeners.values()].forEach((each) => each.name === name && each.listener(event));
+
+	function createSource(context) {
+		let voice;
+		let buffer;
+		return {
+			detune: param(),
+			playbackRate: param(),
+			connect: nothing,
+			setBuffer: (next) => (buffer = next),
+			start(time) {
+				if (context.state !== 'running')
+					throw new Error('A voice was made on a stopped clock.');
+				const [, instrument, root] = /([a-z_]+)_(\d+)\.flac/.exec(buffer.path);
+				const rate = this.playbackRate.value;
+				const pitch = Number(root) + Math.round(12 * Math.log2(rate));
+				const endsAt = this.loop ? Infinity : time + buffer.duration / rate;
+				voice = { instrument, pitch, time, endsAt };
+				audio.voices.push(voice);
+			},
+			stop: (time) => (voice.endsAt = time),
+		};
+	}
+
+	function createGain() {
+		const setValueAtTime = () => audio.gainEvents++;
+		return { gain: { ...param(), setValueAtTime }, connect: nothing };
+	}
+
+	function createContext(sampleRate) {
+		let played = 0;
+		let resumedAt = null;
+		audio.context = {
+			sampleRate,
+			destination: {},
+			get state() {
+				return resumedAt === null ? 'suspended' : 'running';
+			},
+			get currentTime() {
+				return played + (resumedAt === null ? 0 : (Date.now() - resumedAt) / 1000);
+			},
+			async resume() {
+				resumedAt ??= Date.now();
+			},
+			async suspend() {
+				played = this.currentTime;
+				resumedAt = null;
+			},
+			createGain,
+			createWaveShaper: () => ({ setCurve: nothing, connect: nothing }),
+			createBufferSource: () => createSource(audio.context),
+		};
+		return audio.context;
+	}
+
+	const globals = {
+		createAudioContext: createContext,
+		createAudioDecoder: () => ({
+			decodeWithFilePath: async (path) => ({ path, duration: 2, getChannelData: nothing }),
+		}),
+		AudioEventEmitter: {
+			addAudioEventListener(name, listener) {
+				listeners.set(String(++subscriptions), { name, listener });
+				return String(subscriptions);
+			},
+			removeAudioEventListener: (_name, id) => listeners.delete(id),
+		},
+	};
+
+	const audio = {
+		module: {
+			install: () => Object.assign(globalThis, globals),
+			setAudioSessionOptions: (category) => (audio.category = category),
+			observeAudioInterruptions: (_focus, on) => (audio.hasFocus = on),
+			getDevicesInfo: async () => ({ availableOutputs: audio.outputs }),
+			async setAudioSessionActivity(active) {
+				if (audio.inCall && platform === 'ios') throw new Error('Insufficient priority');
+				audio.sessionActive = active;
+			},
+		},
+		reset() {
+			listeners.clear();
+			Object.assign(audio, {
+				context: null,
+				category: null,
+				hasFocus: false,
+				sessionActive: false,
+				inCall: false,
+				outputs: [SPEAKER],
+				voices: [],
+				gainEvents: 0,
+			});
+		},
+		sounding: () => audio.voices.filter((voice) => voice.endsAt > audio.context.currentTime),
+		startCall() {
+			audio.inCall = true;
+			if (audio.hasFocus) emit('interruption', { type: 'began', shouldResume: false });
+		},
+		endCall() {
+			audio.inCall = false;
+			if (audio.hasFocus) emit('interruption', { type: 'ended', shouldResume: true });
+		},
+		plugHeadphones(plugged) {
+			audio.outputs = plugged ? [SPEAKER, HEADPHONES] : [SPEAKER];
+			const reason = plugged ? 'NewDeviceAvailable' : 'OldDeviceUnavailable';
+			if (platform === 'ios') emit('routeChange', { reason });
+		},
+	};
+	audio.reset();
+	return audio;
+}
