@@ -1,3 +1,4 @@
+import { isBlackKey, WHITE_STEPS } from '@/components/chord/piano-keys';
 import { clamp, range } from '@domain/numbers';
 import type { Pitch, Semitones } from '@domain/units';
 
@@ -5,7 +6,6 @@ import type { Pitch, Semitones } from '@domain/units';
 export const OCTAVES = 2;
 export const BLACK_KEY_LENGTH = 0.56;
 
-const WHITE_STEPS: readonly Semitones[] = [0, 2, 4, 5, 7, 9, 11];
 const WHITE_WIDTH = 1 / WHITE_STEPS.length;
 const BLACK_WIDTH = 0.66 * WHITE_WIDTH;
 /** A black key takes touches from a little beyond its edges. */
@@ -25,7 +25,7 @@ export interface Size {
 }
 
 export const OCTAVE_KEYS: readonly KeyShape[] = range(0, 12).map((step) => {
-	const black = !WHITE_STEPS.includes(step);
+	const black = isBlackKey(step);
 	const edge = WHITE_STEPS.filter((white) => white < step).length * WHITE_WIDTH;
 	return black
 		? { step, black, left: edge - BLACK_WIDTH / 2, width: BLACK_WIDTH }
