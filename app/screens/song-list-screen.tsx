@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -12,6 +13,7 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function SongListScreen({ navigation }: ScreenProps<'SongList'>): ReactNode {
 	const saveError = useSaveError();
+	const isFocused = useIsFocused();
 	return (
 		<Screen
 			title="Songs"
@@ -26,6 +28,7 @@ export function SongListScreen({ navigation }: ScreenProps<'SongList'>): ReactNo
 		>
 			{saveError && <Banner message={saveError} style={styles.banner} />}
 			<SongList
+				covered={!isFocused}
 				onOpened={() => navigation.navigate('Editor')}
 				onNewSong={() => navigation.navigate('NewSong')}
 			/>

@@ -1,43 +1,42 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
-import { useLibrary } from '@/hooks/use-library';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
-import { searchByTitle } from '@domain/song/library-entry';
+import { searchByTitle, type LibraryEntry } from '@domain/song/library-entry';
+import type { Timestamp } from '@domain/units';
 import { NewSongButton } from './new-song-button';
 import { SongActions } from './song-actions';
 import { SongRows } from './song-rows';
 
-export interface SongListProps {
+export interface SongBrowserProps {
+	readonly entries: readonly LibraryEntry[];
+	readonly now: Timestamp;
 	/** Called once a song is open in the editor. */
 	readonly onOpened: () => void;
 	readonly onNewSong: () => void;
 }
 
 /** A library that has songs: the search field, the rows and their menu. */
-export function SongBrowser({ onOpened, onNewSong }: SongListProps): ReactNode {
+export function SongBrowser({ entries, now, onOpened, onNewSong }: SongBrowserProps): ReactNode {
 	const { library } = useServices();
-	const entries = useLibrary((state) => state.entries);
 	const [query, setQuery] = useState('');
 	const [menu, setMenu] = useState({ id: '', open: false });
 	const found = useMemo(() => searchByTitle(entries, query), [entries, query]);
 	const menuEntry = entries.find(({ id }) => id === menu.id);
 
-	const showMenu = useCallback((id: string) => setMenu({ id, open: true }), []);
+	const showMenu = useLatestCallback((id: string) => setMenu({ id, open: true }));
 
-	const open = useCallback(
-		async (id: string) => {
-			Keyboard.dismiss();
-			// The menu of a song that will not open says why.
-			if (await library.open(id)) onOpened();
-			else showMenu(id);
-		},
-		[library, onOpened, showMenu],
-	);
+	const open = useLatestCallback(async (id: string) => {
+		Keyboard.dismiss();
+		// The menu of a song that will not open says why.
+		if (await library.open(id)) onOpened();
+		else showMenu(id);
+	});
 
 	function startNewSong(): void {
 		setQuery('');
@@ -53,7 +52,7 @@ export function SongBrowser({ onOpened, onNewSong }: SongListProps): ReactNode {
 				style={styles.search}
 			/>
 			{found.length > 0 ? (
-				<SongRows entries={found} onOpen={open} onMenu={showMenu} />
+				<SongRows entries={found} now={now} onOpen={open} onMenu={showMenu} />
 			) : (
 				<EmptyState
 					icon={SearchX}

@@ -4,16 +4,17 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Frozen } from '@/components/ui/frozen';
 import { useLibrary } from '@/hooks/use-library';
+import { useNow } from '@/hooks/use-now';
 import { useServices } from '@/hooks/use-services';
 import { LoadingRows } from './loading-rows';
 import { NewSongButton } from './new-song-button';
-import { SongBrowser, type SongListProps } from './song-browser';
+import { SongBrowser, type SongBrowserProps } from './song-browser';
 
-export function SongList(props: SongListProps): ReactNode {
+function LibraryView(props: SongBrowserProps): ReactNode {
 	const { library } = useServices();
 	const status = useLibrary((state) => state.status);
-	const hasSongs = useLibrary((state) => state.entries.length > 0);
 
 	if (status === 'loading') return <LoadingRows />;
 	if (status === 'failed') {
@@ -27,7 +28,7 @@ export function SongList(props: SongListProps): ReactNode {
 			</EmptyState>
 		);
 	}
-	if (hasSongs) return <SongBrowser {...props} />;
+	if (props.entries.length > 0) return <SongBrowser {...props} />;
 	return (
 		<EmptyState
 			icon={Music}
@@ -36,5 +37,20 @@ export function SongList(props: SongListProps): ReactNode {
 		>
 			<NewSongButton onPress={props.onNewSong} />
 		</EmptyState>
+	);
+}
+
+interface SongListProps extends Pick<SongBrowserProps, 'onOpened' | 'onNewSong'> {
+	/** Under another screen the rows stand still: redrawing them would make the band stumble. */
+	readonly covered: boolean;
+}
+
+export function SongList({ covered, ...actions }: SongListProps): ReactNode {
+	const entries = useLibrary((state) => state.entries);
+	const now = useNow();
+	return (
+		<Frozen when={covered}>
+			<LibraryView entries={entries} now={now} {...actions} />
+		</Frozen>
 	);
 }
