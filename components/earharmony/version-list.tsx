@@ -47,7 +47,7 @@ export function VersionList({ trial }: { readonly trial: Trial }): ReactNode {
 					message="No version suits these bars. Try one chord at a time under This chord."
 				/>
 			) : (
-				<ScrollView contentContainerStyle={styles.cards}>
+				<ScrollView key={scope} contentContainerStyle={styles.cards}>
 					{versions.map((version) => (
 						<VersionCard
 							key={version.name}

@@ -10,6 +10,7 @@ import { useTheme } from '@/lib/theme/theme';
 import type { SongVersion } from '@domain/harmony/versions/versions';
 import { barAt, keyOf, type ChordEvent, type Song } from '@domain/song/song';
 import { indexFrom } from '@domain/song/spans';
+import type { Chord } from '@domain/theory/chord';
 import { chordRole } from '@domain/theory/role';
 import { spokenChord } from '@domain/theory/speech';
 import { chordSymbol } from '@domain/theory/spelling';
@@ -29,7 +30,11 @@ interface TileProps extends Pick<VersionStripProps, 'song' | 'version'> {
 
 const INSET = 12;
 const GAP = 6;
-const TILES_IN_VIEW = 4;
+
+/** Such as F#m7b5/C, which needs a third of the strip where others take a quarter. */
+function hasLongSymbol({ quality, bass }: Chord): boolean {
+	return quality.length > (bass === null ? 6 : 3);
+}
 
 const Tile = memo(function Tile({ song, version, chord, width, lit }: TileProps): ReactNode {
 	const { earharmony } = useServices();
@@ -66,21 +71,21 @@ const Tile = memo(function Tile({ song, version, chord, width, lit }: TileProps)
 /** Every chord of a version, with the changed ones in colour. It opens on a change, and follows the sound. */
 export function VersionStrip({ song, chords, version, sounding }: VersionStripProps): ReactNode {
 	const list = useRef<FlatList<ChordEvent>>(null);
+	const pageSize = [...chords, ...version.changes.values()].some(hasLongSymbol) ? 3 : 4;
 	// Part of a further tile shows that there is more to scroll to.
-	const inView = chords.length > TILES_IN_VIEW ? TILES_IN_VIEW + 0.25 : TILES_IN_VIEW;
+	const inView = chords.length > pageSize ? pageSize + 0.25 : pageSize;
 	const stride = (useContentWidth() - 2 * INSET + GAP) / inView;
-	const page = sounding && Math.floor(indexFrom(chords, sounding.startBeat) / TILES_IN_VIEW);
+	const page = sounding && Math.floor(indexFrom(chords, sounding.startBeat) / pageSize);
 	const firstChange = chords.findIndex(({ id }) => version.changes.has(id));
-	const opening =
-		firstChange < TILES_IN_VIEW ? 0 : Math.min(firstChange, chords.length - TILES_IN_VIEW);
+	const opening = firstChange < pageSize ? 0 : Math.min(firstChange, chords.length - pageSize);
 
 	useEffect(() => {
 		if (page !== null)
 			list.current?.scrollToOffset({
-				offset: page * TILES_IN_VIEW * stride,
+				offset: page * pageSize * stride,
 				animated: false,
 			});
-	}, [page, stride]);
+	}, [page, pageSize, stride]);
 
 	return (
 		<FlatList
@@ -88,8 +93,8 @@ export function VersionStrip({ song, chords, version, sounding }: VersionStripPr
 			horizontal
 			data={chords}
 			initialScrollIndex={opening}
-			initialNumToRender={TILES_IN_VIEW + 1}
-			maxToRenderPerBatch={TILES_IN_VIEW}
+			initialNumToRender={pageSize + 1}
+			maxToRenderPerBatch={pageSize}
 			windowSize={3}
 			showsHorizontalScrollIndicator={false}
 			getItemLayout={(_, index) => ({ index, length: stride, offset: index * stride })}

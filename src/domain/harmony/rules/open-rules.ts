@@ -17,7 +17,8 @@ const NEW_ROLE_WORDS: Readonly<Record<Role, readonly [string, string]>> = {
 };
 
 function describeNewRole({ key }: Place, proposed: Chord): string {
-	return NEW_ROLE_WORDS[chordRole(proposed, key)][isBuiltOn(proposed, 'maj') ? 0 : 1];
+	const role = isDiatonic(proposed, key) ? chordRole(proposed, key) : 'outside';
+	return NEW_ROLE_WORDS[role][isBuiltOn(proposed, 'maj') ? 0 : 1];
 }
 
 /** Those that are a change from the chord before and a change to the chord after. */
