@@ -5,28 +5,18 @@ import { indexFrom } from '../song/spans';
 import { chordId, chordOn, sameChord, withBass, type Chord } from '../theory/chord';
 import { diatonicTriads } from '../theory/diatonic';
 import type { Key } from '../theory/key';
-import { isDominantSeventh, TONE } from '../theory/quality';
-import {
-	hasSeventh,
-	isBuiltOn,
-	plainTriad,
-	richShare,
-	rootInterval,
-	withSeventh,
-} from './chord-shape';
+import { isDominantSeventh } from '../theory/quality';
+import { hasSeventh, isBuiltOn, plainTriad, withSeventh } from './chord-shape';
 import { exposedNotes, rubbingNotes } from './melody-fit';
 import { isModal, modeLean } from './mode';
 import { BUNDLED_MODEL, weigh, type Model } from './ranking/model';
-import { nextClues } from './ranking/next-clues';
+import { completesTwoFive, nextClues } from './ranking/next-clues';
 import { bestFirst, sunk, type Scored } from './ranking/order';
 
 const SUGGESTION_COUNT = 4;
 
 /** How far back the song's own habits count, which also makes a long song cost no more. */
 const MEMORY_CHORDS = 48;
-
-/** Hits hold little jazz, so this leans a song full of sevenths toward it, in log odds. */
-const TWO_FIVE_LEAN = 2.5;
 
 /** "What comes next?": chords to follow the song's last, or to open an empty song. */
 export function nextChords(song: Song): Chord[] {
@@ -54,15 +44,11 @@ export function followers(
 ): Scored[] {
 	const history = changesOf(chords);
 	const cluesOf = nextClues(model.counts, key, history);
-	const twoFiveLean = TWO_FIVE_LEAN * richShare(history) ** 2;
 	const inStyle = styleOf(key, history);
 	return bestFirst(
 		triadsAfter(key, history).map((triad) => ({
 			chord: inStyle(triad),
-			score:
-				weigh(cluesOf(triad), model.weights.next) +
-				modeLean(triad, key) +
-				(completesTwoFive(key, history, triad) ? twoFiveLean : 0),
+			score: weigh(cluesOf(triad), model.weights.next) + modeLean(triad, key),
 		})),
 	);
 }
@@ -91,17 +77,6 @@ export function triadsAfter(key: Key, history: readonly Chord[]): Chord[] {
 	);
 	if (last) triads.delete(chordId(last));
 	return [...triads.values()];
-}
-
-/** As G does after Dm7, or A after Em7b5. */
-function completesTwoFive(key: Key, history: readonly Chord[], triad: Chord): boolean {
-	const last = history.at(-1);
-	if (!last || last.root === key.root || !hasSeventh(last)) return false;
-	return (
-		isBuiltOn(last, 'm', 'dim') &&
-		isBuiltOn(triad, 'maj') &&
-		rootInterval(last, triad) === TONE.fourth
-	);
 }
 
 /** Dresses a triad as the song last played it, or with a seventh if the song is full of them. */

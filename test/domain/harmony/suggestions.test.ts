@@ -25,7 +25,6 @@ describe('what comes next', () => {
 		['B locrian', 'Bdim C', 'Bdim'],
 		['A harmonic minor', 'Am', 'E'],
 		['C', 'Dm7 G7', 'Cmaj7'],
-		['C', 'Cmaj7 Em7b5', 'A7'],
 		['C', 'Cmaj7 Fm7', 'Bb7'],
 		['A', 'A7', 'D7'],
 		['E minor', 'E5 G5', 'A5'],

@@ -1,5 +1,7 @@
 import { chordPitchClasses, type Chord } from '../../theory/chord';
 import { inScale, type Key } from '../../theory/key';
+import { TONE } from '../../theory/quality';
+import { hasSeventh, isBuiltOn, richShare, rootInterval } from '../chord-shape';
 import { FACTS, leapShare, moveShare, placed, share, type Placed } from './facts';
 import type { Clues, Counts } from './model';
 
@@ -22,6 +24,17 @@ function echoes(history: readonly Placed[]): Map<string, number> {
 	return longest;
 }
 
+/** As G does after Dm7, or A after Em7b5. */
+export function completesTwoFive(key: Key, history: readonly Chord[], triad: Chord): boolean {
+	const last = history.at(-1);
+	if (!last || last.root === key.root || !hasSeventh(last)) return false;
+	return (
+		isBuiltOn(last, 'm', 'dim') &&
+		isBuiltOn(triad, 'maj') &&
+		rootInterval(last, triad) === TONE.fourth
+	);
+}
+
 /** Prepares the chords so far once, and returns what measures each triad that could follow. */
 export function nextClues(
 	counts: Counts,
@@ -31,6 +44,7 @@ export function nextClues(
 	const history = chords.map((chord) => placed(chord, key));
 	const echoOf = echoes(history);
 	const heardNotes = new Set(chords.flatMap(chordPitchClasses));
+	const richness = richShare(chords);
 	const endsPhrase = history.length % PHRASE_CHORDS === 0;
 
 	return (candidate) => {
@@ -55,6 +69,7 @@ export function nextClues(
 			rivalTriad: Number(
 				echo < 0 && history.some(({ offset }) => offset === proposed.offset),
 			),
+			twoFive: completesTwoFive(key, chords, candidate) ? richness : 0,
 			strangeNotes: newNotes.filter((note) => !inScale(note, key)).length,
 		};
 	};
