@@ -43,7 +43,7 @@ function contentOf(entry: LibraryEntry, now: Timestamp): Partial<ListRowProps> {
 	const { openingChords, tempo, updatedAt } = entry;
 	return {
 		leading: <ChordArtwork chords={openingChords} songKey={keyOf(entry)} size={ARTWORK_SIZE} />,
-		subtitle: `${keyName(keyOf(entry))} · ${tempo} BPM`,
+		subtitle: `${keyName(keyOf(entry))} · ${tempo}\u00a0BPM`,
 		caption:
 			now - updatedAt < millisecondsInMinute
 				? 'just now'
