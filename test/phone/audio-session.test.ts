@@ -1,4 +1,4 @@
-import { describe, expect, it, jest } from '@jest/globals';
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -30,6 +30,9 @@ function expectPaused() {
 }
 
 describe('the audio session', () => {
+	// The library logs each time that iOS refuses it during a call.
+	beforeEach(() => void jest.spyOn(console, 'log').mockImplementation(() => undefined));
+
 	it('leaves other apps playing until Play, then sounds through the silent switch', async () => {
 		await launchInEditor(SONG);
 		expect(audio).toMatchObject({ hasFocus: false, sessionActive: false });
@@ -122,8 +125,6 @@ describe('the audio session', () => {
 	if (Platform.OS === 'ios') {
 		it('says so when a call keeps the audio, and recovers after it', async () => {
 			await launchInEditor(SONG);
-			// The library logs each refusal.
-			jest.spyOn(console, 'log').mockImplementation(() => undefined);
 			audio.startCall();
 			await tap('Play');
 			expect(screen.getByText(NO_SOUND)).toBeOnTheScreen();
