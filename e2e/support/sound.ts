@@ -50,7 +50,7 @@ function wrapWebAudio() {
 	BaseAudioContext.prototype.decodeAudioData = async function (bytes) {
 		clocks.add(this);
 		const buffer = await decodeAudioData.call(this, bytes);
-		urls.set(buffer, urls.get(bytes));
+		urls.set(buffer, urls.get(bytes)!);
 		buffers.push(new WeakRef(buffer));
 		return buffer;
 	};
@@ -58,7 +58,9 @@ function wrapWebAudio() {
 	const { start, stop } = AudioBufferSourceNode.prototype;
 	AudioBufferSourceNode.prototype.start = function (time = 0, ...rest) {
 		start.call(this, time, ...rest);
-		const [, instrument, root] = /([a-z_]+)_(\d+)\.(?:\w+\.)?flac/.exec(urls.get(this.buffer));
+		const [, instrument, root] = /([a-z_]+)_(\d+)\.(?:\w+\.)?flac/.exec(
+			urls.get(this.buffer!)!,
+		)!;
 		const note: StartedNote = {
 			instrument,
 			pitch: Number(root) + Math.round(12 * Math.log2(this.playbackRate.value)),
@@ -75,7 +77,7 @@ function wrapWebAudio() {
 	};
 	AudioBufferSourceNode.prototype.stop = function (time = 0) {
 		stop.call(this, time);
-		const note = voices.get(this);
+		const note = voices.get(this)!;
 		note.stopsAt = Math.max(time, this.context.currentTime);
 		note.withdrawn = note.stopsAt <= note.time;
 	};
