@@ -80,9 +80,8 @@ function splice(song: Song, removed: BarRange, passage: Passage, newId: NewId): 
 	return setLoop(resized, loopAfterSplice(song, removed, growth));
 }
 
-function insertPassage(song: Song, atBar: number, passage: Passage, newId: NewId): Result<Song> {
-	if (song.bars + passage.bands.length > MAX_BARS) return TOO_LONG;
-	return success(splice(song, { fromBar: atBar, toBar: atBar }, passage, newId));
+function insertPassage(song: Song, atBar: number, passage: Passage, newId: NewId): Song {
+	return splice(song, { fromBar: atBar, toBar: atBar }, passage, newId);
 }
 
 /** Empty bars, in which the band of the bar before carries on. */
@@ -110,10 +109,11 @@ export function deleteBars(song: Song, bars: BarRange, newId: NewId): Result<Son
 /** Inserts a copy of the bars, with their melody and band. */
 export function repeatBars(song: Song, bars: BarRange, atBar: number, newId: NewId): Result<Song> {
 	const passage = copyPassage(song, bars, newId);
+	if (song.bars + passage.bands.length > MAX_BARS) return TOO_LONG;
 	if (song.notes.length + passage.notes.length > MAX_NOTES) {
 		return failure(`A song holds up to ${MAX_NOTES.toLocaleString('en')} melody notes.`);
 	}
-	return insertPassage(song, atBar, passage, newId);
+	return success(insertPassage(song, atBar, passage, newId));
 }
 
 /** Grows the song to this many bars, or to the limit, with its chords and band coming round again. */
@@ -133,5 +133,5 @@ export function cycleTo(song: Song, bars: number, newId: NewId): Song {
 		bands: rounds.flatMap(({ bands }) => bands),
 		chords: rounds.flatMap(({ chords }, round) => shifted(chords, round * songBeats(song))),
 	};
-	return splice(song, { fromBar: song.bars, toBar: song.bars }, passage, newId);
+	return insertPassage(song, song.bars, passage, newId);
 }

@@ -60,6 +60,10 @@ describe('song form', () => {
 		]);
 	});
 
+	it('refuses any number of bars past the limit without making them', () => {
+		expect(insertBars(song, 0, 1e12, newId).message).toBe('A song holds up to 256 bars.');
+	});
+
 	it('refuses a repeat past either limit', () => {
 		const long = cycleTo(song, 255, newId);
 		expect(repeatBars(long, bars(0, 2), 2, newId).message).toBe('A song holds up to 256 bars.');
