@@ -3,9 +3,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { RecoveryBoundary } from '@/components/recovery/recovery-boundary';
+import { LayerHost } from '@/components/ui/layers';
 import { Toast } from '@/components/ui/toast';
 import { useSetting } from '@/hooks/use-settings';
 import { MAX_APP_WIDTH } from '@/lib/theme/shapes';
@@ -22,9 +22,9 @@ function Column(): ReactNode {
 			<StatusBar style={isDark ? 'light' : 'dark'} />
 			<View role="main" style={styles.column}>
 				<RecoveryBoundary>
-					<Portal.Host>
+					<LayerHost>
 						<RootStack />
-					</Portal.Host>
+					</LayerHost>
 				</RecoveryBoundary>
 				<Toast />
 			</View>

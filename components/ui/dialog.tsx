@@ -7,6 +7,7 @@ import { SCRIM_OPACITY, useFadeIn } from '@/lib/theme/motion';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { Button } from './button';
+import { ModalLayer } from './layers';
 import type { OverlayProps } from './sheet-frame';
 import { Text } from './text';
 
@@ -23,23 +24,19 @@ export function Dialog({ open, onClose, title, children }: DialogProps): ReactNo
 	if (!open) return null;
 	return (
 		<Portal>
-			<Animated.View style={[StyleSheet.absoluteFill, fadeIn]}>
-				<View style={[StyleSheet.absoluteFill, styles.scrim]} />
-				<KeyboardAvoidingView behavior="padding" style={styles.centre}>
-					<View
-						role="dialog"
-						aria-label={title}
-						aria-modal
-						onAccessibilityEscape={onClose}
-						style={styles.card}
-					>
-						<Text role="heading" aria-level={2} variant="titleLarge">
-							{title}
-						</Text>
-						{children}
-					</View>
-				</KeyboardAvoidingView>
-			</Animated.View>
+			<ModalLayer open label={title} onClose={onClose}>
+				<Animated.View style={[StyleSheet.absoluteFill, fadeIn]}>
+					<View style={[StyleSheet.absoluteFill, styles.scrim]} />
+					<KeyboardAvoidingView behavior="padding" style={styles.centre}>
+						<View style={styles.card}>
+							<Text role="heading" aria-level={2} variant="titleLarge">
+								{title}
+							</Text>
+							{children}
+						</View>
+					</KeyboardAvoidingView>
+				</Animated.View>
+			</ModalLayer>
 		</Portal>
 	);
 }

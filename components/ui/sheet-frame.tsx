@@ -5,12 +5,13 @@ import BottomSheet, {
 	type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackPress } from '@/hooks/use-back-press';
 import { MOTION, SCRIM_OPACITY } from '@/lib/theme/motion';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
+import { ModalLayer } from './layers';
 
 export const SHEET_HANDLE_HEIGHT = 20;
 
@@ -51,7 +52,6 @@ function Handle(): ReactNode {
 
 /** What every sheet shares: its look, its motion and the ways of closing it. */
 export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps): ReactNode {
-	const styles = useStyles();
 	const sheet = useRef<BottomSheet>(null);
 	const { top } = useSafeAreaInsets();
 
@@ -68,14 +68,7 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 	}, [open]);
 
 	return (
-		<View
-			role="dialog"
-			aria-label={label}
-			aria-modal={open}
-			aria-hidden={!open}
-			onAccessibilityEscape={onClose}
-			style={[StyleSheet.absoluteFill, styles.frame, !open && styles.closed]}
-		>
+		<ModalLayer open={open} label={label} onClose={onClose}>
 			<BottomSheet
 				ref={sheet}
 				accessible={false}
@@ -93,13 +86,11 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 				onClose={() => open && onClose()}
 				{...props}
 			/>
-		</View>
+		</ModalLayer>
 	);
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	frame: { overflow: 'hidden' },
-	closed: { pointerEvents: 'none' },
 	background: {
 		backgroundColor: colors.surfaceContainer,
 		borderTopLeftRadius: RADIUS.extraLarge,

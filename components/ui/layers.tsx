@@ -1,0 +1,101 @@
+import {
+	createContext,
+	use,
+	useEffect,
+	useId,
+	useRef,
+	useState,
+	type PropsWithChildren,
+	type ReactNode,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { DURATION } from '@/lib/theme/motion';
+
+interface Control {
+	focus(): void;
+}
+
+/** The ids of the open sheets and dialogs, the front one last. */
+const OpenLayers = createContext<StoreApi<readonly string[]> | null>(null);
+
+/** Out of reach, it is closed to screen readers and the Tab key, which later resumes where it was. */
+function Layer({ inReach, ...props }: ViewProps & { readonly inReach: boolean }): ReactNode {
+	const keyed = useRef<Control | null>(null);
+	useEffect(() => {
+		if (inReach) keyed.current?.focus();
+	}, [inReach]);
+	const browserProps = {
+		inert: !inReach,
+		onKeyDownCapture: ({ target }: { target: Control }) => void (keyed.current = target),
+		onPointerDown: () => void (keyed.current = null),
+	};
+	return (
+		<View
+			collapsable={false}
+			accessibilityElementsHidden={!inReach}
+			importantForAccessibility={inReach ? 'auto' : 'no-hide-descendants'}
+			{...browserProps}
+			{...props}
+		/>
+	);
+}
+
+/** Holds the screens, and over them every `ModalLayer` that is sent through a `Portal`. */
+export function LayerHost({ children }: PropsWithChildren): ReactNode {
+	const [layers] = useState(() => createStore<readonly string[]>(() => []));
+	const inReach = useStore(layers, (ids) => ids.length === 0);
+	return (
+		<OpenLayers value={layers}>
+			<Portal.Host>
+				<Layer inReach={inReach} style={styles.screens}>
+					{children}
+				</Layer>
+			</Portal.Host>
+		</OpenLayers>
+	);
+}
+
+interface ModalLayerProps extends PropsWithChildren {
+	readonly open: boolean;
+	readonly label: string;
+	readonly onClose: () => void;
+}
+
+/** A sheet's or a dialog's place over the app. While it is open, nothing behind it can be reached. */
+export function ModalLayer({ open, label, onClose, children }: ModalLayerProps): ReactNode {
+	const layers = use(OpenLayers)!;
+	const id = useId();
+	const covered = useStore(layers, (ids) => ids.slice(0, -1).includes(id));
+
+	useEffect(() => {
+		if (!open) return;
+		// Putting a screen out of reach restyles all of it, so that waits until the layer has come in.
+		const timer = setTimeout(() => layers.setState((ids) => [...ids, id], true), DURATION.long);
+		return () => {
+			clearTimeout(timer);
+			layers.setState((ids) => ids.filter((other) => other !== id), true);
+		};
+	}, [open, id, layers]);
+
+	return (
+		<Layer
+			role="dialog"
+			aria-label={label}
+			aria-modal={open && !covered}
+			aria-hidden={!open || undefined}
+			inReach={open && !covered}
+			onAccessibilityEscape={onClose}
+			style={[StyleSheet.absoluteFill, styles.modal, !open && styles.closed]}
+		>
+			{children}
+		</Layer>
+	);
+}
+
+const styles = StyleSheet.create({
+	screens: { flex: 1 },
+	modal: { overflow: 'hidden' },
+	closed: { pointerEvents: 'none' },
+});
