@@ -86,13 +86,10 @@ function insertPassage(song: Song, atBar: number, passage: Passage, newId: NewId
 
 /** Empty bars, in which the band of the bar before carries on. */
 export function insertBars(song: Song, atBar: number, count: number, newId: NewId): Result<Song> {
+	if (song.bars + count > MAX_BARS) return TOO_LONG;
 	const band = bandAt(song, Math.max(0, atBar - 1));
-	return insertPassage(
-		song,
-		atBar,
-		{ ...NOTHING, bands: range(0, count).map(() => band) },
-		newId,
-	);
+	const bands = range(0, count).map(() => band);
+	return success(insertPassage(song, atBar, { ...NOTHING, bands }, newId));
 }
 
 /** Appends the empty bars, if any, that the song needs to reach a beat. */
