@@ -12,6 +12,7 @@ import { ProgressionsScreen } from '../screens/progressions-screen';
 import { RecordScreen } from '../screens/record-screen';
 import { SettingsScreen } from '../screens/settings-screen';
 import { SongListScreen } from '../screens/song-list-screen';
+import { coverOptions } from './covered-screens';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -34,7 +35,11 @@ export function RootStack(): ReactNode {
 	return (
 		<NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
 			<Stack.Navigator
-				screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+				screenOptions={({ navigation }) => ({
+					headerShown: false,
+					fullScreenGestureEnabled: false,
+					...coverOptions(navigation.isFocused()),
+				})}
 			>
 				<Stack.Screen name="SongList" component={SongListScreen} />
 				<Stack.Screen name="NewSong" component={NewSongScreen} />
