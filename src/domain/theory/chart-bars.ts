@@ -1,25 +1,22 @@
 import { failure, success, type Result } from '../result';
 import { splitWords } from './chart-words';
-import { plainSymbols, quoted } from './typed-text';
+import { quoted } from './typed-text';
+
+interface SplitChart {
+	readonly bars: readonly (readonly string[])[];
+	/** Two words given a bar each, where a comma or tab may have meant one: "Dm7 G7, C". */
+	readonly loosePair: string | undefined;
+}
 
 /** Holds the chord before it for one more share of the bar: "C / / G". */
 export const HOLD = '/';
 const REPEAT = '%';
 
-const LINE_BREAK = /[\n\r\u0085\u2028\u2029]/;
-const SECTION = '(?:intro|verse|pre-?chorus|chorus|bridge|solo|interlude|outro) ?\\d*';
-const HEADING = new RegExp(`^\\s*(?:\\[${SECTION}\\]|${SECTION}:)`, 'i');
-const REPEATED_PASSAGE = /\|:([^:]*):(?:\|{1,2} +(?=\|)|(?=\|))/g;
-const QUOTES_AND_ARROWS = /["'“”‘’→⇒•·]|[-=]?>/g;
+/** Between bar lines, a lone dash or dot marks a beat as a slash does, and slashes may run together. */
+const HOLD_MARKS = /\s[-.](?=\s|$)|\/{2,}/g;
 
 /** Cuts a typed chart into bars of words. On a line without bar lines, each word is a bar. */
-export function splitChart(text: string): Result<string[][]> {
-	const lines = plainSymbols(text)
-		.replace(REPEATED_PASSAGE, (_, passage: string) => `|${passage.trim()}`.repeat(2))
-		.replace(QUOTES_AND_ARROWS, ' ')
-		.split(LINE_BREAK)
-		.map((line) => line.replace(HEADING, ''));
-
+export function splitChart(lines: readonly string[]): Result<SplitChart> {
 	const bars: string[][] = [];
 	for (const line of lines) {
 		const written = line.includes('|') ? splitAtBarLines(line) : splitIntoWholeBars(line);
@@ -39,11 +36,11 @@ export function splitChart(text: string): Result<string[][]> {
 			bars.push(bar);
 		}
 	}
-	return success(bars);
+	return success({ bars, loosePair: lines.map(loosePairIn).find(Boolean) });
 }
 
 function splitAtBarLines(line: string): Result<string[][]> {
-	const cells = line.split(/\|+/).map(splitWords);
+	const cells = line.split(/\|+/).map(wordsOfBar);
 	const bars = cells.filter((words) => words.length > 0);
 	const spanned = cells.indexOf(bars[bars.length - 1]) - cells.indexOf(bars[0]);
 	return spanned >= Math.max(1, bars.length)
@@ -51,24 +48,38 @@ function splitAtBarLines(line: string): Result<string[][]> {
 		: success(bars);
 }
 
-function splitIntoWholeBars(line: string): Result<string[][]> {
-	// In "Dm7 G7, C" the comma may be a bar line. Longer groups can only be phrases.
+/** Groups of three or more between commas can only be phrases. */
+function loosePairIn(line: string): string | undefined {
+	if (line.includes('|')) return undefined;
 	const groups = line
 		.split(/[,;\t](?![^(]{0,24}\))/)
 		.map(splitWords)
 		.filter((words) => words.length > 0);
-	const pair = groups.find((words) => words.length === 2);
-	if (pair && groups.length > 1 && groups.every((words) => words.length <= 2)) {
-		return failure(
-			`${quoted(pair.join(' '))} could be one bar or two. Put | between bars, or only spaces for a bar each.`,
-		);
-	}
+	const mayBeBars = groups.length > 1 && groups.every((words) => words.length <= 2);
+	return mayBeBars ? groups.find((words) => words.length === 2)?.join(' ') : undefined;
+}
 
+function wordsOfBar(bar: string): string[] {
+	const spaced = bar.replace(HOLD_MARKS, (marks) => ` ${HOLD} `.repeat(marks.trim().length));
+	const words = splitWords(spaced);
+	return !bar.includes(` ${HOLD} `) && marksAreSeparators(words) ? withoutHolds(words) : words;
+}
+
+/** One mark between every two chords, and none after the last, as in "C - G - Am". */
+function marksAreSeparators(words: readonly string[]): boolean {
+	return (
+		words.length % 2 === 1 &&
+		words.every((word, index) => (word === HOLD) === (index % 2 === 1))
+	);
+}
+
+function withoutHolds(words: readonly string[]): string[] {
+	return words.filter((word) => word !== HOLD);
+}
+
+function splitIntoWholeBars(line: string): Result<string[][]> {
 	// Slashes part the chords of "C / G / Am", but "D / F#" may be one chord.
 	const words = splitWords(line);
-	const isSlashed =
-		words.length > 3 &&
-		words.length % 2 === 1 &&
-		words.every((word, index) => (word === HOLD) === (index % 2 === 1));
-	return success(words.filter((word) => !isSlashed || word !== HOLD).map((word) => [word]));
+	const isSlashed = words.length > 3 && marksAreSeparators(words);
+	return success((isSlashed ? withoutHolds(words) : words).map((word) => [word]));
 }

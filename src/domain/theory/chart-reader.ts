@@ -4,7 +4,8 @@ import { counted } from '../plural';
 import { failure, success, type Failure } from '../result';
 import type { Beats } from '../units';
 import { HOLD, splitChart } from './chart-bars';
-import { isNumberWord, isRestWord } from './chart-words';
+import { chartLines } from './chart-lines';
+import { isLetterWord, isNumberWord, isNumeralWord, isRestWord } from './chart-words';
 import type { ChartEntry, Chord } from './chord';
 import { readChord } from './chord-reader';
 import type { Key } from './key';
@@ -29,20 +30,31 @@ export function readChart(
 	firstBarBeats: Beats = METERS[timeSig].barBeats,
 ): Reading<ChartEntry[]> {
 	const room = `There is room for ${counted(maxBars, 'bar')}.`;
-	if (text.length > MAX_CHART_LENGTH) return failure(`That text is too long. ${room}`);
+	const tooLong = failure(`That text is too long. ${room}`);
+	if (text.length > MAX_CHART_LENGTH) return tooLong;
+	const lines = chartLines(text);
+	if (lines.join('').length > MAX_CHART_LENGTH) return tooLong;
 
-	const split = splitChart(text);
+	const split = splitChart(lines);
 	if (!split.ok) return split;
-	const bars = split.value;
+	const { bars, loosePair } = split.value;
 	if (bars.length === 0) return failure('Type some chords, such as C G Am F.');
 	if (bars.length > maxBars) return failure(`That is ${bars.length} bars. ${room}`);
 
 	const words = bars.flat().filter((word) => word !== HOLD && !isRestWord(word));
 	const amongNumbers = words.some(isNumberWord);
-	const read = memoise((word: string) => readChord(word, key, amongNumbers));
+	const amongNumerals = words.some(isNumeralWord) && !words.some(isLetterWord);
+	const read = memoise((word: string) =>
+		readChord(word, key, amongNumbers || (amongNumerals && word.startsWith('b'))),
+	);
 	const misses = words.map(read).filter((reading) => !reading.ok);
 	const refusal = misses.find((miss) => !isNearMiss<Chord>(miss)) ?? findAmbiguity(words);
 	if (refusal) return failure(refusal.message);
+	if (loosePair) {
+		return failure(
+			`${quoted(loosePair)} could be one bar or two. Put | between bars, or only spaces for a bar each.`,
+		);
+	}
 
 	const { barBeats, pulseBeats } = METERS[timeSig];
 	const chart: ChartEntry[] = [];
@@ -74,18 +86,28 @@ export function readChart(
 
 /** Words that each read as a chord, but probably not as the one that was meant. */
 function findAmbiguity(words: readonly string[]): Failure | undefined {
+	if (/^[234]\/4$/.test(words[0]) && words.length > 1) {
+		return failure(`${quoted(words[0])} looks like a time signature. Type only the chords.`);
+	}
 	const number = words.find(isNumberWord);
-	if (number && words.some((word) => /^(?!b[\div])[a-g]/i.test(word))) {
+	if (number && words.some(isLetterWord)) {
 		return failure(
 			`${quoted(number)} is a number among chord names. Join it to its chord, as in C7, or use only numbers.`,
 		);
 	}
-	const capitalM = words.find((word) => /^[A-G][B#]?M(\d|ADD)/.test(word));
-	const isCapsLock = words.some((word) => /MAJ|MIN|DIM|AUG|SUS|ADD|.B\d/.test(word));
-	if (capitalM && isCapsLock) {
+	const capitalM = findDoubtfulM(words);
+	if (capitalM) {
 		return failure(`${quoted(capitalM)} could be major or minor. Write maj or a small m.`);
 	}
 	return undefined;
+}
+
+/** A capital M is major, unless the rest of the chart suggests that Caps Lock was on. */
+function findDoubtfulM(words: readonly string[]): string | undefined {
+	const find = (shape: RegExp): string | undefined => words.find((word) => shape.test(word));
+	if (find(/MAJ|MIN|DIM|AUG|SUS|ADD|.B\d|^[A-G]B/)) return find(/^[A-G][B#]?M(\d|ADD|\/|$)/);
+	// Nobody who writes C for one major chord writes FM for another.
+	return find(/^[A-G]#?$/) && !find(/[a-z]/) ? find(/^[A-G]#?M(\/|$)/) : undefined;
 }
 
 /** Whole pulses where there are enough, else eighths. The earlier chords take what is left over. */

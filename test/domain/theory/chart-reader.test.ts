@@ -85,6 +85,7 @@ describe('refusing a chart', () => {
 		['C C C C C C C C C |', 'There is room for 8 chords'],
 		['Dm7 G7, Cmaj7', '“Dm7 G7” could be one bar or two'],
 		['Dm7 G7\tCmaj7', '“Dm7 G7” could be one bar or two'],
+		['my song, C', '“my” is not a chord'],
 		['C |  | G', 'A bar is empty'],
 		[' | ', 'Type some chords'],
 	])('%j: %s', (text, cause) => {
