@@ -1,8 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
-import { defaultBand } from '@domain/accompaniment/pattern-library';
-import { createSong } from '@domain/song/create-song';
-import { chordOn } from '@domain/theory/chord';
+import { songOf } from '../test/support/song-of';
 import {
 	forgetNotes,
 	hearUntil,
@@ -15,25 +13,11 @@ import { blockInBar, button, expectChords, launchInEditor, sheet, tap } from './
 import { expect, test } from './support/test';
 import { centreOf, drag } from './support/touch';
 
-const C_G_AM_F = [chordOn(0, 'maj'), chordOn(7, 'maj'), chordOn(9, 'm'), chordOn(5, 'maj')].map(
-	(chord) => ({ chord, beats: 4 }),
-);
+const EMPTY = 'N.C. N.C. N.C. N.C.';
 
-async function openPicker(page: Page, bar: number, fields = {}) {
-	const draft = {
-		title: 'Sketch',
-		keyRoot: 0,
-		scaleType: 'major',
-		tempo: 120,
-		timeSig: '4/4',
-		band: defaultBand('4/4'),
-		...fields,
-	} as const;
+async function openPicker(page: Page, bar: number, chords: string, fields = {}) {
 	await listenToSound(page);
-	await launchInEditor(
-		page,
-		createSong(draft, () => crypto.randomUUID(), Date.now()),
-	);
+	await launchInEditor(page, songOf(chords, { tempo: 120, ...fields }));
 	await blockInBar(page, bar).tap();
 	return sheet(page, 'Chord Picker');
 }
@@ -56,7 +40,7 @@ async function type(picker: Locator, text: string) {
 test('acceptance check 3: A dorian lists its own chords first, of more than 500', async ({
 	page,
 }) => {
-	const picker = await openPicker(page, 1, { keyRoot: 9, scaleType: 'dorian' });
+	const picker = await openPicker(page, 1, EMPTY, { keyRoot: 9, scaleType: 'dorian' });
 	await expect
 		.poll(() => tileSymbols(picker))
 		.toContain('Am Bm C D Em F#dim G Am7 Bm7 Cmaj7 D7 Em7 F#m7b5 Gmaj7');
@@ -65,7 +49,7 @@ test('acceptance check 3: A dorian lists its own chords first, of more than 500'
 });
 
 test('builds Dm9, G13 and Cmaj9/E with taps alone, in one visit', async ({ page }) => {
-	const picker = await openPicker(page, 1);
+	const picker = await openPicker(page, 1, EMPTY);
 	await tile(picker, 'D minor').tap();
 	await tap(picker, 'Tension nine');
 	await expectChosen(picker, 'Dmadd9');
@@ -91,7 +75,7 @@ test('builds Dm9, G13 and Cmaj9/E with taps alone, in one visit', async ({ page 
 });
 
 test('goes on past the last bar, and adds only the bars that were confirmed', async ({ page }) => {
-	const picker = await openPicker(page, 4, { chart: C_G_AM_F });
+	const picker = await openPicker(page, 4, 'C G Am F');
 	await tap(picker, 'Confirm and next');
 	await tile(picker, 'D minor').tap();
 	await tap(picker, 'Confirm and next');
@@ -103,7 +87,7 @@ test('goes on past the last bar, and adds only the bars that were confirmed', as
 test('a touch sounds the chord, a scroll does not, and closing writes nothing', async ({
 	page,
 }) => {
-	const picker = await openPicker(page, 2, { chart: C_G_AM_F });
+	const picker = await openPicker(page, 2, 'C G Am F');
 	await expectChosen(picker, 'G');
 	await expect(picker.getByText('Fits between C and Am')).toBeVisible();
 
@@ -127,7 +111,7 @@ test('a touch sounds the chord, a scroll does not, and closing writes nothing', 
 });
 
 test('the band plays the tried chord in its block', async ({ page }) => {
-	const picker = await openPicker(page, 2, { chart: C_G_AM_F, loopOn: true });
+	const picker = await openPicker(page, 2, 'C G Am F', { loopOn: true });
 	await showGroup(picker, 'Borrowed');
 	await tap(picker, 'Hear it with the band');
 	await tile(picker, 'E flat major').tap();
@@ -136,7 +120,7 @@ test('the band plays the tried chord in its block', async ({ page }) => {
 });
 
 test('Tensions and All each reach a chord in three taps', async ({ page }) => {
-	const picker = await openPicker(page, 1);
+	const picker = await openPicker(page, 1, EMPTY);
 	await showGroup(picker, 'Tensions');
 	await tile(picker, 'G major').tap();
 	await tile(picker, 'G nine sus four').tap();
@@ -150,7 +134,7 @@ test('Tensions and All each reach a chord in three taps', async ({ page }) => {
 });
 
 test('leads to Earharmony and to the block menu', async ({ page }) => {
-	const picker = await openPicker(page, 2, { chart: C_G_AM_F });
+	const picker = await openPicker(page, 2, 'C G Am F');
 	await tap(picker, 'More: split, length, delete');
 	await tap(sheet(page), /^Split/);
 	await expectChords(page, 'C G G Am F');
@@ -161,7 +145,7 @@ test('leads to Earharmony and to the block menu', async ({ page }) => {
 });
 
 test('a typed chord outside the catalogue is named, and the nearest offered', async ({ page }) => {
-	const picker = await openPicker(page, 2, { chart: C_G_AM_F });
+	const picker = await openPicker(page, 2, 'C G Am F');
 	await type(picker, 'g13♭9♯11');
 	await expect(picker.getByRole('alert')).toContainText('is not in the catalogue');
 	await tap(picker, 'Confirm G13b9');
@@ -169,7 +153,7 @@ test('a typed chord outside the catalogue is named, and the nearest offered', as
 });
 
 test('pasted lines fill bars after a preview, as one undo step', async ({ page }) => {
-	const picker = await openPicker(page, 3, { chart: C_G_AM_F });
+	const picker = await openPicker(page, 3, 'C G Am F');
 	await type(picker, 'Dm7 G7 | CΔ7\nN.C. | d/f#');
 	await expect.poll(() => tileSymbols(picker)).toBe('Dm7 G7 Cmaj7 D/F#');
 	await expectChords(page, 'C G Am F');
@@ -182,7 +166,7 @@ test('pasted lines fill bars after a preview, as one undo step', async ({ page }
 test('text that cannot be used says why, offers nothing to confirm, and is kept', async ({
 	page,
 }) => {
-	const picker = await openPicker(page, 1, { chart: C_G_AM_F });
+	const picker = await openPicker(page, 1, 'C G Am F');
 	await type(picker, 'C '.repeat(300));
 	await expect(picker.getByRole('alert')).toHaveText(
 		'That is 300 bars. There is room for 256 bars.',
@@ -201,7 +185,7 @@ test.describe('on a small phone', () => {
 	test.use({ viewport: { width: 360, height: 640 } });
 
 	test('the sheet is whole, also in the room that a keyboard leaves', async ({ page }) => {
-		const picker = await openPicker(page, 2, { chart: C_G_AM_F });
+		const picker = await openPicker(page, 2, 'C G Am F');
 		for (const name of [
 			'Close',
 			/^B diminished,/,
@@ -229,7 +213,7 @@ test.describe('on a small phone', () => {
 for (const colorScheme of ['light', 'dark'] as const) {
 	test(`axe finds nothing serious in the ${colorScheme} theme`, async ({ page }) => {
 		await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-		const picker = await openPicker(page, 2, { chart: C_G_AM_F });
+		const picker = await openPicker(page, 2, 'C G Am F');
 		const steps = ['Diatonic', 'Tensions', 'Borrowed', 'All'].map(
 			(name) => () => showGroup(picker, name),
 		);

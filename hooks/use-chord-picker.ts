@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useDeferredValue, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import type { PickerVisit } from '@application/chord-picker';
 import { useServices } from './use-services';
@@ -14,5 +14,6 @@ export function usePickerVisit(open: boolean): PickerVisit | null {
 		chordPicker.begin();
 		return chordPicker.end;
 	}, [open, chordPicker]);
-	return useStore(chordPicker.store, (state) => state.visit);
+	// Deferred, React draws it in slices, between which the band's next notes are scheduled.
+	return useDeferredValue(useStore(chordPicker.store, (state) => state.visit));
 }

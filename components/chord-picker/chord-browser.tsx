@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Segmented } from '@/components/ui/segmented';
@@ -15,6 +15,7 @@ import { BorrowedChords } from './borrowed-chords';
 import { ChordKeyboard } from './chord-keyboard';
 import { ChordTools } from './chord-tools';
 import { DiatonicChords } from './diatonic-chords';
+import { PickerActions } from './picker-actions';
 import { TensionChords } from './tension-chords';
 
 interface ChordBrowserProps {
@@ -22,8 +23,8 @@ interface ChordBrowserProps {
 	readonly songKey: Key;
 	readonly group: ChordGroup;
 	readonly onGroupChange: (group: ChordGroup) => void;
-	/** The buttons at the foot of the tray. */
-	readonly children: ReactNode;
+	readonly onReharmonize: () => void;
+	readonly onClose: () => void;
 }
 
 const GROUPS: readonly { value: ChordGroup; label: string }[] = [
@@ -33,18 +34,19 @@ const GROUPS: readonly { value: ChordGroup; label: string }[] = [
 	{ value: 'other', label: `All ${CATALOGUE_SIZE}` },
 ];
 
-export function ChordBrowser({
+export const ChordBrowser = memo(function ChordBrowser({
 	visit,
 	songKey,
 	group,
 	onGroupChange,
-	children,
+	...actions
 }: ChordBrowserProps): ReactNode {
 	const styles = useStyles();
 	const { bottom } = useSafeAreaInsets();
 	const { chordPicker } = useServices();
 	const { song, block, picked, chord } = visit;
 	const { root, quality } = chord ?? diatonicTriads(songKey)[0];
+	const listed = useDeferredValue(group);
 	const chosen = [chord, chord && withBass(chord, null), picked];
 	const list = { songKey, chosen, onPress: chordPicker.pick };
 	return (
@@ -58,18 +60,22 @@ export function ChordBrowser({
 					onChange={onGroupChange}
 				/>
 			</View>
-			{group === 'diatonic' && <DiatonicChords song={song} block={block} {...list} />}
-			{group === 'tension' && <TensionChords root={root} {...list} />}
-			{group === 'borrowed' && <BorrowedChords {...list} />}
-			{group === 'other' && <AllChords root={root} quality={quality} {...list} />}
+			{listed === 'diatonic' && <DiatonicChords song={song} block={block} {...list} />}
+			{listed === 'tension' && <TensionChords root={root} {...list} />}
+			{listed === 'borrowed' && <BorrowedChords {...list} />}
+			{listed === 'other' && <AllChords root={root} quality={quality} {...list} />}
 			{/* The tray's colour runs on under the home bar. */}
 			<View style={[styles.tray, { marginBottom: -bottom, paddingBottom: bottom }]}>
 				<ChordTools visit={visit} />
-				{children}
+				<PickerActions
+					canConfirm={chord !== null}
+					canReharmonize={block.chord !== null}
+					{...actions}
+				/>
 			</View>
 		</>
 	);
-}
+});
 
 const useStyles = themedStyles(({ colors, shadow }) => ({
 	groups: { paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: 4 },

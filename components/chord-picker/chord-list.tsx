@@ -64,7 +64,9 @@ export function ChordList({
 			)}
 			ListHeaderComponent={header}
 			initialNumToRender={5}
-			maxToRenderPerBatch={3}
+			maxToRenderPerBatch={2}
+			updateCellsBatchingPeriod={16}
+			windowSize={5}
 			keyboardShouldPersistTaps="handled"
 			style={styles.list}
 			contentContainerStyle={styles.content}

@@ -7,7 +7,6 @@ import { keyOf } from '@domain/song/song';
 import type { ChordGroup } from '@domain/theory/catalogue';
 import { ChordBrowser } from './chord-browser';
 import { ChordTyping } from './chord-typing';
-import { PickerActions } from './picker-actions';
 import { PickerHeader } from './picker-header';
 
 interface ChordPickerProps extends OverlayProps {
@@ -76,14 +75,14 @@ function Pages({
 				onMore={onMore}
 				onClose={onClose}
 			/>
-			<ChordBrowser visit={visit} songKey={songKey} group={group} onGroupChange={setGroup}>
-				<PickerActions
-					canConfirm={visit.chord !== null}
-					canReharmonize={visit.block.chord !== null}
-					onReharmonize={onReharmonize}
-					onClose={onClose}
-				/>
-			</ChordBrowser>
+			<ChordBrowser
+				visit={visit}
+				songKey={songKey}
+				group={group}
+				onGroupChange={setGroup}
+				onReharmonize={onReharmonize}
+				onClose={onClose}
+			/>
 		</>
 	);
 	return <Frozen when={!open}>{page}</Frozen>;

@@ -20,14 +20,12 @@ export const PickerActions = memo(function PickerActions({
 	onReharmonize,
 	onClose,
 }: PickerActionsProps): ReactNode {
-	const { chordPicker } = useServices();
+	const { chordPicker, transport } = useServices();
 
-	function confirm(): void {
-		if (chordPicker.confirm()) onClose();
-	}
-
-	function confirmAndNext(): void {
-		if (chordPicker.confirm() && !chordPicker.advance()) onClose();
+	function confirm(then: 'close' | 'advance'): void {
+		if (!chordPicker.confirm()) return;
+		if (then === 'close' || !chordPicker.advance()) onClose();
+		transport.topUp();
 	}
 
 	return (
@@ -39,13 +37,13 @@ export const PickerActions = memo(function PickerActions({
 				disabled={!canReharmonize}
 				onPress={onReharmonize}
 			/>
-			<Button grow label="Confirm" disabled={!canConfirm} onPress={confirm} />
+			<Button grow label="Confirm" disabled={!canConfirm} onPress={() => confirm('close')} />
 			<IconButton
 				kind="accent"
 				icon={ArrowRightToLine}
 				label="Confirm and next"
 				disabled={!canConfirm}
-				onPress={confirmAndNext}
+				onPress={() => confirm('advance')}
 				style={styles.next}
 			/>
 		</View>
