@@ -10,9 +10,23 @@ const HYPHENATED_FLAT = /([A-G][b#]?m?[79])-(?=b(5|9|13))/g;
 const QUALITY_WORD =
 	/^(m|maj(or)?|min(or)?|dim(inished)?|dom(inant)?|aug(mented)?|sus|add|alt|flat|sharp|half|seven(th)?)(?![a-z])/i;
 const BRACKETED_TONES = /^\(([b#+-]?\d|add|sus|maj|no|omit)/;
+/** After a seventh chord these alter it: "G7 b9" is not G7 and B9. */
+const ALTERATIONS = /^([b#](5|9|11|13))+(\/|$)/;
+const TAKES_ALTERATIONS = /^([a-giv].*7|[A-GIV].*(7|9|11|13|sus4?|\d ?[b#]5))$/;
+/** "1564" is four numbers, but "513" is a thirteenth on 5. */
+const RUN_OF_NUMBERS = /^(?!\d1[13]$)[1-7]{3,}$/;
 
 export function isNumberWord(word: string): boolean {
 	return /^(#?[1-7]|b3)/.test(word);
+}
+
+/** A chord named by its letter. "b7" and "bVII" may be degrees, so they do not count. */
+export function isLetterWord(word: string): boolean {
+	return /^(?!b[\div])[a-g]/i.test(word);
+}
+
+export function isNumeralWord(word: string): boolean {
+	return /^[b#]?[iv]/i.test(word);
 }
 
 export function isRestWord(word: string): boolean {
@@ -36,6 +50,7 @@ function splitAtDashes(written: string): string[] {
 		.replace(/([^.])\.{1,3}$/, '$1')
 		.replace(HYPHENATED_FLAT, '$1');
 	if (NASHVILLE_MINOR_SEVENTH.test(word)) return [word];
+	if (RUN_OF_NUMBERS.test(word)) return word.split('');
 	const parts = word.split(/^[b#]?\d/.test(word) ? DASH_BEFORE_NUMBER : DASH_BEFORE_CHORD);
 	// A last dash means minor in "A-", but is only a loose end in "C-G-".
 	return parts.map((part) => (parts.length > 1 ? part.replace(/-$/, '') : part)).filter(Boolean);
@@ -44,5 +59,6 @@ function splitAtDashes(written: string): string[] {
 function continues(chord: string, word: string): boolean {
 	// A number carries on a chord only after a word of it: "C major 7", but not "6m 4".
 	if (/^\d/.test(word)) return /^[a-g].* [a-z]+$/i.test(chord);
+	if (ALTERATIONS.test(word)) return TAKES_ALTERATIONS.test(chord);
 	return QUALITY_WORD.test(word) || BRACKETED_TONES.test(word);
 }

@@ -69,7 +69,7 @@ function splitLetterSymbol(symbol: string): SymbolParts | null {
 function splitDegreeSymbol(symbol: string, key: Key): SymbolParts | null {
 	const [, degree, written, overDegree, overNote] = DEGREE_SYMBOL.exec(symbol) ?? [];
 	// "57" is a seventh on 5, but "16" or "145" is a row of numbers with its spaces left out.
-	if (!degree || /^[b#]?\d[1-6]/i.test(symbol)) return null;
+	if (!degree || /^[b#]?\d(?!1[13])[1-6]/i.test(symbol)) return null;
 
 	const root = pitchOfDegree(degree, key);
 	const suffix = degreeSuffix(degree, written, triadOn(root, key));

@@ -25,7 +25,10 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
 	[/aug5/i, '#5'],
 	[/#4/, '#11'],
 	// In brackets on a chord with no seventh, a number is only added: C(9) is Cadd9.
-	[/^(m|mi|min|-|sus4?|m7(?=\(11))?\((2|4|9|11)\)$/, '$1add$2'],
+	[/^(m|mi|min|-|sus4?|m7(?:b5)?(?=\(11))?\((2|4|9|11)\)$/, '$1add$2'],
+	// On a major seventh it is an extension: Cmaj7(9) is Cmaj9.
+	[/([Mm]aj?|M|Δ)7\((9|11|13)/, '$1$2('],
+	[/\(\)/, ''],
 	[/add13$/i, 'add6'],
 	[/^(dim|°|o)(9|11)/i, 'dim7add$2'],
 	[/11(?=sus)/i, '9'],

@@ -13,7 +13,11 @@ export function plainSymbols(text: string): string {
 		.replace(/[∆△▵]/g, 'Δ')
 		.replace(/[Ø∅⌀]/g, 'ø')
 		.replace(/[\u2010-\u2015\u2212]/g, '-')
-		.replace(/[⁄∕]/g, '/');
+		.replace(/[⁄∕]/g, '/')
+		.replace(/[¦‖│┃∣]/g, '|')
+		.replace(/𝄆/gu, '|:')
+		.replace(/𝄇/gu, ':|')
+		.replace(/×/g, 'x');
 }
 
 /** A user's words for a message, cut short where they would fill the screen. */
