@@ -6,7 +6,7 @@ import { hasTones, isDiminished, TONE } from './quality';
 
 /** For each number of semitones, the letters that its usual interval spans: 3 is a third. */
 const USUAL_DEGREES = [0, 1, 1, 2, 2, 3, 3, 4, 5, 5, 6, 6];
-const FIFTH_DEGREE = 4;
+export const FIFTH_DEGREE = 4;
 
 /** The degree, counted from 0, that an interval is usually written on. The tritone is a #4. */
 export function usualDegree(interval: Semitones): number {

@@ -1,5 +1,6 @@
 import { modulo } from '../numbers';
 import { isDiatonic, type Chord } from './chord';
+import { FIFTH_DEGREE } from './degree';
 import { scaleDegree, type Key, type ScaleType } from './key';
 import { isDominantSeventh, TONE } from './quality';
 
@@ -27,15 +28,19 @@ const DEGREE_ROLES: Readonly<Record<ScaleType, readonly Role[]>> = {
 
 const BLUES_QUALITIES = ['7', '9', '13'];
 
+/** Locrian has two such roots: its own fifth degree, and the perfect fifth that it borrows. */
+function isOnFifth({ root }: Chord, key: Key): boolean {
+	return modulo(root - key.root, 12) === TONE.fifth || scaleDegree(root, key) === FIFTH_DEGREE;
+}
+
 /** Any chord with a major third and a minor seventh, and the major triad on the fifth degree. */
 export function isDominant(chord: Chord, key: Key): boolean {
-	const isOnFifth = modulo(chord.root - key.root, 12) === TONE.fifth;
-	return isDominantSeventh(chord.quality) || (isOnFifth && chord.quality === 'maj');
+	return isDominantSeventh(chord.quality) || (isOnFifth(chord, key) && chord.quality === 'maj');
 }
 
 export function chordRole(chord: Chord, key: Key): Role {
 	const offset = modulo(chord.root - key.root, 12);
-	if (offset === TONE.fifth && isDominant(chord, key)) return 'pull';
+	if (isOnFifth(chord, key) && isDominant(chord, key)) return 'pull';
 
 	const isBlues =
 		(offset === TONE.root || offset === TONE.fourth) && BLUES_QUALITIES.includes(chord.quality);

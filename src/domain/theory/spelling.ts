@@ -23,7 +23,13 @@ export function noteName(pitchClass: PitchClass, key: Key): string {
 }
 
 export function rootName(chord: Chord, key: Key): string {
-	return nameOnDegree(chord.root, rootDegree(chord, key), key);
+	const name = nameOnDegree(chord.root, rootDegree(chord, key), key);
+	// Inside harmonic minor's wide step there is no note below to raise, but A#dim7 still leads to B.
+	const leadsUp =
+		isDiminished(chord.quality) && !inScale(chord.root, key) && !inScale(chord.root - 1, key);
+	return leadsUp
+		? Note.simplify(Note.transpose(noteName(modulo(chord.root + 1, 12), key), '-2m'))
+		: name;
 }
 
 /** One of the chord's own notes, spelled from its root: the third of C#7 is E#. */

@@ -44,6 +44,7 @@ describe('the rules, for the middle chord', () => {
 		['C', 'C G Am', 'tritone sub', 'Db7'],
 		['C', 'C E7 Am', 'tritone sub', 'Bb7'],
 		['C', 'C F G', 'tritone sub', ''],
+		['B locrian', 'C F Em', 'tritone sub', 'B7'],
 		['C', 'F C/E Dm', 'sus4', 'Csus4'],
 		['C', 'F C/G Dm', 'sus2', 'Csus2/G'],
 		['C', 'C G13 Am', 'plainer', 'G G7'],

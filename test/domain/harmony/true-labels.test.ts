@@ -37,7 +37,9 @@ const TRUTHS = {
 		above(chord, sub) === 6 &&
 		sub.quality === '7' &&
 		has(chord, 4) &&
-		(has(chord, 10) || above(key, chord) === 7),
+		(has(chord, 10) ||
+			above(key, chord) === 7 ||
+			(key.scale === 'locrian' && above(key, chord) === 6)),
 	'secondary dominant': leadsIn(7, '7'),
 	'passing diminished': leadsIn(11, 'dim7'),
 	'backdoor dominant': leadsIn(10, '7'),

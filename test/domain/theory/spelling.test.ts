@@ -33,6 +33,8 @@ describe('symbols and numerals', () => {
 		['Eb minor', 'B', 'Cb', 'VI'],
 		['Eb major', 'Cb', 'B', 'bVI'],
 		['Db major', 'D', 'D', 'bII'],
+		['C harmonic minor', 'Bbdim7', 'A#dim7', 'bvii°7'],
+		['A harmonic minor', 'Gdim7', 'Gdim7', 'bvii°7'],
 		['C lydian', 'F', 'F', 'bIV'],
 		['B locrian', 'Gb7', 'F#7', '#V7'],
 	])('in %s, %s is %s and %s', (name, typed, symbol, numeral) => {
