@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { GUTTER } from '@/lib/theme/shapes';
+import { Footer } from '@/components/ui/footer';
 
 interface WriteButtonProps {
 	readonly label: string;
@@ -11,7 +10,9 @@ interface WriteButtonProps {
 }
 
 export function WriteButton({ label, write, onWritten }: WriteButtonProps): ReactNode {
-	return <Button label={label} onPress={() => write() && onWritten()} style={styles.button} />;
+	return (
+		<Footer>
+			<Button grow label={label} onPress={() => write() && onWritten()} />
+		</Footer>
+	);
 }
-
-const styles = StyleSheet.create({ button: { marginHorizontal: GUTTER, marginVertical: 10 } });

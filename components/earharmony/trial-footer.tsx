@@ -1,14 +1,14 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
 import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
 import { ToggleMark } from '@/components/ui/toggle-mark';
 import { useEarharmonyState } from '@/hooks/use-earharmony';
 import { useServices } from '@/hooks/use-services';
-import { GUTTER, TOUCH_TARGET } from '@/lib/theme/shapes';
-import { themedStyles } from '@/lib/theme/theme';
+import { TOUCH_TARGET } from '@/lib/theme/shapes';
 import { hasChange, secondHalfOf, type Trial } from '@domain/harmony/trial';
 import { keyOf } from '@domain/song/song';
 import { chordSymbol } from '@domain/theory/spelling';
@@ -16,59 +16,43 @@ import { chordSymbol } from '@domain/theory/spelling';
 const SECOND_HALF = 'Second half only';
 
 export function TrialFooter({ trial }: { readonly trial: Trial }): ReactNode {
-	const styles = useStyles();
 	const { earharmony } = useServices();
 	const canUndo = useEarharmonyState((state) => state.appliedAt.length > 0);
 	const { chord, substitute, secondHalf } = trial;
 	const key = keyOf(trial.song);
-	return (
-		<View style={styles.footer}>
-			{substitute && secondHalfOf(trial) && (
-				<InstantTouchable
-					role="switch"
-					aria-label={SECOND_HALF}
-					aria-checked={secondHalf}
-					onPress={() => earharmony.tryOut({ secondHalf: !secondHalf })}
-					style={styles.row}
-				>
-					<View style={styles.words}>
-						<Text variant="titleSmall">{SECOND_HALF}</Text>
-						<Text variant="bodySmall" color="onSurfaceVariant">
-							Start on {chordSymbol(chord, key)}, then move to{' '}
-							{chordSymbol(substitute.chord, key)}
-						</Text>
-					</View>
-					<ToggleMark role="switch" checked={secondHalf} />
-				</InstantTouchable>
-			)}
-			<View style={styles.row}>
-				<Button
-					label="Undo"
-					icon={Undo2}
-					kind="tonal"
-					disabled={!canUndo}
-					onPress={earharmony.undo}
-				/>
-				<Button
-					label="Apply"
-					grow
-					disabled={!hasChange(trial)}
-					onPress={earharmony.apply}
-				/>
+	const halfSwitch = substitute && secondHalfOf(trial) && (
+		<InstantTouchable
+			role="switch"
+			aria-label={SECOND_HALF}
+			aria-checked={secondHalf}
+			onPress={() => earharmony.tryOut({ secondHalf: !secondHalf })}
+			style={styles.row}
+		>
+			<View style={styles.words}>
+				<Text variant="titleSmall">{SECOND_HALF}</Text>
+				<Text variant="bodySmall" color="onSurfaceVariant">
+					Start on {chordSymbol(chord, key)}, then move to{' '}
+					{chordSymbol(substitute.chord, key)}
+				</Text>
 			</View>
-		</View>
+			<ToggleMark role="switch" checked={secondHalf} />
+		</InstantTouchable>
+	);
+	return (
+		<Footer above={halfSwitch}>
+			<Button
+				label="Undo"
+				icon={Undo2}
+				kind="tonal"
+				disabled={!canUndo}
+				onPress={earharmony.undo}
+			/>
+			<Button label="Apply" grow disabled={!hasChange(trial)} onPress={earharmony.apply} />
+		</Footer>
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-	footer: {
-		paddingHorizontal: GUTTER,
-		paddingTop: 8,
-		paddingBottom: 12,
-		gap: 4,
-		borderTopWidth: 1,
-		borderColor: colors.surfaceContainerHigh,
-	},
+const styles = StyleSheet.create({
 	row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 8 },
 	words: { flex: 1 },
-}));
+});

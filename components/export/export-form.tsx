@@ -1,8 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
 import { Group } from '@/components/ui/group';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -44,12 +45,17 @@ export function ExportForm({ song }: ExportFormProps): ReactNode {
 					play it, change its sounds or print it as a score.
 				</Text>
 			</ScrollView>
-			<View style={styles.footer}>
-				{error !== null && hasTracks && (
-					<Banner message={error} action={{ label: 'Retry', onPress: exportFile }} />
-				)}
+			<Footer
+				above={
+					error !== null &&
+					hasTracks && (
+						<Banner message={error} action={{ label: 'Retry', onPress: exportFile }} />
+					)
+				}
+			>
 				{hasTracks ? (
 					<Button
+						grow
 						label="Export MIDI"
 						icon={Share}
 						disabled={isExporting}
@@ -57,6 +63,7 @@ export function ExportForm({ song }: ExportFormProps): ReactNode {
 					/>
 				) : (
 					<Button
+						grow
 						label={whyOff(song)}
 						kind="neutral"
 						disabled
@@ -64,7 +71,7 @@ export function ExportForm({ song }: ExportFormProps): ReactNode {
 						style={styles.legible}
 					/>
 				)}
-			</View>
+			</Footer>
 		</>
 	);
 }
@@ -72,5 +79,4 @@ export function ExportForm({ song }: ExportFormProps): ReactNode {
 const styles = StyleSheet.create({
 	content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8, gap: 16 },
 	legible: { opacity: 1 },
-	footer: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: GUTTER, gap: 8 },
 });

@@ -5,6 +5,7 @@ import { KeyChooser } from '@/components/chord/key-chooser';
 import { ScaleSheet } from '@/components/chord/scale-sheet';
 import { useIsShortScreen } from '@/components/ui/app-size';
 import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
 import { Group, GroupRow } from '@/components/ui/group';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Segmented } from '@/components/ui/segmented';
@@ -76,12 +77,9 @@ export function SongForm({ form, onCreate }: SongFormProps): ReactNode {
 					onChange={(tempo) => change({ tempo })}
 				/>
 			</ScrollView>
-			<Button
-				label="Create song"
-				disabled={!draft.ok}
-				onPress={onCreate}
-				style={styles.create}
-			/>
+			<Footer>
+				<Button grow label="Create song" disabled={!draft.ok} onPress={onCreate} />
+			</Footer>
 			<ScaleSheet
 				open={choosingScale}
 				onClose={() => setChoosingScale(false)}
@@ -94,8 +92,7 @@ export function SongForm({ form, onCreate }: SongFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	fields: { paddingHorizontal: GUTTER, gap: 24 },
+	fields: { paddingHorizontal: GUTTER, paddingBottom: 8, gap: 24 },
 	close: { gap: 14 },
 	field: { gap: 8 },
-	create: { margin: GUTTER, marginTop: 8 },
 });

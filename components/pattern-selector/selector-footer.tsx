@@ -1,11 +1,11 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
 import { BAND_PREVIEW_SOURCE } from '@/hooks/use-band-preview';
 import { useIsPlaying } from '@/hooks/use-transport';
-import { GUTTER } from '@/lib/theme/shapes';
 
 interface SelectorFooterProps {
 	readonly onTogglePreview: () => void;
@@ -15,7 +15,7 @@ interface SelectorFooterProps {
 export function SelectorFooter({ onTogglePreview, onApply }: SelectorFooterProps): ReactNode {
 	const previewing = useIsPlaying(BAND_PREVIEW_SOURCE);
 	return (
-		<View style={styles.footer}>
+		<Footer>
 			<Button
 				kind="tonal"
 				label={previewing ? 'Stop' : 'Preview'}
@@ -25,17 +25,10 @@ export function SelectorFooter({ onTogglePreview, onApply }: SelectorFooterProps
 				style={styles.preview}
 			/>
 			<Button grow label="Apply" onPress={onApply} />
-		</View>
+		</Footer>
 	);
 }
 
 const styles = StyleSheet.create({
-	footer: {
-		paddingHorizontal: GUTTER,
-		paddingTop: 8,
-		paddingBottom: 12,
-		flexDirection: 'row',
-		gap: 8,
-	},
 	preview: { minWidth: 124 },
 });
