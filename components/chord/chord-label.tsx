@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/lib/theme/theme';
+import { clamp } from '@domain/numbers';
 import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import { chordNumeral } from '@domain/theory/numeral';
@@ -20,8 +21,15 @@ interface ChordLabelProps {
 	readonly caption?: string;
 }
 
-const SIDE_ROOM = 6;
 const SMALLEST_SYMBOL = 9;
+/** Smaller than a whole symbol, or the root of Am7 would pass for the chord A. */
+const ROOT_SIZE = 13;
+
+const roomIn = (width: number): number => width - clamp(width / 7, 2, 12);
+
+export function symbolFits(symbol: string, width: number): boolean {
+	return fittingSize(symbol, roomIn(width), SMALLEST_SYMBOL) === SMALLEST_SYMBOL;
+}
 
 /** A symbol over its numeral. Short of room it shows the root alone, and then nothing. */
 export function ChordLabel({
@@ -32,12 +40,19 @@ export function ChordLabel({
 	caption,
 }: ChordLabelProps): ReactNode {
 	const ink = useTheme().roles[chordRole(chord, songKey)];
-	const room = width - SIDE_ROOM;
-	const whole = chordSymbol(chord, songKey);
-	const symbol = [whole, rootName(chord, songKey)].find(
-		(text) => fittingSize(text, room, size) >= SMALLEST_SYMBOL,
-	);
-	if (!symbol) return null;
+	const room = roomIn(width);
+	const symbol = chordSymbol(chord, songKey);
+	if (!symbolFits(symbol, width)) {
+		const root = rootName(chord, songKey);
+		return (
+			symbolFits(root, width) && (
+				<>
+					<ChordSymbol symbol={root} color={ink.text} width={room} size={ROOT_SIZE} />
+					<ChordNumeral degree="…" suffix="" color={ink.subtext} width={room} />
+				</>
+			)
+		);
+	}
 
 	return (
 		<>
@@ -47,13 +62,7 @@ export function ChordLabel({
 					{caption}
 				</Text>
 			) : (
-				symbol === whole && (
-					<ChordNumeral
-						{...chordNumeral(chord, songKey)}
-						color={ink.subtext}
-						width={room}
-					/>
-				)
+				<ChordNumeral {...chordNumeral(chord, songKey)} color={ink.subtext} width={room} />
 			)}
 		</>
 	);

@@ -12,10 +12,12 @@ interface ChordSymbolProps {
 }
 
 const MAX_SYMBOL_SCALE = 1.3;
+const MAX_GROWTH = 4;
 
 /** Symbols follow the system's text size only as far as their tiles have room. */
 export function scaled(size: number): number {
-	return size * Math.min(Dimensions.get('window').fontScale, MAX_SYMBOL_SCALE);
+	const scale = Math.min(Dimensions.get('window').fontScale, MAX_SYMBOL_SCALE);
+	return Math.min(size * scale, size + MAX_GROWTH);
 }
 
 export function ChordSymbol({ symbol, color, width, size }: ChordSymbolProps): ReactNode {

@@ -98,10 +98,10 @@ export function EditorDock({ song, tools, onOpen }: EditorDockProps): ReactNode 
 const useStyles = themedStyles(({ colors }) => ({
 	dock: {
 		paddingTop: 4,
-		paddingBottom: 12,
+		paddingBottom: 10,
 		gap: 4,
 		borderTopWidth: 1,
-		borderColor: colors.surfaceContainer,
+		borderColor: colors.surfaceContainerHighest,
 	},
 	band: {
 		marginHorizontal: GUTTER,
@@ -112,7 +112,7 @@ const useStyles = themedStyles(({ colors }) => ({
 	buttons: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER },
 	button: {
 		flex: 1,
-		minHeight: 58,
+		minHeight: 54,
 		gap: 2,
 		borderRadius: RADIUS.large,
 		alignItems: 'center',

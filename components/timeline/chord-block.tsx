@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ChordLabel } from '@/components/chord/chord-label';
+import { ChordLabel, symbolFits } from '@/components/chord/chord-label';
 import { Icon } from '@/components/ui/icon';
 import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { SelectionRing } from '@/components/ui/selection-ring';
@@ -11,7 +11,9 @@ import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import { chordRole } from '@domain/theory/role';
 import { roleWords, spokenChord } from '@domain/theory/speech';
+import { chordSymbol } from '@domain/theory/spelling';
 import type { Beats } from '@domain/units';
+import { SymbolTag } from './symbol-tag';
 
 interface ChordBlockProps {
 	/** Null for a rest. */
@@ -22,6 +24,8 @@ interface ChordBlockProps {
 	readonly barNumber: number;
 	readonly width: number;
 	readonly selected: boolean;
+	/** How far along its row it starts. */
+	readonly x: number;
 	readonly onPress: (beat: Beats) => void;
 }
 
@@ -34,12 +38,14 @@ export const ChordBlock = memo(function ChordBlock({
 	barNumber,
 	width,
 	selected,
+	x,
 	onPress,
 }: ChordBlockProps): ReactNode {
 	const styles = useStyles();
 	const { roles } = useTheme();
 	const role = chord && chordRole(chord, songKey);
 	const gap = width > 24 ? 4 : 2;
+	const symbol = selected && chord ? chordSymbol(chord, songKey) : null;
 	const spoken =
 		chord && role
 			? `${spokenChord(chord, songKey)}, bar ${barNumber}, ${roleWords(role)}`
@@ -66,6 +72,9 @@ export const ChordBlock = memo(function ChordBlock({
 				)}
 				{selected && <SelectionRing radius={RADIUS.medium} />}
 			</View>
+			{symbol !== null && !symbolFits(symbol, width - gap) && (
+				<SymbolTag symbol={symbol} x={x} />
+			)}
 		</InstantTouchable>
 	);
 });

@@ -98,6 +98,7 @@ export function TimelineRow({
 								width={
 									Math.min(width, beatX(lane, endOf(block))) - beatX(lane, from)
 								}
+								x={beatX(lane, from)}
 								selected={block.startBeat === view.selectedStart}
 								onPress={pressBlock}
 							/>
