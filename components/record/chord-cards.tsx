@@ -87,7 +87,7 @@ function Card({ title, face, width, size, children }: CardProps): ReactNode {
 export function ChordCards({ performance }: { readonly performance: Performance }): ReactNode {
 	const theme = useTheme();
 	const width = useContentWidth() - GAP;
-	const size = useIsShortScreen() ? 52 : 76;
+	const size = useIsShortScreen() ? 42 : 68;
 	const { song } = performance;
 	const { barBeats, pulseBeats } = METERS[song.timeSig];
 

@@ -64,5 +64,5 @@ export const KeyboardBar = memo(function KeyboardBar({
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 	grids: { flex: 1, marginRight: 6 },
-	range: { minWidth: 52, textAlign: 'center' },
+	range: { minWidth: 52, paddingHorizontal: 2, textAlign: 'center' },
 });

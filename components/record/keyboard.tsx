@@ -78,6 +78,6 @@ export function Keyboard({ performance, lowest }: KeyboardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	keyboard: { flex: 1, flexDirection: 'column-reverse', gap: 6 },
+	keyboard: { flex: 1, minHeight: 170, flexDirection: 'column-reverse', gap: 6 },
 	octave: { flex: 1 },
 });

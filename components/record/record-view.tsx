@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsShortScreen } from '@/components/ui/app-size';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -38,7 +38,7 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 	const performance = usePerformance(song);
 	const [lowest, setLowest] = useState(MIDDLE_C);
 	const [optionsOpen, setOptionsOpen] = useState(false);
-	const isShort = useIsShortScreen();
+	const spacing = useIsShortScreen() ? styles.tight : styles.roomy;
 	const canUndo = useCanUndo();
 	const recording = performance.activity === 'recording';
 
@@ -50,7 +50,7 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 	}
 
 	const actions = (
-		<View style={styles.actions}>
+		<>
 			<IconButton
 				icon={Undo2}
 				label="Undo"
@@ -63,7 +63,7 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 				disabled={recording}
 				onPress={openOptions}
 			/>
-		</View>
+		</>
 	);
 
 	return (
@@ -73,10 +73,16 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 			onBack={onBack}
 			actions={actions}
 		>
-			<View style={[styles.content, isShort && styles.tight]}>
-				<SongBanners />
-				<ChordCards performance={performance} />
-				<TakeLane performance={performance} />
+			<View style={[styles.content, spacing]}>
+				<ScrollView
+					alwaysBounceVertical={false}
+					style={styles.display}
+					contentContainerStyle={spacing}
+				>
+					<SongBanners />
+					<ChordCards performance={performance} />
+					<TakeLane performance={performance} />
+				</ScrollView>
 				<TakeButtons performance={performance} />
 				<KeyboardBar lowest={lowest} onShift={setLowest} />
 				<Keyboard performance={performance} lowest={lowest} />
@@ -92,8 +98,9 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	// Leaves the title whole on a narrow phone with large text.
-	actions: { flexDirection: 'row', marginLeft: -10, marginRight: -4 },
-	content: { flex: 1, paddingHorizontal: GUTTER, paddingBottom: GUTTER, gap: 12 },
-	tight: { paddingBottom: 8, gap: 8 },
+	// Scrolls only when a banner would otherwise squeeze the keys.
+	display: { flexGrow: 0 },
+	content: { flex: 1, paddingHorizontal: GUTTER, paddingBottom: 10 },
+	roomy: { gap: 12 },
+	tight: { gap: 8 },
 });

@@ -17,14 +17,19 @@ interface TakeButtonProps {
 	readonly label: string;
 	readonly icon: LucideIcon;
 	readonly kind: Emphasis;
+	readonly wide?: boolean;
 	readonly disabled?: boolean;
 	readonly onPress: () => void;
 }
 
-function TakeButton({ label, icon, kind, ...props }: TakeButtonProps): ReactNode {
+function TakeButton({ label, icon, kind, wide, ...props }: TakeButtonProps): ReactNode {
 	const { ground, ink } = useEmphasis(kind);
 	return (
-		<InstantTouchable aria-label={label} style={[styles.button, ground]} {...props}>
+		<InstantTouchable
+			aria-label={label}
+			style={[styles.button, ground, wide && styles.wide]}
+			{...props}
+		>
 			<Icon icon={icon} size={18} color={ink} filled={kind !== 'tonal'} />
 			<Text variant="labelMedium" color={ink} style={styles.label}>
 				{label}
@@ -52,6 +57,7 @@ export function TakeButtons({
 			/>
 			<TakeButton kind="danger" {...(recording ? stop : record)} />
 			<TakeButton
+				wide
 				kind="tonal"
 				label="Delete last take"
 				icon={Eraser}
@@ -73,5 +79,6 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		justifyContent: 'center',
 	},
+	wide: { flex: 1.4 },
 	label: { textAlign: 'center' },
 });
