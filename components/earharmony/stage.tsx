@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCrowded } from '@/components/ui/app-size';
 import { Chip } from '@/components/ui/chip';
 import { useEarharmonyState, useHearing } from '@/hooks/use-earharmony';
 import { useServices } from '@/hooks/use-services';
@@ -24,7 +25,8 @@ export function Stage({ trial }: { readonly trial: Trial }): ReactNode {
 			)}
 			<View style={styles.chips}>
 				<Chip
-					label="Hear original"
+					label={useIsCrowded() ? 'Original' : 'Hear original'}
+					aria-label="Hear original"
 					icon={hearsOriginal ? Square : Play}
 					selected={hearsOriginal}
 					onPress={hearsOriginal ? earharmony.stop : () => earharmony.replay(true)}

@@ -38,30 +38,41 @@ export function PreviewPlayer({
 	const { progression, keyRoot, tempo } = treatment;
 	const setting = `${keyName(progressionKey(progression, keyRoot))} · ${tempo} BPM`;
 	return (
-		<Animated.View role="region" aria-label="Preview" style={[styles.card, useFadeIn()]}>
-			<PreviewProgress progression={progression} />
-			<View style={styles.row}>
-				<IconButton icon={Square} label="Stop preview" kind="accent" onPress={onStop} />
-				<View style={styles.texts}>
-					<Text variant="titleMedium" numberOfLines={1}>
-						{progression.name}
-					</Text>
-					<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
-						{loading ? 'Loading the band…' : setting}
-					</Text>
+		<>
+			<View style={styles.ground} />
+			<Animated.View role="region" aria-label="Preview" style={[styles.card, useFadeIn()]}>
+				<PreviewProgress progression={progression} />
+				<View style={styles.row}>
+					<IconButton icon={Square} label="Stop preview" kind="accent" onPress={onStop} />
+					<View style={styles.texts}>
+						<Text variant="titleMedium" numberOfLines={2}>
+							{progression.name}
+						</Text>
+						<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+							{loading ? 'Loading the band…' : setting}
+						</Text>
+					</View>
+					<Button label="Use this" onPress={onUse} />
 				</View>
-				<Button label="Use this" onPress={onUse} />
-			</View>
-			<ChordStrip
-				treatment={treatment}
-				inset={MARGIN + PADDING - GUTTER}
-				onPlayFrom={onPlayFrom}
-			/>
-		</Animated.View>
+				<ChordStrip
+					treatment={treatment}
+					inset={MARGIN + PADDING - GUTTER}
+					onPlayFrom={onPlayFrom}
+				/>
+			</Animated.View>
+		</>
 	);
 }
 
 const useStyles = themedStyles(({ colors, shadow }) => ({
+	// Keeps a sliver of the list from showing under the card.
+	ground: {
+		position: 'absolute',
+		bottom: 0,
+		width: '100%',
+		height: MARGIN + RADIUS.large,
+		backgroundColor: colors.background,
+	},
 	card: {
 		position: 'absolute',
 		left: MARGIN,

@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useIsCrowded } from '@/components/ui/app-size';
 import { SearchField } from '@/components/ui/search-field';
 import { SongBanners } from '@/components/ui/song-banners';
 import { useUntitledName } from '@/hooks/use-library';
@@ -61,7 +62,7 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 		<View style={styles.browser}>
 			<SearchField
 				label="Search progressions"
-				placeholder="Name, song or chords, like 1 5 6 4"
+				placeholder={`Name, song or chords${useIsCrowded() ? '' : ', like 1 5 6 4'}`}
 				value={query}
 				onChangeText={setQuery}
 				style={styles.gutters}

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { GUTTER, MAX_APP_WIDTH } from '@/lib/theme/shapes';
 
 const SHORT_SCREEN = 700;
+const NARROW_SCREEN = 330;
 
 /** The width between the gutters, known before the first layout. */
 export function useContentWidth(): number {
@@ -11,4 +12,10 @@ export function useContentWidth(): number {
 /** On a small phone, spacing gives way to content. */
 export function useIsShortScreen(): boolean {
 	return useWindowDimensions().height < SHORT_SCREEN;
+}
+
+/** With large text on a phone, a row of controls gives up its spare words and icons. */
+export function useIsCrowded(): boolean {
+	const { width, fontScale } = useWindowDimensions();
+	return width / fontScale < NARROW_SCREEN;
 }

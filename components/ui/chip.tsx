@@ -27,9 +27,10 @@ export function Chip({
 	const styles = useStyles();
 	const chosen = props.selected && (outside ? styles.outsideSelected : styles.selected);
 	const ink = props.selected && !outside ? 'onPrimaryContainer' : 'onSurface';
+	const isBrief = label.length <= 2;
 	return (
 		<InstantTouchable aria-label={label} style={[styles.target, style]} {...props}>
-			<View style={[styles.chip, outside && styles.outside, chosen]}>
+			<View style={[styles.chip, isBrief && styles.snug, outside && styles.outside, chosen]}>
 				{icon && <Icon icon={icon} size={16} color={ink} />}
 				<Text variant="titleSmall" color={ink} numberOfLines={1}>
 					{label}
@@ -53,6 +54,7 @@ const useStyles = themedStyles(({ colors, roles }) => ({
 		justifyContent: 'center',
 		gap: 6,
 	},
+	snug: { paddingHorizontal: 4 },
 	selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
 	outside: { borderStyle: 'dashed', borderColor: roles.outside.solid },
 	outsideSelected: { borderStyle: 'solid', backgroundColor: roles.outside.container },

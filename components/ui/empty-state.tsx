@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from './app-size';
 import { IconBadge } from './icon-badge';
 import { Text } from './text';
 
@@ -16,7 +17,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
 	return (
 		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-			<IconBadge icon={icon} size={96} />
+			<IconBadge icon={icon} size={useIsShortScreen() ? 72 : 96} />
 			<View style={styles.texts}>
 				<Text role="heading" aria-level={2} variant="titleLarge" style={styles.text}>
 					{title}
@@ -33,8 +34,9 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 const styles = StyleSheet.create({
 	centre: {
 		flexGrow: 1,
-		padding: 32,
-		paddingBottom: 64,
+		paddingHorizontal: 24,
+		paddingTop: 16,
+		paddingBottom: 48,
 		gap: 16,
 		alignItems: 'center',
 		justifyContent: 'center',

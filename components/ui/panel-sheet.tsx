@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLingering } from '@/hooks/use-lingering';
 import { DURATION } from '@/lib/theme/motion';
 import { useIsShortScreen } from './app-size';
-import { SHEET_HANDLE_HEIGHT, SheetFrame, type OverlayProps } from './sheet-frame';
+import { SHEET_HANDLE_HEIGHT, SHEET_TOP_GAP, SheetFrame, type OverlayProps } from './sheet-frame';
 
 interface PanelSheetProps extends OverlayProps {
 	/** What a screen reader calls the sheet. */
@@ -25,11 +25,11 @@ export function PanelSheet({
 	open,
 	onClose,
 	label,
-	peek = 48,
+	peek = SHEET_TOP_GAP,
 	children,
 }: PanelSheetProps): ReactNode {
 	const { top, bottom } = useSafeAreaInsets();
-	const topInset = top + (useIsShortScreen() ? 8 : peek);
+	const topInset = top + (useIsShortScreen() ? SHEET_TOP_GAP : peek);
 	const shown = useLingering(open, DURATION.long);
 	const [firstIndex] = useState(open ? 0 : -1);
 	return (

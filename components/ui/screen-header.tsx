@@ -22,6 +22,9 @@ export interface ScreenHeaderProps {
 	readonly actions?: ReactNode;
 }
 
+/** Past this many letters a song's title is set smaller, so that more of it shows. */
+const LONG_TITLE = 13;
+
 export function ScreenHeader({
 	title,
 	subtitle,
@@ -38,7 +41,10 @@ export function ScreenHeader({
 					role="heading"
 					variant={icon ? 'headlineMedium' : 'titleLarge'}
 					numberOfLines={1}
-					style={styles.title}
+					style={[
+						styles.title,
+						titleAction && title.length > LONG_TITLE && styles.longTitle,
+					]}
 				>
 					{title}
 				</Text>
@@ -79,7 +85,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal: 8,
 		paddingVertical: 6,
 	},
-	roomy: { paddingTop: 16, paddingBottom: 10 },
+	roomy: { paddingVertical: 10 },
 	withIcon: { paddingLeft: GUTTER, paddingBottom: 12, gap: 12 },
 	titles: {
 		flex: 1,
@@ -90,5 +96,6 @@ const styles = StyleSheet.create({
 	},
 	titleLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 	title: { flexShrink: 1 },
+	longTitle: { fontSize: 17 },
 	actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -21,7 +21,9 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
 	const [focused, setFocused] = useState(false);
 	return (
 		<View style={[styles.field, focused && styles.focused, style]}>
-			<Icon icon={Search} size={20} color="onSurfaceVariant" />
+			<View style={styles.firstLine}>
+				<Icon icon={Search} size={20} color="onSurfaceVariant" />
+			</View>
 			<TextInput
 				role="searchbox"
 				aria-label={label}
@@ -35,7 +37,9 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
 				{...props}
 			/>
 			{props.value !== '' && (
-				<IconButton icon={X} label="Clear" onPress={() => props.onChangeText('')} />
+				<View style={styles.firstLine}>
+					<IconButton icon={X} label="Clear" onPress={() => props.onChangeText('')} />
+				</View>
 			)}
 		</View>
 	);
@@ -49,8 +53,8 @@ const useStyles = themedStyles(({ colors }) => ({
 		borderColor: colors.surfaceContainerHighest,
 		backgroundColor: colors.surfaceContainerHighest,
 		flexDirection: 'row',
-		alignItems: 'center',
 	},
+	firstLine: { maxHeight: 52, justifyContent: 'center' },
 	focused: { borderColor: colors.primary },
 	input: { flex: 1, maxHeight: 110, paddingHorizontal: 10, paddingVertical: 12 },
 }));

@@ -16,6 +16,8 @@ interface SegmentedProps<T> {
 }
 
 const PEEK_AT_EARLIER = 96;
+/** Four labels must share a small phone's width. */
+const MAX_LABEL_SCALE = 1.15;
 
 export function Segmented<T extends string | number>({
 	label,
@@ -62,6 +64,7 @@ export function Segmented<T extends string | number>({
 							variant="titleSmall"
 							color={chosen ? 'onSecondaryContainer' : 'onSurface'}
 							numberOfLines={1}
+							maxFontSizeMultiplier={MAX_LABEL_SCALE}
 						>
 							{option.label}
 						</Text>

@@ -14,6 +14,8 @@ import { themedStyles } from '@/lib/theme/theme';
 import { ModalLayer } from './layers';
 
 export const SHEET_HANDLE_HEIGHT = 20;
+/** Between the status bar and the tallest sheet. */
+export const SHEET_TOP_GAP = 8;
 
 export interface OverlayProps {
 	readonly open: boolean;
@@ -74,7 +76,7 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 				accessible={false}
 				accessibilityRole={null}
 				accessibilityLabel={null}
-				topInset={top + 8}
+				topInset={top + SHEET_TOP_GAP}
 				animationConfigs={MOTION.enter}
 				enablePanDownToClose
 				enableOverDrag={false}

@@ -1,12 +1,13 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLingering } from '@/hooks/use-lingering';
 import { DURATION } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/theme';
 import { Frozen } from './frozen';
 import { IconButton } from './icon-button';
 import { TAP_SLOP } from './instant-touchable';
@@ -26,6 +27,7 @@ const SLOP: [number, number] = [-TAP_SLOP, TAP_SLOP];
 
 /** A titled sheet as tall as its content, which scrolls if it must. Mounted only while open. */
 export function Sheet({ open, onClose, title, subtitle, flush, children }: SheetProps): ReactNode {
+	const styles = useStyles();
 	const { bottom } = useSafeAreaInsets();
 	if (!useLingering(open, DURATION.long)) return null;
 	return (
@@ -40,31 +42,44 @@ export function Sheet({ open, onClose, title, subtitle, flush, children }: Sheet
 				<Frozen when={!open}>
 					<BottomSheetScrollView keyboardShouldPersistTaps="handled">
 						<View style={styles.header}>
-							<View style={styles.titles}>
+							<View style={styles.titleLine}>
 								<Text
 									role="heading"
 									aria-level={2}
 									variant="titleLarge"
-									numberOfLines={2}
+									style={styles.title}
 								>
 									{title}
 								</Text>
-								{subtitle ? <Text color="onSurfaceVariant">{subtitle}</Text> : null}
+								<IconButton icon={X} label="Close" onPress={onClose} />
 							</View>
-							<IconButton icon={X} label="Close" onPress={onClose} />
+							{subtitle ? (
+								<Text color="onSurfaceVariant" style={styles.subtitle}>
+									{subtitle}
+								</Text>
+							) : null}
 						</View>
 						<View style={[!flush && styles.padded, { paddingBottom: bottom + GUTTER }]}>
 							{children}
 						</View>
 					</BottomSheetScrollView>
+					<View style={[styles.homeBar, { height: bottom }]} />
 				</Frozen>
 			</SheetFrame>
 		</Portal>
 	);
 }
 
-const styles = StyleSheet.create({
-	header: { flexDirection: 'row', paddingLeft: GUTTER, paddingRight: 8, paddingBottom: 8 },
-	titles: { flex: 1, justifyContent: 'center' },
+const useStyles = themedStyles(({ colors }) => ({
+	header: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+	titleLine: { flexDirection: 'row', marginRight: -8 },
+	title: { flex: 1, paddingVertical: 8 },
+	subtitle: { marginTop: -4 },
 	padded: { paddingHorizontal: GUTTER, paddingTop: 4, gap: 16 },
-});
+	homeBar: {
+		position: 'absolute',
+		bottom: 0,
+		width: '100%',
+		backgroundColor: colors.surfaceContainer,
+	},
+}));

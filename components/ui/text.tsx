@@ -11,6 +11,9 @@ interface TextProps extends NativeTextProps {
 
 export const MAX_TEXT_SCALE = 1.5;
 
+/** Headings are large already, so they grow less, as the system's own do. */
+const MAX_HEADING_SCALE = 1.15;
+
 export function Text({
 	variant = 'bodyMedium',
 	color = 'onSurface',
@@ -18,9 +21,10 @@ export function Text({
 	...props
 }: TextProps): ReactNode {
 	const { colors } = useTheme();
+	const isHeading = TYPE_SCALE[variant].fontSize >= TYPE_SCALE.titleLarge.fontSize;
 	return (
 		<NativeText
-			maxFontSizeMultiplier={MAX_TEXT_SCALE}
+			maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : MAX_TEXT_SCALE}
 			style={[variants[variant], { color: colors[color] }, style]}
 			{...props}
 		/>
