@@ -5,29 +5,34 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { RecoveryBoundary } from '@/components/recovery/recovery-boundary';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { LayerHost } from '@/components/ui/layers';
 import { Toast } from '@/components/ui/toast';
 import { useSetting } from '@/hooks/use-settings';
 import { MAX_APP_WIDTH } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
 import { ThemeProvider } from '@/lib/theme/theme-provider';
+import { useMouseScrolling } from './mouse-scrolling';
 import { RootStack } from './navigation/root-stack';
 
 function Column(): ReactNode {
 	const styles = useStyles();
 	const { isDark, colors } = useTheme();
 	useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
+	useMouseScrolling();
 	return (
-		<GestureHandlerRootView style={styles.window}>
-			<StatusBar style={isDark ? 'light' : 'dark'} />
-			<View role="main" style={styles.column}>
-				<RecoveryBoundary>
-					<LayerHost>
-						<RootStack />
-					</LayerHost>
-				</RecoveryBoundary>
-				<Toast />
-			</View>
+		<GestureHandlerRootView>
+			<DoubleTapGuard style={styles.window}>
+				<StatusBar style={isDark ? 'light' : 'dark'} />
+				<View role="main" style={styles.column}>
+					<RecoveryBoundary>
+						<LayerHost>
+							<RootStack />
+						</LayerHost>
+					</RecoveryBoundary>
+					<Toast />
+				</View>
+			</DoubleTapGuard>
 		</GestureHandlerRootView>
 	);
 }

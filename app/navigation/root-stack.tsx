@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
+import { useCoverLastTap } from '@/components/ui/double-tap-guard';
 import { useTheme } from '@/lib/theme/theme';
 import { AboutScreen } from '../screens/about-screen';
 import { BuildSongScreen } from '../screens/build-song-screen';
@@ -33,7 +34,11 @@ export function RootStack(): ReactNode {
 		[isDark, colors],
 	);
 	return (
-		<NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+		<NavigationContainer
+			theme={theme}
+			documentTitle={DOCUMENT_TITLE}
+			onStateChange={useCoverLastTap()}
+		>
 			<Stack.Navigator
 				screenOptions={({ navigation }) => ({
 					headerShown: false,

@@ -12,6 +12,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { DURATION } from '@/lib/theme/motion';
+import { useCoverLastTap } from './double-tap-guard';
 
 interface Control {
 	focus(): void;
@@ -68,6 +69,13 @@ export function ModalLayer({ open, label, onClose, children }: ModalLayerProps):
 	const layers = use(OpenLayers)!;
 	const id = useId();
 	const covered = useStore(layers, (ids) => ids.slice(0, -1).includes(id));
+	const coverLastTap = useCoverLastTap();
+
+	useEffect(() => {
+		if (!open) return;
+		coverLastTap();
+		return coverLastTap;
+	}, [open, coverLastTap]);
 
 	useEffect(() => {
 		if (!open) return;

@@ -1,0 +1,2 @@
+/** A finger scrolls every list by itself. */
+export function useMouseScrolling(): void {}
