@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ChordPicker } from '@/components/chord-picker/chord-picker';
+import { ColourKey } from '@/components/editor/colour-key';
 import type { Destination } from '@/components/editor/destinations';
 import { EditorActions } from '@/components/editor/editor-actions';
 import { EditorDock } from '@/components/editor/editor-dock';
@@ -31,7 +32,7 @@ const SCREENS: Partial<Record<Destination, keyof Routes>> = {
 const BANNER_MARGINS = { marginHorizontal: GUTTER, marginTop: 8 };
 
 export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
-	const { library, transport } = useServices();
+	const { library, notices, transport } = useServices();
 	const song = useOpenSong();
 	const timeline = useRef<TimelineHandle>(null);
 	const [shown, setShown] = useState<Destination | null>(null);
@@ -48,6 +49,8 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 	const open = useLatestCallback((destination: Destination) => {
 		const screen = SCREENS[destination];
 		transport.topUp();
+		// A toast about the last step would hide the controls of the next.
+		notices.dismiss();
 		setShown(screen ? null : destination);
 		if (screen) navigation.navigate(screen);
 	});
@@ -56,7 +59,13 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 	const openEarharmony = useLatestCallback(() => open('earharmony'));
 	const showEnd = useLatestCallback(() => timeline.current?.showEnd());
 	const footer = useMemo(
-		() => song && <NextChords song={song} onAdded={showEnd} />,
+		() =>
+			song && (
+				<>
+					<ColourKey />
+					<NextChords song={song} onAdded={showEnd} />
+				</>
+			),
 		[song, showEnd],
 	);
 

@@ -67,6 +67,6 @@ export function NextChords({ song, onAdded }: NextChordsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	section: { padding: GUTTER, gap: 8 },
+	section: { marginTop: 'auto', paddingHorizontal: GUTTER, paddingVertical: 12, gap: 8 },
 	addBar: { width: '100%', flexGrow: 1, borderRadius: RADIUS.medium },
 });

@@ -51,7 +51,7 @@ export const PianoRoll = memo(function PianoRoll({
 						numberOfLines={2}
 						style={styles.invitation}
 					>
-						No melody yet
+						Tap Record to play along or add a melody
 					</Text>
 				</View>
 			)}

@@ -10,11 +10,12 @@ import {
 	type Ref,
 } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { useSelectedNote } from '@/hooks/use-editor';
+import { useSelectedBlock, useSelectedNote } from '@/hooks/use-editor';
 import { usePlayheadFrames, useRestingBeat } from '@/hooks/use-playback';
+import { useSteady } from '@/hooks/use-steady';
 import { useTimelineActions, type BlockOpeners } from '@/hooks/use-timeline-actions';
+import { barsOfSpan } from '@domain/song/bar-range';
 import { barAt, type BarRange, type Song } from '@domain/song/song';
-import type { Beats } from '@domain/units';
 import { rowHeight, rowsOf, type BarsPerRow } from './row-layout';
 import { TimelineRow } from './timeline-row';
 import { useRowView } from './use-row-view';
@@ -33,6 +34,8 @@ interface TimelineProps extends BlockOpeners {
 }
 
 const FREE_SCROLL_POSITION = { disabled: true };
+/** The footer reaches the bottom even of a short song, so its end stays put as rows are added. */
+const FILL = { flexGrow: 1 };
 
 function renderRow({ item, extraData }: ListRenderItemInfo<BarRange>): ReactElement {
 	return <TimelineRow row={item} view={extraData} />;
@@ -51,27 +54,23 @@ export const Timeline = memo(function Timeline({
 	const restingBeat = useRestingBeat();
 	const playhead = useSharedValue(restingBeat);
 	const view = useRowView(song, barsPerRow, playhead, useTimelineActions(openers));
-	const { reveal, follow, listProps } = useTimelineScroll(list, rowHeight(barsPerRow));
-	const rowAt = (beat: Beats): number => Math.floor(barAt(song, beat) / barsPerRow);
+	const block = useSelectedBlock();
+	const selection = useSelectedNote() ?? block;
+	const selectedBars = useSteady(selection && barsOfSpan(song, selection));
+	const { reveal, follow, showEnd, listProps } = useTimelineScroll(
+		list,
+		barsPerRow,
+		selectedBars,
+	);
 
 	usePlayheadFrames((beat, playing) => {
 		playhead.set(beat);
-		if (playing) follow(rowAt(beat));
+		if (playing) follow(barAt(song, beat));
 	});
 
-	const restingRow = rowAt(restingBeat);
-	useEffect(() => reveal(restingRow), [reveal, restingRow, restingBeat]);
-
-	const selectedBeat = useSelectedNote()?.startBeat ?? view.selectedStart;
-	const selectedRow = selectedBeat === null ? null : rowAt(selectedBeat);
-	useEffect(() => {
-		if (selectedRow !== null) reveal(selectedRow);
-	}, [reveal, selectedRow]);
-
-	useImperativeHandle(ref, () => ({
-		showEnd: () =>
-			void requestAnimationFrame(() => list.current?.scrollToEnd({ animated: false })),
-	}));
+	const restingBar = barAt(song, restingBeat);
+	useEffect(() => reveal(restingBar), [reveal, restingBar]);
+	useImperativeHandle(ref, () => ({ showEnd }), [showEnd]);
 
 	return (
 		<FlashList
@@ -81,8 +80,10 @@ export const Timeline = memo(function Timeline({
 			extraData={view}
 			renderItem={renderRow}
 			drawDistance={rowHeight(barsPerRow)}
+			contentContainerStyle={FILL}
 			maintainVisibleContentPosition={FREE_SCROLL_POSITION}
 			ListFooterComponent={footer}
+			ListFooterComponentStyle={FILL}
 			{...listProps}
 		/>
 	);

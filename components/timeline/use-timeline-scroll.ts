@@ -1,8 +1,9 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useRef, type RefObject } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import type { BarRange } from '@domain/song/song';
+import { rowHeight, type BarsPerRow } from './row-layout';
 
 /** How long the view stays where the user left it. */
 const USER_HOLDS_MS = 4000;
@@ -11,49 +12,91 @@ const OWN_SCROLL_MS = 1000;
 
 interface TimelineScroll {
 	readonly listProps: Pick<FlashListProps<BarRange>, 'onScroll' | 'onTouchMove'>;
-	/** Brings a row into view. */
-	readonly reveal: (row: number) => void;
-	/** Keeps the playing row in view, unless the user is scrolling. Cheap enough for every frame. */
-	readonly follow: (row: number) => void;
+	/** Brings a bar into view. */
+	readonly reveal: (bar: number) => void;
+	/** Keeps the playing bar in view, unless the user is scrolling. Cheap enough for every frame. */
+	readonly follow: (bar: number) => void;
+	/** Goes to the footer, and stays there as if the user had scrolled. */
+	readonly showEnd: () => void;
 }
 
+/** Also shows the selected bars when they change, and keeps the user's place through a zoom. */
 export function useTimelineScroll(
 	list: RefObject<FlashListRef<BarRange> | null>,
-	rowHeight: number,
+	barsPerRow: BarsPerRow,
+	selected: BarRange | null,
 ): TimelineScroll {
 	const reducedMotion = useReducedMotion();
 	const userScrolledAt = useRef(0);
 	const ownScrollAt = useRef(0);
 	const followedRow = useRef<number | null>(null);
+	const place = useRef({ topBar: 0, barsPerRow });
+	const rowOf = (bar: number): number => Math.floor(bar / barsPerRow);
+	const viewHeight = (): number => list.current?.getWindowSize().height ?? 0;
 
-	const reveal = useLatestCallback((row: number) => {
+	/** From the top of the view. A row that is not laid out counts as being there. */
+	function distanceTo(row: number): number {
 		const top = list.current?.getLayout(row)?.y;
-		if (!list.current || top === undefined) return;
-		const distance = top - list.current.getAbsoluteLastScrollOffset();
-		const { height } = list.current.getWindowSize();
-		if (distance >= 0 && distance + rowHeight <= height) return;
+		return top === undefined ? 0 : top - list.current!.getAbsoluteLastScrollOffset();
+	}
+
+	function jumpTo(row: number): void {
 		ownScrollAt.current = Date.now();
-		// Gliding a long way would draw every row in between.
-		if (Math.abs(distance) < 2 * height)
-			list.current.scrollToOffset({ offset: top, animated: !reducedMotion });
-		else void list.current.scrollToIndex({ index: row, animated: false });
-	});
+		void list.current?.scrollToIndex({ index: row, animated: false });
+	}
 
-	const follow = useLatestCallback((row: number) => {
-		if (row === followedRow.current || Date.now() - userScrolledAt.current < USER_HOLDS_MS)
+	const reveal = useLatestCallback((firstBar: number, lastBar: number = firstBar) => {
+		const distance = distanceTo(rowOf(firstBar));
+		if (!list.current || distance === 0) return;
+		if (distanceTo(rowOf(lastBar)) >= 0 && distance + rowHeight(barsPerRow) <= viewHeight())
 			return;
-		followedRow.current = row;
-		reveal(row);
+		// Gliding a long way would draw every row in between.
+		if (Math.abs(distance) >= 2 * viewHeight()) return jumpTo(rowOf(firstBar));
+		ownScrollAt.current = Date.now();
+		list.current.scrollToOffset({
+			offset: list.current.getAbsoluteLastScrollOffset() + distance,
+			animated: !reducedMotion,
+		});
 	});
 
-	const onTouchMove = useLatestCallback(() => {
+	const follow = useLatestCallback((bar: number) => {
+		if (rowOf(bar) === followedRow.current) return;
+		if (Date.now() - userScrolledAt.current < USER_HOLDS_MS) return;
+		followedRow.current = rowOf(bar);
+		reveal(bar);
+	});
+
+	const hold = useLatestCallback(() => {
 		userScrolledAt.current = Date.now();
 		followedRow.current = null;
 	});
 
 	const onScroll = useLatestCallback(() => {
-		if (Date.now() - ownScrollAt.current > OWN_SCROLL_MS) onTouchMove();
+		if (Date.now() - ownScrollAt.current > OWN_SCROLL_MS) hold();
+		const row = Math.max(0, list.current?.getFirstVisibleIndex() ?? 0);
+		const topRow = row - Math.round(distanceTo(row) / rowHeight(barsPerRow));
+		if (place.current.barsPerRow === barsPerRow) place.current.topBar = topRow * barsPerRow;
 	});
 
-	return { reveal, follow, listProps: { onScroll, onTouchMove } };
+	const showEnd = useLatestCallback(() => {
+		hold();
+		requestAnimationFrame(() => list.current?.scrollToEnd({ animated: false }));
+	});
+
+	const keepPlace = useLatestCallback(() => {
+		const { topBar, barsPerRow: before } = place.current;
+		if (before === barsPerRow) return;
+		const bottomBar = topBar + Math.ceil(viewHeight() / rowHeight(before)) * before;
+		const onSelection = selected && selected.fromBar >= topBar && selected.fromBar < bottomBar;
+		place.current = { topBar: onSelection ? selected.fromBar : topBar, barsPerRow };
+		followedRow.current = null;
+		jumpTo(rowOf(place.current.topBar));
+	});
+	useEffect(() => keepPlace(), [keepPlace, barsPerRow]);
+
+	useEffect(() => {
+		if (selected) reveal(selected.fromBar, selected.toBar - 1);
+	}, [reveal, selected]);
+
+	return { reveal, follow, showEnd, listProps: { onScroll, onTouchMove: hold } };
 }
