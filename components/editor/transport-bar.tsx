@@ -12,7 +12,7 @@ import { useIsSongPlaying, usePlayheadBar } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { barNumbers, describeBars } from '@domain/song/bar-range';
-import { loopBars, setLoopOn } from '@domain/song/loop';
+import { loopBars, loopsWholeSong, setLoopOn } from '@domain/song/loop';
 import { describeTempo } from '@domain/song/tempo';
 import type { OpenProps, SongProps } from './destinations';
 
@@ -29,6 +29,12 @@ function SongPlayButton(): ReactNode {
 
 function PlayheadBar({ song }: SongProps): ReactNode {
 	return <Text variant="titleMedium" numberOfLines={1}>{`Bar ${usePlayheadBar(song) + 1}`}</Text>;
+}
+
+function describeLoop(song: Song): string {
+	const named = `Loop ${barNumbers(loopBars(song))}`;
+	if (song.loopOn) return named;
+	return loopsWholeSong(song) ? 'Loop off' : `${named} off`;
 }
 
 export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode {
@@ -58,8 +64,12 @@ export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode
 				onPress={() => onOpen('loop')}
 			>
 				<PlayheadBar song={song} />
-				<Text variant="labelMedium" color="primary" style={styles.loop}>
-					{`Loop ${barNumbers(loop)}`}
+				<Text
+					variant="labelMedium"
+					color={song.loopOn ? 'primary' : 'onSurfaceVariant'}
+					style={styles.loop}
+				>
+					{describeLoop(song)}
 				</Text>
 			</Touchable>
 		</View>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MAX_TEMPO, MIN_TEMPO } from '@domain/song/song';
 import { describeTempo } from '@domain/song/tempo';
-import type { TimeSig } from '@domain/theory/meter';
+import { METERS, type TimeSig } from '@domain/theory/meter';
 import type { Bpm } from '@domain/units';
+import { Text } from './text';
 import { ValueSlider, type DragProps } from './value-slider';
 
 interface TempoControlProps extends DragProps {
@@ -13,13 +15,22 @@ interface TempoControlProps extends DragProps {
 
 export function TempoControl({ tempo, timeSig, ...props }: TempoControlProps): ReactNode {
 	return (
-		<ValueSlider
-			label="Tempo"
-			reading={describeTempo(tempo, timeSig)}
-			value={tempo}
-			min={MIN_TEMPO}
-			max={MAX_TEMPO}
-			{...props}
-		/>
+		<View>
+			<ValueSlider
+				label="Tempo"
+				reading={describeTempo(tempo, timeSig)}
+				value={tempo}
+				min={MIN_TEMPO}
+				max={MAX_TEMPO}
+				{...props}
+			/>
+			{METERS[timeSig].pulseBeats !== 1 && (
+				<Text variant="bodySmall" color="onSurfaceVariant" style={styles.pulses}>
+					Pulses are where you tap your foot: two in each bar.
+				</Text>
+			)}
+		</View>
 	);
 }
+
+const styles = StyleSheet.create({ pulses: { marginTop: 6 } });
