@@ -1,4 +1,4 @@
-import { useDeferredValue, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import type { PickerVisit } from '@application/chord-picker';
 import { useServices } from './use-services';
@@ -14,6 +14,5 @@ export function usePickerVisit(open: boolean): PickerVisit | null {
 		chordPicker.begin();
 		return chordPicker.end;
 	}, [open, chordPicker]);
-	// Deferred, React draws it in slices, between which the band's next notes are scheduled.
-	return useDeferredValue(useStore(chordPicker.store, (state) => state.visit));
+	return useStore(chordPicker.store, (state) => state.visit);
 }

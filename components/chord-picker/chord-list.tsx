@@ -1,4 +1,11 @@
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+	useDeferredValue,
+	useEffect,
+	useMemo,
+	useRef,
+	type ReactElement,
+	type ReactNode,
+} from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { range } from '@domain/numbers';
 import { sameChord, type Chord } from '@domain/theory/chord';
@@ -35,7 +42,7 @@ function placeIn({ tiles }: Row, wanted: Chord | null | undefined): number {
 	return wanted ? tiles.findIndex(({ chord }) => chord && sameChord(chord, wanted)) : -1;
 }
 
-/** Sections of chord tiles. Rows mount a few at a time, so that the band plays on undisturbed. */
+/** Sections of chord tiles. Rows are drawn in slices, so that the band plays on undisturbed. */
 export function ChordList({
 	sections,
 	header,
@@ -44,7 +51,7 @@ export function ChordList({
 	onPress,
 }: SectionsProps): ReactNode {
 	const list = useRef<FlatList<Row>>(null);
-	const rows = useMemo(() => sections.flatMap(rowsOf), [sections]);
+	const rows = useDeferredValue(useMemo(() => sections.flatMap(rowsOf), [sections]));
 	const ringed = chosen.find((chord) => rows.some((row) => placeIn(row, chord) >= 0));
 
 	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [rows]);
