@@ -1,12 +1,13 @@
 import { snapToTick } from '../song/ticks';
-import { definingIntervals } from '../theory/quality';
+import type { Chord } from '../theory/chord';
+import { definingIntervals, TONE } from '../theory/quality';
 import type { Beats, Pitch } from '../units';
 import { degreesOf } from './chord-degrees';
 import { hitsOf, isPowerPattern, partEnd, type Hit } from './hits';
 import type { PitchedStep } from './pattern';
 import { noteOf } from './placed-steps';
 import { byStart, withoutOverlaps, type PlayedNote } from './played-note';
-import { bassPitch, foldInto, HARMONY_REGISTER, inOctave } from './registers';
+import { bassPitch, foldInto, HARMONY_REGISTER, inOctave, type Register } from './registers';
 import type { Segment, SegmentInContext } from './segments';
 import type { Voicing } from './voicing';
 
@@ -34,6 +35,12 @@ function strumGap(hit: Hit, strings: number): Beats {
 	return snapToTick(Math.min(STRUM_GAP, hit.lengthBeats / (2 * strings)));
 }
 
+/** A low root would undo a slash bass from below, or growl just above it: C3 over the B2 of C/B. */
+function registerOf({ kind }: PitchedStep, chord: Chord): Register {
+	if (chord.bass === null || (kind !== 'root' && kind !== 'fifth')) return HARMONY_REGISTER;
+	return { ...HARMONY_REGISTER, lowest: bassPitch(chord) + TONE.minorThird };
+}
+
 function patternNotes(hits: readonly Hit[], segment: Segment): PlayedNote[] {
 	const notes: PlayedNote[] = [];
 	for (const hit of hits) {
@@ -42,8 +49,9 @@ function patternNotes(hits: readonly Hit[], segment: Segment): PlayedNote[] {
 		const isStrummed = step.kind === 'chord' && step.strum !== undefined;
 		const gap = isStrummed ? strumGap(hit, pitches.length) : 0;
 		const shift = 12 * (step.octave ?? 0);
+		const register = registerOf(step, segment.chord);
 		pitches.forEach((pitch, order) => {
-			notes.push(noteOf(hit, foldInto(HARMONY_REGISTER, pitch + shift), order * gap));
+			notes.push(noteOf(hit, foldInto(register, pitch + shift), order * gap));
 		});
 	}
 	return notes;

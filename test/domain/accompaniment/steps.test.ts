@@ -181,6 +181,11 @@ describe('harmony steps', () => {
 		expect(names(keys('Cmaj7 Dm9 |', steps, 'Power stabs'))).toBe('C3 G3 D3 A3');
 	});
 
+	it('keep their low notes clear of a slash bass', () => {
+		const low = [step('root', 0, 4, { octave: -1 })];
+		expect(names(keys('C C/B C/Bb C/G', low, 'Power roots'))).toBe('C3 C4 C4 C3');
+	});
+
 	it('take over the bass note in the bars where the bass is off', () => {
 		const song = keysSong('C/E C/E', [step('chord', 0, 1)]);
 		const long = setChordLength(song, song.chords[0], 8, temporaryId).value;
