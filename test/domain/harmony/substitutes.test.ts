@@ -24,6 +24,7 @@ describe('the rules, for the middle chord', () => {
 		['C', 'F C G', 'same function', 'Em Em7'],
 		['C', 'F C G', 'relative minor', 'Am Am7'],
 		['C', 'C Dm G', 'relative major', 'F Fmaj7'],
+		['C', 'C Em F', 'relative major', 'G'],
 		['C', 'C F G', 'add 7', 'Fmaj7'],
 		['C', 'F G C', 'add 7', 'G7'],
 		['A harmonic minor', 'Dm G#dim Am', 'add 7', 'G#dim7'],

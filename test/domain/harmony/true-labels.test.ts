@@ -52,7 +52,8 @@ const TRUTHS = {
 		steps(sub, previous) &&
 		steps(sub, next),
 	'relative minor': (sub, { chord }) => has(chord, 4) && has(sub, 3) && above(chord, sub) === 9,
-	'relative major': (sub, { chord }) => has(chord, 3) && has(sub, 4) && above(chord, sub) === 3,
+	'relative major': (sub, { chord }) =>
+		has(chord, 3) && has(sub, 4) && !has(sub, 10) && above(chord, sub) === 3,
 	'same function': (sub, { chord, key }) =>
 		isDiatonic(sub, key) &&
 		!sameRoot(sub, chord) &&

@@ -46,6 +46,8 @@ export function nextClues(
 	const heardNotes = new Set(chords.flatMap(chordPitchClasses));
 	const richness = richShare(chords);
 	const endsPhrase = history.length % PHRASE_CHORDS === 0;
+	const [last, earlier] = [chords.at(-1), chords.at(-2)];
+	const lastLeapAgain = last && earlier ? (last.root + rootInterval(earlier, last)) % 12 : null;
 
 	return (candidate) => {
 		const proposed = placed(candidate, key);
@@ -62,6 +64,7 @@ export function nextClues(
 			echoesOne: Number(echo >= 1),
 			echoesTwo: Number(echo >= 2),
 			echoesThree: Number(echo >= 3),
+			repeatsLeap: Number(candidate.root === lastLeapAgain),
 			rocksBack: Number(isAt(-2)),
 			repeatsPhrase: Number(isAt(-PHRASE_CHORDS)),
 			startsOver: Number(endsPhrase && isAt(0)),

@@ -2,7 +2,7 @@
 import { chordOn, isDiatonic, sameChord, type Chord } from '../../theory/chord';
 import { diatonicSevenths, diatonicTriads } from '../../theory/diatonic';
 import { scaleDegree, tonicName, type Key } from '../../theory/key';
-import { TONE } from '../../theory/quality';
+import { isDominantSeventh, TONE } from '../../theory/quality';
 import { chordRole, type Role } from '../../theory/role';
 import { hasSeventh, isBuiltOn, plainTriad, withSeventh } from '../chord-shape';
 import { parallelKeys } from '../mode';
@@ -59,8 +59,12 @@ export const SWAP_RULES: readonly Rule[] = [
 		isClassic: true,
 		seat: 'relative',
 		propose: ({ chord, key }) => {
+			if (!isBuiltOn(chord, 'm')) return [];
 			const relative = chordOn(chord.root + TONE.minorThird, 'maj');
-			return isBuiltOn(chord, 'm') ? [relative, ...withSeventh(relative, key)] : [];
+			// G7 pulls elsewhere, so it cannot stand for Em as G does.
+			return [relative, ...withSeventh(relative, key)].filter(
+				({ quality }) => !isDominantSeventh(quality),
+			);
 		},
 		describe: () => 'Lighter, hopeful',
 	},
