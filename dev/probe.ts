@@ -10,8 +10,16 @@ interface QuestionModule {
 
 const QUESTIONS = readdirSync(join(__dirname, 'questions')).map((file) => parse(file).name);
 
+function readQuestion(line: string): { ask: string } {
+	try {
+		return { ...JSON.parse(line) };
+	} catch {
+		throw new Error('Write one JSON object a line, such as {"ask":"progressions"}.');
+	}
+}
+
 async function reply(line: string): Promise<object> {
-	const question: { ask: string } = JSON.parse(line);
+	const question = readQuestion(line);
 	if (!QUESTIONS.includes(question.ask)) return { error: `Ask one of: ${QUESTIONS.join(', ')}.` };
 	const { answer }: QuestionModule = await import(`./questions/${question.ask}.ts`);
 	const result = answer(question);

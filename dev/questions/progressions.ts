@@ -9,7 +9,6 @@ export function answer(): Result<object> {
 			id: progression.id,
 			name: progression.name,
 			style: progression.style,
-			timeSig: progression.timeSig,
 			chords: chartAnswer(progressionChart(progression), progressionKey(progression)),
 		})),
 	});

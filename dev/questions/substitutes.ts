@@ -13,7 +13,9 @@ type Question = Partial<Record<'key' | 'chord' | 'prev' | 'next' | 'melody', unk
 export function answer(question: Question): Result<object> {
 	const key = askedKey(question.key);
 	const bar = { chord: askedChord(question.chord, key), beats: METERS['4/4'].barBeats };
-	const song = withTake(plainSong(key, [bar]), askedMelody(question.melody), temporaryId);
+	// A note may be held over from the bar before.
+	const melody = askedMelody(question.melody, -bar.beats);
+	const song = withTake(plainSong(key, [bar]), melody, temporaryId);
 	// Read as charts, so that a neighbour may be a rest.
 	const [previous, next] = [question.prev, question.next].map((text) =>
 		text ? askedChart(text, key)[0].chord : null,

@@ -21,6 +21,16 @@ it('answers substitutes, with the melody counted from the chord', () => {
 	});
 });
 
+it('counts a note held over from the bar before, but not one that has ended', () => {
+	const clashes = (lengthBeats) =>
+		substitutes({
+			key: 'C major',
+			chord: 'G',
+			melody: [{ startBeat: -2, lengthBeats, pitch: 71 }],
+		}).value.chords.some(({ clash }) => clash);
+	expect([clashes(4), clashes(2)]).toEqual([true, false]);
+});
+
 it('takes a rest as no neighbour', () => {
 	const alone = { key: 'A dorian', chord: 'D7' };
 	expect(substitutes({ ...alone, prev: 'N.C.', next: null })).toEqual(substitutes(alone));

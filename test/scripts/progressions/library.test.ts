@@ -11,7 +11,9 @@ describe('the bundled library', () => {
 	});
 
 	it('is given by the probe in C', () => {
-		expect(accepted(answer()).progressions[0]).toMatchObject({
+		const [first] = accepted(answer()).progressions;
+		expect(Object.keys(first)).toEqual(['id', 'name', 'style', 'chords']);
+		expect(first).toMatchObject({
 			id: 'four-chord-anthem',
 			name: 'Four-chord anthem',
 			style: 'Pop',
