@@ -76,7 +76,7 @@ describe('reading a chart', () => {
 describe('refusing a chart', () => {
 	it.each([
 		['C G Xm F', '“Xm” is not a chord'],
-		['C13b9#11 G x2', '“x2” is not a chord'],
+		['C13b9#11 G la', '“la” is not a chord'],
 		['C 7 F', '“7” is a number among chord names'],
 		['1. C G Am F', '“1” is a number among chord names'],
 		['DM7 G7 CMAJ7', '“DM7” could be major or minor'],
