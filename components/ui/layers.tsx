@@ -3,6 +3,7 @@ import {
 	use,
 	useEffect,
 	useId,
+	useLayoutEffect,
 	useRef,
 	useState,
 	type PropsWithChildren,
@@ -16,6 +17,7 @@ import { useCoverLastTap } from './double-tap-guard';
 
 interface Control {
 	focus(): void;
+	blur(): void;
 }
 
 /** The ids of the open sheets and dialogs, the front one last. */
@@ -24,11 +26,14 @@ const OpenLayers = createContext<StoreApi<readonly string[]> | null>(null);
 /** Out of reach, it is closed to screen readers and the Tab key, which later resumes where it was. */
 function Layer({ inReach, ...props }: ViewProps & { readonly inReach: boolean }): ReactNode {
 	const keyed = useRef<Control | null>(null);
-	useEffect(() => {
+	const focused = useRef<Control | null>(null);
+	useLayoutEffect(() => {
 		if (inReach) keyed.current?.focus();
+		else focused.current?.blur();
 	}, [inReach]);
 	const browserProps = {
 		inert: !inReach,
+		onFocus: ({ target }: { target: Control }) => void (focused.current = target),
 		onKeyDownCapture: ({ target }: { target: Control }) => void (keyed.current = target),
 		onPointerDown: () => void (keyed.current = null),
 	};

@@ -7,6 +7,7 @@ import BottomSheet, {
 import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { useBackPress } from '@/hooks/use-back-press';
 import { MOTION, SCRIM_OPACITY } from '@/lib/theme/motion';
 import { RADIUS } from '@/lib/theme/shapes';
@@ -57,6 +58,9 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 	const sheet = useRef<BottomSheet>(null);
 	const { top } = useSafeAreaInsets();
 
+	// A sheet reports its closing late, when the same `onClose` may belong to the next sheet.
+	const dismiss = useLatestCallback(() => open && onClose());
+
 	useBackPress(open, onClose);
 	useEffect(() => {
 		if (!open) return sheet.current?.close(MOTION.exit);
@@ -84,8 +88,8 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 				backdropComponent={Backdrop}
 				backgroundComponent={Background}
 				handleComponent={Handle}
-				onAnimate={(_from, to) => open && to === -1 && onClose()}
-				onClose={() => open && onClose()}
+				onAnimate={(_from, to) => to === -1 && dismiss()}
+				onClose={dismiss}
 				{...props}
 			/>
 		</ModalLayer>

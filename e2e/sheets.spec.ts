@@ -1,0 +1,89 @@
+import type { Locator, Page } from '@playwright/test';
+import { songOf } from '@/test/support/song-of';
+import { button, launchInEditor, sheet, tap } from './support/steps';
+import { expect, test } from './support/test';
+import { drag } from './support/touch';
+
+/** What the browser itself tells a screen reader. */
+async function spokenNames(page: Page) {
+	const client = await page.context().newCDPSession(page);
+	const { nodes } = await client.send('Accessibility.getFullAXTree');
+	return nodes.filter((node) => !node.ignored).map((node) => node.name?.value);
+}
+
+async function expectHeldIn(front: Locator, behind: string) {
+	const page = front.page();
+	await expect.poll(() => spokenNames(page)).not.toContain(behind);
+	const places = new Set<string>();
+	for (let press = 0; press < 12; press++) {
+		await page.keyboard.press('Shift+Tab');
+		places.add(
+			await front.evaluate((layer) => {
+				const focused = document.querySelector('#root :focus');
+				if (!focused) return 'browser';
+				return layer.contains(focused) ? 'front' : focused.outerHTML;
+			}),
+		);
+	}
+	places.delete('browser');
+	expect([...places]).toEqual(['front']);
+}
+
+/** The different heights at which a sheet's title is drawn within the screen as it opens. */
+async function openingHeights(page: Page) {
+	const heights = page.evaluate(async () => {
+		const seen: number[] = [];
+		while (seen.length < 20) {
+			await new Promise(requestAnimationFrame);
+			const top = document.querySelector('[aria-modal=true] h2')?.getBoundingClientRect().top;
+			if (top < innerHeight) seen.push(top);
+		}
+		return [...new Set(seen)];
+	});
+	await tap(page, /^Tempo/);
+	return heights;
+}
+
+test.beforeEach(({ page }) => launchInEditor(page, songOf('C G Am F')));
+
+test('a screen reader and the Tab key stay in the front sheet or dialog', async ({ page }) => {
+	expect(await spokenNames(page)).toContain('Add a bar');
+	await tap(page, 'Pattern');
+	await expectHeldIn(sheet(page, 'Pattern'), 'Add a bar');
+	await tap(page, 'Whole song, choose bars');
+	await expectHeldIn(sheet(page, 'Apply to'), 'Preview');
+	await tap(page, 'Done');
+	await expect.poll(() => spokenNames(page)).toContain('Preview');
+	await page.keyboard.press('Escape');
+
+	await tap(page, /^Test, .*rename/);
+	await tap(page, 'Rename');
+	await expectHeldIn(sheet(page, 'Rename song'), 'Add a bar');
+	await tap(page, 'Cancel');
+	await expect.poll(() => spokenNames(page)).toContain('Add a bar');
+});
+
+test('the Tab key resumes at the control that opened a sheet', async ({ page }) => {
+	await button(page, /^Tempo/).press('Enter');
+	await expectHeldIn(sheet(page, 'Tempo'), 'Add a bar');
+	await page.keyboard.press('Escape');
+	await expect(button(page, /^Tempo/)).toBeFocused();
+});
+
+test('every kind of sheet is dragged closed by its handle', async ({ page }) => {
+	for (const opener of [/^Tempo/, 'Pattern', /, bar 1,/]) {
+		await tap(page, opener);
+		await button(sheet(page), 'Close').tap({ trial: true });
+		const { y } = await button(sheet(page), 'Close').boundingBox();
+		await drag(page, { x: 195, y: y - 10 }, { x: 195, y: 840 });
+		await expect(sheet(page)).toHaveCount(0);
+	}
+});
+
+test.describe('with reduced motion', () => {
+	test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+	test('a sheet appears in its place without sliding', async ({ page }) => {
+		expect(await openingHeights(page)).toHaveLength(1);
+	});
+});
