@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { SectionTitle } from '@/components/ui/section-title';
-import { Text } from '@/components/ui/text';
 import type { PickerVisit } from '@/hooks/use-chord-picker';
 import { useIsSongPlaying } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
@@ -16,6 +15,7 @@ import { keyOf } from '@domain/song/song';
 import { diatonicTriads } from '@domain/theory/diatonic';
 import { spokenNote } from '@domain/theory/speech';
 import { bassName, chordSymbol } from '@domain/theory/spelling';
+import { OutsideLegend } from './outside-legend';
 import { BassChips, OctaveChips, TensionChips } from './tool-chips';
 
 type Tool = 'tension' | 'bass' | 'octave';
@@ -53,13 +53,9 @@ export function ChordTools({ visit }: { readonly visit: PickerVisit }): ReactNod
 		<>
 			<View style={styles.titles}>
 				<SectionTitle style={styles.title}>{titles[tool]}</SectionTitle>
-				{chord && tool !== 'octave' && (
-					<Text variant="bodySmall" color="onSurfaceVariant">
-						dashed: outside the key
-					</Text>
-				)}
+				{chord && tool !== 'octave' && <OutsideLegend />}
 			</View>
-			<ChipRow key={tool}>
+			<ChipRow key={tool} scrollEnabled={chord !== null}>
 				{tool === 'tension' && (
 					<TensionChips
 						chord={chord ?? diatonicTriads(songKey)[0]}

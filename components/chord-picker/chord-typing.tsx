@@ -47,7 +47,13 @@ export function ChordTyping({
 	return (
 		<>
 			<View style={styles.search}>
-				<IconButton icon={ChevronLeft} label="Back to the chords" onPress={onBack} />
+				<IconButton
+					icon={ChevronLeft}
+					label="Back to the chords"
+					kind="text"
+					onPress={onBack}
+					style={styles.back}
+				/>
 				{/* A one-line field would turn a pasted chart's line breaks into spaces, and merge its bars. */}
 				<SearchField
 					autoFocus
@@ -80,11 +86,11 @@ export function ChordTyping({
 const styles = StyleSheet.create({
 	search: {
 		flexDirection: 'row',
-		alignItems: 'center',
 		paddingLeft: 4,
 		paddingRight: GUTTER,
 		paddingBottom: 4,
 	},
+	back: { marginTop: 4 },
 	fill: { flex: 1 },
 	problem: { flexDirection: 'row', gap: 10, paddingHorizontal: GUTTER, paddingTop: 8 },
 });

@@ -2,6 +2,7 @@ import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Ear from 'lucide-react-native/icons/ear';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCrowded } from '@/components/ui/app-size';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useServices } from '@/hooks/use-services';
@@ -32,7 +33,7 @@ export const PickerActions = memo(function PickerActions({
 		<View style={styles.actions}>
 			<Button
 				kind="tonal"
-				icon={Ear}
+				icon={useIsCrowded() ? undefined : Ear}
 				label="Earharmony"
 				disabled={!canReharmonize}
 				onPress={onReharmonize}

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChordNumeral } from '@/components/chord/chord-numeral';
 import { ChordSymbol, scaled } from '@/components/chord/chord-symbol';
 import { useContentWidth } from '@/components/ui/app-size';
 import { IconButton } from '@/components/ui/icon-button';
@@ -12,7 +13,7 @@ import { GUTTER, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import { capitalised } from '@domain/plural';
 import { barAt, keyOf } from '@domain/song/song';
-import { numeralText } from '@domain/theory/numeral';
+import { chordNumeral, numeralText } from '@domain/theory/numeral';
 import { qualityOf } from '@domain/theory/quality';
 import { chordRole } from '@domain/theory/role';
 import { roleWords, spokenChord } from '@domain/theory/speech';
@@ -53,9 +54,11 @@ export function PickerHeader({ visit, onType, onMore, onClose }: PickerHeaderPro
 					/>
 					{chord && (
 						<View>
-							<Text variant="labelMedium" numberOfLines={1}>
-								{numeral}
-							</Text>
+							<ChordNumeral
+								{...chordNumeral(chord, key)}
+								color={colors.onSurface}
+								width={smallPrintWidth}
+							/>
 							<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
 								{bar}
 							</Text>

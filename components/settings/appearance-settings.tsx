@@ -36,7 +36,7 @@ export function AppearanceSettings(): ReactNode {
 				setting="accent"
 				icon={Palette}
 				title="Accent colour"
-				explanation="Chords keep their own colours"
+				explanation="Chords keep their own colours."
 				choices={ACCENT_CHOICES}
 			/>
 		</Group>

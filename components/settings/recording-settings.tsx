@@ -6,7 +6,6 @@ import { Chip } from '@/components/ui/chip';
 import type { Choice } from '@/components/ui/choice-sheet';
 import { Group, GroupRow } from '@/components/ui/group';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { ValueSlider } from '@/components/ui/value-slider';
 import { useSettingState } from '@/hooks/use-settings';
 import { MAX_RECORDING_DELAY_MS, type Quantize } from '@domain/song/settings';
@@ -35,11 +34,12 @@ function DelaySetting(): ReactNode {
 				subtitle={`${reading} · for wireless headphones`}
 				onPress={() => setOpen(true)}
 			/>
-			<Sheet open={open} onClose={() => setOpen(false)} title="Recording delay">
-				<Text color="onSurfaceVariant">
-					Wireless headphones play the band a little late, so your notes land late too.
-					Raise this until new recordings sit on the beat.
-				</Text>
+			<Sheet
+				open={open}
+				onClose={() => setOpen(false)}
+				title="Recording delay"
+				subtitle="Wireless headphones play the band a little late, so your notes land late too. Raise this until new recordings sit on the beat."
+			>
 				<ValueSlider
 					label="Delay"
 					reading={reading}
@@ -71,7 +71,7 @@ export function RecordingSettings(): ReactNode {
 				setting="quantize"
 				icon={Magnet}
 				title="Default quantize"
-				explanation="Tidies the timing of the notes you record"
+				explanation="Tidies the timing of the notes you record."
 				choices={GRIDS}
 			/>
 			<DelaySetting />

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { GUTTER } from '@/lib/theme/shapes';
 
 /** One line of chips that scrolls from edge to edge, so it brings its own gutters. */
-export function ChipRow({ children }: { readonly children: ReactNode }): ReactNode {
+export function ChipRow(props: Pick<ScrollViewProps, 'children' | 'scrollEnabled'>): ReactNode {
 	return (
 		<ScrollView
 			horizontal
 			keyboardShouldPersistTaps="handled"
 			style={styles.row}
 			contentContainerStyle={styles.content}
-		>
-			{children}
-		</ScrollView>
+			{...props}
+		/>
 	);
 }
 

@@ -27,10 +27,19 @@ export function Chip({
 	const styles = useStyles();
 	const chosen = props.selected && (outside ? styles.outsideSelected : styles.selected);
 	const ink = props.selected && !outside ? 'onPrimaryContainer' : 'onSurface';
-	const isBrief = label.length <= 2;
+	const isBrief = label.length <= 2 && !icon && !trailingIcon;
 	return (
 		<InstantTouchable aria-label={label} style={[styles.target, style]} {...props}>
-			<View style={[styles.chip, isBrief && styles.snug, outside && styles.outside, chosen]}>
+			<View
+				style={[
+					styles.chip,
+					isBrief && styles.snug,
+					icon && styles.leadingIcon,
+					trailingIcon && styles.trailingIcon,
+					outside && styles.outside,
+					chosen,
+				]}
+			>
 				{icon && <Icon icon={icon} size={16} color={ink} />}
 				<Text variant="titleSmall" color={ink} numberOfLines={1}>
 					{label}
@@ -54,6 +63,8 @@ const useStyles = themedStyles(({ colors, roles }) => ({
 		justifyContent: 'center',
 		gap: 6,
 	},
+	leadingIcon: { paddingLeft: 9 },
+	trailingIcon: { paddingRight: 7 },
 	snug: { paddingHorizontal: 4 },
 	selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
 	outside: { borderStyle: 'dashed', borderColor: roles.outside.solid },

@@ -7,16 +7,19 @@ import { useServices } from '@/hooks/use-services';
 import { useFadeIn } from '@/lib/theme/motion';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
+import { useIsShortScreen } from './app-size';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 const SHOWN_MS = 5000;
-const ABOVE_BOTTOM_BUTTONS = 88;
+/** Clears the buttons at a screen's foot. On a short one the Editor's tools sit right above them. */
+const LIFT = { tall: 82, short: 124 };
 
 /** Shows the current notice. Touches pass through it, so it never stands in the way of playing. */
 export function Toast(): ReactNode {
 	const styles = useStyles();
 	const { bottom } = useSafeAreaInsets();
+	const lift = useIsShortScreen() ? LIFT.short : LIFT.tall;
 	const { notices } = useServices();
 	const notice = useNotice();
 	const fadeIn = useFadeIn();
@@ -31,7 +34,7 @@ export function Toast(): ReactNode {
 	if (!notice) return null;
 	const { message, action } = notice;
 	return (
-		<View style={[styles.place, { bottom: bottom + ABOVE_BOTTOM_BUTTONS }]}>
+		<View style={[styles.place, { bottom: bottom + lift }]}>
 			<View style={styles.message}>
 				<Animated.View style={fadeIn}>
 					<Text role="status" color="inverseOnSurface">
