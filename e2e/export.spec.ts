@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { demoSongs } from '@/dev/demo-songs';
 import { readMidi } from '@/test/support/read-midi';
+import { refuseNextDownload } from './support/faults';
 import { button, launchInEditor, tap } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -73,13 +74,7 @@ for (const [fault, message] of [
 ]) {
 	test(`says "${message}", and Retry exports`, async ({ page }) => {
 		await openExport(page);
-		await page.evaluate((name) => {
-			const working = URL.createObjectURL;
-			URL.createObjectURL = () => {
-				URL.createObjectURL = working;
-				throw new DOMException('The browser refused.', name);
-			};
-		}, fault);
+		await refuseNextDownload(page, fault);
 		await tap(page, 'Export MIDI');
 		await expect(page.getByRole('alert')).toContainText(message);
 

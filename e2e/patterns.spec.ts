@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { demoSongs } from '@/dev/demo-songs';
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
 import { storedText } from './support/library';
@@ -209,12 +208,4 @@ test('a 6/8 song with no chords is offered the 6/8 bands, and previews in its ke
 	await choose(page, 'Cinematic', 'Bass', 'Oars');
 	const notes = await hearUntil(page, (heard) => heard.filter(isBass).length >= 4);
 	expect(pitchClassesOf(notes.filter(isBass))).toEqual([2, 9]);
-});
-
-test('the sheet and its bar chooser pass the accessibility checks', async ({ page }) => {
-	await openSelector(page);
-	await tap(page, 'Whole song, choose bars');
-	await button(page, 'Done').tap({ trial: true });
-	const { violations } = await new AxeBuilder({ page }).include('[role=dialog]').analyze();
-	expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 });

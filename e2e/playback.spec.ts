@@ -1,5 +1,6 @@
 import { randomSong } from '@/dev/random-song';
 import { songOf } from '../test/support/song-of';
+import { removeAudio } from './support/faults';
 import { songFromProgression } from './support/new-song';
 import {
 	expectSilence,
@@ -139,7 +140,7 @@ test('a tap on a bar number plays from there, and the view follows the playhead'
 });
 
 test('without audio a notice shows and the song stays editable', async ({ page }) => {
-	await page.addInitScript(() => delete window.AudioContext);
+	await removeAudio(page);
 	await launchInEditor(page, songOf('C G'));
 	await tap(page, 'Play');
 	await expect(page.getByRole('alert')).toContainText('Sound could not start');

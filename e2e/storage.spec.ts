@@ -1,6 +1,14 @@
 import { test as noisyTest, type Page } from '@playwright/test';
 import { demoSongs } from '@/dev/demo-songs';
 import { INDEX_KEY, songKey } from '@application/storage/keys';
+import {
+	breakTextFields,
+	breakTheDisk,
+	fillTheDisk,
+	mendTextFields,
+	mendTheDisk,
+	overwrite,
+} from './support/faults';
 import { expectTitles, songRow } from './support/library';
 import {
 	blocks,
@@ -18,23 +26,8 @@ import { expect, test } from './support/test';
 const [NIGHT_BUS, KITCHEN, LANTERNS] = demoSongs();
 const CHORDS = 'C G Am F Dm7 G7 F Fm Cadd9';
 
-const store = (page: Page, key: string, value: string) =>
-	page.evaluate((entry) => localStorage.setItem(entry.key, entry.value), { key, value });
-
 const stored = (page: Page, key: string) =>
 	page.evaluate((name) => localStorage.getItem(name), key);
-
-/** Uses up the browser's real quota, to the last character. */
-const fillTheDisk = (page: Page) =>
-	page.evaluate(() => {
-		let length = 0;
-		for (let step = 2 ** 23; step >= 1; step /= 2) {
-			try {
-				localStorage.setItem('filler', 'x'.repeat(length + step));
-				length += step;
-			} catch {}
-		}
-	});
 
 /** Adds the first suggested chord, which makes the stored song longer. Gives the chords then. */
 async function addChord(page: Page) {
@@ -95,8 +88,8 @@ test('damaged and newer songs are listed as such and left alone, and the others 
 	const cutShort = '{"format":1,"title":"Sunday Ki';
 	const newer = '{"format":2,"title":"Paper Lanterns"}';
 	await launch(page, [NIGHT_BUS, KITCHEN, LANTERNS]);
-	await store(page, songKey(KITCHEN.id), cutShort);
-	await store(page, songKey(LANTERNS.id), newer);
+	await overwrite(page, songKey(KITCHEN.id), cutShort);
+	await overwrite(page, songKey(LANTERNS.id), newer);
 	await page.reload();
 	await expect(songRow(page, 'Sunday Kitchen')).toContainText('Damaged');
 	await expect(songRow(page, 'Paper Lanterns')).toContainText('From a newer Chordlark');
@@ -114,7 +107,7 @@ test('damaged and newer songs are listed as such and left alone, and the others 
 
 test('a damaged index is rebuilt from the songs', async ({ page }) => {
 	await launch(page, [NIGHT_BUS, KITCHEN]);
-	await store(page, INDEX_KEY, '{"format":1,"so');
+	await overwrite(page, INDEX_KEY, '{"format":1,"so');
 	await page.reload();
 	await expectTitles(page, ['Night Bus', 'Sunday Kitchen']);
 	expect(await stored(page, INDEX_KEY)).toContain(KITCHEN.id);
@@ -122,17 +115,11 @@ test('a damaged index is rebuilt from the songs', async ({ page }) => {
 
 test('a failed read is not shown as an empty library', async ({ page }) => {
 	await launch(page, [NIGHT_BUS]);
-	await page.addInitScript(() => {
-		const { key } = Storage.prototype;
-		Storage.prototype.key = function (index) {
-			if (!sessionStorage.mended) throw new Error('The disk does not answer.');
-			return key.call(this, index);
-		};
-	});
+	await breakTheDisk(page);
 	await page.reload();
 	await expect(page.getByText('Could not read your songs')).toBeVisible();
 	await expect(page.getByText('No songs yet')).toHaveCount(0);
-	await page.evaluate(() => (sessionStorage.mended = true));
+	await mendTheDisk(page);
 	await tap(page, 'Try again');
 	await expectTitles(page, ['Night Bus']);
 });
@@ -141,17 +128,11 @@ test('a failed read is not shown as an empty library', async ({ page }) => {
 noisyTest('a render error shows the recovery screen and loses no edit', async ({ page }) => {
 	await launchInEditor(page, NIGHT_BUS);
 	await tap(page, 'Add a bar');
-	await page.evaluate(() => {
-		const createElement = document.createElement.bind(document);
-		document.createElement = (tag: string) => {
-			if (tag === 'input') throw new Error('The file name field cannot be drawn.');
-			return createElement(tag);
-		};
-	});
+	await breakTextFields(page);
 	await tap(page, 'Export');
 	await expect(page.getByText('All your edits are saved.')).toBeVisible();
 	expect(await stored(page, songKey(NIGHT_BUS.id))).toContain('"bars":9');
-	await page.evaluate(() => Reflect.deleteProperty(document, 'createElement'));
+	await mendTextFields(page);
 	await tap(page, 'Back to my songs');
 	await openSong(page, 'Night Bus');
 	await expectChords(page, `${CHORDS} -`);

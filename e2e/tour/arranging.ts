@@ -1,0 +1,37 @@
+import { demoSongs } from '@/dev/demo-songs';
+import { refuseNextDownload } from '../support/faults';
+import { launchInEditor, tap } from '../support/steps';
+import { closeSheet, showTab, visitSheet, type Leg } from './leg';
+
+export const arranging: Leg = async (page, stop) => {
+	await launchInEditor(page, demoSongs()[0]);
+	await tap(page, 'Pattern');
+	await stop('pattern');
+	await tap(page, 'Whole song, choose bars');
+	await stop('pattern-bars');
+	await tap(page, 'Done');
+	await closeSheet(page);
+
+	await tap(page, 'Reharmonize');
+	await showTab(page, 'This chord');
+	await tap(page, 'Next chord');
+	await tap(page.getByRole('group', { name: 'Substitutes' }), /^G seven,/);
+	await stop('earharmony');
+	await showTab(page, 'Whole song');
+	await tap(page, /^Play Jazzier/);
+	await stop('earharmony-versions');
+	await tap(page, 'Back');
+
+	await tap(page, 'Record');
+	await stop('record');
+	await visitSheet(page, stop, 'record-options', 'More options');
+	await tap(page, 'Record');
+	await stop('recording');
+	await tap(page, 'Back');
+
+	await tap(page, 'Export');
+	await stop('export');
+	await refuseNextDownload(page, 'QuotaExceededError');
+	await tap(page, 'Export MIDI');
+	await stop('export-failed');
+};

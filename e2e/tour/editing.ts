@@ -1,0 +1,54 @@
+import { demoSongs } from '@/dev/demo-songs';
+import { blockInBar, launchInEditor, sheet, tap } from '../support/steps';
+import { closeSheet, showTab, visitSheet, type Leg } from './leg';
+
+const chordPicker: Leg = async (page, stop) => {
+	await blockInBar(page, 2).tap();
+	await tap(page, 'Tension seven');
+	await tap(page, 'Tension nine');
+	await stop('chord-picker');
+	await showTab(page, 'Tensions');
+	await tap(page, /^Bass note/);
+	await stop('chord-picker-tensions');
+	await showTab(page, 'Borrowed');
+	await tap(page, /^Octave/);
+	await stop('chord-picker-borrowed');
+	await showTab(page, /^All/);
+	await stop('chord-picker-all');
+
+	await tap(page, 'Search or type chords');
+	for (const [name, text] of [
+		['typing-help', ''],
+		['typing-chord', 'Dm7'],
+		['typing-chart', 'Dm7 G7 | C | N.C. | Gdim9'],
+		['typing-error', 'C Hm F'],
+	]) {
+		await sheet(page).getByRole('searchbox').fill(text);
+		await stop(name);
+	}
+	await closeSheet(page);
+};
+
+export const editing: Leg = async (page, stop) => {
+	await launchInEditor(page, demoSongs()[0]);
+	await chordPicker(page, stop);
+	await stop('editor');
+	await tap(page, /^Split, resize or delete/);
+	await stop('chord-menu');
+	await visitSheet(page, stop, 'chord-length', /^Change length/);
+	await visitSheet(page, stop, 'tempo', /^Tempo/);
+	await visitSheet(page, stop, 'loop', /^Loop range/);
+	await tap(page, /^Night Bus, .*rename/);
+	await stop('song-menu');
+	await visitSheet(page, stop, 'key', /^Change key/);
+
+	const block = await blockInBar(page, 1).boundingBox();
+	await page.touchscreen.tap(block.x + 10, block.y + block.height + 40);
+	await stop('editor-note');
+	await tap(page, 'Done');
+	await tap(page, 'Zoom in');
+	await tap(page, 'Repeat, insert or delete bars');
+	await stop('bars');
+	await tap(page, /^Repeat at the end/);
+	await stop('editor-zoomed-toast');
+};
