@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { MetronomeRow } from '@/components/ui/metronome-row';
 import { Sheet } from '@/components/ui/sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { TempoControl } from '@/components/ui/tempo-control';
@@ -10,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { ValueSlider } from '@/components/ui/value-slider';
 import { useCanRedo } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
+import { GUTTER } from '@/lib/theme/shapes';
 import { playedBars } from '@domain/song/playhead';
 import type { Song } from '@domain/song/song';
 import { setTempo } from '@domain/song/tempo';
@@ -50,6 +52,7 @@ export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): R
 					onChange={(bar) => recorder.moveToBar(bar - 1)}
 				/>
 			)}
+			<MetronomeRow style={styles.metronome} />
 			<View style={styles.buttons}>
 				<Button
 					grow
@@ -72,4 +75,7 @@ export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): R
 	);
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: 8 } });
+const styles = StyleSheet.create({
+	metronome: { marginHorizontal: -GUTTER, marginVertical: -8 },
+	buttons: { flexDirection: 'row', gap: 8 },
+});

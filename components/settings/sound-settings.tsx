@@ -1,9 +1,9 @@
-import Metronome from 'lucide-react-native/icons/metronome';
 import Volume from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-x';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Group, GroupRow, ToggleRow } from '@/components/ui/group';
+import { Group, GroupRow } from '@/components/ui/group';
+import { MetronomeRow } from '@/components/ui/metronome-row';
 import { ValueSlider } from '@/components/ui/value-slider';
 import { useServices } from '@/hooks/use-services';
 import { useSettingState } from '@/hooks/use-settings';
@@ -50,17 +50,9 @@ function VolumeSetting(): ReactNode {
 }
 
 export function SoundSettings(): ReactNode {
-	const [metronome, setMetronome] = useSettingState('metronome');
 	return (
 		<Group title="Sound">
-			<ToggleRow
-				role="switch"
-				icon={Metronome}
-				title="Metronome"
-				subtitle="Clicks along with the band"
-				checked={metronome}
-				onChange={setMetronome}
-			/>
+			<MetronomeRow />
 			<VolumeSetting />
 		</Group>
 	);

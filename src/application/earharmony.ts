@@ -10,10 +10,12 @@ import {
 	type Scope,
 	type Trial,
 } from '@domain/harmony/trial';
+import { counted } from '@domain/plural';
 import { temporaryId } from '@domain/song/create-song';
 import { barAt, barBeats, endOf, type ChordEvent } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import type { Editor } from './editor';
+import type { Notices } from './notices';
 import type { Playback } from './playback';
 import type { Device } from './ports/device';
 import type { Transport } from './transport/transport';
@@ -64,6 +66,7 @@ interface EarharmonyNeeds {
 	readonly transport: Transport;
 	readonly playback: Pick<Playback, 'playhead'>;
 	readonly device: Pick<Device, 'vibrate'>;
+	readonly notices: Pick<Notices, 'show'>;
 }
 
 const CLOSED: EarharmonyState = {
@@ -78,6 +81,7 @@ export function createEarharmony({
 	transport,
 	playback,
 	device,
+	notices,
 }: EarharmonyNeeds): Earharmony {
 	const store = createStore<EarharmonyState>(() => CLOSED);
 	const isPlaying = (): boolean => transport.store.getState().source === TRIAL_SOURCE;
@@ -169,6 +173,11 @@ export function createEarharmony({
 			if (trial.version || heard.original) stop();
 			editor.apply((song, newId) => triedSong({ ...trial, song }, newId));
 			device.vibrate('confirm');
+			// Its card leaves the list, so nothing else would show what happened.
+			if (trial.version)
+				notices.show(
+					`${trial.version.name}: changed ${counted(trial.version.changes.size, 'chord')}.`,
+				);
 			store.setState({ appliedAt: [...appliedAt, trial.chord.startBeat] });
 			goTo((trial.scope === 'chord' ? trialSpan(trial) : trial.chord).startBeat, trial.scope);
 		},

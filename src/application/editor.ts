@@ -52,6 +52,11 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 	const history = store.temporal.getState();
 	let inGesture = false;
 
+	// A toast tells of the last edit, and its Undo must never take back a different one.
+	store.subscribe(({ song }, before) => {
+		if (song !== before.song) notices.dismiss();
+	});
+
 	function endGesture(): void {
 		inGesture = false;
 		history.resume();

@@ -37,7 +37,7 @@ export interface Recorder {
 	readonly store: StoreApi<RecorderState>;
 	playAlong(): void;
 	record(): void;
-	/** Ends a jam, or ends a take and keeps it. */
+	/** Ends a jam, or ends a take and keeps it, and lets a muted melody be heard again. */
 	stop(): void;
 	/** Moves the playhead. A jam counts in again from there. */
 	moveToBar(bar: number): void;
@@ -54,7 +54,7 @@ interface RecorderNeeds {
 	readonly editor: Editor;
 	readonly library: Pick<Library, 'save'>;
 	readonly transport: Transport;
-	readonly playback: Pick<Playback, 'playhead' | 'seek'>;
+	readonly playback: Pick<Playback, 'playhead' | 'seek' | 'tryOut'>;
 	readonly liveKeys: Pick<LiveKeys, 'store'>;
 }
 
@@ -89,8 +89,10 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 	}
 
 	function refreshBand(): void {
-		const { backing, take } = store.getState();
+		const { backing, take, melodyMuted } = store.getState();
 		const song = openSong();
+		// The song may still be playing from the Editor.
+		if (melodyMuted) playback.tryOut(song && audible(song));
 		if (backing) {
 			// Round a loop, the passes already played are heard under the next.
 			const heard = backing.loopOn ? take.filter((note) => !note.held) : [];
@@ -98,6 +100,12 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 		} else if (song && isJamming()) {
 			transport.update(audible(jamBacking(song)));
 		}
+	}
+
+	function setMelodyMuted(melodyMuted: boolean): void {
+		store.setState({ melodyMuted });
+		if (!melodyMuted) playback.tryOut(null);
+		refreshBand();
 	}
 
 	function keepTake(ended: TakeCapture, songId: string, ending: Ending): void {
@@ -167,6 +175,7 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 		stop: () => {
 			transport.stop(JAM_SOURCE);
 			transport.stop(TAKE_SOURCE);
+			setMelodyMuted(false);
 		},
 		moveToBar: (bar) => {
 			const song = openSong();
@@ -176,10 +185,7 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 			playAlong();
 		},
 		setQuantize: (quantize) => store.setState({ quantize }),
-		setMelodyMuted: (melodyMuted) => {
-			store.setState({ melodyMuted });
-			refreshBand();
-		},
+		setMelodyMuted,
 		deleteLastTake: () => removeNotes(deleteLastTake),
 		clearMelody: () => removeNotes(clearMelody),
 	};

@@ -55,3 +55,14 @@ it('never undoes into the song that was open before', () => {
 	editor.undo();
 	expect(tempo()).toBe(80);
 });
+
+it('withdraws a toast once the song changes, so that its Undo cannot take another step', () => {
+	const { editor, notices, changeTempo } = openEditor();
+	for (const change of [() => changeTempo(90), editor.undo, editor.redo, editor.close]) {
+		notices.show('Deleted 8 notes', { label: 'Undo', run: editor.undo });
+		editor.selectBlock(0);
+		expect(notices.store.getState().current).not.toBeNull();
+		change();
+		expect(notices.store.getState().current).toBeNull();
+	}
+});

@@ -173,6 +173,21 @@ describe('playing along', () => {
 		expect(song()).toBe(fourBars);
 	});
 
+	it('mutes a song that plays on from the Editor, through an edit, until the screen is left', async () => {
+		const { recorder, playback, editor, engine, wait } = await openRecorder(
+			looping(withTune(fourBars, [[2, 1, 72]]), 0, 1),
+		);
+		playback.play();
+		recorder.setMelodyMuted(true);
+		wait(2);
+		editor.apply((song) => ({ ...song, title: 'Renamed' }));
+		wait(2);
+		expect(engine.notesOn('melody')).toEqual([]);
+		recorder.stop();
+		wait(2);
+		expect(engine.notesOn('melody')).toHaveLength(1);
+	});
+
 	it('mutes the melody and brings it back without stopping', async () => {
 		const { recorder, engine, reach } = await openRecorder(withTune(fourBars, [[2, 1, 72]]));
 		recorder.setMelodyMuted(true);
