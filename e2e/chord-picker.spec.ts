@@ -139,7 +139,7 @@ test('leads to Earharmony and to the block menu', async ({ page }) => {
 	await expectChords(page, 'C G G Am F');
 
 	await blockInBar(page, 3).tap();
-	await tap(picker, 'Earharmony');
+	await tap(picker, 'Reharmonize');
 	await expect(page.getByText('Instead of Am in bar 3')).toBeVisible();
 });
 
@@ -190,7 +190,7 @@ test.describe('on a small phone', () => {
 			/^B diminished,/,
 			'Tension nine',
 			'Octave: 4',
-			'Earharmony',
+			'Reharmonize',
 			'Confirm',
 			'Confirm and next',
 		]) {

@@ -34,7 +34,7 @@ export const PickerActions = memo(function PickerActions({
 			<Button
 				kind="tonal"
 				icon={useIsCrowded() ? undefined : Ear}
-				label="Earharmony"
+				label="Reharmonize"
 				disabled={!canReharmonize}
 				onPress={onReharmonize}
 			/>

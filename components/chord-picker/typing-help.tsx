@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ListRow } from '@/components/ui/list-row';
 
 const EXAMPLES = [
-	['Dm7', 'One chord, for this block'],
+	['Dm7', 'One chord, right here'],
 	['C G Am F', 'A bar each, from here on'],
 	['Dm7 G7 | C', 'Chords between bar lines share a bar'],
 	['1-5-6-4', 'Numbers or numerals follow the key'],

@@ -30,6 +30,7 @@ function BarsForm({ song, firstBars, onClose }: BarsFormProps): ReactNode {
 	const [bars, setBars] = useState(firstBars);
 	const named = describeBars(bars);
 	const count = bars.toBar - bars.fromBar;
+	const isWholeSong = count === song.bars;
 	const emptyBars = counted(count, 'empty bar');
 	const act = (done: string, edit: (newId: NewId) => Result<Song>) => () => {
 		if (editor.apply((_current, newId) => edit(newId))) notices.show(done);
@@ -67,7 +68,9 @@ function BarsForm({ song, firstBars, onClose }: BarsFormProps): ReactNode {
 		{
 			icon: Trash,
 			label: `Delete ${named}`,
+			detail: isWholeSong ? 'At least one bar must stay' : undefined,
 			destructive: true,
+			disabled: isWholeSong,
 			onPress: act(`Deleted ${named}.`, (newId) => deleteBars(song, bars, newId)),
 		},
 	];
