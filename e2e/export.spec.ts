@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { demoSongs } from '@/dev/demo-songs';
-import { readMidi } from '@/test/support/read-midi';
+import { download } from './support/export';
 import { refuseNextDownload } from './support/faults';
 import { button, launchInEditor, tap } from './support/steps';
 import { expect, test } from './support/test';
@@ -14,11 +13,6 @@ const track = (page: Page, name: string) =>
 async function openExport(page: Page, song = SONG) {
 	await launchInEditor(page, song);
 	await tap(page, 'Export');
-}
-
-async function download(page: Page, buttonName = 'Export MIDI') {
-	const [file] = await Promise.all([page.waitForEvent('download'), tap(page, buttonName)]);
-	return { name: file.suggestedFilename(), ...readMidi(await readFile(await file.path())) };
 }
 
 test('exports all tracks as a MIDI file with its tempo, a melody and drums on channel 10', async ({

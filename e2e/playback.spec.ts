@@ -1,11 +1,11 @@
 import { randomSong } from '@/dev/random-song';
 import { songOf } from '../test/support/song-of';
 import { removeAudio } from './support/faults';
+import { hearRoots } from './support/bars';
 import { songFromProgression } from './support/new-song';
 import {
 	expectSilence,
 	hearUntil,
-	isBass,
 	isDrum,
 	isHarmony,
 	listenToSound,
@@ -24,24 +24,8 @@ import {
 import { expect, test } from './support/test';
 import { centreOf, drag } from './support/touch';
 
-const NAMES = 'C C# D Eb E F F# G Ab A Bb B'.split(' ');
 const eightBars = () => songOf('C Dm Em F G Am Bb C', { tempo: 200 });
 const handle = (page, name) => page.getByRole('slider', { name });
-
-/** The bass note on each downbeat, which is that bar's root. */
-function downbeats(notes, barSeconds) {
-	const onBarLine = ({ time }) =>
-		Math.abs((((time - notes[0].time) / barSeconds + 0.5) % 1) - 0.5) < 0.001;
-	return notes.filter(isBass).filter(onBarLine);
-}
-
-async function hearRoots(page, bars, tempo) {
-	const heard = await hearUntil(page, (notes) => downbeats(notes, 240 / tempo).length >= bars);
-	return downbeats(heard, 240 / tempo)
-		.slice(0, bars)
-		.map(({ pitch }) => NAMES[pitch % 12])
-		.join(' ');
-}
 
 async function dragHandle(page, name, barLine, bars) {
 	const from = await centreOf(handle(page, name));

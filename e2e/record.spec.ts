@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { seededRandom } from '@/dev/seeded-random';
 import { withTake } from '@/dev/with-take';
 import { songOf } from '@/test/support/song-of';
+import { card, countIn, key, keyboard } from './support/record';
 import {
 	expectSilence,
 	forgetNotes,
@@ -24,10 +25,7 @@ const take = (pitch: number, starts: number[]) =>
 const oneTake = withTake(song, take(72, [0, 2, 4]), newId);
 const twoTakes = withTake(oneTake, take(64, [0, 1, 2, 3, 4, 5, 6, 7]), newId);
 
-const keyboard = (page: Page) => page.getByRole('group', { name: 'Keyboard' });
-const key = (page: Page, name: string) => button(keyboard(page), new RegExp(`^${name},`));
 const heldKeys = (page: Page) => keyboard(page).getByRole('button', { pressed: true });
-const card = (page: Page, name: string | RegExp) => page.getByRole('img', { name });
 const playedKeys = async (page: Page) =>
 	(await startedNotes(page)).filter(isMelody).map((note) => note.pitch);
 
@@ -36,12 +34,6 @@ async function openRecord(page: Page, start = song) {
 	await launchInEditor(page, start);
 	await tap(page, 'Record');
 	await expect(keyboard(page)).toBeVisible();
-}
-
-async function countIn(page: Page, name: 'Record' | 'Play along') {
-	await tap(page, name);
-	await expect(card(page, /count-in/)).toBeVisible();
-	await expect(card(page, /count-in/)).toBeHidden();
 }
 
 test('eight taps at 1/16 become eight notes on the grid', async ({ page }) => {

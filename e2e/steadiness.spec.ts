@@ -1,0 +1,81 @@
+import type { Locator, Page } from '@playwright/test';
+import { songOf } from '@/test/support/song-of';
+import { blockInBar, button, launchInEditor, sheet, tap } from './support/steps';
+import { expect, test } from './support/test';
+import { centreOf } from './support/touch';
+
+const barNumber = (page: Page, bar: number) => button(page, `Go to bar ${bar}`);
+
+/** The page's clock is held, so that the taps are 200 ms apart however busy the computer is. */
+async function doubleTap(target: Locator) {
+	const page = target.page();
+	await target.tap({ trial: true });
+	const { x, y } = await centreOf(target);
+	await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+	await page.touchscreen.tap(x, y);
+	await page.clock.runFor(200);
+	await page.touchscreen.tap(x, y);
+	await page.clock.runFor(500);
+	await page.clock.resume();
+}
+
+test('the second half of a double tap presses nothing that the first one brought', async ({
+	page,
+}) => {
+	await page.clock.install();
+	await launchInEditor(page, songOf('C G Am F'));
+	await doubleTap(button(page, 'Repeat, insert or delete bars'));
+	await tap(sheet(page, 'Bars'), 'Close');
+	await doubleTap(button(page, /^Tempo/));
+	await tap(sheet(page, 'Tempo'), 'Close');
+	await tap(page, 'Export');
+	await doubleTap(button(page, 'Back'));
+	await expect(button(page, 'Undo')).toBeDisabled();
+});
+
+test('a sheet that is closed as it opens can be opened again at once', async ({ page }) => {
+	await launchInEditor(page, songOf('C G Am F'));
+	for (const opener of [/^Tempo/, 'Pattern', /, bar 1,/]) {
+		await tap(page, opener);
+		await page.keyboard.press('Escape');
+		await tap(page, opener);
+		await tap(sheet(page), 'Close');
+		await expect(sheet(page)).toHaveCount(0);
+	}
+});
+
+test('"What comes next?" stays under the finger as rows are added', async ({ page }) => {
+	await launchInEditor(page, songOf('C G Am F'));
+	const suggestion = button(page.getByRole('group', { name: 'What comes next?' }), /./).first();
+	const { x, y } = await centreOf(suggestion);
+	const place = await suggestion.boundingBox();
+	for (let bars = 5; bars <= 17; bars++) {
+		await page.touchscreen.tap(x, y);
+		await expect(page.getByText(`C major · 4/4 · ${bars} bars`)).toBeVisible();
+		await expect.poll(() => suggestion.boundingBox()).toEqual(place);
+	}
+});
+
+test('the timeline keeps its place through each zoom and a visit to another screen', async ({
+	page,
+}) => {
+	await launchInEditor(page, songOf('C G Am F '.repeat(16)));
+	await page.getByTestId('timeline').evaluate((list) => (list.scrollTop = 950));
+	await expect(blockInBar(page, 25)).toBeInViewport();
+	for (const step of ['Zoom in', 'Zoom in', 'Zoom out', 'Zoom out']) {
+		await tap(page, step);
+		await expect(barNumber(page, 25)).toBeInViewport();
+	}
+
+	await blockInBar(page, 31).tap();
+	await tap(sheet(page), 'Close');
+	for (const step of ['Zoom in', 'Zoom in']) {
+		await tap(page, step);
+		await expect(blockInBar(page, 31)).toBeInViewport();
+	}
+	await barNumber(page, 31).tap();
+	await tap(page, 'Record');
+	await tap(page, 'Back');
+	await expect(blockInBar(page, 31)).toBeInViewport();
+	await expect(page.getByText('Bar 31', { exact: true })).toBeVisible();
+});
