@@ -13,6 +13,7 @@ import { useServices } from '@/hooks/use-services';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { barNumbers, describeBars } from '@domain/song/bar-range';
 import { loopBars, loopsWholeSong, setLoopOn } from '@domain/song/loop';
+import type { Song } from '@domain/song/song';
 import { describeTempo } from '@domain/song/tempo';
 import type { OpenProps, SongProps } from './destinations';
 
