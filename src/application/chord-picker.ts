@@ -88,7 +88,7 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 		const visit = { ...before, ...change };
 		sound(visit);
 		const tried = withTriedChord(song, visit, temporaryId);
-		playback.tryOut(tried.ok ? tried.value : null);
+		playback.tryOut(tried.ok ? tried.value : null, visit.block);
 		store.setState({ visit });
 	}
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { chordAudition } from '@domain/accompaniment/audition';
-import { startingBeat } from '@domain/song/playhead';
+import { loopKeepsFrom, startingBeat } from '@domain/song/playhead';
 import { barBeats, songBeats, type Song, type Span } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
 import type { Beats } from '@domain/units';
@@ -24,8 +24,11 @@ export interface Playback {
 	toggle(): void;
 	seek(beat: Beats): void;
 	playhead(): Beats;
-	/** The band plays this song in place of the open one, until it is given null. */
-	tryOut(song: Song | null): void;
+	/**
+	 * The band plays this song in place of the open one, until it is given null. It goes straight to
+	 * a changed span that the loop would keep it from ever reaching.
+	 */
+	tryOut(song: Song | null, changed?: Span): void;
 	/** Sounds a chord on the piano as it would be voiced there, unless the band is playing. */
 	audition(span: Span, chord: Chord & { readonly voicingOctave?: number }): void;
 }
@@ -98,9 +101,11 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 			rest(song, beat);
 			if (isPlaying()) playFrom(song, store.getState().restingBeat);
 		},
-		tryOut: (song) => {
+		tryOut: (song, changed) => {
 			tried = song;
-			follow();
+			if (song && changed && isPlaying() && loopKeepsFrom(song, playhead(), changed))
+				playFrom(song, changed.startBeat);
+			else follow();
 		},
 		audition: (span, chord) => {
 			const { song } = editor.store.getState();

@@ -5,7 +5,7 @@ import { readChartAt } from '@domain/song/typed-chart';
 import { chordOn } from '@domain/theory/chord';
 import { definingIntervals, QUALITIES } from '@domain/theory/quality';
 import { chord, symbols } from '../domain/theory/keys';
-import { chartSong, openPlayer, pitchClassesOf, settle } from '../support/player';
+import { chartSong, looping, openPlayer, pitchClassesOf, settle } from '../support/player';
 
 async function openPicker(text, beat = 0) {
 	const app = await openPlayer(chartSong(text));
@@ -96,6 +96,21 @@ describe('trying a chord', () => {
 		expect(await bassInBarTwo()).toBe(4);
 		app.chordPicker.end();
 		expect(await bassInBarTwo()).toBe(7);
+	});
+
+	it.each([
+		{ place: 'before the loop', beat: 0, playsFrom: 0 },
+		{ place: 'in the loop', beat: 8, playsFrom: 4 },
+		{ place: 'after the loop', beat: 12, playsFrom: 12 },
+	])('lets a looping band reach a chord tried $place', async ({ beat, playsFrom }) => {
+		const app = await openPicker('C G Am F', beat);
+		app.editor.apply((song) => looping(song, 1, 3));
+		app.playback.play();
+		app.wait(0.2);
+		app.chordPicker.pick(chord('Eb'));
+		expect(Math.floor(app.playback.playhead())).toBe(playsFrom);
+		app.wait(2.5);
+		expect(pitchClassesOf(app.engine.notesOn('bass'))).toContain(3);
 	});
 
 	it('leaves the song as it was and the block selected', async () => {

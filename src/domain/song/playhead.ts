@@ -1,7 +1,7 @@
 import type { Beats } from '../units';
 import { blockAt, nextBlock, type Block } from './blocks';
 import { loopBars } from './loop';
-import { barAt, barBeats, endOf, type BarRange, type Song } from './song';
+import { barAt, barBeats, endOf, type BarRange, type Song, type Span } from './song';
 
 /** The bars that playing can start in: the loop's while it is on. */
 export function playedBars(song: Song): BarRange {
@@ -12,6 +12,14 @@ export function playedBars(song: Song): BarRange {
 export function startingBeat(song: Song, playhead: Beats): Beats {
 	const inLoop = playhead >= song.loopStartBeat && playhead < song.loopEndBeat;
 	return song.loopOn && !inLoop ? song.loopStartBeat : playhead;
+}
+
+/** Whether the loop stops a band that is now at this beat from ever playing the span. */
+export function loopKeepsFrom(song: Song, playhead: Beats, span: Span): boolean {
+	if (!song.loopOn) return false;
+	const passed = playhead >= endOf(span);
+	if (endOf(span) <= song.loopStartBeat) return passed;
+	return span.startBeat >= song.loopEndBeat && (passed || playhead < song.loopEndBeat);
 }
 
 /** A count-in leads to the start of that bar. */
