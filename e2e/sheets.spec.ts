@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { songOf } from '@/test/support/song-of';
-import { button, launchInEditor, sheet, tap } from './support/steps';
+import { button, launchInEditor, openSong, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 import { drag } from './support/touch';
 
@@ -78,6 +78,20 @@ test('every kind of sheet is dragged closed by its handle', async ({ page }) => 
 		await drag(page, { x: 195, y: y - 10 }, { x: 195, y: 840 });
 		await expect(sheet(page)).toHaveCount(0);
 	}
+});
+
+test('a tall sheet opens even if it is asked for before it has been laid out', async ({ page }) => {
+	await tap(page, 'Back');
+	await expect(page.locator('[role=dialog]')).toHaveCount(0);
+	await page.evaluate(() =>
+		new MutationObserver((_changes, observer) => {
+			if (!document.querySelector('[role=dialog][aria-label=Pattern]')) return;
+			observer.disconnect();
+			document.querySelector<HTMLElement>('button[aria-label=Pattern]').click();
+		}).observe(document, { childList: true, subtree: true }),
+	);
+	await openSong(page, 'Test');
+	await expect(button(page, 'Apply')).toBeInViewport();
 });
 
 test.describe('with reduced motion', () => {

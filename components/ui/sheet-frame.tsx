@@ -6,6 +6,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { useBackPress } from '@/hooks/use-back-press';
@@ -17,6 +18,8 @@ import { ModalLayer } from './layers';
 export const SHEET_HANDLE_HEIGHT = 20;
 /** Between the status bar and the tallest sheet. */
 export const SHEET_TOP_GAP = 8;
+
+const CLOSED = -1;
 
 export interface OverlayProps {
 	readonly open: boolean;
@@ -56,6 +59,7 @@ function Handle(): ReactNode {
 /** What every sheet shares: its look, its motion and the ways of closing it. */
 export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps): ReactNode {
 	const sheet = useRef<BottomSheet>(null);
+	const position = useSharedValue(CLOSED);
 	const { top } = useSafeAreaInsets();
 
 	// A sheet reports its closing late, when the same `onClose` may belong to the next sheet.
@@ -64,8 +68,15 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 	useBackPress(open, onClose);
 	useEffect(() => {
 		if (!open) return sheet.current?.close(MOTION.exit);
-		sheet.current?.snapToIndex(0);
-	}, [open]);
+		let frame = 0;
+		// A sheet ignores this until it has been laid out, so it is asked until it moves.
+		function raise(): void {
+			sheet.current?.snapToIndex(0);
+			if (position.get() <= CLOSED) frame = requestAnimationFrame(raise);
+		}
+		raise();
+		return () => cancelAnimationFrame(frame);
+	}, [open, position]);
 	// A layout effect ends before a dialog that the sheet leads to can take the keyboard.
 	useLayoutEffect(() => {
 		if (!open) return;
@@ -81,6 +92,7 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 				accessibilityRole={null}
 				accessibilityLabel={null}
 				topInset={top + SHEET_TOP_GAP}
+				animatedIndex={position}
 				animationConfigs={MOTION.enter}
 				enablePanDownToClose
 				enableOverDrag={false}
@@ -88,7 +100,7 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 				backdropComponent={Backdrop}
 				backgroundComponent={Background}
 				handleComponent={Handle}
-				onAnimate={(_from, to) => to === -1 && dismiss()}
+				onAnimate={(_from, to) => to === CLOSED && dismiss()}
 				onClose={dismiss}
 				{...props}
 			/>
