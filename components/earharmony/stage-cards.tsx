@@ -59,7 +59,7 @@ function Card({ songKey, chord, name, caption, isMain, lit, onPress }: CardProps
 			<ChordLabel
 				chord={chord}
 				songKey={songKey}
-				width={width - GAP}
+				width={width - GAP / 2}
 				size={isMain ? 30 : 19}
 				caption={caption}
 			/>

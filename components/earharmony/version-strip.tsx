@@ -59,7 +59,7 @@ const Tile = memo(function Tile({ song, version, chord, width, lit }: TileProps)
 			<ChordLabel
 				chord={shown}
 				songKey={key}
-				width={width - GAP}
+				width={width}
 				size={16}
 				caption={change ? `was ${chordSymbol(chord, key)}` : 'kept'}
 			/>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShortScreen } from '@/components/ui/app-size';
 import { Icon } from '@/components/ui/icon';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
@@ -35,7 +36,10 @@ export function StartCard({ icon, title, detail, picture, onPress }: StartCardPr
 				<Icon icon={ChevronRight} size={20} color="onSurfaceVariant" />
 			</View>
 			{picture}
-			<Text variant="bodyLarge" color="onSurfaceVariant">
+			<Text
+				variant={useIsShortScreen() ? 'bodyMedium' : 'bodyLarge'}
+				color="onSurfaceVariant"
+			>
 				{detail}
 			</Text>
 		</Touchable>
@@ -44,11 +48,11 @@ export function StartCard({ icon, title, detail, picture, onPress }: StartCardPr
 
 const useStyles = themedStyles(({ colors }) => ({
 	card: {
-		padding: 18,
+		padding: 16,
 		gap: 14,
 		borderRadius: RADIUS.extraLarge,
 		backgroundColor: colors.surfaceContainer,
 	},
 	heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-	title: { flex: 1, fontSize: 18, lineHeight: 24 },
+	title: { flex: 1, fontSize: 17, lineHeight: 24 },
 }));

@@ -32,7 +32,7 @@ interface CardProps {
 }
 
 const GAP = 8;
-const SIDE_ROOM = 16;
+const SIDE_ROOM = 28;
 const CURRENT_SHARE = 0.62;
 const NEXT_SCALE = 0.62;
 

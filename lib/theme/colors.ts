@@ -62,14 +62,14 @@ const SCHEME = {
 	outlineVariant: ['variant', 80, 32],
 	error: ['error', 40, 80],
 	onError: ['error', 100, 20],
-	errorContainer: ['error', 90, 30],
+	errorContainer: ['error', 90, 26],
 	onErrorContainer: ['error', 10, 90],
 	scrim: ['neutral', 0, 0],
 	whiteKey: ['neutral', 100, 96],
 	whiteKeyDimmed: ['neutral', 84, 66],
 	onWhiteKey: ['neutral', 10, 10],
 	blackKey: ['variant', 17, 14],
-	blackKeyDimmed: ['variant', 56, 38],
+	blackKeyDimmed: ['variant', 48, 38],
 	onBlackKey: ['neutral', 100, 100],
 } as const;
 
@@ -83,7 +83,7 @@ export function colorsOf(accent: Accent, isDark: boolean): Colors {
 		secondary: tonesOf(seed, 16, isDark),
 		neutral: tonesOf(seed, 4, isDark),
 		variant: tonesOf(seed, 8, isDark),
-		error: tonesOf('#BA1A1A', 84, isDark),
+		error: tonesOf('#BA1A1A', isDark ? 40 : 84, isDark),
 	};
 	const entries = Object.entries(SCHEME).map(([name, [palette, light, dark]]) => [
 		name,
