@@ -24,14 +24,14 @@ function Column(): ReactNode {
 		<GestureHandlerRootView>
 			<DoubleTapGuard style={styles.window}>
 				<StatusBar style={isDark ? 'light' : 'dark'} />
-				<View role="main" style={styles.column}>
-					<RecoveryBoundary>
-						<LayerHost>
+				<RecoveryBoundary>
+					<LayerHost>
+						<View role="main" style={styles.column}>
 							<RootStack />
-						</LayerHost>
-					</RecoveryBoundary>
-					<Toast />
-				</View>
+						</View>
+					</LayerHost>
+				</RecoveryBoundary>
+				<Toast />
 			</DoubleTapGuard>
 		</GestureHandlerRootView>
 	);
@@ -49,12 +49,12 @@ export function Shell(): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	window: { flex: 1, alignItems: 'center', backgroundColor: colors.surfaceContainerHighest },
+	window: { flex: 1, backgroundColor: colors.background },
 	column: {
 		flex: 1,
 		width: '100%',
 		maxWidth: MAX_APP_WIDTH,
+		alignSelf: 'center',
 		overflow: 'hidden',
-		backgroundColor: colors.background,
 	},
 }));

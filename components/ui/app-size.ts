@@ -9,6 +9,11 @@ export function useContentWidth(): number {
 	return Math.min(useWindowDimensions().width, MAX_APP_WIDTH) - 2 * GUTTER;
 }
 
+/** What a wide window leaves on each side of the app's column. */
+export function useSideMargin(): number {
+	return Math.max(0, useWindowDimensions().width - MAX_APP_WIDTH) / 2;
+}
+
 /** On a small phone, spacing gives way to content. */
 export function useIsShortScreen(): boolean {
 	return useWindowDimensions().height < SHORT_SCREEN;

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLingering } from '@/hooks/use-lingering';
@@ -16,6 +16,8 @@ interface PanelSheetProps extends OverlayProps {
 }
 
 const FULL_HEIGHT = ['100%'];
+/** On a tablet the song stays in view above the sheet. */
+const MAX_HEIGHT = 860;
 
 /**
  * A tall sheet whose children fill it, with their own header, footer and plain scrolling lists.
@@ -29,7 +31,8 @@ export function PanelSheet({
 	children,
 }: PanelSheetProps): ReactNode {
 	const { top, bottom } = useSafeAreaInsets();
-	const topInset = top + (useIsShortScreen() ? SHEET_TOP_GAP : peek);
+	const spare = useWindowDimensions().height - MAX_HEIGHT;
+	const topInset = Math.max(spare, top + (useIsShortScreen() ? SHEET_TOP_GAP : peek));
 	const shown = useLingering(open, DURATION.long);
 	const [firstIndex] = useState(open ? 0 : -1);
 	return (

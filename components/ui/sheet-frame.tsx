@@ -4,7 +4,7 @@ import BottomSheet, {
 	type BottomSheetBackgroundProps,
 	type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { useBackPress } from '@/hooks/use-back-press';
 import { MOTION, SCRIM_OPACITY } from '@/lib/theme/motion';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
+import { useSideMargin } from './app-size';
 import { ModalLayer } from './layers';
 
 export const SHEET_HANDLE_HEIGHT = 20;
@@ -61,6 +62,8 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 	const sheet = useRef<BottomSheet>(null);
 	const position = useSharedValue(CLOSED);
 	const { top } = useSafeAreaInsets();
+	const marginHorizontal = useSideMargin();
+	const column = useMemo(() => ({ marginHorizontal }), [marginHorizontal]);
 
 	// A sheet reports its closing late, when the same `onClose` may belong to the next sheet.
 	const dismiss = useLatestCallback(() => open && onClose());
@@ -92,6 +95,7 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 				accessibilityRole={null}
 				accessibilityLabel={null}
 				topInset={top + SHEET_TOP_GAP}
+				style={column}
 				animatedIndex={position}
 				animationConfigs={MOTION.enter}
 				enablePanDownToClose

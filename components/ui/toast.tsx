@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/use-services';
 import { useFadeIn } from '@/lib/theme/motion';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
-import { useIsShortScreen } from './app-size';
+import { useIsShortScreen, useSideMargin } from './app-size';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -20,6 +20,7 @@ export function Toast(): ReactNode {
 	const styles = useStyles();
 	const { bottom } = useSafeAreaInsets();
 	const lift = useIsShortScreen() ? LIFT.short : LIFT.tall;
+	const side = useSideMargin() + GUTTER;
 	const { notices } = useServices();
 	const notice = useNotice();
 	const fadeIn = useFadeIn();
@@ -34,7 +35,7 @@ export function Toast(): ReactNode {
 	if (!notice) return null;
 	const { message, action } = notice;
 	return (
-		<View style={[styles.place, { bottom: bottom + lift }]}>
+		<View style={[styles.place, { bottom: bottom + lift, left: side, right: side }]}>
 			<View style={styles.message}>
 				<Animated.View style={fadeIn}>
 					<Text role="status" color="inverseOnSurface">
@@ -62,8 +63,6 @@ export function Toast(): ReactNode {
 const useStyles = themedStyles(({ colors, shadow }) => ({
 	place: {
 		position: 'absolute',
-		left: GUTTER,
-		right: GUTTER,
 		flexDirection: 'row',
 		borderRadius: RADIUS.medium,
 		backgroundColor: colors.inverseSurface,
