@@ -1,4 +1,6 @@
+import { songOf } from '@/test/support/song-of';
 import { seriousViolations, unfitControls } from './support/access';
+import { button, launchInEditor } from './support/steps';
 import { expect, test } from './support/test';
 import { TOUR, walk } from './tour/tour';
 
@@ -23,3 +25,12 @@ for (const colorScheme of ['light', 'dark'] as const) {
 		}
 	});
 }
+
+test('tabs and radios answer Enter and Space, as buttons do', async ({ page }) => {
+	await launchInEditor(page, songOf('C G Am F'));
+	await button(page, 'Pattern').press('Enter');
+	await page.getByRole('tab', { name: 'Rock' }).press('Enter');
+	await expect(page.getByRole('tab', { name: 'Rock', selected: true })).toBeVisible();
+	await page.getByRole('radio', { name: /^Off,/ }).press('Space');
+	await expect(page.getByRole('radio', { name: /^Off,/ })).toBeChecked();
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useContentWidth } from '@/components/ui/app-size';
@@ -16,11 +16,12 @@ import { STRIP_MARGIN, useLoopDrag } from './use-loop-drag';
 interface HandleProps extends SongProps {
 	readonly edge: RangeEdge;
 	readonly barWidth: number;
+	readonly held: RangeEdge | null;
 }
 
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
-function Handle({ song, edge, barWidth }: HandleProps): ReactNode {
+function Handle({ song, edge, barWidth, held }: HandleProps): ReactNode {
 	const styles = useStyles();
 	const { editor } = useServices();
 	const barLine = loopBars(song)[edge];
@@ -41,7 +42,13 @@ function Handle({ song, edge, barWidth }: HandleProps): ReactNode {
 			}}
 			style={[styles.handle, { left: STRIP_MARGIN + barLine * barWidth - TOUCH_TARGET / 2 }]}
 		>
-			<View style={[styles.grip, song.loopOn && styles.gripOn]} />
+			<View
+				style={[
+					styles.grip,
+					song.loopOn && styles.gripOn,
+					held === edge && styles.gripHeld,
+				]}
+			/>
 		</View>
 	);
 }
@@ -50,10 +57,11 @@ function Handle({ song, edge, barWidth }: HandleProps): ReactNode {
 export function LoopStrip({ song }: SongProps): ReactNode {
 	const styles = useStyles();
 	const width = useContentWidth() - 2 * (STRIP_MARGIN - GUTTER);
+	const [held, setHeld] = useState<RangeEdge | null>(null);
 	const barWidth = width / song.bars;
 	const { fromBar, toBar } = loopBars(song);
 	return (
-		<GestureDetector gesture={useLoopDrag(song, barWidth)}>
+		<GestureDetector gesture={useLoopDrag(song, barWidth, setHeld)}>
 			<View collapsable={false} style={styles.strip}>
 				<View style={styles.track}>
 					<SongOverview
@@ -69,8 +77,8 @@ export function LoopStrip({ song }: SongProps): ReactNode {
 						</>
 					)}
 				</View>
-				<Handle song={song} edge="fromBar" barWidth={barWidth} />
-				<Handle song={song} edge="toBar" barWidth={barWidth} />
+				<Handle song={song} edge="fromBar" held={held} barWidth={barWidth} />
+				<Handle song={song} edge="toBar" held={held} barWidth={barWidth} />
 			</View>
 		</GestureDetector>
 	);
@@ -112,5 +120,6 @@ const useStyles = themedStyles(({ colors }) => ({
 		borderColor: colors.surfaceContainer,
 		backgroundColor: colors.outline,
 	},
+	gripHeld: { width: 14, height: 38 },
 	gripOn: { backgroundColor: colors.primary },
 }));

@@ -16,7 +16,11 @@ interface Touch {
 }
 
 /** A drag moves the nearer end of the loop, as one undo step; a tap moves the playhead. */
-export function useLoopDrag(song: Song, barWidth: number): ComposedGesture {
+export function useLoopDrag(
+	song: Song,
+	barWidth: number,
+	onHold: (edge: RangeEdge | null) => void,
+): ComposedGesture {
 	const { editor, playback } = useServices();
 	const edge = useRef<RangeEdge>('toBar');
 	const barUnder = ({ x }: Touch): number => (x - STRIP_MARGIN) / barWidth;
@@ -24,6 +28,7 @@ export function useLoopDrag(song: Song, barWidth: number): ComposedGesture {
 	const grab = useLatestCallback((touch: Touch) => {
 		const { fromBar, toBar } = loopBars(song);
 		edge.current = barUnder(touch) < (fromBar + toBar) / 2 ? 'fromBar' : 'toBar';
+		onHold(edge.current);
 	});
 	const move = useLatestCallback((touch: Touch) => {
 		editor.apply((current) => moveLoopEdge(current, edge.current, barUnder(touch)));
@@ -41,9 +46,10 @@ export function useLoopDrag(song: Song, barWidth: number): ComposedGesture {
 					.onBegin(grab)
 					.onStart(editor.beginGesture)
 					.onUpdate(move)
-					.onEnd(editor.endGesture),
+					.onEnd(editor.endGesture)
+					.onFinalize(() => onHold(null)),
 				Gesture.Tap().runOnJS(true).onStart(seek),
 			),
-		[editor, grab, move, seek],
+		[editor, grab, move, seek, onHold],
 	);
 }

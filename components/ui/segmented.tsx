@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { InstantTouchable } from './instant-touchable';
@@ -34,7 +35,8 @@ export function Segmented<T extends string | number>({
 		const x = Math.max(0, (offsets.current.get(shown) ?? 0) - PEEK_AT_EARLIER);
 		scroller.current?.scrollTo({ x, animated });
 	}, []);
-	useEffect(() => reveal(value, true), [reveal, value]);
+	const glides = !useReducedMotion();
+	useEffect(() => reveal(value, glides), [reveal, value, glides]);
 
 	function place(option: T, { nativeEvent }: LayoutChangeEvent): void {
 		offsets.current.set(option, nativeEvent.layout.x);
