@@ -62,8 +62,8 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 		() =>
 			song && (
 				<>
-					<ColourKey />
 					<NextChords song={song} onAdded={showEnd} />
+					<ColourKey />
 				</>
 			),
 		[song, showEnd],

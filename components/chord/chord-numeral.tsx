@@ -13,16 +13,18 @@ interface ChordNumeralProps extends Numeral {
 const SIZE = 13;
 const SMALLEST_SIZE = 10;
 const SUFFIX_SCALE = 0.8;
+/** Holds the line's place, so that the symbol above stays level with its neighbours. */
+const BLANK = '\u00a0';
 
 /** The suffix is raised, or "Iadd9" would read as a word. Short of room it shows nothing. */
 export function ChordNumeral({ degree, suffix, color, width }: ChordNumeralProps): ReactNode {
 	const size = fittingSize(degree + suffix, width, scaled(SIZE));
-	if (size < SMALLEST_SIZE) return null;
 	const print = (text: string, fontSize: number): ReactNode => (
 		<Text allowFontScaling={false} style={[styles.text, { color, fontSize }]}>
 			{text}
 		</Text>
 	);
+	if (size < SMALLEST_SIZE) return print(BLANK, SIZE);
 	if (suffix === '') return print(degree, size);
 	return (
 		<View style={styles.numeral}>

@@ -7,7 +7,6 @@ import { MetronomeRow } from '@/components/ui/metronome-row';
 import { Sheet } from '@/components/ui/sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { TempoControl } from '@/components/ui/tempo-control';
-import { Text } from '@/components/ui/text';
 import { ValueSlider } from '@/components/ui/value-slider';
 import { useCanRedo } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
@@ -30,11 +29,11 @@ export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): R
 		action();
 	};
 	return (
-		<Sheet title="Recording options" {...sheet}>
-			<Text color="onSurfaceVariant">
-				Coloured keys belong to the chord and always fit; grey keys may clash. 1/8 and 1/16
-				pull your notes into time, and Off keeps them as you played.
-			</Text>
+		<Sheet
+			title="Recording options"
+			subtitle="Coloured keys belong to the chord and always fit; grey keys may clash. 1/8 and 1/16 pull your notes into time, and Off keeps them as you played."
+			{...sheet}
+		>
 			<TempoControl
 				tempo={song.tempo}
 				timeSig={song.timeSig}

@@ -4,6 +4,7 @@ import { closeSheet, showTab, visitSheet, type Leg } from './leg';
 
 const chordPicker: Leg = async (page, stop) => {
 	await blockInBar(page, 2).tap();
+	await stop('chord-picker-opened');
 	await tap(page, 'Tension seven');
 	await tap(page, 'Tension nine');
 	await stop('chord-picker');
