@@ -9,7 +9,7 @@ interface ProgressionListProps extends RowActions {
 	readonly playing?: Progression;
 }
 
-const ROOM_FOR_PLAYER = { paddingBottom: 156 };
+const ROOM_FOR_PLAYER = { paddingBottom: 184 };
 /** New results are read from the top, so the list must not hold on to an old row. */
 const NO_ANCHOR = { disabled: true };
 

@@ -8,7 +8,8 @@ const CHORDS_AT_EACH_END = 3;
 
 /** "C major · 4/4 · 8 bars" */
 export function describeSong(song: Song): string {
-	return [keyName(keyOf(song)), song.timeSig, counted(song.bars, 'bar')].join(' · ');
+	const unbrokenLength = counted(song.bars, 'bar').replace(' ', '\u00a0');
+	return [keyName(keyOf(song)), song.timeSig, unbrokenLength].join(' · ');
 }
 
 /** The chords of some bars, or the first and last few: "C · G · Am … F · G · C". */
