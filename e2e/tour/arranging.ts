@@ -1,22 +1,30 @@
 import { demoSongs } from '@/dev/demo-songs';
 import { refuseNextDownload } from '../support/faults';
 import { launchInEditor, tap } from '../support/steps';
-import { closeSheet, showTab, visitSheet, type Leg } from './leg';
+import { showTab, visitSheet, type Leg } from './leg';
 
 export const arranging: Leg = async (page, stop) => {
 	await launchInEditor(page, demoSongs()[0]);
 	await tap(page, 'Pattern');
 	await stop('pattern');
 	await tap(page, 'Whole song, choose bars');
+	await tap(page, 'Increase first bar');
 	await stop('pattern-bars');
 	await tap(page, 'Done');
-	await closeSheet(page);
+	await showTab(page, 'Bossa nova');
+	await tap(page, /^Use the whole/);
+	await stop('pattern-preview');
+	await tap(page, 'Apply');
+	await stop('editor-two-bands');
 
 	await tap(page, 'Reharmonize');
 	await showTab(page, 'This chord');
 	await tap(page, 'Next chord');
 	await tap(page.getByRole('group', { name: 'Substitutes' }), /^G seven,/);
 	await stop('earharmony');
+	await tap(page, /^E seven, secondary dominant/);
+	await page.getByRole('switch', { name: 'Second half only' }).tap();
+	await stop('earharmony-second-half');
 	await showTab(page, 'Whole song');
 	await tap(page, /^Play Jazzier/);
 	await stop('earharmony-versions');
@@ -34,4 +42,7 @@ export const arranging: Leg = async (page, stop) => {
 	await refuseNextDownload(page, 'QuotaExceededError');
 	await tap(page, 'Export MIDI');
 	await stop('export-failed');
+	const ticked = page.getByRole('checkbox', { checked: true });
+	while (await ticked.count()) await ticked.first().tap();
+	await stop('export-no-tracks');
 };

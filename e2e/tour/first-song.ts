@@ -13,6 +13,9 @@ export const firstSong: Leg = async (page, stop) => {
 	await visitSheet(page, stop, 'progression-sheet', 'Use this');
 	await searchField(page).fill('zzzz');
 	await stop('progressions-no-match');
+	await tap(page, 'Blues');
+	await searchField(page).fill('doo-wop');
+	await stop('progressions-other-styles');
 	await tap(page, 'Back');
 	await stop('new-song');
 
