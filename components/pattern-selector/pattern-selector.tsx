@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useIsCrowded } from '@/components/ui/app-size';
 import { Button } from '@/components/ui/button';
 import { Frozen } from '@/components/ui/frozen';
 import { PanelSheet } from '@/components/ui/panel-sheet';
@@ -56,7 +57,7 @@ function SelectorContent({ selection, onClose }: SelectorContentProps): ReactNod
 				<Button
 					kind="tonal"
 					icon={hasWholeBand ? Check : Users}
-					label={`Use the whole ${genre.name} band`}
+					label={`${useIsCrowded() ? 'Whole' : 'Use the whole'} ${genre.name} band`}
 					selected={hasWholeBand}
 					onPress={() => choose(wholeBand)}
 				/>

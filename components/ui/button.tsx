@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
 	button: {
 		minHeight: 48,
 		paddingHorizontal: 18,
+		paddingVertical: 6,
 		borderRadius: RADIUS.full,
 		flexDirection: 'row',
 		alignItems: 'center',
