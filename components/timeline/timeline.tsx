@@ -65,7 +65,7 @@ export const Timeline = memo(function Timeline({
 
 	usePlayheadFrames((beat, playing) => {
 		playhead.set(beat);
-		if (playing) follow(barAt(song, beat));
+		follow(playing ? barAt(song, beat) : null);
 	});
 
 	const restingBar = barAt(song, restingBeat);

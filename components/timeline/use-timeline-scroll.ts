@@ -14,8 +14,11 @@ interface TimelineScroll {
 	readonly listProps: Pick<FlashListProps<BarRange>, 'onScroll' | 'onTouchMove'>;
 	/** Brings a bar into view. */
 	readonly reveal: (bar: number) => void;
-	/** Keeps the playing bar in view, unless the user is scrolling. Cheap enough for every frame. */
-	readonly follow: (bar: number) => void;
+	/**
+	 * Keeps the playing bar (null in silence) in view, unless the user has scrolled since pressing
+	 * Play. Cheap enough for every frame.
+	 */
+	readonly follow: (bar: number | null) => void;
 	/** Goes to the footer, and stays there as if the user had scrolled. */
 	readonly showEnd: () => void;
 }
@@ -30,6 +33,7 @@ export function useTimelineScroll(
 	const userScrolledAt = useRef(0);
 	const ownScrollAt = useRef(0);
 	const followedRow = useRef<number | null>(null);
+	const silent = useRef(true);
 	const place = useRef({ topBar: 0, barsPerRow });
 	const rowOf = (bar: number): number => Math.floor(bar / barsPerRow);
 	const viewHeight = (): number => list.current?.getWindowSize().height ?? 0;
@@ -59,8 +63,13 @@ export function useTimelineScroll(
 		});
 	});
 
-	const follow = useLatestCallback((bar: number) => {
-		if (rowOf(bar) === followedRow.current) return;
+	const follow = useLatestCallback((bar: number | null) => {
+		if (silent.current) {
+			userScrolledAt.current = 0;
+			followedRow.current = null;
+		}
+		silent.current = bar === null;
+		if (bar === null || rowOf(bar) === followedRow.current) return;
 		if (Date.now() - userScrolledAt.current < USER_HOLDS_MS) return;
 		followedRow.current = rowOf(bar);
 		reveal(bar);

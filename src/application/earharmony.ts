@@ -173,7 +173,7 @@ export function createEarharmony({
 			if (trial.version || heard.original) stop();
 			editor.apply((song, newId) => triedSong({ ...trial, song }, newId));
 			device.vibrate('confirm');
-			// Its card leaves the list, so nothing else would show what happened.
+			// The list moves on to new versions, so nothing else shows what happened.
 			if (trial.version)
 				notices.show(
 					`${trial.version.name}: changed ${counted(trial.version.changes.size, 'chord')}.`,
