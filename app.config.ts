@@ -39,6 +39,8 @@ const config: ExpoConfig = {
 			'android.permission.SYSTEM_ALERT_WINDOW',
 		],
 	},
+	// Memoises every component, so that a touch redraws only what it changed.
+	experiments: { reactCompiler: true },
 	web: { output: 'single', favicon: './assets/images/favicon.png' },
 	plugins: [
 		[

@@ -1,7 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ViewStyle } from 'react-native';
 
-const HIDDEN = { visibility: 'hidden' } as ViewStyle;
+const HIDDEN = { contentVisibility: 'hidden' } as ViewStyle;
 
 /**
  * Keeps a covered screen laid out. Under the stack's own `display: none` its rows measure as

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ChordPicker } from '@/components/chord-picker/chord-picker';
 import { ColourKey } from '@/components/editor/colour-key';
@@ -45,7 +45,10 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 		[navigation, library],
 	);
 
-	const close = useLatestCallback(() => setShown(null));
+	const close = useLatestCallback(() => {
+		transport.topUp();
+		setShown(null);
+	});
 	const open = useLatestCallback((destination: Destination) => {
 		const screen = SCREENS[destination];
 		transport.topUp();
@@ -57,19 +60,13 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 	const openPicker = useLatestCallback(() => open('picker'));
 	const openBlockMenu = useLatestCallback(() => open('blockMenu'));
 	const openEarharmony = useLatestCallback(() => open('earharmony'));
+	const changeZoom = useLatestCallback((next: number) => {
+		transport.topUp();
+		setZoom(next);
+	});
 	const showEnd = useLatestCallback(() => timeline.current?.showEnd());
-	const footer = useMemo(
-		() =>
-			song && (
-				<>
-					<NextChords song={song} onAdded={showEnd} />
-					<ColourKey />
-				</>
-			),
-		[song, showEnd],
-	);
 
-	if (!song || !footer) return null;
+	if (!song) return null;
 	return (
 		<Screen
 			title={song.title}
@@ -92,10 +89,12 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 				ref={timeline}
 				song={song}
 				barsPerRow={ZOOMS[zoom]}
-				footer={footer}
 				onOpenPicker={openPicker}
 				onOpenMenu={openBlockMenu}
-			/>
+			>
+				<NextChords song={song} onAdded={showEnd} />
+				<ColourKey />
+			</Timeline>
 			<EditorDock
 				song={song}
 				onOpen={open}
@@ -104,7 +103,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 						song={song}
 						zoom={zoom}
 						closestZoom={ZOOMS.length - 1}
-						onZoom={setZoom}
+						onZoom={changeZoom}
 						onOpen={open}
 					/>
 				}

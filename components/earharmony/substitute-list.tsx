@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useContentWidth } from '@/components/ui/app-size';
 import { Chip } from '@/components/ui/chip';
@@ -15,6 +15,7 @@ import { SubstituteCard } from './substitute-card';
 
 const GAP = 8;
 const ROOMY_CARD = 190;
+const FIRST_PAINT_ROWS = 2;
 
 export function SubstituteList({ trial }: { readonly trial: Trial }): ReactNode {
 	const { song, chord, substitute: tried } = trial;
@@ -26,6 +27,8 @@ export function SubstituteList({ trial }: { readonly trial: Trial }): ReactNode 
 	);
 	const width = useContentWidth();
 	const columns = Math.max(2, Math.floor(width / ROOMY_CARD));
+	// The screen comes in with its first cards, and the others follow without holding up the band.
+	const drawn = useDeferredValue(Infinity, FIRST_PAINT_ROWS * columns);
 
 	return (
 		// Each chord's list starts at its best card.
@@ -42,7 +45,7 @@ export function SubstituteList({ trial }: { readonly trial: Trial }): ReactNode 
 			</ChipRow>
 			<View role="group" aria-label="Substitutes" style={styles.cards}>
 				<Grid columns={columns} gap={GAP}>
-					{list.map((substitute) => (
+					{list.slice(0, drawn).map((substitute) => (
 						<SubstituteCard
 							key={chordId(substitute.chord)}
 							substitute={substitute}

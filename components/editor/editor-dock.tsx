@@ -9,8 +9,8 @@ import { useIsShortScreen } from '@/components/ui/app-size';
 import { useEmphasis, type Emphasis } from '@/components/ui/emphasis';
 import { GroupRow } from '@/components/ui/group';
 import { Icon } from '@/components/ui/icon';
+import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { usePlayheadBar } from '@/hooks/use-playback';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
@@ -34,7 +34,7 @@ const DockButton = memo(function DockButton({
 }: DockButtonProps): ReactNode {
 	const { ground, ink } = useEmphasis(kind);
 	return (
-		<Touchable
+		<InstantTouchable
 			aria-label={label}
 			style={[useStyles().button, ground]}
 			onPress={() => onOpen(destination)}
@@ -43,7 +43,7 @@ const DockButton = memo(function DockButton({
 			<Text variant="labelMedium" color={ink} numberOfLines={1}>
 				{label}
 			</Text>
-		</Touchable>
+		</InstantTouchable>
 	);
 });
 

@@ -1,45 +1,40 @@
-import { memo, type ReactNode } from 'react';
-import Animated, {
-	useAnimatedStyle,
-	useDerivedValue,
-	type SharedValue,
-} from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { OFTEN_MOVED } from '@/lib/theme/motion';
 import { themedStyles } from '@/lib/theme/theme';
-import type { Span } from '@domain/song/song';
-import type { Beats } from '@domain/units';
-import { BAR_NUMBER_HEIGHT, RULER_HEIGHT } from './row-layout';
+import { BAR_NUMBER_HEIGHT, rowHeight, RULER_HEIGHT } from './row-layout';
+import type { RowView } from './use-row-view';
 
-interface PlayheadProps extends Span {
-	readonly beat: SharedValue<Beats>;
-	readonly width: number;
+interface PlayheadProps extends Pick<RowView, 'barsPerRow' | 'barWidth'> {
+	/** Bars from the song's start, with their fraction. */
+	readonly bar: SharedValue<number>;
 }
 
-const ELSEWHERE = -1;
+const TOP = RULER_HEIGHT - BAR_NUMBER_HEIGHT;
 
-/** The line that crosses a row while the beat is in it, moved without rendering. */
-export const Playhead = memo(function Playhead({
-	beat,
-	startBeat,
-	lengthBeats,
-	width,
-}: PlayheadProps): ReactNode {
-	// The other rows settle on one value, so their styles are not worked out on every frame.
-	const x = useDerivedValue(() => {
-		const share = (beat.get() - startBeat) / lengthBeats;
-		return share >= 0 && share < 1 ? share * width : ELSEWHERE;
-	});
+/** The line that crosses the rows, moved without rendering. */
+export function Playhead({ bar, barsPerRow, barWidth }: PlayheadProps): ReactNode {
+	const styles = useStyles();
+	const height = rowHeight(barsPerRow);
 	const position = useAnimatedStyle(() => ({
-		opacity: x.get() === ELSEWHERE ? 0 : 1,
-		transform: [{ translateX: x.get() }],
+		transform: [
+			{ translateX: (bar.get() % barsPerRow) * barWidth },
+			{ translateY: Math.floor(bar.get() / barsPerRow) * height },
+		],
 	}));
-	return <Animated.View testID="playhead" style={[useStyles().line, position]} />;
-});
+	return (
+		<Animated.View
+			testID="playhead"
+			style={[styles.line, { height: height - TOP }, position]}
+		/>
+	);
+}
 
 const useStyles = themedStyles(({ colors }) => ({
 	line: {
+		...OFTEN_MOVED,
 		position: 'absolute',
-		top: RULER_HEIGHT - BAR_NUMBER_HEIGHT,
-		bottom: 0,
+		top: TOP,
 		left: -1,
 		width: 2,
 		borderRadius: 1,

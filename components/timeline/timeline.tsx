@@ -1,24 +1,19 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import {
-	memo,
-	useEffect,
-	useImperativeHandle,
-	useMemo,
-	useRef,
-	type ReactElement,
-	type ReactNode,
-	type Ref,
-} from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSelectedBlock, useSelectedNote } from '@/hooks/use-editor';
 import { usePlayheadFrames, useRestingBeat } from '@/hooks/use-playback';
 import { useSteady } from '@/hooks/use-steady';
 import { useTimelineActions, type BlockOpeners } from '@/hooks/use-timeline-actions';
+import { GUTTER } from '@/lib/theme/shapes';
 import { barsOfSpan } from '@domain/song/bar-range';
-import { barAt, type BarRange, type Song } from '@domain/song/song';
-import { rowHeight, rowsOf, type BarsPerRow } from './row-layout';
-import { TimelineRow } from './timeline-row';
+import { barAt, barBeats, type Song } from '@domain/song/song';
+import { Playhead } from './playhead';
+import { rowHeight, type BarsPerRow } from './row-layout';
+import { TimelineRows } from './timeline-rows';
 import { useRowView } from './use-row-view';
+import { useTimelineGestures } from './use-timeline-gestures';
 import { useTimelineScroll } from './use-timeline-scroll';
 
 export interface TimelineHandle {
@@ -30,61 +25,76 @@ interface TimelineProps extends BlockOpeners {
 	readonly ref: Ref<TimelineHandle>;
 	readonly song: Song;
 	readonly barsPerRow: BarsPerRow;
-	readonly footer: ReactElement;
+	/** The footer, which follows the last row. */
+	readonly children: ReactNode;
 }
 
-const FREE_SCROLL_POSITION = { disabled: true };
-/** The footer reaches the bottom even of a short song, so its end stays put as rows are added. */
-const FILL = { flexGrow: 1 };
-
-function renderRow({ item, extraData }: ListRenderItemInfo<BarRange>): ReactElement {
-	return <TimelineRow row={item} view={extraData} />;
-}
-
-/** The song, wrapped into rows like a lead sheet. Only the rows in view are drawn. */
-export const Timeline = memo(function Timeline({
+/** The song, wrapped into rows like a lead sheet. Only the rows near the view are drawn. */
+export function Timeline({
 	ref,
 	song,
 	barsPerRow,
-	footer,
+	children,
 	...openers
 }: TimelineProps): ReactNode {
-	const list = useRef<FlashListRef<BarRange>>(null);
-	const rows = useMemo(() => rowsOf(song.bars, barsPerRow), [song.bars, barsPerRow]);
-	const restingBeat = useRestingBeat();
-	const playhead = useSharedValue(restingBeat);
-	const view = useRowView(song, barsPerRow, playhead, useTimelineActions(openers));
+	const scroller = useRef<ScrollView>(null);
+	const view = useRowView(song, barsPerRow);
+	const actions = useTimelineActions(openers);
+	const { gesture, pressBlock } = useTimelineGestures(view, actions);
 	const block = useSelectedBlock();
-	const selection = useSelectedNote() ?? block;
+	const note = useSelectedNote();
+	const selection = note ?? block;
 	const selectedBars = useSteady(selection && barsOfSpan(song, selection));
-	const { reveal, follow, showEnd, listProps } = useTimelineScroll(
-		list,
+	const { inView, reveal, follow, showEnd, scrollProps } = useTimelineScroll(
+		scroller,
 		barsPerRow,
 		selectedBars,
 	);
+	const rowCount = Math.ceil(song.bars / barsPerRow);
 
+	const playhead = useSharedValue(0);
 	usePlayheadFrames((beat, playing) => {
-		playhead.set(beat);
+		playhead.set(beat / barBeats(song));
 		follow(playing ? barAt(song, beat) : null);
 	});
 
-	const restingBar = barAt(song, restingBeat);
+	const restingBar = barAt(song, useRestingBeat());
 	useEffect(() => reveal(restingBar), [reveal, restingBar]);
 	useImperativeHandle(ref, () => ({ showEnd }), [showEnd]);
 
 	return (
-		<FlashList
-			ref={list}
+		<ScrollView
+			ref={scroller}
 			testID="timeline"
-			data={rows}
-			extraData={view}
-			renderItem={renderRow}
-			drawDistance={rowHeight(barsPerRow)}
-			contentContainerStyle={FILL}
-			maintainVisibleContentPosition={FREE_SCROLL_POSITION}
-			ListFooterComponent={footer}
-			ListFooterComponentStyle={FILL}
-			{...listProps}
-		/>
+			scrollEventThrottle={16}
+			contentContainerStyle={styles.content}
+			{...scrollProps}
+		>
+			<GestureDetector gesture={gesture} touchAction="pan-y">
+				<View
+					collapsable={false}
+					style={[styles.rows, { height: rowCount * rowHeight(barsPerRow) }]}
+				>
+					<TimelineRows
+						rowCount={rowCount}
+						inView={inView}
+						view={view}
+						selectedStart={block?.startBeat}
+						selectedNote={note}
+						onSeek={actions.onSeek}
+						onPressBlock={pressBlock}
+						onPressNote={actions.onPressNote}
+					/>
+					<Playhead bar={playhead} barsPerRow={barsPerRow} barWidth={view.barWidth} />
+				</View>
+			</GestureDetector>
+			{children}
+		</ScrollView>
 	);
+}
+
+const styles = StyleSheet.create({
+	// The footer reaches the bottom even of a short song, so it stays put as rows are added.
+	content: { flexGrow: 1 },
+	rows: { marginHorizontal: GUTTER },
 });

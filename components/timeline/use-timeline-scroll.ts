@@ -1,17 +1,25 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
+import { createStore, type StoreApi } from 'zustand';
 import type { BarRange } from '@domain/song/song';
+import type { RowsInView } from './drawn-rows';
 import { rowHeight, type BarsPerRow } from './row-layout';
 
 /** How long the view stays where the user left it. */
 const USER_HOLDS_MS = 4000;
 /** Scroll events this soon after our own scroll are its echo, not the user. */
 const OWN_SCROLL_MS = 1000;
+/** What the first paint holds, before the view has been measured. */
+const FIRST_ROWS: RowsInView = { first: 0, end: 3 };
 
 interface TimelineScroll {
-	readonly listProps: Pick<FlashListProps<BarRange>, 'onScroll' | 'onTouchMove'>;
+	readonly scrollProps: Pick<
+		ScrollViewProps,
+		'onScroll' | 'onLayout' | 'onContentSizeChange' | 'onTouchMove'
+	>;
+	readonly inView: StoreApi<RowsInView>;
 	/** Brings a bar into view. */
 	readonly reveal: (bar: number) => void;
 	/**
@@ -25,87 +33,103 @@ interface TimelineScroll {
 
 /** Also shows the selected bars when they change, and keeps the user's place through a zoom. */
 export function useTimelineScroll(
-	list: RefObject<FlashListRef<BarRange> | null>,
+	scroller: RefObject<ScrollView | null>,
 	barsPerRow: BarsPerRow,
 	selected: BarRange | null,
 ): TimelineScroll {
 	const reducedMotion = useReducedMotion();
+	const [inView] = useState(() => createStore(() => FIRST_ROWS));
+	const viewport = useRef({ top: 0, height: 0, barsPerRow });
 	const userScrolledAt = useRef(0);
 	const ownScrollAt = useRef(0);
-	const followedRow = useRef<number | null>(null);
+	const followedTop = useRef<number | null>(null);
 	const silent = useRef(true);
-	const place = useRef({ topBar: 0, barsPerRow });
-	const rowOf = (bar: number): number => Math.floor(bar / barsPerRow);
-	const viewHeight = (): number => list.current?.getWindowSize().height ?? 0;
+	const height = rowHeight(barsPerRow);
+	const topOf = (bar: number): number => Math.floor(bar / barsPerRow) * height;
 
-	/** From the top of the view. A row that is not laid out counts as being there. */
-	function distanceTo(row: number): number {
-		const top = list.current?.getLayout(row)?.y;
-		return top === undefined ? 0 : top - list.current!.getAbsoluteLastScrollOffset();
+	function noteViewport(change: Partial<typeof viewport.current>): void {
+		const view = { ...viewport.current, ...change };
+		viewport.current = view;
+		inView.setState({
+			first: Math.floor(view.top / height),
+			end: Math.ceil((view.top + view.height) / height),
+		});
 	}
 
-	function jumpTo(row: number): void {
+	function scrollTo(y: number, animated: boolean): void {
 		ownScrollAt.current = Date.now();
-		void list.current?.scrollToIndex({ index: row, animated: false });
+		scroller.current?.scrollTo({ y, animated });
 	}
 
-	const reveal = useLatestCallback((firstBar: number, lastBar: number = firstBar) => {
-		const distance = distanceTo(rowOf(firstBar));
-		if (!list.current || distance === 0) return;
-		if (distanceTo(rowOf(lastBar)) >= 0 && distance + rowHeight(barsPerRow) <= viewHeight())
+	const reveal = useLatestCallback((firstBar: number, lastBar?: number) => {
+		const view = viewport.current;
+		const top = topOf(firstBar);
+		if (topOf(lastBar ?? firstBar) >= view.top && top + height <= view.top + view.height)
 			return;
 		// Gliding a long way would draw every row in between.
-		if (Math.abs(distance) >= 2 * viewHeight()) return jumpTo(rowOf(firstBar));
-		ownScrollAt.current = Date.now();
-		list.current.scrollToOffset({
-			offset: list.current.getAbsoluteLastScrollOffset() + distance,
-			animated: !reducedMotion,
-		});
+		scrollTo(top, !reducedMotion && Math.abs(top - view.top) < 2 * view.height);
 	});
 
 	const follow = useLatestCallback((bar: number | null) => {
 		if (silent.current) {
 			userScrolledAt.current = 0;
-			followedRow.current = null;
+			followedTop.current = null;
 		}
 		silent.current = bar === null;
-		if (bar === null || rowOf(bar) === followedRow.current) return;
+		if (bar === null || topOf(bar) === followedTop.current) return;
 		if (Date.now() - userScrolledAt.current < USER_HOLDS_MS) return;
-		followedRow.current = rowOf(bar);
+		followedTop.current = topOf(bar);
 		reveal(bar);
 	});
 
 	const hold = useLatestCallback(() => {
 		userScrolledAt.current = Date.now();
-		followedRow.current = null;
+		followedTop.current = null;
 	});
 
-	const onScroll = useLatestCallback(() => {
+	const scrolled = useLatestCallback((top: number) => {
 		if (Date.now() - ownScrollAt.current > OWN_SCROLL_MS) hold();
-		const row = Math.max(0, list.current?.getFirstVisibleIndex() ?? 0);
-		const topRow = row - Math.round(distanceTo(row) / rowHeight(barsPerRow));
-		if (place.current.barsPerRow === barsPerRow) place.current.topBar = topRow * barsPerRow;
+		if (viewport.current.barsPerRow === barsPerRow) noteViewport({ top });
 	});
 
 	const showEnd = useLatestCallback(() => {
 		hold();
-		requestAnimationFrame(() => list.current?.scrollToEnd({ animated: false }));
+		requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated: false }));
 	});
 
-	const keepPlace = useLatestCallback(() => {
-		const { topBar, barsPerRow: before } = place.current;
-		if (before === barsPerRow) return;
-		const bottomBar = topBar + Math.ceil(viewHeight() / rowHeight(before)) * before;
-		const onSelection = selected && selected.fromBar >= topBar && selected.fromBar < bottomBar;
-		place.current = { topBar: onSelection ? selected.fromBar : topBar, barsPerRow };
-		followedRow.current = null;
-		jumpTo(rowOf(place.current.topBar));
+	const keepPlace = useLatestCallback((_width: number, contentHeight: number) => {
+		const view = viewport.current;
+		if (view.barsPerRow === barsPerRow) return;
+		const barAtY = (y: number): number =>
+			Math.round(y / rowHeight(view.barsPerRow)) * view.barsPerRow;
+		const topBar = barAtY(view.top);
+		const onSelection =
+			selected &&
+			selected.fromBar >= topBar &&
+			selected.fromBar < barAtY(view.top + view.height);
+		const top = Math.min(
+			topOf(onSelection ? selected.fromBar : topBar),
+			contentHeight - view.height,
+		);
+		followedTop.current = null;
+		noteViewport({ top, barsPerRow });
+		scrollTo(top, false);
 	});
-	useEffect(() => keepPlace(), [keepPlace, barsPerRow]);
 
 	useEffect(() => {
 		if (selected) reveal(selected.fromBar, selected.toBar - 1);
 	}, [reveal, selected]);
 
-	return { reveal, follow, showEnd, listProps: { onScroll, onTouchMove: hold } };
+	return {
+		inView,
+		reveal,
+		follow,
+		showEnd,
+		scrollProps: {
+			onScroll: ({ nativeEvent }) => scrolled(nativeEvent.contentOffset.y),
+			onLayout: ({ nativeEvent }) => noteViewport({ height: nativeEvent.layout.height }),
+			onContentSizeChange: keepPlace,
+			onTouchMove: hold,
+		},
+	};
 }

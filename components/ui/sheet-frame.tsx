@@ -10,7 +10,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { useBackPress } from '@/hooks/use-back-press';
-import { MOTION, SCRIM_OPACITY } from '@/lib/theme/motion';
+import { MOTION, OFTEN_MOVED, SCRIM_OPACITY } from '@/lib/theme/motion';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { useSideMargin } from './app-size';
@@ -35,6 +35,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 	return (
 		<BottomSheetBackdrop
 			{...props}
+			style={[props.style, OFTEN_MOVED]}
 			appearsOnIndex={0}
 			disappearsOnIndex={-1}
 			opacity={SCRIM_OPACITY}
@@ -63,7 +64,7 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 	const position = useSharedValue(CLOSED);
 	const { top } = useSafeAreaInsets();
 	const marginHorizontal = useSideMargin();
-	const column = useMemo(() => ({ marginHorizontal }), [marginHorizontal]);
+	const column = useMemo(() => ({ ...OFTEN_MOVED, marginHorizontal }), [marginHorizontal]);
 
 	// A sheet reports its closing late, when the same `onClose` may belong to the next sheet.
 	const dismiss = useLatestCallback(() => open && onClose());

@@ -1,3 +1,4 @@
+import type { ViewStyle } from 'react-native';
 import { Easing, useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 export const DURATION = { short: 100, medium: 200, long: 300 } as const;
@@ -18,6 +19,9 @@ const FADE_IN: CSSAnimationProperties = {
 export function useFadeIn(): CSSAnimationProperties | null {
 	return useReducedMotion() ? null : FADE_IN;
 }
+
+/** A browser then moves the view without redrawing the page. Phones do that anyway. */
+export const OFTEN_MOVED = { willChange: 'transform, opacity' } as ViewStyle;
 
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.38;
