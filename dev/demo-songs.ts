@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { Note } from 'tonal';
-import { genreBand } from '@domain/accompaniment/pattern-library';
+import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { createSong, type SongDraft } from '@domain/song/create-song';
 import { barBeats, type Song } from '@domain/song/song';
 import { chordOn, type ChartEntry } from '@domain/theory/chord';

@@ -1,4 +1,4 @@
-import { NO_BAND } from '@domain/song/band-edits';
+import { NO_BAND } from '@domain/song/band';
 import { createSong, temporaryId } from '@domain/song/create-song';
 import { DEFAULT_TEMPO, type Song } from '@domain/song/song';
 import type { ChartEntry } from '@domain/theory/chord';

@@ -2,13 +2,13 @@
 // message that a user would see, which the probe gives as that question's error.
 import type { Result } from '@domain/result';
 import { MAX_BARS } from '@domain/song/song';
-import { readChart } from '@domain/theory/chart-reader';
 import type { ChartEntry, Chord } from '@domain/theory/chord';
-import { readChord } from '@domain/theory/chord-reader';
 import { readKey, type Key } from '@domain/theory/key';
 import type { TimeSig } from '@domain/theory/meter';
+import { chordSymbol, REST_SYMBOL } from '@domain/theory/naming/spelling';
 import { qualityOf } from '@domain/theory/quality';
-import { chordSymbol, REST_SYMBOL } from '@domain/theory/spelling';
+import { readChart } from '@domain/theory/typing/chart-reader';
+import { readChord } from '@domain/theory/typing/chord-reader';
 
 export function askedKey(field: unknown): Key {
 	return accepted(readKey(textIn(field, 'a key, such as "A dorian"')));

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { genreBand, genresFor } from '@domain/accompaniment/pattern-library';
+import { genreBand, genresFor } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
 import { createSong, type SongDraft } from '@domain/song/create-song';
 import { barBeats, keyOf, songBeats, type Song } from '@domain/song/song';

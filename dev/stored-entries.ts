@@ -2,8 +2,8 @@ import { encodeIndex } from '@application/storage/index-format';
 import { INDEX_KEY, SETTINGS_KEY, songKey } from '@application/storage/keys';
 import { encodeSettings } from '@application/storage/settings-format';
 import { encodeSong } from '@application/storage/song-format';
+import type { Settings } from '@domain/settings';
 import { summarise } from '@domain/song/library-entry';
-import type { Settings } from '@domain/song/settings';
 import type { Song } from '@domain/song/song';
 
 export type StoredEntry = [key: string, json: string];

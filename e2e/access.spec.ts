@@ -1,4 +1,4 @@
-import { songOf } from '@/test/support/song-of';
+import { songOf } from '@/test/support/songs';
 import { seriousViolations, unfitControls } from './support/access';
 import { button, launchInEditor } from './support/steps';
 import { expect, test } from './support/test';

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { songOf } from '../test/support/song-of';
+import { songOf } from '@/test/support/songs';
 import {
 	forgetNotes,
 	hearUntil,

@@ -1,7 +1,7 @@
 import { randomUUID as newId } from 'node:crypto';
 import { randomSong } from '@/dev/random-song';
 import { withTake } from '@/dev/with-take';
-import { songOf } from '../test/support/song-of';
+import { songOf } from '@/test/support/songs';
 import { buildSong } from './support/new-song';
 import { forgetNotes, hearUntil, isMelody, listenToSound, pitchClassesOf } from './support/sound';
 import {

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { songOf } from '@/test/support/song-of';
+import { songOf } from '@/test/support/songs';
 import { progressionRow } from './support/new-song';
 import { expectSilence, hearUntil, isBass, listenToSound, startedNotes } from './support/sound';
 import { blockInBar, button, expectChords, launch, sheet } from './support/steps';

@@ -1,7 +1,7 @@
 import { randomSong } from '@/dev/random-song';
-import { songOf } from '../test/support/song-of';
-import { removeAudio } from './support/faults';
+import { songOf } from '@/test/support/songs';
 import { hearRoots } from './support/bars';
+import { removeAudio } from './support/faults';
 import { songFromProgression } from './support/new-song';
 import {
 	expectSilence,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { seededRandom } from '@/dev/seeded-random';
 import { withTake } from '@/dev/with-take';
-import { songOf } from '@/test/support/song-of';
+import { songOf } from '@/test/support/songs';
 import { card, countIn, key, keyboard } from './support/record';
 import {
 	expectSilence,

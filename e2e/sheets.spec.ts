@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { songOf } from '@/test/support/song-of';
+import { songOf } from '@/test/support/songs';
 import { button, launchInEditor, openSong, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 import { drag } from './support/touch';

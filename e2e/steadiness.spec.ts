@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { songOf } from '@/test/support/song-of';
+import { songOf } from '@/test/support/songs';
 import { blockInBar, button, launchInEditor, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 import { centreOf } from './support/touch';

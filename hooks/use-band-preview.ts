@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { SONG_SOURCE } from '@application/playback';
-import { bandPreview } from '@domain/accompaniment/band-preview';
-import { setBand } from '@domain/song/band-edits';
+import { bandPreview } from '@domain/accompaniment/auditions/band-preview';
+import { setBand } from '@domain/song/band';
 import { temporaryId } from '@domain/song/create-song';
 import type { Band, Song } from '@domain/song/song';
 import { useServices } from './use-services';

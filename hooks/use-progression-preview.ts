@@ -5,7 +5,7 @@ import {
 	progressionPreview,
 	type Treatment,
 } from '@domain/accompaniment/progression-song';
-import { PROGRESSIONS } from '@domain/song/progression-library';
+import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 import type { Beats } from '@domain/units';
 import { useServices } from './use-services';
 import { useIsPlaying } from './use-transport';

@@ -1,6 +1,9 @@
 import { useDeferredValue, useMemo } from 'react';
-import { searchProgressions, type ProgressionMatch } from '@domain/song/progression-search';
-import type { Style } from '@domain/song/progression-style';
+import {
+	searchProgressions,
+	type ProgressionMatch,
+} from '@domain/song/progressions/progression-search';
+import type { Style } from '@domain/song/progressions/progression-style';
 
 interface ProgressionSearch {
 	readonly matches: readonly ProgressionMatch[];

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { Settings } from '@domain/song/settings';
+import type { Settings } from '@domain/settings';
 import { useServices } from './use-services';
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {

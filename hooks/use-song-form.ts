@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { defaultBand } from '@domain/accompaniment/pattern-library';
+import { defaultBand } from '@domain/accompaniment/patterns/pattern-library';
 import { success, type Result } from '@domain/result';
 import type { SongDraft } from '@domain/song/create-song';
 import { DEFAULT_TEMPO } from '@domain/song/song';

@@ -6,7 +6,7 @@ import { BarsPicture } from '@/components/new-song/bars-picture';
 import { StartCard } from '@/components/new-song/start-card';
 import { Screen } from '@/components/ui/screen';
 import { GUTTER } from '@/lib/theme/shapes';
-import { PROGRESSIONS } from '@domain/song/progression-library';
+import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 import type { ScreenProps } from '../navigation/routes';
 
 export function NewSongScreen({ navigation }: ScreenProps<'NewSong'>): ReactNode {

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { Grid } from '@/components/ui/grid';
 import { GUTTER } from '@/lib/theme/shapes';
-import { chordsOnRoot, chromaticNotes } from '@domain/theory/catalogue';
+import { chordsOnRoot, chromaticNotes } from '@domain/theory/catalogue/catalogue';
 import { chordOn } from '@domain/theory/chord';
 import { inScale } from '@domain/theory/key';
-import { spokenNote } from '@domain/theory/speech';
-import { noteName } from '@domain/theory/spelling';
+import { spokenNote } from '@domain/theory/naming/speech';
+import { noteName } from '@domain/theory/naming/spelling';
 import type { PitchClass } from '@domain/units';
 import { ChordList, type ChordListProps } from './chord-list';
 

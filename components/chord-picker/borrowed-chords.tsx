@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { borrowedChords, type BorrowedKind } from '@domain/theory/borrowed';
+import { borrowedChords, type BorrowedKind } from '@domain/theory/catalogue/borrowed';
 import { ChordList, type ChordListProps } from './chord-list';
 
 const KIND_TITLES: Readonly<Record<BorrowedKind, string>> = {

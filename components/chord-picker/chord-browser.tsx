@@ -6,7 +6,7 @@ import type { PickerVisit } from '@/hooks/use-chord-picker';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
-import { CATALOGUE_SIZE, type ChordGroup } from '@domain/theory/catalogue';
+import { CATALOGUE_SIZE, type ChordGroup } from '@domain/theory/catalogue/catalogue';
 import { withBass } from '@domain/theory/chord';
 import { diatonicTriads } from '@domain/theory/diatonic';
 import type { Key } from '@domain/theory/key';

@@ -9,8 +9,8 @@ import { themedStyles, useTheme } from '@/lib/theme/theme';
 import type { Chord } from '@domain/theory/chord';
 import { chordNotes } from '@domain/theory/chord-notes';
 import type { Key } from '@domain/theory/key';
+import { spokenNote, spokenQuality } from '@domain/theory/naming/speech';
 import { chordRole } from '@domain/theory/role';
-import { spokenNote, spokenQuality } from '@domain/theory/speech';
 import { keysAround, type DrawnKey } from './keyboard-layout';
 
 interface ChordKeyboardProps {

@@ -4,7 +4,7 @@ import { PanelSheet } from '@/components/ui/panel-sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { usePickerVisit, type PickerVisit } from '@/hooks/use-chord-picker';
 import { keyOf } from '@domain/song/song';
-import type { ChordGroup } from '@domain/theory/catalogue';
+import type { ChordGroup } from '@domain/theory/catalogue/catalogue';
 import { ChordBrowser } from './chord-browser';
 import { ChordTyping } from './chord-typing';
 import { PickerHeader } from './picker-header';

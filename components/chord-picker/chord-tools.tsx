@@ -13,8 +13,8 @@ import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
 import { keyOf } from '@domain/song/song';
 import { diatonicTriads } from '@domain/theory/diatonic';
-import { spokenNote } from '@domain/theory/speech';
-import { bassName, chordSymbol } from '@domain/theory/spelling';
+import { spokenNote } from '@domain/theory/naming/speech';
+import { bassName, chordSymbol } from '@domain/theory/naming/spelling';
 import { OutsideLegend } from './outside-legend';
 import { BassChips, OctaveChips, TensionChips } from './tool-chips';
 

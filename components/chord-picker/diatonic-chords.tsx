@@ -5,7 +5,7 @@ import { keyOf, type Song, type Span } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
 import { diatonicSevenths, diatonicTriads } from '@domain/theory/diatonic';
 import { keyName } from '@domain/theory/key';
-import { chordSymbol } from '@domain/theory/spelling';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { ChordList, type ChordListProps, type Section } from './chord-list';
 
 interface DiatonicChordsProps extends ChordListProps {

@@ -11,13 +11,13 @@ import { Text } from '@/components/ui/text';
 import type { PickerVisit } from '@/hooks/use-chord-picker';
 import { GUTTER, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
-import { capitalised } from '@domain/plural';
 import { barAt, keyOf } from '@domain/song/song';
-import { chordNumeral, numeralText } from '@domain/theory/numeral';
+import { chordNumeral, numeralText } from '@domain/theory/naming/numeral';
+import { roleWords, spokenChord } from '@domain/theory/naming/speech';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { qualityOf } from '@domain/theory/quality';
 import { chordRole } from '@domain/theory/role';
-import { roleWords, spokenChord } from '@domain/theory/speech';
-import { chordSymbol } from '@domain/theory/spelling';
+import { capitalised } from '@domain/wording';
 
 interface PickerHeaderProps {
 	readonly visit: PickerVisit;

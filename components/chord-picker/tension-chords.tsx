@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { ChordTile } from '@/components/chord/chord-tile';
 import { Grid } from '@/components/ui/grid';
 import { GUTTER } from '@/lib/theme/shapes';
+import { tensionChords, type TensionFamily } from '@domain/theory/catalogue/tensions';
 import { diatonicTriads } from '@domain/theory/diatonic';
 import { scaleDegree } from '@domain/theory/key';
 import { qualityOf } from '@domain/theory/quality';
-import { tensionChords, type TensionFamily } from '@domain/theory/tensions';
 import type { PitchClass } from '@domain/units';
 import { ChordList, type ChordListProps } from './chord-list';
 

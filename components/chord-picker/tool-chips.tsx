@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { VOICING_OCTAVES } from '@domain/song/song';
+import { tensionChips } from '@domain/theory/catalogue/tension-chips';
 import { sameChord, type Chord } from '@domain/theory/chord';
 import { bassChoices } from '@domain/theory/chord-notes';
 import { thirdOf } from '@domain/theory/diatonic';
 import type { Key } from '@domain/theory/key';
-import { spokenNote, spokenQuality } from '@domain/theory/speech';
-import { tensionChips } from '@domain/theory/tension-chips';
+import { spokenNote, spokenQuality } from '@domain/theory/naming/speech';
 
 interface ChordChipsProps {
 	readonly chord: Chord;

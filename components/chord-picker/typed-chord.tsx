@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useServices } from '@/hooks/use-services';
-import { completions } from '@domain/theory/catalogue';
+import { completions } from '@domain/theory/catalogue/catalogue';
 import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { qualityOf } from '@domain/theory/quality';
-import { chordSymbol } from '@domain/theory/spelling';
 import { ChordList } from './chord-list';
 import { WriteButton } from './write-button';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { FONTS } from '@/lib/theme/typography';
-import type { Numeral } from '@domain/theory/numeral';
+import type { Numeral } from '@domain/theory/naming/numeral';
 import { scaled } from './chord-symbol';
 import { fittingSize } from './fit-text';
 

@@ -7,8 +7,8 @@ import { RADIUS } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
+import { roleWords, spokenChord } from '@domain/theory/naming/speech';
 import { chordRole } from '@domain/theory/role';
-import { roleWords, spokenChord } from '@domain/theory/speech';
 import { ChordLabel } from './chord-label';
 
 interface ChordTileProps extends Pick<ViewProps, 'style'> {

@@ -3,7 +3,7 @@ import { Chip } from '@/components/ui/chip';
 import { Grid } from '@/components/ui/grid';
 import { range } from '@domain/numbers';
 import { tonicName, type Key } from '@domain/theory/key';
-import { spokenNote } from '@domain/theory/speech';
+import { spokenNote } from '@domain/theory/naming/speech';
 import type { PitchClass } from '@domain/units';
 
 interface KeyChooserProps {

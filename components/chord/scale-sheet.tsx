@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ChoiceSheet } from '@/components/ui/choice-sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
-import { capitalised } from '@domain/plural';
 import { SCALE_TYPES, scaleMood, type ScaleType } from '@domain/theory/key';
+import { capitalised } from '@domain/wording';
 
 interface ScaleSheetProps extends OverlayProps {
 	readonly subtitle?: string;

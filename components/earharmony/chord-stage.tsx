@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/use-services';
 import { trialSpan, type Trial } from '@domain/harmony/trial';
 import { neighbours } from '@domain/song/blocks';
 import { keyOf } from '@domain/song/song';
-import { chordSymbol } from '@domain/theory/spelling';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { StageCards } from './stage-cards';
 
 /** The tried chord between its neighbours, or the song's own while that is what plays. */

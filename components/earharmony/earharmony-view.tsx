@@ -17,7 +17,7 @@ import { chordBeside, type Trial } from '@domain/harmony/trial';
 import { describeBars } from '@domain/song/bar-range';
 import { loopBars } from '@domain/song/loop';
 import { barAt, keyOf } from '@domain/song/song';
-import { chordSymbol } from '@domain/theory/spelling';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { Stage } from './stage';
 import { SubstituteList } from './substitute-list';
 import { TrialFooter } from './trial-footer';

@@ -15,8 +15,8 @@ import type { Neighbours } from '@domain/song/blocks';
 import type { ChordEvent } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
+import { roleWords, spokenChord } from '@domain/theory/naming/speech';
 import { chordRole } from '@domain/theory/role';
-import { roleWords, spokenChord } from '@domain/theory/speech';
 
 interface StageCardsProps extends Neighbours {
 	readonly songKey: Key;

@@ -11,10 +11,10 @@ import { RADIUS } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import type { Substitute } from '@domain/harmony/substitutes';
 import type { Key } from '@domain/theory/key';
-import { chordNumeral } from '@domain/theory/numeral';
+import { chordNumeral } from '@domain/theory/naming/numeral';
+import { spokenChord } from '@domain/theory/naming/speech';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { chordRole } from '@domain/theory/role';
-import { spokenChord } from '@domain/theory/speech';
-import { chordSymbol } from '@domain/theory/spelling';
 
 interface SubstituteCardProps {
 	readonly substitute: Substitute;

@@ -9,8 +9,8 @@ import { placeOf } from '@domain/harmony/place';
 import { FEELS, type Feel } from '@domain/harmony/rules/rule';
 import { substitutes, substitutesByFeel } from '@domain/harmony/substitutes';
 import type { Trial } from '@domain/harmony/trial';
-import { capitalised } from '@domain/plural';
 import { chordId } from '@domain/theory/chord';
+import { capitalised } from '@domain/wording';
 import { SubstituteCard } from './substitute-card';
 
 const GAP = 8;

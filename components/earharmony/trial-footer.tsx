@@ -11,7 +11,7 @@ import { useServices } from '@/hooks/use-services';
 import { TOUCH_TARGET } from '@/lib/theme/shapes';
 import { hasChange, secondHalfOf, type Trial } from '@domain/harmony/trial';
 import { keyOf } from '@domain/song/song';
-import { chordSymbol } from '@domain/theory/spelling';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 
 const SECOND_HALF = 'Second half only';
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-services';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
-import { counted } from '@domain/plural';
+import { counted } from '@domain/wording';
 import { VersionStrip, type VersionStripProps } from './version-strip';
 
 interface VersionCardProps extends VersionStripProps {

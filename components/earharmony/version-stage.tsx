@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/use-services';
 import { nearestChord, trialSpan, type Trial } from '@domain/harmony/trial';
 import { neighbours } from '@domain/song/blocks';
 import { barAt, keyOf, type ChordEvent } from '@domain/song/song';
-import { chordSymbol } from '@domain/theory/spelling';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { StageCards } from './stage-cards';
 
 /** Follows a version from chord to chord as it plays. */

@@ -11,9 +11,9 @@ import type { SongVersion } from '@domain/harmony/versions/versions';
 import { barAt, keyOf, type ChordEvent, type Song } from '@domain/song/song';
 import { indexFrom } from '@domain/song/spans';
 import type { Chord } from '@domain/theory/chord';
+import { spokenChord } from '@domain/theory/naming/speech';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { chordRole } from '@domain/theory/role';
-import { spokenChord } from '@domain/theory/speech';
-import { chordSymbol } from '@domain/theory/spelling';
 
 export interface VersionStripProps {
 	readonly song: Song;

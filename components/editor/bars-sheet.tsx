@@ -11,13 +11,13 @@ import { Text } from '@/components/ui/text';
 import { useSelectedBlock } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
-import { counted } from '@domain/plural';
 import type { Result } from '@domain/result';
-import { deleteBars, insertBars, repeatBars } from '@domain/song/bar-edits';
 import { barsOfSpan, describeBars } from '@domain/song/bar-range';
 import { outlineChords } from '@domain/song/describe-song';
+import { deleteBars, insertBars, repeatBars } from '@domain/song/edits/bar-edits';
 import { loopBars } from '@domain/song/loop';
 import type { BarRange, NewId, Song } from '@domain/song/song';
+import { counted } from '@domain/wording';
 import type { SongProps, SongSheetProps } from './destinations';
 
 interface BarsFormProps extends SongProps {

@@ -8,10 +8,10 @@ import { MenuSheet, type MenuItem } from '@/components/ui/menu-sheet';
 import { useSelectedBlock } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { barsOfSpan, describeBars } from '@domain/song/bar-range';
-import { deleteChord, halves, splitChord } from '@domain/song/chord-edits';
 import { describeLength } from '@domain/song/chord-lengths';
+import { deleteChord, halves, splitChord } from '@domain/song/edits/chord-edits';
 import { keyOf, type ChordEvent } from '@domain/song/song';
-import { chordSymbol } from '@domain/theory/spelling';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import type { OpenProps, SongSheetProps } from './destinations';
 
 export function BlockMenu({ song, onOpen, ...sheet }: SongSheetProps & OpenProps): ReactNode {

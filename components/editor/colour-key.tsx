@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
-import { capitalised } from '@domain/plural';
+import { roleWords } from '@domain/theory/naming/speech';
 import { ROLES } from '@domain/theory/role';
-import { roleWords } from '@domain/theory/speech';
+import { capitalised } from '@domain/wording';
 
 /** What the four chord colours mean. A screen reader hears the same words on each chord. */
 export const ColourKey = memo(function ColourKey(): ReactNode {

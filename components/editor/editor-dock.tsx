@@ -14,8 +14,8 @@ import { Text } from '@/components/ui/text';
 import { usePlayheadBar } from '@/hooks/use-playback';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
-import { describeBand, type BandDescription } from '@domain/accompaniment/pattern-library';
-import { bandAt } from '@domain/song/band-edits';
+import { describeBand, type BandDescription } from '@domain/accompaniment/patterns/pattern-library';
+import { bandAt } from '@domain/song/band';
 import type { Destination, OpenProps, SongProps } from './destinations';
 
 interface DockButtonProps extends OpenProps {

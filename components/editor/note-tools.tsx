@@ -12,9 +12,9 @@ import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-settings';
 import { GUTTER } from '@/lib/theme/shapes';
 import { stepNote, type NoteStep } from '@domain/accompaniment/note-steps';
-import { deleteNote } from '@domain/song/melody-edits';
+import { deleteNote } from '@domain/song/edits/melody-edits';
 import { keyOf, type MelodyNote } from '@domain/song/song';
-import { pitchName } from '@domain/theory/pitch-name';
+import { pitchName } from '@domain/theory/naming/pitch-name';
 import type { SongProps } from './destinations';
 
 const STEPS = [

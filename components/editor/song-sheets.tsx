@@ -8,7 +8,7 @@ import { MenuSheet } from '@/components/ui/menu-sheet';
 import { RenameDialog } from '@/components/ui/rename-dialog';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/hooks/use-services';
-import { setScale, transposeSong } from '@domain/song/key-edits';
+import { setScale, transposeSong } from '@domain/song/edits/key-edits';
 import { keyOf } from '@domain/song/song';
 import { renameSong } from '@domain/song/title';
 import { diatonicTriads } from '@domain/theory/diatonic';

@@ -9,8 +9,8 @@ import { ChipRow } from '@/components/ui/chip-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { useSelectedBlock, useSelectedNote } from '@/hooks/use-editor';
 import { keyOf } from '@domain/song/song';
-import { spokenChord } from '@domain/theory/speech';
-import { chordSymbol } from '@domain/theory/spelling';
+import { spokenChord } from '@domain/theory/naming/speech';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import type { OpenProps, SongProps } from './destinations';
 import { NoteTools } from './note-tools';
 

@@ -5,10 +5,10 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
-import { progressionKey, progressionOutline } from '@domain/song/progression';
-import { PROGRESSIONS } from '@domain/song/progression-library';
+import { progressionKey, progressionOutline } from '@domain/song/progressions/progression';
+import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { chordRole } from '@domain/theory/role';
-import { chordSymbol } from '@domain/theory/spelling';
 
 /** The best-known progression as the timeline shows it, with its later bars still to fill. */
 export function BarsPicture({ filled }: { readonly filled: number }): ReactNode {

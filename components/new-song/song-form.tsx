@@ -13,10 +13,10 @@ import { TempoControl } from '@/components/ui/tempo-control';
 import { TextField } from '@/components/ui/text-field';
 import type { SongFormState } from '@/hooks/use-song-form';
 import { GUTTER } from '@/lib/theme/shapes';
-import { capitalised } from '@domain/plural';
 import { keyOf } from '@domain/song/song';
 import { scaleMood } from '@domain/theory/key';
 import { TIME_SIGS, type TimeSig } from '@domain/theory/meter';
+import { capitalised } from '@domain/wording';
 
 interface SongFormProps {
 	readonly form: SongFormState;

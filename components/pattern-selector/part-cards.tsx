@@ -6,7 +6,7 @@ import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
-import { genreOf, patternById } from '@domain/accompaniment/pattern-library';
+import { genreOf, patternById } from '@domain/accompaniment/patterns/pattern-library';
 import { PARTS, type Band, type Part } from '@domain/song/song';
 
 interface PartCardsProps {

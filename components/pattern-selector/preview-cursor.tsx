@@ -4,7 +4,7 @@ import { BAND_PREVIEW_SOURCE } from '@/hooks/use-band-preview';
 import { usePlayPosition } from '@/hooks/use-transport';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
-import { previewBeats } from '@domain/accompaniment/band-preview';
+import { previewBeats } from '@domain/accompaniment/auditions/band-preview';
 import { METERS, type TimeSig } from '@domain/theory/meter';
 import { PICTURE_WIDTH } from './rhythm-picture';
 

@@ -1,8 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/lib/theme/theme';
-import type { Pattern } from '@domain/accompaniment/pattern';
-import { RHYTHM_LANES, rhythmMarks, type RhythmMark } from '@domain/accompaniment/rhythm-marks';
+import type { Pattern } from '@domain/accompaniment/patterns/pattern';
+import {
+	RHYTHM_LANES,
+	rhythmMarks,
+	type RhythmMark,
+} from '@domain/accompaniment/patterns/rhythm-marks';
 
 export const PICTURE_WIDTH = 128;
 const LANE_HEIGHT = 9;

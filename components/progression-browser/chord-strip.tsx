@@ -11,7 +11,7 @@ import {
 	outlineIndexAt,
 	progressionKey,
 	progressionOutline,
-} from '@domain/song/progression';
+} from '@domain/song/progressions/progression';
 import type { Beats } from '@domain/units';
 
 interface ChordStripProps {

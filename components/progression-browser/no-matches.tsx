@@ -2,8 +2,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { counted } from '@domain/plural';
-import type { Style } from '@domain/song/progression-style';
+import type { Style } from '@domain/song/progressions/progression-style';
+import { counted } from '@domain/wording';
 
 interface NoMatchesProps {
 	readonly chosenStyle: Style | null;

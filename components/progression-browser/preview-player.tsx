@@ -9,7 +9,7 @@ import { useFadeIn } from '@/lib/theme/motion';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import type { Treatment } from '@domain/accompaniment/progression-song';
-import { progressionKey } from '@domain/song/progression';
+import { progressionKey } from '@domain/song/progressions/progression';
 import { keyName } from '@domain/theory/key';
 import type { Beats } from '@domain/units';
 import { ChordStrip } from './chord-strip';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { PROGRESSION_SOURCE } from '@/hooks/use-progression-preview';
 import { usePlayPosition } from '@/hooks/use-transport';
 import { themedStyles } from '@/lib/theme/theme';
-import { progressionBeats, type Progression } from '@domain/song/progression';
+import { progressionBeats, type Progression } from '@domain/song/progressions/progression';
 
 const STEPS = 200;
 

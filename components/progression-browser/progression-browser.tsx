@@ -14,8 +14,8 @@ import {
 	type Treatment,
 } from '@domain/accompaniment/progression-song';
 import type { SongDraft } from '@domain/song/create-song';
-import type { Progression } from '@domain/song/progression';
-import type { Style } from '@domain/song/progression-style';
+import type { Progression } from '@domain/song/progressions/progression';
+import type { Style } from '@domain/song/progressions/progression-style';
 import { NoMatches } from './no-matches';
 import { PreviewPlayer } from './preview-player';
 import { ProgressionList } from './progression-list';

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import type { Progression } from '@domain/song/progression';
-import type { ProgressionMatch } from '@domain/song/progression-search';
+import type { Progression } from '@domain/song/progressions/progression';
+import type { ProgressionMatch } from '@domain/song/progressions/progression-search';
 import { ProgressionRow, type RowActions } from './progression-row';
 
 interface ProgressionListProps extends RowActions {

@@ -4,13 +4,17 @@ import { memo, type ReactNode } from 'react';
 import { ChordArtwork } from '@/components/chord/chord-artwork';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
-import { progressionKey, progressionOutline, type Progression } from '@domain/song/progression';
-import type { ProgressionMatch } from '@domain/song/progression-search';
+import {
+	progressionKey,
+	progressionOutline,
+	type Progression,
+} from '@domain/song/progressions/progression';
+import type { ProgressionMatch } from '@domain/song/progressions/progression-search';
 import {
 	describeHeardIn,
 	progressionFacts,
 	progressionNumerals,
-} from '@domain/song/progression-text';
+} from '@domain/song/progressions/progression-text';
 
 export interface RowActions {
 	readonly onChoose: (progression: Progression) => void;

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
-import { STYLES, type Style } from '@domain/song/progression-style';
+import { STYLES, type Style } from '@domain/song/progressions/progression-style';
 
 interface StyleChipsProps {
 	/** Null is every style. */

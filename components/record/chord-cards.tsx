@@ -12,9 +12,9 @@ import { comingBlock } from '@domain/song/playhead';
 import { keyOf } from '@domain/song/song';
 import type { Key } from '@domain/theory/key';
 import { METERS } from '@domain/theory/meter';
+import { spokenChord } from '@domain/theory/naming/speech';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { chordRole } from '@domain/theory/role';
-import { spokenChord } from '@domain/theory/speech';
-import { chordSymbol } from '@domain/theory/spelling';
 
 interface Face {
 	readonly symbol: string;

@@ -7,8 +7,8 @@ import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
 import { useRecorderState } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
-import { HIGHEST_MELODY_PITCH, LOWEST_MELODY_PITCH } from '@domain/song/melody-edits';
-import { QUANTIZE_GRIDS } from '@domain/song/settings';
+import { QUANTIZE_GRIDS } from '@domain/settings';
+import { HIGHEST_MELODY_PITCH, LOWEST_MELODY_PITCH } from '@domain/song/edits/melody-edits';
 import type { Pitch } from '@domain/units';
 import { octaveOf, OCTAVES } from './keyboard-layout';
 

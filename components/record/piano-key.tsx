@@ -7,9 +7,9 @@ import { useIsKeyHeld } from '@/hooks/use-live-keys';
 import { useServices } from '@/hooks/use-services';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
+import { spokenNote } from '@domain/theory/naming/speech';
 import type { Fit, FittedNote } from '@domain/theory/note-fit';
 import type { Role } from '@domain/theory/role';
-import { spokenNote } from '@domain/theory/speech';
 import type { Pitch } from '@domain/units';
 import { BLACK_KEY_LENGTH, octaveOf, type KeyShape } from './keyboard-layout';
 

@@ -16,9 +16,9 @@ import { TOUCH_TARGET } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import { clamp, range } from '@domain/numbers';
 import { playedBars } from '@domain/song/playhead';
+import { PHRASE_BARS } from '@domain/song/recording/take';
 import { barAt, barBeats, endOf, spanOfBars, type Span } from '@domain/song/song';
 import { notesIn, spanBetween } from '@domain/song/spans';
-import { PHRASE_BARS } from '@domain/song/take';
 import type { Beats } from '@domain/units';
 
 interface PhraseProps extends Span {

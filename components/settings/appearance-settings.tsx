@@ -7,8 +7,8 @@ import { Group } from '@/components/ui/group';
 import { colorsOf } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
-import { capitalised } from '@domain/plural';
-import { ACCENTS, type Accent, type ThemeChoice } from '@domain/song/settings';
+import { ACCENTS, type Accent, type ThemeChoice } from '@domain/settings';
+import { capitalised } from '@domain/wording';
 import { ChoiceRow } from './choice-row';
 
 function Swatch({ accent }: { readonly accent: Accent }): ReactNode {

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ChoiceSheet, type Choice } from '@/components/ui/choice-sheet';
 import { GroupRow } from '@/components/ui/group';
 import { useSettingState } from '@/hooks/use-settings';
-import type { Settings } from '@domain/song/settings';
+import type { Settings } from '@domain/settings';
 
 interface ChoiceRowProps<Name extends keyof Settings> {
 	readonly setting: Name;

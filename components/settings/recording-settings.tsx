@@ -8,7 +8,7 @@ import { Group, GroupRow } from '@/components/ui/group';
 import { Sheet } from '@/components/ui/sheet';
 import { ValueSlider } from '@/components/ui/value-slider';
 import { useSettingState } from '@/hooks/use-settings';
-import { MAX_RECORDING_DELAY_MS, type Quantize } from '@domain/song/settings';
+import { MAX_RECORDING_DELAY_MS, type Quantize } from '@domain/settings';
 import { ChoiceRow } from './choice-row';
 
 const GRIDS: readonly Choice<Quantize>[] = [

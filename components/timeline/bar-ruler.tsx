@@ -5,9 +5,9 @@ import { Icon } from '@/components/ui/icon';
 import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
 import { themedStyles } from '@/lib/theme/theme';
-import type { BandSection } from '@domain/accompaniment/band-sections';
-import { describeBand } from '@domain/accompaniment/pattern-library';
+import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
+import type { BandSection } from '@domain/song/band-sections';
 import type { BarRange } from '@domain/song/song';
 import { BAR_NUMBER_HEIGHT, RULER_HEIGHT } from './row-layout';
 

@@ -9,9 +9,9 @@ import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
 import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
+import { roleWords, spokenChord } from '@domain/theory/naming/speech';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { chordRole } from '@domain/theory/role';
-import { roleWords, spokenChord } from '@domain/theory/speech';
-import { chordSymbol } from '@domain/theory/spelling';
 import type { Beats } from '@domain/units';
 import { SymbolTag } from './symbol-tag';
 

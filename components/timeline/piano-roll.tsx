@@ -4,10 +4,10 @@ import type { Lane } from '@/components/chord/lane-geometry';
 import { MelodyLane } from '@/components/chord/melody-lane';
 import { assistedPress } from '@/components/ui/assisted-press';
 import { Text } from '@/components/ui/text';
-import { counted } from '@domain/plural';
 import { describeBars } from '@domain/song/bar-range';
 import type { BarRange, MelodyNote } from '@domain/song/song';
 import type { Beats } from '@domain/units';
+import { counted } from '@domain/wording';
 
 interface PianoRollProps {
 	readonly row: BarRange;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { pitchRangeOf, type PitchRange } from '@/components/chord/lane-geometry';
 import { useContentWidth } from '@/components/ui/app-size';
 import { useSteady } from '@/hooks/use-steady';
-import { bandSections, type BandSection } from '@domain/accompaniment/band-sections';
+import { bandSections, type BandSection } from '@domain/song/band-sections';
 import { loopBars } from '@domain/song/loop';
 import { keyOf, type BarRange, type Song } from '@domain/song/song';
 import type { Key } from '@domain/theory/key';

@@ -1,5 +1,5 @@
 import { success, type Result } from '@domain/result';
-import { catalogue } from '@domain/theory/catalogue';
+import { catalogue } from '@domain/theory/catalogue/catalogue';
 import { askedKey, chordAnswer } from '../probe-format';
 
 export function answer(question: { key?: unknown }): Result<object> {

@@ -1,11 +1,11 @@
 import { z } from 'zod/v3';
-import { defaultBand, PATTERNS } from '@domain/accompaniment/pattern-library';
+import { defaultBand, PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { DEFAULT_TRACKS } from '@domain/midi/export-tracks';
 import { midiFileName } from '@domain/midi/file-name';
 import { songToMidi } from '@domain/midi/song-to-midi';
 import { failure, success, type Result } from '@domain/result';
-import { growTo } from '@domain/song/bar-edits';
 import { createSong, temporaryId } from '@domain/song/create-song';
+import { growTo } from '@domain/song/edits/bar-edits';
 import { DEFAULT_TEMPO, endOf, MAX_TEMPO, MIN_TEMPO, PARTS, type Band } from '@domain/song/song';
 import { readTitle, untitledName } from '@domain/song/title';
 import { TIME_SIGS, type TimeSig } from '@domain/theory/meter';

@@ -1,4 +1,4 @@
-import { PATTERNS } from '@domain/accompaniment/pattern-library';
+import { PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { success, type Result } from '@domain/result';
 
 export function answer(): Result<object> {

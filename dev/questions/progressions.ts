@@ -1,6 +1,6 @@
 import { success, type Result } from '@domain/result';
-import { progressionChart, progressionKey } from '@domain/song/progression';
-import { PROGRESSIONS } from '@domain/song/progression-library';
+import { progressionChart, progressionKey } from '@domain/song/progressions/progression';
+import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 import { chartAnswer } from '../probe-format';
 
 export function answer(): Result<object> {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { ScaleType } from '@domain/theory/key';
 import type { TimeSig } from '@domain/theory/meter';
-import { spokenNote } from '@domain/theory/speech';
+import { spokenNote } from '@domain/theory/naming/speech';
 import { blocks, button, sheet, tap } from './steps';
 
 interface OwnSong {

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { storedEntries } from '@/dev/stored-entries';
-import type { Settings } from '@domain/song/settings';
+import type { Settings } from '@domain/settings';
 import type { Song } from '@domain/song/song';
 
 export const button = (within: Page | Locator, name: string | RegExp) =>

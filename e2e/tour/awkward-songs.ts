@@ -1,5 +1,5 @@
 import { randomSong } from '@/dev/random-song';
-import { songOf } from '@/test/support/song-of';
+import { songOf } from '@/test/support/songs';
 import { blockInBar, launch, openSong, tap } from '../support/steps';
 import { closeSheet, showTab, visitSheet, type Leg } from './leg';
 

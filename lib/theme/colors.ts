@@ -1,5 +1,5 @@
 import { argbFromHex, Hct, hexFromArgb, TonalPalette } from '@material/material-color-utilities';
-import type { Accent } from '@domain/song/settings';
+import type { Accent } from '@domain/settings';
 import type { Role } from '@domain/theory/role';
 
 const ACCENT_SEEDS: Readonly<Record<Accent, string>> = {

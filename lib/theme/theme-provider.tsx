@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
-import type { Settings } from '@domain/song/settings';
+import type { Settings } from '@domain/settings';
 import { createTheme, ThemeContext } from './theme';
 
 interface ThemeProviderProps {

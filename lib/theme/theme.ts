@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { DEFAULT_SETTINGS, type Accent } from '@domain/song/settings';
+import { DEFAULT_SETTINGS, type Accent } from '@domain/settings';
 import type { Role } from '@domain/theory/role';
 import { colorsOf, roleColorsOf, type Colors, type RoleColors } from './colors';
 

@@ -1,8 +1,8 @@
-import { plainTriad } from '@domain/harmony/chord-shape';
 import { followers } from '@domain/harmony/next-chords';
 import type { Model } from '@domain/harmony/ranking/model';
 import { substitutes } from '@domain/harmony/substitutes';
 import { sameChord, withBass, type Chord } from '@domain/theory/chord';
+import { plainTriad } from '@domain/theory/chord-shape';
 import { foldsOf, learn, openingSteps } from './learn';
 import type { Lesson } from './lessons';
 

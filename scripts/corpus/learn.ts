@@ -1,4 +1,3 @@
-import { plainTriad } from '@domain/harmony/chord-shape';
 import { changesOf, triadsAfter } from '@domain/harmony/next-chords';
 import { proposalsFor } from '@domain/harmony/proposals';
 import type { Counts, Model } from '@domain/harmony/ranking/model';
@@ -6,6 +5,7 @@ import { nextClues } from '@domain/harmony/ranking/next-clues';
 import { substituteClues } from '@domain/harmony/ranking/substitute-clues';
 import { range } from '@domain/numbers';
 import { sameChord, soundsSame, type Chord } from '@domain/theory/chord';
+import { plainTriad } from '@domain/theory/chord-shape';
 import { countFacts } from './count-facts';
 import { fitWeights, type Choice } from './fit-weights';
 import type { Lesson } from './lessons';

@@ -1,5 +1,5 @@
-import { TICKS_PER_BEAT } from '@domain/accompaniment/packed-pattern';
-import type { Pattern } from '@domain/accompaniment/pattern';
+import { TICKS_PER_BEAT } from '@domain/accompaniment/patterns/packed-pattern';
+import type { Pattern } from '@domain/accompaniment/patterns/pattern';
 import { METERS } from '@domain/theory/meter';
 
 export const REST = '.';

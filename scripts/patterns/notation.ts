@@ -1,4 +1,4 @@
-import type { StepSound } from '@domain/accompaniment/packed-pattern';
+import type { StepSound } from '@domain/accompaniment/patterns/packed-pattern';
 
 export type PitchedSound = Exclude<StepSound, { kind: 'drum' }>;
 

@@ -1,5 +1,5 @@
-import type { PackedPattern } from '@domain/accompaniment/packed-pattern';
-import type { Genre } from '@domain/accompaniment/pattern-library';
+import type { PackedPattern } from '@domain/accompaniment/patterns/packed-pattern';
+import type { Genre } from '@domain/accompaniment/patterns/pattern-library';
 import { readPattern } from './read-pattern';
 
 const HEADING = /^\[(?<id>[a-z-]+)\] (?<name>.+), (?<tempo>\d+) BPM$/;

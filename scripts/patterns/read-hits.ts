@@ -1,5 +1,5 @@
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
-import { TICKS_PER_BEAT, type StepSound } from '@domain/accompaniment/packed-pattern';
+import { TICKS_PER_BEAT, type StepSound } from '@domain/accompaniment/patterns/packed-pattern';
 import type { Part } from '@domain/song/song';
 import { marksOf, REST, type Feel, type Mark, type Row } from './grid-row';
 import {

@@ -1,5 +1,5 @@
 import { INSTRUMENTS, type InstrumentId } from '@domain/accompaniment/instrument';
-import type { PackedPattern } from '@domain/accompaniment/packed-pattern';
+import type { PackedPattern } from '@domain/accompaniment/patterns/packed-pattern';
 import { clamp } from '@domain/numbers';
 import { PARTS } from '@domain/song/song';
 import { METERS, TIME_SIGS } from '@domain/theory/meter';

@@ -1,5 +1,5 @@
 // The corpus misprints some titles and artists, and swaps a few. Users see them put right.
-import type { Recording } from '@domain/song/progression';
+import type { Recording } from '@domain/song/progressions/progression';
 
 const ARTISTS_GIVEN_AS_TITLES = [
 	'Chicago: 25 or 6 to 4',

@@ -2,7 +2,7 @@
 // builds without the corpus.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Progression } from '@domain/song/progression';
+import type { Progression } from '@domain/song/progressions/progression';
 import type { CorpusSong } from '../corpus/read-corpus';
 import { creditOf } from './credits';
 import { timesPlayed } from './times-played';

@@ -1,13 +1,13 @@
 // Reads one entry of the library's text files. docs/progressions.md describes the form.
 import { modulo } from '@domain/numbers';
-import type { Progression, ProgressionDegree } from '@domain/song/progression';
-import type { Style } from '@domain/song/progression-style';
-import { readChart } from '@domain/theory/chart-reader';
+import type { Progression, ProgressionDegree } from '@domain/song/progressions/progression';
+import type { Style } from '@domain/song/progressions/progression-style';
 import { chordOn, type ChartEntry } from '@domain/theory/chord';
 import { readKey, type Key } from '@domain/theory/key';
 import { TIME_SIGS } from '@domain/theory/meter';
-import { chordNumeral } from '@domain/theory/numeral';
+import { chordNumeral } from '@domain/theory/naming/numeral';
 import { TONE } from '@domain/theory/quality';
+import { readChart } from '@domain/theory/typing/chart-reader';
 import { z } from 'zod/v3';
 
 export interface Entry {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Progression } from '@domain/song/progression';
-import { STYLES, type Style } from '@domain/song/progression-style';
+import type { Progression } from '@domain/song/progressions/progression';
+import { STYLES, type Style } from '@domain/song/progressions/progression-style';
 import { readEntry, type Entry } from './read-entry';
 
 const AFTER_EVERY_RANK = 1000;

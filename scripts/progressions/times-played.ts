@@ -4,7 +4,7 @@ import {
 	progressionBars,
 	progressionOutline,
 	type Progression,
-} from '@domain/song/progression';
+} from '@domain/song/progressions/progression';
 import { barBeats } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
 import { qualityOf, TONE } from '@domain/theory/quality';

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { success, type Result } from '@domain/result';
-import { growTo } from '@domain/song/bar-edits';
 import { blockAt, type Block } from '@domain/song/blocks';
-import { setChord, writeChart } from '@domain/song/chord-edits';
 import { temporaryId } from '@domain/song/create-song';
+import { growTo } from '@domain/song/edits/bar-edits';
+import { setChord, writeChart } from '@domain/song/edits/chord-edits';
 import {
 	barAt,
 	barBeats,

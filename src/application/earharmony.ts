@@ -1,6 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { chordAudition, heldChords, type Audition } from '@domain/accompaniment/audition';
-import { contextAudition, type ContextAudition } from '@domain/harmony/context-audition';
+import { chordAudition, heldChords, type Audition } from '@domain/accompaniment/auditions/audition';
+import {
+	contextAudition,
+	type ContextAudition,
+} from '@domain/accompaniment/auditions/context-audition';
 import {
 	chordBeside,
 	hasChange,
@@ -10,10 +13,10 @@ import {
 	type Scope,
 	type Trial,
 } from '@domain/harmony/trial';
-import { counted } from '@domain/plural';
 import { temporaryId } from '@domain/song/create-song';
 import { barAt, barBeats, endOf, type ChordEvent } from '@domain/song/song';
 import type { Beats } from '@domain/units';
+import { counted } from '@domain/wording';
 import type { Editor } from './editor';
 import type { Notices } from './notices';
 import type { Playback } from './playback';

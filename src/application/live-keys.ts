@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MELODY_INSTRUMENT } from '@domain/accompaniment/instrument';
-import { MELODY_VELOCITY } from '@domain/song/melody-edits';
+import { MELODY_VELOCITY } from '@domain/song/edits/melody-edits';
 import type { Pitch, Seconds } from '@domain/units';
 import type { AudioEngine } from './ports/audio-engine';
 import type { Device } from './ports/device';

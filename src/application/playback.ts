@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { chordAudition } from '@domain/accompaniment/audition';
+import { chordAudition } from '@domain/accompaniment/auditions/audition';
 import { loopKeepsFrom, startingBeat } from '@domain/song/playhead';
 import { barBeats, songBeats, type Song, type Span } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';

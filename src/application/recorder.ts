@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { counted } from '@domain/plural';
+import type { Quantize } from '@domain/settings';
 import { temporaryId } from '@domain/song/create-song';
-import { clearMelody, deleteLastTake } from '@domain/song/melody-edits';
+import { clearMelody, deleteLastTake } from '@domain/song/edits/melody-edits';
 import { countedInBeat } from '@domain/song/playhead';
-import type { Quantize } from '@domain/song/settings';
+import { addTake, jamBacking, takeBacking } from '@domain/song/recording/take';
 import { barBeats, MAX_BARS, type Song } from '@domain/song/song';
-import { addTake, jamBacking, takeBacking } from '@domain/song/take';
 import type { Beats } from '@domain/units';
+import { counted } from '@domain/wording';
 import type { Editor } from './editor';
 import type { Library } from './library/library';
 import type { LiveKeys } from './live-keys';

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { DEFAULT_SETTINGS, type Settings } from '@domain/song/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@domain/settings';
 import type { Notices } from './notices';
 import type { KeyValueStorage, WriteOutcome } from './ports/key-value-storage';
 import { SETTINGS_KEY } from './storage/keys';

@@ -1,8 +1,8 @@
-import { feelAt } from '@domain/accompaniment/feel';
+import { feelAt } from '@domain/accompaniment/swing';
 import { failure, success, type Result } from '@domain/result';
-import type { Quantize } from '@domain/song/settings';
+import type { Quantize } from '@domain/settings';
+import { placeTap, type TakeNote } from '@domain/song/recording/take';
 import { MAX_NOTES, songBeats, type Song } from '@domain/song/song';
-import { placeTap, type TakeNote } from '@domain/song/take';
 import type { Beats, Pitch } from '@domain/units';
 
 export interface CapturedNote extends TakeNote {

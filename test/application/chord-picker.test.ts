@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '@/dev/seeded-random';
+import { chartSong, looping, openPlayer, pitchClassesOf, settle } from '@/test/support/player';
+import { chord, symbols } from '@/test/support/theory';
 import { range } from '@domain/numbers';
 import { readChartAt } from '@domain/song/typed-chart';
 import { chordOn } from '@domain/theory/chord';
 import { definingIntervals, QUALITIES } from '@domain/theory/quality';
-import { chord, symbols } from '../domain/theory/keys';
-import { chartSong, looping, openPlayer, pitchClassesOf, settle } from '../support/player';
 
 async function openPicker(text, beat = 0) {
 	const app = await openPlayer(chartSong(text));

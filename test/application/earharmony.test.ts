@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
+import { openPlayer, pitchClassesOf, settle, withTune } from '@/test/support/player';
+import { laneOf } from '@/test/support/song-text';
+import { songOf } from '@/test/support/songs';
 import { placeOf } from '@domain/harmony/place';
 import { substitutes } from '@domain/harmony/substitutes';
 import { versionSpan } from '@domain/harmony/trial';
 import { songVersions } from '@domain/harmony/versions/versions';
-import { openPlayer, pitchClassesOf, settle, withTune } from '../support/player';
-import { songOf } from '../support/song-of';
-import { laneOf } from '../support/song-text';
 
 const anthem = songOf('C G Am F', { tempo: 120 });
 

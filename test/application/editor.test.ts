@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { deleteBars } from '@domain/song/bar-edits';
+import { songOf } from '@/test/support/songs';
+import { createTestApp } from '@/test/support/test-app';
+import { deleteBars } from '@domain/song/edits/bar-edits';
 import { setTempo } from '@domain/song/tempo';
-import { songOf } from '../support/song-of';
-import { createTestApp } from '../support/test-app';
 
 function openEditor() {
 	const { editor, notices } = createTestApp();

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { readMidi } from '@/test/support/read-midi';
-import { songOf } from '@/test/support/song-of';
+import { songOf } from '@/test/support/songs';
 import { createTestApp } from '@/test/support/test-app';
 
 const SONG = songOf('C G Am F', { title: 'Night Bus' });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { chartSong, createPlayer, openPlayer, settle } from '../support/player';
+import { chartSong, createPlayer, openPlayer, settle } from '@/test/support/player';
 
 const song = chartSong('C');
 

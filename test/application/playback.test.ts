@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { randomSong } from '@/dev/random-song';
+import type { StandInEngine } from '@/test/stand-ins/audio-engine';
+import { chartSong, looping, openPlayer, pitchClassesOf } from '@/test/support/player';
 import { instrumentsOf } from '@domain/accompaniment/arrange';
-import { deleteBars } from '@domain/song/bar-edits';
 import { blockAt } from '@domain/song/blocks';
-import { setChord } from '@domain/song/chord-edits';
 import { temporaryId } from '@domain/song/create-song';
+import { deleteBars } from '@domain/song/edits/bar-edits';
+import { setChord } from '@domain/song/edits/chord-edits';
 import { setLoopOn } from '@domain/song/loop';
 import { setTempo } from '@domain/song/tempo';
 import { chordOn } from '@domain/theory/chord';
-import type { StandInEngine } from '../stand-ins/audio-engine';
-import { chartSong, looping, openPlayer, pitchClassesOf } from '../support/player';
 
 const song = chartSong('C G Am F');
 const secondBar = { startBeat: 4, lengthBeats: 4 };

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { genreBand } from '@domain/accompaniment/pattern-library';
+import { randomSong } from '@/dev/random-song';
+import { chartSong, looping, openPlayer, settle, withTune } from '@/test/support/player';
+import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
 import { MAX_NOTES, type Song } from '@domain/song/song';
-import { randomSong } from '@/dev/random-song';
-import { chartSong, looping, openPlayer, settle, withTune } from '../support/player';
 
 const fourBars = chartSong('C G Am F');
 

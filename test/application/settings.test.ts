@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
+import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
+import { fakeTheClock, wait } from '@/test/support/library';
 import { createNotices } from '@application/notices';
 import { createSettings } from '@application/settings';
 import { SETTINGS_KEY } from '@application/storage/keys';
 import { RETRY_DELAY_MS } from '@application/storage/storage-queue';
-import { DEFAULT_SETTINGS, type Settings } from '@domain/song/settings';
-import { createMemoryStorage } from '../stand-ins/memory-storage';
-import { fakeTheClock, wait } from './library/launch';
+import { DEFAULT_SETTINGS, type Settings } from '@domain/settings';
 
 fakeTheClock();
 

@@ -1,7 +1,7 @@
 import { argbFromHex, Contrast, lstarFromArgb } from '@material/material-color-utilities';
 import { describe, expect, it } from 'vitest';
 import { colorsOf, roleColorsOf } from '@/lib/theme/colors';
-import { ACCENTS } from '@domain/song/settings';
+import { ACCENTS } from '@domain/settings';
 import { ROLES } from '@domain/theory/role';
 
 const contrast = (...pair) =>

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { songOf } from '../support/song-of';
+import { songOf } from '@/test/support/songs';
 import {
 	audio,
 	button,

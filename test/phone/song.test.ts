@@ -5,7 +5,7 @@ import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { demoSongs } from '@/dev/demo-songs';
-import { PROGRESSIONS } from '@domain/song/progression-library';
+import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 import { readMidi } from '../support/read-midi';
 import {
 	audio,

@@ -2,9 +2,9 @@
 import fc from 'fast-check';
 import { seededRandom } from '@/dev/seeded-random';
 import { withTake } from '@/dev/with-take';
-import { PATTERNS } from '@domain/accompaniment/pattern-library';
+import { PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
-import { NO_BAND, setBand } from '@domain/song/band-edits';
+import { NO_BAND, setBand } from '@domain/song/band';
 import { createSong } from '@domain/song/create-song';
 import { setLoop } from '@domain/song/loop';
 import { PARTS, songBeats, VOICING_OCTAVES } from '@domain/song/song';

@@ -1,7 +1,7 @@
 import { askedKey } from '@/dev/probe-format';
 import { keyOf } from '@domain/song/song';
-import { chordSymbol } from '@domain/theory/spelling';
-import { songOf } from './song-of';
+import { chordSymbol } from '@domain/theory/naming/spelling';
+import { songOf } from './songs';
 
 /** `songIn('D dorian', 'Dm G')`. */
 export function songIn(keyName, text, fields = {}) {

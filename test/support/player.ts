@@ -1,8 +1,8 @@
+import { withTake } from '@/dev/with-take';
 import type { PlayRequest } from '@application/transport/transport';
 import { setLoop, setLoopOn } from '@domain/song/loop';
 import type { Song } from '@domain/song/song';
-import { withTake } from '@/dev/with-take';
-import { songOf } from './song-of';
+import { songOf } from './songs';
 import { createTestApp } from './test-app';
 
 const TICK = 0.025;

@@ -1,4 +1,4 @@
-import { PROGRESSIONS } from '@domain/song/progression-library';
+import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 
 export function progressionNamed(name: string) {
 	const progression = PROGRESSIONS.find((each) => each.name === name);

@@ -1,12 +1,12 @@
 import { vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { between } from '@/scripts/samples/signal';
+import { createOfflineAudioLibrary } from '@/test/stand-ins/offline-audio-library';
 import { createTransport } from '@application/transport/transport';
-import { DEFAULT_SETTINGS } from '@domain/song/settings';
+import { DEFAULT_SETTINGS } from '@domain/settings';
 import { songBeats } from '@domain/song/song';
 import { loadAudioLibrary } from '@infrastructure/audio/audio-library';
 import { createSampledEngine } from '@infrastructure/audio/sampled-engine';
-import { createOfflineAudioLibrary } from '../stand-ins/offline-audio-library';
 
 vi.mock('@infrastructure/audio/audio-library', () => ({ loadAudioLibrary: vi.fn() }));
 

@@ -1,6 +1,6 @@
 import { blocksIn } from '@domain/song/blocks';
 import { barBeats, keyOf, songBeats } from '@domain/song/song';
-import { chordSymbol } from '@domain/theory/spelling';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 
 /** The chord lane as text: "-" is a rest, and ":2" gives the beats of whatever is not one bar. */
 export function laneOf(song) {

@@ -1,8 +1,8 @@
+import { createStandInEngine } from '@/test/stand-ins/audio-engine';
+import { createStandInDevice } from '@/test/stand-ins/device';
+import { createMemoryFiles } from '@/test/stand-ins/memory-files';
+import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
 import { createServices } from '@application/create-services';
-import { createStandInEngine } from '../stand-ins/audio-engine';
-import { createStandInDevice } from '../stand-ins/device';
-import { createMemoryFiles } from '../stand-ins/memory-files';
-import { createMemoryStorage } from '../stand-ins/memory-storage';
 
 /** The whole app behind the screens, on stand-ins. Pass an earlier app's storage to relaunch. */
 export function createTestApp(storage = createMemoryStorage()) {

@@ -6,7 +6,7 @@ import {
 	QUANTIZE_GRIDS,
 	THEMES,
 	type Settings,
-} from '@domain/song/settings';
+} from '@domain/settings';
 import { parseObject } from './json';
 
 const SETTINGS_FORMAT = 1;

@@ -1,4 +1,4 @@
-import { isPatternId } from '@domain/accompaniment/pattern-library';
+import { isPatternId } from '@domain/accompaniment/patterns/pattern-library';
 import type { SongProblem } from '@domain/song/library-entry';
 import type { Song } from '@domain/song/song';
 import { isQuality } from '@domain/theory/quality';

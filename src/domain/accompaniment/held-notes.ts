@@ -3,7 +3,7 @@ import { endOf, type Song } from '../song/song';
 import { notesIn } from '../song/spans';
 import type { Beats } from '../units';
 import { arrange, type PlayedNote } from './arrange';
-import { PUSH_REACH } from './hits';
+import { PUSH_REACH } from './score/hits';
 
 /** Less than this of a note would be heard as a slip. */
 const SHORTEST_REMAINDER: Beats = 0.125;

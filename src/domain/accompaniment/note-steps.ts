@@ -1,8 +1,8 @@
-import { nudgeNote } from '../song/melody-edits';
-import { adjacentLine } from '../song/quantize';
-import type { Quantize } from '../song/settings';
+import type { Quantize } from '../settings';
+import { nudgeNote } from '../song/edits/melody-edits';
+import { adjacentLine } from '../song/recording/quantize';
 import type { MelodyNote, Song } from '../song/song';
-import { feelAt } from './feel';
+import { feelAt } from './swing';
 
 export type NoteStep = 'up' | 'down' | 'earlier' | 'later';
 

@@ -1,9 +1,9 @@
 import { createSong, temporaryId, type SongDraft } from '../song/create-song';
-import { PREVIEW_ROOT, progressionChart, type Progression } from '../song/progression';
-import { styleFacts } from '../song/progression-style';
+import { PREVIEW_ROOT, progressionChart, type Progression } from '../song/progressions/progression';
+import { styleFacts } from '../song/progressions/progression-style';
 import type { Song } from '../song/song';
 import type { Bpm, PitchClass } from '../units';
-import { genreBand, genresFor, type Genre } from './pattern-library';
+import { genreBand, genresFor, type Genre } from './patterns/pattern-library';
 
 const PREVIEW_TEMPO: Bpm = 100;
 

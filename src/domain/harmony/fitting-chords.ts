@@ -1,7 +1,7 @@
 import { chordAt, neighbours } from '../song/blocks';
 import { endOf, keyOf, songBeats, type Song, type Span } from '../song/song';
 import { bassOf, sameChord, type Chord } from '../theory/chord';
-import { plainTriad } from './chord-shape';
+import { plainTriad } from '../theory/chord-shape';
 import { bestUnderMelody, chordsBefore, followers } from './next-chords';
 import { placeOf } from './place';
 import { proposalsFor } from './proposals';

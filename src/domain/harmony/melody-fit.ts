@@ -2,12 +2,12 @@ import { modulo } from '../numbers';
 import { endOf, type MelodyNote, type Song, type Span } from '../song/song';
 import { notesIn } from '../song/spans';
 import { chordPitchClasses, type Chord } from '../theory/chord';
+import { isBuiltOn } from '../theory/chord-shape';
 import type { Key } from '../theory/key';
 import { METERS, type Meter } from '../theory/meter';
 import { hasTones, isDominantSeventh, TONE } from '../theory/quality';
 import { isDominant } from '../theory/role';
 import type { Beats, PitchClass } from '../units';
-import { isBuiltOn } from './chord-shape';
 
 const LONG_NOTE: Beats = 1;
 

@@ -1,6 +1,6 @@
 import { isDiatonic, type Chord } from '../theory/chord';
+import { isBuiltOn, plainTriad } from '../theory/chord-shape';
 import { isMinorKey, type Key, type ScaleType } from '../theory/key';
-import { isBuiltOn, plainTriad } from './chord-shape';
 
 /** The two scales that the counted songs are in. */
 const COMMON_SCALES: readonly ScaleType[] = ['major', 'minor'];

@@ -1,12 +1,12 @@
 import { range } from '../numbers';
-import { spanAfterLastChord } from '../song/chord-edits';
+import { spanAfterLastChord } from '../song/edits/chord-edits';
 import { keyOf, type Song, type Span } from '../song/song';
 import { indexFrom } from '../song/spans';
 import { chordId, chordOn, sameChord, withBass, type Chord } from '../theory/chord';
+import { hasSeventh, isBuiltOn, plainTriad, withSeventh } from '../theory/chord-shape';
 import { diatonicTriads } from '../theory/diatonic';
 import type { Key } from '../theory/key';
 import { isDominantSeventh } from '../theory/quality';
-import { hasSeventh, isBuiltOn, plainTriad, withSeventh } from './chord-shape';
 import { exposedNotes, rubbingNotes } from './melody-fit';
 import { isModal, modeLean } from './mode';
 import { BUNDLED_MODEL, weigh, type Model } from './ranking/model';

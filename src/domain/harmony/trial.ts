@@ -1,8 +1,8 @@
-import { halves, replaceChords, setChord } from '../song/chord-edits';
+import { chordAt } from '../song/blocks';
+import { halves, replaceChords, setChord } from '../song/edits/chord-edits';
 import { loopSpan } from '../song/loop';
 import { songBeats, type ChordEvent, type NewId, type Song, type Span } from '../song/song';
 import { indexFrom, spanBetween } from '../song/spans';
-import { chordAt } from '../song/blocks';
 import type { Beats } from '../units';
 import type { Substitute } from './substitutes';
 import type { SongVersion } from './versions/versions';

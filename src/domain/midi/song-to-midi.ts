@@ -1,5 +1,5 @@
 import { arrangeTrack } from '../accompaniment/arrange';
-import { heldChords } from '../accompaniment/audition';
+import { heldChords } from '../accompaniment/auditions/audition';
 import { INSTRUMENTS, type InstrumentId } from '../accompaniment/instrument';
 import type { PlayedNote } from '../accompaniment/played-note';
 import { memoise } from '../memoise';
@@ -7,10 +7,10 @@ import { setLoopOn } from '../song/loop';
 import { barAt, barBeats, keyOf, songBeats, type Song } from '../song/song';
 import { TICKS_A_BEAT, ticksOf } from '../song/ticks';
 import { chordId, type Chord } from '../theory/chord';
-import { chordSymbol } from '../theory/spelling';
+import { chordSymbol } from '../theory/naming/spelling';
 import { EXPORT_TRACKS, TRACK_NAMES, type ExportTrack } from './export-tracks';
-import { midiBytes } from './midi-bytes';
 import { keySignature, marker, tempo, timeSignature, trackName } from './meta-events';
+import { midiBytes } from './midi-bytes';
 import { TrackWriter } from './track-writer';
 
 /** Counted from 0, so music software shows the drums on channel 10. */

@@ -1,7 +1,7 @@
-import { patternById } from '../accompaniment/pattern-library';
-import { counted } from '../plural';
+import { patternById } from '../accompaniment/patterns/pattern-library';
 import { spanOfBars, type Part, type Song } from '../song/song';
 import { chordsIn } from '../song/spans';
+import { counted } from '../wording';
 import type { ExportTrack } from './export-tracks';
 
 export interface TrackContents {

@@ -1,6 +1,6 @@
-import { counted } from '../plural';
 import { METERS, type TimeSig } from '../theory/meter';
 import type { Beats } from '../units';
+import { counted } from '../wording';
 
 /** The lengths that chords usually have in each time signature. */
 export const USUAL_LENGTHS: Readonly<Record<TimeSig, readonly Beats[]>> = {

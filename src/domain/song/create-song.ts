@@ -1,8 +1,8 @@
 import { range } from '../numbers';
 import type { ChartEntry } from '../theory/chord';
 import type { Timestamp } from '../units';
-import { withBands } from './band-edits';
-import { writeChart } from './chord-edits';
+import { withBands } from './band';
+import { writeChart } from './edits/chord-edits';
 import { barBeats, type Band, type NewId, type Song } from './song';
 
 const EMPTY_SONG_BARS = 4;

@@ -1,6 +1,6 @@
-import { counted } from '../plural';
 import { keyName } from '../theory/key';
-import { chordSymbol } from '../theory/spelling';
+import { chordSymbol } from '../theory/naming/spelling';
+import { counted } from '../wording';
 import { keyOf, spanOfBars, type BarRange, type ChordEvent, type Song } from './song';
 import { chordsIn } from './spans';
 

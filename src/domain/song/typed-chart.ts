@@ -1,6 +1,6 @@
-import { readChart } from '../theory/chart-reader';
 import type { ChartEntry } from '../theory/chord';
-import type { Reading } from '../theory/reading';
+import { readChart } from '../theory/typing/chart-reader';
+import type { Reading } from '../theory/typing/reading';
 import type { Beats } from '../units';
 import { barAt, barBeats, keyOf, MAX_BARS, type Song } from './song';
 

@@ -1,11 +1,11 @@
 import { modulo } from '../numbers';
 import type { Semitones } from '../units';
-import { chromaticNotes } from './catalogue';
+import { chromaticNotes } from './catalogue/catalogue';
+import { toneLabel } from './catalogue/tension-chips';
 import { bassOf, chordPitchClasses, withBass, type Chord } from './chord';
 import { inScale, type Key } from './key';
+import { bassName, toneName } from './naming/spelling';
 import { isTension, soundedIntervals } from './quality';
-import { bassName, toneName } from './spelling';
-import { toneLabel } from './tension-chips';
 
 export interface ChordNote {
 	/** Above the root, or below it for a slash bass. */

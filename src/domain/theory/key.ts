@@ -4,7 +4,7 @@ import { modulo } from '../numbers';
 import { failure, success, type Result } from '../result';
 import type { Pitch, PitchClass, Semitones } from '../units';
 import { TONE } from './quality';
-import { plainSymbols, quoted } from './typed-text';
+import { plainSymbols, quoted } from './typing/typed-text';
 
 export const SCALE_TYPES = [
 	'major',

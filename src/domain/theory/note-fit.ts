@@ -3,8 +3,8 @@ import type { PitchClass } from '../units';
 import { bassOf, type Chord } from './chord';
 import { rootDegree } from './degree';
 import { inScale, scaleDegree, type Key } from './key';
+import { bassName, noteName, rootName, toneName } from './naming/spelling';
 import { qualityOf } from './quality';
-import { bassName, noteName, rootName, toneName } from './spelling';
 
 /** How safe a melody note is: one of the chord's, one of the scale's, or likely to clash. */
 export type Fit = 'chord' | 'scale' | 'outside';

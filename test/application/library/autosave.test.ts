@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { fakeTheClock, launch, OLD, RECENT, wait } from '@/test/support/library';
 import { songKey } from '@application/storage/keys';
-import { fakeTheClock, launch, OLD, RECENT, wait } from './launch';
 
 fakeTheClock();
 

@@ -1,7 +1,15 @@
 import { describe, expect, it } from 'vitest';
+import {
+	DRAFT,
+	fakeTheClock,
+	launch,
+	OLD,
+	RECENT,
+	twoStoredSongs,
+	wait,
+} from '@/test/support/library';
 import { INDEX_KEY, songKey } from '@application/storage/keys';
 import { RETRY_DELAY_MS } from '@application/storage/storage-queue';
-import { DRAFT, fakeTheClock, launch, OLD, RECENT, twoStoredSongs, wait } from './launch';
 
 fakeTheClock();
 

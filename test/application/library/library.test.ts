@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
+import { DRAFT, fakeTheClock, launch, OLD, RECENT, wait } from '@/test/support/library';
 import { renameSong } from '@domain/song/title';
-import { createMemoryStorage } from '../../stand-ins/memory-storage';
-import { DRAFT, fakeTheClock, launch, OLD, RECENT, wait } from './launch';
 
 fakeTheClock();
 

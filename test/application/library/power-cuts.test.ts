@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
+import { DRAFT, fakeTheClock, launch, OLD, wait } from '@/test/support/library';
 import { summarise } from '@domain/song/library-entry';
 import type { Song } from '@domain/song/song';
-import { DRAFT, fakeTheClock, launch, OLD, wait } from './launch';
 
 fakeTheClock();
 

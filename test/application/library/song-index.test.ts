@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
+import { randomSong } from '@/dev/random-song';
+import { storedEntries } from '@/dev/stored-entries';
+import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
+import { launch, OLD, RECENT, twoStoredSongs } from '@/test/support/library';
 import { encodeIndex } from '@application/storage/index-format';
 import { INDEX_KEY } from '@application/storage/keys';
 import { range } from '@domain/numbers';
 import { summarise } from '@domain/song/library-entry';
 import type { Song } from '@domain/song/song';
-import { randomSong } from '@/dev/random-song';
-import { storedEntries } from '@/dev/stored-entries';
-import { createMemoryStorage } from '../../stand-ins/memory-storage';
-import { launch, OLD, RECENT, twoStoredSongs } from './launch';
 
 const indexOf = (...songs: Song[]) => encodeIndex(songs.map(summarise));
 

@@ -1,15 +1,22 @@
 import fc from 'fast-check';
+import { seededRandom, type SeededRandom } from '@/dev/seeded-random';
 import type { SongEdit } from '@application/editor';
-import { genreBand, genresFor } from '@domain/accompaniment/pattern-library';
+import { genreBand, genresFor } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
-import { setBand } from '@domain/song/band-edits';
-import { cycleTo, deleteBars, insertBars, repeatBars } from '@domain/song/bar-edits';
+import { QUANTIZE_GRIDS } from '@domain/settings';
+import { setBand } from '@domain/song/band';
 import { blockAt } from '@domain/song/blocks';
-import * as chords from '@domain/song/chord-edits';
-import { setScale, transposeSong } from '@domain/song/key-edits';
+import { cycleTo, deleteBars, insertBars, repeatBars } from '@domain/song/edits/bar-edits';
+import * as chords from '@domain/song/edits/chord-edits';
+import { setScale, transposeSong } from '@domain/song/edits/key-edits';
+import {
+	clearMelody,
+	deleteLastTake,
+	deleteNote,
+	nudgeNote,
+} from '@domain/song/edits/melody-edits';
 import { setLoop, setLoopOn } from '@domain/song/loop';
-import { clearMelody, deleteLastTake, deleteNote, nudgeNote } from '@domain/song/melody-edits';
-import { QUANTIZE_GRIDS } from '@domain/song/settings';
+import { addTake, placeTap } from '@domain/song/recording/take';
 import {
 	barBeats,
 	PARTS,
@@ -18,12 +25,10 @@ import {
 	type NewId,
 	type Song,
 } from '@domain/song/song';
-import { addTake, placeTap } from '@domain/song/take';
 import { setTempo } from '@domain/song/tempo';
 import { renameSong } from '@domain/song/title';
 import { SCALE_TYPES } from '@domain/theory/key';
 import { QUALITIES } from '@domain/theory/quality';
-import { seededRandom, type SeededRandom } from '@/dev/seeded-random';
 
 type RandomEdit = (song: Song, random: SeededRandom, newId: NewId) => ReturnType<SongEdit>;
 

@@ -1,14 +1,14 @@
 import { deepStrictEqual } from 'node:assert';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { randomSong } from '@/dev/random-song';
+import { storedEntries } from '@/dev/stored-entries';
+import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
+import { fakeTheClock, launch } from '@/test/support/library';
 import type { Editor } from '@application/editor';
 import { decodeSong, encodeSong } from '@application/storage/song-format';
 import type { Song } from '@domain/song/song';
 import { TIME_SIGS } from '@domain/theory/meter';
-import { randomSong } from '@/dev/random-song';
-import { storedEntries } from '@/dev/stored-entries';
-import { createMemoryStorage } from '../../stand-ins/memory-storage';
-import { fakeTheClock, launch } from '../library/launch';
 import { brokenRules } from './broken-rules';
 import { chosenEdit, editChoice, type EditChoice } from './edits';
 

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { decodeSong, encodeSong } from '@application/storage/song-format';
-import { arrange } from '@domain/accompaniment/arrange';
-import { PATTERNS } from '@domain/accompaniment/pattern-library';
-import { range } from '@domain/numbers';
-import { MAX_BARS, MAX_NOTES, PARTS, songBeats, type Song } from '@domain/song/song';
-import { QUALITIES } from '@domain/theory/quality';
 import { demoSongs } from '@/dev/demo-songs';
 import { randomSong } from '@/dev/random-song';
 import { seededRandom } from '@/dev/seeded-random';
+import { decodeSong, encodeSong } from '@application/storage/song-format';
+import { arrange } from '@domain/accompaniment/arrange';
+import { PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
+import { range } from '@domain/numbers';
+import { MAX_BARS, MAX_NOTES, PARTS, songBeats, type Song } from '@domain/song/song';
+import { QUALITIES } from '@domain/theory/quality';
 
 const song = randomSong({ seed: 1, bars: 4, notes: 8, title: 'Night Bus' });
 const json = encodeSong(song)!;

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import fixture from '@/test/fixtures/stored-library.json';
+import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
+import { launch } from '@/test/support/library';
 import { arrange } from '@domain/accompaniment/arrange';
 import { songBeats, type Song } from '@domain/song/song';
-import fixture from '../../fixtures/stored-library.json';
-import { createMemoryStorage } from '../../stand-ins/memory-storage';
-import { launch } from '../library/launch';
 import { brokenRules } from '../random-edits/broken-rules';
 
 // The fixture is what version 1.0.0 wrote. Never regenerate it: users hold data like it.

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { randomSong } from '@/dev/random-song';
+import { chartSong, createPlayer, looping, pitchClassesOf, withTune } from '@/test/support/player';
 import { CLICK_PITCH } from '@application/ports/audio-engine';
 import { arrange } from '@domain/accompaniment/arrange';
-import { heldChords } from '@domain/accompaniment/audition';
-import { PATTERNS } from '@domain/accompaniment/pattern-library';
+import { heldChords } from '@domain/accompaniment/auditions/audition';
+import { PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
-import { NO_BAND } from '@domain/song/band-edits';
+import { NO_BAND } from '@domain/song/band';
 import { endOf, songBeats } from '@domain/song/song';
-import { randomSong } from '@/dev/random-song';
-import { chartSong, createPlayer, looping, pitchClassesOf, withTune } from '../../support/player';
 
 const source = 'test';
 const round = (beat: number) => Math.round(beat * 1e6) / 1e6;

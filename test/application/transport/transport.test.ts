@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { genreBand, patternById } from '@domain/accompaniment/pattern-library';
-import { chartSong, createPlayer, settle } from '../../support/player';
+import { chartSong, createPlayer, settle } from '@/test/support/player';
+import { genreBand, patternById } from '@domain/accompaniment/patterns/pattern-library';
 
 const song = chartSong('C G Am F');
 const punkSong = chartSong('C G Am F', { band: genreBand('punk', '4/4') });

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { unrulySongs } from '@/test/support/band-rules';
 import { pitchClassesOf, withTune } from '@/test/support/player';
-import { songOf } from '@/test/support/song-of';
+import { songOf } from '@/test/support/songs';
 import { arrange, instrumentsOf } from '@domain/accompaniment/arrange';
-import { genreBand, GENRES, PATTERNS } from '@domain/accompaniment/pattern-library';
-import { NO_BAND } from '@domain/song/band-edits';
+import { genreBand, GENRES, PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
+import { NO_BAND } from '@domain/song/band';
 import { endOf, songBeats } from '@domain/song/song';
 import { snapToTick } from '@domain/song/ticks';
 

@@ -1,9 +1,9 @@
 import { randomUUID as newId } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { withTake } from '@/dev/with-take';
+import { songOf } from '@/test/support/songs';
 import { stepNote } from '@domain/accompaniment/note-steps';
-import { genreBand } from '@domain/accompaniment/pattern-library';
-import { songOf } from '../../support/song-of';
+import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 
 it.each([
 	['pop', '1/16', 1, 'later', 1.25],

@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { progressionNamed } from '@/test/support/progression-named';
-import { describeBand } from '@domain/accompaniment/pattern-library';
+import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
 import {
 	previewTreatment,
 	progressionDraft,
 	progressionPreview,
 	treatmentOf,
 } from '@domain/accompaniment/progression-song';
-import { bandAt } from '@domain/song/band-edits';
-import { progressionBars } from '@domain/song/progression';
-import { PROGRESSIONS } from '@domain/song/progression-library';
+import { bandAt } from '@domain/song/band';
+import { progressionBars } from '@domain/song/progressions/progression';
+import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 import { MAX_TEMPO, MIN_TEMPO, songBeats } from '@domain/song/song';
 
 describe('a song from a progression', () => {

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { Note } from 'tonal';
+import { withTune } from '@/test/support/player';
+import { songOf } from '@/test/support/songs';
 import { exposedNotes, rubbingNotes } from '@domain/harmony/melody-fit';
 import { keyOf } from '@domain/song/song';
-import { withTune } from '../../support/player';
-import { songOf } from '../../support/song-of';
 
 describe('in C', () => {
 	it.each([

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { songIn, symbolsOf } from '@/test/support/harmony';
+import { looping, withTune } from '@/test/support/player';
 import { placeOf } from '@domain/harmony/place';
 import { proposalsFor } from '@domain/harmony/proposals';
 import { substitutes } from '@domain/harmony/substitutes';
-import { songIn, symbolsOf } from '../../support/harmony';
-import { looping, withTune } from '../../support/player';
 
 function firstList(song, index) {
 	const list = substitutes(placeOf(song, song.chords[index]));

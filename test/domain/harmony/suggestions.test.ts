@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { unrulySongs } from '@/test/support/band-rules';
+import { songIn, symbolsOf } from '@/test/support/harmony';
+import { withTune } from '@/test/support/player';
 import { fittingChords } from '@domain/harmony/fitting-chords';
 import { nextChords } from '@domain/harmony/next-chords';
 import { blockAt } from '@domain/song/blocks';
 import { keyOf } from '@domain/song/song';
 import { isDiatonic } from '@domain/theory/chord';
 import { SCALE_TYPES } from '@domain/theory/key';
-import { unrulySongs } from '../../support/band-rules';
-import { songIn, symbolsOf } from '../../support/harmony';
-import { withTune } from '../../support/player';
 
 const after = (song) => symbolsOf(song, nextChords(song));
 const fitting = (song, beat) => symbolsOf(song, fittingChords(song, blockAt(song, beat)));

@@ -5,9 +5,9 @@ import { FEELS } from '@domain/harmony/rules/rule';
 import { substitutes, substitutesByFeel } from '@domain/harmony/substitutes';
 import { bassOf, chordId, chordPitchClasses, isDiatonic, soundsSame } from '@domain/theory/chord';
 import { SCALE_TYPES } from '@domain/theory/key';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { QUALITIES, qualityOf } from '@domain/theory/quality';
 import { chordRole } from '@domain/theory/role';
-import { chordSymbol } from '@domain/theory/spelling';
 
 const tones = (chord) => qualityOf(chord.quality).intervals;
 const has = (chord, ...wanted) => wanted.some((tone) => tones(chord).includes(tone));

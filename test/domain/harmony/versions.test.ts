@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { randomSong } from '@/dev/random-song';
+import { unrulySongs } from '@/test/support/band-rules';
+import { songIn, symbolsOf } from '@/test/support/harmony';
+import { looping, withTune } from '@/test/support/player';
+import { laneOf } from '@/test/support/song-text';
 import { exposedNotes, rubbingNotes } from '@domain/harmony/melody-fit';
 import { versionSpan } from '@domain/harmony/trial';
 import { songVersions } from '@domain/harmony/versions/versions';
-import { replaceChords } from '@domain/song/chord-edits';
+import { replaceChords } from '@domain/song/edits/chord-edits';
 import { keyOf } from '@domain/song/song';
 import { chordPitchClasses, sameChord } from '@domain/theory/chord';
 import { inScale, keyName } from '@domain/theory/key';
-import { unrulySongs } from '../../support/band-rules';
-import { songIn, symbolsOf } from '../../support/harmony';
-import { looping, withTune } from '../../support/player';
-import { laneOf } from '../../support/song-text';
 
 const restyled = (song, scope = 'song') =>
 	songVersions(song, versionSpan(song, scope)).map(({ name, changes }) => ({

@@ -1,21 +1,21 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { randomSong } from '@/dev/random-song';
 import { unrulySongs } from '@/test/support/band-rules';
 import { createPlayer, looping, withTune } from '@/test/support/player';
 import { readMidi } from '@/test/support/read-midi';
-import { songOf } from '@/test/support/song-of';
-import { randomSong } from '@/dev/random-song';
+import { songOf } from '@/test/support/songs';
+import { ALL_KEYS, key } from '@/test/support/theory';
 import { INSTRUMENTS } from '@domain/accompaniment/instrument';
-import { genreBand } from '@domain/accompaniment/pattern-library';
+import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { DEFAULT_TRACKS, EXPORT_TRACKS, TRACK_NAMES } from '@domain/midi/export-tracks';
 import { songToMidi } from '@domain/midi/song-to-midi';
 import { trackContents } from '@domain/midi/track-contents';
-import { setBand } from '@domain/song/band-edits';
+import { setBand } from '@domain/song/band';
 import { temporaryId } from '@domain/song/create-song';
 import { setLoopOn } from '@domain/song/loop';
 import { songBeats } from '@domain/song/song';
 import { scaleNotes } from '@domain/theory/key';
-import { ALL_KEYS, key } from '../theory/keys';
 
 const SONG = withTune(songOf('C | G7/B | N.C. | Bb F'), [[0, 1, 72]]);
 

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 import { withTune } from '@/test/support/player';
-import { songOf } from '@/test/support/song-of';
-import { genreBand } from '@domain/accompaniment/pattern-library';
+import { songOf } from '@/test/support/songs';
+import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { EXPORT_TRACKS } from '@domain/midi/export-tracks';
 import { trackContents } from '@domain/midi/track-contents';
-import { setBand } from '@domain/song/band-edits';
+import { setBand } from '@domain/song/band';
 import { temporaryId } from '@domain/song/create-song';
 
 const band = genreBand('bossa-nova', '4/4');

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { ALL_KEYS, key } from '@/test/support/theory';
 import { keyName, readKey, scaleNotes } from '@domain/theory/key';
-import { ALL_KEYS, key } from './keys';
 
 describe('the name of a key', () => {
 	it.each([

@@ -1,9 +1,9 @@
 import { ChordType, Interval } from 'tonal';
 import { describe, expect, it } from 'vitest';
+import { chord } from '@/test/support/theory';
 import { soundsSame } from '@domain/theory/chord';
+import { spokenQuality } from '@domain/theory/naming/speech';
 import { definingIntervals, isQuality, QUALITIES, qualityOf, TONE } from '@domain/theory/quality';
-import { spokenQuality } from '@domain/theory/speech';
-import { chord } from './keys';
 
 const COMMONEST =
 	`maj 7 m m7 maj7 6 9 m7b5 dim sus2 sus4 7b9 7sus4 5 m9 m6 13 7#5 maj9 dim7 add9 7#9

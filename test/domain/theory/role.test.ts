@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
+import { ALL_KEYS, chord, key } from '@/test/support/theory';
 import { diatonicSevenths, diatonicTriads } from '@domain/theory/diatonic';
 import { chordRole } from '@domain/theory/role';
-import { ALL_KEYS, chord, key } from './keys';
 
 const INITIALS = {
 	major: 'hahaphp',

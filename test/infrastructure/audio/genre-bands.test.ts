@@ -1,11 +1,11 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { loudness } from '@/scripts/samples/loudness';
-import { genreBand, genresFor } from '@domain/accompaniment/pattern-library';
+import { peakDb } from '@/test/support/audio-measures';
+import { renderSong } from '@/test/support/render-audio';
+import { songOf } from '@/test/support/songs';
+import { genreBand, genresFor } from '@domain/accompaniment/patterns/pattern-library';
 import { PARTS } from '@domain/song/song';
 import { TIME_SIGS } from '@domain/theory/meter';
-import { peakDb } from '../../support/audio-measures';
-import { renderSong } from '../../support/render-audio';
-import { songOf } from '../../support/song-of';
 
 /** Three equal parts each lie about 5 LU under their band. At 10, one is half as loud as the whole. */
 const AUDIBLE_WITHIN_LU = 10;

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { SAMPLE_BANK } from '@/assets/samples/sample-bank';
+import { songOf } from '@/test/support/songs';
 import { arrange } from '@domain/accompaniment/arrange';
-import { defaultBand, PATTERNS } from '@domain/accompaniment/pattern-library';
+import { defaultBand, PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { songBeats } from '@domain/song/song';
 import { chooseSample } from '@infrastructure/audio/sample';
-import { songOf } from '../../support/song-of';
 
 /** Every root, two bars each, under chords from the smallest to the widest. */
 const CHART = ['5', '', 'm7b5', 'aug', '13']

@@ -3,13 +3,13 @@ import { seededRandom } from '@/dev/seeded-random';
 import { withTake } from '@/dev/with-take';
 import { loudness } from '@/scripts/samples/loudness';
 import { between, peak } from '@/scripts/samples/signal';
+import { heardTriad, onsetNear, peakDb } from '@/test/support/audio-measures';
+import { renderSong, secondsAt } from '@/test/support/render-audio';
+import { songOf } from '@/test/support/songs';
 import { arrange } from '@domain/accompaniment/arrange';
-import { genreBand, genresFor } from '@domain/accompaniment/pattern-library';
+import { genreBand, genresFor } from '@domain/accompaniment/patterns/pattern-library';
 import { endOf, PARTS, songBeats } from '@domain/song/song';
 import { TIME_SIGS } from '@domain/theory/meter';
-import { heardTriad, onsetNear, peakDb } from '../../support/audio-measures';
-import { renderSong, secondsAt } from '../../support/render-audio';
-import { songOf } from '../../support/song-of';
 
 const SIXTEEN_TRIADS = 'D | A | Bm | G | Em | F# | Bb | Gm | Eb | Cm | Ab | Fm | Db | E | Am | C';
 const TUNE = [72, 76, 79, 76, 74, 71, 67, 62].map((pitch, startBeat) => ({

@@ -3,10 +3,10 @@ import { basename } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { SAMPLE_BANK } from '@/assets/samples/sample-bank';
 import { between, dot, frames, onsetFrame, peak } from '@/scripts/samples/signal';
+import { decodeSample } from '@/test/stand-ins/offline-audio-library';
 import { DRUM_NOTES, INSTRUMENTS, MELODY_INSTRUMENT } from '@domain/accompaniment/instrument';
 import { range } from '@domain/numbers';
 import { chooseSample } from '@infrastructure/audio/sample';
-import { decodeSample } from '../../stand-ins/offline-audio-library';
 
 const FOLDER = 'assets/samples';
 const KITS = Object.keys(INSTRUMENTS).filter((id) => id.endsWith('_kit'));

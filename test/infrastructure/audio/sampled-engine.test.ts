@@ -3,12 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { loudness } from '@/scripts/samples/loudness';
 import { between, peak, spectrum } from '@/scripts/samples/signal';
 import { centsSharp } from '@/scripts/samples/tuning';
+import { onsetNear, peakDb } from '@/test/support/audio-measures';
+import { createOfflineEngine } from '@/test/support/render-audio';
 import { CLICK_PITCH } from '@application/ports/audio-engine';
 import { DRUM_NOTES, INSTRUMENTS } from '@domain/accompaniment/instrument';
 import { range } from '@domain/numbers';
 import { MAX_VOICES } from '@infrastructure/audio/sampler';
-import { onsetNear, peakDb } from '../../support/audio-measures';
-import { createOfflineEngine } from '../../support/render-audio';
 
 const ALL = Object.keys(INSTRUMENTS);
 const SOUNDING = -35;

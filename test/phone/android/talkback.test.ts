@@ -1,6 +1,6 @@
 import { expect, it } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
-import { songOf } from '../../support/song-of';
+import { songOf } from '@/test/support/songs';
 import { button, launchInEditor, pressBack, tap } from '../support/phone';
 
 const isHiddenFromTalkBack = (element) =>

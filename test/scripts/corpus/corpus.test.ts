@@ -4,12 +4,12 @@ import { countFacts } from '@/scripts/corpus/count-facts';
 import { fitWeights } from '@/scripts/corpus/fit-weights';
 import { lessonOf } from '@/scripts/corpus/lessons';
 import { readCorpusSong } from '@/scripts/corpus/read-corpus';
+import { songOf } from '@/test/support/songs';
 import { placeOf } from '@domain/harmony/place';
 import { BUNDLED_MODEL } from '@domain/harmony/ranking/model';
 import { nextClues } from '@domain/harmony/ranking/next-clues';
 import { substituteClues } from '@domain/harmony/ranking/substitute-clues';
-import { chordSymbol } from '@domain/theory/spelling';
-import { songOf } from '../../support/song-of';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 
 const CHART = `# title: Made Up
 # artist: Nobody

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { readGenre } from '@/scripts/patterns/read-genre';
-import { unpackPattern } from '@domain/accompaniment/packed-pattern';
+import { unpackPattern } from '@domain/accompaniment/patterns/packed-pattern';
 
 const read = (settings, ...rows) =>
 	unpackPattern(

@@ -1,10 +1,10 @@
 // What is counted in real songs. The corpus script and the ranking both name a count through these.
 import { modulo } from '../../numbers';
 import type { Chord } from '../../theory/chord';
+import { rootInterval, triadOf } from '../../theory/chord-shape';
 import { isMinorKey, type Key } from '../../theory/key';
 import { hasTones, isDiminished, isDominantSeventh, TONE } from '../../theory/quality';
 import type { Semitones } from '../../units';
-import { rootInterval, triadOf } from '../chord-shape';
 import type { Counts } from './model';
 
 /** A chord as it stands in its key, named from coarse to fine: in C, G9 is degree "7:maj", exactly "7:9". */

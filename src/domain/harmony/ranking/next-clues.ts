@@ -1,7 +1,7 @@
 import { chordPitchClasses, type Chord } from '../../theory/chord';
+import { hasSeventh, isBuiltOn, richShare, rootInterval } from '../../theory/chord-shape';
 import { inScale, type Key } from '../../theory/key';
 import { TONE } from '../../theory/quality';
-import { hasSeventh, isBuiltOn, richShare, rootInterval } from '../chord-shape';
 import { FACTS, leapShare, moveShare, placed, share, type Placed } from './facts';
 import type { Clues, Counts } from './model';
 

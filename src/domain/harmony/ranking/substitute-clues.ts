@@ -1,5 +1,5 @@
 import { chordPitchClasses, isDiatonic, sameChord, withBass, type Chord } from '../../theory/chord';
-import { isBuiltOn, notesOutside, richShare } from '../chord-shape';
+import { isBuiltOn, notesOutside, richShare } from '../../theory/chord-shape';
 import type { Place } from '../place';
 import { FACTS, leapShare, moveShare, placed, share } from './facts';
 import type { Clues, Counts } from './model';

@@ -1,11 +1,11 @@
 // Rules that find another way into the next chord.
 import { modulo } from '../../numbers';
 import { bassOf, chordOn, chordPitchClasses, withBass, type Chord } from '../../theory/chord';
+import { isBuiltOn, rootInterval } from '../../theory/chord-shape';
+import { chordSymbol } from '../../theory/naming/spelling';
 import { isDominantSeventh, TONE } from '../../theory/quality';
 import { isDominant } from '../../theory/role';
-import { chordSymbol } from '../../theory/spelling';
 import type { Semitones } from '../../units';
-import { isBuiltOn, rootInterval } from '../chord-shape';
 import type { Place } from '../place';
 import type { Rule } from './rule';
 

@@ -1,8 +1,8 @@
 // Rules that offer a whole family of the key's chords, and leave the choice to the ranking.
 import { chordOn, isDiatonic, sameChord, type Chord } from '../../theory/chord';
+import { isBuiltOn } from '../../theory/chord-shape';
 import { diatonicTriads } from '../../theory/diatonic';
 import { chordRole, type Role } from '../../theory/role';
-import { isBuiltOn } from '../chord-shape';
 import { parallelKeys } from '../mode';
 import type { Place } from '../place';
 import type { Rule } from './rule';

@@ -1,8 +1,5 @@
 // Rules that keep the root and change what stands on it.
 import { chordOn, isDiatonic, withBass, type Chord } from '../../theory/chord';
-import { thirdOf } from '../../theory/diatonic';
-import { hasTones, isDominantSeventh, isTension, qualityOf, TONE } from '../../theory/quality';
-import { isDominant } from '../../theory/role';
 import {
 	hasSeventh,
 	isBuiltOn,
@@ -10,7 +7,10 @@ import {
 	withQuality,
 	withSeventh,
 	withTones,
-} from '../chord-shape';
+} from '../../theory/chord-shape';
+import { thirdOf } from '../../theory/diatonic';
+import { hasTones, isDominantSeventh, isTension, qualityOf, TONE } from '../../theory/quality';
+import { isDominant } from '../../theory/role';
 import type { Place } from '../place';
 import type { Rule } from './rule';
 

@@ -1,10 +1,10 @@
 // Rules that put a related chord, of this key or its parallel, in the chord's place.
 import { chordOn, isDiatonic, sameChord, type Chord } from '../../theory/chord';
+import { hasSeventh, isBuiltOn, plainTriad, withSeventh } from '../../theory/chord-shape';
 import { diatonicSevenths, diatonicTriads } from '../../theory/diatonic';
 import { scaleDegree, tonicName, type Key } from '../../theory/key';
 import { isDominantSeventh, TONE } from '../../theory/quality';
 import { chordRole, type Role } from '../../theory/role';
-import { hasSeventh, isBuiltOn, plainTriad, withSeventh } from '../chord-shape';
 import { parallelKeys } from '../mode';
 import type { Place } from '../place';
 import type { Rule } from './rule';

@@ -1,9 +1,9 @@
 // Rules that keep the chord and add a note to it.
 import { isDiatonic, type Chord } from '../../theory/chord';
+import { hasSeventh, rootInterval, withSeventh, withTones } from '../../theory/chord-shape';
 import { inScale, isMinorKey } from '../../theory/key';
 import { hasTones, isDominantSeventh, TONE } from '../../theory/quality';
 import type { Semitones } from '../../units';
-import { hasSeventh, rootInterval, withSeventh, withTones } from '../chord-shape';
 import type { Place } from '../place';
 import type { Rule, Seat } from './rule';
 

@@ -1,10 +1,10 @@
 import type { ChordEvent } from '../../song/song';
 import { isDiatonic, sameChord, type Chord } from '../../theory/chord';
+import { isBuiltOn, plainTriad, rootInterval } from '../../theory/chord-shape';
 import type { Key } from '../../theory/key';
 import { TONE } from '../../theory/quality';
 import { isDominant } from '../../theory/role';
 import type { Semitones } from '../../units';
-import { isBuiltOn, plainTriad, rootInterval } from '../chord-shape';
 import { hasSeat, type Proposal } from '../proposals';
 
 const DOWN_A_FIFTH: Semitones = TONE.fourth;

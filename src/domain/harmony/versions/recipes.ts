@@ -1,6 +1,6 @@
 import { chordPitchClasses, isDiatonic, type Chord } from '../../theory/chord';
+import { hasSeventh, isBuiltOn, notesOutside } from '../../theory/chord-shape';
 import { hasTones, TONE } from '../../theory/quality';
-import { hasSeventh, isBuiltOn, notesOutside } from '../chord-shape';
 import type { Place } from '../place';
 import { hasSeat, RULES, type Proposal } from '../proposals';
 import { ADDED_THIRD, SIMPLER_RULES } from '../rules/reshape-rules';

@@ -1,0 +1,47 @@
+import { temporaryId } from '../../song/create-song';
+import { setChord, type ChordChoice } from '../../song/edits/chord-edits';
+import { barAt, type Song, type Span } from '../../song/song';
+import { before, spanBetween } from '../../song/spans';
+import type { Beats, Bpm } from '../../units';
+import { HELD_PATTERN } from '../patterns/held-pattern';
+
+/** A second and a half, whatever the song's tempo and the chord's length. */
+const AUDITION_TEMPO: Bpm = 120;
+const AUDITION_BEATS: Beats = 3;
+
+/** A temporary song and the part of it to play. */
+export interface Audition {
+	readonly song: Song;
+	readonly fromBeat: Beats;
+	readonly toBeat: Beats;
+}
+
+/** The song with plain held piano chords, over their bass notes, in place of its band. */
+export function heldChords(song: Song): Song {
+	const { id: patternId, part } = HELD_PATTERN;
+	const bars = { fromBar: 0, toBar: song.bars };
+	return {
+		...song,
+		assignments: [{ id: temporaryId(), songId: song.id, part, patternId, ...bars }],
+	};
+}
+
+/** One chord alone on the piano, in the voicing that it would have in this span of the song. */
+export function chordAudition(song: Song, span: Span, chord: ChordChoice): Audition {
+	const fromBeat = span.startBeat;
+	const toBeat = fromBeat + AUDITION_BEATS;
+	const leadUp = heldChords({
+		...song,
+		tempo: AUDITION_TEMPO,
+		bars: barAt(song, toBeat) + 1,
+		loopOn: false,
+		chords: before(song.chords, toBeat),
+		notes: [],
+		takes: [],
+	});
+	return {
+		song: setChord(leadUp, spanBetween(fromBeat, toBeat), chord, temporaryId),
+		fromBeat,
+		toBeat,
+	};
+}

@@ -1,0 +1,94 @@
+import { range } from '../../numbers';
+import { bandAt, withBands } from '../../song/band';
+import { neighbours } from '../../song/blocks';
+import { temporaryId } from '../../song/create-song';
+import { setChord } from '../../song/edits/chord-edits';
+import { barAt, barBeats, endOf, MIN_CHORD_BEATS, type Song, type Span } from '../../song/song';
+import { after, before, chordsIn, notesIn, shifted, spanBetween } from '../../song/spans';
+import type { Chord } from '../../theory/chord';
+import { METERS } from '../../theory/meter';
+import type { Beats, Seconds } from '../../units';
+
+/** The longest that each part lasts. The first leaves room to hear the chord within 1.5 s. */
+const LEAD_IN: Seconds = 1.3;
+const CHORD: Seconds = 5;
+const LEAD_OUT: Seconds = 2;
+
+/** A temporary song of three chords. The tried one sounds from `chordBeat` until `nextBeat`. */
+export interface ContextAudition {
+	readonly song: Song;
+	readonly fromBeat: Beats;
+	readonly chordBeat: Beats;
+	readonly nextBeat: Beats;
+	readonly toBeat: Beats;
+}
+
+/**
+ * A chord tried in a span: the end of the chord before it, the chord, and the start of the next,
+ * each with its melody and with no rest between. It keeps its place in the bar, so a band fits.
+ */
+export function contextAudition(original: Song, span: Span, chord: Chord): ContextAudition {
+	const song = setChord(original, span, chord, temporaryId);
+	const { previous, next } = neighbours(song, span);
+	const chordBeat = span.startBeat;
+	const nextBeat = chordBeat + shortened(song, span.lengthBeats);
+	const leadIn = Math.min(previous?.lengthBeats ?? 0, pulsesWithin(song, LEAD_IN));
+	const leadOut = Math.min(next?.lengthBeats ?? 0, pulsesWithin(song, LEAD_OUT));
+
+	const parts = [
+		previous &&
+			excerpt(song, endOf(previous) - leadIn, spanBetween(chordBeat - leadIn, chordBeat)),
+		excerpt(song, chordBeat, spanBetween(chordBeat, nextBeat)),
+		next && excerpt(song, next.startBeat, spanBetween(nextBeat, nextBeat + leadOut)),
+	].filter((part) => part !== null);
+
+	const bars = barAt(song, nextBeat + leadOut) + 1;
+	const band = bandAt(song, barAt(song, chordBeat));
+	const joined: Song = {
+		...song,
+		bars,
+		loopOn: false,
+		chords: parts.flatMap(({ chords }) => chords),
+		notes: parts.flatMap(({ notes }) => notes),
+	};
+	return {
+		song: withBands(
+			joined,
+			range(0, bars).map(() => band),
+			temporaryId,
+		),
+		fromBeat: chordBeat - leadIn,
+		chordBeat,
+		nextBeat,
+		toBeat: nextBeat + leadOut,
+	};
+}
+
+/** The music from a beat on, moved into a span and cut to fit it. */
+function excerpt(song: Song, startBeat: Beats, target: Span): Pick<Song, 'chords' | 'notes'> {
+	const source = { startBeat, lengthBeats: target.lengthBeats };
+	const moved = <T extends Span>(spans: readonly T[]): T[] =>
+		shifted(
+			after(before(spans, endOf(source)), startBeat, temporaryId),
+			target.startBeat - startBeat,
+		);
+	return { chords: moved(chordsIn(song, source)), notes: moved(notesIn(song, source)) };
+}
+
+function beatsIn(song: Song, seconds: Seconds): Beats {
+	return (seconds * song.tempo) / 60;
+}
+
+/** As many whole pulses as fit, or half beats when the song is too slow for one. */
+function pulsesWithin(song: Song, seconds: Seconds): Beats {
+	const beats = beatsIn(song, seconds);
+	const { pulseBeats } = METERS[song.timeSig];
+	const unit = beats >= pulseBeats ? pulseBeats : MIN_CHORD_BEATS;
+	return Math.floor(beats / unit) * unit;
+}
+
+/** A long chord loses whole bars, so that the next still lands on its own beat of the bar. */
+function shortened(song: Song, length: Beats): Beats {
+	const excess = length - Math.max(barBeats(song), beatsIn(song, CHORD));
+	return length - Math.max(0, Math.ceil(excess / barBeats(song))) * barBeats(song);
+}

@@ -1,0 +1,96 @@
+import { snapToTick } from '../../song/ticks';
+import type { Chord } from '../../theory/chord';
+import { definingIntervals, TONE } from '../../theory/quality';
+import type { Beats, Pitch } from '../../units';
+import type { PitchedStep } from '../patterns/pattern';
+import { byStart, withoutOverlaps, type PlayedNote } from '../played-note';
+import { degreesOf } from './chord-degrees';
+import { hitsOf, isPowerPattern, partEnd, type Hit } from './hits';
+import { noteOf } from './placed-steps';
+import { bassPitch, foldInto, HARMONY_REGISTER, inOctave, type Register } from './registers';
+import type { Segment, SegmentInContext } from './segments';
+import type { Voicing } from './voicing';
+
+/** From one string to the next: 10 ticks, or 12 ms at 100 BPM. */
+const STRUM_GAP: Beats = 1 / 48;
+const SOFTLY = 0.7;
+
+/** Counts from the bottom, and carries on above the top through the same notes. */
+function voicingTone(voicing: Voicing, n: number): Pitch {
+	if (n < voicing.length) return voicing[n];
+	const below = voicingTone(voicing, n - 1);
+	return Math.min(...voicing.map((pitch) => below + 12 - ((below - pitch) % 12)));
+}
+
+/** In the order that they are struck. */
+function unshiftedPitches(step: PitchedStep, { chord, voicing }: Segment): readonly Pitch[] {
+	if (step.kind === 'chord') return step.strum === 'up' ? [...voicing].reverse() : voicing;
+	if (step.kind === 'chordTone') return [voicingTone(voicing, step.n)];
+	const root = inOctave(chord.root, chord.voicingOctave);
+	return [step.kind === 'root' ? root : root + degreesOf(chord.quality).fifth];
+}
+
+/** A short hit is strummed faster, so that it is over by halfway. */
+function strumGap(hit: Hit, strings: number): Beats {
+	return snapToTick(Math.min(STRUM_GAP, hit.lengthBeats / (2 * strings)));
+}
+
+/** A low root would undo a slash bass from below, or growl just above it: C3 over the B2 of C/B. */
+function registerOf({ kind }: PitchedStep, chord: Chord): Register {
+	if (chord.bass === null || (kind !== 'root' && kind !== 'fifth')) return HARMONY_REGISTER;
+	return { ...HARMONY_REGISTER, lowest: bassPitch(chord) + TONE.minorThird };
+}
+
+function patternNotes(hits: readonly Hit[], segment: Segment): PlayedNote[] {
+	const notes: PlayedNote[] = [];
+	for (const hit of hits) {
+		const { step } = hit;
+		const pitches = unshiftedPitches(step, segment);
+		const isStrummed = step.kind === 'chord' && step.strum !== undefined;
+		const gap = isStrummed ? strumGap(hit, pitches.length) : 0;
+		const shift = 12 * (step.octave ?? 0);
+		const register = registerOf(step, segment.chord);
+		pitches.forEach((pitch, order) => {
+			notes.push(noteOf(hit, foldInto(register, pitch + shift), order * gap));
+		});
+	}
+	return notes;
+}
+
+/** The notes that tell the chord from others, where its first bar of steps would miss them. */
+function missedNotes(first: Hit, segment: Segment, played: readonly PlayedNote[]): PlayedNote[] {
+	if (first.step.kind === 'chord') return [];
+	const { chord, voicing, startBeat, barBeats } = segment;
+	const defining = definingIntervals(chord.quality).map((step) => (chord.root + step) % 12);
+	const isHeard = (pitch: Pitch): boolean =>
+		played.some(
+			(note) => note.startBeat < startBeat + barBeats && note.pitch % 12 === pitch % 12,
+		);
+	const velocity = Math.ceil(first.step.velocity * SOFTLY);
+	return voicing
+		.filter((pitch) => defining.includes(pitch % 12) && !isHeard(pitch))
+		.map((pitch) => ({ ...noteOf(first, pitch), velocity }));
+}
+
+/** The chord's bass note, struck with the first hit in each bar of the chord and held. */
+function standInBass(hits: readonly Hit[], context: SegmentInContext): PlayedNote[] {
+	const { chord, startBeat, barBeats } = context.segment;
+	const barOf = (hit: Hit): number =>
+		Math.floor(Math.max(0, hit.startBeat - startBeat) / barBeats);
+	return hits
+		.filter((hit, index) => index === 0 || barOf(hit) > barOf(hits[index - 1]))
+		.map((hit, index, firsts) => {
+			const end = firsts.at(index + 1)?.startBeat ?? partEnd('harmony', context);
+			return { ...noteOf(hit, bassPitch(chord)), lengthBeats: end - hit.startBeat };
+		});
+}
+
+export function harmonyNotes(context: SegmentInContext): PlayedNote[] {
+	const { segment } = context;
+	if (!segment.harmony) return [];
+	const hits = hitsOf('harmony', context);
+	const played = patternNotes(hits, segment);
+	const missed = isPowerPattern(segment.harmony) ? [] : missedNotes(hits[0], segment, played);
+	const bass = segment.bass ? [] : standInBass(hits, context);
+	return withoutOverlaps(played.concat(missed, bass).sort(byStart));
+}

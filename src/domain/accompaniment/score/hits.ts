@@ -1,0 +1,112 @@
+// When a pitched part plays: its pattern's steps, fitted to the chord changes.
+import { endOf, MIN_CHORD_BEATS } from '../../song/song';
+import type { Beats } from '../../units';
+import type { Pattern, PitchedStep } from '../patterns/pattern';
+import { placeSteps, type PlacedStep } from './placed-steps';
+import type { PitchedPart, Segment, SegmentInContext } from './segments';
+
+export type Hit = PlacedStep<PitchedStep>;
+
+/** How long before a change a step may be pushed. */
+export const PUSH_REACH: Beats = 1;
+const SHORTEST_TIE: Beats = 0.5;
+const SHORTEST_RESTRIKE: Beats = 1;
+const RESTRIKE_CLEARANCE: Beats = 0.5;
+
+/** Such a pattern plays bare roots and fifths, whatever the chord. */
+export function isPowerPattern(pattern: Pattern): boolean {
+	return /power/i.test(pattern.name);
+}
+
+function between({ step, pattern }: Hit, startBeat: Beats, endBeat: Beats): Hit {
+	return { startBeat, lengthBeats: endBeat - startBeat, step, pattern };
+}
+
+/** The steps that would play the coming chord. They leave this one time to be heard. */
+function pushesOutOf(segment: Segment, part: PitchedPart): Hit[] {
+	const pattern = segment[part];
+	if (!pattern) return [];
+	const change = endOf(segment);
+	const from = Math.max(change - PUSH_REACH, segment.startBeat + MIN_CHORD_BEATS);
+	return placeSteps<PitchedStep>(pattern, from, change).filter(({ step }) => step.push);
+}
+
+/** Pushes over the loop's wrap are placed just before the loop's start. */
+function pushesInto(change: Beats, previous: Segment, part: PitchedPart): Hit[] {
+	const jump = change - endOf(previous);
+	return pushesOutOf(previous, part).map((push) =>
+		between(push, push.startBeat + jump, endOf(push) + jump),
+	);
+}
+
+/** Whether a pushed step already plays what a step on the change would. */
+function standsInFor(push: Hit, { step, pattern }: Hit): boolean {
+	return pattern === push.pattern && (pattern.part === 'bass' || step.kind === push.step.kind);
+}
+
+/** Holds the last pushes over the change, in place of the steps that they anticipate. */
+function tieOver(pushes: readonly Hit[], change: Beats, steps: readonly Hit[]): Hit[] {
+	const lastBeat = pushes[pushes.length - 1].startBeat;
+	const replaces = (push: Hit, hit: Hit): boolean =>
+		push.startBeat === lastBeat && hit.startBeat === change && standsInFor(push, hit);
+	const nextBeat = steps.find((hit) => hit.startBeat > change)?.startBeat ?? Infinity;
+	const tied = pushes.map((push) => {
+		if (push.startBeat < lastBeat) return push;
+		const replaced = steps.find((hit) => replaces(push, hit));
+		const tieEnd = replaced ? endOf(replaced) : Math.min(change + SHORTEST_TIE, nextBeat);
+		return between(push, push.startBeat, Math.max(endOf(push), tieEnd));
+	});
+	return [...tied, ...steps.filter((hit) => !pushes.some((push) => replaces(push, hit)))];
+}
+
+/** What is left of the bass and `chord` steps that the change cuts, where enough is left. */
+function restrikes(pattern: Pattern, change: Beats): Hit[] {
+	return placeSteps<PitchedStep>(pattern, change - pattern.lengthBeats, change)
+		.filter((hit) => pattern.part === 'bass' || hit.step.kind === 'chord')
+		.filter((hit) => endOf(hit) - change >= SHORTEST_RESTRIKE)
+		.map((hit) => between(hit, change, endOf(hit)));
+}
+
+/** The plainest way for a pattern to state a chord. */
+function plainSteps(pattern: Pattern): readonly PitchedStep[] {
+	const steps = pattern.steps as readonly PitchedStep[];
+	const { beatOffset, lengthBeats, velocity } = steps[0];
+	if (pattern.part === 'bass') return [{ kind: 'root', beatOffset, lengthBeats, velocity }];
+	if (isPowerPattern(pattern)) return steps.filter((step) => step.beatOffset === beatOffset);
+	return [{ kind: 'chord', beatOffset, lengthBeats, velocity }];
+}
+
+/** What a chord that nothing pushed into needs at its start, ahead of its own steps. */
+function openingHits(
+	pattern: Pattern,
+	{ startBeat, barBeats }: Segment,
+	steps: readonly Hit[],
+): Hit[] {
+	const wait = steps.length > 0 ? steps[0].startBeat - startBeat : Infinity;
+	if (wait <= RESTRIKE_CLEARANCE) return [];
+	const struckAgain = restrikes(pattern, startBeat);
+	if (struckAgain.length > 0 || wait < barBeats) return struckAgain;
+	return plainSteps(pattern).map((step) => ({ startBeat, lengthBeats: barBeats, step, pattern }));
+}
+
+/** Where a part leaves a segment's chord: at its end, or earlier on a push. */
+export function partEnd(part: PitchedPart, { segment, next }: SegmentInContext): Beats {
+	const pushes = next?.[part] ? pushesOutOf(segment, part) : [];
+	return pushes.at(0)?.startBeat ?? endOf(segment);
+}
+
+/** The hits that play a segment's chord, in time order. Pushed ones start before the segment. */
+export function hitsOf(part: PitchedPart, context: SegmentInContext): Hit[] {
+	const { previous, segment } = context;
+	const pattern = segment[part];
+	if (!pattern) return [];
+	const start = segment.startBeat;
+	const end = partEnd(part, context);
+	const steps = placeSteps<PitchedStep>(pattern, start, end);
+	const pushes = previous ? pushesInto(start, previous, part) : [];
+	const hits =
+		pushes.length > 0
+			? tieOver(pushes, start, steps)
+			: openingHits(pattern, segment, steps).concat(steps);
+	return hits.map((hit) => (endOf(hit) > end ? between(hit, hit.startBeat, end) : hit));
+}

@@ -1,0 +1,32 @@
+import { bassOf, type Chord } from '../../theory/chord';
+import type { Pitch, PitchClass } from '../../units';
+
+export interface Register {
+	readonly lowest: Pitch;
+	readonly highest: Pitch;
+}
+
+/** E1 to G4. */
+export const BASS_REGISTER: Register = { lowest: 28, highest: 67 };
+
+/** C2 to C7. */
+export const HARMONY_REGISTER: Register = { lowest: 36, highest: 96 };
+
+const BASS_OCTAVE = 2;
+
+/** `inOctave(0, 4)` is C4, which is 60. */
+export function inOctave(note: PitchClass, octave: number): Pitch {
+	return 12 * (octave + 1) + note;
+}
+
+/** The chord's root or slash note, where the bass plays it. */
+export function bassPitch(chord: Chord): Pitch {
+	return inOctave(bassOf(chord), BASS_OCTAVE);
+}
+
+/** Moves a pitch by as few octaves as bring it into the register. */
+export function foldInto({ lowest, highest }: Register, pitch: Pitch): Pitch {
+	if (pitch < lowest) return pitch + 12 * Math.ceil((lowest - pitch) / 12);
+	if (pitch > highest) return pitch - 12 * Math.ceil((pitch - highest) / 12);
+	return pitch;
+}

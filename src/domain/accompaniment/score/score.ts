@@ -1,0 +1,84 @@
+import { memoise } from '../../memoise';
+import { bandsOf } from '../../song/band';
+import { endOf, type Part, type Song } from '../../song/song';
+import { indexFrom, shifted } from '../../song/spans';
+import type { Beats } from '../../units';
+import type { PlayedNote } from '../played-note';
+import { bassNotes } from './bass-notes';
+import { drumNotes } from './drum-notes';
+import { harmonyNotes } from './harmony-notes';
+import { PUSH_REACH } from './hits';
+import { segmentsOf, type Segment, type SegmentInContext } from './segments';
+
+/** One part's notes that start in a half-open range, in time order. */
+type Player = (fromBeat: Beats, toBeat: Beats, afterWrap: boolean) => PlayedNote[];
+
+/** What the band plays in one song value. A chord's notes are worked out when first asked for. */
+export type Score = Readonly<Record<Part, Player>>;
+
+function startingAt(segments: readonly Segment[], beat: Beats): Segment | null {
+	const segment = segments.at(indexFrom(segments, beat));
+	return segment?.startBeat === beat ? segment : null;
+}
+
+function endingAt(segments: readonly Segment[], beat: Beats): Segment | null {
+	const index = indexFrom(segments, beat) - 1;
+	return index >= 0 && endOf(segments[index]) === beat ? segments[index] : null;
+}
+
+function chordPlayer(
+	{ loopOn, loopStartBeat, loopEndBeat }: Song,
+	segments: readonly Segment[],
+	notesOf: (context: SegmentInContext) => PlayedNote[],
+): Player {
+	const loopFirst = loopOn ? startingAt(segments, loopStartBeat) : null;
+	const loopLast = loopOn ? endingAt(segments, loopEndBeat) : null;
+
+	function notesAfter(previous: Segment | null, segment: Segment): PlayedNote[] {
+		const next = segment === loopLast ? loopFirst : startingAt(segments, endOf(segment));
+		return notesOf({ previous, segment, next });
+	}
+
+	const firstAfterWrap = loopFirst ? notesAfter(loopLast, loopFirst) : [];
+	const pushedOverWrap = shifted(
+		firstAfterWrap.filter((note) => note.startBeat < loopStartBeat),
+		loopEndBeat - loopStartBeat,
+	);
+	const inOrder = memoise((segment: Segment) => {
+		const previous = endingAt(segments, segment.startBeat);
+		const notes = notesAfter(previous === loopLast ? null : previous, segment);
+		return segment === loopLast ? notes.concat(pushedOverWrap) : notes;
+	});
+
+	return (fromBeat, toBeat, afterWrap) => {
+		const notes: PlayedNote[] = [];
+		const first = Math.max(0, indexFrom(segments, fromBeat) - 1);
+		const end = indexFrom(segments, Math.ceil(toBeat) + PUSH_REACH);
+		for (const segment of segments.slice(first, end)) {
+			const played = afterWrap && segment === loopFirst ? firstAfterWrap : inOrder(segment);
+			for (const note of played) {
+				if (note.startBeat >= fromBeat && note.startBeat < toBeat) notes.push(note);
+			}
+		}
+		return notes;
+	};
+}
+
+function writeScore(song: Song): Score {
+	const bands = bandsOf(song);
+	const segments = segmentsOf(song, bands);
+	return {
+		drums: (fromBeat, toBeat) => drumNotes(song, bands, fromBeat, toBeat),
+		bass: chordPlayer(song, segments, bassNotes),
+		harmony: chordPlayer(song, segments, harmonyNotes),
+	};
+}
+
+// Playback asks for a window of the same song value every 25 ms.
+const scores = new WeakMap<Song, Score>();
+
+export function scoreOf(song: Song): Score {
+	const score = scores.get(song) ?? writeScore(song);
+	scores.set(song, score);
+	return score;
+}

@@ -1,0 +1,90 @@
+import { memoise } from '../../memoise';
+import type { ChordEvent } from '../../song/song';
+import type { Pitch, Semitones } from '../../units';
+import { inOctave } from './registers';
+import { shapesOf, type Shape } from './voicing-shapes';
+
+/** The notes that the harmony part plays for a chord, from the bottom up. */
+export type Voicing = readonly Pitch[];
+
+interface Choice {
+	readonly voicing: Voicing;
+	/** What counts against it whatever came before, weighed in semitones of movement. */
+	readonly cost: number;
+}
+
+/** Voicings are pulled toward the E and F of their octave, which leaves room above for a tune. */
+const HOME: Semitones = 4.5;
+const MUDDY_BELOW: Pitch = 48;
+const COST = { pull: 0.25, open: 3, semitone: 1, minorNinth: 8, mud: 2 };
+
+function middleOf(notes: readonly number[]): number {
+	return notes.reduce((sum, note) => sum + note, 0) / notes.length;
+}
+
+/** The middle of every voicing lies in the chord's own octave, so none can drift. */
+function place(shape: Shape, { root, voicingOctave }: ChordEvent): Voicing {
+	const octave = voicingOctave - Math.floor((root + middleOf(shape)) / 12);
+	return shape.map((note) => inOctave(root, octave) + note);
+}
+
+function costOf(voicing: Voicing, octave: number): number {
+	const pairsApart = (gap: Semitones): number =>
+		voicing.filter((pitch) => voicing.includes(pitch + gap)).length;
+	const isOpen = voicing[voicing.length - 1] - voicing[0] > 12;
+	return (
+		COST.pull * (middleOf(voicing) - inOctave(HOME, octave)) ** 2 +
+		(isOpen ? COST.open : 0) +
+		COST.semitone * pairsApart(1) +
+		COST.minorNinth * pairsApart(13) +
+		COST.mud * Math.max(0, MUDDY_BELOW - voicing[0])
+	);
+}
+
+const choicesFor = memoise(
+	(chord: ChordEvent): readonly Choice[] =>
+		shapesOf(chord.quality, chord.bass !== null)
+			.map((shape) => place(shape, chord))
+			.map((voicing) => ({ voicing, cost: costOf(voicing, chord.voicingOctave) }))
+			.sort((a, b) => a.cost - b.cost),
+	(chord) => `${chord.root} ${chord.quality} ${chord.voicingOctave} ${chord.bass !== null}`,
+);
+
+/** How far the notes of one voicing lie from their nearest neighbours in another. */
+function reach(from: Voicing, to: Voicing): Semitones {
+	let total = 0;
+	for (const pitch of from) {
+		let nearest = Infinity;
+		for (const other of to) nearest = Math.min(nearest, Math.abs(pitch - other));
+		total += nearest;
+	}
+	return total;
+}
+
+function nearestVoicing(chord: ChordEvent, last: Voicing | undefined): Voicing {
+	let best: Choice = { voicing: [], cost: Infinity };
+	for (const { voicing, cost: ownCost } of choicesFor(chord)) {
+		if (voicing === last) return last;
+		if (ownCost >= best.cost) continue;
+		const cost = last ? ownCost + reach(last, voicing) + reach(voicing, last) : ownCost;
+		if (cost < best.cost) best = { voicing, cost };
+	}
+	return best.voicing;
+}
+
+// An edit keeps the other chord objects, so only the few chords after it are voiced again.
+const voiced = new WeakMap<ChordEvent, { last: Voicing | undefined; voicing: Voicing }>();
+
+/** A voicing for each chord, led from the song's first, so that playback can start anywhere. */
+export function voiceChords(chords: readonly ChordEvent[]): Voicing[] {
+	let last: Voicing | undefined;
+	return chords.map((chord) => {
+		let known = voiced.get(chord);
+		if (!known || known.last !== last) {
+			known = { last, voicing: nearestVoicing(chord, last) };
+			voiced.set(chord, known);
+		}
+		last = known.voicing;
+		return last;
+	});
+}

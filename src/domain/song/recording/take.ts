@@ -1,0 +1,104 @@
+import { modulo } from '../../numbers';
+import type { Quantize } from '../../settings';
+import type { Beats, Pitch, Timestamp } from '../../units';
+import { temporaryId } from '../create-song';
+import { cycleTo } from '../edits/bar-edits';
+import { MELODY_VELOCITY } from '../edits/melody-edits';
+import { loopSpan, loopsWholeSong, setLoop, setLoopOn } from '../loop';
+import { withNotes } from '../notes';
+import { playedBars } from '../playhead';
+import { barAt, MAX_BARS, type NewId, type Song, type Span } from '../song';
+import { spanBetween } from '../spans';
+import { earliestEnd, quantizeBeat, type Feel } from './quantize';
+
+export const PHRASE_BARS = 4;
+
+/** A key struck this close to the end of the count-in was meant for the first beat. */
+const EARLY_ENTRY: Beats = 0.25;
+
+/** A key as it was played, in beats that run on through every wrap of the loop. */
+export interface Tap {
+	readonly pitch: Pitch;
+	readonly downBeat: Beats;
+	readonly upBeat: Beats;
+}
+
+export interface TakeNote extends Span {
+	readonly pitch: Pitch;
+}
+
+export interface TakeRules {
+	readonly fromBeat: Beats;
+	readonly grid: Quantize;
+	feelAt(beat: Beats): Feel;
+}
+
+function takeWraps(song: Song): boolean {
+	return song.loopOn && !loopsWholeSong(song);
+}
+
+/** What the band plays under a take: a loop over part of the song, or the song round and round. */
+export function takeBacking(song: Song): Song {
+	return takeWraps(song) ? song : setLoopOn(cycleTo(song, MAX_BARS, temporaryId), false);
+}
+
+/** What the band plays under a jam: the loop if it is on, or else the whole song, looped. */
+export function jamBacking(song: Song): Song {
+	return setLoopOn(setLoop(song, playedBars(song)), true);
+}
+
+/** The note that a tap writes, or null for one that belongs to the count-in. */
+export function placeTap(
+	song: Song,
+	tap: Tap,
+	{ fromBeat, grid, feelAt }: TakeRules,
+): TakeNote | null {
+	if (tap.downBeat < fromBeat - EARLY_ENTRY) return null;
+	const loop = loopSpan(song);
+	const wrap = (beat: Beats): Beats =>
+		takeWraps(song) && beat >= song.loopEndBeat
+			? loop.startBeat + modulo(beat - loop.startBeat, loop.lengthBeats)
+			: beat;
+	const snap = (beat: Beats): Beats => quantizeBeat(beat, grid, feelAt(beat));
+
+	const downBeat = Math.max(tap.downBeat, fromBeat);
+	const line = snap(wrap(downBeat));
+	// A tap just before the loop's end snaps onto it, which is the loop's start.
+	const startBeat = wrap(line);
+	const upBeat = wrap(downBeat) + (tap.upBeat - downBeat) - (line - startBeat);
+	const endBeat = Math.max(
+		snap(Math.max(upBeat, startBeat)),
+		earliestEnd(startBeat, grid, feelAt(startBeat)),
+	);
+	const limit = takeWraps(song) ? song.loopEndBeat : Infinity;
+	return { pitch: tap.pitch, ...spanBetween(startBeat, Math.min(endBeat, limit)) };
+}
+
+/** Writes a take. Past its end the song grows, to the end of the phrase that holds the last note. */
+export function addTake(
+	song: Song,
+	played: readonly TakeNote[],
+	newId: NewId,
+	now: Timestamp,
+): Song {
+	if (played.length === 0) return song;
+	const lastBar = barAt(song, Math.max(...played.map((note) => note.startBeat)));
+	const phraseEnd = (Math.floor(lastBar / PHRASE_BARS) + 1) * PHRASE_BARS;
+	const grown = lastBar < song.bars ? song : cycleTo(song, phraseEnd, newId);
+	const take = { id: newId(), songId: song.id, createdAt: now, noteCount: played.length };
+	const notes = played.map(({ pitch, startBeat, lengthBeats }) => ({
+		id: newId(),
+		songId: song.id,
+		startBeat,
+		lengthBeats,
+		pitch,
+		velocity: MELODY_VELOCITY,
+		takeId: take.id,
+	}));
+	// A note that was already there stays its own take's, so deleting this take cannot remove it.
+	const recorded = withNotes({ ...grown, takes: [...grown.takes, take] }, [
+		...notes,
+		...grown.notes,
+	]);
+	return recorded.notes.length === song.notes.length ? song : recorded;
+}

@@ -1,0 +1,117 @@
+import type { Semitones } from '../../units';
+import type { Chord } from '../chord';
+import { thirdOf } from '../diatonic';
+import { inScale, type Key } from '../key';
+import { nearestQuality, notesNotIn } from '../nearest-quality';
+import { isDiminished, QUALITIES, qualityOf, TONE, type Quality } from '../quality';
+
+export interface TensionChip {
+	readonly label: string;
+	readonly on: boolean;
+	/** False for a "colour" chip, which brings in a note from outside the scale. */
+	readonly inScale: boolean;
+	/** The chord that a tap gives. */
+	readonly toggled: Chord;
+}
+
+/** What a chord is built on. Only the sus chips and b5 move it from one to another. */
+type Foundation = 'major' | 'minor' | 'diminished' | 'sus2' | 'sus4';
+
+const CHIPS: readonly (readonly [label: string, tone: Semitones])[] = [
+	['6', TONE.sixth],
+	['7', TONE.minorSeventh],
+	['maj7', TONE.majorSeventh],
+	['9', TONE.ninth],
+	['11', TONE.eleventh],
+	['13', TONE.thirteenth],
+	['sus2', TONE.second],
+	['sus4', TONE.fourth],
+	['b5', TONE.flatFifth],
+	['#5', TONE.sharpFifth],
+	['b9', TONE.flatNinth],
+	['#9', TONE.sharpNinth],
+	['#11', TONE.sharpEleventh],
+	['b13', TONE.flatThirteenth],
+];
+
+/**
+ * The chips that mean something on a chord, those inside the scale first. A tap lands on the
+ * nearest bundled quality with or without the chip's note, which is how a chip drops what it
+ * conflicts with and brings what it needs. `third` is the one that a sus chord goes back to.
+ */
+export function tensionChips(
+	chord: Chord,
+	key: Key,
+	third: Semitones = thirdOf(chord, key),
+): TensionChip[] {
+	const quality = qualityOf(chord.quality);
+	const plain = third === TONE.minorThird ? 'minor' : 'major';
+	const foundation = foundationOf(quality) ?? plain;
+	const outsideNotes = (intervals: readonly Semitones[]): number =>
+		intervals.filter((interval) => !inScale(chord.root + interval, key)).length;
+	// On a tie the scale decides: 13 brings a major seventh to C, and a minor one to G.
+	const byFit = QUALITIES.map((other, rank) => ({
+		other,
+		rank,
+		outside: outsideNotes(other.intervals),
+	}))
+		.sort((a, b) => a.outside - b.outside || a.rank - b.rank)
+		.map(({ other }) => ({ other, builtOn: foundationOf(other) }));
+
+	const chips = CHIPS.flatMap(([label, tone]): TensionChip[] => {
+		const on = quality.intervals.includes(tone);
+		const target = foundationAfter(foundation, label, on, plain);
+		const candidates = byFit
+			.filter(({ other, builtOn }) => builtOn === target && answersTap(other, tone, on))
+			.map(({ other }) => other);
+		if (candidates.length === 0) return [];
+
+		const kept = quality.intervals.filter(
+			(interval) => interval !== tone && !(isSus(tone) && isSus(interval)),
+		);
+		const landed = nearestQuality(on ? kept : [...kept, tone], candidates);
+		const brought = on ? [] : notesNotIn(landed.intervals, quality.intervals);
+		return [
+			{
+				label: tone === TONE.sixth && foundation === 'diminished' ? 'dim7' : label,
+				on,
+				inScale: outsideNotes([tone, ...brought]) === 0,
+				toggled: { root: chord.root, quality: landed.name, bass: chord.bass },
+			},
+		];
+	});
+	return [...chips.filter((chip) => chip.inScale), ...chips.filter((chip) => !chip.inScale)];
+}
+
+/** A chord tone as its chip names it: 13 semitones is "b9". */
+export function toneLabel(interval: Semitones): string | null {
+	return CHIPS.find(([, tone]) => tone === interval)?.[0] ?? null;
+}
+
+function isSus(tone: Semitones): boolean {
+	return tone === TONE.second || tone === TONE.fourth;
+}
+
+function answersTap({ intervals }: Quality, tone: Semitones, wasOn: boolean): boolean {
+	return wasOn ? notesNotIn([tone], intervals).length > 0 : intervals.includes(tone);
+}
+
+/** Null for a power chord, which has no third and nothing in its place. */
+function foundationOf({ name, intervals }: Quality): Foundation | null {
+	if (isDiminished(name)) return 'diminished';
+	if (intervals.includes(TONE.minorThird)) return 'minor';
+	if (intervals.includes(TONE.majorThird)) return 'major';
+	if (intervals.includes(TONE.fourth)) return 'sus4';
+	return intervals.includes(TONE.second) ? 'sus2' : null;
+}
+
+function foundationAfter(
+	foundation: Foundation,
+	label: string,
+	wasOn: boolean,
+	plain: Foundation,
+): Foundation {
+	if (foundation === 'diminished') return label === 'b5' ? 'minor' : foundation;
+	if (label === 'sus2' || label === 'sus4') return wasOn ? plain : label;
+	return label === 'b5' && foundation === 'minor' ? 'diminished' : foundation;
+}

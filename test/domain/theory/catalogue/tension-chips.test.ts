@@ -1,0 +1,98 @@
+import { describe, expect, it } from 'vitest';
+import { C_MAJOR, chord, symbols } from '@/test/support/theory';
+import { chordsOnRoot, chromaticNotes } from '@domain/theory/catalogue/catalogue';
+import { tensionChips } from '@domain/theory/catalogue/tension-chips';
+import { isDiatonic } from '@domain/theory/chord';
+import { diatonicTriads } from '@domain/theory/diatonic';
+import { SCALE_TYPES } from '@domain/theory/key';
+import { hasTones, qualityOf, TONE } from '@domain/theory/quality';
+
+const chipOn = (from, label) => tensionChips(from, C_MAJOR).find((chip) => chip.label === label);
+const labels = (typed, keep = () => true) =>
+	tensionChips(chord(typed), C_MAJOR)
+		.filter(keep)
+		.map(({ label }) => label)
+		.join(' ');
+
+describe('tapping chips', () => {
+	it.each([
+		['G', '9', 'Gadd9'],
+		['G', '9 7', 'G9'],
+		['G', '9 7 9', 'G7'],
+		['G', '6 9', 'G6/9'],
+		['G', '13', 'G13'],
+		['C', '13', 'Cmaj13'],
+		['Dm', '7 9 11', 'Dm11'],
+		['G', '#9', 'G7#9'],
+		['G7', 'maj7', 'Gmaj7'],
+		['G9', 'b9', 'G7b9'],
+		['G13', 'b9', 'G13b9'],
+		['G7#5', 'b5', 'G7b5'],
+		['G9', 'sus4', 'G9sus4'],
+		['Gsus2', 'sus4', 'Gsus4'],
+		['Dm7', 'sus4 sus4', 'Dm7'],
+		['Dm7', 'b5', 'Dm7b5'],
+		['Bdim', '7', 'Bm7b5'],
+		['Bdim', 'dim7', 'Bdim7'],
+		['C', '#5', 'Caug'],
+		['C/E', 'maj7 9', 'Cmaj9/E'],
+	])('%s, then %s, is %s', (start, taps, expected) => {
+		const end = taps
+			.split(' ')
+			.reduce((from, label) => chipOn(from, label).toggled, chord(start));
+		expect(symbols([end])).toBe(expected);
+	});
+
+	it('goes back from a sus chord to the third that it was given', () => {
+		const chips = tensionChips(chord('Dsus4'), C_MAJOR, TONE.majorThird);
+		expect(symbols([chips.find(({ label }) => label === 'sus4').toggled])).toBe('D');
+	});
+
+	it('turns the tapped chip on or off, on every chord', () => {
+		for (const from of chromaticNotes(C_MAJOR).flatMap(chordsOnRoot)) {
+			for (const { label, on, toggled } of tensionChips(from, C_MAJOR)) {
+				expect(chipOn(toggled, label)?.on, `${symbols([from])} ${label}`).toBe(!on);
+			}
+		}
+	});
+
+	it.each(SCALE_TYPES)(
+		'reaches every chord of %s that holds its triad in three taps',
+		(scale) => {
+			const key = { root: 0, scale };
+			const step = (chords) =>
+				chords.flatMap((from) => [
+					from,
+					...tensionChips(from, key)
+						.filter((chip) => chip.inScale)
+						.map((chip) => chip.toggled),
+				]);
+			for (const triad of diatonicTriads(key)) {
+				const reached = new Set(step(step(step([triad]))).map(({ quality }) => quality));
+				const missed = chordsOnRoot(triad.root)
+					.filter((each) => isDiatonic(each, key) && !reached.has(each.quality))
+					.filter((each) =>
+						hasTones(each.quality, ...qualityOf(triad.quality).intervals),
+					);
+				expect(symbols(missed, key)).toBe('');
+			}
+		},
+	);
+});
+
+describe('the chips on offer', () => {
+	it("put the scale's before the colours", () => {
+		expect(labels('G')).toBe('6 7 9 11 13 sus2 sus4 maj7 b5 #5 b9 #9 #11 b13');
+		expect(labels('G', (chip) => chip.inScale)).toBe('6 7 9 11 13 sus2 sus4');
+	});
+
+	it('show what the chord already has', () => {
+		expect(labels('G13b9', (chip) => chip.on)).toBe('7 13 b9');
+	});
+
+	it('leave out those that mean nothing on the chord', () => {
+		expect(labels('Am')).not.toContain('#9');
+		expect(labels('Gsus4').split(' ')).not.toContain('11');
+		expect(labels('Bdim')).toBe('7 11 b5 dim7 maj7 9');
+	});
+});
