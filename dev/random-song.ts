@@ -4,17 +4,18 @@ import { range } from '@domain/numbers';
 import { createSong, type SongDraft } from '@domain/song/create-song';
 import { barBeats, keyOf, songBeats, type Song } from '@domain/song/song';
 import type { ChartEntry } from '@domain/theory/chord';
-import { diatonicSevenths, diatonicTriads } from '@domain/theory/diatonic';
+import { diatonicChords } from '@domain/theory/diatonic';
 import { SCALE_TYPES, scaleSteps, type Key } from '@domain/theory/key';
+import { MIDDLE_C } from '@domain/theory/octave';
 import type { Beats } from '@domain/units';
 import { seededRandom, type SeededRandom } from './seeded-random';
 import { withTake, type PlainNote } from './with-take';
 
 const FIRST_EDIT = Date.UTC(2025, 0, 1);
-const MIDDLE_C = 60;
+
 const SIXTEENTH: Beats = 0.25;
 
-export interface RandomSongOptions extends Partial<Omit<SongDraft, 'chart'>> {
+interface RandomSongOptions extends Partial<Omit<SongDraft, 'chart'>> {
 	readonly seed: number;
 	readonly bars: number;
 	readonly notes?: number;
@@ -22,7 +23,7 @@ export interface RandomSongOptions extends Partial<Omit<SongDraft, 'chart'>> {
 
 /** One bar in four holds two chords. */
 function randomChart(key: Key, bars: number, beats: Beats, random: SeededRandom): ChartEntry[] {
-	const chords = [...diatonicTriads(key), ...diatonicSevenths(key)];
+	const chords = diatonicChords(key);
 	return range(0, bars).flatMap(() => {
 		const count = random.pick([1, 1, 1, 2]);
 		return range(0, count).map(() => ({ chord: random.pick(chords), beats: beats / count }));

@@ -6,7 +6,7 @@ import type { Settings } from '@domain/settings';
 import { summarise } from '@domain/song/library-entry';
 import type { Song } from '@domain/song/song';
 
-export type StoredEntry = [key: string, json: string];
+type StoredEntry = [key: string, json: string];
 
 function songEntry(song: Song): StoredEntry {
 	const json = encodeSong(song);

@@ -3,7 +3,7 @@ import { SONG_SOURCE } from '@application/playback';
 import { bandPreview } from '@domain/accompaniment/auditions/band-preview';
 import { setBand } from '@domain/song/band';
 import { temporaryId } from '@domain/song/create-song';
-import type { Band, Song } from '@domain/song/song';
+import { allBars, type Band, type Song } from '@domain/song/song';
 import { useServices } from './use-services';
 
 export const BAND_PREVIEW_SOURCE = 'band preview';
@@ -48,9 +48,7 @@ export function useBandPreview(open: boolean): BandPreview {
 		follow,
 		hear: (song, fromBar, chosen) => {
 			if (isPlaying(SONG_SOURCE)) {
-				playback.tryOut(
-					setBand(song, { fromBar: 0, toBar: song.bars }, chosen, temporaryId),
-				);
+				playback.tryOut(setBand(song, allBars(song), chosen, temporaryId));
 			} else if (isPlaying(BAND_PREVIEW_SOURCE)) {
 				follow(song, fromBar, chosen);
 			} else if (!silenced.current) {

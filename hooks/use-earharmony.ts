@@ -1,13 +1,15 @@
 import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import { TRIAL_SOURCE, type EarharmonyState } from '@application/earharmony';
+import {
+	auditionPartAt,
+	type AuditionPart,
+} from '@domain/accompaniment/auditions/context-audition';
 import type { Trial } from '@domain/harmony/trial';
 import { chordAt } from '@domain/song/blocks';
 import type { ChordEvent, Song } from '@domain/song/song';
 import { useServices } from './use-services';
 import { useIsPlaying, usePlayPosition } from './use-transport';
-
-export type AuditionPart = 'previous' | 'chord' | 'next';
 
 export function useEarharmonyState<T>(select: (state: EarharmonyState) => T): T {
 	return useStore(useServices().earharmony.store, select);
@@ -33,12 +35,9 @@ export function useHearing(): 'original' | 'change' | null {
 /** Which of an audition's three chords is sounding. */
 export function useSoundingPart(): AuditionPart | null {
 	const context = useEarharmonyState((state) => state.heard.context);
-	return usePlayPosition(TRIAL_SOURCE, (beat) => {
-		if (beat === null || !context) return null;
-		const { fromBeat, chordBeat, nextBeat, toBeat } = context;
-		if (beat < chordBeat && fromBeat < chordBeat) return 'previous';
-		return beat >= nextBeat && toBeat > nextBeat ? 'next' : 'chord';
-	});
+	return usePlayPosition(TRIAL_SOURCE, (beat) =>
+		beat === null || !context ? null : auditionPartAt(context, beat),
+	);
 }
 
 /** The song's own chord at the place that a version has reached. */

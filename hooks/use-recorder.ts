@@ -2,10 +2,9 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { SONG_SOURCE } from '@application/playback';
 import { JAM_SOURCE, TAKE_SOURCE, type RecorderState } from '@application/recorder';
-import { countedInBeat } from '@domain/song/playhead';
+import { countedInBeat, countInNumber } from '@domain/song/playhead';
 import { jamBacking } from '@domain/song/recording/take';
-import { barBeats, type Song } from '@domain/song/song';
-import { METERS } from '@domain/theory/meter';
+import type { Song } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import { useRestingBeat } from './use-playback';
 import { useServices } from './use-services';
@@ -56,10 +55,5 @@ export function usePerformedBeat<T>(
 
 /** The pulse of the count-in, from 1, or null outside one. */
 export function useCountIn({ source, song }: Performance): number | null {
-	return useBeatsPlayed(source, (beats) => {
-		if (beats === null || beats >= 0) return null;
-		return (
-			Math.floor(Math.max(0, beats + barBeats(song)) / METERS[song.timeSig].pulseBeats) + 1
-		);
-	});
+	return useBeatsPlayed(source, (beats) => (beats === null ? null : countInNumber(song, beats)));
 }

@@ -11,7 +11,7 @@ import { blockAt, type Block } from '@domain/song/blocks';
 import { comingBlock } from '@domain/song/playhead';
 import { keyOf } from '@domain/song/song';
 import type { Key } from '@domain/theory/key';
-import { METERS } from '@domain/theory/meter';
+import { pulseAt, pulsesInBar } from '@domain/theory/meter';
 import { spokenChord } from '@domain/theory/naming/speech';
 import { chordSymbol } from '@domain/theory/naming/spelling';
 import { chordRole } from '@domain/theory/role';
@@ -89,12 +89,9 @@ export function ChordCards({ performance }: { readonly performance: Performance 
 	const width = useContentWidth() - GAP;
 	const size = useIsShortScreen() ? 42 : 68;
 	const { song } = performance;
-	const { barBeats, pulseBeats } = METERS[song.timeSig];
 
 	const count = useCountIn(performance);
-	const pulse = usePerformedBeat(performance, (beat) =>
-		Math.floor((beat % barBeats) / pulseBeats),
-	);
+	const pulse = usePerformedBeat(performance, (beat) => pulseAt(song.timeSig, beat));
 	const block = blockAt(
 		song,
 		usePerformedBeat(performance, (beat) => blockAt(song, beat).startBeat),
@@ -107,7 +104,7 @@ export function ChordCards({ performance }: { readonly performance: Performance 
 		<View style={styles.cards}>
 			<Card title="Now" face={current} width={width * CURRENT_SHARE} size={size}>
 				<View style={styles.dots}>
-					{range(0, barBeats / pulseBeats).map((dot) => (
+					{range(0, pulsesInBar(song.timeSig)).map((dot) => (
 						<View
 							key={dot}
 							style={[

@@ -23,7 +23,7 @@ interface Keys {
 }
 
 /** Follows each finger over the keys. A key is held for as long as any finger is on it. */
-export interface FingerTracker {
+interface FingerTracker {
 	resize(size: Size): void;
 	/** Fingers that are down keep their notes through an octave shift. */
 	shiftTo(lowest: Pitch): void;

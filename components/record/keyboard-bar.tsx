@@ -9,8 +9,9 @@ import { useRecorderState } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { QUANTIZE_GRIDS } from '@domain/settings';
 import { HIGHEST_MELODY_PITCH, LOWEST_MELODY_PITCH } from '@domain/song/edits/melody-edits';
+import { octaveOf } from '@domain/theory/octave';
 import type { Pitch } from '@domain/units';
-import { octaveOf, OCTAVES } from './keyboard-layout';
+import { OCTAVES } from './keyboard-layout';
 
 interface KeyboardBarProps {
 	readonly lowest: Pitch;

@@ -1,6 +1,6 @@
 import { isBlackKey, WHITE_STEPS } from '@/components/chord/piano-keys';
 import { clamp, range } from '@domain/numbers';
-import type { Pitch, Semitones } from '@domain/units';
+import type { Semitones } from '@domain/units';
 
 /** Two rows of an octave each, the higher on top, keep a key as wide as a thumb on any phone. */
 export const OCTAVES = 2;
@@ -45,8 +45,4 @@ export function keyAt({ width, height }: Size, x: number, y: number): Semitones 
 			: undefined;
 	const white = WHITE_STEPS[clamp(Math.floor(across / WHITE_WIDTH), 0, WHITE_STEPS.length - 1)];
 	return 12 * (OCTAVES - 1 - Math.floor(down)) + (black?.step ?? white);
-}
-
-export function octaveOf(pitch: Pitch): number {
-	return Math.floor(pitch / 12) - 1;
 }

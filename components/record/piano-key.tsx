@@ -9,9 +9,10 @@ import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
 import { spokenNote } from '@domain/theory/naming/speech';
 import type { Fit, FittedNote } from '@domain/theory/note-fit';
+import { octaveOf } from '@domain/theory/octave';
 import type { Role } from '@domain/theory/role';
 import type { Pitch } from '@domain/units';
-import { BLACK_KEY_LENGTH, octaveOf, type KeyShape } from './keyboard-layout';
+import { BLACK_KEY_LENGTH, type KeyShape } from './keyboard-layout';
 
 interface PianoKeyProps extends FittedNote {
 	readonly shape: KeyShape;

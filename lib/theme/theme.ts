@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
+import { memoiseWeakly } from '@domain/memoise';
 import { DEFAULT_SETTINGS, type Accent } from '@domain/settings';
 import type { Role } from '@domain/theory/role';
 import { colorsOf, roleColorsOf, type Colors, type RoleColors } from './colors';
@@ -36,12 +37,7 @@ export function useTheme(): Theme {
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
 	build: (theme: Theme) => T,
 ): () => T {
-	const sheets = new WeakMap<Theme, T>();
-	const sheetFor = (theme: Theme): T => {
-		const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
-		sheets.set(theme, sheet);
-		return sheet;
-	};
+	const sheetFor = memoiseWeakly((theme: Theme): T => StyleSheet.create(build(theme)));
 	return function useStyles(): T {
 		return sheetFor(useTheme());
 	};

@@ -16,8 +16,6 @@ export const FONTS = {
 
 /** The Material 3 type scale, with bold headings. */
 export const TYPE_SCALE = {
-	displayMedium: { fontFamily: FONTS.bold, fontSize: 45, lineHeight: 52 },
-	headlineLarge: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 40 },
 	headlineMedium: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 36 },
 	titleLarge: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28 },
 	titleMedium: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 22 },

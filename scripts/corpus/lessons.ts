@@ -1,6 +1,6 @@
 // What one real song teaches: the order of its chords, and where a repeat swaps one for another.
 import type { Place } from '@domain/harmony/place';
-import { chordId, sameChord, type Chord } from '@domain/theory/chord';
+import { chordId, withoutRepeats, type Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import { bundledChord } from './bundled-chord';
 import type { CorpusBar, CorpusSong } from './read-corpus';
@@ -21,9 +21,8 @@ export interface Lesson {
 const MATCHING_CHORDS = 2;
 
 function chordsOf(bars: readonly CorpusBar[]): Chord[] {
-	return bars
-		.flatMap((bar) => bar.chords.flatMap((chord) => (chord && bundledChord(chord)) ?? []))
-		.filter((chord, index, chords) => index === 0 || !sameChord(chord, chords[index - 1]));
+	const played = bars.flatMap((bar) => bar.chords);
+	return withoutRepeats(played.flatMap((chord) => (chord && bundledChord(chord)) ?? []));
 }
 
 /** Where two runs of chords agree for `reach` chords on both sides of one that differs. */

@@ -1,13 +1,13 @@
-import { TICKS_PER_BEAT } from '@domain/accompaniment/patterns/packed-pattern';
+import { GRID_TICKS_A_BEAT } from '@domain/accompaniment/patterns/packed-pattern';
 import type { Pattern } from '@domain/accompaniment/patterns/pattern';
 import { METERS } from '@domain/theory/meter';
 
 export const REST = '.';
 const HOLD = '-';
 
-const SWUNG_PAIR_TICKS = { eighths: TICKS_PER_BEAT, sixteenths: TICKS_PER_BEAT / 2 };
+const SWUNG_PAIR_TICKS = { eighths: GRID_TICKS_A_BEAT, sixteenths: GRID_TICKS_A_BEAT / 2 };
 
-export type Feel = Pick<Pattern, 'timeSig' | 'swing'>;
+export type Timing = Pick<Pattern, 'timeSig' | 'swing'>;
 
 export interface Row {
 	readonly label: string;
@@ -44,9 +44,9 @@ function swingTick(tick: number, pairTicks: number): number {
 	return tick + Math.min(within, pairTicks - within) / 3;
 }
 
-export function marksOf({ label, bars }: Row, { timeSig, swing }: Feel): Mark[] {
+export function marksOf({ label, bars }: Row, { timeSig, swing }: Timing): Mark[] {
 	const cellsPerBeat = bars[0].length / METERS[timeSig].barBeats;
-	const cellTicks = TICKS_PER_BEAT / cellsPerBeat;
+	const cellTicks = GRID_TICKS_A_BEAT / cellsPerBeat;
 	if (![1, 2, 3, 4, 6, 8].includes(cellsPerBeat)) {
 		throw new Error(
 			`"${label}" has ${bars[0].length} cells, which do not fit a ${timeSig} bar`,

@@ -4,7 +4,7 @@ import { readPattern } from './read-pattern';
 
 const HEADING = /^\[(?<id>[a-z-]+)\] (?<name>.+), (?<tempo>\d+) BPM$/;
 
-export interface GenreSource {
+interface GenreSource {
 	readonly genre: Genre;
 	readonly patterns: readonly PackedPattern[];
 }

@@ -1,7 +1,7 @@
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
-import { TICKS_PER_BEAT, type StepSound } from '@domain/accompaniment/patterns/packed-pattern';
+import { GRID_TICKS_A_BEAT, type StepSound } from '@domain/accompaniment/patterns/packed-pattern';
 import type { Part } from '@domain/song/song';
-import { marksOf, REST, type Feel, type Mark, type Row } from './grid-row';
+import { marksOf, REST, type Mark, type Row, type Timing } from './grid-row';
 import {
 	BASS_SYMBOLS,
 	HARMONY_SYMBOLS,
@@ -20,7 +20,7 @@ export interface Hit extends Pick<Mark, 'startTick' | 'lengthTicks'> {
 }
 
 /** A drum rings out by itself; this only sets how long its note looks in a MIDI editor. */
-const DRUM_TICKS = TICKS_PER_BEAT / 4;
+const DRUM_TICKS = GRID_TICKS_A_BEAT / 4;
 
 /** The rows that say how the notes above them are played, and the symbols that each takes. */
 const DIRECTIONS: Readonly<Record<string, readonly string[]>> = {
@@ -28,9 +28,9 @@ const DIRECTIONS: Readonly<Record<string, readonly string[]>> = {
 	push: [PUSH],
 };
 
-function drumHits(rows: readonly Row[], feel: Feel): Hit[] {
+function drumHits(rows: readonly Row[], timing: Timing): Hit[] {
 	return rows.flatMap((row) =>
-		marksOf(row, feel).map(({ symbol, startTick, lengthTicks }) => ({
+		marksOf(row, timing).map(({ symbol, startTick, lengthTicks }) => ({
 			startTick,
 			lengthTicks: Math.min(lengthTicks, DRUM_TICKS),
 			velocity: meaningOf(symbol, TOUCHES),
@@ -40,9 +40,9 @@ function drumHits(rows: readonly Row[], feel: Feel): Hit[] {
 }
 
 /** The symbols of the `touch` or `push` row, by the tick of the notes that they stand under. */
-function directions(label: string, rows: readonly Row[], feel: Feel): Map<number, string> {
+function directions(label: string, rows: readonly Row[], timing: Timing): Map<number, string> {
 	const marksIn = (wanted: (row: Row) => boolean): Mark[] =>
-		rows.filter(wanted).flatMap((row) => marksOf(row, feel));
+		rows.filter(wanted).flatMap((row) => marksOf(row, timing));
 	const noteTicks = marksIn((row) => row.label in REGISTERS).map((mark) => mark.startTick);
 	return new Map(
 		marksIn((row) => row.label === label).map(({ symbol, cell, startTick }) => {
@@ -58,14 +58,14 @@ function directions(label: string, rows: readonly Row[], feel: Feel): Map<number
 
 function pitchedHits(
 	rows: readonly Row[],
-	feel: Feel,
+	timing: Timing,
 	symbols: Readonly<Record<string, PitchedSound>>,
 ): Hit[] {
-	const touches = directions('touch', rows, feel);
-	const pushes = directions('push', rows, feel);
+	const touches = directions('touch', rows, timing);
+	const pushes = directions('push', rows, timing);
 	const noteRows = rows.filter((row) => !(row.label in DIRECTIONS));
 	return noteRows.flatMap((row) =>
-		marksOf(row, feel).map(({ symbol, startTick, lengthTicks }) => {
+		marksOf(row, timing).map(({ symbol, startTick, lengthTicks }) => {
 			const sound = meaningOf(symbol, symbols);
 			const octave = meaningOf(row.label, REGISTERS) + (sound.octave ?? 0);
 			return {
@@ -84,10 +84,10 @@ function pitchedHits(
 }
 
 /** Every note of a pattern's rows, in time order. */
-export function readHits(part: Part, rows: readonly Row[], feel: Feel): Hit[] {
+export function readHits(part: Part, rows: readonly Row[], timing: Timing): Hit[] {
 	const hits =
 		part === 'drums'
-			? drumHits(rows, feel)
-			: pitchedHits(rows, feel, part === 'bass' ? BASS_SYMBOLS : HARMONY_SYMBOLS);
+			? drumHits(rows, timing)
+			: pitchedHits(rows, timing, part === 'bass' ? BASS_SYMBOLS : HARMONY_SYMBOLS);
 	return hits.sort((a, b) => a.startTick - b.startTick);
 }

@@ -3,7 +3,7 @@ import type { PackedPattern } from '@domain/accompaniment/patterns/packed-patter
 import { clamp } from '@domain/numbers';
 import { PARTS } from '@domain/song/song';
 import { METERS, TIME_SIGS } from '@domain/theory/meter';
-import { readRow, repeatRow, type Feel } from './grid-row';
+import { readRow, repeatRow, type Timing } from './grid-row';
 import { oneOf } from './notation';
 import { readHits, type Hit } from './read-hits';
 
@@ -41,7 +41,7 @@ export function readPattern(lines: readonly string[], genre: string): PackedPatt
 		'drums, standard_kit, 4/4, swung eighths, level 90%',
 	);
 	const part = oneOf(settings.part, PARTS);
-	const feel: Feel = {
+	const timing: Timing = {
 		timeSig: oneOf(settings.timeSig, TIME_SIGS),
 		swing: settings.swing ? oneOf(settings.swing, ['eighths', 'sixteenths'] as const) : null,
 	};
@@ -50,7 +50,7 @@ export function readPattern(lines: readonly string[], genre: string): PackedPatt
 	const hits = readHits(
 		part,
 		rows.map((row) => repeatRow(row, barCount)),
-		feel,
+		timing,
 	);
 	if (hits.length === 0) throw new Error('it plays nothing');
 	return {
@@ -58,9 +58,9 @@ export function readPattern(lines: readonly string[], genre: string): PackedPatt
 		name,
 		genre,
 		part,
-		...feel,
+		...timing,
 		instrument: oneOf(settings.instrument, Object.keys(INSTRUMENTS) as InstrumentId[]),
-		lengthBeats: barCount * METERS[feel.timeSig].barBeats,
+		lengthBeats: barCount * METERS[timing.timeSig].barBeats,
 		...pack(hits, Number(settings.level ?? 100)),
 	};
 }

@@ -3,12 +3,13 @@ import { modulo } from '@domain/numbers';
 import type { Progression, ProgressionDegree } from '@domain/song/progressions/progression';
 import type { Style } from '@domain/song/progressions/progression-style';
 import { chordOn, type ChartEntry } from '@domain/theory/chord';
-import { readKey, type Key } from '@domain/theory/key';
+import type { Key } from '@domain/theory/key';
 import { TIME_SIGS } from '@domain/theory/meter';
 import { chordNumeral } from '@domain/theory/naming/numeral';
 import { TONE } from '@domain/theory/quality';
 import { readChart } from '@domain/theory/typing/chart-reader';
 import { z } from 'zod/v3';
+import { readKey } from '@domain/theory/typing/key-reader';
 
 export interface Entry {
 	readonly progression: Progression;

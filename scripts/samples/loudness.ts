@@ -1,4 +1,4 @@
-import { range } from '@domain/numbers';
+import { mean, range } from '@domain/numbers';
 import type { Seconds } from '@domain/units';
 import { dot, frames } from './signal';
 
@@ -35,10 +35,6 @@ function blockPowers(audio: Float32Array, seconds: Seconds): number[] {
 /** Mono sound comes out of both channels, which doubles its power. */
 function toLufs(power: number): number {
 	return -0.691 + 10 * Math.log10(2 * power);
-}
-
-function mean(values: readonly number[]): number {
-	return values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
 }
 
 /** Gated loudness in LUFS; minus infinity for silence. */

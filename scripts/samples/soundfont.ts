@@ -9,7 +9,7 @@ const DRUM_CHANNEL = 9;
 const VELOCITY = 100;
 const HELD_SECONDS = 4.8;
 
-export interface SourceNote {
+interface SourceNote {
 	readonly program: number;
 	readonly drums: boolean;
 	readonly pitch: Pitch;

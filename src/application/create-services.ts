@@ -14,7 +14,7 @@ import { createRecorder, type Recorder } from './recorder';
 import { createSettings, type SettingsService } from './settings';
 import { createTransport, type Transport } from './transport/transport';
 
-export interface Adapters {
+interface Adapters {
 	readonly engine: AudioEngine;
 	readonly storage: KeyValueStorage;
 	readonly files: FileSharer;

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { chordAudition } from '@domain/accompaniment/auditions/audition';
+import type { ChordChoice } from '@domain/song/edits/chord-edits';
 import { loopKeepsFrom, startingBeat } from '@domain/song/playhead';
 import { barBeats, songBeats, type Song, type Span } from '@domain/song/song';
-import type { Chord } from '@domain/theory/chord';
 import type { Beats } from '@domain/units';
 import type { Editor } from './editor';
 import type { Transport } from './transport/transport';
@@ -30,7 +30,7 @@ export interface Playback {
 	 */
 	tryOut(song: Song | null, changed?: Span): void;
 	/** Sounds a chord on the piano as it would be voiced there, unless the band is playing. */
-	audition(span: Span, chord: Chord & { readonly voicingOctave?: number }): void;
+	audition(span: Span, chord: ChordChoice): void;
 }
 
 interface PlaybackNeeds {

@@ -1,4 +1,4 @@
-import { feelAt } from '@domain/accompaniment/swing';
+import { swingAt } from '@domain/accompaniment/swing';
 import { failure, success, type Result } from '@domain/result';
 import type { Quantize } from '@domain/settings';
 import { placeTap, type TakeNote } from '@domain/song/recording/take';
@@ -33,7 +33,7 @@ export function createTakeCapture(backing: Song, fromBeat: Beats): TakeCapture {
 				placeTap(
 					backing,
 					{ pitch, downBeat: fromBeat + elapsed, upBeat: fromBeat + upAt },
-					{ fromBeat, grid, feelAt: (beat) => feelAt(backing, beat) },
+					{ fromBeat, grid, swingAt: (beat) => swingAt(backing, beat) },
 				);
 			const placed = place(elapsed);
 			if (!placed || placed.startBeat >= songBeats(backing)) return success(null);

@@ -10,3 +10,14 @@ export function memoise<Input, Output>(
 		return answers.get(id) as Output;
 	};
 }
+
+/** Keeps each answer for as long as the object that it is about lives. */
+export function memoiseWeakly<Input extends object, Output>(
+	compute: (input: Input) => Output,
+): (input: Input) => Output {
+	const answers = new WeakMap<Input, Output>();
+	return (input) => {
+		if (!answers.has(input)) answers.set(input, compute(input));
+		return answers.get(input) as Output;
+	};
+}

@@ -11,3 +11,8 @@ export function modulo(value: number, divisor: number): number {
 export function range(from: number, to: number): number[] {
 	return Array.from({ length: Math.max(0, to - from) }, (_, index) => from + index);
 }
+
+/** 0 for no values. */
+export function mean(values: readonly number[]): number {
+	return values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+}

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { seededRandom } from '@/dev/seeded-random';
 import { chartSong, looping, openPlayer, pitchClassesOf, settle } from '@/test/support/player';
 import { chord, symbols } from '@/test/support/theory';
-import { range } from '@domain/numbers';
+import { mean, range } from '@domain/numbers';
 import { readChartAt } from '@domain/song/typed-chart';
 import { chordOn } from '@domain/theory/chord';
 import { definingIntervals, QUALITIES } from '@domain/theory/quality';
@@ -28,8 +28,6 @@ async function openPicker(text, beat = 0) {
 		},
 	};
 }
-
-const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 describe('trying a chord', () => {
 	it("sounds every quality's defining notes at once, over its root", async () => {

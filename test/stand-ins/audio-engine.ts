@@ -2,7 +2,7 @@ import type { AudioEngine, Channel } from '@application/ports/audio-engine';
 import type { InstrumentId } from '@domain/accompaniment/instrument';
 import type { Beats, Bpm, Pitch, Seconds } from '@domain/units';
 
-export interface HeardNote {
+interface HeardNote {
 	readonly channel: Channel;
 	readonly instrument: InstrumentId | undefined;
 	readonly pitch: Pitch;

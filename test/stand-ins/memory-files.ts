@@ -1,6 +1,6 @@
 import type { FileSharer, OutgoingFile, ShareOutcome } from '@application/ports/file-sharer';
 
-export interface MemoryFiles extends FileSharer {
+interface MemoryFiles extends FileSharer {
 	/** The files that reached the user, oldest first. */
 	readonly shared: OutgoingFile[];
 	/** How the next shares end. */

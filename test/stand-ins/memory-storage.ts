@@ -1,6 +1,6 @@
 import type { KeyValueStorage, WriteOutcome } from '@application/ports/key-value-storage';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
 	/** What is on the disk. Hand it to `createMemoryStorage` to relaunch. */
 	readonly items: Map<string, string>;
 	/** The keys read and written so far, in order. */

@@ -19,7 +19,7 @@ export function onsetNear(audio, time, reach = 0.03) {
 }
 
 /** The strength of each pitch class from C2 to B5, C first; the strongest is 1. */
-export function chroma(audio) {
+function chroma(audio) {
 	const powerAt = spectrum(audio);
 	const strengths = range(0, 12).map((pitchClass) =>
 		[36, 48, 60, 72].reduce((sum, c) => sum + Math.sqrt(powerAt(c + pitchClass)), 0),

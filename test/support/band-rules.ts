@@ -7,7 +7,7 @@ import { range } from '@domain/numbers';
 import { NO_BAND, setBand } from '@domain/song/band';
 import { createSong } from '@domain/song/create-song';
 import { setLoop } from '@domain/song/loop';
-import { PARTS, songBeats, VOICING_OCTAVES } from '@domain/song/song';
+import { allBars, PARTS, songBeats, VOICING_OCTAVES } from '@domain/song/song';
 import { SCALE_TYPES } from '@domain/theory/key';
 import { TIME_SIGS } from '@domain/theory/meter';
 import { QUALITIES, qualityOf } from '@domain/theory/quality';
@@ -72,7 +72,7 @@ function unrulySong(seed) {
 		const ids = PATTERNS.filter((one) => one.part === part && one.timeSig === timeSig).map(
 			({ id }) => id,
 		);
-		song = setBand(song, { fromBar: 0, toBar: song.bars }, { [part]: pick(ids) }, newId);
+		song = setBand(song, allBars(song), { [part]: pick(ids) }, newId);
 		song = setBand(song, someBars(), { [part]: below(3) === 0 ? null : pick(ids) }, newId);
 	}
 	const melody = range(0, pick([0, 30])).map(() => ({

@@ -1,10 +1,10 @@
 import { blocksIn } from '@domain/song/blocks';
-import { barBeats, keyOf, songBeats } from '@domain/song/song';
+import { barBeats, keyOf, songSpan } from '@domain/song/song';
 import { chordSymbol } from '@domain/theory/naming/spelling';
 
 /** The chord lane as text: "-" is a rest, and ":2" gives the beats of whatever is not one bar. */
 export function laneOf(song) {
-	return blocksIn(song, { startBeat: 0, lengthBeats: songBeats(song) })
+	return blocksIn(song, songSpan(song))
 		.map(({ chord, lengthBeats }) => {
 			const name = chord ? chordSymbol(chord, keyOf(song)) : '-';
 			return lengthBeats === barBeats(song) ? name : `${name}:${lengthBeats}`;

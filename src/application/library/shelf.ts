@@ -23,7 +23,7 @@ export interface LibraryState {
 }
 
 /** The stored songs, with the changes that are not yet written laid over them. */
-export interface Shelf {
+interface Shelf {
 	readonly store: StoreApi<LibraryState>;
 	load(): Promise<void>;
 	/** The latest version, or null for a song that is gone or has a problem. Corrects its entry. */

@@ -2,7 +2,7 @@ import type { WriteOutcome } from '../ports/key-value-storage';
 
 export const RETRY_DELAY_MS = 3000;
 
-export interface StorageQueue {
+interface StorageQueue {
 	/** Starts the task once every earlier one has ended. */
 	run<T>(task: () => Promise<T>): Promise<T>;
 	/** Queues a save, and goes on trying until one is written. Resolves after the first try. */

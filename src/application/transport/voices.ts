@@ -1,4 +1,4 @@
-import type { PlayedNote } from '@domain/accompaniment/arrange';
+import type { PlayedNote } from '@domain/accompaniment/played-note';
 import { endOf } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
 import type { AudioEngine } from '../ports/audio-engine';

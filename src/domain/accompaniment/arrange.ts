@@ -1,12 +1,10 @@
 import { PARTS, type Song } from '../song/song';
-import { indexFrom } from '../song/spans';
+import { byStart, indexFrom } from '../song/spans';
 import type { Beats } from '../units';
 import { MELODY_INSTRUMENT, type InstrumentId } from './instrument';
 import { playedPattern } from './patterns/held-pattern';
-import { byStart, type PlayedNote, type Track } from './played-note';
+import type { PlayedNote, Track } from './played-note';
 import { scoreOf } from './score/score';
-
-export type { PlayedNote, Track } from './played-note';
 
 const TRACKS: readonly Track[] = ['melody', ...PARTS];
 

@@ -2,7 +2,8 @@ import { chordAt } from '../song/blocks';
 import { endOf, type Song } from '../song/song';
 import { notesIn } from '../song/spans';
 import type { Beats } from '../units';
-import { arrange, type PlayedNote } from './arrange';
+import { arrange } from './arrange';
+import type { PlayedNote } from './played-note';
 import { PUSH_REACH } from './score/hits';
 
 /** Less than this of a note would be heard as a slip. */

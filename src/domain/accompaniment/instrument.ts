@@ -1,4 +1,4 @@
-export interface Instrument {
+interface Instrument {
 	readonly name: string;
 	/** The General MIDI program, or the kit's number on the drum channel, counted from 0. */
 	readonly program: number;

@@ -1,8 +1,8 @@
 import { chordAt } from '../song/blocks';
 import { halves, replaceChords, setChord } from '../song/edits/chord-edits';
 import { loopSpan } from '../song/loop';
-import { songBeats, type ChordEvent, type NewId, type Song, type Span } from '../song/song';
-import { indexFrom, spanBetween } from '../song/spans';
+import { songSpan, type ChordEvent, type NewId, type Song, type Span } from '../song/song';
+import { indexFrom } from '../song/spans';
 import type { Beats } from '../units';
 import type { Substitute } from './substitutes';
 import type { SongVersion } from './versions/versions';
@@ -51,7 +51,7 @@ export function trialSpan(trial: Trial): Span {
 }
 
 export function versionSpan(song: Song, scope: Scope): Span {
-	return scope === 'loop' ? loopSpan(song) : spanBetween(0, songBeats(song));
+	return scope === 'loop' ? loopSpan(song) : songSpan(song);
 }
 
 export function hasChange({ substitute, version }: Trial): boolean {

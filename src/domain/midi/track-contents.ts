@@ -4,7 +4,7 @@ import { chordsIn } from '../song/spans';
 import { counted } from '../wording';
 import type { ExportTrack } from './export-tracks';
 
-export interface TrackContents {
+interface TrackContents {
 	readonly isEmpty: boolean;
 	/** What the track holds, or why it holds nothing. */
 	readonly words: string;

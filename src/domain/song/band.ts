@@ -1,5 +1,6 @@
 import { range } from '../numbers';
 import {
+	allBars,
 	PARTS,
 	type Band,
 	type BarRange,
@@ -28,7 +29,7 @@ export function bandsIn({ assignments }: Pick<Song, 'assignments'>, bars: BarRan
 }
 
 export function bandsOf(song: Pick<Song, 'bars' | 'assignments'>): Band[] {
-	return bandsIn(song, { fromBar: 0, toBar: song.bars });
+	return bandsIn(song, allBars(song));
 }
 
 /** Past the song's end, the last band carries on. */
@@ -58,6 +59,10 @@ function assignPart(
 /** Writes a band for each bar as the fewest assignments. */
 export function withBands(song: Song, bands: readonly Band[], newId: NewId): Song {
 	return { ...song, assignments: PARTS.flatMap((part) => assignPart(song, part, bands, newId)) };
+}
+
+export function withOneBand(song: Song, band: Band, newId: NewId): Song {
+	return withBands(song, Array<Band>(song.bars).fill(band), newId);
 }
 
 /** Parts left out of `band` keep their patterns. */

@@ -7,7 +7,7 @@ import {
 	endOf,
 	MIN_CHORD_BEATS,
 	songBeats,
-	spanOfBars,
+	spanOfBar,
 	type ChordEvent,
 	type Song,
 	type Span,
@@ -53,8 +53,7 @@ export function blocksIn(song: Pick<Song, 'chords' | 'timeSig'>, span: Span): Bl
 /** The block at a beat, or the nearest one when the beat lies outside the song. */
 export function blockAt(song: Song, beat: Beats): Block {
 	const inside = clamp(beat, 0, songBeats(song) - MIN_CHORD_BEATS);
-	const fromBar = barAt(song, inside);
-	const blocks = blocksIn(song, spanOfBars(song, { fromBar, toBar: fromBar + 1 }));
+	const blocks = blocksIn(song, spanOfBar(song, barAt(song, inside)));
 	return blocks.filter((block) => endOf(block) > inside)[0];
 }
 

@@ -1,7 +1,6 @@
-import { range } from '../numbers';
 import type { ChartEntry } from '../theory/chord';
 import type { Timestamp } from '../units';
-import { withBands } from './band';
+import { withOneBand } from './band';
 import { writeChart } from './edits/chord-edits';
 import { barBeats, type Band, type NewId, type Song } from './song';
 
@@ -43,16 +42,7 @@ export function createSong(draft: SongDraft, newId: NewId, now: Timestamp): Song
 		takes: [],
 		assignments: [],
 	};
-	const song = writeChart(
-		withBands(
-			empty,
-			range(0, bars).map(() => band),
-			newId,
-		),
-		0,
-		chart,
-		newId,
-	);
+	const song = writeChart(withOneBand(empty, band, newId), 0, chart, newId);
 	// Drafts are built from bundled progressions, so one that does not fit is our fault.
 	if (!song.ok) throw new RangeError(song.message);
 	return song.value;

@@ -106,3 +106,15 @@ export function endOf(span: Span): Beats {
 export function spanOfBars(song: Pick<Song, 'timeSig'>, { fromBar, toBar }: BarRange): Span {
 	return { startBeat: fromBar * barBeats(song), lengthBeats: (toBar - fromBar) * barBeats(song) };
 }
+
+export function spanOfBar(song: Pick<Song, 'timeSig'>, bar: number): Span {
+	return spanOfBars(song, { fromBar: bar, toBar: bar + 1 });
+}
+
+export function allBars(song: Pick<Song, 'bars'>): BarRange {
+	return { fromBar: 0, toBar: song.bars };
+}
+
+export function songSpan(song: Pick<Song, 'timeSig' | 'bars'>): Span {
+	return spanOfBars(song, allBars(song));
+}

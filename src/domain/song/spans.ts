@@ -1,3 +1,4 @@
+import { memoiseWeakly } from '../memoise';
 import type { Beats } from '../units';
 import { endOf, type ChordEvent, type MelodyNote, type NewId, type Song, type Span } from './song';
 
@@ -13,6 +14,10 @@ export function indexFrom(spans: readonly Span[], beat: Beats): number {
 	return low;
 }
 
+export function byStart(a: Span, b: Span): number {
+	return a.startBeat - b.startBeat;
+}
+
 export function spanBetween(startBeat: Beats, endBeat: Beats): Span {
 	return { startBeat, lengthBeats: endBeat - startBeat };
 }
@@ -24,15 +29,9 @@ export function chordsIn({ chords }: Pick<Song, 'chords'>, span: Span): ChordEve
 	return chords.slice(heldOver ? first - 1 : first, indexFrom(chords, endOf(span)));
 }
 
-const longestNotes = new WeakMap<readonly MelodyNote[], Beats>();
-
-function longestOf(notes: readonly MelodyNote[]): Beats {
-	const longest =
-		longestNotes.get(notes) ??
-		notes.reduce((most, note) => Math.max(most, note.lengthBeats), 0);
-	longestNotes.set(notes, longest);
-	return longest;
-}
+const longestOf = memoiseWeakly((notes: readonly MelodyNote[]): Beats =>
+	notes.reduce((most, note) => Math.max(most, note.lengthBeats), 0),
+);
 
 /** The melody notes that sound during any part of the span. */
 export function notesIn({ notes }: Pick<Song, 'notes'>, span: Span): MelodyNote[] {
@@ -59,6 +58,11 @@ export function after<T extends Span>(spans: readonly T[], beat: Beats, newId: N
 				? { ...span, id: newId(), ...spanBetween(beat, endOf(span)) }
 				: span,
 		);
+}
+
+/** What lies inside a span, cut at both its ends. */
+export function within<T extends Span>(spans: readonly T[], span: Span, newId: NewId): T[] {
+	return after(before(spans, endOf(span)), span.startBeat, newId);
 }
 
 export function shifted<T extends Span>(spans: readonly T[], beats: Beats): T[] {

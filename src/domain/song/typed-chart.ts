@@ -4,7 +4,7 @@ import type { Reading } from '../theory/typing/reading';
 import type { Beats } from '../units';
 import { barAt, barBeats, keyOf, MAX_BARS, type Song } from './song';
 
-export interface PlacedEntry extends ChartEntry {
+interface PlacedEntry extends ChartEntry {
 	/** Counted from 0. */
 	readonly bar: number;
 }

@@ -7,7 +7,7 @@ import { inScale, type Key } from './key';
 import { bassName, toneName } from './naming/spelling';
 import { isTension, soundedIntervals } from './quality';
 
-export interface ChordNote {
+interface ChordNote {
 	/** Above the root, or below it for a slash bass. */
 	readonly interval: Semitones;
 	readonly name: string;
@@ -15,7 +15,7 @@ export interface ChordNote {
 	readonly tension: string | null;
 }
 
-export interface BassChoice {
+interface BassChoice {
 	readonly name: string;
 	readonly inScale: boolean;
 	readonly chord: Chord;

@@ -1,13 +1,14 @@
 import { memoise } from '../memoise';
-import { modulo } from '../numbers';
 import type { PitchClass, Semitones } from '../units';
 import { chordOn, chordPitchClasses, withBass, type Chord } from './chord';
 import { diatonicSevenths } from './diatonic';
 import { inScale, scaleDegree, type Key } from './key';
 import { hasTones, isDiminished, qualityOf, qualityWith, TONE } from './quality';
 
+export type Triad = 'maj' | 'm' | 'dim' | 'aug' | 'sus2' | 'sus4' | '5';
+
 /** The quality that is left without sevenths and tensions: "m" for m9, "dim" for m7b5. */
-export const triadOf = memoise((quality: string): string => {
+export const triadOf = memoise((quality: string): Triad => {
 	const has = (tone: Semitones): boolean => hasTones(quality, tone);
 	if (has(TONE.majorThird)) return has(TONE.sharpFifth) ? 'aug' : 'maj';
 	if (has(TONE.minorThird)) return has(TONE.flatFifth) ? 'dim' : 'm';
@@ -19,7 +20,7 @@ export function plainTriad({ root, quality }: Chord): Chord {
 	return chordOn(root, triadOf(quality));
 }
 
-export function isBuiltOn({ quality }: Chord, ...triads: string[]): boolean {
+export function isBuiltOn({ quality }: Chord, ...triads: Triad[]): boolean {
 	return triads.includes(triadOf(quality));
 }
 
@@ -35,11 +36,6 @@ export function hasSeventh({ quality }: Chord): boolean {
 export function richShare(chords: readonly Chord[]): number {
 	const rich = chords.filter(({ quality }) => qualityOf(quality).intervals.length > 3);
 	return rich.length / Math.max(1, chords.length);
-}
-
-/** How far the root of `to` lies above that of `from`. A key's root is its tonic. */
-export function rootInterval(from: Chord | Key, to: Chord): Semitones {
-	return modulo(to.root - from.root, 12);
 }
 
 export function notesOutside(chord: Chord, key: Key): PitchClass[] {

@@ -34,6 +34,11 @@ export function bassOf(chord: Chord): PitchClass {
 	return chord.bass ?? chord.root;
 }
 
+/** How far the root of `to` lies above that of `from`. A key's root is its tonic. */
+export function rootInterval(from: Chord | Key, to: Chord): Semitones {
+	return modulo(to.root - from.root, 12);
+}
+
 /** The chord's notes from the root up, then a slash bass that is not one of them. */
 export function chordPitchClasses(chord: Chord): PitchClass[] {
 	const notes = qualityOf(chord.quality).intervals.map((step) => (chord.root + step) % 12);
@@ -46,6 +51,11 @@ export function isDiatonic(chord: Chord, key: Key): boolean {
 
 export function sameChord(a: Chord, b: Chord): boolean {
 	return a.root === b.root && a.quality === b.quality && bassOf(a) === bassOf(b);
+}
+
+/** C C F F C is C F C. */
+export function withoutRepeats(chords: readonly Chord[]): Chord[] {
+	return chords.filter((chord, index) => index === 0 || !sameChord(chord, chords[index - 1]));
 }
 
 /** The same notes over the same bass, whatever the names: G11 and G9sus4, or C6 and Am7/C. */

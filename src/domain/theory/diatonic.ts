@@ -10,6 +10,11 @@ export const diatonicTriads = memoise((key: Key): readonly Chord[] => stack(key,
 
 export const diatonicSevenths = memoise((key: Key): readonly Chord[] => stack(key, 4), keyId);
 
+/** The key's triads, then its sevenths. */
+export function diatonicChords(key: Key): Chord[] {
+	return [...diatonicTriads(key), ...diatonicSevenths(key)];
+}
+
 /** The key's own triad on a note, if the note is in the scale. */
 export function triadOn(root: PitchClass, key: Key): Chord | undefined {
 	return diatonicTriads(key)[scaleDegree(root, key)];

@@ -1,10 +1,8 @@
 import { Interval, Note, Scale, ScaleType as ScaleDictionary } from 'tonal';
 import { memoise } from '../memoise';
 import { modulo } from '../numbers';
-import { failure, success, type Result } from '../result';
 import type { Pitch, PitchClass, Semitones } from '../units';
 import { TONE } from './quality';
-import { plainSymbols, quoted } from './typing/typed-text';
 
 export const SCALE_TYPES = [
 	'major',
@@ -42,14 +40,6 @@ const MOODS: Readonly<Record<ScaleType, string>> = {
 
 /** Where both names of a key have as many accidentals, these scales take the sharp one. */
 const SHARP_ON_A_TIE: readonly ScaleType[] = ['major', 'ionian', 'dorian', 'melodic minor'];
-
-const SCALE_SHORTHANDS = new Map<string, ScaleType>([
-	['', 'major'],
-	['M', 'major'],
-	['maj', 'major'],
-	['m', 'minor'],
-	['min', 'minor'],
-]);
 
 export function scaleMood(scale: ScaleType): string {
 	return MOODS[scale];
@@ -92,22 +82,6 @@ export function tonicName(key: Key): string {
 
 export function keyName(key: Key): string {
 	return `${tonicName(key)} ${key.scale}`;
-}
-
-/** Reads "A dorian", "bb harmonic minor", "F#m" or "C". */
-export function readKey(text: string): Result<Key> {
-	const words = plainSymbols(text)
-		.replace(/[\s_-]+/g, ' ')
-		.trim();
-	const [, tonic = '', name = ''] = /^([a-g][#b]?) ?(.*)$/i.exec(words) ?? [];
-	const scale =
-		SCALE_SHORTHANDS.get(name) ??
-		SCALE_SHORTHANDS.get(name.toLowerCase()) ??
-		SCALE_TYPES.find((type) => type === name.toLowerCase());
-	if (tonic === '' || scale === undefined) {
-		return failure(`${quoted(text)} is not a key. Try one like C major or A dorian.`);
-	}
-	return success({ root: Note.chroma(tonic.toLowerCase()), scale });
 }
 
 function countAccidentals(notes: readonly string[]): number {

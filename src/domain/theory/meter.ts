@@ -16,3 +16,13 @@ export const METERS: Readonly<Record<TimeSig, Meter>> = {
 	'3/4': { barBeats: 3, pulseBeats: 1, strongBeats: [0] },
 	'6/8': { barBeats: 3, pulseBeats: 1.5, strongBeats: [0, 1.5] },
 };
+
+export function pulsesInBar(timeSig: TimeSig): number {
+	return METERS[timeSig].barBeats / METERS[timeSig].pulseBeats;
+}
+
+/** Which pulse of its bar a beat falls in, counted from 0. */
+export function pulseAt(timeSig: TimeSig, beat: Beats): number {
+	const { barBeats, pulseBeats } = METERS[timeSig];
+	return Math.floor((beat % barBeats) / pulseBeats);
+}

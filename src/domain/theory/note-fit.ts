@@ -16,7 +16,7 @@ export interface FittedNote {
 
 const LETTERS = 'CDEFGAB';
 
-function chordNotes(chord: Chord, key: Key): Map<PitchClass, string> {
+function namedTones(chord: Chord, key: Key): Map<PitchClass, string> {
 	const tones = qualityOf(chord.quality).intervals.map(
 		(interval) => [modulo(chord.root + interval, 12), toneName(chord, interval, key)] as const,
 	);
@@ -27,14 +27,14 @@ function chordNotes(chord: Chord, key: Key): Map<PitchClass, string> {
 function alteredDegrees(chord: Chord, key: Key): number[] {
 	const letterOf = (name: string): number => LETTERS.indexOf(name[0]);
 	const tonicLetter = letterOf(rootName(chord, key)) - rootDegree(chord, key);
-	return [...chordNotes(chord, key)]
+	return [...namedTones(chord, key)]
 		.filter(([pitchClass]) => !inScale(pitchClass, key))
 		.map(([, name]) => modulo(letterOf(name) - tonicLetter, LETTERS.length));
 }
 
 /** The twelve notes from C, as they sound over a chord or, given null, over a rest. */
 export function noteFits(chord: Chord | null, key: Key): FittedNote[] {
-	const own = chord && chordNotes(chord, key);
+	const own = chord && namedTones(chord, key);
 	const altered = chord ? alteredDegrees(chord, key) : [];
 	return range(0, 12).map((pitchClass) => {
 		const name = own?.get(pitchClass);

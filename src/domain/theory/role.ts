@@ -1,5 +1,4 @@
-import { modulo } from '../numbers';
-import { isDiatonic, type Chord } from './chord';
+import { isDiatonic, rootInterval, type Chord } from './chord';
 import { FIFTH_DEGREE } from './degree';
 import { scaleDegree, type Key, type ScaleType } from './key';
 import { isDominantSeventh, TONE } from './quality';
@@ -29,8 +28,8 @@ const DEGREE_ROLES: Readonly<Record<ScaleType, readonly Role[]>> = {
 const BLUES_QUALITIES = ['7', '9', '13'];
 
 /** Locrian has two such roots: its own fifth degree, and the perfect fifth that it borrows. */
-function isOnFifth({ root }: Chord, key: Key): boolean {
-	return modulo(root - key.root, 12) === TONE.fifth || scaleDegree(root, key) === FIFTH_DEGREE;
+function isOnFifth(chord: Chord, key: Key): boolean {
+	return rootInterval(key, chord) === TONE.fifth || scaleDegree(chord.root, key) === FIFTH_DEGREE;
 }
 
 /** Any chord with a major third and a minor seventh, and the major triad on the fifth degree. */
@@ -39,7 +38,7 @@ export function isDominant(chord: Chord, key: Key): boolean {
 }
 
 export function chordRole(chord: Chord, key: Key): Role {
-	const offset = modulo(chord.root - key.root, 12);
+	const offset = rootInterval(key, chord);
 	if (isOnFifth(chord, key) && isDominant(chord, key)) return 'pull';
 
 	const isBlues =

@@ -3,7 +3,7 @@ import type { Seconds } from '@domain/units';
 import type { Choice } from './sample';
 import type { DecodedSample } from './sample-cache';
 
-export interface Strike extends Choice<DecodedSample> {
+interface Strike extends Choice<DecodedSample> {
 	readonly gain: number;
 	readonly time: Seconds;
 }

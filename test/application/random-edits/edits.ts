@@ -55,9 +55,9 @@ const anyChart = (random: SeededRandom) =>
 
 /** Few pitches, so that notes collide; they run from the count-in to past the song's end. */
 function anyTake(song: Song, { below, pick }: SeededRandom) {
-	const feel = pick(['straight', 'eighths', 'sixteenths'] as const);
+	const swing = pick(['straight', 'eighths', 'sixteenths'] as const);
 	const fromBeat = song.loopOn ? song.loopStartBeat : below(song.bars) * barBeats(song);
-	const rules = { fromBeat, grid: pick(QUANTIZE_GRIDS), feelAt: () => feel };
+	const rules = { fromBeat, grid: pick(QUANTIZE_GRIDS), swingAt: () => swing };
 	return range(0, below(25)).flatMap(() => {
 		const downBeat = fromBeat - 1 + below(14_000) / 997;
 		const tap = {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { ALL_KEYS, key } from '@/test/support/theory';
-import { keyName, readKey, scaleNotes } from '@domain/theory/key';
+import { keyName, scaleNotes } from '@domain/theory/key';
+import { readKey } from '@domain/theory/typing/key-reader';
 
 describe('the name of a key', () => {
 	it.each([

@@ -1,6 +1,6 @@
 import { temporaryId } from '../../song/create-song';
 import { setChord, type ChordChoice } from '../../song/edits/chord-edits';
-import { barAt, type Song, type Span } from '../../song/song';
+import { allBars, barAt, type Song, type Span } from '../../song/song';
 import { before, spanBetween } from '../../song/spans';
 import type { Beats, Bpm } from '../../units';
 import { HELD_PATTERN } from '../patterns/held-pattern';
@@ -19,7 +19,7 @@ export interface Audition {
 /** The song with plain held piano chords, over their bass notes, in place of its band. */
 export function heldChords(song: Song): Song {
 	const { id: patternId, part } = HELD_PATTERN;
-	const bars = { fromBar: 0, toBar: song.bars };
+	const bars = allBars(song);
 	return {
 		...song,
 		assignments: [{ id: temporaryId(), songId: song.id, part, patternId, ...bars }],

@@ -1,16 +1,8 @@
 import { range } from '../../numbers';
 import { bandAt } from '../../song/band';
 import { createSong, temporaryId } from '../../song/create-song';
-import {
-	barBeats,
-	endOf,
-	keyOf,
-	spanOfBars,
-	type Band,
-	type Song,
-	type Span,
-} from '../../song/song';
-import { after, before, chordsIn, shifted } from '../../song/spans';
+import { barBeats, keyOf, spanOfBar, type Band, type Song, type Span } from '../../song/song';
+import { chordsIn, shifted, within } from '../../song/spans';
 import { diatonicTriads } from '../../theory/diatonic';
 import type { TimeSig } from '../../theory/meter';
 import type { Beats } from '../../units';
@@ -27,8 +19,7 @@ export function previewBeats(timeSig: TimeSig): Beats {
 /** The bars that have a chord, from one bar on and then round from the song's start. */
 function barsWithChords(song: Song, startBar: number): Span[] {
 	return range(startBar, startBar + song.bars)
-		.map((bar) => bar % song.bars)
-		.map((fromBar) => spanOfBars(song, { fromBar, toBar: fromBar + 1 }))
+		.map((bar) => spanOfBar(song, bar % song.bars))
 		.filter((span) => chordsIn(song, span).length > 0);
 }
 
@@ -43,7 +34,7 @@ export function bandPreview(song: Song, startBar: number, chosen: Partial<Band>)
 
 	const chords = range(0, PREVIEW_BARS).flatMap((bar) => {
 		const span = ownBars[bar % ownBars.length];
-		const inBar = after(before(chordsIn(song, span), endOf(span)), span.startBeat, temporaryId);
+		const inBar = within(chordsIn(song, span), span, temporaryId);
 		return shifted(inBar, bar * barBeats(song) - span.startBeat);
 	});
 	return { ...preview, chords };

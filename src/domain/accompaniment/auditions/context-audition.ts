@@ -1,13 +1,13 @@
-import { range } from '../../numbers';
-import { bandAt, withBands } from '../../song/band';
+import { bandAt, withOneBand } from '../../song/band';
 import { neighbours } from '../../song/blocks';
 import { temporaryId } from '../../song/create-song';
 import { setChord } from '../../song/edits/chord-edits';
 import { barAt, barBeats, endOf, MIN_CHORD_BEATS, type Song, type Span } from '../../song/song';
-import { after, before, chordsIn, notesIn, shifted, spanBetween } from '../../song/spans';
+import { chordsIn, notesIn, shifted, spanBetween, within } from '../../song/spans';
 import type { Chord } from '../../theory/chord';
 import { METERS } from '../../theory/meter';
 import type { Beats, Seconds } from '../../units';
+import type { Audition } from './audition';
 
 /** The longest that each part lasts. The first leaves room to hear the chord within 1.5 s. */
 const LEAD_IN: Seconds = 1.3;
@@ -15,13 +15,12 @@ const CHORD: Seconds = 5;
 const LEAD_OUT: Seconds = 2;
 
 /** A temporary song of three chords. The tried one sounds from `chordBeat` until `nextBeat`. */
-export interface ContextAudition {
-	readonly song: Song;
-	readonly fromBeat: Beats;
+export interface ContextAudition extends Audition {
 	readonly chordBeat: Beats;
 	readonly nextBeat: Beats;
-	readonly toBeat: Beats;
 }
+
+export type AuditionPart = 'previous' | 'chord' | 'next';
 
 /**
  * A chord tried in a span: the end of the chord before it, the chord, and the start of the next,
@@ -52,11 +51,7 @@ export function contextAudition(original: Song, span: Span, chord: Chord): Conte
 		notes: parts.flatMap(({ notes }) => notes),
 	};
 	return {
-		song: withBands(
-			joined,
-			range(0, bars).map(() => band),
-			temporaryId,
-		),
+		song: withOneBand(joined, band, temporaryId),
 		fromBeat: chordBeat - leadIn,
 		chordBeat,
 		nextBeat,
@@ -64,14 +59,18 @@ export function contextAudition(original: Song, span: Span, chord: Chord): Conte
 	};
 }
 
+/** Which of the three chords sounds at a beat. */
+export function auditionPartAt(audition: ContextAudition, beat: Beats): AuditionPart {
+	const { fromBeat, chordBeat, nextBeat, toBeat } = audition;
+	if (beat < chordBeat && fromBeat < chordBeat) return 'previous';
+	return beat >= nextBeat && toBeat > nextBeat ? 'next' : 'chord';
+}
+
 /** The music from a beat on, moved into a span and cut to fit it. */
 function excerpt(song: Song, startBeat: Beats, target: Span): Pick<Song, 'chords' | 'notes'> {
 	const source = { startBeat, lengthBeats: target.lengthBeats };
 	const moved = <T extends Span>(spans: readonly T[]): T[] =>
-		shifted(
-			after(before(spans, endOf(source)), startBeat, temporaryId),
-			target.startBeat - startBeat,
-		);
+		shifted(within(spans, source, temporaryId), target.startBeat - startBeat);
 	return { chords: moved(chordsIn(song, source)), notes: moved(notesIn(song, source)) };
 }
 

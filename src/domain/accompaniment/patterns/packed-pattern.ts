@@ -1,7 +1,7 @@
 import type { Pattern, Step } from './pattern';
 
 /** Divides into triplets and swung sixteenths, so the bundle holds only whole numbers. */
-export const TICKS_PER_BEAT = 48;
+export const GRID_TICKS_A_BEAT = 48;
 
 type Untimed<T> = T extends Step ? Omit<T, 'beatOffset' | 'lengthBeats' | 'velocity'> : never;
 
@@ -22,9 +22,9 @@ export function unpackPattern({ sounds, steps, ...details }: PackedPattern): Pat
 		...details,
 		get steps(): readonly Step[] {
 			unpacked ??= steps.map(([start, length, velocity, sound]) => ({
-				beatOffset: start / TICKS_PER_BEAT,
+				beatOffset: start / GRID_TICKS_A_BEAT,
 				...sounds[sound],
-				lengthBeats: length / TICKS_PER_BEAT,
+				lengthBeats: length / GRID_TICKS_A_BEAT,
 				velocity,
 			}));
 			return unpacked;

@@ -10,8 +10,8 @@ export const RHYTHM_LANES = 3;
 /** A step is drawn faint when it is softer than this share of the pattern's hardest. */
 const FAINT_BELOW = 0.6;
 
-const LOW_DRUMS = drumNotes('kick', 'floorTom', 'lowConga');
-const HIGH_DRUMS = drumNotes(
+const LOW_DRUMS = pitchesOf('kick', 'floorTom', 'lowConga');
+const HIGH_DRUMS = pitchesOf(
 	'hat',
 	'pedalHat',
 	'openHat',
@@ -34,7 +34,7 @@ export interface RhythmMark {
 	readonly isFaint: boolean;
 }
 
-function drumNotes(...drums: (keyof typeof DRUM_NOTES)[]): Pitch[] {
+function pitchesOf(...drums: (keyof typeof DRUM_NOTES)[]): Pitch[] {
 	return drums.map((drum) => DRUM_NOTES[drum]);
 }
 

@@ -1,13 +1,16 @@
+import { withoutOverlaps } from '../../song/overlaps';
+import { byStart } from '../../song/spans';
 import { snapToTick } from '../../song/ticks';
 import type { Chord } from '../../theory/chord';
+import { inOctave } from '../../theory/octave';
 import { definingIntervals, TONE } from '../../theory/quality';
 import type { Beats, Pitch } from '../../units';
 import type { PitchedStep } from '../patterns/pattern';
-import { byStart, withoutOverlaps, type PlayedNote } from '../played-note';
+import type { PlayedNote } from '../played-note';
 import { degreesOf } from './chord-degrees';
 import { hitsOf, isPowerPattern, partEnd, type Hit } from './hits';
 import { noteOf } from './placed-steps';
-import { bassPitch, foldInto, HARMONY_REGISTER, inOctave, type Register } from './registers';
+import { bassPitch, foldInto, HARMONY_REGISTER, type Register } from './registers';
 import type { Segment, SegmentInContext } from './segments';
 import type { Voicing } from './voicing';
 

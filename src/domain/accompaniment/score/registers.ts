@@ -1,5 +1,6 @@
 import { bassOf, type Chord } from '../../theory/chord';
-import type { Pitch, PitchClass } from '../../units';
+import { inOctave } from '../../theory/octave';
+import type { Pitch } from '../../units';
 
 export interface Register {
 	readonly lowest: Pitch;
@@ -13,11 +14,6 @@ export const BASS_REGISTER: Register = { lowest: 28, highest: 67 };
 export const HARMONY_REGISTER: Register = { lowest: 36, highest: 96 };
 
 const BASS_OCTAVE = 2;
-
-/** `inOctave(0, 4)` is C4, which is 60. */
-export function inOctave(note: PitchClass, octave: number): Pitch {
-	return 12 * (octave + 1) + note;
-}
 
 /** The chord's root or slash note, where the bass plays it. */
 export function bassPitch(chord: Chord): Pitch {

@@ -1,4 +1,4 @@
-import { memoise } from '../../memoise';
+import { memoise, memoiseWeakly } from '../../memoise';
 import { bandsOf } from '../../song/band';
 import { endOf, type Part, type Song } from '../../song/song';
 import { indexFrom, shifted } from '../../song/spans';
@@ -14,7 +14,7 @@ import { segmentsOf, type Segment, type SegmentInContext } from './segments';
 type Player = (fromBeat: Beats, toBeat: Beats, afterWrap: boolean) => PlayedNote[];
 
 /** What the band plays in one song value. A chord's notes are worked out when first asked for. */
-export type Score = Readonly<Record<Part, Player>>;
+type Score = Readonly<Record<Part, Player>>;
 
 function startingAt(segments: readonly Segment[], beat: Beats): Segment | null {
 	const segment = segments.at(indexFrom(segments, beat));
@@ -74,11 +74,5 @@ function writeScore(song: Song): Score {
 	};
 }
 
-// Playback asks for a window of the same song value every 25 ms.
-const scores = new WeakMap<Song, Score>();
-
-export function scoreOf(song: Song): Score {
-	const score = scores.get(song) ?? writeScore(song);
-	scores.set(song, score);
-	return score;
-}
+/** Kept, because playback asks for a window of the same song value on every tick. */
+export const scoreOf = memoiseWeakly(writeScore);

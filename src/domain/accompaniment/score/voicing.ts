@@ -1,7 +1,8 @@
 import { memoise } from '../../memoise';
+import { mean } from '../../numbers';
 import type { ChordEvent } from '../../song/song';
+import { inOctave } from '../../theory/octave';
 import type { Pitch, Semitones } from '../../units';
-import { inOctave } from './registers';
 import { shapesOf, type Shape } from './voicing-shapes';
 
 /** The notes that the harmony part plays for a chord, from the bottom up. */
@@ -18,13 +19,9 @@ const HOME: Semitones = 4.5;
 const MUDDY_BELOW: Pitch = 48;
 const COST = { pull: 0.25, open: 3, semitone: 1, minorNinth: 8, mud: 2 };
 
-function middleOf(notes: readonly number[]): number {
-	return notes.reduce((sum, note) => sum + note, 0) / notes.length;
-}
-
 /** The middle of every voicing lies in the chord's own octave, so none can drift. */
 function place(shape: Shape, { root, voicingOctave }: ChordEvent): Voicing {
-	const octave = voicingOctave - Math.floor((root + middleOf(shape)) / 12);
+	const octave = voicingOctave - Math.floor((root + mean(shape)) / 12);
 	return shape.map((note) => inOctave(root, octave) + note);
 }
 
@@ -33,7 +30,7 @@ function costOf(voicing: Voicing, octave: number): number {
 		voicing.filter((pitch) => voicing.includes(pitch + gap)).length;
 	const isOpen = voicing[voicing.length - 1] - voicing[0] > 12;
 	return (
-		COST.pull * (middleOf(voicing) - inOctave(HOME, octave)) ** 2 +
+		COST.pull * (mean(voicing) - inOctave(HOME, octave)) ** 2 +
 		(isOpen ? COST.open : 0) +
 		COST.semitone * pairsApart(1) +
 		COST.minorNinth * pairsApart(13) +

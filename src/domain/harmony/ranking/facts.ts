@@ -1,7 +1,7 @@
 // What is counted in real songs. The corpus script and the ranking both name a count through these.
 import { modulo } from '../../numbers';
-import type { Chord } from '../../theory/chord';
-import { rootInterval, triadOf } from '../../theory/chord-shape';
+import { rootInterval, type Chord } from '../../theory/chord';
+import { triadOf } from '../../theory/chord-shape';
 import { isMinorKey, type Key } from '../../theory/key';
 import { hasTones, isDiminished, isDominantSeventh, TONE } from '../../theory/quality';
 import type { Semitones } from '../../units';

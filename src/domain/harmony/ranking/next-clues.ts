@@ -1,5 +1,5 @@
-import { chordPitchClasses, type Chord } from '../../theory/chord';
-import { hasSeventh, isBuiltOn, richShare, rootInterval } from '../../theory/chord-shape';
+import { chordPitchClasses, rootInterval, type Chord } from '../../theory/chord';
+import { hasSeventh, isBuiltOn, richShare } from '../../theory/chord-shape';
 import { inScale, type Key } from '../../theory/key';
 import { TONE } from '../../theory/quality';
 import { FACTS, leapShare, moveShare, placed, share, type Placed } from './facts';

@@ -1,7 +1,14 @@
 // Rules that find another way into the next chord.
 import { modulo } from '../../numbers';
-import { bassOf, chordOn, chordPitchClasses, withBass, type Chord } from '../../theory/chord';
-import { isBuiltOn, rootInterval } from '../../theory/chord-shape';
+import {
+	bassOf,
+	chordOn,
+	chordPitchClasses,
+	rootInterval,
+	withBass,
+	type Chord,
+} from '../../theory/chord';
+import { isBuiltOn } from '../../theory/chord-shape';
 import { chordSymbol } from '../../theory/naming/spelling';
 import { isDominantSeventh, TONE } from '../../theory/quality';
 import { isDominant } from '../../theory/role';

@@ -1,12 +1,12 @@
 // Rules that offer a whole family of the key's chords, and leave the choice to the ranking.
 import { chordOn, isDiatonic, sameChord, type Chord } from '../../theory/chord';
 import { isBuiltOn } from '../../theory/chord-shape';
-import { diatonicTriads } from '../../theory/diatonic';
+import { diatonicChords, diatonicTriads } from '../../theory/diatonic';
 import { chordRole, type Role } from '../../theory/role';
 import { parallelKeys } from '../mode';
 import type { Place } from '../place';
 import type { Rule } from './rule';
-import { chordsOf, describeBorrowed } from './swap-rules';
+import { describeBorrowed } from './swap-rules';
 
 /** For a major chord, then for any other. */
 const NEW_ROLE_WORDS: Readonly<Record<Role, readonly [string, string]>> = {
@@ -59,14 +59,14 @@ export const OPEN_RULES: readonly Rule[] = [
 	{
 		label: 'in the key',
 		feel: 'softer',
-		propose: (place) => between(place, chordsOf(place.key)),
+		propose: (place) => between(place, diatonicChords(place.key)),
 		describe: describeNewRole,
 	},
 	{
 		label: 'borrowed',
 		feel: 'bolder',
 		propose: (place) =>
-			outsiders(place, parallelKeys(place.key).flatMap(chordsOf).filter(isSteady)),
+			outsiders(place, parallelKeys(place.key).flatMap(diatonicChords).filter(isSteady)),
 		describe: describeBorrowed,
 	},
 	{

@@ -1,8 +1,8 @@
 // Rules that put a related chord, of this key or its parallel, in the chord's place.
 import { chordOn, isDiatonic, sameChord, type Chord } from '../../theory/chord';
 import { hasSeventh, isBuiltOn, plainTriad, withSeventh } from '../../theory/chord-shape';
-import { diatonicSevenths, diatonicTriads } from '../../theory/diatonic';
-import { scaleDegree, tonicName, type Key } from '../../theory/key';
+import { diatonicChords, diatonicSevenths, diatonicTriads } from '../../theory/diatonic';
+import { scaleDegree, tonicName } from '../../theory/key';
 import { isDominantSeventh, TONE } from '../../theory/quality';
 import { chordRole, type Role } from '../../theory/role';
 import { parallelKeys } from '../mode';
@@ -15,10 +15,6 @@ const SAME_ROLE_WORDS: Readonly<Record<Role, string>> = {
 	pull: 'Also pulls home',
 	outside: 'Just as far from home',
 };
-
-export function chordsOf(key: Key): Chord[] {
-	return [...diatonicTriads(key), ...diatonicSevenths(key)];
-}
 
 export function describeBorrowed({ key }: Place, proposed: Chord): string {
 	return isDiatonic(proposed, { ...key, scale: 'minor' })
@@ -75,7 +71,7 @@ export const SWAP_RULES: readonly Rule[] = [
 		seat: 'function',
 		propose: ({ chord, key }) => {
 			const role = chordRole(chord, key);
-			return chordsOf(key).filter(
+			return diatonicChords(key).filter(
 				(other) => other.root !== chord.root && chordRole(other, key) === role,
 			);
 		},

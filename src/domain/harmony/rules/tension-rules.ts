@@ -1,6 +1,6 @@
 // Rules that keep the chord and add a note to it.
-import { isDiatonic, type Chord } from '../../theory/chord';
-import { hasSeventh, rootInterval, withSeventh, withTones } from '../../theory/chord-shape';
+import { isDiatonic, rootInterval, type Chord } from '../../theory/chord';
+import { hasSeventh, withSeventh, withTones } from '../../theory/chord-shape';
 import { inScale, isMinorKey } from '../../theory/key';
 import { hasTones, isDominantSeventh, TONE } from '../../theory/quality';
 import type { Semitones } from '../../units';

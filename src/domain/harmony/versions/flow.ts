@@ -1,6 +1,6 @@
 import type { ChordEvent } from '../../song/song';
-import { isDiatonic, sameChord, type Chord } from '../../theory/chord';
-import { isBuiltOn, plainTriad, rootInterval } from '../../theory/chord-shape';
+import { isDiatonic, rootInterval, sameChord, type Chord } from '../../theory/chord';
+import { isBuiltOn, plainTriad } from '../../theory/chord-shape';
 import type { Key } from '../../theory/key';
 import { TONE } from '../../theory/quality';
 import { isDominant } from '../../theory/role';

@@ -18,7 +18,7 @@ import {
 	type NewId,
 	type Song,
 } from '../song';
-import { after, before, indexFrom, shifted } from '../spans';
+import { after, before, indexFrom, shifted, within } from '../spans';
 
 /** Whole bars lifted out of a song, with beats counted from their own start. */
 interface Passage {
@@ -40,7 +40,7 @@ function copyPassage(song: Song, bars: BarRange, newId: NewId): Passage {
 		shifted(events, -span.startBeat).map((event) => ({ ...event, id: newId() }));
 	return {
 		bands: bandsIn(song, bars),
-		chords: copy(after(before(song.chords, endOf(span)), span.startBeat, newId)),
+		chords: copy(within(song.chords, span, newId)),
 		notes: copy(notesFrom(before(song.notes, endOf(span)), span.startBeat)),
 	};
 }

@@ -11,7 +11,7 @@ export const MELODY_VELOCITY = 100;
 export const LOWEST_MELODY_PITCH: Pitch = 48;
 export const HIGHEST_MELODY_PITCH: Pitch = 107;
 
-export interface Nudge {
+interface Nudge {
 	readonly semitones?: Semitones;
 	readonly beats?: Beats;
 }

@@ -1,6 +1,6 @@
 import { memoise } from '../../memoise';
 import { modulo, range } from '../../numbers';
-import { sameChord, type Chord } from '../../theory/chord';
+import { sameChord, withoutRepeats, type Chord } from '../../theory/chord';
 import type { Key, ScaleType } from '../../theory/key';
 import type { TimeSig } from '../../theory/meter';
 import { degreeOffset } from '../../theory/naming/numeral';
@@ -42,7 +42,7 @@ export interface Progression {
 	readonly tempo?: Bpm;
 }
 
-export interface ProgressionChord {
+interface ProgressionChord {
 	readonly chord: Chord;
 	readonly beats: Beats;
 }
@@ -74,7 +74,7 @@ export function progressionBars(progression: Progression): number {
 
 /** Chords without their lengths or repeats: C C F F C F is C F. */
 export function outline(chords: readonly Chord[]): Chord[] {
-	const changes = chords.filter((chord, at) => at === 0 || !sameChord(chord, chords[at - 1]));
+	const changes = withoutRepeats(chords);
 	const roundLength = range(1, changes.length).find(
 		(length) =>
 			changes.length % length === 0 &&

@@ -2,10 +2,10 @@ import type { Quantize } from '../../settings';
 import type { Beats } from '../../units';
 import { snapToTick, TICKS_A_BEAT } from '../ticks';
 
-export type Feel = 'straight' | 'eighths' | 'sixteenths';
+export type Swing = 'straight' | 'eighths' | 'sixteenths';
 
 /** Where a grid's lines fall inside one beat, by the notes that swing. */
-const GRID_LINES: Readonly<Record<Exclude<Quantize, 'off'>, Record<Feel, readonly Beats[]>>> = {
+const GRID_LINES: Readonly<Record<Exclude<Quantize, 'off'>, Record<Swing, readonly Beats[]>>> = {
 	'1/8': { straight: [0, 1 / 2], eighths: [0, 2 / 3], sixteenths: [0, 1 / 2] },
 	// Players divide swung eighths into triplets, not into uneven halves.
 	'1/16': {
@@ -22,26 +22,26 @@ function linesAround(beat: Beats, lines: readonly Beats[]): Beats[] {
 }
 
 /** The nearest grid line: at 1/16, 0.97 gives 1. */
-export function quantizeBeat(beat: Beats, grid: Quantize, feel: Feel): Beats {
+export function quantizeBeat(beat: Beats, grid: Quantize, swing: Swing): Beats {
 	if (grid === 'off') return snapToTick(beat);
-	return linesAround(beat, GRID_LINES[grid][feel]).reduce((nearest, line) =>
+	return linesAround(beat, GRID_LINES[grid][swing]).reduce((nearest, line) =>
 		Math.abs(line - beat) < Math.abs(nearest - beat) ? line : nearest,
 	);
 }
 
 /** Where the shortest note that starts on this grid line ends. */
-export function earliestEnd(startBeat: Beats, grid: Quantize, feel: Feel): Beats {
+export function earliestEnd(startBeat: Beats, grid: Quantize, swing: Swing): Beats {
 	if (grid === 'off') return startBeat + SHORTEST_FREE_NOTE;
 	return Math.min(
-		...linesAround(startBeat, GRID_LINES[grid][feel]).filter((line) => line > startBeat),
+		...linesAround(startBeat, GRID_LINES[grid][swing]).filter((line) => line > startBeat),
 	);
 }
 
 /** The grid line just after a beat, or just before it. With no grid, a sixteenth away. */
-export function adjacentLine(beat: Beats, direction: 1 | -1, grid: Quantize, feel: Feel): Beats {
+export function adjacentLine(beat: Beats, direction: 1 | -1, grid: Quantize, swing: Swing): Beats {
 	if (grid === 'off') return beat + direction / 4;
 	const past = beat + direction / TICKS_A_BEAT / 2;
-	const ahead = linesAround(past, GRID_LINES[grid][feel]).filter(
+	const ahead = linesAround(past, GRID_LINES[grid][swing]).filter(
 		(line) => (line - past) * direction > 0,
 	);
 	return direction > 0 ? Math.min(...ahead) : Math.max(...ahead);

@@ -9,7 +9,7 @@ import { withNotes } from '../notes';
 import { playedBars } from '../playhead';
 import { barAt, MAX_BARS, type NewId, type Song, type Span } from '../song';
 import { spanBetween } from '../spans';
-import { earliestEnd, quantizeBeat, type Feel } from './quantize';
+import { earliestEnd, quantizeBeat, type Swing } from './quantize';
 
 export const PHRASE_BARS = 4;
 
@@ -17,7 +17,7 @@ export const PHRASE_BARS = 4;
 const EARLY_ENTRY: Beats = 0.25;
 
 /** A key as it was played, in beats that run on through every wrap of the loop. */
-export interface Tap {
+interface Tap {
 	readonly pitch: Pitch;
 	readonly downBeat: Beats;
 	readonly upBeat: Beats;
@@ -27,10 +27,10 @@ export interface TakeNote extends Span {
 	readonly pitch: Pitch;
 }
 
-export interface TakeRules {
+interface TakeRules {
 	readonly fromBeat: Beats;
 	readonly grid: Quantize;
-	feelAt(beat: Beats): Feel;
+	swingAt(beat: Beats): Swing;
 }
 
 function takeWraps(song: Song): boolean {
@@ -51,7 +51,7 @@ export function jamBacking(song: Song): Song {
 export function placeTap(
 	song: Song,
 	tap: Tap,
-	{ fromBeat, grid, feelAt }: TakeRules,
+	{ fromBeat, grid, swingAt }: TakeRules,
 ): TakeNote | null {
 	if (tap.downBeat < fromBeat - EARLY_ENTRY) return null;
 	const loop = loopSpan(song);
@@ -59,7 +59,7 @@ export function placeTap(
 		takeWraps(song) && beat >= song.loopEndBeat
 			? loop.startBeat + modulo(beat - loop.startBeat, loop.lengthBeats)
 			: beat;
-	const snap = (beat: Beats): Beats => quantizeBeat(beat, grid, feelAt(beat));
+	const snap = (beat: Beats): Beats => quantizeBeat(beat, grid, swingAt(beat));
 
 	const downBeat = Math.max(tap.downBeat, fromBeat);
 	const line = snap(wrap(downBeat));
@@ -68,7 +68,7 @@ export function placeTap(
 	const upBeat = wrap(downBeat) + (tap.upBeat - downBeat) - (line - startBeat);
 	const endBeat = Math.max(
 		snap(Math.max(upBeat, startBeat)),
-		earliestEnd(startBeat, grid, feelAt(startBeat)),
+		earliestEnd(startBeat, grid, swingAt(startBeat)),
 	);
 	const limit = takeWraps(song) ? song.loopEndBeat : Infinity;
 	return { pitch: tap.pitch, ...spanBetween(startBeat, Math.min(endBeat, limit)) };

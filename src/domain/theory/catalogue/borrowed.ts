@@ -7,7 +7,7 @@ import { hasTones, TONE } from '../quality';
 
 export type BorrowedKind = 'dominant' | 'parallel' | 'secondary' | 'tritone' | 'passing';
 
-export interface BorrowedChord {
+interface BorrowedChord {
 	readonly chord: Chord;
 	readonly kind: BorrowedKind;
 	/** Where it is from or where it leads: "from C minor", "leads to Am". */

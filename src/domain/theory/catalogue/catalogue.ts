@@ -1,7 +1,7 @@
 import { range } from '../../numbers';
 import type { PitchClass } from '../../units';
 import { chordId, chordOn, type Chord } from '../chord';
-import { diatonicSevenths, diatonicTriads } from '../diatonic';
+import { diatonicChords, diatonicTriads } from '../diatonic';
 import type { Key } from '../key';
 import { qualitySuffix } from '../naming/spelling';
 import { QUALITIES } from '../quality';
@@ -10,7 +10,7 @@ import { tensionChords } from './tensions';
 
 export type ChordGroup = 'diatonic' | 'tension' | 'borrowed' | 'other';
 
-export interface CatalogueEntry {
+interface CatalogueEntry {
 	readonly chord: Chord;
 	readonly group: ChordGroup;
 }
@@ -38,9 +38,8 @@ export function catalogue(key: Key): CatalogueEntry[] {
 		}
 	};
 
-	const triads = diatonicTriads(key);
-	const families = triads.flatMap((_, degree) => tensionChords(key, degree));
-	add('diatonic', [...triads, ...diatonicSevenths(key)]);
+	const families = diatonicTriads(key).flatMap((_, degree) => tensionChords(key, degree));
+	add('diatonic', diatonicChords(key));
 	for (const { chords } of families) add('tension', chords);
 	for (const { chord } of borrowedChords(key)) add('borrowed', [chord]);
 	add('other', chromaticNotes(key).flatMap(chordsOnRoot));

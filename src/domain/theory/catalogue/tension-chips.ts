@@ -1,11 +1,12 @@
 import type { Semitones } from '../../units';
 import type { Chord } from '../chord';
+import { triadOf, type Triad } from '../chord-shape';
 import { thirdOf } from '../diatonic';
 import { inScale, type Key } from '../key';
 import { nearestQuality, notesNotIn } from '../nearest-quality';
-import { isDiminished, QUALITIES, qualityOf, TONE, type Quality } from '../quality';
+import { QUALITIES, qualityOf, TONE, type Quality } from '../quality';
 
-export interface TensionChip {
+interface TensionChip {
 	readonly label: string;
 	readonly on: boolean;
 	/** False for a "colour" chip, which brings in a note from outside the scale. */
@@ -14,8 +15,8 @@ export interface TensionChip {
 	readonly toggled: Chord;
 }
 
-/** What a chord is built on. Only the sus chips and b5 move it from one to another. */
-type Foundation = 'major' | 'minor' | 'diminished' | 'sus2' | 'sus4';
+/** The triad under a chord's chips. Only the sus chips and b5 move it from one to another. */
+type Foundation = Exclude<Triad, 'aug' | '5'>;
 
 const CHIPS: readonly (readonly [label: string, tone: Semitones])[] = [
 	['6', TONE.sixth],
@@ -45,7 +46,7 @@ export function tensionChips(
 	third: Semitones = thirdOf(chord, key),
 ): TensionChip[] {
 	const quality = qualityOf(chord.quality);
-	const plain = third === TONE.minorThird ? 'minor' : 'major';
+	const plain = third === TONE.minorThird ? 'm' : 'maj';
 	const foundation = foundationOf(quality) ?? plain;
 	const outsideNotes = (intervals: readonly Semitones[]): number =>
 		intervals.filter((interval) => !inScale(chord.root + interval, key)).length;
@@ -73,7 +74,7 @@ export function tensionChips(
 		const brought = on ? [] : notesNotIn(landed.intervals, quality.intervals);
 		return [
 			{
-				label: tone === TONE.sixth && foundation === 'diminished' ? 'dim7' : label,
+				label: tone === TONE.sixth && foundation === 'dim' ? 'dim7' : label,
 				on,
 				inScale: outsideNotes([tone, ...brought]) === 0,
 				toggled: { root: chord.root, quality: landed.name, bass: chord.bass },
@@ -97,12 +98,10 @@ function answersTap({ intervals }: Quality, tone: Semitones, wasOn: boolean): bo
 }
 
 /** Null for a power chord, which has no third and nothing in its place. */
-function foundationOf({ name, intervals }: Quality): Foundation | null {
-	if (isDiminished(name)) return 'diminished';
-	if (intervals.includes(TONE.minorThird)) return 'minor';
-	if (intervals.includes(TONE.majorThird)) return 'major';
-	if (intervals.includes(TONE.fourth)) return 'sus4';
-	return intervals.includes(TONE.second) ? 'sus2' : null;
+function foundationOf({ name }: Quality): Foundation | null {
+	const triad = triadOf(name);
+	if (triad === '5') return null;
+	return triad === 'aug' ? 'maj' : triad;
 }
 
 function foundationAfter(
@@ -111,7 +110,7 @@ function foundationAfter(
 	wasOn: boolean,
 	plain: Foundation,
 ): Foundation {
-	if (foundation === 'diminished') return label === 'b5' ? 'minor' : foundation;
+	if (foundation === 'dim') return label === 'b5' ? 'm' : foundation;
 	if (label === 'sus2' || label === 'sus4') return wasOn ? plain : label;
-	return label === 'b5' && foundation === 'minor' ? 'diminished' : foundation;
+	return label === 'b5' && foundation === 'm' ? 'dim' : foundation;
 }

@@ -1,4 +1,5 @@
 import { chordOn, isDiatonic, type Chord } from '../chord';
+import { hasSeventh, isBuiltOn } from '../chord-shape';
 import { diatonicSevenths, diatonicTriads } from '../diatonic';
 import type { Key } from '../key';
 import { isDiminished, isTension, QUALITIES, qualityOf, TONE } from '../quality';
@@ -6,7 +7,7 @@ import { isDiminished, isTension, QUALITIES, qualityOf, TONE } from '../quality'
 const TENSION_FAMILIES = ['7', '9', '11', '13', 'sus', 'add', 'other'] as const;
 export type TensionFamily = (typeof TENSION_FAMILIES)[number];
 
-export interface FamilyChords {
+interface FamilyChords {
 	readonly family: TensionFamily;
 	readonly chords: readonly Chord[];
 }
@@ -19,7 +20,7 @@ export function tensionChords(key: Key, degree: number): FamilyChords[] {
 		.filter((chord) => chord.quality !== triad.quality && isDiatonic(chord, key))
 		.map((chord) => ({
 			chord,
-			family: chord.quality === seventh.quality ? '7' : familyOf(chord.quality),
+			family: chord.quality === seventh.quality ? '7' : familyOf(chord),
 		}));
 
 	return TENSION_FAMILIES.map((family) => ({
@@ -28,15 +29,13 @@ export function tensionChords(key: Key, degree: number): FamilyChords[] {
 	})).filter(({ chords }) => chords.length > 0);
 }
 
-function familyOf(quality: string): TensionFamily {
-	const { intervals } = qualityOf(quality);
+function familyOf(chord: Chord): TensionFamily {
+	const { intervals } = qualityOf(chord.quality);
 	const top = intervals[intervals.length - 1];
-	if (intervals.includes(TONE.second) || intervals.includes(TONE.fourth)) return 'sus';
-	if (top === TONE.sixth && !isDiminished(quality)) return 'add';
+	if (isBuiltOn(chord, 'sus2', 'sus4')) return 'sus';
+	if (top === TONE.sixth && !isDiminished(chord.quality)) return 'add';
 	if (!isTension(top)) return 'other';
-	if (!intervals.includes(TONE.minorSeventh) && !intervals.includes(TONE.majorSeventh)) {
-		return 'add';
-	}
+	if (!hasSeventh(chord)) return 'add';
 	if (top >= TONE.flatThirteenth) return '13';
 	return top >= TONE.eleventh ? '11' : '9';
 }

@@ -1,6 +1,6 @@
 import { modulo } from '../../numbers';
 import type { Semitones } from '../../units';
-import type { Chord } from '../chord';
+import { rootInterval, type Chord } from '../chord';
 import { rootDegree } from '../degree';
 import { thirdOf } from '../diatonic';
 import { scaleSteps, type Key, type ScaleType } from '../key';
@@ -26,7 +26,7 @@ const SIGNS = new Map([
 
 export function chordNumeral(chord: Chord, key: Key): Numeral {
 	const degree = rootDegree(chord, key);
-	const shift = modulo(chord.root - key.root, 12) - scaleSteps(key.scale)[degree];
+	const shift = rootInterval(key, chord) - scaleSteps(key.scale)[degree];
 	const accidental = shift === 0 ? '' : shift > 0 ? '#' : 'b';
 	const roman = ROMAN_NUMERALS[degree];
 	const isMinor = thirdOf(chord, key) === TONE.minorThird;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { DRUM_NOTES, MELODY_INSTRUMENT } from '@domain/accompaniment/instrument';
-import { TICKS_PER_BEAT } from '@domain/accompaniment/patterns/packed-pattern';
+import { GRID_TICKS_A_BEAT } from '@domain/accompaniment/patterns/packed-pattern';
 import {
 	bandPatterns,
 	genreBand,
@@ -40,7 +40,7 @@ const rivalsWhere = (isWrong) =>
 function notesOf(pattern, counts) {
 	return range(0, (2 * barBeats(pattern)) / pattern.lengthBeats).flatMap((round) =>
 		pattern.steps.filter(counts).map(({ beatOffset, kind, note, n, octave }) => {
-			const tick = Math.round((round * pattern.lengthBeats + beatOffset) * TICKS_PER_BEAT);
+			const tick = Math.round((round * pattern.lengthBeats + beatOffset) * GRID_TICKS_A_BEAT);
 			return [tick, kind, note, n, octave].join();
 		}),
 	);
@@ -55,9 +55,11 @@ function difference(a, b, counts = () => true) {
 }
 
 const ticksInBeat = (pattern) =>
-	pattern.steps.map((step) => Math.round(step.beatOffset * TICKS_PER_BEAT) % TICKS_PER_BEAT);
+	pattern.steps.map(
+		(step) => Math.round(step.beatOffset * GRID_TICKS_A_BEAT) % GRID_TICKS_A_BEAT,
+	);
 const playsAt = (pattern, ...places) =>
-	places.some((place) => ticksInBeat(pattern).includes(Math.round(place * TICKS_PER_BEAT)));
+	places.some((place) => ticksInBeat(pattern).includes(Math.round(place * GRID_TICKS_A_BEAT)));
 
 describe('the pattern library', () => {
 	it('holds at least 216 patterns in at least 14 genres', () => {

@@ -3,7 +3,7 @@ import { seededRandom } from '@/dev/seeded-random';
 import { randomChord, songOfChart } from '@/test/support/band-rules';
 import { songOf } from '@/test/support/songs';
 import { voiceChords } from '@domain/accompaniment/score/voicing';
-import { modulo, range } from '@domain/numbers';
+import { mean, modulo, range } from '@domain/numbers';
 import { temporaryId } from '@domain/song/create-song';
 import { setChord } from '@domain/song/edits/chord-edits';
 import { VOICING_OCTAVES } from '@domain/song/song';
@@ -16,7 +16,7 @@ const spelled = (text) =>
 		voicing.map((pitch) => Note.fromMidi(pitch)).join(' '),
 	);
 const notesOf = (symbol) => spelled(symbol)[0].replace(/\d/g, '').split(' ').sort().join(' ');
-const mean = (numbers) => numbers.reduce((sum, number) => sum + number, 0) / numbers.length;
+
 const eventsOf = (chords) => songOfChart(chords.map((chord) => ({ chord, beats: 0.5 }))).chords;
 
 describe('voice leading', () => {

@@ -4,16 +4,16 @@ import { seededRandom } from '@/dev/seeded-random';
 import { chartSong, looping, withTune } from '@/test/support/player';
 import { QUANTIZE_GRIDS, type Quantize } from '@domain/settings';
 import { deleteLastTake } from '@domain/song/edits/melody-edits';
-import { quantizeBeat, type Feel } from '@domain/song/recording/quantize';
+import { quantizeBeat, type Swing } from '@domain/song/recording/quantize';
 import { addTake, placeTap } from '@domain/song/recording/take';
 import { endOf } from '@domain/song/song';
 
 const song = chartSong('C G Am F C G');
 const { newId } = seededRandom(7);
-const rules = (grid: Quantize, fromBeat = 0, feel: Feel = 'straight') => ({
+const rules = (grid: Quantize, fromBeat = 0, swing: Swing = 'straight') => ({
 	fromBeat,
 	grid,
-	feelAt: () => feel,
+	swingAt: () => swing,
 });
 const tap = (downBeat: number, upBeat: number) => ({ pitch: 60, downBeat, upBeat });
 const record = (start: typeof song, startBeat: number, lengthBeats = 1) =>
@@ -30,8 +30,8 @@ describe('quantizing', () => {
 		[0.8, '1/8', 'eighths', 2 / 3],
 		[0.3, '1/16', 'eighths', 1 / 3],
 		[0.75, '1/16', 'sixteenths', 5 / 6],
-	] as const)('moves %f at %s, %s, to %f', (beat, grid, feel, line) => {
-		expect(quantizeBeat(beat, grid, feel)).toBe(line);
+	] as const)('moves %f at %s, %s, to %f', (beat, grid, swing, line) => {
+		expect(quantizeBeat(beat, grid, swing)).toBe(line);
 	});
 });
 
@@ -65,11 +65,11 @@ describe('a tap', () => {
 			beats,
 			fc.constantFrom(...QUANTIZE_GRIDS),
 			feels,
-			(at, held, grid, feel) => {
+			(at, held, grid, swing) => {
 				const note = placeTap(
 					looping(song, 1, 3),
 					tap(4 + at, 4 + at + held),
-					rules(grid, 4, feel),
+					rules(grid, 4, swing),
 				)!;
 				expect(note.startBeat).toBeGreaterThanOrEqual(4);
 				expect(note.lengthBeats).toBeGreaterThan(0);
