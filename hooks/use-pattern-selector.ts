@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { steadyParts } from '@domain/accompaniment/band-sections';
-import { leadingGenre, type Genre } from '@domain/accompaniment/pattern-library';
-import { bandAt, setBand } from '@domain/song/band-edits';
+import { leadingGenre, type Genre } from '@domain/accompaniment/patterns/pattern-library';
+import { bandAt, setBand } from '@domain/song/band';
+import { steadyParts } from '@domain/song/band-sections';
 import type { Band, BarRange, Part, Song } from '@domain/song/song';
 import { useBandPreview } from './use-band-preview';
 import { useEditorState } from './use-editor';
@@ -34,13 +34,15 @@ export interface PatternSelection {
 
 const UNTOUCHED: Draft = { chosen: {}, part: 'drums' };
 
-/** Null while the sheet is closed, so that it costs an edit nothing. */
+/** While closed it keeps the song that it last saw, so that it costs an edit nothing. */
 export function usePatternSelector(open: boolean): PatternSelection | null {
 	const { editor } = useServices();
-	const song = useEditorState((state) => (open ? state.song : null));
+	const [song, setSong] = useState(editor.store.getState().song);
+	const current = useEditorState((state) => (open ? state.song : song));
+	if (current !== song) setSong(current);
 	const preview = useBandPreview(open);
 	const [draft, setDraft] = useState(UNTOUCHED);
-	if (!song && draft !== UNTOUCHED) setDraft(UNTOUCHED);
+	if (!open && draft !== UNTOUCHED) setDraft(UNTOUCHED);
 	if (!song) return null;
 
 	const bars = draft.bars ?? { fromBar: 0, toBar: song.bars };

@@ -30,31 +30,22 @@ export function useProgressionPreview(): ProgressionPreview {
 
 	const stop = useCallback(() => transport.stop(PROGRESSION_SOURCE), [transport]);
 
-	// The player or the sheet is drawn next, which can take longer than the band looks ahead.
-	const show = useCallback(
-		(treatment: Treatment) => {
-			transport.topUp();
-			setLatest(treatment);
-		},
-		[transport],
-	);
-
 	const play = useCallback(
 		(treatment: Treatment, fromBeat?: Beats) => {
 			const song = progressionPreview(treatment);
 			transport.play({ song, fromBeat, source: PROGRESSION_SOURCE });
-			show(treatment);
+			setLatest(treatment);
 		},
-		[show, transport],
+		[transport],
 	);
 
 	const follow = useCallback(
 		(treatment: Treatment) => {
 			if (playing?.progression !== treatment.progression) return stop();
 			transport.update(progressionPreview(treatment));
-			show(treatment);
+			setLatest(treatment);
 		},
-		[playing, show, stop, transport],
+		[playing, stop, transport],
 	);
 
 	useEffect(() => {

@@ -17,7 +17,7 @@ export interface TimelineActions {
 }
 
 export function useTimelineActions({ onOpenPicker, onOpenMenu }: BlockOpeners): TimelineActions {
-	const { device, editor, liveKeys, playback } = useServices();
+	const { device, editor, liveKeys, playback, transport } = useServices();
 	return useMemo(() => {
 		const withBlock = (act: (block: Block) => void) => (beat: Beats) => {
 			const { song } = editor.store.getState();
@@ -35,13 +35,15 @@ export function useTimelineActions({ onOpenPicker, onOpenMenu }: BlockOpeners): 
 			}),
 			onHoldBlock: withBlock((block) => {
 				device.vibrate('confirm');
+				transport.topUp();
 				editor.selectBlock(block.startBeat);
 				onOpenMenu();
 			}),
 			onPressNote: (note) => {
 				liveKeys.sound(note.pitch);
+				transport.topUp();
 				editor.selectNote(note.id);
 			},
 		};
-	}, [device, editor, liveKeys, playback, onOpenPicker, onOpenMenu]);
+	}, [device, editor, liveKeys, playback, transport, onOpenPicker, onOpenMenu]);
 }

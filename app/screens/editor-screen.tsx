@@ -32,7 +32,7 @@ const SCREENS: Partial<Record<Destination, keyof Routes>> = {
 const BANNER_MARGINS = { marginHorizontal: GUTTER, marginTop: 8 };
 
 export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
-	const { library, notices, transport } = useServices();
+	const { library, notices } = useServices();
 	const song = useOpenSong();
 	const timeline = useRef<TimelineHandle>(null);
 	const [shown, setShown] = useState<Destination | null>(null);
@@ -45,13 +45,9 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 		[navigation, library],
 	);
 
-	const close = useLatestCallback(() => {
-		transport.topUp();
-		setShown(null);
-	});
+	const close = useLatestCallback(() => setShown(null));
 	const open = useLatestCallback((destination: Destination) => {
 		const screen = SCREENS[destination];
-		transport.topUp();
 		// A toast about the last step would hide the controls of the next.
 		notices.dismiss();
 		setShown(screen ? null : destination);
@@ -60,10 +56,6 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 	const openPicker = useLatestCallback(() => open('picker'));
 	const openBlockMenu = useLatestCallback(() => open('blockMenu'));
 	const openEarharmony = useLatestCallback(() => open('earharmony'));
-	const changeZoom = useLatestCallback((next: number) => {
-		transport.topUp();
-		setZoom(next);
-	});
 	const showEnd = useLatestCallback(() => timeline.current?.showEnd());
 
 	if (!song) return null;
@@ -103,7 +95,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 						song={song}
 						zoom={zoom}
 						closestZoom={ZOOMS.length - 1}
-						onZoom={changeZoom}
+						onZoom={setZoom}
 						onOpen={open}
 					/>
 				}

@@ -21,12 +21,11 @@ export const PickerActions = memo(function PickerActions({
 	onReharmonize,
 	onClose,
 }: PickerActionsProps): ReactNode {
-	const { chordPicker, transport } = useServices();
+	const { chordPicker } = useServices();
 
 	function confirm(then: 'close' | 'advance'): void {
 		if (!chordPicker.confirm()) return;
 		if (then === 'close' || !chordPicker.advance()) onClose();
-		transport.topUp();
 	}
 
 	return (

@@ -11,7 +11,7 @@ import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { SongBanners } from '@/components/ui/song-banners';
 import { usePatternSelector, type PatternSelection } from '@/hooks/use-pattern-selector';
 import { GUTTER } from '@/lib/theme/shapes';
-import { genreBand, genresFor } from '@domain/accompaniment/pattern-library';
+import { genreBand, genresFor } from '@domain/accompaniment/patterns/pattern-library';
 import { PARTS } from '@domain/song/song';
 import { PartCards } from './part-cards';
 import { PatternList } from './pattern-list';
@@ -79,7 +79,7 @@ function SelectorContent({ selection, onClose }: SelectorContentProps): ReactNod
 function SelectorPanel({ open, onClose }: OverlayProps): ReactNode {
 	const selection = usePatternSelector(open);
 	return (
-		<Frozen when={!selection}>
+		<Frozen when={!open}>
 			{selection && <SelectorContent selection={selection} onClose={onClose} />}
 		</Frozen>
 	);

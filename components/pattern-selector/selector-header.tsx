@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
-import { capitalised } from '@domain/plural';
 import { describeBars } from '@domain/song/bar-range';
+import { capitalised } from '@domain/wording';
 import { BarsSheet, WHOLE_SONG, type BarsProps } from './bars-sheet';
 
 interface SelectorHeaderProps extends BarsProps {
@@ -16,16 +15,10 @@ interface SelectorHeaderProps extends BarsProps {
 }
 
 export function SelectorHeader({ onClose, ...range }: SelectorHeaderProps): ReactNode {
-	const { transport } = useServices();
 	const [choosingBars, setChoosingBars] = useState(false);
 	const { song, bars } = range;
 	const target =
 		bars.toBar - bars.fromBar === song.bars ? WHOLE_SONG : capitalised(describeBars(bars));
-
-	function chooseBars(): void {
-		transport.topUp();
-		setChoosingBars(true);
-	}
 
 	return (
 		<View style={styles.header}>
@@ -36,7 +29,7 @@ export function SelectorHeader({ onClose, ...range }: SelectorHeaderProps): Reac
 				label={target}
 				aria-label={`${target}, choose bars`}
 				trailingIcon={ChevronDown}
-				onPress={chooseBars}
+				onPress={() => setChoosingBars(true)}
 				style={styles.target}
 			/>
 			<IconButton icon={X} label="Close" onPress={onClose} />

@@ -10,9 +10,9 @@ import { useCanUndo } from '@/hooks/use-editor';
 import { usePerformance, type Performance } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
-import { counted } from '@domain/plural';
 import { barAt, type Song } from '@domain/song/song';
-import type { Pitch } from '@domain/units';
+import { MIDDLE_C } from '@domain/theory/octave';
+import { counted } from '@domain/wording';
 import { ChordCards } from './chord-cards';
 import { Keyboard } from './keyboard';
 import { KeyboardBar } from './keyboard-bar';
@@ -25,8 +25,6 @@ interface RecordViewProps {
 	readonly onBack: () => void;
 }
 
-const MIDDLE_C: Pitch = 60;
-
 function describeProgress({ activity, song: { takes, notes } }: Performance): string {
 	if (activity === 'recording') return `Recording take ${takes.length + 1}`;
 	if (takes.length === 0) return 'Coloured keys fit the chord';
@@ -34,7 +32,7 @@ function describeProgress({ activity, song: { takes, notes } }: Performance): st
 }
 
 export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
-	const { editor, recorder, transport } = useServices();
+	const { editor, recorder } = useServices();
 	const performance = usePerformance(song);
 	const [lowest, setLowest] = useState(MIDDLE_C);
 	const [optionsOpen, setOptionsOpen] = useState(false);
@@ -43,11 +41,6 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 	const recording = performance.activity === 'recording';
 
 	useEffect(() => recorder.stop, [recorder]);
-
-	function openOptions(): void {
-		transport.topUp();
-		setOptionsOpen(true);
-	}
 
 	const actions = (
 		<>
@@ -61,7 +54,7 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 				icon={EllipsisVertical}
 				label="More options"
 				disabled={recording}
-				onPress={openOptions}
+				onPress={() => setOptionsOpen(true)}
 			/>
 		</>
 	);

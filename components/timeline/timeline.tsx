@@ -54,8 +54,12 @@ export function Timeline({
 
 	const playhead = useSharedValue(0);
 	usePlayheadFrames((beat, playing) => {
-		playhead.set(beat / barBeats(song));
-		follow(playing ? barAt(song, beat) : null);
+		const bar = barAt(song, beat);
+		const { first, end } = inView.getState();
+		const unseen = playing && (bar < first * barsPerRow || bar >= end * barsPerRow);
+		// Out of sight it moves once a bar, which leaves the frames to scrolling.
+		playhead.set(unseen ? bar : beat / barBeats(song));
+		follow(playing ? bar : null);
 	});
 
 	const restingBar = barAt(song, useRestingBeat());

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { usePress } from '@/hooks/use-press';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/lib/theme/motion';
 import { assistedPress } from './assisted-press';
 import { selectedState } from './selected-state';
@@ -19,17 +20,19 @@ export function InstantTouchable({
 	style,
 	...props
 }: TouchableProps): ReactNode {
+	const press = usePress(onPress);
 	const [pressed, setPressed] = useState(false);
 	const origin = useRef({ pageX: 0, pageY: 0 });
 
 	function grant({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
 		origin.current = { pageX, pageY };
+		press.begin();
 		setPressed(true);
 	}
 
 	function release({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
 		if (Math.hypot(pageX - origin.current.pageX, pageY - origin.current.pageY) <= TAP_SLOP)
-			onPress();
+			press.finish();
 		setPressed(false);
 	}
 
@@ -43,7 +46,7 @@ export function InstantTouchable({
 			onResponderRelease={release}
 			onResponderTerminate={() => setPressed(false)}
 			style={[styles.base, style, pressed && styles.pressed, disabled && styles.disabled]}
-			{...(!disabled && assistedPress(onPress))}
+			{...(!disabled && assistedPress(press.finish))}
 			{...selectedState(selected)}
 			{...props}
 		/>

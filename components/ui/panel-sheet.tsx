@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useElapsed } from '@/hooks/use-elapsed';
 import { useLingering } from '@/hooks/use-lingering';
-import { DURATION } from '@/lib/theme/motion';
+import { DURATION, SET_ASIDE } from '@/lib/theme/motion';
 import { useIsShortScreen } from './app-size';
 import { SHEET_HANDLE_HEIGHT, SHEET_TOP_GAP, SheetFrame, type OverlayProps } from './sheet-frame';
 
@@ -18,6 +19,8 @@ interface PanelSheetProps extends OverlayProps {
 const FULL_HEIGHT = ['100%'];
 /** On a tablet the song stays in view above the sheet. */
 const MAX_HEIGHT = 860;
+/** The content is laid out off screen once, ahead of its first opening. */
+const FIRST_LAYOUT_MS = 500;
 
 /**
  * A tall sheet whose children fill it, with their own header, footer and plain scrolling lists.
@@ -34,6 +37,7 @@ export function PanelSheet({
 	const spare = useWindowDimensions().height - MAX_HEIGHT;
 	const topInset = Math.max(spare, top + (useIsShortScreen() ? SHEET_TOP_GAP : peek));
 	const shown = useLingering(open, DURATION.long);
+	const laidOut = useElapsed(FIRST_LAYOUT_MS);
 	const [firstIndex] = useState(open ? 0 : -1);
 	return (
 		<Portal>
@@ -50,7 +54,7 @@ export function PanelSheet({
 				<KeyboardAvoidingView
 					behavior="padding"
 					keyboardVerticalOffset={topInset + SHEET_HANDLE_HEIGHT}
-					style={shown ? styles.fill : styles.hidden}
+					style={[styles.fill, laidOut && !shown && SET_ASIDE]}
 				>
 					<View style={[styles.fill, { marginBottom: bottom }]}>{children}</View>
 				</KeyboardAvoidingView>
@@ -59,4 +63,4 @@ export function PanelSheet({
 	);
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type AccessibilityProps, type ViewProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { usePress } from '@/hooks/use-press';
 import { DISABLED_OPACITY } from '@/lib/theme/motion';
 import { selectedState } from './selected-state';
 
@@ -20,11 +21,13 @@ export function Touchable({
 	children,
 	...props
 }: TouchableProps): ReactNode {
+	const press = usePress(onPress);
 	return (
 		<TouchableRipple
 			borderless
 			role="button"
-			onPress={() => onPress()}
+			onPressIn={press.begin}
+			onPress={press.finish}
 			style={[props.disabled && styles.disabled, style]}
 			{...selectedState(selected)}
 			{...props}

@@ -23,6 +23,9 @@ export function useFadeIn(): CSSAnimationProperties | null {
 /** A browser then moves the view without redrawing the page. Phones do that anyway. */
 export const OFTEN_MOVED = { willChange: 'transform, opacity' } as ViewStyle;
 
+/** A browser then skips the view's content but keeps its layout. Phones ignore it. */
+export const SET_ASIDE = { contentVisibility: 'hidden' } as ViewStyle;
+
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.38;
 export const SCRIM_OPACITY = 0.5;

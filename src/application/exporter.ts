@@ -5,7 +5,6 @@ import { failure, success, type Result } from '@domain/result';
 import type { Song } from '@domain/song/song';
 import type { Notices } from './notices';
 import type { FileSharer } from './ports/file-sharer';
-import type { Transport } from './transport/transport';
 
 export interface Exporter {
 	/** Hands over the song as a MIDI file, and answers with the name that the file got. */
@@ -19,14 +18,11 @@ export interface Exporter {
 interface ExporterNeeds {
 	readonly files: FileSharer;
 	readonly notices: Notices;
-	readonly transport: Pick<Transport, 'topUp'>;
 }
 
-export function createExporter({ files, notices, transport }: ExporterNeeds): Exporter {
+export function createExporter({ files, notices }: ExporterNeeds): Exporter {
 	return {
 		async exportMidi(song, tracks, typedName) {
-			// On a phone, a long song can take longer to write than the band looks ahead.
-			transport.topUp();
 			const name = midiFileName(typedName);
 			const bytes = songToMidi(song, tracks);
 			const outcome = await files.share({ name, mimeType: 'audio/midi', bytes });

@@ -1,6 +1,7 @@
-import { arrange, type PlayedNote } from '@domain/accompaniment/arrange';
+import { arrange } from '@domain/accompaniment/arrange';
 import { notesHeldAt } from '@domain/accompaniment/held-notes';
-import { scoreOf } from '@domain/accompaniment/score';
+import type { PlayedNote } from '@domain/accompaniment/played-note';
+import { scoreOf } from '@domain/accompaniment/score/score';
 import { barAt, barBeats, endOf, songBeats, type Song } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
 import type { AudioEngine } from '../ports/audio-engine';
@@ -9,7 +10,7 @@ import { playClicks } from './metronome';
 import { createVoices, sameKey } from './voices';
 
 const LOOK_AHEAD: Seconds = 0.12;
-const TOP_UP: Seconds = 0.8;
+const TOP_UP: Seconds = 0.7;
 /** Time to hand a note to the engine before it is due. */
 const LEAD: Seconds = 0.012;
 /** A whole band's first beat takes longer to hand over than a tried chord. */

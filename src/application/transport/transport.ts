@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { instrumentsOf } from '@domain/accompaniment/arrange';
+import { arrange, instrumentsOf } from '@domain/accompaniment/arrange';
 import type { InstrumentId } from '@domain/accompaniment/instrument';
-import type { Settings } from '@domain/song/settings';
+import type { Settings } from '@domain/settings';
 import type { Song } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
 import type { AudioEngine } from '../ports/audio-engine';
@@ -161,7 +161,11 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 		position: () =>
 			current && (current.scheduler?.beatAt(engine.now()) ?? current.request.fromBeat ?? 0),
 		elapsed: (ago = 0) => current?.scheduler?.elapsedAt(engine.now() - ago) ?? null,
-		prepare: (song) => void output.keep('open song', instrumentsOf(song)),
+		prepare: async (song) => {
+			await output.keep('open song', instrumentsOf(song));
+			// Voices the chords now, or the first touch would wait for it.
+			arrange(song, 0, 1);
+		},
 		topUp: () => current?.scheduler?.topUp(),
 	};
 }
