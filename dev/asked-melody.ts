@@ -1,16 +1,15 @@
 import { z } from 'zod/v3';
+import { MELODY_VELOCITY } from '@domain/song/edits/melody-edits';
 import { MAX_NOTES } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import type { PlainNote } from './with-take';
-
-const VELOCITY = 100;
 
 const MELODY = z.array(
 	z.object({
 		startBeat: z.number().finite(),
 		lengthBeats: z.number().finite().positive(),
 		pitch: z.number().int().min(0).max(127),
-		velocity: z.number().int().min(1).max(127).default(VELOCITY),
+		velocity: z.number().int().min(1).max(127).default(MELODY_VELOCITY),
 	}),
 );
 

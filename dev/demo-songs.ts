@@ -2,9 +2,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { Note } from 'tonal';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { createSong, type SongDraft } from '@domain/song/create-song';
-import { barBeats, type Song } from '@domain/song/song';
-import { chordOn, type ChartEntry } from '@domain/theory/chord';
+import { barBeats, keyOf, type Song } from '@domain/song/song';
 import type { Beats, Timestamp } from '@domain/units';
+import { askedChart } from './probe-format';
 import { seededRandom } from './seeded-random';
 import { withTake, type PlainNote } from './with-take';
 
@@ -112,12 +112,6 @@ function wordsOf(line: string, beatsInBar: Beats): Word[] {
 	});
 }
 
-/** The app's chord reader would do, but its parser cannot be imported by plain Node. */
-function chartEntry({ word, beats }: Word): ChartEntry {
-	const [, root, quality] = word.split(/^([A-G][b#]?)/);
-	return { chord: chordOn(Note.get(root).chroma, quality || 'maj'), beats };
-}
-
 function melodyOf(words: readonly Word[]): PlainNote[] {
 	return words.flatMap(({ word, startBeat, beats }, index) => {
 		const pitch = Note.midi(word);
@@ -134,7 +128,7 @@ export function demoSongs(now: Timestamp = Date.now()): Song[] {
 	const { newId } = seededRandom(-2);
 	return DEMOS.map(({ genre, minutesAgo, chords, melody, ...draft }) => {
 		const band = genreBand(genre, draft.timeSig);
-		const chart = wordsOf(chords, barBeats(draft)).map(chartEntry);
+		const chart = askedChart(chords, keyOf(draft), draft.timeSig);
 		const editedAt = now - minutesAgo * millisecondsInMinute;
 		const song = createSong({ ...draft, band, chart, loopOn: true }, newId, editedAt);
 		return withTake(song, melodyOf(wordsOf(melody, barBeats(draft))), newId);

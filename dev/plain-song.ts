@@ -1,22 +1,24 @@
 import { NO_BAND } from '@domain/song/band';
-import { createSong, temporaryId } from '@domain/song/create-song';
+import { createSong, type SongDraft } from '@domain/song/create-song';
 import { DEFAULT_TEMPO, type Song } from '@domain/song/song';
 import type { ChartEntry } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
+import { seededRandom } from './seeded-random';
 
-/** Chords in 4/4 and nothing else, for the probe's questions about harmony. */
-export function plainSong(key: Key, chart: readonly ChartEntry[]): Song {
-	return createSong(
-		{
-			title: 'Probe',
-			keyRoot: key.root,
-			scaleType: key.scale,
-			tempo: DEFAULT_TEMPO,
-			timeSig: '4/4',
-			band: NO_BAND,
-			chart,
-		},
-		temporaryId,
-		0,
-	);
+export const PLAIN_DRAFT: SongDraft = {
+	title: 'Test',
+	keyRoot: 0,
+	scaleType: 'major',
+	tempo: DEFAULT_TEMPO,
+	timeSig: '4/4',
+	band: NO_BAND,
+};
+
+export function keyFields({ root, scale }: Key): Pick<SongDraft, 'keyRoot' | 'scaleType'> {
+	return { keyRoot: root, scaleType: scale };
+}
+
+/** Chords in C major and 4/4 with no band, unless the fields say otherwise. */
+export function plainSong(chart: readonly ChartEntry[], fields: Partial<SongDraft> = {}): Song {
+	return createSong({ ...PLAIN_DRAFT, chart, ...fields }, seededRandom(1).newId, 0);
 }

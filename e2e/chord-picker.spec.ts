@@ -1,13 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { songOf } from '@/test/support/songs';
-import {
-	forgetNotes,
-	hearUntil,
-	isBass,
-	listenToSound,
-	pitchClassesOf,
-	startedNotes,
-} from './support/sound';
+import { pitchClassesOf } from '@/test/support/theory';
+import { forgetNotes, hearUntil, isBass, listenToSound, startedNotes } from './support/sound';
 import { blockInBar, button, expectChords, launchInEditor, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 import { centreOf, drag } from './support/touch';

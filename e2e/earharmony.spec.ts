@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
-import { seededRandom } from '@/dev/seeded-random';
-import { withTake } from '@/dev/with-take';
-import { songOf } from '@/test/support/songs';
+import { songOf, withTune } from '@/test/support/songs';
+import { pitchClassesOf } from '@/test/support/theory';
 import { setLoop } from '@domain/song/loop';
 import {
 	expectSilence,
@@ -11,18 +10,13 @@ import {
 	isHarmony,
 	isMelody,
 	listenToSound,
-	pitchClassesOf,
 	type StartedNote,
 } from './support/sound';
 import { blockInBar, button, expectChords, launchInEditor, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const anthem = songOf('C G Am F');
-const heldB = withTake(
-	anthem,
-	[{ startBeat: 4, lengthBeats: 4, pitch: 71, velocity: 100 }],
-	seededRandom(2).newId,
-);
+const heldB = withTune(anthem, [[4, 4, 71]]);
 const [C, G, Am, Db7] = [
 	[0, 4, 7],
 	[2, 7, 11],

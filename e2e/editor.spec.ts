@@ -1,9 +1,8 @@
-import { randomUUID as newId } from 'node:crypto';
 import { randomSong } from '@/dev/random-song';
-import { withTake } from '@/dev/with-take';
-import { songOf } from '@/test/support/songs';
+import { songOf, withTune } from '@/test/support/songs';
+import { pitchClassesOf } from '@/test/support/theory';
 import { buildSong } from './support/new-song';
-import { forgetNotes, hearUntil, isMelody, listenToSound, pitchClassesOf } from './support/sound';
+import { forgetNotes, hearUntil, isMelody, listenToSound } from './support/sound';
 import {
 	blockInBar,
 	blocks,
@@ -18,9 +17,12 @@ import {
 import { expect, test } from './support/test';
 import { longPress } from './support/touch';
 
-const note = (startBeat, pitch) => ({ startBeat, lengthBeats: 1, pitch, velocity: 100 });
-const withTune = () =>
-	withTake(songOf('C G Am F'), [note(0, 64), note(6, 67), note(13, 72)], newId);
+const threeNotes = () =>
+	withTune(songOf('C G Am F'), [
+		[0, 1, 64],
+		[6, 1, 67],
+		[13, 1, 72],
+	]);
 
 test.beforeEach(({ page }) => listenToSound(page));
 
@@ -65,7 +67,7 @@ test('"What comes next?" adds and sounds a chord, and "+" adds a bar', async ({ 
 });
 
 test('bars repeat with their melody, and can be inserted and deleted', async ({ page }) => {
-	await launchInEditor(page, withTune());
+	await launchInEditor(page, threeNotes());
 	await tap(page, 'Repeat, insert or delete bars');
 	await tap(page, 'Increase first bar');
 	await tap(page, 'Repeat at the end');
@@ -84,7 +86,7 @@ test('bars repeat with their melody, and can be inserted and deleted', async ({ 
 });
 
 test('the title renames the song, moves its key and changes its scale', async ({ page }) => {
-	await launchInEditor(page, withTune());
+	await launchInEditor(page, threeNotes());
 	const title = button(page, /change key or scale$/);
 	await title.tap();
 	await tap(page, 'Rename');
@@ -110,7 +112,7 @@ test('the title renames the song, moves its key and changes its scale', async ({
 test('a tap in the piano roll sounds the nearest note, which moves and deletes', async ({
 	page,
 }) => {
-	await launchInEditor(page, withTune());
+	await launchInEditor(page, threeNotes());
 	const tools = page.getByRole('toolbar', { name: 'Selected note' });
 	await button(page, 'Melody in bars 1–4, 3 notes').tap({ position: { x: 180, y: 6 } });
 	await expect(tools).toHaveText('G4');

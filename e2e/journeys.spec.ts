@@ -15,12 +15,20 @@ import {
 	isMelody,
 	listenToSound,
 } from './support/sound';
-import { blockInBar, button, expectChords, launch, openSong, sheet, tap } from './support/steps';
+import {
+	blockInBar,
+	button,
+	expectChords,
+	launch,
+	openSong,
+	sheet,
+	tab,
+	tap,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 const BAR_TICKS = 1920;
 
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const pitchesOf = (notes) => notes.map((note) => note.pitch);
 
 async function tapTimes(page: Page, name: string, times: number) {

@@ -1,8 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { songOf } from '@/test/support/songs';
-import { progressionRow } from './support/new-song';
 import { expectSilence, hearUntil, isBass, listenToSound, startedNotes } from './support/sound';
-import { blockInBar, button, expectChords, launch, sheet } from './support/steps';
+import { blockInBar, button, expectChords, launch, listRow, sheet } from './support/steps';
 import { expect, test } from './support/test';
 import { centreOf } from './support/touch';
 
@@ -26,7 +25,7 @@ test('the core job is done with a mouse in a wide window', async ({ page }) => {
 	await launch(page);
 	await click(page, 'New Song');
 	await click(page, 'From famous progression');
-	await progressionRow(page, 'Four-chord anthem').click();
+	await listRow(page, 'Four-chord anthem').click();
 	await click(page, 'Key of D');
 	await click(page, 'Create song');
 	await expectChords(page, 'D A Bm G');

@@ -1,4 +1,5 @@
 import { demoSongs } from '@/dev/demo-songs';
+import { pitchClassesOf } from '@/test/support/theory';
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
 import { storedText } from './support/library';
 import {
@@ -10,7 +11,6 @@ import {
 	isHarmony,
 	isMelody,
 	listenToSound,
-	pitchClassesOf,
 	startedNotes,
 } from './support/sound';
 import { button, launchInEditor, openSong, sheet, tap } from './support/steps';

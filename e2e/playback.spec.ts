@@ -1,16 +1,10 @@
 import { randomSong } from '@/dev/random-song';
 import { songOf } from '@/test/support/songs';
+import { pitchClassesOf } from '@/test/support/theory';
 import { hearRoots } from './support/bars';
 import { removeAudio } from './support/faults';
 import { songFromProgression } from './support/new-song';
-import {
-	expectSilence,
-	hearUntil,
-	isDrum,
-	isHarmony,
-	listenToSound,
-	pitchClassesOf,
-} from './support/sound';
+import { expectSilence, hearUntil, isDrum, isHarmony, listenToSound } from './support/sound';
 import {
 	blockInBar,
 	button,

@@ -1,10 +1,5 @@
 import type { Page } from '@playwright/test';
-import {
-	browseProgressions,
-	progressionRow,
-	searchField,
-	songFromProgression,
-} from './support/new-song';
+import { browseProgressions, searchField, songFromProgression } from './support/new-song';
 import {
 	expectSilence,
 	forgetNotes,
@@ -15,7 +10,7 @@ import {
 	listenToSound,
 	type StartedNote,
 } from './support/sound';
-import { button, expectChords, launch, sheet, tap } from './support/steps';
+import { button, expectChords, launch, listRow, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const player = (page: Page) => page.getByRole('region', { name: 'Preview' });
@@ -59,7 +54,7 @@ test('the genre is preset from the style, and another brings its band and tempo'
 	page,
 }) => {
 	await browseProgressions(page);
-	await progressionRow(page, 'Two-five-one').tap();
+	await listRow(page, 'Two-five-one').tap();
 	await expect(page.getByRole('tab', { selected: true })).toHaveText('Jazz swing');
 	await expect(page.getByRole('tab', { selected: true })).toBeInViewport();
 
@@ -83,11 +78,11 @@ test('search finds by chords, name and song, from the top of the list', async ({
 	await expectFirstRow(page, 'Heard in The Thrill Is Gone (B.B. King)');
 
 	await tap(page, 'Clear');
-	await progressionRow(page, 'Canon').hover();
+	await listRow(page, 'Canon').hover();
 	await page.mouse.wheel(0, 5000);
-	await expect(progressionRow(page, 'Canon')).toBeHidden();
+	await expect(listRow(page, 'Canon')).toBeHidden();
 	await searchField(page).fill('jazz');
-	await expect(progressionRow(page, 'Two-five-one')).toBeInViewport();
+	await expect(listRow(page, 'Two-five-one')).toBeInViewport();
 });
 
 test('a chip narrows the list, and an empty result offers a way on', async ({ page }) => {

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { seededRandom } from '@/dev/seeded-random';
-import { withTake } from '@/dev/with-take';
-import { songOf } from '@/test/support/songs';
+import { songOf, withTune } from '@/test/support/songs';
 import { card, countIn, key, keyboard } from './support/record';
 import {
 	expectSilence,
@@ -20,10 +19,9 @@ import { centreOf, fingers } from './support/touch';
 const { newId } = seededRandom(1);
 const SIXTEENTH_SECONDS = 0.125;
 const song = songOf('C E7', { tempo: 120 });
-const take = (pitch: number, starts: number[]) =>
-	starts.map((startBeat) => ({ startBeat, lengthBeats: 0.5, pitch, velocity: 100 }));
-const oneTake = withTake(song, take(72, [0, 2, 4]), newId);
-const twoTakes = withTake(oneTake, take(64, [0, 1, 2, 3, 4, 5, 6, 7]), newId);
+const take = (pitch: number, starts: number[]) => starts.map((start) => [start, 0.5, pitch]);
+const oneTake = withTune(song, take(72, [0, 2, 4]));
+const twoTakes = withTune(oneTake, take(64, [0, 1, 2, 3, 4, 5, 6, 7]));
 
 const heldKeys = (page: Page) => keyboard(page).getByRole('button', { pressed: true });
 const playedKeys = async (page: Page) =>

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import { demoSongs } from '@/dev/demo-songs';
 import { randomSong } from '@/dev/random-song';
 import { range } from '@domain/numbers';
-import { chooseForSong, expectTitles, songRow, storedText } from './support/library';
-import { button, expectChords, launch, openSong, sheet, tap } from './support/steps';
+import { chooseForSong, expectTitles, storedText } from './support/library';
+import { button, expectChords, launch, listRow, openSong, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const threeSongs = () => demoSongs().slice(0, 3);
@@ -13,7 +13,7 @@ async function scrollDownTo(page: Page, lastTitle: string) {
 	await page.mouse.move(200, 400);
 	await expect(async () => {
 		await page.mouse.wheel(0, 100_000);
-		await expect(songRow(page, lastTitle)).toBeInViewport({ ratio: 1, timeout: 500 });
+		await expect(listRow(page, lastTitle)).toBeInViewport({ ratio: 1, timeout: 500 });
 	}).toPass();
 }
 
@@ -49,14 +49,14 @@ test('a row shows key, tempo and the last edit, and an edit brings it to the top
 	page,
 }) => {
 	await launch(page, threeSongs());
-	await expect(songRow(page, 'Paper Lanterns')).toHaveAccessibleName(
+	await expect(listRow(page, 'Paper Lanterns')).toHaveAccessibleName(
 		'Paper Lanterns, A dorian · 84 BPM, 1 day ago',
 	);
 	await openSong(page, 'Paper Lanterns');
 	await tap(page, 'Add a bar');
 	await tap(page, 'Back');
 	await expectTitles(page, ['Paper Lanterns', 'Night Bus', 'Sunday Kitchen']);
-	await expect(songRow(page, 'Paper Lanterns')).toContainText('just now');
+	await expect(listRow(page, 'Paper Lanterns')).toContainText('just now');
 });
 
 test('search finds a title however it is typed, and says when nothing matches', async ({
@@ -99,7 +99,7 @@ test('500 songs draw only a screenful, keep their place, and can all be found', 
 	await scrollDownTo(page, 'Song 100');
 	await openSong(page, 'Song 100');
 	await tap(page, 'Back');
-	await expect(songRow(page, 'Song 100')).toBeInViewport();
+	await expect(listRow(page, 'Song 100')).toBeInViewport();
 	expect(await button(page, /^Options for/).count()).toBeLessThan(50);
 	await search(page).fill('song 345');
 	await expectTitles(page, ['Song 345']);
@@ -112,5 +112,5 @@ test('a copy made far down the list is brought into view', async ({ page }) => {
 	);
 	await scrollDownTo(page, 'Song 10');
 	await chooseForSong(page, 'Song 10', 'Duplicate');
-	await expect(songRow(page, 'Song 10 copy')).toBeInViewport();
+	await expect(listRow(page, 'Song 10 copy')).toBeInViewport();
 });

@@ -1,4 +1,5 @@
 import { demoSongs } from '@/dev/demo-songs';
+import { pitchClassesOf } from '@/test/support/theory';
 import {
 	decodedBytes,
 	expectSilence,
@@ -8,7 +9,6 @@ import {
 	isHarmony,
 	isMelody,
 	listenToSound,
-	pitchClassesOf,
 } from './support/sound';
 import { launchInEditor, tap } from './support/steps';
 import { expect, test } from './support/test';

@@ -9,13 +9,14 @@ import {
 	mendTheDisk,
 	overwrite,
 } from './support/faults';
-import { expectTitles, songRow } from './support/library';
+import { expectTitles } from './support/library';
 import {
 	blocks,
 	button,
 	expectChords,
 	launch,
 	launchInEditor,
+	listRow,
 	openSong,
 	sheet,
 	tap,
@@ -65,7 +66,7 @@ test('on a full disk the song is kept, exports, and is saved once there is room'
 	await expect(error).toBeVisible();
 
 	await tap(page, 'Back');
-	await expect(songRow(page, 'Night Bus')).toContainText('Not saved yet');
+	await expect(listRow(page, 'Night Bus')).toContainText('Not saved yet');
 	await expect(error).toBeVisible();
 	await openSong(page, 'Night Bus');
 	await expectChords(page, chords);
@@ -91,10 +92,10 @@ test('damaged and newer songs are listed as such and left alone, and the others 
 	await overwrite(page, songKey(KITCHEN.id), cutShort);
 	await overwrite(page, songKey(LANTERNS.id), newer);
 	await page.reload();
-	await expect(songRow(page, 'Sunday Kitchen')).toContainText('Damaged');
-	await expect(songRow(page, 'Paper Lanterns')).toContainText('From a newer Chordlark');
+	await expect(listRow(page, 'Sunday Kitchen')).toContainText('Damaged');
+	await expect(listRow(page, 'Paper Lanterns')).toContainText('From a newer Chordlark');
 
-	await songRow(page, 'Paper Lanterns').tap();
+	await listRow(page, 'Paper Lanterns').tap();
 	await expect(sheet(page)).toContainText('Update the app to open it');
 	await expect(button(page, 'Rename')).toHaveCount(0);
 	await tap(sheet(page), 'Close');

@@ -10,6 +10,7 @@ import { DEFAULT_TEMPO, endOf, MAX_TEMPO, MIN_TEMPO, PARTS, type Band } from '@d
 import { readTitle, untitledName } from '@domain/song/title';
 import { TIME_SIGS, type TimeSig } from '@domain/theory/meter';
 import { askedMelody } from '../asked-melody';
+import { keyFields } from '../plain-song';
 import { accepted, askedChart, askedKey } from '../probe-format';
 import { withTake } from '../with-take';
 
@@ -57,8 +58,7 @@ export function answer(question: unknown): Result<object> {
 	const melody = askedMelody(asked.melody);
 	const draft = {
 		title: accepted(readTitle(asked.title ?? untitledName([]))),
-		keyRoot: key.root,
-		scaleType: key.scale,
+		...keyFields(key),
 		tempo: asked.tempo ?? DEFAULT_TEMPO,
 		timeSig,
 		band: askedBand(asked.patterns ?? {}, timeSig),

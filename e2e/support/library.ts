@@ -1,9 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { button, sheet, tap } from './steps';
 
-export const songRow = (page: Page, title: string) =>
-	page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
-
 export async function chooseForSong(page: Page, title: string, action: string) {
 	await tap(page, `Options for ${title}`);
 	await tap(sheet(page, title), action);

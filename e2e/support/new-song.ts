@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { ScaleType } from '@domain/theory/key';
 import type { TimeSig } from '@domain/theory/meter';
 import { spokenNote } from '@domain/theory/naming/speech';
-import { blocks, button, sheet, tap } from './steps';
+import { blocks, button, listRow, sheet, tab, tap } from './steps';
 
 interface OwnSong {
 	title?: string;
@@ -20,13 +20,8 @@ interface FamousSong {
 	genre?: string;
 }
 
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-
 export const searchField = (page: Page) =>
 	page.getByRole('searchbox', { name: 'Search progressions' });
-
-export const progressionRow = (page: Page, name: string) =>
-	page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
 
 /** Taps the slider near the tempo, then steps the rest of the way. */
 async function setTempo(page: Page, tempo: number) {
@@ -62,14 +57,14 @@ export async function buildSong(page: Page, { title, key, scale, tempo, timeSig 
 export async function browseProgressions(page: Page) {
 	await tap(page, 'New Song');
 	await tap(page, 'From famous progression');
-	await expect(progressionRow(page, 'Four-chord anthem')).toBeVisible();
+	await expect(listRow(page, 'Four-chord anthem')).toBeVisible();
 }
 
 /** From the Song List to the Editor. Without choices the song is C G Am F, looping with a pop band. */
 export async function songFromProgression(page: Page, { name, key, genre }: FamousSong = {}) {
 	await browseProgressions(page);
 	if (name) await searchField(page).fill(name);
-	await progressionRow(page, name ?? 'Four-chord anthem').tap();
+	await listRow(page, name ?? 'Four-chord anthem').tap();
 	if (key) await tap(sheet(page), `Key of ${spokenNote(key)}`);
 	if (genre) await tab(page, genre).tap();
 	await tap(page, 'Create song');

@@ -150,8 +150,3 @@ export const isClick = (note: StartedNote) => note.instrument === 'click';
 export const isMelody = (note: StartedNote) => note.instrument === MELODY_INSTRUMENT;
 export const isHarmony = (note: StartedNote) =>
 	![isDrum, isBass, isClick, isMelody].some((is) => is(note));
-
-/** The pitch classes of some pitched notes, rising, each once. */
-export function pitchClassesOf(notes: StartedNote[]) {
-	return [...new Set(notes.map((note) => note.pitch % 12))].sort((a, b) => a - b);
-}

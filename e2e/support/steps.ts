@@ -8,6 +8,12 @@ export const button = (within: Page | Locator, name: string | RegExp) =>
 
 export const tap = (within: Page | Locator, name: string | RegExp) => button(within, name).tap();
 
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+
+/** A song's row or a progression's. */
+export const listRow = (page: Page, title: string) =>
+	page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+
 export const sheet = (page: Page, name?: string | RegExp) => page.getByRole('dialog', { name });
 
 /** Opens the app with these songs already stored. A reload is then a relaunch. */

@@ -1,15 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { listJson } from '../list-json';
 import { readGenre } from './read-genre';
 
 const GENRES_FOLDER = join(__dirname, 'genres');
 
 export const LIBRARY_FILE = join(__dirname, '../../assets/data/patterns.json');
-
-/** One entry a line, so that a diff shows which patterns changed. */
-function listJson(entries: readonly object[]): string {
-	return `[\n${entries.map((entry) => JSON.stringify(entry)).join(',\n')}\n]`;
-}
 
 /** The bundled library as the grids give it, with the genres in the order of their file names. */
 export function libraryJson(): string {

@@ -1,14 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '@/dev/seeded-random';
-import { chartSong, looping, openPlayer, pitchClassesOf, settle } from '@/test/support/player';
-import { chord, symbols } from '@/test/support/theory';
+import { openPlayer, settle } from '@/test/support/player';
+import { looping, songAt120 } from '@/test/support/songs';
+import { chord, pitchClassesOf, symbols } from '@/test/support/theory';
 import { mean, range } from '@domain/numbers';
 import { readChartAt } from '@domain/song/typed-chart';
 import { chordOn } from '@domain/theory/chord';
 import { definingIntervals, QUALITIES } from '@domain/theory/quality';
 
 async function openPicker(text, beat = 0) {
-	const app = await openPlayer(chartSong(text));
+	const app = await openPlayer(songAt120(text));
 	app.editor.selectBlock(beat);
 	app.chordPicker.begin();
 	return {
@@ -168,7 +169,7 @@ describe('a typed chart', () => {
 	});
 
 	it('is refused where it would pass bar 256', () => {
-		const reading = readChartAt(chartSong('C '.repeat(255)), 254 * 4, 'C G Am');
+		const reading = readChartAt(songAt120('C '.repeat(255)), 254 * 4, 'C G Am');
 		expect(reading.message).toBe('That is 3 bars. There is room for 2 bars.');
 	});
 });

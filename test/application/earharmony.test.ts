@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { openPlayer, pitchClassesOf, settle, withTune } from '@/test/support/player';
+import { openPlayer, settle } from '@/test/support/player';
 import { laneOf } from '@/test/support/song-text';
-import { songOf } from '@/test/support/songs';
+import { songOf, withTune } from '@/test/support/songs';
+import { pitchClassesOf } from '@/test/support/theory';
 import { placeOf } from '@domain/harmony/place';
 import { substitutes } from '@domain/harmony/substitutes';
 import { versionSpan } from '@domain/harmony/trial';

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { chartSong, createPlayer, openPlayer, settle } from '@/test/support/player';
+import { createPlayer, openPlayer, settle } from '@/test/support/player';
+import { songAt120 } from '@/test/support/songs';
 
-const song = chartSong('C');
+const song = songAt120('C');
 
 describe('live keys', () => {
 	it('sound at once, several together, with a haptic, until each is let go', async () => {

@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { randomSong } from '@/dev/random-song';
 import type { StandInEngine } from '@/test/stand-ins/audio-engine';
-import { chartSong, looping, openPlayer, pitchClassesOf } from '@/test/support/player';
+import { openPlayer } from '@/test/support/player';
+import { looping, songAt120 } from '@/test/support/songs';
+import { pitchClassesOf } from '@/test/support/theory';
 import { instrumentsOf } from '@domain/accompaniment/arrange';
 import { blockAt } from '@domain/song/blocks';
 import { temporaryId } from '@domain/song/create-song';
@@ -12,7 +14,7 @@ import { setLoopOn } from '@domain/song/loop';
 import { setTempo } from '@domain/song/tempo';
 import { chordOn } from '@domain/theory/chord';
 
-const song = chartSong('C G Am F');
+const song = songAt120('C G Am F');
 const secondBar = { startBeat: 4, lengthBeats: 4 };
 const eMinor = chordOn(4, 'm');
 const bassAt = (engine: StandInEngine, beat: number) =>

@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { randomSong } from '@/dev/random-song';
-import { chartSong, looping, openPlayer, settle, withTune } from '@/test/support/player';
+import { openPlayer, settle } from '@/test/support/player';
+import { looping, songAt120, withTune } from '@/test/support/songs';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
 import { MAX_NOTES, type Song } from '@domain/song/song';
 
-const fourBars = chartSong('C G Am F');
+const fourBars = songAt120('C G Am F');
 
 async function openRecorder(start: Song = fourBars) {
 	const player = await openPlayer(start);
@@ -48,7 +49,7 @@ describe('recording', () => {
 
 	it('swings the grid with the drums', async () => {
 		const { recorder, tap, starts } = await openRecorder(
-			chartSong('C7', { band: genreBand('swing', '4/4') }),
+			songAt120('C7', { band: genreBand('swing', '4/4') }),
 		);
 		recorder.setQuantize('1/8');
 		recorder.record();

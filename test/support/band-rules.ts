@@ -1,11 +1,11 @@
 // What the band must keep to, worked out from a chord's name and intervals and not by the engine.
 import fc from 'fast-check';
+import { plainSong } from '@/dev/plain-song';
 import { seededRandom } from '@/dev/seeded-random';
 import { withTake } from '@/dev/with-take';
 import { PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
-import { NO_BAND, setBand } from '@domain/song/band';
-import { createSong } from '@domain/song/create-song';
+import { setBand } from '@domain/song/band';
 import { setLoop } from '@domain/song/loop';
 import { allBars, PARTS, songBeats, VOICING_OCTAVES } from '@domain/song/song';
 import { SCALE_TYPES } from '@domain/theory/key';
@@ -22,22 +22,6 @@ export const definingNotes = ({ root, quality }) =>
 		.filter((interval) => interval !== 14 || quality.includes('9'))
 		.filter((interval) => interval !== 4 || !isDominantEleventh(quality))
 		.map((interval) => (root + interval) % 12);
-
-export const songOfChart = (chart, fields = {}) =>
-	createSong(
-		{
-			title: 'Test',
-			keyRoot: 0,
-			scaleType: 'major',
-			tempo: 120,
-			timeSig: '4/4',
-			band: NO_BAND,
-			chart,
-			...fields,
-		},
-		seededRandom(0).newId,
-		0,
-	);
 
 export const randomChord = ({ below, pick }) => ({
 	root: below(12),
@@ -58,7 +42,7 @@ function unrulySong(seed) {
 		beats: pick([0.5, 1, 1.5, 2, 3, 4, 4, 9]),
 	}));
 	const key = { keyRoot: below(12), scaleType: pick(SCALE_TYPES) };
-	let song = songOfChart(chart, {
+	let song = plainSong(chart, {
 		...key,
 		timeSig,
 		tempo: 40 + below(201),

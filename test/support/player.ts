@@ -1,34 +1,8 @@
-import { withTake } from '@/dev/with-take';
 import type { PlayRequest } from '@application/transport/transport';
-import { setLoop, setLoopOn } from '@domain/song/loop';
 import type { Song } from '@domain/song/song';
-import { songOf } from './songs';
 import { createTestApp } from './test-app';
 
 const TICK = 0.025;
-const newId = () => crypto.randomUUID();
-
-/** A song in C major at 120 BPM, so that a beat is half a second. */
-export const chartSong = (chart: string, fields = {}) => songOf(chart, { tempo: 120, ...fields });
-
-export const looping = (song: Song, fromBar: number, toBar: number) =>
-	setLoopOn(setLoop(song, { fromBar, toBar }), true);
-
-/** Each note is its start, its length and its pitch. */
-export const withTune = (song: Song, notes: number[][]) =>
-	withTake(
-		song,
-		notes.map(([startBeat, lengthBeats, pitch]) => ({
-			startBeat,
-			lengthBeats,
-			pitch,
-			velocity: 100,
-		})),
-		newId,
-	);
-
-export const pitchClassesOf = (notes: readonly { pitch: number }[]) =>
-	[...new Set(notes.map((note) => note.pitch % 12))].sort((a, b) => a - b);
 
 /** Lets loading and saving finish. */
 export const settle = () => new Promise((resolve) => setImmediate(resolve));

@@ -15,3 +15,5 @@ export function laneOf(song) {
 /** Each note as `[start, length, pitch]`. */
 export const tuneOf = (song) =>
 	song.notes.map((note) => [note.startBeat, note.lengthBeats, note.pitch]);
+
+export const symbolsOf = (song, chords) => chords.map((chord) => chordSymbol(chord, keyOf(song)));

@@ -1,23 +1,35 @@
-import { askedChart } from '@/dev/probe-format';
-import { seededRandom } from '@/dev/seeded-random';
+import { randomUUID } from 'node:crypto';
+import { keyFields, PLAIN_DRAFT, plainSong } from '@/dev/plain-song';
+import { askedChart, askedKey } from '@/dev/probe-format';
+import { withTake } from '@/dev/with-take';
 import { defaultBand } from '@domain/accompaniment/patterns/pattern-library';
-import { createSong } from '@domain/song/create-song';
+import { MELODY_VELOCITY } from '@domain/song/edits/melody-edits';
+import { setLoop, setLoopOn } from '@domain/song/loop';
 import { keyOf } from '@domain/song/song';
 
-/** A song from typed chords, in C major and 4/4 unless the draft's fields say otherwise. */
+/** A `plainSong` from typed chords, with the default band. */
 export function songOf(text, fields = {}) {
-	const draft = {
-		title: 'Test',
-		keyRoot: 0,
-		scaleType: 'major',
-		tempo: 100,
-		timeSig: '4/4',
-		...fields,
-	};
+	const draft = { ...PLAIN_DRAFT, ...fields };
 	const chart = askedChart(text, keyOf(draft), draft.timeSig);
-	return createSong(
-		{ band: defaultBand(draft.timeSig), chart, ...draft },
-		seededRandom(1).newId,
-		0,
-	);
+	return plainSong(chart, { band: defaultBand(draft.timeSig), ...fields });
+}
+
+/** `songIn('D dorian', 'Dm G')`. */
+export const songIn = (keyName, text, fields = {}) =>
+	songOf(text, { ...keyFields(askedKey(keyName)), ...fields });
+
+/** A beat is half a second. */
+export const songAt120 = (text, fields = {}) => songOf(text, { tempo: 120, ...fields });
+
+export const looping = (song, fromBar, toBar) => setLoopOn(setLoop(song, { fromBar, toBar }), true);
+
+/** Adds a take. Each note is `[start, length, pitch]`. */
+export function withTune(song, tune) {
+	const notes = tune.map(([startBeat, lengthBeats, pitch]) => ({
+		startBeat,
+		lengthBeats,
+		pitch,
+		velocity: MELODY_VELOCITY,
+	}));
+	return withTake(song, notes, randomUUID);
 }

@@ -14,3 +14,7 @@ export const chord = (text, inKey = C_MAJOR) => askedChord(text, inKey);
 
 export const symbols = (chords, inKey = C_MAJOR) =>
 	chords.map((each) => chordSymbol(each, inKey)).join(' ');
+
+/** Rising, each once. */
+export const pitchClassesOf = (notes) =>
+	[...new Set(notes.map((note) => note.pitch % 12))].sort((a, b) => a - b);

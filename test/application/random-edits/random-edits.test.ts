@@ -56,13 +56,13 @@ function follow(editor: Editor) {
 it('random edits, undos and redos keep a song sound, and it is stored exactly', async () => {
 	const steps = fc.array(step, { maxLength: 50, size: 'max' });
 	await fc.assert(
-		fc.asyncProperty(firstSong, steps, async (options, session) => {
+		fc.asyncProperty(firstSong, steps, async (options, sequence) => {
 			const first = randomSong(options);
 			const app = await launch(createMemoryStorage(storedEntries([first])));
 			await app.library.open(first.id);
 			const take = follow(app.editor);
 			const firstSeen = new Map([[app.song(), encodeSong(first)]]);
-			for (const next of session) {
+			for (const next of sequence) {
 				take(next);
 				const song = app.song();
 				expect(brokenRules(song)).toEqual([]);

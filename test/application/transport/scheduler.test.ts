@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { randomSong } from '@/dev/random-song';
-import { chartSong, createPlayer, looping, pitchClassesOf, withTune } from '@/test/support/player';
+import { createPlayer } from '@/test/support/player';
+import { looping, songAt120, songOf, withTune } from '@/test/support/songs';
+import { pitchClassesOf } from '@/test/support/theory';
 import { CLICK_PITCH } from '@application/ports/audio-engine';
 import { arrange } from '@domain/accompaniment/arrange';
 import { heldChords } from '@domain/accompaniment/auditions/audition';
@@ -14,7 +16,7 @@ const source = 'test';
 const round = (beat: number) => Math.round(beat * 1e6) / 1e6;
 /** One melody note on each beat, whose pitch names the beat. */
 const countingSong = (chart: string, tempo: number) => {
-	const song = chartSong(chart, { tempo, band: NO_BAND });
+	const song = songOf(chart, { tempo, band: NO_BAND });
 	return withTune(
 		song,
 		range(0, songBeats(song)).map((beat) => [beat, 1, beat]),
@@ -55,7 +57,7 @@ describe('the scheduler', () => {
 
 	it('looks about 100 ms ahead', async () => {
 		const { engine, play, wait } = createPlayer();
-		await play({ song: chartSong('C G Am F'), source });
+		await play({ song: songAt120('C G Am F'), source });
 		wait(6);
 		const furthest = Math.max(...engine.notes.map((note) => note.time - note.sentAt));
 		expect(furthest).toBeGreaterThan(0.09);
@@ -64,7 +66,7 @@ describe('the scheduler', () => {
 
 	it('sounds a held chord when it starts in its middle', async () => {
 		const { engine, play } = createPlayer();
-		await play({ song: heldChords(chartSong('C G')), source, fromBeat: 6 });
+		await play({ song: heldChords(songAt120('C G')), source, fromBeat: 6 });
 		expect(pitchClassesOf(engine.notes)).toEqual([2, 7, 11]);
 	});
 
@@ -96,7 +98,7 @@ describe('the loop', () => {
 	});
 
 	it('gives a note that ends at its end one note-off a pass', async () => {
-		const song = withTune(chartSong('C G', { band: NO_BAND }), [[3, 1, 60]]);
+		const song = withTune(songAt120('C G', { band: NO_BAND }), [[3, 1, 60]]);
 		const { engine, play, wait } = createPlayer();
 		await play({ song: looping(song, 0, 1), source });
 		wait(6.5);
@@ -105,7 +107,7 @@ describe('the loop', () => {
 	});
 
 	it('cuts a melody note that overhangs it', async () => {
-		const song = withTune(chartSong('C G', { band: NO_BAND }), [[3, 4, 60]]);
+		const song = withTune(songAt120('C G', { band: NO_BAND }), [[3, 4, 60]]);
 		const { engine, play, wait } = createPlayer();
 		await play({ song: looping(song, 0, 1), source });
 		wait(2.5);
@@ -120,8 +122,8 @@ describe('the loop', () => {
 		for (const { id, part, timeSig } of pushing) {
 			const options = { timeSig, band: { ...NO_BAND, [part]: id } };
 			const songs = [
-				looping(chartSong('C Am F G', options), 0, 4),
-				chartSong('C Am F G C Am F G', options),
+				looping(songAt120('C Am F G', options), 0, 4),
+				songAt120('C Am F G C Am F G', options),
 			];
 			const wrap = songBeats(songs[0]);
 			const [looped, writtenOut] = await Promise.all(
@@ -142,7 +144,7 @@ describe('the loop', () => {
 	});
 
 	it('drifts under 1 ms in 1,000 passes', async () => {
-		const song = withTune(chartSong('C', { tempo: 233, band: NO_BAND }), [[0, 1, 60]]);
+		const song = withTune(songOf('C', { tempo: 233, band: NO_BAND }), [[0, 1, 60]]);
 		const { engine, play, wait } = createPlayer();
 		await play({ song: looping(song, 0, 1), source });
 		const passes = (1000 * 4 * 60) / 233;
@@ -209,7 +211,7 @@ describe('a change of tempo', () => {
 	});
 
 	it('plays each step exactly once through a sweep from 40 to 240', async () => {
-		const song = chartSong('C G Am F C G Am F', { tempo: 40 });
+		const song = songOf('C G Am F C G Am F', { tempo: 40 });
 		const { engine, transport, play, wait } = createPlayer();
 		await play({ song, source });
 		for (const tempo of range(41, 241)) {
@@ -227,9 +229,9 @@ describe('a change of tempo', () => {
 describe('an edit', () => {
 	it('replaces a held chord within the look-ahead', async () => {
 		const { engine, transport, play, wait } = createPlayer();
-		await play({ song: heldChords(chartSong('C G')), source });
+		await play({ song: heldChords(songAt120('C G')), source });
 		wait(0.5);
-		transport.update(heldChords(chartSong('Dm G')));
+		transport.update(heldChords(songAt120('Dm G')));
 		expect(pitchClassesOf(engine.heldNotes())).toEqual([2, 5, 9]);
 		expect(engine.heldNotes()[0].time).toBeLessThan(0.65);
 		expect(engine.stopAlls).toBe(0);
@@ -237,12 +239,12 @@ describe('an edit', () => {
 
 	it('withdraws what a top-up had scheduled, and schedules as far again', async () => {
 		const { engine, transport, play, wait } = createPlayer();
-		await play({ song: heldChords(chartSong('C G')), source });
+		await play({ song: heldChords(songAt120('C G')), source });
 		wait(1.5);
 		transport.topUp();
 		const secondBar = () => pitchClassesOf(engine.notes.filter((note) => note.beat === 4));
 		expect(secondBar()).toEqual([2, 7, 11]);
-		transport.update(heldChords(chartSong('C F')));
+		transport.update(heldChords(songAt120('C F')));
 		expect(secondBar()).toEqual([0, 5, 9]);
 	});
 });
@@ -252,7 +254,7 @@ describe('the metronome', () => {
 
 	it('counts in one bar while the playhead waits, though it is switched off', async () => {
 		const { engine, transport, play, wait } = createPlayer();
-		await play({ song: chartSong('C G'), source, fromBeat: 4, countIn: true, metronome: true });
+		await play({ song: songAt120('C G'), source, fromBeat: 4, countIn: true, metronome: true });
 		wait(1.8);
 		expect(transport.position()).toBe(4);
 		expect(engine.notes).toEqual(engine.notesOn('metronome'));
@@ -270,7 +272,7 @@ describe('the metronome', () => {
 		const { engine, settings, play, wait } = createPlayer();
 		settings.change({ metronome: true });
 		await play({
-			song: chartSong('C', { timeSig: '6/8' }),
+			song: songAt120('C', { timeSig: '6/8' }),
 			source,
 			countIn: true,
 			metronome: true,

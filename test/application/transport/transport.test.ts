@@ -1,9 +1,10 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { chartSong, createPlayer, settle } from '@/test/support/player';
+import { createPlayer, settle } from '@/test/support/player';
+import { songAt120 } from '@/test/support/songs';
 import { genreBand, patternById } from '@domain/accompaniment/patterns/pattern-library';
 
-const song = chartSong('C G Am F');
-const punkSong = chartSong('C G Am F', { band: genreBand('punk', '4/4') });
+const song = songAt120('C G Am F');
+const punkSong = songAt120('C G Am F', { band: genreBand('punk', '4/4') });
 const punkGuitar = patternById(genreBand('punk', '4/4').harmony!).instrument;
 
 afterEach(() => vi.useRealTimers());

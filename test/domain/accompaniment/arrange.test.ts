@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { unrulySongs } from '@/test/support/band-rules';
-import { pitchClassesOf, withTune } from '@/test/support/player';
-import { songOf } from '@/test/support/songs';
+import { songOf, withTune } from '@/test/support/songs';
+import { pitchClassesOf } from '@/test/support/theory';
 import { arrange, instrumentsOf } from '@domain/accompaniment/arrange';
 import { genreBand, GENRES, PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { NO_BAND } from '@domain/song/band';

@@ -1,7 +1,5 @@
-import { randomUUID as newId } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { withTake } from '@/dev/with-take';
-import { songOf } from '@/test/support/songs';
+import { songOf, withTune } from '@/test/support/songs';
 import { stepNote } from '@domain/accompaniment/note-steps';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 
@@ -15,10 +13,6 @@ it.each([
 	['swing', '1/8', 5 / 3, 'later', 2],
 	['swing', '1/8', 5 / 3, 'earlier', 1],
 ])('over %s at %s, a note on %d steps %s to %d', (genre, grid, startBeat, step, expected) => {
-	const song = withTake(
-		songOf('C', { band: genreBand(genre, '4/4') }),
-		[{ startBeat, lengthBeats: 0.5, pitch: 60 }],
-		newId,
-	);
+	const song = withTune(songOf('C', { band: genreBand(genre, '4/4') }), [[startBeat, 0.5, 60]]);
 	expect(stepNote(song, song.notes[0], step, grid).notes[0].startBeat).toBeCloseTo(expected, 9);
 });

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { Note } from 'tonal';
-import { withTune } from '@/test/support/player';
-import { songOf } from '@/test/support/songs';
+import { songOf, withTune } from '@/test/support/songs';
 import { exposedNotes, rubbingNotes } from '@domain/harmony/melody-fit';
 import { keyOf } from '@domain/song/song';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { songIn, symbolsOf } from '@/test/support/harmony';
-import { looping, withTune } from '@/test/support/player';
+import { symbolsOf } from '@/test/support/song-text';
+import { looping, songIn, withTune } from '@/test/support/songs';
 import { placeOf } from '@domain/harmony/place';
 import { proposalsFor } from '@domain/harmony/proposals';
 import { substitutes } from '@domain/harmony/substitutes';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { unrulySongs } from '@/test/support/band-rules';
-import { songIn, symbolsOf } from '@/test/support/harmony';
-import { withTune } from '@/test/support/player';
+import { symbolsOf } from '@/test/support/song-text';
+import { songIn, withTune } from '@/test/support/songs';
 import { fittingChords } from '@domain/harmony/fitting-chords';
 import { nextChords } from '@domain/harmony/next-chords';
 import { blockAt } from '@domain/song/blocks';

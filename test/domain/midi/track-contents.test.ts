@@ -1,6 +1,5 @@
 import { expect, it } from 'vitest';
-import { withTune } from '@/test/support/player';
-import { songOf } from '@/test/support/songs';
+import { songOf, withTune } from '@/test/support/songs';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { EXPORT_TRACKS } from '@domain/midi/export-tracks';
 import { trackContents } from '@domain/midi/track-contents';

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { definingNotes, isDominantEleventh } from '@/test/support/band-rules';
-import { withTune } from '@/test/support/player';
-import { songOf } from '@/test/support/songs';
+import { songOf, withTune } from '@/test/support/songs';
 import { arrange, instrumentsOf } from '@domain/accompaniment/arrange';
 import { chordAudition, heldChords } from '@domain/accompaniment/auditions/audition';
 import { voiceChords } from '@domain/accompaniment/score/voicing';

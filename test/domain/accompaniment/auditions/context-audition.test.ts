@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { unrulySongs } from '@/test/support/band-rules';
-import { symbolsOf } from '@/test/support/harmony';
-import { withTune } from '@/test/support/player';
-import { tuneOf } from '@/test/support/song-text';
-import { songOf } from '@/test/support/songs';
+import { symbolsOf, tuneOf } from '@/test/support/song-text';
+import { songOf, withTune } from '@/test/support/songs';
 import { contextAudition } from '@domain/accompaniment/auditions/context-audition';
 import { chordAt } from '@domain/song/blocks';
 import { endOf, songBeats } from '@domain/song/song';

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { definingNotes, isDominantEleventh, songOfChart } from '@/test/support/band-rules';
+import { plainSong } from '@/dev/plain-song';
+import { definingNotes, isDominantEleventh } from '@/test/support/band-rules';
 import { arrangeTrack } from '@domain/accompaniment/arrange';
 import { defaultBand, PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { modulo } from '@domain/numbers';
@@ -92,7 +93,7 @@ function harmonyRules({ pattern, chord, notes, hasBass }) {
 function brokenRules(pattern, chart, hasBass) {
 	const { part, timeSig } = pattern;
 	const band = { ...(hasBass ? defaultBand(timeSig) : NO_BAND), [part]: pattern.id };
-	const song = songOfChart(chart, { timeSig, band });
+	const song = plainSong(chart, { timeSig, band });
 	const played = arrangeTrack(song, part, 0, songBeats(song));
 	return song.chords.flatMap((chord, index) => {
 		const next = song.chords[index + 1];
@@ -128,7 +129,7 @@ describe('every drum pattern', () => {
 		'$id plays as written, with no overlap',
 		(pattern) => {
 			const { timeSig, lengthBeats, steps } = pattern;
-			const song = songOfChart([{ chord: null, beats: 2 * lengthBeats }], {
+			const song = plainSong([{ chord: null, beats: 2 * lengthBeats }], {
 				timeSig,
 				band: { ...NO_BAND, drums: pattern.id },
 			});

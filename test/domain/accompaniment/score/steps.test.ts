@@ -1,7 +1,6 @@
 import { Note } from 'tonal';
 import { describe, expect, it, vi } from 'vitest';
-import { looping } from '@/test/support/player';
-import { songOf } from '@/test/support/songs';
+import { looping, songOf } from '@/test/support/songs';
 import { arrangeTrack } from '@domain/accompaniment/arrange';
 import { NO_BAND, setBand } from '@domain/song/band';
 import { temporaryId } from '@domain/song/create-song';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '@/dev/seeded-random';
-import { randomChord, songOfChart } from '@/test/support/band-rules';
+import { randomChord } from '@/test/support/band-rules';
 import { songOf } from '@/test/support/songs';
 import { voiceChords } from '@domain/accompaniment/score/voicing';
 import { mean, modulo, range } from '@domain/numbers';
@@ -10,6 +10,7 @@ import { VOICING_OCTAVES } from '@domain/song/song';
 import { chordOn } from '@domain/theory/chord';
 import { QUALITIES } from '@domain/theory/quality';
 import { Note } from 'tonal';
+import { plainSong } from '@/dev/plain-song';
 
 const spelled = (text) =>
 	voiceChords(songOf(text).chords).map((voicing) =>
@@ -17,7 +18,7 @@ const spelled = (text) =>
 	);
 const notesOf = (symbol) => spelled(symbol)[0].replace(/\d/g, '').split(' ').sort().join(' ');
 
-const eventsOf = (chords) => songOfChart(chords.map((chord) => ({ chord, beats: 0.5 }))).chords;
+const eventsOf = (chords) => plainSong(chords.map((chord) => ({ chord, beats: 0.5 }))).chords;
 
 describe('voice leading', () => {
 	it('moves each chord to the nearest notes', () => {
@@ -58,7 +59,7 @@ describe('voice leading', () => {
 
 	it('voices an edited song as it would a fresh copy', () => {
 		const random = seededRandom(3);
-		let song = songOfChart(range(0, 32).map(() => ({ chord: randomChord(random), beats: 4 })));
+		let song = plainSong(range(0, 32).map(() => ({ chord: randomChord(random), beats: 4 })));
 		for (let edit = 0; edit < 50; edit++) {
 			song = setChord(song, random.pick(song.chords), randomChord(random), temporaryId);
 			expect(voiceChords(song.chords)).toEqual(voiceChords(structuredClone(song.chords)));

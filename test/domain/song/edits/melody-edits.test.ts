@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { chartSong, withTune } from '@/test/support/player';
+import { songAt120, withTune } from '@/test/support/songs';
 import { deleteNote, nudgeNote } from '@domain/song/edits/melody-edits';
 
-const song = withTune(chartSong('C'), [
+const song = withTune(songAt120('C'), [
 	[0, 1, 60],
 	[0, 1, 61],
 	[1, 1, 60],

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '@/dev/seeded-random';
-import { chartSong, looping, withTune } from '@/test/support/player';
+import { looping, songAt120, withTune } from '@/test/support/songs';
 import { QUANTIZE_GRIDS, type Quantize } from '@domain/settings';
 import { deleteLastTake } from '@domain/song/edits/melody-edits';
 import { quantizeBeat, type Swing } from '@domain/song/recording/quantize';
 import { addTake, placeTap } from '@domain/song/recording/take';
 import { endOf } from '@domain/song/song';
 
-const song = chartSong('C G Am F C G');
+const song = songAt120('C G Am F C G');
 const { newId } = seededRandom(7);
 const rules = (grid: Quantize, fromBeat = 0, swing: Swing = 'straight') => ({
 	fromBeat,
