@@ -16,9 +16,9 @@ import { TOUCH_TARGET } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import { clamp, range } from '@domain/numbers';
 import { playedBars } from '@domain/song/playhead';
-import { PHRASE_BARS } from '@domain/song/recording/take';
-import { barAt, barBeats, endOf, spanOfBars, type Span } from '@domain/song/song';
-import { notesIn, spanBetween } from '@domain/song/spans';
+import { capturedIn, PHRASE_BARS } from '@domain/song/recording/take';
+import { barAt, barBeats, spanOfBars, type Span } from '@domain/song/song';
+import { notesIn } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
 
 interface PhraseProps extends Span {
@@ -45,13 +45,7 @@ function Notes({ performance, width, ...span }: PhraseProps): ReactNode {
 	const heldUntil = usePerformedBeat(performance, (beat) =>
 		isHolding ? beat - (beat % GROWTH_STEP) : 0,
 	);
-	const landed = take
-		.map((note) =>
-			note.held && heldUntil > endOf(note)
-				? { ...note, ...spanBetween(note.startBeat, heldUntil) }
-				: note,
-		)
-		.filter((note) => note.startBeat < endOf(span) && endOf(note) > span.startBeat);
+	const landed = capturedIn(take, span, heldUntil);
 	const notes = notesIn(song, span);
 	const { lowest, highest } = pitchRangeOf([...notes, ...landed]);
 	const lane = {

@@ -3,7 +3,7 @@ import type { Quantize } from '@domain/settings';
 import { temporaryId } from '@domain/song/create-song';
 import { clearMelody, deleteLastTake } from '@domain/song/edits/melody-edits';
 import { countedInBeat } from '@domain/song/playhead';
-import { addTake, jamBacking, takeBacking } from '@domain/song/recording/take';
+import { addTake, jamBacking, takeBacking, type CapturedNote } from '@domain/song/recording/take';
 import { barBeats, MAX_BARS, type Song } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import { counted } from '@domain/wording';
@@ -14,7 +14,7 @@ import type { Notices } from './notices';
 import type { Playback } from './playback';
 import type { Device } from './ports/device';
 import type { SettingsService } from './settings';
-import { createTakeCapture, type CapturedNote, type TakeCapture } from './take-capture';
+import { createTakeCapture, type TakeCapture } from './take-capture';
 import type { Ending, Transport } from './transport/transport';
 
 export const JAM_SOURCE = 'jam';

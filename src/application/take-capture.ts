@@ -1,14 +1,9 @@
 import { swingAt } from '@domain/accompaniment/swing';
 import { failure, success, type Result } from '@domain/result';
 import type { Quantize } from '@domain/settings';
-import { placeTap, type TakeNote } from '@domain/song/recording/take';
+import { placeTap, type CapturedNote, type TakeNote } from '@domain/song/recording/take';
 import { MAX_NOTES, songBeats, type Song } from '@domain/song/song';
 import type { Beats, Pitch } from '@domain/units';
-
-export interface CapturedNote extends TakeNote {
-	/** The key is still down, so the length is not final. */
-	readonly held: boolean;
-}
 
 /** Turns keys going down and up into the notes of one take. Beats count from the take's start. */
 export interface TakeCapture {

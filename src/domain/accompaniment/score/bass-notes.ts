@@ -1,9 +1,8 @@
-import { withoutOverlaps } from '../../song/overlaps';
 import { endOf } from '../../song/song';
 import { sameChord, withBass, type Chord } from '../../theory/chord';
 import type { Beats, Pitch } from '../../units';
 import type { PitchedStep } from '../patterns/pattern';
-import type { PlayedNote } from '../played-note';
+import { withoutOverlaps, type PlayedNote } from '../played-note';
 import { degreesOf } from './chord-degrees';
 import { hitsOf } from './hits';
 import { noteOf } from './placed-steps';

@@ -1,4 +1,3 @@
-import { withoutOverlaps } from '../../song/overlaps';
 import { byStart } from '../../song/spans';
 import { snapToTick } from '../../song/ticks';
 import type { Chord } from '../../theory/chord';
@@ -6,7 +5,7 @@ import { inOctave } from '../../theory/octave';
 import { definingIntervals, TONE } from '../../theory/quality';
 import type { Beats, Pitch } from '../../units';
 import type { PitchedStep } from '../patterns/pattern';
-import type { PlayedNote } from '../played-note';
+import { withoutOverlaps, type PlayedNote } from '../played-note';
 import { degreesOf } from './chord-degrees';
 import { hitsOf, isPowerPattern, partEnd, type Hit } from './hits';
 import { noteOf } from './placed-steps';

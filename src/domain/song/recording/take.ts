@@ -7,7 +7,7 @@ import { MELODY_VELOCITY } from '../edits/melody-edits';
 import { loopSpan, loopsWholeSong, setLoop, setLoopOn } from '../loop';
 import { withNotes } from '../notes';
 import { playedBars } from '../playhead';
-import { barAt, MAX_BARS, type NewId, type Song, type Span } from '../song';
+import { barAt, endOf, MAX_BARS, type NewId, type Song, type Span } from '../song';
 import { spanBetween } from '../spans';
 import { earliestEnd, quantizeBeat, type Swing } from './quantize';
 
@@ -25,6 +25,11 @@ interface Tap {
 
 export interface TakeNote extends Span {
 	readonly pitch: Pitch;
+}
+
+export interface CapturedNote extends TakeNote {
+	/** The key is still down, so the length is not final. */
+	readonly held: boolean;
 }
 
 interface TakeRules {
@@ -72,6 +77,21 @@ export function placeTap(
 	);
 	const limit = takeWraps(song) ? song.loopEndBeat : Infinity;
 	return { pitch: tap.pitch, ...spanBetween(startBeat, Math.min(endBeat, limit)) };
+}
+
+/** The notes of a take under way that touch a span, with the held ones lasting until a beat. */
+export function capturedIn(
+	take: readonly CapturedNote[],
+	span: Span,
+	heldUntil: Beats,
+): TakeNote[] {
+	return take
+		.map((note) =>
+			note.held && heldUntil > endOf(note)
+				? { ...note, ...spanBetween(note.startBeat, heldUntil) }
+				: note,
+		)
+		.filter((note) => note.startBeat < endOf(span) && endOf(note) > span.startBeat);
 }
 
 /** Writes a take. Past its end the song grows, to the end of the phrase that holds the last note. */
