@@ -5,11 +5,13 @@ import { MAX_BARS } from '@domain/song/song';
 import type { ChartEntry, Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import type { TimeSig } from '@domain/theory/meter';
-import { chordSymbol, REST_SYMBOL } from '@domain/theory/naming/spelling';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import { qualityOf } from '@domain/theory/quality';
 import { readChart } from '@domain/theory/typing/chart-reader';
 import { readChord } from '@domain/theory/typing/chord-reader';
 import { readKey } from '@domain/theory/typing/key-reader';
+
+const REST_SYMBOL = 'N.C.';
 
 export function askedKey(field: unknown): Key {
 	return accepted(readKey(textIn(field, 'a key, such as "A dorian"')));

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { seededRandom } from '@/dev/seeded-random';
 import { songOf, withTune } from '@/test/support/songs';
 import { card, countIn, key, keyboard } from './support/record';
 import {
@@ -16,7 +15,6 @@ import { button, launchInEditor, openSong, tap } from './support/steps';
 import { expect, test } from './support/test';
 import { centreOf, fingers } from './support/touch';
 
-const { newId } = seededRandom(1);
 const SIXTEENTH_SECONDS = 0.125;
 const song = songOf('C E7', { tempo: 120 });
 const take = (pitch: number, starts: number[]) => starts.map((start) => [start, 0.5, pitch]);

@@ -6,8 +6,6 @@ import { rootDegree, usualDegree } from '../degree';
 import { inScale, scaleDegree, scaleNotes, scaleSteps, type Key } from '../key';
 import { isDiminished, qualityOf, TONE } from '../quality';
 
-export const REST_SYMBOL = 'N.C.';
-
 /** Chord tones that are not written as the usual interval of their size. */
 const ALTERED_TONES = new Map<Semitones, string>([
 	[TONE.flatFifth, '5d'],
