@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Frozen } from '@/components/ui/frozen';
-import { PanelSheet } from '@/components/ui/panel-sheet';
+import { PanelSheet, useIsPanelDrawn, useIsPanelOpen } from '@/components/ui/panel-sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { usePickerVisit, type PickerVisit } from '@/hooks/use-chord-picker';
 import { keyOf } from '@domain/song/song';
@@ -16,18 +16,19 @@ interface ChordPickerProps extends OverlayProps {
 }
 
 /** Chooses a chord for the editor's selected block. */
-export function ChordPicker(props: ChordPickerProps): ReactNode {
+export function ChordPicker({ open, onClose, onReharmonize, onMore }: ChordPickerProps): ReactNode {
 	return (
-		<PanelSheet open={props.open} onClose={props.onClose} label="Chord Picker">
-			<Visit {...props} />
+		<PanelSheet open={open} onClose={onClose} label="Chord Picker">
+			<Visit onClose={onClose} onReharmonize={onReharmonize} onMore={onMore} />
 		</PanelSheet>
 	);
 }
 
 /** Watches the tried chord from inside the sheet, so that a touch does not render the sheet itself. */
-function Visit(props: ChordPickerProps): ReactNode {
-	const visit = usePickerVisit(props.open);
-	return visit && <Pages visit={visit} {...props} />;
+function Visit(props: Omit<ChordPickerProps, 'open'>): ReactNode {
+	const open = useIsPanelOpen();
+	const visit = usePickerVisit(open);
+	return useIsPanelDrawn() && visit && <Pages visit={visit} open={open} {...props} />;
 }
 
 function Pages({

@@ -37,6 +37,7 @@ export const SubstituteCard = memo(function SubstituteCard({
 	const ink = useTheme().roles[chordRole(chord, songKey)];
 	return (
 		<InstantTouchable
+			sounds
 			aria-label={[spokenChord(chord, songKey), label, words, ...(clash ? [RUBS] : [])].join(
 				', ',
 			)}

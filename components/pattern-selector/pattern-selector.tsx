@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useIsCrowded } from '@/components/ui/app-size';
 import { Button } from '@/components/ui/button';
 import { Frozen } from '@/components/ui/frozen';
-import { PanelSheet } from '@/components/ui/panel-sheet';
+import { PanelSheet, useIsPanelDrawn, useIsPanelOpen } from '@/components/ui/panel-sheet';
 import { Segmented } from '@/components/ui/segmented';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { SongBanners } from '@/components/ui/song-banners';
@@ -76,11 +76,13 @@ function SelectorContent({ selection, onClose }: SelectorContentProps): ReactNod
 }
 
 /** The state lives inside the sheet, so that a tap does not render the sheet itself again. */
-function SelectorPanel({ open, onClose }: OverlayProps): ReactNode {
+function SelectorPanel({ onClose }: Pick<OverlayProps, 'onClose'>): ReactNode {
+	const open = useIsPanelOpen();
 	const selection = usePatternSelector(open);
+	if (!useIsPanelDrawn() || !selection) return null;
 	return (
 		<Frozen when={!open}>
-			{selection && <SelectorContent selection={selection} onClose={onClose} />}
+			<SelectorContent selection={selection} onClose={onClose} />
 		</Frozen>
 	);
 }
@@ -89,7 +91,7 @@ function SelectorPanel({ open, onClose }: OverlayProps): ReactNode {
 export function PatternSelector({ open, onClose }: OverlayProps): ReactNode {
 	return (
 		<PanelSheet open={open} onClose={onClose} label="Pattern" peek={EDITOR_BAR_HEIGHT}>
-			<SelectorPanel open={open} onClose={onClose} />
+			<SelectorPanel onClose={onClose} />
 		</PanelSheet>
 	);
 }

@@ -52,6 +52,7 @@ export const ChordBlock = memo(function ChordBlock({
 			: `No chord, bar ${barNumber}, add one`;
 	return (
 		<InstantTouchable
+			sounds
 			testID="block"
 			aria-label={spoken}
 			selected={selected}

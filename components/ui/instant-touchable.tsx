@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePress } from '@/hooks/use-press';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/lib/theme/motion';
 import { assistedPress } from './assisted-press';
@@ -9,31 +9,47 @@ import type { TouchableProps } from './touchable';
 /** A finger that travels further than this was scrolling. */
 export const TAP_SLOP = 12;
 
+interface InstantTouchableProps extends TouchableProps {
+	/** Wakes the audio as the finger lands, so that even the first sound comes as it lifts. */
+	readonly sounds?: boolean;
+}
+
+interface Finger {
+	readonly pageX: number;
+	readonly pageY: number;
+}
+
 /**
- * A plain view that fires the moment the finger lifts, for whatever sounds when touched. A
+ * A plain view that fires the moment the finger lifts, for whatever must answer at once. A
  * `Touchable` waits for the browser's click, and costs too much to mount by the dozen.
  */
 export function InstantTouchable({
 	onPress,
 	selected,
 	disabled,
+	sounds,
 	style,
 	...props
-}: TouchableProps): ReactNode {
-	const press = usePress(onPress);
+}: InstantTouchableProps): ReactNode {
+	const press = usePress(onPress, sounds);
 	const [pressed, setPressed] = useState(false);
-	const origin = useRef({ pageX: 0, pageY: 0 });
+	const origin = useRef<Finger | null>(null);
 
-	function grant({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+	function land({ nativeEvent: { pageX, pageY } }: { nativeEvent: Finger }): void {
 		origin.current = { pageX, pageY };
 		press.begin();
 		setPressed(true);
 	}
 
-	function release({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-		if (Math.hypot(pageX - origin.current.pageX, pageY - origin.current.pageY) <= TAP_SLOP)
-			press.finish();
+	function letGo(): void {
+		origin.current = null;
 		setPressed(false);
+	}
+
+	function lift({ nativeEvent: { pageX, pageY } }: { nativeEvent: Finger }): void {
+		const from = origin.current;
+		if (from && Math.hypot(pageX - from.pageX, pageY - from.pageY) <= TAP_SLOP) press.finish();
+		letGo();
 	}
 
 	return (
@@ -42,9 +58,11 @@ export function InstantTouchable({
 			role="button"
 			aria-disabled={disabled}
 			onStartShouldSetResponder={() => !disabled}
-			onResponderGrant={grant}
-			onResponderRelease={release}
-			onResponderTerminate={() => setPressed(false)}
+			onResponderGrant={land}
+			// A browser sends this some milliseconds before the release. A phone sends only the release.
+			onPointerUp={lift}
+			onResponderRelease={lift}
+			onResponderTerminate={letGo}
 			style={[styles.base, style, pressed && styles.pressed, disabled && styles.disabled]}
 			{...(!disabled && assistedPress(press.finish))}
 			{...selectedState(selected)}

@@ -1,4 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import {
+	createContext,
+	use,
+	useDeferredValue,
+	useState,
+	type PropsWithChildren,
+	type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +29,34 @@ const MAX_HEIGHT = 860;
 /** The content is laid out off screen once, ahead of its first opening. */
 const FIRST_LAYOUT_MS = 500;
 
+const PanelOpen = createContext(false);
+
+/** Children ask this instead of taking a prop, so that opening does not render the sheet itself. */
+export function useIsPanelOpen(): boolean {
+	return use(PanelOpen);
+}
+
+/** A closed panel's content is first drawn in a render that gives way to touches and to the band. */
+export function useIsPanelDrawn(): boolean {
+	const open = useIsPanelOpen();
+	return useDeferredValue(true, false) || open;
+}
+
+function Content({ topInset, children }: PropsWithChildren<{ topInset: number }>): ReactNode {
+	const { bottom } = useSafeAreaInsets();
+	const shown = useLingering(useIsPanelOpen(), DURATION.long);
+	const laidOut = useElapsed(FIRST_LAYOUT_MS);
+	return (
+		<KeyboardAvoidingView
+			behavior="padding"
+			keyboardVerticalOffset={topInset + SHEET_HANDLE_HEIGHT}
+			style={[styles.fill, laidOut && !shown && SET_ASIDE]}
+		>
+			<View style={[styles.fill, { marginBottom: bottom }]}>{children}</View>
+		</KeyboardAvoidingView>
+	);
+}
+
 /**
  * A tall sheet whose children fill it, with their own header, footer and plain scrolling lists.
  * It stays mounted while closed, so that it opens at once, and it clears the keyboard.
@@ -33,32 +68,26 @@ export function PanelSheet({
 	peek = SHEET_TOP_GAP,
 	children,
 }: PanelSheetProps): ReactNode {
-	const { top, bottom } = useSafeAreaInsets();
+	const { top } = useSafeAreaInsets();
 	const spare = useWindowDimensions().height - MAX_HEIGHT;
 	const topInset = Math.max(spare, top + (useIsShortScreen() ? SHEET_TOP_GAP : peek));
-	const shown = useLingering(open, DURATION.long);
-	const laidOut = useElapsed(FIRST_LAYOUT_MS);
 	const [firstIndex] = useState(open ? 0 : -1);
 	return (
 		<Portal>
-			<SheetFrame
-				open={open}
-				onClose={onClose}
-				label={label}
-				index={firstIndex}
-				topInset={topInset}
-				snapPoints={FULL_HEIGHT}
-				enableDynamicSizing={false}
-				enableContentPanningGesture={false}
-			>
-				<KeyboardAvoidingView
-					behavior="padding"
-					keyboardVerticalOffset={topInset + SHEET_HANDLE_HEIGHT}
-					style={[styles.fill, laidOut && !shown && SET_ASIDE]}
+			<PanelOpen value={open}>
+				<SheetFrame
+					open={open}
+					onClose={onClose}
+					label={label}
+					index={firstIndex}
+					topInset={topInset}
+					snapPoints={FULL_HEIGHT}
+					enableDynamicSizing={false}
+					enableContentPanningGesture={false}
 				>
-					<View style={[styles.fill, { marginBottom: bottom }]}>{children}</View>
-				</KeyboardAvoidingView>
-			</SheetFrame>
+					<Content topInset={topInset}>{children}</Content>
+				</SheetFrame>
+			</PanelOpen>
 		</Portal>
 	);
 }

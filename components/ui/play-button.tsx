@@ -19,6 +19,7 @@ export function PlayButton({ playing, label, size = 56, ...props }: PlayButtonPr
 	const { ground, ink } = useEmphasis('filled');
 	return (
 		<InstantTouchable
+			sounds
 			aria-label={label ?? (playing ? 'Stop' : 'Play')}
 			style={[
 				styles.button,

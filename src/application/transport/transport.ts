@@ -43,6 +43,8 @@ export interface Transport {
 	elapsed(ago?: Seconds): Beats | null;
 	/** Loads a song's instruments ahead of Play. */
 	prepare(song: Song): void;
+	/** Takes the audio from other apps ahead of a sound that is about to be asked for. */
+	wake(): void;
 	/** Schedules further ahead, once. Call it just before a heavy screen change. */
 	topUp(): void;
 }
@@ -165,6 +167,9 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 			await output.keep('open song', instrumentsOf(song));
 			// Voices the chords now, or the first touch would wait for it.
 			arrange(song, 0, 1);
+		},
+		wake: () => {
+			if (!engine.isReady([])) void output.wake([]).then(output.hold());
 		},
 		topUp: () => current?.scheduler?.topUp(),
 	};
