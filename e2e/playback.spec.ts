@@ -117,6 +117,20 @@ test('a tap on a bar number plays from there, and the view follows the playhead'
 	await expect(blockInBar(page, 1)).not.toBeInViewport();
 });
 
+test('a chord from "What comes next?" is played at once by a band that is playing', async ({
+	page,
+}) => {
+	await launchInEditor(page, songOf('C C C C', { tempo: 40, loopOn: true }));
+	await tap(page, 'Play');
+	await hearUntil(page);
+	await tap(page.getByRole('group', { name: 'What comes next?' }), /^F major,/);
+	const isF = (note) => isBass(note) && note.pitch % 12 === 5;
+	const heard = await hearUntil(page, (notes) => notes.some(isF));
+	expect(heard.find(isF).time - heard[0].time, 'sooner than its bar comes round').toBeLessThan(
+		24,
+	);
+});
+
 test('without audio a notice shows and the song stays editable', async ({ page }) => {
 	await removeAudio(page);
 	await launchInEditor(page, songOf('C G'));

@@ -6,6 +6,7 @@ import { ChordTile } from '@/components/chord/chord-tile';
 import { Grid } from '@/components/ui/grid';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionTitle } from '@/components/ui/section-title';
+import { useIsSongPlaying } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import { useSteady } from '@/hooks/use-steady';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
@@ -23,13 +24,16 @@ interface NextChordsProps extends SongProps {
 /** Four chords that could follow the song's last, and the button that adds an empty bar. */
 export function NextChords({ song, onAdded }: NextChordsProps): ReactNode {
 	const { editor, playback, device } = useServices();
+	const playing = useIsSongPlaying();
 	const songKey = useSteady(keyOf(song));
 	const suggestions = useMemo(() => nextChords(song), [song]);
 
 	const add = useLatestCallback((chord: Chord) => {
-		playback.audition(spanAfterLastChord(song), chord);
-		if (editor.apply((current, newId) => appendChord(current, chord, newId)))
-			device.vibrate('confirm');
+		const span = spanAfterLastChord(song);
+		playback.audition(span, chord);
+		if (!editor.apply((current, newId) => appendChord(current, chord, newId))) return;
+		if (playing) playback.play(span.startBeat);
+		device.vibrate('confirm');
 		onAdded();
 	});
 
