@@ -4,7 +4,14 @@ import { pitchClassesOf } from '@/test/support/theory';
 import { hearRoots } from './support/bars';
 import { removeAudio } from './support/faults';
 import { songFromProgression } from './support/new-song';
-import { expectSilence, hearUntil, isDrum, isHarmony, listenToSound } from './support/sound';
+import {
+	expectSilence,
+	hearUntil,
+	isBass,
+	isDrum,
+	isHarmony,
+	listenToSound,
+} from './support/sound';
 import {
 	blockInBar,
 	button,
@@ -112,7 +119,7 @@ test('a tap on a bar number plays from there, and the view follows the playhead'
 	await page.mouse.move(timeline.x, timeline.y);
 	await page.waitForTimeout(1100);
 	await page.mouse.wheel(0, -2000);
-	await page.waitForTimeout(2000);
+	await page.waitForTimeout(1000);
 	await expect(blockInBar(page, 1)).toBeInViewport();
 	await expect(blockInBar(page, 1)).not.toBeInViewport();
 });

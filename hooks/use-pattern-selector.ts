@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { leadingGenre, type Genre } from '@domain/accompaniment/patterns/pattern-library';
 import { bandAt, setBand } from '@domain/song/band';
 import { steadyParts } from '@domain/song/band-sections';
-import type { Band, BarRange, Part, Song } from '@domain/song/song';
+import { allBars, type Band, type BarRange, type Part, type Song } from '@domain/song/song';
 import { useBandPreview } from './use-band-preview';
 import { useEditorState } from './use-editor';
 import { useServices } from './use-services';
@@ -45,7 +45,7 @@ export function usePatternSelector(open: boolean): PatternSelection | null {
 	if (!open && draft !== UNTOUCHED) setDraft(UNTOUCHED);
 	if (!song) return null;
 
-	const bars = draft.bars ?? { fromBar: 0, toBar: song.bars };
+	const bars = draft.bars ?? allBars(song);
 	const change = (changes: Partial<Draft>): void => setDraft((last) => ({ ...last, ...changes }));
 
 	return {

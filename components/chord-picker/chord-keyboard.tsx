@@ -11,7 +11,7 @@ import { chordNotes } from '@domain/theory/chord-notes';
 import type { Key } from '@domain/theory/key';
 import { spokenNote, spokenQuality } from '@domain/theory/naming/speech';
 import { chordRole } from '@domain/theory/role';
-import { keysAround, type DrawnKey } from './keyboard-layout';
+import { keysAround, type DrawnKey } from './keys-around';
 
 interface ChordKeyboardProps {
 	readonly chord: Chord | null;

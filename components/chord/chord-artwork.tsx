@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { useTheme } from '@/lib/theme/theme';
-import { modulo } from '@domain/numbers';
-import type { Chord } from '@domain/theory/chord';
+import { rootInterval, type Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import { chordRole } from '@domain/theory/role';
 
@@ -43,7 +42,7 @@ export function ChordArtwork({ chords, songKey, size = 52 }: ChordArtworkProps):
 					key={index}
 					style={{
 						width: size * 0.12,
-						height: size * (0.28 + 0.034 * modulo(chord.root - songKey.root, 12)),
+						height: size * (0.28 + 0.034 * rootInterval(songKey, chord)),
 						borderRadius: size,
 						backgroundColor: roles[chordRole(chord, songKey)].solid,
 					}}

@@ -9,7 +9,7 @@ import { placeOf } from '@domain/harmony/place';
 import { FEELS, type Feel } from '@domain/harmony/rules/rule';
 import { substitutes, substitutesByFeel } from '@domain/harmony/substitutes';
 import type { Trial } from '@domain/harmony/trial';
-import { chordId } from '@domain/theory/chord';
+import { chordId, sameChord } from '@domain/theory/chord';
 import { capitalised } from '@domain/wording';
 import { SubstituteCard } from './substitute-card';
 
@@ -51,9 +51,7 @@ export function SubstituteList({ trial }: { readonly trial: Trial }): ReactNode 
 							substitute={substitute}
 							songKey={place.key}
 							width={(width + GAP) / columns - GAP}
-							selected={
-								tried !== null && chordId(tried.chord) === chordId(substitute.chord)
-							}
+							selected={tried !== null && sameChord(tried.chord, substitute.chord)}
 						/>
 					))}
 				</Grid>

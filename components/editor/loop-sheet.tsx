@@ -6,7 +6,7 @@ import { Grid } from '@/components/ui/grid';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/hooks/use-services';
 import { loopBars, loopsWholeSong, setLoop, setLoopOn } from '@domain/song/loop';
-import type { BarRange } from '@domain/song/song';
+import { allBars, type BarRange } from '@domain/song/song';
 import type { SongSheetProps } from './destinations';
 
 export function LoopSheet({ song, ...sheet }: SongSheetProps): ReactNode {
@@ -25,7 +25,7 @@ export function LoopSheet({ song, ...sheet }: SongSheetProps): ReactNode {
 				<Chip
 					label="Whole song"
 					selected={loopsWholeSong(song)}
-					onPress={() => change({ fromBar: 0, toBar: song.bars })}
+					onPress={() => change(allBars(song))}
 				/>
 				<Chip
 					icon={Repeat}

@@ -12,7 +12,7 @@ interface SongOverviewProps extends Pick<Song, 'chords'> {
 	readonly width: number;
 }
 
-export const OVERVIEW_HEIGHT = 14;
+const OVERVIEW_HEIGHT = 14;
 const ROOM_FOR_A_GAP = 8;
 
 /** The whole song as a strip of its chords' colours: one path a colour, however many chords. */

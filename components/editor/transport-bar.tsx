@@ -2,13 +2,11 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsShortScreen } from '@/components/ui/app-size';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { PlayButton } from '@/components/ui/play-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useIsSongPlaying, usePlayheadBar } from '@/hooks/use-playback';
+import { usePlayheadBar } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { barNumbers, describeBars } from '@domain/song/bar-range';
@@ -16,17 +14,7 @@ import { loopBars, loopsWholeSong, setLoopOn } from '@domain/song/loop';
 import type { Song } from '@domain/song/song';
 import { describeTempo } from '@domain/song/tempo';
 import type { OpenProps, SongProps } from './destinations';
-
-function SongPlayButton(): ReactNode {
-	const { playback } = useServices();
-	return (
-		<PlayButton
-			playing={useIsSongPlaying()}
-			size={useIsShortScreen() ? 48 : 56}
-			onPress={playback.toggle}
-		/>
-	);
-}
+import { PlayButton } from './play-button';
 
 function PlayheadBar({ song }: SongProps): ReactNode {
 	return <Text variant="titleMedium" numberOfLines={1}>{`Bar ${usePlayheadBar(song) + 1}`}</Text>;
@@ -43,7 +31,7 @@ export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode
 	const loop = loopBars(song);
 	return (
 		<View style={styles.bar}>
-			<SongPlayButton />
+			<PlayButton />
 			<IconButton
 				icon={Repeat}
 				label="Loop"

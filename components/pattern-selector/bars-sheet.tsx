@@ -9,7 +9,7 @@ import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
 import { bandSections } from '@domain/song/band-sections';
 import { describeBars } from '@domain/song/bar-range';
 import { loopBars, loopsWholeSong } from '@domain/song/loop';
-import type { BarRange, Song } from '@domain/song/song';
+import { allBars, type BarRange, type Song } from '@domain/song/song';
 
 export const WHOLE_SONG = 'Whole song';
 
@@ -30,7 +30,7 @@ function Shortcuts({ song, bars, onChange }: BarsProps): ReactNode {
 		})),
 	];
 	const shortcuts = [
-		{ fromBar: 0, toBar: song.bars, label: WHOLE_SONG },
+		{ ...allBars(song), label: WHOLE_SONG },
 		...parts.map((part) => ({ ...part, label: `${part.name}, ${describeBars(part)}` })),
 	];
 	return (

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { usePress } from '@/hooks/use-press';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/lib/theme/motion';
 import { assistedPress } from './assisted-press';
@@ -12,11 +12,6 @@ export const TAP_SLOP = 12;
 interface InstantTouchableProps extends TouchableProps {
 	/** Wakes the audio as the finger lands, so that even the first sound comes as it lifts. */
 	readonly sounds?: boolean;
-}
-
-interface Finger {
-	readonly pageX: number;
-	readonly pageY: number;
 }
 
 /**
@@ -33,23 +28,18 @@ export function InstantTouchable({
 }: InstantTouchableProps): ReactNode {
 	const press = usePress(onPress, sounds);
 	const [pressed, setPressed] = useState(false);
-	const origin = useRef<Finger | null>(null);
+	const origin = useRef({ pageX: 0, pageY: 0 });
 
-	function land({ nativeEvent: { pageX, pageY } }: { nativeEvent: Finger }): void {
+	function grant({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
 		origin.current = { pageX, pageY };
 		press.begin();
 		setPressed(true);
 	}
 
-	function letGo(): void {
-		origin.current = null;
+	function release({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+		if (Math.hypot(pageX - origin.current.pageX, pageY - origin.current.pageY) <= TAP_SLOP)
+			press.finish();
 		setPressed(false);
-	}
-
-	function lift({ nativeEvent: { pageX, pageY } }: { nativeEvent: Finger }): void {
-		const from = origin.current;
-		if (from && Math.hypot(pageX - from.pageX, pageY - from.pageY) <= TAP_SLOP) press.finish();
-		letGo();
 	}
 
 	return (
@@ -58,11 +48,9 @@ export function InstantTouchable({
 			role="button"
 			aria-disabled={disabled}
 			onStartShouldSetResponder={() => !disabled}
-			onResponderGrant={land}
-			// A browser sends this some milliseconds before the release. A phone sends only the release.
-			onPointerUp={lift}
-			onResponderRelease={lift}
-			onResponderTerminate={letGo}
+			onResponderGrant={grant}
+			onResponderRelease={release}
+			onResponderTerminate={() => setPressed(false)}
 			style={[styles.base, style, pressed && styles.pressed, disabled && styles.disabled]}
 			{...(!disabled && assistedPress(press.finish))}
 			{...selectedState(selected)}

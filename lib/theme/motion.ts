@@ -1,7 +1,7 @@
 import type { ViewStyle } from 'react-native';
 import { Easing, useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
-export const DURATION = { short: 100, medium: 200, long: 300 } as const;
+export const DURATION = { medium: 200, long: 300 } as const;
 
 /** Material 3 timings for Reanimated, which skips them when the system asks for reduced motion. */
 export const MOTION = {

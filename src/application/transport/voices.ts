@@ -16,7 +16,7 @@ interface Voice {
  * The notes handed to the engine. A note-off is sent only when its beat comes into the look-ahead,
  * so a long note follows a tempo change or an edit, and every note gets exactly one.
  */
-export interface Voices {
+interface Voices {
 	start(note: PlayedNote, beat: Beats): void;
 	/** Brings in, part way through, those of these notes that are not sounding already. */
 	join(notes: readonly PlayedNote[], beat: Beats): void;

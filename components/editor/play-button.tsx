@@ -1,0 +1,32 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsShortScreen } from '@/components/ui/app-size';
+import { useEmphasis } from '@/components/ui/emphasis';
+import { Icon } from '@/components/ui/icon';
+import { InstantTouchable } from '@/components/ui/instant-touchable';
+import { useIsSongPlaying } from '@/hooks/use-playback';
+import { useServices } from '@/hooks/use-services';
+import { RADIUS } from '@/lib/theme/shapes';
+
+export function PlayButton(): ReactNode {
+	const { playback } = useServices();
+	const playing = useIsSongPlaying();
+	const { ground, ink } = useEmphasis('filled');
+	const size = useIsShortScreen() ? 48 : 56;
+	return (
+		<InstantTouchable
+			sounds
+			aria-label={playing ? 'Stop' : 'Play'}
+			onPress={playback.toggle}
+			style={[styles.button, ground, { width: size, height: size }]}
+		>
+			<Icon icon={playing ? Square : Play} color={ink} filled />
+		</InstantTouchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	button: { borderRadius: RADIUS.large, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,59 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { RADIUS } from '@/lib/theme/shapes';
+import { useEmphasis, type Emphasis } from './emphasis';
+import { Icon } from './icon';
+import { InstantTouchable } from './instant-touchable';
+import { Text } from './text';
+
+interface TileButtonProps {
+	readonly label: string;
+	readonly icon: LucideIcon;
+	readonly kind?: Emphasis;
+	readonly wide?: boolean;
+	readonly disabled?: boolean;
+	readonly onPress: () => void;
+}
+
+/** An icon over its label. Several share the width of a row. */
+export function TileButton({
+	label,
+	icon,
+	kind = 'neutral',
+	wide,
+	...props
+}: TileButtonProps): ReactNode {
+	const { ground, ink } = useEmphasis(kind);
+	return (
+		<InstantTouchable
+			aria-label={label}
+			style={[styles.button, ground, wide && styles.wide]}
+			{...props}
+		>
+			<Icon
+				icon={icon}
+				size={20}
+				color={ink}
+				filled={kind === 'filled' || kind === 'danger'}
+			/>
+			<Text variant="labelMedium" color={ink} style={styles.label}>
+				{label}
+			</Text>
+		</InstantTouchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	button: {
+		flex: 1,
+		minHeight: 54,
+		paddingVertical: 3,
+		gap: 2,
+		borderRadius: RADIUS.large,
+		alignItems: 'center',
+		justifyContent: 'center',
+	},
+	wide: { flex: 1.4 },
+	label: { textAlign: 'center' },
+});
