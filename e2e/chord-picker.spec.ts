@@ -30,9 +30,7 @@ async function type(picker: Locator, text: string) {
 	await picker.getByRole('searchbox').fill(text);
 }
 
-test('acceptance check 3: A dorian lists its own chords first, of more than 500', async ({
-	page,
-}) => {
+test('A dorian lists its own chords first, of more than 500', async ({ page }) => {
 	const picker = await openPicker(page, 1, EMPTY, { keyRoot: 9, scaleType: 'dorian' });
 	await expect
 		.poll(() => tileSymbols(picker))

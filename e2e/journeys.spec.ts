@@ -37,7 +37,7 @@ async function tapTimes(page: Page, name: string, times: number) {
 
 test.beforeEach(({ page }) => listenToSound(page));
 
-test('acceptance check 11: with no network, a novice writes, plays and exports a first song', async ({
+test('with no network, a novice writes, plays and exports a first song', async ({
 	page,
 	context,
 	baseURL,

@@ -17,18 +17,14 @@ async function scrollDownTo(page: Page, lastTitle: string) {
 	}).toPass();
 }
 
-test('acceptance 1: a fresh install shows "No songs yet" and a New Song button', async ({
-	page,
-}) => {
+test('a fresh install shows "No songs yet" and a New Song button', async ({ page }) => {
 	await launch(page);
 	await expect(page.getByText('No songs yet')).toBeVisible();
 	await tap(page, 'New Song');
 	await expect(page.getByText('Build my own')).toBeVisible();
 });
 
-test('acceptance 12: a deleted song and all its parts are gone after a relaunch', async ({
-	page,
-}) => {
+test('a deleted song and all its parts are gone after a relaunch', async ({ page }) => {
 	const [song, ...others] = threeSongs();
 	await launch(page, [song, ...others]);
 	await chooseForSong(page, 'Night Bus', 'Delete');
