@@ -58,6 +58,7 @@ function SelectorContent({ selection, onClose }: SelectorContentProps): ReactNod
 					kind="tonal"
 					icon={hasWholeBand ? Check : Users}
 					label={`${useIsCrowded() ? 'Whole' : 'Use the whole'} ${genre.name} band`}
+					aria-label={`Use the whole ${genre.name} band`}
 					selected={hasWholeBand}
 					onPress={() => choose(wholeBand)}
 				/>
