@@ -150,8 +150,6 @@ export function createEarharmony({
 			const { trial, backing } = store.getState();
 			if (!trial || scope === trial.scope) return;
 			stop();
-			// The song itself may be playing, and versions take a moment to work out.
-			transport.topUp();
 			goTo(trial.chord.startBeat, scope);
 			// One chord is clearest on the piano, and a whole song needs its band.
 			store.setState({ backing: { ...backing, band: scope !== 'chord' } });
