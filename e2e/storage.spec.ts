@@ -87,7 +87,7 @@ test('damaged and newer songs are listed as such and left alone, and the others 
 	page,
 }) => {
 	const cutShort = '{"format":1,"title":"Sunday Ki';
-	const newer = '{"format":2,"title":"Paper Lanterns"}';
+	const newer = '{"format":3,"title":"Paper Lanterns"}';
 	await launch(page, [NIGHT_BUS, KITCHEN, LANTERNS]);
 	await overwrite(page, songKey(KITCHEN.id), cutShort);
 	await overwrite(page, songKey(LANTERNS.id), newer);

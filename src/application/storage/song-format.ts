@@ -4,12 +4,13 @@ import type { Song } from '@domain/song/song';
 import { isQuality } from '@domain/theory/quality';
 import { parseObject, type JsonObject } from './json';
 import { isStoredSong, SONG_FORMAT, storedTitle, type StoredSong } from './stored-song';
+import { upgraded } from './upgrade';
 
 export type SongReading =
 	| { readonly problem: null; readonly song: Song }
 	| { readonly problem: SongProblem; readonly salvagedTitle?: string };
 
-function pack({ chords, notes, takes, assignments, ...header }: Song): StoredSong {
+function pack({ chords, notes, takes, assignments, sections, ...header }: Song): StoredSong {
 	const takeIndexes = new Map(takes.map(({ id }, index) => [id, index]));
 	return {
 		format: SONG_FORMAT,
@@ -39,6 +40,15 @@ function pack({ chords, notes, takes, assignments, ...header }: Song): StoredSon
 			assignment.fromBar,
 			assignment.toBar,
 		]),
+		sections: sections.map((section) => [
+			section.id,
+			section.name,
+			section.fromBar,
+			section.toBar,
+			section.energy,
+			section.alikeId,
+			section.words,
+		]),
 	};
 }
 
@@ -48,6 +58,7 @@ function unpack({
 	notes,
 	takes,
 	assignments,
+	sections,
 	...header
 }: StoredSong): Song {
 	const songId = header.id;
@@ -74,6 +85,9 @@ function unpack({
 		assignments: assignments.map(([id, part, patternId, fromBar, toBar]) => {
 			return { id, songId, part, patternId, fromBar, toBar };
 		}),
+		sections: sections.map(([id, name, fromBar, toBar, energy, alikeId, words]) => {
+			return { id, songId, name, fromBar, toBar, energy, alikeId, words };
+		}),
 	};
 }
 
@@ -96,7 +110,7 @@ export function encodeSong(song: Song): string | null {
 export function decodeSong(id: string, json: string | null): SongReading {
 	const value = parseObject(json);
 	// The key decides the id, or saving a song found under the wrong key would replace another.
-	const stored = validate({ ...value, id });
+	const stored = validate({ ...upgraded(value), id });
 	return typeof stored === 'string'
 		? { problem: stored, salvagedTitle: storedTitle.safeParse(value.title).data }
 		: { problem: null, song: unpack(stored) };

@@ -1,23 +1,39 @@
 import { z } from 'zod/v3';
 import {
 	barBeats,
+	ENERGIES,
+	LEVELS,
 	MAX_BARS,
 	MAX_NOTES,
+	MAX_SECTION_NAME_LENGTH,
 	MAX_TEMPO,
 	MAX_TITLE_LENGTH,
+	MAX_WORDS_LENGTH,
+	MELODY_INSTRUMENTS,
 	MIN_CHORD_BEATS,
 	MIN_TEMPO,
 	PARTS,
 	songBeats,
 	VOICING_OCTAVES,
+	type Energy,
 	type Part,
 } from '@domain/song/song';
 import { SCALE_TYPES } from '@domain/theory/key';
 import { TIME_SIGS } from '@domain/theory/meter';
 import type { Beats, Pitch, PitchClass, Timestamp } from '@domain/units';
-import { integer, number, oneOf, orNull, pitchClass, table, text, timestamp } from './table';
+import {
+	integer,
+	number,
+	oneOf,
+	orNull,
+	pitchClass,
+	table,
+	text,
+	textUpTo,
+	timestamp,
+} from './table';
 
-export const SONG_FORMAT = 1;
+export const SONG_FORMAT = 2;
 
 type ChordRow = [
 	id: string,
@@ -38,6 +54,15 @@ type NoteRow = [
 ];
 type TakeRow = [id: string, createdAt: Timestamp];
 type AssignmentRow = [id: string, part: Part, patternId: string, fromBar: number, toBar: number];
+type SectionRow = [
+	id: string,
+	name: string,
+	fromBar: number,
+	toBar: number,
+	energy: Energy,
+	alikeId: string,
+	words: string,
+];
 
 /** An unquantized note's start and length can add up to a hair beyond the song's end. */
 const ROUNDING_BEATS = 1e-6;
@@ -46,6 +71,8 @@ export const storedTitle = z
 	.string()
 	.min(1)
 	.refine((title) => [...title].length <= MAX_TITLE_LENGTH);
+
+const level = z.enum(LEVELS);
 
 const storedSong = z.object({
 	format: z.literal(SONG_FORMAT),
@@ -59,6 +86,9 @@ const storedSong = z.object({
 	loopStartBeat: z.number().min(0),
 	loopEndBeat: z.number(),
 	loopOn: z.boolean(),
+	levels: z.object({ melody: level, drums: level, bass: level, harmony: level }),
+	melodyInstrument: z.enum(MELODY_INSTRUMENTS),
+	keyHintDismissed: z.boolean(),
 	sourceProgressionId: z.string().nullable(),
 	createdAt: z.custom<Timestamp>(timestamp),
 	updatedAt: z.custom<Timestamp>(timestamp),
@@ -81,6 +111,15 @@ const storedSong = z.object({
 	),
 	takes: table<TakeRow>(text, timestamp),
 	assignments: table<AssignmentRow>(text, oneOf(PARTS), text, integer(0), integer(1)),
+	sections: table<SectionRow>(
+		text,
+		textUpTo(MAX_SECTION_NAME_LENGTH),
+		integer(0),
+		integer(1),
+		oneOf(ENERGIES),
+		text,
+		textUpTo(MAX_WORDS_LENGTH),
+	),
 });
 
 export type StoredSong = z.infer<typeof storedSong>;
@@ -113,7 +152,19 @@ function bandFits({ assignments, bars }: StoredSong): boolean {
 	return assignments.every(([, , , fromBar, toBar]) => fromBar < toBar && toBar <= bars);
 }
 
+function sectionsTile({ sections, bars }: StoredSong): boolean {
+	return sections.every(
+		([, , fromBar, toBar], index) =>
+			fromBar === (sections[index - 1]?.[3] ?? 0) &&
+			fromBar < toBar &&
+			(index < sections.length - 1 || toBar === bars),
+	);
+}
+
 export function isStoredSong(value: unknown): value is StoredSong {
 	const { success, data } = storedSong.safeParse(value);
-	return success && [loopFits, chordsFit, notesFit, bandFits].every((fits) => fits(data));
+	return (
+		success &&
+		[loopFits, chordsFit, notesFit, bandFits, sectionsTile].every((fits) => fits(data))
+	);
 }

@@ -6,6 +6,11 @@ type Columns<Row> = { [Column in keyof Row]: Check<Row[Column]> };
 export const text: Check<string> = (value): value is string =>
 	typeof value === 'string' && value !== '';
 
+/** May be empty. Length counts characters, so an emoji is one. */
+export function textUpTo(length: number): Check<string> {
+	return (value): value is string => typeof value === 'string' && [...value].length <= length;
+}
+
 export function number(min: number, max = Number.MAX_SAFE_INTEGER): Check<number> {
 	return (value): value is number => typeof value === 'number' && value >= min && value <= max;
 }

@@ -1,12 +1,10 @@
-import { PARTS, type Song } from '../song/song';
+import { TRACKS, type Song, type Track } from '../song/song';
 import { byStart, indexFrom } from '../song/spans';
 import type { Beats } from '../units';
 import { MELODY_INSTRUMENT, type InstrumentId } from './instrument';
 import { playedPattern } from './patterns/held-pattern';
-import type { PlayedNote, Track } from './played-note';
+import type { PlayedNote } from './played-note';
 import { scoreOf } from './score/score';
-
-const TRACKS: readonly Track[] = ['melody', ...PARTS];
 
 function melodyNotes({ notes }: Song, fromBeat: Beats, toBeat: Beats): PlayedNote[] {
 	return notes

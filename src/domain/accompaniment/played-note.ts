@@ -1,8 +1,6 @@
-import type { Part, Span } from '../song/song';
+import type { Span, Track } from '../song/song';
 import type { Beats, Pitch } from '../units';
 import type { InstrumentId } from './instrument';
-
-export type Track = Part | 'melody';
 
 export interface PlayedNote extends Span {
 	readonly track: Track;

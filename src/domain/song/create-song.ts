@@ -2,7 +2,15 @@ import type { ChartEntry } from '../theory/chord';
 import type { Timestamp } from '../units';
 import { withOneBand } from './band';
 import { writeChart } from './edits/chord-edits';
-import { barBeats, type Band, type NewId, type Song } from './song';
+import { withSections, type SectionDraft } from './sections/sections';
+import {
+	barBeats,
+	MELODY_INSTRUMENTS,
+	NORMAL_LEVELS,
+	type Band,
+	type NewId,
+	type Song,
+} from './song';
 
 const EMPTY_SONG_BARS = 4;
 
@@ -13,6 +21,7 @@ export interface SongDraft extends Pick<
 	readonly band: Band;
 	/** The chords to start with; without them the song has four empty bars. */
 	readonly chart?: readonly ChartEntry[];
+	readonly sections?: readonly SectionDraft[];
 	readonly sourceProgressionId?: string | null;
 	readonly loopOn?: boolean;
 }
@@ -34,6 +43,9 @@ export function createSong(draft: SongDraft, newId: NewId, now: Timestamp): Song
 		loopStartBeat: 0,
 		loopEndBeat: bars * barBeats(draft),
 		loopOn: draft.loopOn ?? false,
+		levels: NORMAL_LEVELS,
+		melodyInstrument: MELODY_INSTRUMENTS[0],
+		keyHintDismissed: false,
 		sourceProgressionId: draft.sourceProgressionId ?? null,
 		createdAt: now,
 		updatedAt: now,
@@ -41,11 +53,12 @@ export function createSong(draft: SongDraft, newId: NewId, now: Timestamp): Song
 		notes: [],
 		takes: [],
 		assignments: [],
+		sections: [],
 	};
 	const song = writeChart(withOneBand(empty, band, newId), 0, chart, newId);
 	// Drafts are built from bundled progressions, so one that does not fit is our fault.
 	if (!song.ok) throw new RangeError(song.message);
-	return song.value;
+	return withSections(song.value, draft.sections ?? [], newId);
 }
 
 /** The same music, sharing no id with the original. */
@@ -64,5 +77,6 @@ export function duplicateSong(song: Song, title: string, newId: NewId, now: Time
 		notes: song.notes.map((note) => ({ ...copy(note), takeId: takeIds[note.takeId] })),
 		takes,
 		assignments: song.assignments.map(copy),
+		sections: song.sections.map(copy),
 	};
 }

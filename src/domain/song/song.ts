@@ -9,12 +9,43 @@ export const MAX_TEMPO = 240;
 export const DEFAULT_TEMPO = 100;
 export const MAX_BARS = 256;
 export const MAX_NOTES = 5000;
+export const MAX_SECTION_NAME_LENGTH = 30;
+export const MAX_WORDS_LENGTH = 2000;
 export const MIN_CHORD_BEATS = 0.5;
 export const VOICING_OCTAVES = [3, 4, 5] as const;
 export const DEFAULT_VOICING_OCTAVE = 4;
 
 export const PARTS = ['drums', 'bass', 'harmony'] as const;
 export type Part = (typeof PARTS)[number];
+
+export const TRACKS = ['melody', ...PARTS] as const;
+export type Track = (typeof TRACKS)[number];
+
+export const LEVELS = ['off', 'quiet', 'normal', 'loud'] as const;
+export type Level = (typeof LEVELS)[number];
+export type Levels = Readonly<Record<Track, Level>>;
+
+export const NORMAL_LEVELS: Levels = {
+	melody: 'normal',
+	drums: 'normal',
+	bass: 'normal',
+	harmony: 'normal',
+};
+
+/** The default comes first. */
+export const MELODY_INSTRUMENTS = [
+	'flute',
+	'piano',
+	'electric_piano',
+	'vibes',
+	'steel_guitar',
+	'clean_guitar',
+] as const;
+export type MelodyInstrument = (typeof MELODY_INSTRUMENTS)[number];
+
+/** How the band plays a section. */
+export const ENERGIES = ['soft', 'steady', 'big'] as const;
+export type Energy = (typeof ENERGIES)[number];
 
 /** A pattern id for each part; null turns the part off. */
 export type Band = Readonly<Record<Part, string | null>>;
@@ -58,6 +89,14 @@ export interface PatternAssignment extends SongEntity, BarRange {
 	readonly patternId: string;
 }
 
+export interface Section extends SongEntity, BarRange {
+	readonly name: string;
+	readonly energy: Energy;
+	readonly words: string;
+	/** Sections that share it are alike: one length, the same chords and the same band. */
+	readonly alikeId: string;
+}
+
 export interface Song {
 	readonly id: string;
 	readonly title: string;
@@ -69,6 +108,10 @@ export interface Song {
 	readonly loopStartBeat: Beats;
 	readonly loopEndBeat: Beats;
 	readonly loopOn: boolean;
+	readonly levels: Levels;
+	readonly melodyInstrument: MelodyInstrument;
+	/** The user has turned down the offer of a key that fits better. */
+	readonly keyHintDismissed: boolean;
 	readonly sourceProgressionId: string | null;
 	readonly createdAt: Timestamp;
 	readonly updatedAt: Timestamp;
@@ -80,6 +123,8 @@ export interface Song {
 	readonly takes: readonly Take[];
 	/** Those of one part never overlap; where none covers a bar, the part is off. */
 	readonly assignments: readonly PatternAssignment[];
+	/** None in a plain loop. Otherwise they are in order, and every bar is in exactly one. */
+	readonly sections: readonly Section[];
 }
 
 export function keyOf(song: Pick<Song, 'keyRoot' | 'scaleType'>): Key {

@@ -15,7 +15,7 @@ fakeTheClock();
 
 describe.each([
 	{ problem: 'damaged', json: '{"format":1,"title":"Ol', titleWithoutIndex: 'Unknown song' },
-	{ problem: 'newer', json: '{"format":2,"title":"Old","lyrics":[]}', titleWithoutIndex: 'Old' },
+	{ problem: 'newer', json: '{"format":3,"title":"Old","lyrics":[]}', titleWithoutIndex: 'Old' },
 ])('a $problem song', ({ problem, json, titleWithoutIndex }) => {
 	function spoiltStorage() {
 		const storage = twoStoredSongs();

@@ -27,6 +27,7 @@ const entitiesOf = (song: Song) => [
 	...song.notes,
 	...song.takes,
 	...song.assignments,
+	...song.sections,
 ];
 
 const RULES: Record<string, (song: Song) => boolean> = {
@@ -62,6 +63,11 @@ const RULES: Record<string, (song: Song) => boolean> = {
 				.map((bars) => spanOfBars(song, bars));
 			return apart(spans) && inside(song, spans);
 		}),
+	'sections tile the song': ({ sections, bars }) =>
+		sections.every(
+			({ fromBar, toBar }, index) =>
+				fromBar < toBar && toBar === (sections[index + 1]?.fromBar ?? bars),
+		) && !sections[0]?.fromBar,
 	'ids are unique': (song) =>
 		new Set(entitiesOf(song).map(({ id }) => id)).size === entitiesOf(song).length,
 	'everything belongs to the song': (song) =>

@@ -124,7 +124,7 @@ describe('a stored song', () => {
 	});
 
 	it.each([
-		['format', 2],
+		['format', 3],
 		['chords.0.4', 'maj15'],
 		['assignments.0.2', 'polka-drums-oompah'],
 	])('comes from a newer release when %s is %j', (path, value) => {

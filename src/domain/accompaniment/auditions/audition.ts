@@ -23,6 +23,7 @@ export function heldChords(song: Song): Song {
 	return {
 		...song,
 		assignments: [{ id: temporaryId(), songId: song.id, part, patternId, ...bars }],
+		sections: [],
 	};
 }
 

@@ -28,7 +28,11 @@ export function bandPreview(song: Song, startBar: number, chosen: Partial<Band>)
 	const band = { ...bandAt(song, startBar), ...chosen };
 	const triads = diatonicTriads(keyOf(song));
 	const chart = SPARE_DEGREES.map((degree) => ({ chord: triads[degree], beats: barBeats(song) }));
-	const preview = createSong({ ...song, band, chart, loopOn: true }, temporaryId, song.createdAt);
+	const preview = createSong(
+		{ ...song, band, chart, sections: [], loopOn: true },
+		temporaryId,
+		song.createdAt,
+	);
 	const ownBars = barsWithChords(song, startBar);
 	if (ownBars.length === 0) return preview;
 

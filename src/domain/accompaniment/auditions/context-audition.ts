@@ -47,6 +47,7 @@ export function contextAudition(original: Song, span: Span, chord: Chord): Conte
 		...song,
 		bars,
 		loopOn: false,
+		sections: [],
 		chords: parts.flatMap(({ chords }) => chords),
 		notes: parts.flatMap(({ notes }) => notes),
 	};

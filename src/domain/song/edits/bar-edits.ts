@@ -4,6 +4,7 @@ import type { Beats } from '../../units';
 import { bandAt, bandsIn, bandsOf, withBands } from '../band';
 import { loopBars, loopsWholeSong, setLoop } from '../loop';
 import { withNotes } from '../notes';
+import { sectionsAfterSplice } from '../sections/sections';
 import {
 	barBeats,
 	endOf,
@@ -72,8 +73,9 @@ function splice(song: Song, removed: BarRange, passage: Passage, newId: NewId): 
 	const notes = join(song.notes, passage.notes, notesFrom(song.notes, endOf(gap)));
 	const bands = bandsOf(song);
 	bands.splice(removed.fromBar, removed.toBar - removed.fromBar, ...passage.bands);
+	const sections = sectionsAfterSplice(song, removed, passage.bands.length);
 	const resized = withBands(
-		withNotes({ ...song, bars: bands.length, chords }, notes),
+		withNotes({ ...song, bars: bands.length, chords, sections }, notes),
 		bands,
 		newId,
 	);
