@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { blockAt, type Block } from '@domain/song/blocks';
-import { barBeats, type MelodyNote } from '@domain/song/song';
+import type { MelodyNote } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import { useServices } from './use-services';
 
@@ -17,17 +17,14 @@ export interface TimelineActions {
 }
 
 export function useTimelineActions({ onOpenPicker, onOpenMenu }: BlockOpeners): TimelineActions {
-	const { device, editor, liveKeys, playback, transport } = useServices();
+	const { device, editor, inHand, liveKeys, playback, transport } = useServices();
 	return useMemo(() => {
 		const withBlock = (act: (block: Block) => void) => (beat: Beats) => {
 			const { song } = editor.store.getState();
 			if (song) act(blockAt(song, beat));
 		};
 		return {
-			onSeek: (bar) => {
-				const { song } = editor.store.getState();
-				if (song) playback.seek(bar * barBeats(song));
-			},
+			onSeek: inHand.moveTo,
 			onPressBlock: withBlock((block) => {
 				if (block.chord) playback.audition(block, block.chord);
 				editor.selectBlock(block.startBeat);
@@ -45,5 +42,5 @@ export function useTimelineActions({ onOpenPicker, onOpenMenu }: BlockOpeners): 
 				editor.selectNote(note.id);
 			},
 		};
-	}, [device, editor, liveKeys, playback, transport, onOpenPicker, onOpenMenu]);
+	}, [device, editor, inHand, liveKeys, playback, transport, onOpenPicker, onOpenMenu]);
 }

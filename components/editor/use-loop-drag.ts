@@ -6,7 +6,7 @@ import { GUTTER } from '@/lib/theme/shapes';
 import { clamp } from '@domain/numbers';
 import type { RangeEdge } from '@domain/song/bar-range';
 import { loopBars, moveLoopEdge } from '@domain/song/loop';
-import { barBeats, type Song } from '@domain/song/song';
+import type { Song } from '@domain/song/song';
 
 /** Leaves room for the whole of a handle's target at either end of the strip. */
 export const STRIP_MARGIN = GUTTER + 6;
@@ -21,7 +21,7 @@ export function useLoopDrag(
 	barWidth: number,
 	onHold: (edge: RangeEdge | null) => void,
 ): ComposedGesture {
-	const { editor, playback } = useServices();
+	const { editor, inHand } = useServices();
 	const edge = useRef<RangeEdge>('toBar');
 	const barUnder = ({ x }: Touch): number => (x - STRIP_MARGIN) / barWidth;
 
@@ -34,7 +34,7 @@ export function useLoopDrag(
 		editor.apply((current) => moveLoopEdge(current, edge.current, barUnder(touch)));
 	});
 	const seek = useLatestCallback((touch: Touch) => {
-		playback.seek(clamp(Math.floor(barUnder(touch)), 0, song.bars - 1) * barBeats(song));
+		inHand.moveTo(clamp(Math.floor(barUnder(touch)), 0, song.bars - 1));
 	});
 
 	return useMemo(

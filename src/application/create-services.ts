@@ -2,6 +2,7 @@ import { createChordPicker, type ChordPicker } from './chord-picker';
 import { createEarharmony, type Earharmony } from './earharmony';
 import { createEditor, type Editor } from './editor';
 import { createExporter, type Exporter } from './exporter';
+import { createInHand, type InHand } from './in-hand';
 import { createLibrary, type Library } from './library/library';
 import { createLiveKeys, type LiveKeys } from './live-keys';
 import { createNotices, type Notices } from './notices';
@@ -29,6 +30,7 @@ export interface Services {
 	readonly library: Library;
 	readonly transport: Transport;
 	readonly playback: Playback;
+	readonly inHand: InHand;
 	readonly chordPicker: ChordPicker;
 	readonly earharmony: Earharmony;
 	readonly liveKeys: LiveKeys;
@@ -47,15 +49,17 @@ export function createServices(adapters: Adapters): Services {
 	const transport = createTransport({ ...adapters, ...core });
 	const needs = { ...adapters, ...core, library, transport };
 	const players = { playback: createPlayback(needs), liveKeys: createLiveKeys(needs) };
+	const inHand = createInHand({ ...core, ...players });
 	const recorder = createRecorder({ ...needs, ...players });
 	return {
 		...core,
 		...players,
 		library,
 		transport,
+		inHand,
 		recorder,
 		chordPicker: createChordPicker({ ...core, ...players }),
-		earharmony: createEarharmony({ ...needs, ...players }),
+		earharmony: createEarharmony({ ...needs, inHand }),
 		exporter: createExporter(needs),
 	};
 }

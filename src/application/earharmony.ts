@@ -18,8 +18,8 @@ import { barAt, barBeats, endOf, type ChordEvent } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import { counted } from '@domain/wording';
 import type { Editor } from './editor';
+import type { InHand } from './in-hand';
 import type { Notices } from './notices';
-import type { Playback } from './playback';
 import type { Device } from './ports/device';
 import type { Transport } from './transport/transport';
 
@@ -47,7 +47,7 @@ type Choice = Partial<Pick<Trial, 'substitute' | 'secondHalf' | 'version'>>;
 /** Tries substitutes and whole-song versions by ear. Only `apply` and `undo` change the song. */
 export interface Earharmony {
 	readonly store: StoreApi<EarharmonyState>;
-	/** Starts at the selected chord, or else at the playhead. */
+	/** Starts at the chord in hand. */
 	begin(): void;
 	end(): void;
 	step(direction: -1 | 1): void;
@@ -67,7 +67,7 @@ export interface Earharmony {
 interface EarharmonyNeeds {
 	readonly editor: Pick<Editor, 'store' | 'apply' | 'undo' | 'selectBlock'>;
 	readonly transport: Transport;
-	readonly playback: Pick<Playback, 'playhead'>;
+	readonly inHand: Pick<InHand, 'beat'>;
 	readonly device: Pick<Device, 'vibrate'>;
 	readonly notices: Pick<Notices, 'show'>;
 }
@@ -82,7 +82,7 @@ const CLOSED: EarharmonyState = {
 export function createEarharmony({
 	editor,
 	transport,
-	playback,
+	inHand,
 	device,
 	notices,
 }: EarharmonyNeeds): Earharmony {
@@ -134,7 +134,7 @@ export function createEarharmony({
 		store,
 		hear,
 		stop,
-		begin: () => goTo(editor.store.getState().selectedBeat ?? playback.playhead(), 'chord'),
+		begin: () => goTo(inHand.beat(), 'chord'),
 		end: () => {
 			stop();
 			store.setState(CLOSED);
