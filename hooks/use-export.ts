@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { DEFAULT_TRACKS, type ExportTrack } from '@domain/midi/export-tracks';
+import { defaultTracks, type ExportTrack } from '@domain/midi/export-tracks';
 import { trackContents } from '@domain/midi/track-contents';
 import type { Song } from '@domain/song/song';
 import { useServices } from './use-services';
@@ -18,7 +18,7 @@ interface ExportControls {
 export function useExport(song: Song): ExportControls {
 	const { exporter } = useServices();
 	const [name, setName] = useState(song.title);
-	const [wanted, setWanted] = useState(DEFAULT_TRACKS);
+	const [wanted, setWanted] = useState(() => defaultTracks(song));
 	const [isExporting, setExporting] = useState(false);
 	const [error, setError] = useState<string | null>(null);
 	const tracks = wanted.filter((track) => !trackContents(song, track).isEmpty);

@@ -1,6 +1,5 @@
 import { z } from 'zod/v3';
 import { defaultBand, PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
-import { DEFAULT_TRACKS } from '@domain/midi/export-tracks';
 import { midiFileName } from '@domain/midi/file-name';
 import { songToMidi } from '@domain/midi/song-to-midi';
 import { failure, success, type Result } from '@domain/result';
@@ -66,7 +65,7 @@ export function answer(question: unknown): Result<object> {
 	};
 	const melodyEnd = Math.max(0, ...melody.map(endOf));
 	const grown = accepted(growTo(createSong(draft, temporaryId, 0), melodyEnd, temporaryId));
-	const file = songToMidi(withTake(grown, melody, temporaryId), DEFAULT_TRACKS);
+	const file = songToMidi(withTake(grown, melody, temporaryId));
 	return success({
 		fileName: midiFileName(draft.title),
 		base64: Buffer.from(file).toString('base64'),

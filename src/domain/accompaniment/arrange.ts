@@ -1,17 +1,18 @@
 import { TRACKS, type Song, type Track } from '../song/song';
 import { byStart, indexFrom } from '../song/spans';
 import type { Beats } from '../units';
-import { MELODY_INSTRUMENT, type InstrumentId } from './instrument';
+import type { InstrumentId } from './instrument';
 import { playedPattern } from './patterns/held-pattern';
 import type { PlayedNote } from './played-note';
 import { scoreOf } from './score/score';
 
-function melodyNotes({ notes }: Song, fromBeat: Beats, toBeat: Beats): PlayedNote[] {
+function melodyNotes(song: Song, fromBeat: Beats, toBeat: Beats): PlayedNote[] {
+	const { notes } = song;
 	return notes
 		.slice(indexFrom(notes, fromBeat), indexFrom(notes, toBeat))
 		.map(({ pitch, velocity, startBeat, lengthBeats }) => ({
 			track: 'melody',
-			instrument: MELODY_INSTRUMENT,
+			instrument: song.melodyInstrument,
 			pitch,
 			velocity,
 			startBeat,
@@ -51,5 +52,5 @@ export function arrange(
 /** The instruments that a song needs loaded. */
 export function instrumentsOf(song: Song): InstrumentId[] {
 	const band = song.assignments.map(({ patternId }) => playedPattern(patternId).instrument);
-	return [...new Set(song.notes.length > 0 ? [...band, MELODY_INSTRUMENT] : band)];
+	return [...new Set(song.notes.length > 0 ? [...band, song.melodyInstrument] : band)];
 }

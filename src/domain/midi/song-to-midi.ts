@@ -3,12 +3,19 @@ import { heldChords } from '../accompaniment/auditions/audition';
 import { INSTRUMENTS, type InstrumentId } from '../accompaniment/instrument';
 import type { PlayedNote } from '../accompaniment/played-note';
 import { memoise } from '../memoise';
+import { LEVEL_DECIBELS } from '../song/levels';
 import { setLoopOn } from '../song/loop';
 import { barAt, barBeats, keyOf, songBeats, type Song } from '../song/song';
 import { TICKS_A_BEAT, ticksOf } from '../song/ticks';
 import { chordId, type Chord } from '../theory/chord';
 import { chordSymbol } from '../theory/naming/spelling';
-import { EXPORT_TRACKS, TRACK_NAMES, type ExportTrack } from './export-tracks';
+import {
+	defaultTracks,
+	EXPORT_TRACKS,
+	exportLevel,
+	TRACK_NAMES,
+	type ExportTrack,
+} from './export-tracks';
 import { keySignature, marker, tempo, timeSignature, trackName } from './meta-events';
 import { midiBytes } from './midi-bytes';
 import { TrackWriter } from './track-writer';
@@ -37,6 +44,7 @@ function conductorTrack(song: Song): TrackWriter {
 function partTrack(song: Song, track: ExportTrack, notes: readonly PlayedNote[]): TrackWriter {
 	const writer = new TrackWriter(CHANNELS[track]);
 	writer.meta(0, trackName(TRACK_NAMES[track]));
+	writer.volume(0, LEVEL_DECIBELS[exportLevel(song, track)]);
 	let current: InstrumentId | null = null;
 	for (const { instrument, startBeat, lengthBeats, pitch, velocity } of notes) {
 		if (instrument !== current) {
@@ -59,7 +67,10 @@ function notesOf(song: Song, track: ExportTrack): PlayedNote[] {
  * The song from start to end as a Standard MIDI File. A track without notes is left out. The others
  * last to the final bar line, so that the file loops in other software.
  */
-export function songToMidi(song: Song, tracks: readonly ExportTrack[]): Uint8Array<ArrayBuffer> {
+export function songToMidi(
+	song: Song,
+	tracks: readonly ExportTrack[] = defaultTracks(song),
+): Uint8Array<ArrayBuffer> {
 	const unlooped = setLoopOn(song, false);
 	const parts = EXPORT_TRACKS.filter((track) => tracks.includes(track)).flatMap((track) => {
 		const notes = notesOf(unlooped, track);

@@ -14,7 +14,7 @@ const NO_CHORDS: TrackContents = { isEmpty: true, words: 'No chords yet' };
 
 function partContents(song: Song, part: Part): TrackContents {
 	const assigned = song.assignments.filter((assignment) => assignment.part === part);
-	if (assigned.length === 0) return { isEmpty: true, words: 'Off in this song' };
+	if (assigned.length === 0) return { isEmpty: true, words: 'Not in this song' };
 	const heard = assigned.filter(
 		(bars) => part === 'drums' || chordsIn(song, spanOfBars(song, bars)).length > 0,
 	);

@@ -2,7 +2,9 @@ import type { Pitch } from '../units';
 import type { Ticks } from './midi-bytes';
 import { END_OF_TRACK, type MetaEvent } from './meta-events';
 
-const STATUS = { noteOff: 0x80, noteOn: 0x90, programChange: 0xc0, meta: 0xff } as const;
+const STATUS = { noteOff: 0x80, noteOn: 0x90, control: 0xb0, programChange: 0xc0, meta: 0xff };
+const VOLUME_CONTROL = 7;
+const DEFAULT_VOLUME = 100;
 const FIRST_CAPACITY = 4096;
 
 interface SoundingNote {
@@ -33,6 +35,12 @@ export class TrackWriter {
 	program(tick: Ticks, program: number): void {
 		this.releaseUntil(tick);
 		this.begin(tick, STATUS.programChange | this.channel, program);
+	}
+
+	/** General MIDI's gain goes with the square of the volume. */
+	volume(tick: Ticks, decibels: number): void {
+		this.begin(tick, STATUS.control | this.channel, VOLUME_CONTROL);
+		this.byte(Math.round(DEFAULT_VOLUME * 10 ** (decibels / 40)));
 	}
 
 	note(on: Ticks, off: Ticks, pitch: Pitch, velocity: number): void {

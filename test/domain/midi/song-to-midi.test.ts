@@ -8,7 +8,7 @@ import { looping, songOf, withTune } from '@/test/support/songs';
 import { ALL_KEYS, key } from '@/test/support/theory';
 import { INSTRUMENTS } from '@domain/accompaniment/instrument';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
-import { DEFAULT_TRACKS, EXPORT_TRACKS, TRACK_NAMES } from '@domain/midi/export-tracks';
+import { EXPORT_TRACKS, TRACK_NAMES } from '@domain/midi/export-tracks';
 import { songToMidi } from '@domain/midi/song-to-midi';
 import { trackContents } from '@domain/midi/track-contents';
 import { setBand } from '@domain/song/band';
@@ -19,9 +19,9 @@ import { scaleNotes } from '@domain/theory/key';
 
 const SONG = withTune(songOf('C | G7/B | N.C. | Bb F'), [[0, 1, 72]]);
 
-const exported = (song, tracks = DEFAULT_TRACKS) => readMidi(songToMidi(song, tracks));
+const exported = (song, tracks?) => readMidi(songToMidi(song, tracks));
 const hexOf = (song) =>
-	[...songToMidi(song, DEFAULT_TRACKS)]
+	[...songToMidi(song)]
 		.map((byte) => byte.toString(16).padStart(2, '0'))
 		.join(' ')
 		.toUpperCase();
@@ -144,6 +144,33 @@ describe('the parts', () => {
 			[1920, 24],
 			[5760, 0],
 		]);
+	});
+
+	it('carry their levels as channel volume, and one that is Off only when it is asked for', () => {
+		const levels = { melody: 'loud', harmony: 'quiet', bass: 'off', drums: 'normal' };
+		const volumes = (tracks?) =>
+			exported({ ...SONG, levels }, tracks).tracks.flatMap(({ name, eventsOf }) =>
+				eventsOf('controller').map((event) => [name, event.controllerType, event.value]),
+			);
+		expect(volumes()).toEqual([
+			['Melody', 7, 119],
+			['Harmony', 7, 67],
+			['Drums', 7, 100],
+		]);
+		expect(volumes(['bass'])).toEqual([['Bass', 7, 100]]);
+		expect(exported({ ...SONG, levels }, ['bass']).tracks[1].notes).toEqual(
+			exported(SONG, ['bass']).tracks[1].notes,
+		);
+	});
+
+	it.each([
+		['flute', 73],
+		['piano', 0],
+		['vibes', 11],
+		['steel_guitar', 25],
+	])('give a melody on the %s program %i', (melodyInstrument, programNumber) => {
+		const [, melody] = exported({ ...SONG, melodyInstrument }).tracks;
+		expect(melody.eventsOf('programChange')).toMatchObject([{ channel: 0, programNumber }]);
 	});
 
 	it('hold each chord plainly on the chords track', () => {

@@ -31,7 +31,7 @@ it('says why a track holds nothing', () => {
 		'No melody yet',
 		'No chords yet',
 		'No chords yet',
-		'Off in this song',
+		'Not in this song',
 		'No chords yet',
 	]);
 });
