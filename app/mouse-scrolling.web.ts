@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { TAP_SLOP } from '@/components/ui/instant-touchable';
+import { TAP_SLOP } from '@/components/ui/touchable';
 
 const OVERFLOWS = {
 	overflowX: (element: Element) => element.scrollWidth > element.clientWidth,

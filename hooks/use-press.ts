@@ -9,13 +9,10 @@ interface Press {
  * What a press redraws can outlast the band's look-ahead, so the band is topped up first. Most of
  * that is done as the finger lands, where it delays nothing.
  */
-export function usePress(onPress: () => void, sounds = false): Press {
-	const { topUp, wake } = useServices().transport;
+export function usePress(onPress: () => void): Press {
+	const { topUp } = useServices().transport;
 	return {
-		begin: () => {
-			if (sounds) wake();
-			topUp();
-		},
+		begin: topUp,
 		finish: () => {
 			onPress();
 			topUp();

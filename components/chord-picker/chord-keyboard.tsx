@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { useContentWidth, useIsShortScreen } from '@/components/ui/app-size';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
 import type { Chord } from '@domain/theory/chord';
@@ -47,7 +47,7 @@ export function ChordKeyboard({ chord, songKey, onPress }: ChordKeyboardProps): 
 		tension ? `${spokenNote(name)} as the ${spokenQuality(tension)}` : spokenNote(name),
 	);
 	return (
-		<InstantTouchable
+		<Touchable
 			aria-label={chord ? `Hear the notes: ${spoken.join(', ')}` : 'No notes yet'}
 			disabled={!chord}
 			onPress={() => chord && onPress(chord)}
@@ -92,7 +92,7 @@ export function ChordKeyboard({ chord, songKey, onPress }: ChordKeyboardProps): 
 					</View>
 				))}
 			</View>
-		</InstantTouchable>
+		</Touchable>
 	);
 }
 

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { useContentWidth } from '@/components/ui/app-size';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { SelectionRing } from '@/components/ui/selection-ring';
+import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import type { Chord } from '@domain/theory/chord';
@@ -40,8 +40,7 @@ export const ChordTile = memo(function ChordTile({
 	const { container, solid } = useTheme().roles[role];
 	const width = useContentWidth() / columns - GAP;
 	return (
-		<InstantTouchable
-			sounds
+		<Touchable
 			aria-label={`${spokenChord(chord, songKey)}, ${caption ?? roleWords(role)}`}
 			selected={selected}
 			onPress={() => onPress(chord)}
@@ -55,7 +54,7 @@ export const ChordTile = memo(function ChordTile({
 		>
 			<ChordLabel chord={chord} songKey={songKey} width={width} caption={caption} />
 			{selected && <SelectionRing radius={RADIUS.medium} />}
-		</InstantTouchable>
+		</Touchable>
 	);
 });
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { ChordLabel } from '@/components/chord/chord-label';
 import { useContentWidth, useIsShortScreen } from '@/components/ui/app-size';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { SelectionRing } from '@/components/ui/selection-ring';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useServices } from '@/hooks/use-services';
 import { useFadeIn } from '@/lib/theme/motion';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
@@ -47,7 +47,7 @@ function Card({ songKey, chord, name, caption, isMain, lit, onPress }: CardProps
 	const width = (useContentWidth() - 2 * GAP) * (isMain ? MAIN_SHARE : (1 - MAIN_SHARE) / 2);
 	const minHeight = (isMain ? 88 : 68) - (useIsShortScreen() ? 14 : 0);
 	return (
-		<InstantTouchable
+		<Touchable
 			aria-label={`${name}: ${spokenChord(chord, songKey)}, ${roleWords(role)}`}
 			selected={lit}
 			onPress={onPress}
@@ -64,7 +64,7 @@ function Card({ songKey, chord, name, caption, isMain, lit, onPress }: CardProps
 				caption={caption}
 			/>
 			{lit && <SelectionRing radius={RADIUS.large} />}
-		</InstantTouchable>
+		</Touchable>
 	);
 }
 

@@ -3,9 +3,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChordNumeral } from '@/components/chord/chord-numeral';
 import { ChordSymbol } from '@/components/chord/chord-symbol';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { SelectionRing } from '@/components/ui/selection-ring';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useServices } from '@/hooks/use-services';
 import { RADIUS } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
@@ -36,8 +36,7 @@ export const SubstituteCard = memo(function SubstituteCard({
 	const { chord, label, words, clash } = substitute;
 	const ink = useTheme().roles[chordRole(chord, songKey)];
 	return (
-		<InstantTouchable
-			sounds
+		<Touchable
 			aria-label={[spokenChord(chord, songKey), label, words, ...(clash ? [RUBS] : [])].join(
 				', ',
 			)}
@@ -74,7 +73,7 @@ export const SubstituteCard = memo(function SubstituteCard({
 				{label}
 			</Text>
 			{selected && <SelectionRing radius={RADIUS.large} />}
-		</InstantTouchable>
+		</Touchable>
 	);
 });
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
 import { ToggleMark } from '@/components/ui/toggle-mark';
+import { Touchable } from '@/components/ui/touchable';
 import { useEarharmonyState } from '@/hooks/use-earharmony';
 import { useServices } from '@/hooks/use-services';
 import { TOUCH_TARGET } from '@/lib/theme/shapes';
@@ -21,7 +21,7 @@ export function TrialFooter({ trial }: { readonly trial: Trial }): ReactNode {
 	const { chord, substitute, secondHalf } = trial;
 	const key = keyOf(trial.song);
 	const halfSwitch = substitute && secondHalfOf(trial) && (
-		<InstantTouchable
+		<Touchable
 			role="switch"
 			aria-label={SECOND_HALF}
 			aria-checked={secondHalf}
@@ -36,7 +36,7 @@ export function TrialFooter({ trial }: { readonly trial: Trial }): ReactNode {
 				</Text>
 			</View>
 			<ToggleMark role="switch" checked={secondHalf} />
-		</InstantTouchable>
+		</Touchable>
 	);
 	return (
 		<Footer above={halfSwitch}>

@@ -4,9 +4,9 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useEmphasis } from '@/components/ui/emphasis';
 import { Icon } from '@/components/ui/icon';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { SelectionRing } from '@/components/ui/selection-ring';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useServices } from '@/hooks/use-services';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
@@ -30,7 +30,7 @@ export const VersionCard = memo(function VersionCard({
 	const changes = counted(version.changes.size, 'change');
 	return (
 		<View role="group" aria-label={version.name} style={styles.card}>
-			<InstantTouchable
+			<Touchable
 				aria-label={`${playing ? 'Stop' : 'Play'} ${version.name}, ${version.words}, ${changes}`}
 				selected={selected}
 				onPress={playing ? earharmony.stop : () => earharmony.tryOut({ version })}
@@ -50,7 +50,7 @@ export const VersionCard = memo(function VersionCard({
 						{version.words}
 					</Text>
 				</View>
-			</InstantTouchable>
+			</Touchable>
 			<VersionStrip {...strip} />
 			{selected && <SelectionRing radius={RADIUS.large} />}
 		</View>

@@ -2,8 +2,8 @@ import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ChordLabel } from '@/components/chord/chord-label';
 import { useContentWidth } from '@/components/ui/app-size';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { SelectionRing } from '@/components/ui/selection-ring';
+import { Touchable } from '@/components/ui/touchable';
 import { useServices } from '@/hooks/use-services';
 import { RADIUS } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
@@ -45,7 +45,7 @@ const Tile = memo(function Tile({ song, version, chord, width, lit }: TileProps)
 	const ground = roles[chordRole(shown, key)].container;
 	const fate = change ? `was ${spokenChord(chord, key)}` : 'kept';
 	return (
-		<InstantTouchable
+		<Touchable
 			aria-label={`${spokenChord(shown, key)}, ${fate}, play from bar ${barAt(song, chord.startBeat) + 1}`}
 			onPress={() => earharmony.tryOut({ version }, chord.startBeat)}
 			style={[
@@ -64,7 +64,7 @@ const Tile = memo(function Tile({ song, version, chord, width, lit }: TileProps)
 				caption={change ? `was ${chordSymbol(chord, key)}` : 'kept'}
 			/>
 			{lit && <SelectionRing radius={RADIUS.medium} />}
-		</InstantTouchable>
+		</Touchable>
 	);
 });
 

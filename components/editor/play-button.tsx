@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useIsShortScreen } from '@/components/ui/app-size';
 import { useEmphasis } from '@/components/ui/emphasis';
 import { Icon } from '@/components/ui/icon';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { useIsSongPlaying } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import { RADIUS } from '@/lib/theme/shapes';
@@ -16,14 +16,13 @@ export function PlayButton(): ReactNode {
 	const { ground, ink } = useEmphasis('filled');
 	const size = useIsShortScreen() ? 48 : 56;
 	return (
-		<InstantTouchable
-			sounds
+		<Touchable
 			aria-label={playing ? 'Stop' : 'Play'}
 			onPress={playback.toggle}
 			style={[styles.button, ground, { width: size, height: size }]}
 		>
 			<Icon icon={playing ? Square : Play} color={ink} filled />
-		</InstantTouchable>
+		</Touchable>
 	);
 }
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PART_LOOKS } from '@/components/chord/part-looks';
 import { Icon } from '@/components/ui/icon';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { genreOf, patternById } from '@domain/accompaniment/patterns/pattern-library';
@@ -35,7 +35,7 @@ export function PartCards({ band, shownPart, onShow }: PartCardsProps): ReactNod
 				const { title, icon } = PART_LOOKS[part];
 				const { name, genre } = playing(band[part]);
 				return (
-					<InstantTouchable
+					<Touchable
 						key={part}
 						role="tab"
 						aria-selected={part === shownPart}
@@ -55,7 +55,7 @@ export function PartCards({ band, shownPart, onShow }: PartCardsProps): ReactNod
 						<Text variant="bodySmall" color="onSurfaceVariant">
 							{name}
 						</Text>
-					</InstantTouchable>
+					</Touchable>
 				);
 			})}
 		</View>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
 import { ToggleMark } from '@/components/ui/toggle-mark';
+import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 
@@ -24,7 +24,7 @@ export function PatternRow({
 }: PatternRowProps): ReactNode {
 	const styles = useStyles();
 	return (
-		<InstantTouchable
+		<Touchable
 			role="radio"
 			aria-checked={checked}
 			aria-label={`${title}, ${detail}`}
@@ -39,7 +39,7 @@ export function PatternRow({
 				</Text>
 			</View>
 			<View>{children}</View>
-		</InstantTouchable>
+		</Touchable>
 	);
 }
 

@@ -7,8 +7,8 @@ import { beatX, pitchRangeOf } from '@/components/chord/lane-geometry';
 import { MelodyLane } from '@/components/chord/melody-lane';
 import { useContentWidth, useIsShortScreen } from '@/components/ui/app-size';
 import { IconButton } from '@/components/ui/icon-button';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { usePerformedBeat, useRecorderState, type Performance } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { usePlayFrames } from '@/hooks/use-transport';
@@ -70,14 +70,14 @@ function BarButton({ performance: { song, activity }, bar }: BarButtonProps): Re
 	);
 	if (activity === 'recording') return inReach && <View style={place}>{number}</View>;
 	return (
-		<InstantTouchable
+		<Touchable
 			aria-label={`Start from bar ${bar + 1}`}
 			disabled={!inReach}
 			onPress={() => recorder.moveToBar(bar)}
 			style={place}
 		>
 			{number}
-		</InstantTouchable>
+		</Touchable>
 	);
 }
 

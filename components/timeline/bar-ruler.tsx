@@ -2,8 +2,8 @@ import Drum from 'lucide-react-native/icons/drum';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { themedStyles } from '@/lib/theme/theme';
 import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
@@ -62,7 +62,7 @@ export const BarRuler = memo(function BarRuler({
 				</View>
 			))}
 			{range(row.fromBar, row.toBar).map((bar, column) => (
-				<InstantTouchable
+				<Touchable
 					key={column}
 					aria-label={`Go to bar ${bar + 1}`}
 					onPress={() => onSeek(bar)}
@@ -71,7 +71,7 @@ export const BarRuler = memo(function BarRuler({
 					<Text variant="bodySmall" color="onSurfaceVariant">
 						{bar + 1}
 					</Text>
-				</InstantTouchable>
+				</Touchable>
 			))}
 		</View>
 	);

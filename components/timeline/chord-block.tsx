@@ -3,8 +3,8 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChordLabel, symbolFits } from '@/components/chord/chord-label';
 import { Icon } from '@/components/ui/icon';
-import { InstantTouchable } from '@/components/ui/instant-touchable';
 import { SelectionRing } from '@/components/ui/selection-ring';
+import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
 import type { Chord } from '@domain/theory/chord';
@@ -51,8 +51,7 @@ export const ChordBlock = memo(function ChordBlock({
 			? `${spokenChord(chord, songKey)}, bar ${barNumber}, ${roleWords(role)}`
 			: `No chord, bar ${barNumber}, add one`;
 	return (
-		<InstantTouchable
-			sounds
+		<Touchable
 			testID="block"
 			aria-label={spoken}
 			selected={selected}
@@ -76,7 +75,7 @@ export const ChordBlock = memo(function ChordBlock({
 			{symbol !== null && !symbolFits(symbol, width - gap) && (
 				<SymbolTag symbol={symbol} x={x} />
 			)}
-		</InstantTouchable>
+		</Touchable>
 	);
 });
 

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 import { nearestNote, type Lane } from '@/components/chord/lane-geometry';
-import { TAP_SLOP } from '@/components/ui/instant-touchable';
+import { TAP_SLOP } from '@/components/ui/touchable';
 import type { TimelineActions } from '@/hooks/use-timeline-actions';
 import { notesIn } from '@domain/song/spans';
 import type { Beats } from '@domain/units';

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { Icon } from './icon';
-import { InstantTouchable } from './instant-touchable';
 import { Text } from './text';
-import type { TouchableProps } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
 	readonly label: string;
@@ -29,7 +28,7 @@ export function Chip({
 	const ink = props.selected && !outside ? 'onPrimaryContainer' : 'onSurface';
 	const isBrief = label.length <= 2 && !icon && !trailingIcon;
 	return (
-		<InstantTouchable aria-label={label} style={[styles.target, style]} {...props}>
+		<Touchable aria-label={label} style={[styles.target, style]} {...props}>
 			<View
 				style={[
 					styles.chip,
@@ -46,7 +45,7 @@ export function Chip({
 				</Text>
 				{trailingIcon && <Icon icon={trailingIcon} size={16} color={ink} />}
 			</View>
-		</InstantTouchable>
+		</Touchable>
 	);
 }
 

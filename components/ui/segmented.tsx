@@ -3,8 +3,8 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
-import { InstantTouchable } from './instant-touchable';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface SegmentedProps<T> {
 	/** What a screen reader calls the whole control. */
@@ -48,7 +48,7 @@ export function Segmented<T extends string | number>({
 			{options.map((option, index) => {
 				const chosen = option.value === value;
 				return (
-					<InstantTouchable
+					<Touchable
 						key={option.value}
 						role="tab"
 						aria-label={option.label}
@@ -70,7 +70,7 @@ export function Segmented<T extends string | number>({
 						>
 							{option.label}
 						</Text>
-					</InstantTouchable>
+					</Touchable>
 				);
 			})}
 		</View>

@@ -10,9 +10,9 @@ import { GUTTER } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { Frozen } from './frozen';
 import { IconButton } from './icon-button';
-import { TAP_SLOP } from './instant-touchable';
 import { SheetFrame, type OverlayProps } from './sheet-frame';
 import { Text } from './text';
+import { TAP_SLOP } from './touchable';
 
 export interface SheetProps extends OverlayProps {
 	readonly title: string;

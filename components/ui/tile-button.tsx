@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { RADIUS } from '@/lib/theme/shapes';
 import { useEmphasis, type Emphasis } from './emphasis';
 import { Icon } from './icon';
-import { InstantTouchable } from './instant-touchable';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface TileButtonProps {
 	readonly label: string;
@@ -26,7 +26,7 @@ export function TileButton({
 }: TileButtonProps): ReactNode {
 	const { ground, ink } = useEmphasis(kind);
 	return (
-		<InstantTouchable
+		<Touchable
 			aria-label={label}
 			style={[styles.button, ground, wide && styles.wide]}
 			{...props}
@@ -40,7 +40,7 @@ export function TileButton({
 			<Text variant="labelMedium" color={ink} style={styles.label}>
 				{label}
 			</Text>
-		</InstantTouchable>
+		</Touchable>
 	);
 }
 
