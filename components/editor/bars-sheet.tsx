@@ -78,7 +78,7 @@ function BarsForm({ song, firstBars, onClose }: BarsFormProps): ReactNode {
 	return (
 		<>
 			<View style={styles.range}>
-				<BarRangeControl bars={bars} songBars={song.bars} onChange={setBars} />
+				<BarRangeControl song={song} bars={bars} onChange={setBars} />
 				<Text color="primary" variant="titleSmall" numberOfLines={1}>
 					{outlineChords(song, bars)}
 				</Text>

@@ -2,11 +2,11 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { BarRangeControl } from '@/components/ui/bar-range-control';
 import { Chip } from '@/components/ui/chip';
-import { Grid } from '@/components/ui/grid';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/hooks/use-services';
-import { loopBars, loopsWholeSong, setLoop, setLoopOn } from '@domain/song/loop';
-import { allBars, type BarRange } from '@domain/song/song';
+import { loopBars, setLoop, setLoopOn } from '@domain/song/loop';
+import { rangeChoices } from '@domain/song/range-choices';
+import type { BarRange } from '@domain/song/song';
 import type { SongSheetProps } from './destinations';
 
 export function LoopSheet({ song, ...sheet }: SongSheetProps): ReactNode {
@@ -15,25 +15,19 @@ export function LoopSheet({ song, ...sheet }: SongSheetProps): ReactNode {
 	return (
 		<Sheet title="Loop" subtitle="The bars that play round and round." {...sheet}>
 			<BarRangeControl
+				song={song}
 				bars={loopBars(song)}
-				songBars={song.bars}
+				choices={rangeChoices(song)}
 				onChange={change}
 				onDragStart={editor.beginGesture}
 				onDragEnd={editor.endGesture}
 			/>
-			<Grid columns={2} gap={8}>
-				<Chip
-					label="Whole song"
-					selected={loopsWholeSong(song)}
-					onPress={() => change(allBars(song))}
-				/>
-				<Chip
-					icon={Repeat}
-					label={song.loopOn ? 'Loop is on' : 'Loop is off'}
-					selected={song.loopOn}
-					onPress={() => editor.apply((current) => setLoopOn(current, !current.loopOn))}
-				/>
-			</Grid>
+			<Chip
+				icon={Repeat}
+				label={song.loopOn ? 'Loop is on' : 'Loop is off'}
+				selected={song.loopOn}
+				onPress={() => editor.apply((current) => setLoopOn(current, !current.loopOn))}
+			/>
 		</Sheet>
 	);
 }

@@ -1,39 +1,33 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/ui/chip';
+import { BarRangeChip } from '@/components/ui/bar-range-chip';
+import type { BarRangeControlProps } from '@/components/ui/bar-range-control';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';
-import { describeBars } from '@domain/song/bar-range';
-import { capitalised } from '@domain/wording';
-import { BarsSheet, WHOLE_SONG, type BarsProps } from './bars-sheet';
+import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
+import { bandSections } from '@domain/song/band-sections';
+import { loopChoice, namedRange, rangeChoices } from '@domain/song/range-choices';
 
-interface SelectorHeaderProps extends BarsProps {
+interface SelectorHeaderProps extends BarRangeControlProps {
 	readonly onClose: () => void;
 }
 
 export function SelectorHeader({ onClose, ...range }: SelectorHeaderProps): ReactNode {
-	const [choosingBars, setChoosingBars] = useState(false);
-	const { song, bars } = range;
-	const target =
-		bars.toBar - bars.fromBar === song.bars ? WHOLE_SONG : capitalised(describeBars(bars));
-
+	const { song } = range;
+	const bands = bandSections(song).map((bars) => namedRange(describeBand(bars.band).title, bars));
 	return (
 		<View style={styles.header}>
 			<Text role="heading" aria-level={2} variant="titleLarge" style={styles.title}>
 				Pattern
 			</Text>
-			<Chip
-				label={target}
-				aria-label={`${target}, choose bars`}
-				trailingIcon={ChevronDown}
-				onPress={() => setChoosingBars(true)}
-				style={styles.target}
+			<BarRangeChip
+				subtitle="Give a verse or a chorus a band of its own."
+				choices={rangeChoices(song, [loopChoice(song), ...bands])}
+				{...range}
 			/>
 			<IconButton icon={X} label="Close" onPress={onClose} />
-			<BarsSheet open={choosingBars} onClose={() => setChoosingBars(false)} {...range} />
 		</View>
 	);
 }
@@ -48,5 +42,4 @@ const styles = StyleSheet.create({
 		gap: 4,
 	},
 	title: { flexGrow: 1 },
-	target: { flexShrink: 1 },
 });

@@ -1,24 +1,42 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { placeEdge } from '@domain/song/bar-range';
-import type { BarRange } from '@domain/song/song';
+import { GUTTER } from '@/lib/theme/shapes';
+import { placeEdge, sameBars } from '@domain/song/bar-range';
+import { loopChoice, rangeChoices, type RangeChoice } from '@domain/song/range-choices';
+import type { BarRange, Song } from '@domain/song/song';
+import { ChoiceChips } from './choice-chips';
 import { ValueSlider, type DragProps } from './value-slider';
 
-interface BarRangeControlProps extends DragProps {
+export interface BarRangeControlProps extends DragProps {
+	readonly song: Song;
 	readonly bars: BarRange;
-	readonly songBars: number;
+	/** The ranges that take one tap: unless given, the sections, the whole song and the loop. */
+	readonly choices?: readonly RangeChoice[];
 	readonly onChange: (bars: BarRange) => void;
 }
 
+/** The one way to ask for some bars. It lies between a sheet's gutters. */
 export function BarRangeControl({
+	song,
 	bars,
-	songBars,
+	choices,
 	onChange,
 	...drag
 }: BarRangeControlProps): ReactNode {
-	const shared = { min: 1, max: songBars, ...drag };
+	const offered = choices ?? rangeChoices(song, [loopChoice(song)]);
+	const shared = { min: 1, max: song.bars, ...drag };
 	return (
 		<View style={styles.control}>
+			<View style={styles.edgeToEdge}>
+				<ChoiceChips
+					labels={offered.map(({ label }) => label)}
+					chosen={offered.findIndex((choice) => sameBars(choice, bars))}
+					onChoose={(place) => {
+						const { fromBar, toBar } = offered[place];
+						onChange({ fromBar, toBar });
+					}}
+				/>
+			</View>
 			<ValueSlider
 				label="First bar"
 				reading={`${bars.fromBar + 1}`}
@@ -37,4 +55,7 @@ export function BarRangeControl({
 	);
 }
 
-const styles = StyleSheet.create({ control: { gap: 12 } });
+const styles = StyleSheet.create({
+	control: { gap: 12 },
+	edgeToEdge: { marginHorizontal: -GUTTER },
+});

@@ -1,9 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { GUTTER } from '@/lib/theme/shapes';
 
+interface ChipRowProps extends Pick<ScrollViewProps, 'children' | 'scrollEnabled'> {
+	readonly ref?: Ref<ScrollView>;
+}
+
 /** One line of chips that scrolls from edge to edge, so it brings its own gutters. */
-export function ChipRow(props: Pick<ScrollViewProps, 'children' | 'scrollEnabled'>): ReactNode {
+export function ChipRow(props: ChipRowProps): ReactNode {
 	return (
 		<ScrollView
 			horizontal

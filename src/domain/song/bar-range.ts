@@ -23,3 +23,11 @@ export function barNumbers({ fromBar, toBar }: BarRange): string {
 export function describeBars(bars: BarRange): string {
 	return `${bars.toBar - bars.fromBar === 1 ? 'bar' : 'bars'} ${barNumbers(bars)}`;
 }
+
+export function barCount({ fromBar, toBar }: BarRange): number {
+	return toBar - fromBar;
+}
+
+export function sameBars(a: BarRange, b: BarRange): boolean {
+	return a.fromBar === b.fromBar && a.toBar === b.toBar;
+}

@@ -21,6 +21,13 @@ export function alikeSections({ sections }: Pick<Song, 'sections'>, section: Sec
 	return sections.filter(({ alikeId }) => alikeId === section.alikeId);
 }
 
+/** "Chorus 2" where several sections share the name. */
+export function sectionLabel({ sections }: Pick<Song, 'sections'>, section: Section): string {
+	const namesakes = sections.filter(({ name }) => name === section.name);
+	const place = namesakes.findIndex(({ fromBar }) => fromBar === section.fromBar);
+	return namesakes.length > 1 ? `${section.name} ${place + 1}` : section.name;
+}
+
 /** Lays sections over the song from its first bar. Their lengths add up to the song's. */
 export function withSections(song: Song, drafts: readonly SectionDraft[], newId: NewId): Song {
 	const sections: Section[] = [];

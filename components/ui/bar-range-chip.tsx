@@ -1,0 +1,37 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { describeRange } from '@domain/song/range-choices';
+import { BarRangeControl, type BarRangeControlProps } from './bar-range-control';
+import { Button } from './button';
+import { Chip } from './chip';
+import { Sheet } from './sheet';
+
+interface BarRangeChipProps extends BarRangeControlProps {
+	/** Says in the sheet what the bars are chosen for. */
+	readonly subtitle: string;
+}
+
+/** Names the bars that something applies to, and opens a sheet to choose others. */
+export function BarRangeChip({ subtitle, ...range }: BarRangeChipProps): ReactNode {
+	const [open, setOpen] = useState(false);
+	const close = (): void => setOpen(false);
+	const label = describeRange(range.song, range.bars);
+	return (
+		<>
+			<Chip
+				label={label}
+				aria-label={`${label}, choose bars`}
+				trailingIcon={ChevronDown}
+				onPress={() => setOpen(true)}
+				style={styles.chip}
+			/>
+			<Sheet open={open} onClose={close} title="Apply to" subtitle={subtitle}>
+				<BarRangeControl {...range} />
+				<Button label="Done" onPress={close} />
+			</Sheet>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({ chip: { flexShrink: 1 } });
