@@ -1,5 +1,4 @@
 import { useEffect, useRef } from 'react';
-import { SONG_SOURCE } from '@application/playback';
 import { bandPreview } from '@domain/accompaniment/auditions/band-preview';
 import { setBand } from '@domain/song/band';
 import { temporaryId } from '@domain/song/create-song';
@@ -35,7 +34,7 @@ export function useBandPreview(open: boolean): BandPreview {
 		};
 	}, [open, transport, playback]);
 
-	const isPlaying = (source: string): boolean => transport.store.getState().source === source;
+	const { isPlaying } = transport;
 
 	const start: Hearing = (...choice) =>
 		transport.play({ song: bandPreview(...choice), source: BAND_PREVIEW_SOURCE });
@@ -47,7 +46,7 @@ export function useBandPreview(open: boolean): BandPreview {
 	return {
 		follow,
 		hear: (song, fromBar, chosen) => {
-			if (isPlaying(SONG_SOURCE)) {
+			if (isPlaying('song')) {
 				playback.tryOut(setBand(song, allBars(song), chosen, temporaryId));
 			} else if (isPlaying(BAND_PREVIEW_SOURCE)) {
 				follow(song, fromBar, chosen);

@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
-import { TRIAL_SOURCE, type EarharmonyState } from '@application/earharmony';
+import type { EarharmonyState } from '@application/earharmony';
 import {
 	auditionPartAt,
 	type AuditionPart,
@@ -28,19 +28,19 @@ export function useEarharmonyVisit(): Trial | null {
 /** Which side of the comparison is playing. */
 export function useHearing(): 'original' | 'change' | null {
 	const original = useEarharmonyState((state) => state.heard.original);
-	if (!useIsPlaying(TRIAL_SOURCE)) return null;
+	if (!useIsPlaying('earharmony')) return null;
 	return original ? 'original' : 'change';
 }
 
 /** Which of an audition's three chords is sounding. */
 export function useSoundingPart(): AuditionPart | null {
 	const context = useEarharmonyState((state) => state.heard.context);
-	return usePlayPosition(TRIAL_SOURCE, (beat) =>
+	return usePlayPosition('earharmony', (beat) =>
 		beat === null || !context ? null : auditionPartAt(context, beat),
 	);
 }
 
 /** The song's own chord at the place that a version has reached. */
 export function useSoundingChord(song: Song): ChordEvent | null {
-	return usePlayPosition(TRIAL_SOURCE, (beat) => (beat === null ? null : chordAt(song, beat)));
+	return usePlayPosition('earharmony', (beat) => (beat === null ? null : chordAt(song, beat)));
 }

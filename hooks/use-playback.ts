@@ -1,14 +1,13 @@
 import { useCallback } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
-import { SONG_SOURCE } from '@application/playback';
 import { barAt, type Song } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import { useServices } from './use-services';
 import { useIsPlaying, usePlayFrames, usePlayPosition } from './use-transport';
 
 export function useIsSongPlaying(): boolean {
-	return useIsPlaying(SONG_SOURCE);
+	return useIsPlaying('song');
 }
 
 export function useRestingBeat(): Beats {
@@ -18,7 +17,7 @@ export function useRestingBeat(): Beats {
 /** The playhead's bar, counted from 0. */
 export function usePlayheadBar(song: Song): number {
 	const restingBeat = useRestingBeat();
-	return usePlayPosition(SONG_SOURCE, (beat) =>
+	return usePlayPosition('song', (beat) =>
 		Math.min(song.bars - 1, barAt(song, beat ?? restingBeat)),
 	);
 }
@@ -28,7 +27,7 @@ export function usePlayheadFrames(onMove: (beat: Beats, playing: boolean) => voi
 	const restingBeat = useRestingBeat();
 	const report = useLatestCallback(onMove);
 	usePlayFrames(
-		SONG_SOURCE,
+		'song',
 		useCallback((beat) => report(beat ?? restingBeat, beat !== null), [report, restingBeat]),
 	);
 }

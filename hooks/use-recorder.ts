@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { SONG_SOURCE } from '@application/playback';
-import { JAM_SOURCE, TAKE_SOURCE, type RecorderState } from '@application/recorder';
+import type { RecorderState } from '@application/recorder';
+import type { Source } from '@application/transport/source';
 import { countedInBeat, countInNumber } from '@domain/song/playhead';
 import { jamBacking } from '@domain/song/recording/take';
 import type { Song } from '@domain/song/song';
@@ -13,14 +13,14 @@ import { useBeatsPlayed, usePlayPosition } from './use-transport';
 /** What the Record screen follows: a take, a jam, or the song still playing from the Editor. */
 export interface Performance {
 	readonly activity: 'idle' | 'playing' | 'recording';
-	readonly source: string;
+	readonly source: Source;
 	/** The song as the band plays it, or would. */
 	readonly song: Song;
 	/** Where the next take or jam begins. */
 	readonly startBeat: Beats;
 }
 
-const FOLLOWED_SOURCES = [SONG_SOURCE, JAM_SOURCE, TAKE_SOURCE];
+const FOLLOWED_SOURCES: readonly Source[] = ['song', 'jam', 'take'];
 
 export function useRecorderState<T>(select: (state: RecorderState) => T): T {
 	return useStore(useServices().recorder.store, select);
@@ -34,12 +34,11 @@ export function usePerformance(song: Song): Performance {
 	const startBeat = countedInBeat(song, useRestingBeat());
 	const backing = useRecorderState((state) => state.backing);
 	return useMemo(() => {
-		if (backing)
-			return { activity: 'recording', source: TAKE_SOURCE, song: backing, startBeat };
+		if (backing) return { activity: 'recording', source: 'take', song: backing, startBeat };
 		return {
 			activity: source ? 'playing' : 'idle',
-			source: source ?? JAM_SOURCE,
-			song: source === SONG_SOURCE ? song : jamBacking(song),
+			source: source ?? 'jam',
+			song: source === 'song' ? song : jamBacking(song),
 			startBeat,
 		};
 	}, [backing, song, source, startBeat]);

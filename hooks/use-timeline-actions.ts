@@ -17,7 +17,7 @@ export interface TimelineActions {
 }
 
 export function useTimelineActions({ onOpenPicker, onOpenMenu }: BlockOpeners): TimelineActions {
-	const { device, editor, inHand, liveKeys, playback, transport } = useServices();
+	const { audibleEdits, device, editor, inHand, liveKeys, transport } = useServices();
 	return useMemo(() => {
 		const withBlock = (act: (block: Block) => void) => (beat: Beats) => {
 			const { song } = editor.store.getState();
@@ -25,11 +25,10 @@ export function useTimelineActions({ onOpenPicker, onOpenMenu }: BlockOpeners): 
 		};
 		return {
 			onSeek: inHand.moveTo,
-			onPressBlock: withBlock((block) => {
-				if (block.chord) playback.audition(block, block.chord);
-				editor.selectBlock(block.startBeat);
+			onPressBlock: (beat) => {
+				audibleEdits.selectBlock(beat);
 				onOpenPicker();
-			}),
+			},
 			onHoldBlock: withBlock((block) => {
 				device.vibrate('confirm');
 				transport.topUp();
@@ -42,5 +41,5 @@ export function useTimelineActions({ onOpenPicker, onOpenMenu }: BlockOpeners): 
 				editor.selectNote(note.id);
 			},
 		};
-	}, [device, editor, inHand, liveKeys, playback, transport, onOpenPicker, onOpenMenu]);
+	}, [audibleEdits, device, editor, inHand, liveKeys, transport, onOpenPicker, onOpenMenu]);
 }

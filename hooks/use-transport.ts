@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import type { Source } from '@application/transport/source';
 import type { Beats } from '@domain/units';
 import { useServices } from './use-services';
 
@@ -34,15 +35,19 @@ function sampleEachFrame(read: Reading): FrameSampler {
 }
 
 /** True from the touch on Play, also while the instruments load. */
-export function useIsPlaying(source: string): boolean {
+export function useIsPlaying(source: Source): boolean {
 	return useStore(useServices().transport.store, (state) => state.source === source);
+}
+
+export function useIsBandLoading(): boolean {
+	return useStore(useServices().transport.store, (state) => state.loading);
 }
 
 export function useAudioFailed(): boolean {
 	return useStore(useServices().transport.store, (state) => state.audioFailed);
 }
 
-function useReading<T>(source: string, read: Reading, select: (beats: Beats | null) => T): T {
+function useReading<T>(source: Source, read: Reading, select: (beats: Beats | null) => T): T {
 	const playing = useIsPlaying(source);
 	const sampler = useMemo(() => (playing ? sampleEachFrame(read) : SILENCE), [playing, read]);
 	return useSyncExternalStore(sampler.subscribe, () => select(sampler.latest()));
@@ -52,17 +57,17 @@ function useReading<T>(source: string, read: Reading, select: (beats: Beats | nu
  * Reads the playing beat on every frame (null while this source is silent) and renders again only
  * when the selected value changes, so `select` must give a primitive or a stable reference.
  */
-export function usePlayPosition<T>(source: string, select: (beat: Beats | null) => T): T {
+export function usePlayPosition<T>(source: Source, select: (beat: Beats | null) => T): T {
 	return useReading(source, useServices().transport.position, select);
 }
 
 /** The same for the beats played so far, which are negative during a count-in. */
-export function useBeatsPlayed<T>(source: string, select: (beats: Beats | null) => T): T {
+export function useBeatsPlayed<T>(source: Source, select: (beats: Beats | null) => T): T {
 	return useReading(source, useServices().transport.elapsed, select);
 }
 
 /** For what moves smoothly, with no render: calls back on every frame, and with null in silence. */
-export function usePlayFrames(source: string, onFrame: (beat: Beats | null) => void): void {
+export function usePlayFrames(source: Source, onFrame: (beat: Beats | null) => void): void {
 	const { transport } = useServices();
 	const playing = useIsPlaying(source);
 	useEffect(() => {

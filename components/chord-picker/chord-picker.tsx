@@ -3,6 +3,7 @@ import { Frozen } from '@/components/ui/frozen';
 import { PanelSheet, useIsPanelDrawn, useIsPanelOpen } from '@/components/ui/panel-sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { usePickerVisit, type PickerVisit } from '@/hooks/use-chord-picker';
+import { useServices } from '@/hooks/use-services';
 import { keyOf } from '@domain/song/song';
 import type { ChordGroup } from '@domain/theory/catalogue/catalogue';
 import { ChordBrowser } from './chord-browser';
@@ -17,9 +18,18 @@ interface ChordPickerProps extends OverlayProps {
 
 /** Chooses a chord for the editor's selected block. */
 export function ChordPicker({ open, onClose, onReharmonize, onMore }: ChordPickerProps): ReactNode {
+	const { chordPicker } = useServices();
+	const keepingChord = (goOn: () => void) => () => {
+		chordPicker.keep();
+		goOn();
+	};
 	return (
 		<PanelSheet open={open} onClose={onClose} label="Chord Picker">
-			<Visit onClose={onClose} onReharmonize={onReharmonize} onMore={onMore} />
+			<Visit
+				onClose={onClose}
+				onReharmonize={keepingChord(onReharmonize)}
+				onMore={keepingChord(onMore)}
+			/>
 		</PanelSheet>
 	);
 }

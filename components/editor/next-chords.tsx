@@ -6,13 +6,11 @@ import { ChordTile } from '@/components/chord/chord-tile';
 import { Grid } from '@/components/ui/grid';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionTitle } from '@/components/ui/section-title';
-import { useIsSongPlaying } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import { useSteady } from '@/hooks/use-steady';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { nextChords } from '@domain/harmony/next-chords';
 import { insertBars } from '@domain/song/edits/bar-edits';
-import { appendChord, spanAfterLastChord } from '@domain/song/edits/chord-edits';
 import { keyOf } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
 import type { SongProps } from './destinations';
@@ -23,18 +21,12 @@ interface NextChordsProps extends SongProps {
 
 /** Four chords that could follow the song's last, and the button that adds an empty bar. */
 export function NextChords({ song, onAdded }: NextChordsProps): ReactNode {
-	const { editor, playback, device } = useServices();
-	const playing = useIsSongPlaying();
+	const { editor, audibleEdits } = useServices();
 	const songKey = useSteady(keyOf(song));
 	const suggestions = useMemo(() => nextChords(song), [song]);
 
 	const add = useLatestCallback((chord: Chord) => {
-		const span = spanAfterLastChord(song);
-		playback.audition(span, chord);
-		if (!editor.apply((current, newId) => appendChord(current, chord, newId))) return;
-		if (playing) playback.play(span.startBeat);
-		device.vibrate('confirm');
-		onAdded();
+		if (audibleEdits.appendChord(chord)) onAdded();
 	});
 
 	function addBar(): void {

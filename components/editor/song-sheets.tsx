@@ -8,25 +8,15 @@ import { MenuSheet } from '@/components/ui/menu-sheet';
 import { RenameDialog } from '@/components/ui/rename-dialog';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/hooks/use-services';
-import { setScale, transposeSong } from '@domain/song/edits/key-edits';
+import { setScale } from '@domain/song/edits/key-edits';
 import { keyOf } from '@domain/song/song';
 import { renameSong } from '@domain/song/title';
-import { diatonicTriads } from '@domain/theory/diatonic';
 import { tonicName } from '@domain/theory/key';
-import type { PitchClass } from '@domain/units';
 import type { SheetsProps } from './destinations';
 
 /** What the title opens: the song's name, key and scale. */
 export function SongSheets({ song, shown, onOpen, onClose }: SheetsProps): ReactNode {
-	const { editor, playback } = useServices();
-
-	function moveTo(root: PitchClass): void {
-		playback.audition(
-			{ startBeat: 0, lengthBeats: 1 },
-			diatonicTriads({ root, scale: song.scaleType })[0],
-		);
-		editor.apply((current) => transposeSong(current, root));
-	}
+	const { editor, audibleEdits } = useServices();
 
 	return (
 		<>
@@ -62,7 +52,7 @@ export function SongSheets({ song, shown, onOpen, onClose }: SheetsProps): React
 				title="Key"
 				subtitle="Chords and melody move together."
 			>
-				<KeyChooser value={keyOf(song)} onChange={moveTo} />
+				<KeyChooser value={keyOf(song)} onChange={audibleEdits.transpose} />
 			</Sheet>
 			<ScaleSheet
 				open={shown === 'scale'}

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ChordTile } from '@/components/chord/chord-tile';
 import { useContentWidth } from '@/components/ui/app-size';
-import { PROGRESSION_SOURCE } from '@/hooks/use-progression-preview';
 import { usePlayPosition } from '@/hooks/use-transport';
 import type { Treatment } from '@domain/accompaniment/progression-song';
 import {
@@ -39,7 +38,7 @@ export function ChordStrip({ treatment, inset = 0, onPlayFrom }: ChordStripProps
 			})),
 		[progression, keyRoot, onPlayFrom],
 	);
-	const sounding = usePlayPosition(PROGRESSION_SOURCE, (beat) =>
+	const sounding = usePlayPosition('progression preview', (beat) =>
 		beat === null ? null : outlineIndexAt(progression, beat),
 	);
 

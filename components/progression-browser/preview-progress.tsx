@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PROGRESSION_SOURCE } from '@/hooks/use-progression-preview';
 import { usePlayPosition } from '@/hooks/use-transport';
 import { themedStyles } from '@/lib/theme/theme';
 import { progressionBeats, type Progression } from '@domain/song/progressions/progression';
@@ -12,7 +11,7 @@ export function PreviewProgress({ progression }: { readonly progression: Progres
 	const styles = useStyles();
 	const beats = progressionBeats(progression);
 	const share = usePlayPosition(
-		PROGRESSION_SOURCE,
+		'progression preview',
 		(beat) => Math.floor(((beat ?? 0) / beats) * STEPS) / STEPS,
 	);
 	return <View style={[styles.line, { transform: [{ scaleX: share }] }]} />;

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsCrowded } from '@/components/ui/app-size';
 import { SearchField } from '@/components/ui/search-field';
@@ -6,6 +6,8 @@ import { SongBanners } from '@/components/ui/song-banners';
 import { useUntitledName } from '@/hooks/use-library';
 import { useProgressionPreview } from '@/hooks/use-progression-preview';
 import { useProgressionSearch } from '@/hooks/use-progression-search';
+import { useServices } from '@/hooks/use-services';
+import { useIsBandLoading } from '@/hooks/use-transport';
 import { GUTTER } from '@/lib/theme/shapes';
 import {
 	previewTreatment,
@@ -33,30 +35,25 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 	const [chosen, setChosen] = useState<Treatment | null>(null);
 	const [choosing, setChoosing] = useState(false);
 	const { matches, inAllStyles } = useProgressionSearch(query, style);
-	const { playing, loading, play, follow, stop } = useProgressionPreview();
+	const { play, follow, stop } = useServices().progressionPreview;
+	const playing = useProgressionPreview();
+	const loading = useIsBandLoading();
 	const title = useUntitledName();
 
-	const preview = useCallback(
-		(progression: Progression) => {
-			play(previewTreatment(progression));
-			Keyboard.dismiss();
-		},
-		[play],
-	);
-	const treat = useCallback(
-		(treatment: Treatment) => {
-			follow(treatment);
-			setChosen(treatment);
-		},
-		[follow],
-	);
-	const choose = useCallback(
-		(progression: Progression) => {
-			treat(treatmentOf(progression));
-			setChoosing(true);
-		},
-		[treat],
-	);
+	function preview(progression: Progression): void {
+		play(previewTreatment(progression));
+		Keyboard.dismiss();
+	}
+
+	function treat(treatment: Treatment): void {
+		follow(treatment);
+		setChosen(treatment);
+	}
+
+	function choose(progression: Progression): void {
+		treat(treatmentOf(progression));
+		setChoosing(true);
+	}
 
 	return (
 		<View style={styles.browser}>

@@ -13,9 +13,9 @@ export function TakeButtons({
 }: {
 	readonly performance: Performance;
 }): ReactNode {
-	const { recorder, transport } = useServices();
+	const { recorder, playback } = useServices();
 	const recording = activity === 'recording';
-	const stop = { label: 'Stop', icon: Square, onPress: (): void => transport.stop() };
+	const stop = { label: 'Stop', icon: Square, onPress: playback.silence };
 	const playAlong = { label: 'Play along', icon: Play, onPress: recorder.playAlong };
 	const record = { label: 'Record', icon: Circle, onPress: recorder.record };
 	return (

@@ -5,11 +5,11 @@ import { RecoveryScreen } from './recovery-screen';
 
 /** Songs live in the services, outside React, so they outlast a render error. */
 export function RecoveryBoundary({ children }: { readonly children: ReactNode }): ReactNode {
-	const { transport, library } = useServices();
+	const { playback, library } = useServices();
 
 	function rescue(): void {
 		// Stopping comes first, because it writes a take in progress into the song.
-		transport.stop();
+		playback.silence();
 		void library.close();
 	}
 

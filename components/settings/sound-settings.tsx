@@ -7,9 +7,6 @@ import { MetronomeRow } from '@/components/ui/metronome-row';
 import { ValueSlider } from '@/components/ui/value-slider';
 import { useServices } from '@/hooks/use-services';
 import { useSettingState } from '@/hooks/use-settings';
-import type { Pitch } from '@domain/units';
-
-const TRIAL_NOTE: Pitch = 72;
 
 /** Sounds a note at each new level, so that it can be set by ear. */
 function VolumeSetting(): ReactNode {
@@ -36,12 +33,12 @@ function VolumeSetting(): ReactNode {
 					step={5}
 					onChange={(next) => {
 						setVolume(next / 100);
-						if (!dragging.current) liveKeys.sound(TRIAL_NOTE);
+						if (!dragging.current) liveKeys.soundCheck();
 					}}
 					onDragStart={() => (dragging.current = true)}
 					onDragEnd={() => {
 						dragging.current = false;
-						liveKeys.sound(TRIAL_NOTE);
+						liveKeys.soundCheck();
 					}}
 				/>
 			</View>

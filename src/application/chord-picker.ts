@@ -35,7 +35,7 @@ interface PickerState {
 	readonly visit: PickerVisit | null;
 }
 
-/** Tries chords in the selected block by ear. Only `confirm` and `fill` change the song. */
+/** Tries chords in the selected block by ear. Only `confirm`, `keep` and `fill` change the song. */
 export interface ChordPicker {
 	readonly store: StoreApi<PickerState>;
 	begin(): void;
@@ -48,6 +48,8 @@ export interface ChordPicker {
 	playIntoBlock(): void;
 	/** Writes the tried chord, or a typed one in its place. False if there was none to write. */
 	confirm(typed?: Chord): boolean;
+	/** Writes the tried chord, if it is a new one, for the menu or screen that goes on from it. */
+	keep(): void;
 	/** Moves to the following block. False after the last bar that a song can have. */
 	advance(): boolean;
 	/** Writes a typed chart from the block on. */
@@ -65,6 +67,10 @@ function withTriedChord(song: Song, visit: PickerVisit, newId: NewId): Result<So
 	const grown = growTo(song, endOf(block), newId);
 	if (!grown.ok || !chord) return grown;
 	return success(setChord(grown.value, block, { ...chord, voicingOctave }, newId));
+}
+
+function isTrying({ block, chord, voicingOctave }: PickerVisit): boolean {
+	return chord !== block.chord || voicingOctave !== block.chord?.voicingOctave;
 }
 
 export function createChordPicker({ editor, playback, device }: ChordPickerNeeds): ChordPicker {
@@ -100,8 +106,16 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 		return true;
 	}
 
+	function confirm(typed?: Chord): boolean {
+		const { visit } = store.getState();
+		const chord = typed ?? visit?.chord;
+		if (!visit || !chord) return false;
+		return write(visit, (song, newId) => withTriedChord(song, { ...visit, chord }, newId));
+	}
+
 	return {
 		store,
+		confirm,
 		begin: () => {
 			const { song, selectedBeat } = editor.store.getState();
 			if (song) goTo(song, selectedBeat ?? 0);
@@ -119,11 +133,9 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 			const barBefore = Math.max(0, barAt(visit.song, visit.block.startBeat) - 1);
 			playback.play(barBefore * barBeats(visit.song));
 		},
-		confirm: (typed) => {
+		keep: () => {
 			const { visit } = store.getState();
-			const chord = typed ?? visit?.chord;
-			if (!visit || !chord) return false;
-			return write(visit, (song, newId) => withTriedChord(song, { ...visit, chord }, newId));
+			if (visit && isTrying(visit)) confirm();
 		},
 		advance: () => {
 			const { song } = editor.store.getState();

@@ -1,3 +1,4 @@
+import { createAudibleEdits, type AudibleEdits } from './audible-edits';
 import { createChordPicker, type ChordPicker } from './chord-picker';
 import { createEarharmony, type Earharmony } from './earharmony';
 import { createEditor, type Editor } from './editor';
@@ -11,6 +12,7 @@ import type { AudioEngine } from './ports/audio-engine';
 import type { Device } from './ports/device';
 import type { FileSharer } from './ports/file-sharer';
 import type { KeyValueStorage } from './ports/key-value-storage';
+import { createProgressionPreview, type ProgressionPreview } from './progression-preview';
 import { createRecorder, type Recorder } from './recorder';
 import { createSettings, type SettingsService } from './settings';
 import { createTransport, type Transport } from './transport/transport';
@@ -31,6 +33,8 @@ export interface Services {
 	readonly transport: Transport;
 	readonly playback: Playback;
 	readonly inHand: InHand;
+	readonly audibleEdits: AudibleEdits;
+	readonly progressionPreview: ProgressionPreview;
 	readonly chordPicker: ChordPicker;
 	readonly earharmony: Earharmony;
 	readonly liveKeys: LiveKeys;
@@ -58,6 +62,8 @@ export function createServices(adapters: Adapters): Services {
 		transport,
 		inHand,
 		recorder,
+		audibleEdits: createAudibleEdits({ ...core, ...players }),
+		progressionPreview: createProgressionPreview(transport),
 		chordPicker: createChordPicker({ ...core, ...players }),
 		earharmony: createEarharmony({ ...needs, inHand }),
 		exporter: createExporter(needs),

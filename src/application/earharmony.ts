@@ -14,7 +14,8 @@ import {
 	type Trial,
 } from '@domain/harmony/trial';
 import { temporaryId } from '@domain/song/create-song';
-import { barAt, barBeats, endOf, type ChordEvent } from '@domain/song/song';
+import { audibleLevel } from '@domain/song/levels';
+import { barAt, barBeats, endOf, type ChordEvent, type Levels, type Song } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import { counted } from '@domain/wording';
 import type { Editor } from './editor';
@@ -22,9 +23,6 @@ import type { InHand } from './in-hand';
 import type { Notices } from './notices';
 import type { Device } from './ports/device';
 import type { Transport } from './transport/transport';
-
-export const TRIAL_SOURCE = 'earharmony';
-const CHORD_SOURCE = 'earharmony chord';
 
 /** What is heard beside the chords. */
 export interface Backing {
@@ -79,6 +77,14 @@ const CLOSED: EarharmonyState = {
 	appliedAt: [],
 };
 
+/** The chords are always heard, and the melody when it is asked for, though the song has them off. */
+function trialLevels({ levels }: Song, backing: Backing): Partial<Levels> {
+	return {
+		harmony: audibleLevel(levels.harmony),
+		melody: backing.melody ? audibleLevel(levels.melody) : 'off',
+	};
+}
+
 export function createEarharmony({
 	editor,
 	transport,
@@ -87,8 +93,8 @@ export function createEarharmony({
 	notices,
 }: EarharmonyNeeds): Earharmony {
 	const store = createStore<EarharmonyState>(() => CLOSED);
-	const isPlaying = (): boolean => transport.store.getState().source === TRIAL_SOURCE;
-	const stop = (): void => transport.stop(TRIAL_SOURCE);
+	const isPlaying = (): boolean => transport.isPlaying('earharmony');
+	const stop = (): void => transport.stop('earharmony');
 
 	function goTo(beat: Beats, scope: Scope): void {
 		const { song } = editor.store.getState();
@@ -111,9 +117,13 @@ export function createEarharmony({
 			fromBeat: Math.max(span.startBeat, fromBeat ?? 0),
 			toBeat: endOf(span),
 		};
-		const backed = backing.band ? passage.song : heldChords(passage.song);
-		const song = backing.melody ? backed : { ...backed, notes: [] };
-		transport.play({ ...passage, song, source: TRIAL_SOURCE });
+		const song = backing.band ? passage.song : heldChords(passage.song);
+		transport.play({
+			...passage,
+			song,
+			levels: trialLevels(song, backing),
+			source: 'earharmony',
+		});
 		store.setState({ ...change, heard: { original, context } });
 	}
 
@@ -127,7 +137,7 @@ export function createEarharmony({
 
 	function hear(chord: ChordEvent): void {
 		const song = store.getState().trial?.song;
-		if (song) transport.play({ ...chordAudition(song, chord, chord), source: CHORD_SOURCE });
+		if (song) transport.play({ ...chordAudition(song, chord, chord), source: 'chord' });
 	}
 
 	return {

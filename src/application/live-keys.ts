@@ -7,6 +7,7 @@ import type { Device } from './ports/device';
 import type { Transport } from './transport/transport';
 
 const SHORT_NOTE: Seconds = 0.35;
+const SOUND_CHECK_NOTE: Pitch = 72;
 const INSTRUMENTS = [MELODY_INSTRUMENT];
 
 export interface LiveKeysState {
@@ -22,6 +23,8 @@ export interface LiveKeys {
 	release(pitch: Pitch): void;
 	/** A short note, as when one is picked in the piano roll. */
 	sound(pitch: Pitch): void;
+	/** A note to judge the volume by. */
+	soundCheck(): void;
 }
 
 interface LiveKeysNeeds {
@@ -50,6 +53,13 @@ export function createLiveKeys({ engine, device, transport: { output } }: LiveKe
 	function release(pitch: Pitch): void {
 		if (keys.get(pitch) === 'sounding') engine.noteOff('live', pitch, engine.now());
 		if (keys.delete(pitch)) publish();
+	}
+
+	function sound(pitch: Pitch): void {
+		void whenReady(() => {
+			noteOn(pitch);
+			engine.noteOff('live', pitch, engine.now() + SHORT_NOTE);
+		});
 	}
 
 	function releaseAll(): void {
@@ -81,10 +91,7 @@ export function createLiveKeys({ engine, device, transport: { output } }: LiveKe
 			publish();
 			device.vibrate('key');
 		},
-		sound: (pitch) =>
-			void whenReady(() => {
-				noteOn(pitch);
-				engine.noteOff('live', pitch, engine.now() + SHORT_NOTE);
-			}),
+		sound,
+		soundCheck: () => sound(SOUND_CHECK_NOTE),
 	};
 }

@@ -7,9 +7,6 @@ import type { Beats } from '@domain/units';
 import type { Editor } from './editor';
 import type { Transport } from './transport/transport';
 
-export const SONG_SOURCE = 'song';
-const AUDITION_SOURCE = 'audition';
-
 export interface PlaybackState {
 	/** Where the playhead waits. Stop returns to it; an interruption moves it to where it paused. */
 	readonly restingBeat: Beats;
@@ -22,11 +19,14 @@ export interface Playback {
 	play(fromBeat?: Beats): void;
 	stop(): void;
 	toggle(): void;
+	isPlaying(): boolean;
+	/** Stops whatever plays: the song, a preview, a jam or a take. */
+	silence(): void;
 	seek(beat: Beats): void;
 	playhead(): Beats;
 	/**
-	 * The band plays this song in place of the open one, until it is given null. It goes straight to
-	 * a changed span that the loop would keep it from ever reaching.
+	 * The band plays this song in place of the open one, until it is given null or the open one
+	 * is edited. It goes straight to a changed span that the loop would keep it from ever reaching.
 	 */
 	tryOut(song: Song | null, changed?: Span): void;
 	/** Sounds a chord on the piano as it would be voiced there, unless the band is playing. */
@@ -43,10 +43,10 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 	let tried: Song | null = null;
 
 	const heardSong = (): Song | null => tried ?? editor.store.getState().song;
-	const isPlaying = (): boolean => transport.store.getState().source === SONG_SOURCE;
+	const isPlaying = (): boolean => transport.isPlaying('song');
 	const playhead = (): Beats =>
 		(isPlaying() ? transport.position() : null) ?? store.getState().restingBeat;
-	const stop = (): void => transport.stop(SONG_SOURCE);
+	const stop = (): void => transport.stop('song');
 
 	function rest(song: Song, beat: Beats): void {
 		const lastBar = songBeats(song) - barBeats(song);
@@ -57,7 +57,7 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 		transport.play({
 			song,
 			fromBeat,
-			source: SONG_SOURCE,
+			source: 'song',
 			metronome: true,
 			onEnd: (ending) => {
 				if (ending === 'interrupted')
@@ -78,9 +78,9 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 
 	editor.store.subscribe(({ song }, { song: before }) => {
 		if (song === before) return;
+		tried = null;
 		if (song?.id !== before?.id) {
 			transport.stop();
-			tried = null;
 			store.setState({ restingBeat: 0 });
 		}
 		if (!song) return;
@@ -94,6 +94,8 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 		play,
 		stop,
 		playhead,
+		isPlaying,
+		silence: () => transport.stop(),
 		toggle: () => (isPlaying() ? stop() : play()),
 		seek: (beat) => {
 			const song = heardSong();
@@ -110,7 +112,7 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 		audition: (span, chord) => {
 			const { song } = editor.store.getState();
 			if (!song || isPlaying()) return;
-			transport.play({ ...chordAudition(song, span, chord), source: AUDITION_SOURCE });
+			transport.play({ ...chordAudition(song, span, chord), source: 'chord' });
 		},
 	};
 }

@@ -123,6 +123,27 @@ describe('trying a chord', () => {
 	});
 });
 
+describe('going on to the menu or Earharmony', () => {
+	it('takes the tried chord along, as one undo step', async () => {
+		const app = await openPicker('C G', 4);
+		app.chordPicker.pick(chord('Em'));
+		app.chordPicker.keep();
+		app.chordPicker.end();
+		app.earharmony.begin();
+		expect(symbols([app.earharmony.store.getState().trial.chord])).toBe('Em');
+		app.editor.undo();
+		expect(app.written()).toBe('C G');
+	});
+
+	it('changes nothing when no chord was tried', async () => {
+		const app = await openPicker('C G', 4);
+		const song = app.song();
+		app.chordPicker.keep();
+		expect(app.song()).toBe(song);
+		expect(app.device.haptics).toEqual([]);
+	});
+});
+
 describe('confirming', () => {
 	it('writes the chord, its bass and its octave as one undo step, with a haptic', async () => {
 		const app = await openPicker('C G', 4);

@@ -48,6 +48,15 @@ describe('playback', () => {
 		expect(editor.store.getState().song).toBe(looped);
 	});
 
+	it('drops a tried song at the next edit, so the band never plays a stale one', async () => {
+		const { engine, editor, playback, wait } = await openPlayer(song);
+		playback.play();
+		playback.tryOut(setChord(song, secondBar, eMinor, temporaryId));
+		editor.apply((open, newId) => setChord(open, secondBar, chordOn(2, 'm'), newId));
+		wait(3);
+		expect(bassAt(engine, 4)).toBe(2);
+	});
+
 	it('auditions a chord on the piano without the metronome, and cuts the last audition', async () => {
 		const { engine, playback, settings, wait } = await openPlayer(song);
 		settings.change({ metronome: true });

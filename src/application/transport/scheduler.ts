@@ -2,7 +2,7 @@ import { arrange } from '@domain/accompaniment/arrange';
 import { notesHeldAt } from '@domain/accompaniment/held-notes';
 import type { PlayedNote } from '@domain/accompaniment/played-note';
 import { scoreOf } from '@domain/accompaniment/score/score';
-import { barAt, barBeats, endOf, songBeats, type Song } from '@domain/song/song';
+import { barAt, barBeats, endOf, songBeats, type Levels, type Song } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
 import type { AudioEngine } from '../ports/audio-engine';
 import { createBeatClock } from './beat-clock';
@@ -31,7 +31,7 @@ export interface Scheduler {
 	/** Hands the engine the notes that have come into the look-ahead. */
 	tick(): void;
 	topUp(): void;
-	update(song: Song): void;
+	update(song: Song, levels: Levels): void;
 	hasFinished(): boolean;
 	/** The song's beat at a time. It waits at the first beat during a count-in. */
 	beatAt(time: Seconds): Beats;
@@ -43,6 +43,7 @@ export interface Scheduler {
 export function createScheduler(
 	engine: AudioEngine,
 	passage: Passage,
+	levels: Levels,
 	metronomeOn: () => boolean,
 ): Scheduler {
 	const { fromBeat = 0, toBeat, countIn = false } = passage;
@@ -66,7 +67,8 @@ export function createScheduler(
 		fromBeat >= song.loopEndBeat;
 	const countingIn = (): boolean => clock.unwrap(cursor) < fromBeat;
 	const cameRound = (): boolean => clock.lastWrapWas(song.loopEndBeat, song.loopStartBeat);
-	const heldNotes = (): PlayedNote[] => notesHeldAt(song, cursor, cameRound());
+	const isHeard = (note: PlayedNote): boolean => levels[note.track] !== 'off';
+	const heldNotes = (): PlayedNote[] => notesHeldAt(song, cursor, cameRound()).filter(isHeard);
 	const elapsedAt = (time: Seconds): Beats => clock.unwrappedAt(time) - fromBeat;
 
 	function endBeat(): Beats {
@@ -85,7 +87,7 @@ export function createScheduler(
 			voices.join(heldNotes(), cursor);
 			behind = false;
 		}
-		for (const note of arrange(song, cursor, untilBeat, cameRound()))
+		for (const note of arrange(song, cursor, untilBeat, cameRound()).filter(isHeard))
 			voices.start(note, note.startBeat);
 	}
 
@@ -139,7 +141,7 @@ export function createScheduler(
 		);
 	}
 
-	function update(next: Song): void {
+	function update(next: Song, nextLevels: Levels): void {
 		scoreOf(next);
 		// An edit can arrive at the end of a stall, ahead of the next tick.
 		scheduleAhead(LEAD);
@@ -150,6 +152,7 @@ export function createScheduler(
 		voices.withdrawFrom(clock.timeOf(cursor));
 		const before = heldNotes();
 		song = next;
+		levels = nextLevels;
 		if (cursor >= endBeat()) voices.cut(cursor, () => true);
 		else if (!countingIn()) exchange(before, heldNotes());
 		advance(Math.max(scheduledUntil, engine.now() + LOOK_AHEAD), playWindow);

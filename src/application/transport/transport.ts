@@ -2,18 +2,20 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { arrange, instrumentsOf } from '@domain/accompaniment/arrange';
 import type { InstrumentId } from '@domain/accompaniment/instrument';
 import type { Settings } from '@domain/settings';
-import type { Song } from '@domain/song/song';
+import type { Levels, Song } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
 import type { AudioEngine } from '../ports/audio-engine';
 import type { Device } from '../ports/device';
 import { createAudioOutput, type AudioOutput } from './audio-output';
 import { createScheduler, type Passage, type Scheduler } from './scheduler';
+import type { Source } from './source';
 
 export type Ending = 'finished' | 'stopped' | 'interrupted';
 
 export interface PlayRequest extends Passage {
-	/** Names who plays, so that each button shows its own state and stops only its own sound. */
-	readonly source: string;
+	readonly source: Source;
+	/** In place of the song's own, for the tracks that are named. */
+	readonly levels?: Partial<Levels>;
 	/** Clicks when the metronome setting is on. Auditions leave it out. */
 	readonly metronome?: boolean;
 	/** Called however it ends, while its position can still be read. It must not play or stop. */
@@ -22,7 +24,7 @@ export interface PlayRequest extends Passage {
 
 export interface TransportState {
 	/** Who is playing, or waiting for instruments to load. */
-	readonly source: string | null;
+	readonly source: Source | null;
 	readonly loading: boolean;
 	readonly audioFailed: boolean;
 }
@@ -35,16 +37,18 @@ export interface Transport {
 	play(request: PlayRequest): void;
 	/** Goes on from the same place with another value of the song. */
 	update(song: Song): void;
+	/** Replaces the request's `levels`, without a break. */
+	setLevels(levels: Partial<Levels>): void;
 	/** Given a source, stops only that one. */
-	stop(source?: string): void;
+	stop(source?: Source): void;
+	/** True also while its instruments load. */
+	isPlaying(source: Source): boolean;
 	/** The beat heard now. Cheap enough for every frame. */
 	position(): Beats | null;
 	/** The beats played by `ago` seconds back, through every wrap; negative in a count-in. */
 	elapsed(ago?: Seconds): Beats | null;
 	/** Loads a song's instruments ahead of Play. */
 	prepare(song: Song): void;
-	/** Takes the audio from other apps ahead of a sound that is about to be asked for. */
-	wake(): void;
 	/** Schedules further ahead, once. Call it just before a heavy screen change. */
 	topUp(): void;
 }
@@ -60,9 +64,14 @@ interface Run {
 	readonly cleanUps: (() => void)[];
 	/** The latest value, which may be waiting for its instruments. */
 	song: Song;
+	levels: Partial<Levels>;
 	/** Those of the value that is sounding. */
 	instruments: readonly InstrumentId[];
 	scheduler: Scheduler | null;
+}
+
+function levelsOf(run: Run): Levels {
+	return { ...run.song.levels, ...run.levels };
 }
 
 export function createTransport({ engine, device, settings }: TransportNeeds): Transport {
@@ -92,7 +101,8 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 	function begin(run: Run): void {
 		const metronomeOn = (): boolean =>
 			!!run.request.metronome && settings.store.getState().metronome;
-		const scheduler = createScheduler(engine, { ...run.request, song: run.song }, metronomeOn);
+		const passage = { ...run.request, song: run.song };
+		const scheduler = createScheduler(engine, passage, levelsOf(run), metronomeOn);
 		run.scheduler = scheduler;
 		run.cleanUps.push(
 			device.startTicking(() => {
@@ -115,7 +125,7 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 			if (current !== run || run.song !== song) return;
 			if (!working) return end('stopped');
 		}
-		if (run.scheduler) run.scheduler.update(song);
+		if (run.scheduler) run.scheduler.update(song, levelsOf(run));
 		else begin(run);
 		run.instruments = instruments;
 		void output.keep('playing', instruments);
@@ -146,6 +156,7 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 			current = {
 				request,
 				song: request.song,
+				levels: request.levels ?? {},
 				instruments: [],
 				scheduler: null,
 				cleanUps: [output.hold()],
@@ -157,6 +168,12 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 			current.song = song;
 			void sound(current);
 		},
+		setLevels: (levels) => {
+			if (!current) return;
+			current.levels = levels;
+			void sound(current);
+		},
+		isPlaying: (source) => store.getState().source === source,
 		stop: (source) => {
 			if (source === undefined || source === current?.request.source) end('stopped');
 		},
@@ -167,9 +184,6 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 			await output.keep('open song', instrumentsOf(song));
 			// Voices the chords now, or the first touch would wait for it.
 			arrange(song, 0, 1);
-		},
-		wake: () => {
-			if (!engine.isReady([])) void output.wake([]).then(output.hold());
 		},
 		topUp: () => current?.scheduler?.topUp(),
 	};

@@ -1,3 +1,4 @@
+import { audibleLevel } from '../song/levels';
 import type { Level, Song } from '../song/song';
 
 /** In the file's order. */
@@ -11,7 +12,7 @@ export function defaultTracks({ levels }: Pick<Song, 'levels'>): ExportTrack[] {
 
 /** Whoever exports a track that is Off wants to hear it. */
 export function exportLevel({ levels }: Pick<Song, 'levels'>, track: ExportTrack): Level {
-	return track === 'chords' || levels[track] === 'off' ? 'normal' : levels[track];
+	return track === 'chords' ? 'normal' : audibleLevel(levels[track]);
 }
 
 export const TRACK_NAMES: Readonly<Record<ExportTrack, string>> = {

@@ -8,6 +8,11 @@ export const LEVEL_DECIBELS: Readonly<Record<Level, number>> = {
 	loud: 3,
 };
 
+/** The level of a track that is asked for, though it may be off. */
+export function audibleLevel(level: Level): Level {
+	return level === 'off' ? 'normal' : level;
+}
+
 export function setLevel(song: Song, track: Track, level: Level): Song {
 	return song.levels[track] === level
 		? song

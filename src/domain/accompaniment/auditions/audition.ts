@@ -22,6 +22,7 @@ export function heldChords(song: Song): Song {
 	const bars = allBars(song);
 	return {
 		...song,
+		levels: { ...song.levels, harmony: 'normal' },
 		assignments: [{ id: temporaryId(), songId: song.id, part, patternId, ...bars }],
 		sections: [],
 	};
