@@ -1,32 +1,36 @@
 import { endOf } from '../../song/song';
-import { sameChord, withBass, type Chord } from '../../theory/chord';
+import { sameChord } from '../../theory/chord';
 import type { Beats, Pitch } from '../../units';
 import type { PitchedStep } from '../patterns/pattern';
 import { withoutOverlaps, type PlayedNote } from '../played-note';
 import { degreesOf } from './chord-degrees';
 import { hitsOf } from './hits';
 import { noteOf } from './placed-steps';
-import { BASS_REGISTER, bassPitch, foldInto } from './registers';
-import type { SegmentInContext } from './segments';
+import { BASS_REGISTER, foldInto, nearestTo } from './registers';
+import type { Segment, SegmentInContext } from './segments';
 
 /** An approach leads into a change that is this near, or that no other note comes before. */
 const APPROACH_REACH: Beats = 1;
 
-function unshiftedPitch(step: PitchedStep, chord: Chord, target: Chord | null): Pitch {
+function unshiftedPitch(
+	step: PitchedStep,
+	{ chord, bassNote }: Segment,
+	target: Segment | null,
+): Pitch {
 	const degrees = degreesOf(chord.quality);
-	const root = bassPitch(withBass(chord, null));
-	const fifth = chord.bass === null ? root + degrees.fifth : bassPitch(chord);
+	const root = nearestTo(bassNote, chord.root);
+	const fifth = chord.bass === null ? root + degrees.fifth : bassNote;
 	switch (step.kind) {
 		case 'root':
 		case 'chord':
-			return bassPitch(chord);
+			return bassNote;
 		case 'fifth':
 			return fifth;
 		case 'sixth':
 		case 'seventh':
 			return root + degrees[step.kind];
 		case 'approach':
-			return target ? bassPitch(target) - 1 : fifth;
+			return target ? target.bassNote - 1 : fifth;
 		case 'chordTone': {
 			const { core } = degrees;
 			return root + core[step.n % core.length] + 12 * Math.floor(step.n / core.length);
@@ -36,14 +40,13 @@ function unshiftedPitch(step: PitchedStep, chord: Chord, target: Chord | null): 
 
 export function bassNotes(context: SegmentInContext): PlayedNote[] {
 	const { segment, next } = context;
-	const { chord } = segment;
-	const coming = next && !sameChord(next.chord, chord) ? next.chord : null;
+	const coming = next && !sameChord(next.chord, segment.chord) ? next : null;
 	const notes = hitsOf('bass', context).map((hit, index, hits) => {
 		const { step } = hit;
-		if (index === 0 && step.kind !== 'root') return noteOf(hit, bassPitch(chord));
+		if (index === 0 && step.kind !== 'root') return noteOf(hit, segment.bassNote);
 		const leadsOn =
 			index === hits.length - 1 || endOf(segment) - hit.startBeat <= APPROACH_REACH;
-		const pitch = unshiftedPitch(step, chord, leadsOn ? coming : null);
+		const pitch = unshiftedPitch(step, segment, leadsOn ? coming : null);
 		return noteOf(hit, foldInto(BASS_REGISTER, pitch + 12 * (step.octave ?? 0)));
 	});
 	return withoutOverlaps(notes);

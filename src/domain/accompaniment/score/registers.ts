@@ -1,3 +1,4 @@
+import { modulo } from '../../numbers';
 import { bassOf, type Chord } from '../../theory/chord';
 import { inOctave } from '../../theory/octave';
 import type { Pitch } from '../../units';
@@ -15,9 +16,14 @@ export const HARMONY_REGISTER: Register = { lowest: 36, highest: 96 };
 
 const BASS_OCTAVE = 2;
 
-/** The chord's root or slash note, where the bass plays it. */
+/** The chord's root or slash note, in the bass's home octave. */
 export function bassPitch(chord: Chord): Pitch {
 	return inOctave(bassOf(chord), BASS_OCTAVE);
+}
+
+/** A note in whichever octave is nearest to a pitch. */
+export function nearestTo(pitch: Pitch, note: Pitch): Pitch {
+	return pitch + modulo(note - pitch + 6, 12) - 6;
 }
 
 /** Moves a pitch by as few octaves as bring it into the register. */

@@ -7,9 +7,10 @@ import {
 	type Song,
 	type Span,
 } from '../../song/song';
-import type { Beats } from '../../units';
+import type { Beats, Pitch } from '../../units';
 import { playedPattern } from '../patterns/held-pattern';
 import type { Pattern } from '../patterns/pattern';
+import { bassLine } from './bass-line';
 import { voiceChords, type Voicing } from './voicing';
 
 export type PitchedPart = 'bass' | 'harmony';
@@ -18,6 +19,8 @@ export type PitchedPart = 'bass' | 'harmony';
 export interface Segment extends Span, Readonly<Record<PitchedPart, Pattern | null>> {
 	readonly chord: ChordEvent;
 	readonly voicing: Voicing;
+	/** Where the bass plays the chord's root or slash note. */
+	readonly bassNote: Pitch;
 	readonly barBeats: Beats;
 }
 
@@ -48,6 +51,7 @@ function segmentStarts(song: Song, bands: readonly Band[], chord: ChordEvent): B
 /** `bands` holds the band of each of the song's bars. */
 export function segmentsOf(song: Song, bands: readonly Band[]): Segment[] {
 	const voicings = voiceChords(song.chords);
+	const bassNotes = bassLine(song);
 	const segments: Segment[] = [];
 	song.chords.forEach((chord, chordIndex) => {
 		segmentStarts(song, bands, chord).forEach((startBeat, index, starts) => {
@@ -57,6 +61,7 @@ export function segmentsOf(song: Song, bands: readonly Band[]): Segment[] {
 				lengthBeats: (starts.at(index + 1) ?? endOf(chord)) - startBeat,
 				chord,
 				voicing: voicings[chordIndex],
+				bassNote: bassNotes[chordIndex],
 				barBeats: barBeats(song),
 				bass: bass === null ? null : playedPattern(bass),
 				harmony: harmony === null ? null : playedPattern(harmony),
