@@ -9,7 +9,7 @@ import { readHits, type Hit } from './read-hits';
 
 const TITLE = /^\[(?<id>[a-z0-9-]+)\] (?<name>.+)$/;
 const SETTINGS =
-	/^(?<part>\w+), (?<instrument>\w+), (?<timeSig>[\d/]+)(, swung (?<swing>\w+))?(, level (?<level>\d+)%)?$/;
+	/^(?<part>\w+), (?<instrument>\w+), (?<timeSig>[\d/]+)(, swung (?<swing>\w+))?(, (?<power>power))?(, level (?<level>\d+)%)?$/;
 
 function fieldsOf(line: string, form: RegExp, example: string): Record<string, string> {
 	const fields = form.exec(line)?.groups;
@@ -60,6 +60,7 @@ export function readPattern(lines: readonly string[], genre: string): PackedPatt
 		part,
 		...timing,
 		instrument: oneOf(settings.instrument, Object.keys(INSTRUMENTS) as InstrumentId[]),
+		power: settings.power ? true : undefined,
 		lengthBeats: barCount * METERS[timing.timeSig].barBeats,
 		...pack(hits, Number(settings.level ?? 100)),
 	};

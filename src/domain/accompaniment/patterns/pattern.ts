@@ -51,6 +51,8 @@ export interface Pattern {
 	readonly instrument: InstrumentId;
 	/** Which notes swing, if any: a swung pair falls two thirds and one third. */
 	readonly swing: 'eighths' | 'sixteenths' | null;
+	/** It plays bare roots and fifths, whatever the chord. */
+	readonly power?: boolean;
 	readonly lengthBeats: Beats;
 	/** In time order. */
 	readonly steps: readonly Step[];

@@ -7,7 +7,7 @@ import type { Beats, Pitch } from '../../units';
 import type { PitchedStep } from '../patterns/pattern';
 import { withoutOverlaps, type PlayedNote } from '../played-note';
 import { degreesOf } from './chord-degrees';
-import { hitsOf, isPowerPattern, partEnd, type Hit } from './hits';
+import { hitsOf, partEnd, type Hit } from './hits';
 import { noteOf } from './placed-steps';
 import { bassPitch, foldInto, HARMONY_REGISTER, type Register } from './registers';
 import type { Segment, SegmentInContext } from './segments';
@@ -92,7 +92,7 @@ export function harmonyNotes(context: SegmentInContext): PlayedNote[] {
 	if (!segment.harmony) return [];
 	const hits = hitsOf('harmony', context);
 	const played = patternNotes(hits, segment);
-	const missed = isPowerPattern(segment.harmony) ? [] : missedNotes(hits[0], segment, played);
+	const missed = segment.harmony.power ? [] : missedNotes(hits[0], segment, played);
 	const bass = segment.bass ? [] : standInBass(hits, context);
 	return withoutOverlaps(played.concat(missed, bass).sort(byStart));
 }

@@ -13,11 +13,6 @@ const SHORTEST_TIE: Beats = 0.5;
 const SHORTEST_RESTRIKE: Beats = 1;
 const RESTRIKE_CLEARANCE: Beats = 0.5;
 
-/** Such a pattern plays bare roots and fifths, whatever the chord. */
-export function isPowerPattern(pattern: Pattern): boolean {
-	return /power/i.test(pattern.name);
-}
-
 function between({ step, pattern }: Hit, startBeat: Beats, endBeat: Beats): Hit {
 	return { startBeat, lengthBeats: endBeat - startBeat, step, pattern };
 }
@@ -72,7 +67,7 @@ function plainSteps(pattern: Pattern): readonly PitchedStep[] {
 	const steps = pattern.steps as readonly PitchedStep[];
 	const { beatOffset, lengthBeats, velocity } = steps[0];
 	if (pattern.part === 'bass') return [{ kind: 'root', beatOffset, lengthBeats, velocity }];
-	if (isPowerPattern(pattern)) return steps.filter((step) => step.beatOffset === beatOffset);
+	if (pattern.power) return steps.filter((step) => step.beatOffset === beatOffset);
 	return [{ kind: 'chord', beatOffset, lengthBeats, velocity }];
 }
 

@@ -12,7 +12,6 @@ import {
 	patternById,
 	PATTERNS,
 } from '@domain/accompaniment/patterns/pattern-library';
-import { isPowerPattern } from '@domain/accompaniment/score/hits';
 import { range } from '@domain/numbers';
 import { barBeats, PARTS } from '@domain/song/song';
 import { TIME_SIGS } from '@domain/theory/meter';
@@ -146,10 +145,10 @@ describe('every pattern', () => {
 		expect(idsWhere((pattern) => pattern.swing && !swings[pattern.swing](pattern))).toEqual([]);
 	});
 
-	it('of bare roots and fifths has "power" in its name, and no other has', () => {
+	it('of bare roots and fifths is a power pattern, and no other is', () => {
 		const isBare = ({ part, steps }) =>
 			part === 'harmony' && steps.every(({ kind }) => kind === 'root' || kind === 'fifth');
-		expect(idsWhere(isBare)).toEqual(idsWhere(isPowerPattern));
+		expect(idsWhere(isBare)).toEqual(idsWhere(({ power }) => power));
 	});
 });
 
@@ -160,8 +159,7 @@ describe("a genre's default band", () => {
 	});
 
 	it('plays power chords only in punk and rock', () => {
-		const isMisplaced = (pattern) =>
-			isPowerPattern(pattern) && !['punk', 'rock'].includes(pattern.genre);
+		const isMisplaced = (pattern) => pattern.power && !['punk', 'rock'].includes(pattern.genre);
 		expect(idsWhere(isMisplaced, BANDS.flat())).toEqual([]);
 	});
 

@@ -81,8 +81,7 @@ function harmonyRules({ pattern, chord, notes, hasBass }) {
 			chordPitchClasses(chord).includes(note.pitch % 12),
 		),
 		'sounds what was picked':
-			/power/i.test(pattern.name) ||
-			definingNotes(chord).every((note) => heard.includes(note)),
+			pattern.power || definingNotes(chord).every((note) => heard.includes(note)),
 		'has no third under a dominant 11':
 			!isDominantEleventh(chord.quality) || notes.every((note) => note.pitch % 12 !== third),
 		'opens with its bass note when the bass is off':

@@ -20,20 +20,21 @@ const step = (kind, beatOffset, lengthBeats, more = {}) => ({
 	velocity: 100,
 	...more,
 });
-const patternOf = (part, steps, name = 'Test') =>
-	JSON.stringify({ name, part, instrument: 'piano', lengthBeats: 4, steps });
+const patternOf = (part, steps, fields = {}) =>
+	JSON.stringify({ part, instrument: 'piano', lengthBeats: 4, steps, ...fields });
 const quarters = (...kinds) => kinds.map((kind, beat) => step(kind, beat, 1));
 const tones = (...ns) => ns.map((n, beat) => step('chordTone', beat, 1, { n }));
 const PUSH = { push: true };
+const POWER = { power: true };
 
 const bassSong = (text, steps) =>
 	songOf(text, { band: { ...NO_BAND, bass: patternOf('bass', steps) } });
-const keysSong = (text, steps, name?) =>
+const keysSong = (text, steps, fields?) =>
 	songOf(text, {
 		band: {
 			drums: null,
 			bass: patternOf('bass', quarters('root')),
-			harmony: patternOf('harmony', steps, name),
+			harmony: patternOf('harmony', steps, fields),
 		},
 	});
 const notesOf = (song, part, afterWrap?) => arrangeTrack(song, part, 0, songBeats(song), afterWrap);
@@ -43,7 +44,7 @@ const timed = (notes) =>
 		.map((note) => `${Note.fromMidi(note.pitch)}@${note.startBeat}+${note.lengthBeats}`)
 		.join(' ');
 const bass = (text, steps) => notesOf(bassSong(text, steps), 'bass');
-const keys = (text, steps, name?) => notesOf(keysSong(text, steps, name), 'harmony');
+const keys = (text, steps, fields?) => notesOf(keysSong(text, steps, fields), 'harmony');
 
 describe('bass steps', () => {
 	it.each([
@@ -177,12 +178,12 @@ describe('harmony steps', () => {
 
 	it('stay bare in a power pattern, also on a chord that no step falls in', () => {
 		const steps = [step('root', 0, 1, { octave: -1 }), step('fifth', 0, 1, { octave: -1 })];
-		expect(names(keys('Cmaj7 Dm9 |', steps, 'Power stabs'))).toBe('C3 G3 D3 A3');
+		expect(names(keys('Cmaj7 Dm9 |', steps, POWER))).toBe('C3 G3 D3 A3');
 	});
 
 	it('keep their low notes clear of a slash bass', () => {
 		const low = [step('root', 0, 4, { octave: -1 })];
-		expect(names(keys('C C/B C/Bb C/G', low, 'Power roots'))).toBe('C3 C4 C4 C3');
+		expect(names(keys('C C/B C/Bb C/G', low, POWER))).toBe('C3 C4 C4 C3');
 	});
 
 	it('take over the bass note in the bars where the bass is off', () => {
