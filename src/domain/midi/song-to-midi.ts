@@ -59,7 +59,7 @@ function partTrack(song: Song, track: ExportTrack, notes: readonly PlayedNote[])
 
 function notesOf(song: Song, track: ExportTrack): PlayedNote[] {
 	return track === 'chords'
-		? arrangeTrack(heldChords(song), 'harmony', 0, songBeats(song))
+		? arrangeTrack(heldChords(song, ['harmony']), 'harmony', 0, songBeats(song))
 		: arrangeTrack(song, track, 0, songBeats(song));
 }
 

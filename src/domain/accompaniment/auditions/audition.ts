@@ -1,6 +1,6 @@
 import { temporaryId } from '../../song/create-song';
 import { setChord, type ChordChoice } from '../../song/edits/chord-edits';
-import { allBars, barAt, type Song, type Span } from '../../song/song';
+import { allBars, barAt, type Part, type Song, type Span } from '../../song/song';
 import { before, spanBetween } from '../../song/spans';
 import type { Beats, Bpm } from '../../units';
 import { HELD_PATTERN } from '../patterns/held-pattern';
@@ -16,14 +16,21 @@ export interface Audition {
 	readonly toBeat: Beats;
 }
 
-/** The song with plain held piano chords, over their bass notes, in place of its band. */
-export function heldChords(song: Song): Song {
-	const { id: patternId, part } = HELD_PATTERN;
-	const bars = allBars(song);
+/**
+ * The song with plain held piano chords in place of its band. The piano plays the bass line too;
+ * given the harmony part alone, it has every bass note in one octave.
+ */
+export function heldChords(song: Song, parts: readonly Part[] = ['bass', 'harmony']): Song {
+	const held = {
+		id: temporaryId(),
+		songId: song.id,
+		patternId: HELD_PATTERN.id,
+		...allBars(song),
+	};
 	return {
 		...song,
 		levels: { ...song.levels, harmony: 'normal' },
-		assignments: [{ id: temporaryId(), songId: song.id, part, patternId, ...bars }],
+		assignments: parts.map((part) => ({ ...held, part })),
 		sections: [],
 	};
 }
@@ -32,7 +39,7 @@ export function heldChords(song: Song): Song {
 export function chordAudition(song: Song, span: Span, chord: ChordChoice): Audition {
 	const fromBeat = span.startBeat;
 	const toBeat = fromBeat + AUDITION_BEATS;
-	const leadUp = heldChords({
+	const leadUp: Song = {
 		...song,
 		tempo: AUDITION_TEMPO,
 		bars: barAt(song, toBeat) + 1,
@@ -40,9 +47,10 @@ export function chordAudition(song: Song, span: Span, chord: ChordChoice): Audit
 		chords: before(song.chords, toBeat),
 		notes: [],
 		takes: [],
-	});
+	};
+	const held = heldChords(leadUp, ['harmony']);
 	return {
-		song: setChord(leadUp, spanBetween(fromBeat, toBeat), chord, temporaryId),
+		song: setChord(held, spanBetween(fromBeat, toBeat), chord, temporaryId),
 		fromBeat,
 		toBeat,
 	};

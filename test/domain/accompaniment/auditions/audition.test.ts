@@ -70,6 +70,13 @@ describe('chordAudition', () => {
 });
 
 describe('heldChords', () => {
+	it('lets the piano glide where the bass would', () => {
+		const low = arrange(heldChords(songOf('C G/B Am')), 0, 12).filter(
+			({ pitch }) => pitch < 48,
+		);
+		expect(low).toMatchObject([36, 35, 33].map((pitch) => ({ pitch, instrument: 'piano' })));
+	});
+
 	it('holds each chord from its start to its end, and keeps the melody', () => {
 		const song = withTune(songOf('C | N.C. | F G'), [[1, 1, 80]]);
 		const short = setChord(
