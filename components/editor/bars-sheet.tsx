@@ -15,13 +15,13 @@ import type { Result } from '@domain/result';
 import { barsOfSpan, describeBars } from '@domain/song/bar-range';
 import { outlineChords } from '@domain/song/describe-song';
 import { deleteBars, insertBars, repeatBars } from '@domain/song/edits/bar-edits';
-import { loopBars } from '@domain/song/loop';
+import { defaultBars } from '@domain/song/range-choices';
 import type { BarRange, NewId, Song } from '@domain/song/song';
 import { counted } from '@domain/wording';
 import type { SongProps, SongSheetProps } from './destinations';
 
 interface BarsFormProps extends SongProps {
-	readonly firstBars: BarRange;
+	readonly firstBars: () => BarRange;
 	readonly onClose: () => void;
 }
 
@@ -89,17 +89,22 @@ function BarsForm({ song, firstBars, onClose }: BarsFormProps): ReactNode {
 }
 
 interface BarsSheetProps extends SongSheetProps {
-	/** Starts on the selected block's bars rather than the loop's. */
+	/** Starts on the selected block's bars rather than the section in hand. */
 	readonly fromSelection: boolean;
 }
 
 export function BarsSheet({ song, fromSelection, ...sheet }: BarsSheetProps): ReactNode {
+	const { inHand } = useServices();
 	const block = useSelectedBlock();
 	return (
 		<Sheet title="Bars" subtitle="Their chords, melody and band go together." flush {...sheet}>
 			<BarsForm
 				song={song}
-				firstBars={fromSelection && block ? barsOfSpan(song, block) : loopBars(song)}
+				firstBars={() =>
+					fromSelection && block
+						? barsOfSpan(song, block)
+						: defaultBars(song, inHand.bar())
+				}
 				onClose={sheet.onClose}
 			/>
 		</Sheet>

@@ -32,7 +32,7 @@ export function rangeChoices(song: Song, others: readonly RangeChoice[] = []): R
 }
 
 /** The range to offer first: the section that holds a bar, or all of a song that has none. */
-export function barsInView(song: Song, bar: number): BarRange {
+export function defaultBars(song: Song, bar: number): BarRange {
 	const { fromBar, toBar } = sectionAt(song, bar) ?? allBars(song);
 	return { fromBar, toBar };
 }

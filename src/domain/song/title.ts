@@ -1,12 +1,17 @@
 import { failure, success, type Result } from '../result';
 import { MAX_TITLE_LENGTH, type Song } from './song';
 
-/** Tidies spaces and line breaks. Length counts characters, so an emoji is one. */
-export function readTitle(text: string): Result<string> {
-	const title = text
+/** Typed text as one line, with single spaces. */
+export function tidyLine(text: string): string {
+	return text
 		.normalize('NFC')
 		.replace(/[\s\p{Cc}]+/gu, ' ')
 		.trim();
+}
+
+/** Length counts characters, so an emoji is one. */
+export function readTitle(text: string): Result<string> {
+	const title = tidyLine(text);
 	if (title === '') return failure('Give the song a title.');
 	if ([...title].length > MAX_TITLE_LENGTH)
 		return failure(`A title holds up to ${MAX_TITLE_LENGTH} characters.`);

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { looping, songOf } from '@/test/support/songs';
-import { barsInView, describeRange, loopChoice, rangeChoices } from '@domain/song/range-choices';
+import { defaultBars, describeRange, loopChoice, rangeChoices } from '@domain/song/range-choices';
 
 const loop = songOf('C G Am F');
 const song = songOf('C G Am F C G', {
@@ -15,8 +15,8 @@ it('offers the sections first, and no range twice', () => {
 });
 
 it('starts on the section in view, or on all of a plain loop', () => {
-	expect(barsInView(song, 3)).toEqual({ fromBar: 2, toBar: 4 });
-	expect(barsInView(loop, 3)).toEqual({ fromBar: 0, toBar: 4 });
+	expect(defaultBars(song, 3)).toEqual({ fromBar: 2, toBar: 4 });
+	expect(defaultBars(loop, 3)).toEqual({ fromBar: 0, toBar: 4 });
 });
 
 it('counts the bars of a range that is no section', () => {

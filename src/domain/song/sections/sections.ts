@@ -28,25 +28,41 @@ export function sectionLabel({ sections }: Pick<Song, 'sections'>, section: Sect
 	return namesakes.length > 1 ? `${section.name} ${place + 1}` : section.name;
 }
 
+export function changeSection(
+	song: Song,
+	{ id }: Section,
+	change: Partial<Pick<Section, 'name' | 'energy' | 'words'>>,
+): Song {
+	const fields = Object.keys(change) as (keyof typeof change)[];
+	const isChanged = (section: Section): boolean =>
+		section.id === id && fields.some((field) => section[field] !== change[field]);
+	if (!song.sections.some(isChanged)) return song;
+	const sections = song.sections.map((old) => (isChanged(old) ? { ...old, ...change } : old));
+	return { ...song, sections };
+}
+
+/** Alike with no other, and played as its name suggests. */
+export function newSection(song: Song, name: string, bars: BarRange, newId: NewId): Section {
+	const id = newId();
+	const energy = usualEnergy(name);
+	return { id, songId: song.id, name, ...bars, energy, alikeId: id, words: '' };
+}
+
 /** Lays sections over the song from its first bar. Their lengths add up to the song's. */
 export function withSections(song: Song, drafts: readonly SectionDraft[], newId: NewId): Song {
 	const sections: Section[] = [];
 	for (const { name, bars, energy = usualEnergy(name), words = '', repeats } of drafts) {
-		const id = newId();
 		const fromBar = sections.at(-1)?.toBar ?? 0;
-		const alikeId = repeats === undefined ? id : sections[repeats].alikeId;
-		sections.push({
-			id,
-			songId: song.id,
-			name,
-			fromBar,
-			toBar: fromBar + bars,
-			energy,
-			alikeId,
-			words,
-		});
+		const section = newSection(song, name, { fromBar, toBar: fromBar + bars }, newId);
+		const { alikeId } = repeats === undefined ? section : sections[repeats];
+		sections.push({ ...section, energy, alikeId, words });
 	}
 	return { ...song, sections };
+}
+
+/** A plain loop becomes one section. A song that has sections stays as it is. */
+export function sectioned(song: Song, newId: NewId, name = 'Verse'): Song {
+	return song.sections.length > 0 ? song : withSections(song, [{ name, bars: song.bars }], newId);
 }
 
 /** The sections once some bars have given way to others, which join the section before them. */
