@@ -35,7 +35,10 @@ export const TimelineRow = memo(function TimelineRow({
 		[row, timeSig, barsPerRow, barWidth, pitches],
 	);
 	const { span, width } = lane;
-	const notes = useMemo(() => notesIn({ notes: melody }, span), [melody, span]);
+	const notes = useMemo(
+		() => notesIn({ notes: melody, bars, timeSig }, span),
+		[melody, bars, timeSig, span],
+	);
 
 	return (
 		<View style={[styles.row, { width, top: index * rowHeight(barsPerRow) }]}>

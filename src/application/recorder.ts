@@ -2,12 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Quantize } from '@domain/settings';
 import { temporaryId } from '@domain/song/create-song';
 import { clearMelody, deleteLastTake } from '@domain/song/edits/melody-edits';
+import { heardNotes } from '@domain/song/heard-notes';
 import { countedInBeat } from '@domain/song/playhead';
 import { addTake, jamBacking, takeBacking, type CapturedNote } from '@domain/song/recording/take';
 import { barBeats, MAX_BARS, type Song } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import { counted } from '@domain/wording';
-import type { Editor } from './editor';
+import type { Editor, SongEdit } from './editor';
 import type { Library } from './library/library';
 import type { LiveKeys } from './live-keys';
 import type { Notices } from './notices';
@@ -124,10 +125,11 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 			notices.show(`The song grew to ${bars} bars to hold your melody.`);
 	}
 
-	function removeNotes(edit: (song: Song) => Song): void {
-		const before = openSong()?.notes.length ?? 0;
+	function removeNotes(edit: SongEdit): void {
+		const before = openSong();
 		editor.apply(edit);
-		const removed = before - (openSong()?.notes.length ?? 0);
+		const kept = new Set(openSong()?.notes.map(({ id }) => id));
+		const removed = before ? heardNotes(before).filter(({ id }) => !kept.has(id)).length : 0;
 		if (removed > 0)
 			notices.show(`Deleted ${counted(removed, 'note')}`, {
 				label: 'Undo',

@@ -1,4 +1,5 @@
 import { blocksIn } from '@domain/song/blocks';
+import { heardNotes } from '@domain/song/heard-notes';
 import { barBeats, keyOf, songSpan } from '@domain/song/song';
 import { chordSymbol } from '@domain/theory/naming/spelling';
 
@@ -12,8 +13,8 @@ export function laneOf(song) {
 		.join(' ');
 }
 
-/** Each note as `[start, length, pitch]`. */
+/** Each heard note as `[start, length, pitch]`. */
 export const tuneOf = (song) =>
-	song.notes.map((note) => [note.startBeat, note.lengthBeats, note.pitch]);
+	heardNotes(song).map((note) => [note.startBeat, note.lengthBeats, note.pitch]);
 
 export const symbolsOf = (song, chords) => chords.map((chord) => chordSymbol(chord, keyOf(song)));

@@ -32,7 +32,11 @@ function pack({ chords, notes, takes, assignments, sections, ...header }: Song):
 			note.velocity,
 			takeIndexes.get(note.takeId) ?? -1,
 		]),
-		takes: takes.map((take) => [take.id, take.createdAt]),
+		takes: takes.map((take) => [take.id, take.createdAt, take.transposedBy]),
+		addedBars: takes.flatMap(({ id, addedBars: bars }) =>
+			bars ? [[id, bars.fromBar, bars.toBar, bars.contents, bars.band]] : [],
+		),
+		tiedIds: [...chords, ...notes].filter(({ tied }) => tied).map(({ id }) => id),
 		assignments: assignments.map((assignment) => [
 			assignment.id,
 			assignment.part,
@@ -57,6 +61,8 @@ function unpack({
 	chords,
 	notes,
 	takes,
+	addedBars,
+	tiedIds,
 	assignments,
 	sections,
 	...header
@@ -64,6 +70,15 @@ function unpack({
 	const songId = header.id;
 	const takeIds = takes.map(([id]) => id);
 	const noteCounts = takes.map(() => 0);
+	const ties = new Set(tiedIds);
+	const tie = <T extends { id: string }>(held: T): T =>
+		ties.has(held.id) ? { ...held, tied: true } : held;
+	const barsOfTakes = new Map(
+		addedBars.map(([takeId, fromBar, toBar, contents, band]) => [
+			takeId,
+			{ fromBar, toBar, contents, band },
+		]),
+	);
 	const melody = notes.map(([id, startBeat, lengthBeats, pitch, velocity, takeIndex]) => {
 		noteCounts[takeIndex] += 1;
 		return { id, songId, startBeat, lengthBeats, pitch, velocity, takeId: takeIds[takeIndex] };
@@ -71,15 +86,17 @@ function unpack({
 	return {
 		...header,
 		chords: chords.map(([id, startBeat, lengthBeats, root, quality, bass, voicingOctave]) => {
-			return { id, songId, startBeat, lengthBeats, root, quality, bass, voicingOctave };
+			return tie({ id, songId, startBeat, lengthBeats, root, quality, bass, voicingOctave });
 		}),
-		notes: melody,
+		notes: melody.map(tie),
 		takes: takes
-			.map(([id, createdAt], index) => ({
+			.map(([id, createdAt, transposedBy], index) => ({
 				id,
 				songId,
 				createdAt,
 				noteCount: noteCounts[index],
+				transposedBy,
+				addedBars: barsOfTakes.get(id) ?? null,
 			}))
 			.filter((take) => take.noteCount > 0),
 		assignments: assignments.map(([id, part, patternId, fromBar, toBar]) => {

@@ -20,7 +20,7 @@ import {
 } from '@domain/song/song';
 import { SCALE_TYPES } from '@domain/theory/key';
 import { TIME_SIGS } from '@domain/theory/meter';
-import type { Beats, Pitch, PitchClass, Timestamp } from '@domain/units';
+import type { Beats, Pitch, PitchClass, Semitones, Timestamp } from '@domain/units';
 import {
 	integer,
 	number,
@@ -52,7 +52,14 @@ type NoteRow = [
 	velocity: number,
 	takeIndex: number,
 ];
-type TakeRow = [id: string, createdAt: Timestamp];
+type TakeRow = [id: string, createdAt: Timestamp, transposedBy: Semitones];
+type AddedBarsRow = [
+	takeId: string,
+	fromBar: number,
+	toBar: number,
+	contents: string,
+	band: string,
+];
 type AssignmentRow = [id: string, part: Part, patternId: string, fromBar: number, toBar: number];
 type SectionRow = [
 	id: string,
@@ -63,9 +70,6 @@ type SectionRow = [
 	alikeId: string,
 	words: string,
 ];
-
-/** An unquantized note's start and length can add up to a hair beyond the song's end. */
-const ROUNDING_BEATS = 1e-6;
 
 export const storedTitle = z
 	.string()
@@ -109,7 +113,9 @@ const storedSong = z.object({
 		integer(1, 127),
 		integer(0),
 	),
-	takes: table<TakeRow>(text, timestamp),
+	takes: table<TakeRow>(text, timestamp, integer(-127, 127)),
+	addedBars: table<AddedBarsRow>(text, integer(0), integer(1), text, text),
+	tiedIds: z.array(z.string()),
 	assignments: table<AssignmentRow>(text, oneOf(PARTS), text, integer(0), integer(1)),
 	sections: table<SectionRow>(
 		text,
@@ -138,10 +144,10 @@ function chordsFit(song: StoredSong): boolean {
 }
 
 function notesFit(song: StoredSong): boolean {
-	const endBeat = songBeats(song) + ROUNDING_BEATS;
+	const endBeat = songBeats(song);
 	let lastStart = 0;
-	for (const [, startBeat, lengthBeats, , , takeIndex] of song.notes) {
-		const inPlace = startBeat >= lastStart && startBeat + lengthBeats <= endBeat;
+	for (const [, startBeat, , , , takeIndex] of song.notes) {
+		const inPlace = startBeat >= lastStart && startBeat < endBeat;
 		if (!inPlace || takeIndex >= song.takes.length) return false;
 		lastStart = startBeat;
 	}

@@ -1,3 +1,4 @@
+import { heardNotes } from '../song/heard-notes';
 import { TRACKS, type Song, type Track } from '../song/song';
 import { byStart, indexFrom } from '../song/spans';
 import type { Beats } from '../units';
@@ -7,7 +8,7 @@ import type { PlayedNote } from './played-note';
 import { scoreOf } from './score/score';
 
 function melodyNotes(song: Song, fromBeat: Beats, toBeat: Beats): PlayedNote[] {
-	const { notes } = song;
+	const notes = heardNotes(song);
 	return notes
 		.slice(indexFrom(notes, fromBeat), indexFrom(notes, toBeat))
 		.map(({ pitch, velocity, startBeat, lengthBeats }) => ({

@@ -1,4 +1,5 @@
 import { patternById } from '../accompaniment/patterns/pattern-library';
+import { heardNotes } from '../song/heard-notes';
 import { spanOfBars, type Part, type Song } from '../song/song';
 import { chordsIn } from '../song/spans';
 import { counted } from '../wording';
@@ -28,7 +29,10 @@ function partContents(song: Song, part: Part): TrackContents {
 export function trackContents(song: Song, track: ExportTrack): TrackContents {
 	if (track === 'melody') {
 		const isEmpty = song.notes.length === 0;
-		return { isEmpty, words: isEmpty ? 'No melody yet' : counted(song.notes.length, 'note') };
+		return {
+			isEmpty,
+			words: isEmpty ? 'No melody yet' : counted(heardNotes(song).length, 'note'),
+		};
 	}
 	if (track !== 'chords') return partContents(song, track);
 	return song.chords.length === 0

@@ -34,3 +34,17 @@ export function moveLoopEdge(song: Song, edge: keyof BarRange, barLine: number):
 	const limited = edge === 'fromBar' ? Math.min(barLine, loop.toBar - 1) : barLine;
 	return setLoop(song, { ...loop, [edge]: limited });
 }
+
+/**
+ * The loop once the song has grown or shrunk at a bar. It stays on its own bars; one whose bars are
+ * all gone, or that held the song, holds the song.
+ */
+export function loopAfterSplice(song: Song, atBar: number, growth: number): BarRange {
+	const loop = loopBars(song);
+	const moved = (bar: number): number => Math.max(atBar, bar + growth);
+	const fromBar = loop.fromBar >= atBar ? moved(loop.fromBar) : loop.fromBar;
+	const toBar = loop.toBar > atBar ? moved(loop.toBar) : loop.toBar;
+	return loopsWholeSong(song) || toBar <= fromBar
+		? { fromBar: 0, toBar: song.bars + growth }
+		: { fromBar, toBar };
+}

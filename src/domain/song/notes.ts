@@ -1,4 +1,4 @@
-import type { Beats, Pitch } from '../units';
+import type { Timestamp } from '../units';
 import { songBeats, type MelodyNote, type Song, type Take } from './song';
 import { byStart } from './spans';
 import { snapToTick } from './ticks';
@@ -10,21 +10,6 @@ function snapped(note: MelodyNote): MelodyNote {
 	return unchanged ? note : { ...note, startBeat, lengthBeats };
 }
 
-/** One pass over thousands of notes. The band's `withoutOverlaps` is quicker only over a few. */
-function trimOverlaps(sorted: readonly MelodyNote[], endBeat: Beats): MelodyNote[] {
-	const nextStarts = new Map<Pitch, Beats>();
-	const kept: MelodyNote[] = [];
-	for (let index = sorted.length - 1; index >= 0; index--) {
-		const note = sorted[index];
-		const limit = nextStarts.get(note.pitch) ?? endBeat;
-		const room = snapToTick(limit - note.startBeat);
-		if (Math.min(room, note.lengthBeats) <= 0) continue;
-		kept.push(note.lengthBeats > room ? { ...note, lengthBeats: room } : note);
-		nextStarts.set(note.pitch, note.startBeat);
-	}
-	return kept.reverse();
-}
-
 function recount(takes: readonly Take[], notes: readonly MelodyNote[]): Take[] {
 	const counts = new Map<string, number>();
 	for (const { takeId } of notes) counts.set(takeId, (counts.get(takeId) ?? 0) + 1);
@@ -33,12 +18,23 @@ function recount(takes: readonly Take[], notes: readonly MelodyNote[]): Take[] {
 		.filter((take) => take.noteCount > 0);
 }
 
-/**
- * The one way to change the melody. It orders the notes, ends each by the song's end and by the
- * next of its pitch (of two that start together the later in the list stays), and recounts takes.
- */
+/** Orders notes from the oldest take to the newest. */
+export function byTake({ takes }: Pick<Song, 'takes'>): (a: MelodyNote, b: MelodyNote) => number {
+	const places = Object.fromEntries(takes.map(({ id }, place) => [id, place]));
+	return (a, b) => places[a.takeId] - places[b.takeId];
+}
+
+export function emptyTake(song: Song, id: string, createdAt: Timestamp): Take {
+	return { id, songId: song.id, createdAt, noteCount: 0, transposedBy: 0, addedBars: null };
+}
+
+/** The one way to change the melody. It orders the notes and recounts the takes, but trims nothing. */
 export function withNotes(song: Song, notes: readonly MelodyNote[]): Song {
-	const sorted = notes.map(snapped).sort(byStart);
-	const kept = trimOverlaps(sorted, songBeats(song));
+	const endBeat = songBeats(song);
+	const olderFirst = byTake(song);
+	const kept = notes
+		.map(snapped)
+		.filter((note) => note.startBeat < endBeat && note.lengthBeats > 0)
+		.sort((a, b) => byStart(a, b) || olderFirst(a, b));
 	return { ...song, notes: kept, takes: recount(song.takes, kept) };
 }

@@ -1,7 +1,7 @@
 import type { Chord } from '../theory/chord';
 import type { Key, ScaleType } from '../theory/key';
 import { METERS, type TimeSig } from '../theory/meter';
-import type { Beats, Bpm, Pitch, PitchClass, Timestamp } from '../units';
+import type { Beats, Bpm, Pitch, PitchClass, Semitones, Timestamp } from '../units';
 
 export const MAX_TITLE_LENGTH = 60;
 export const MIN_TEMPO = 40;
@@ -69,19 +69,33 @@ interface SongEntity {
 	readonly songId: string;
 }
 
-export interface ChordEvent extends SongEntity, Span, Chord {
+interface Tieable {
+	/** It is the rest of one that a bar edit cut in two, and joins it if they meet again. */
+	readonly tied?: true;
+}
+
+export interface ChordEvent extends SongEntity, Span, Tieable, Chord {
 	readonly voicingOctave: number;
 }
 
-export interface MelodyNote extends SongEntity, Span {
+export interface MelodyNote extends SongEntity, Span, Tieable {
 	readonly pitch: Pitch;
 	readonly velocity: number;
 	readonly takeId: string;
 }
 
+/** The bars that a take added, and what they held then, to tell whether they were edited since. */
+export interface AddedBars extends BarRange {
+	readonly contents: string;
+	readonly band: string;
+}
+
 export interface Take extends SongEntity {
 	readonly createdAt: Timestamp;
 	readonly noteCount: number;
+	/** How far changes of key have moved it since it was made. */
+	readonly transposedBy: Semitones;
+	readonly addedBars: AddedBars | null;
 }
 
 export interface PatternAssignment extends SongEntity, BarRange {
@@ -117,7 +131,7 @@ export interface Song {
 	readonly updatedAt: Timestamp;
 	/** In time order and never overlapping; a gap is a rest. */
 	readonly chords: readonly ChordEvent[];
-	/** In time order; two of one pitch never overlap. */
+	/** In time order, then oldest first, each at its own length. `heardNotes` gives what sounds. */
 	readonly notes: readonly MelodyNote[];
 	/** Oldest first; none is empty. */
 	readonly takes: readonly Take[];

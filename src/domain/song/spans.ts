@@ -1,6 +1,8 @@
 import { memoiseWeakly } from '../memoise';
 import type { Beats } from '../units';
+import { heardNotes, type Melody } from './heard-notes';
 import { endOf, type ChordEvent, type MelodyNote, type NewId, type Song, type Span } from './song';
+import { snapToTick } from './ticks';
 
 /** The index of the first of these time-ordered spans that starts at the beat or later. */
 export function indexFrom(spans: readonly Span[], beat: Beats): number {
@@ -33,11 +35,16 @@ const longestOf = memoiseWeakly((notes: readonly MelodyNote[]): Beats =>
 	notes.reduce((most, note) => Math.max(most, note.lengthBeats), 0),
 );
 
-/** The melody notes that sound during any part of the span. */
-export function notesIn({ notes }: Pick<Song, 'notes'>, span: Span): MelodyNote[] {
+/** The heard notes that sound during any part of the span. */
+export function notesIn(song: Melody, span: Span): MelodyNote[] {
+	const notes = heardNotes(song);
 	return notes
 		.slice(indexFrom(notes, span.startBeat - longestOf(notes)), indexFrom(notes, endOf(span)))
-		.filter((note) => endOf(note) > span.startBeat);
+		.filter((note) => snapToTick(endOf(note)) > span.startBeat);
+}
+
+export function startingIn<T extends Span>(spans: readonly T[], span: Span): T[] {
+	return spans.slice(indexFrom(spans, span.startBeat), indexFrom(spans, endOf(span)));
 }
 
 /** What lies before the beat; a span that crosses it is cut short. */

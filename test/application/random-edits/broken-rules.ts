@@ -1,3 +1,4 @@
+import { heardNotes } from '@domain/song/heard-notes';
 import {
 	barBeats,
 	endOf,
@@ -36,15 +37,17 @@ const RULES: Record<string, (song: Song) => boolean> = {
 	'chords never overlap': ({ chords }) => apart(chords),
 	'chords last half a beat or more': ({ chords }) =>
 		chords.every(({ lengthBeats }) => lengthBeats >= MIN_CHORD_BEATS),
-	'chords and notes stay inside the song': (song) =>
-		inside(song, [...song.chords, ...song.notes]),
+	'chords and heard notes stay inside the song': (song) =>
+		inside(song, [...song.chords, ...heardNotes(song)]),
+	'every note starts inside the song': (song) =>
+		song.notes.every(({ startBeat }) => startBeat >= 0 && startBeat < songBeats(song)),
 	'notes are in time order': ({ notes }) =>
 		apart(notes.map(({ startBeat }) => ({ startBeat, lengthBeats: 0 }))),
 	'every note has a length': ({ notes }) =>
 		notes.every(({ lengthBeats }) => lengthBeats > ROUNDING),
-	'notes of one pitch never overlap': ({ notes }) =>
-		[...new Set(notes.map(({ pitch }) => pitch))].every((pitch) =>
-			apart(notes.filter((note) => note.pitch === pitch)),
+	'heard notes of one pitch never overlap': (song) =>
+		[...new Set(song.notes.map(({ pitch }) => pitch))].every((pitch) =>
+			apart(heardNotes(song).filter((note) => note.pitch === pitch)),
 		),
 	'the loop is whole bars of the song': (song) =>
 		[song.loopStartBeat, song.loopEndBeat].every((beat) => beat % barBeats(song) === 0) &&

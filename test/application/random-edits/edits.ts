@@ -126,7 +126,7 @@ const EDITS: Record<string, RandomEdit> = {
 			pick([{ semitones: pick([-1, 1]) }, { beats: pick([-0.5, -0.25, 0.25, 0.5]) }]),
 		),
 	),
-	deleteLastTake,
+	deleteLastTake: (song, _random, newId) => deleteLastTake(song, newId),
 	clearMelody,
 };
 

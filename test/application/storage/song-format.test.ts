@@ -35,7 +35,13 @@ function largestSong(): Song {
 	const quality = longest(QUALITIES.map(({ name }) => name));
 	const patternId = longest(PATTERNS.map(({ id }) => id));
 	const entity = () => ({ id: newId(), songId: song.id });
-	const takes = range(0, MAX_NOTES).map(() => ({ ...entity(), createdAt: 9e12, noteCount: 1 }));
+	const takes = range(0, MAX_NOTES).map(() => ({
+		...entity(),
+		createdAt: 9e12,
+		noteCount: 1,
+		transposedBy: 0,
+		addedBars: null,
+	}));
 	return {
 		...song,
 		title: '🎸'.repeat(60),
@@ -111,7 +117,7 @@ describe('a stored song', () => {
 		['chords.0.6', 9],
 		['notes.0.1', 9],
 		['notes.0.2', 0],
-		['notes.7.2', 9],
+		['notes.7.1', 16],
 		['notes.0.3', 128],
 		['notes.0.4', 0],
 		['notes.0.5', 1],

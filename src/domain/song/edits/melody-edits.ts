@@ -1,8 +1,10 @@
 import { clamp } from '../../numbers';
 import type { Beats, Pitch, Semitones } from '../../units';
 import { withNotes } from '../notes';
-import { songBeats, type Song } from '../song';
+import { untouchedBarsOf } from '../recording/added-bars';
+import { songBeats, type MelodyNote, type NewId, type Song } from '../song';
 import { snapToTick } from '../ticks';
+import { deleteBars } from './bar-edits';
 
 /** Glass feels no weight, so every key is struck alike. */
 export const MELODY_VELOCITY = 100;
@@ -16,12 +18,25 @@ interface Nudge {
 	readonly beats?: Beats;
 }
 
-export function deleteNote(song: Song, id: string): Song {
-	const notes = song.notes.filter((note) => note.id !== id);
+function without(song: Song, isGone: (note: MelodyNote) => boolean): Song {
+	const notes = song.notes.filter((note) => !isGone(note));
 	return notes.length === song.notes.length ? song : withNotes(song, notes);
 }
 
-/** Moves a note, unless that would take it off the song or onto another note, which would be lost. */
+/** A note and its hidden doubles, which to the user are one note. */
+export function withDoubles(song: Song, id: string): MelodyNote[] {
+	const note = song.notes.find((candidate) => candidate.id === id);
+	return song.notes.filter(
+		({ pitch, startBeat }) => pitch === note?.pitch && startBeat === note.startBeat,
+	);
+}
+
+export function deleteNote(song: Song, id: string): Song {
+	const gone = withDoubles(song, id);
+	return without(song, (note) => gone.includes(note));
+}
+
+/** Moves a note, unless that would take it off the song or the keyboard. */
 export function nudgeNote(song: Song, id: string, { semitones = 0, beats = 0 }: Nudge): Song {
 	const note = song.notes.find((candidate) => candidate.id === id);
 	if (!note) return song;
@@ -31,24 +46,20 @@ export function nudgeNote(song: Song, id: string, { semitones = 0, beats = 0 }: 
 		Math.max(note.pitch, HIGHEST_MELODY_PITCH),
 	);
 	const startBeat = Math.max(0, snapToTick(note.startBeat + beats));
-	const taken = song.notes.some(
-		(other) => other.pitch === pitch && other.startBeat === startBeat,
-	);
-	if (taken || startBeat >= songBeats(song)) return song;
-	return withNotes(
-		song,
-		song.notes.map((other) => (other === note ? { ...note, pitch, startBeat } : other)),
-	);
+	const stays = pitch === note.pitch && startBeat === note.startBeat;
+	if (stays || startBeat >= songBeats(song)) return song;
+	const others = song.notes.filter((other) => other !== note);
+	return withNotes(song, [...others, { ...note, pitch, startBeat }]);
 }
 
-export function deleteLastTake(song: Song): Song {
-	const last = song.takes[song.takes.length - 1];
-	return last
-		? withNotes(
-				song,
-				song.notes.filter((note) => note.takeId !== last.id),
-			)
-		: song;
+/** The bars that the take added go with it, unless they were edited since. */
+export function deleteLastTake(song: Song, newId: NewId): Song {
+	const last = song.takes.at(-1);
+	if (!last) return song;
+	const rest = without(song, (note) => note.takeId === last.id);
+	const added = untouchedBarsOf(song, last);
+	const shrunk = added && deleteBars(rest, added, newId);
+	return shrunk?.ok ? shrunk.value : rest;
 }
 
 export function clearMelody(song: Song): Song {

@@ -5,10 +5,11 @@ import { temporaryId } from '../create-song';
 import { cycleTo } from '../edits/bar-edits';
 import { MELODY_VELOCITY } from '../edits/melody-edits';
 import { loopSpan, loopsWholeSong, setLoop, setLoopOn } from '../loop';
-import { withNotes } from '../notes';
+import { emptyTake, withNotes } from '../notes';
 import { playedBars } from '../playhead';
 import { barAt, endOf, MAX_BARS, type NewId, type Song, type Span } from '../song';
 import { spanBetween } from '../spans';
+import { recordOfBars } from './added-bars';
 import { earliestEnd, quantizeBeat, type Swing } from './quantize';
 
 export const PHRASE_BARS = 4;
@@ -105,7 +106,9 @@ export function addTake(
 	const lastBar = barAt(song, Math.max(...played.map((note) => note.startBeat)));
 	const phraseEnd = (Math.floor(lastBar / PHRASE_BARS) + 1) * PHRASE_BARS;
 	const grown = lastBar < song.bars ? song : cycleTo(song, phraseEnd, newId);
-	const take = { id: newId(), songId: song.id, createdAt: now, noteCount: played.length };
+	const addedBars =
+		grown === song ? null : recordOfBars(grown, { fromBar: song.bars, toBar: grown.bars });
+	const take = { ...emptyTake(song, newId(), now), addedBars };
 	const notes = played.map(({ pitch, startBeat, lengthBeats }) => ({
 		id: newId(),
 		songId: song.id,
@@ -115,10 +118,5 @@ export function addTake(
 		velocity: MELODY_VELOCITY,
 		takeId: take.id,
 	}));
-	// A note that was already there stays its own take's, so deleting this take cannot remove it.
-	const recorded = withNotes({ ...grown, takes: [...grown.takes, take] }, [
-		...notes,
-		...grown.notes,
-	]);
-	return recorded.notes.length === song.notes.length ? song : recorded;
+	return withNotes({ ...grown, takes: [...grown.takes, take] }, [...grown.notes, ...notes]);
 }

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { withTake } from '@/dev/with-take';
 import { laneOf, tuneOf } from '@/test/support/song-text';
 import { songOf } from '@/test/support/songs';
+import { decodeSong, encodeSong } from '@application/storage/song-format';
 import { bandsOf, setBand } from '@domain/song/band';
 import { cycleTo, deleteBars, insertBars, repeatBars } from '@domain/song/edits/bar-edits';
 import { setChordLength } from '@domain/song/edits/chord-edits';
@@ -10,7 +11,7 @@ import { setScale, transposeSong } from '@domain/song/edits/key-edits';
 import { loopBars, moveLoopEdge, setLoop } from '@domain/song/loop';
 
 const bars = (fromBar, toBar) => ({ fromBar, toBar });
-const note = (startBeat, lengthBeats, pitch) => ({ startBeat, lengthBeats, pitch });
+const note = (startBeat, lengthBeats, pitch) => ({ startBeat, lengthBeats, pitch, velocity: 100 });
 const drummed = (song) =>
 	bandsOf(song)
 		.map(({ drums }) => (drums ? 'x' : '.'))
@@ -29,7 +30,7 @@ describe('song form', () => {
 		const { value } = insertBars(song, 2, 1, newId);
 		expect(laneOf(value)).toBe('C G - Am F');
 		expect(drummed(value)).toBe('x..xx');
-		expect(tuneOf(value).join(' ')).toBe('0,1,60 7,1,62 16,1,65');
+		expect(tuneOf(value).join(' ')).toBe('0,1,60 7,1,62 12,1,62 16,1,65');
 	});
 
 	it('splits a long chord round the inserted bar', () => {
@@ -37,19 +38,43 @@ describe('song form', () => {
 		expect(laneOf(insertBars(held, 1, 1, newId).value)).toBe('C - C Am F');
 	});
 
+	it('joins what an inserted bar had cut once it is deleted, but not what was struck twice', () => {
+		const held = setChordLength(songOf('C G Am Am'), songOf('C').chords[0], 8, newId).value;
+		const tune = [
+			note(3, 2, 60),
+			note(3, 1, 64),
+			note(4, 1, 64),
+			note(7, 1, 67),
+			note(8, 1, 67),
+		];
+		const whole = withTake(held, tune, newId);
+		for (const bar of [1, 2]) {
+			const parted = insertBars(whole, bar, 1, newId).value;
+			const { value } = deleteBars(parted, bars(bar, bar + 1), newId);
+			expect([laneOf(value), tuneOf(value)]).toEqual(['C:8 Am Am', tuneOf(whole)]);
+		}
+	});
+
+	it('refuses to cut a note in two when the song holds all the notes that it can', () => {
+		const crowd = Array.from({ length: 4997 }, (_, index) => note(0, 1, 30 + (index % 20)));
+		expect(insertBars(withTake(song, crowd, newId), 2, 1, newId).message).toBe(
+			'A song holds up to 5,000 melody notes.',
+		);
+	});
+
 	it('deletes bars with their melody and band, but never the last bar', () => {
 		const { value } = deleteBars(song, bars(1, 2), newId);
 		expect([laneOf(value), drummed(value), value.takes[0].noteCount]).toEqual([
 			'C Am F',
 			'xxx',
-			2,
+			3,
 		]);
-		expect(tuneOf(value).join(' ')).toBe('0,1,60 8,1,65');
+		expect(tuneOf(value).join(' ')).toBe('0,1,60 4,1,62 8,1,65');
 		expect(deleteBars(song, bars(0, 4), newId).message).toBe('A song needs at least one bar.');
 	});
 
 	it.each([
-		[2, 'C G C G Am F', 'x.x.xx', '0,1,60 7,1,62 8,1,60 15,1,62 20,1,65'],
+		[2, 'C G C G Am F', 'x.x.xx', '0,1,60 7,1,62 8,1,60 15,2,62 20,1,65'],
 		[4, 'C G Am F C G', 'x.xxx.', '0,1,60 7,2,62 12,1,65 16,1,60 23,1,62'],
 	])('repeats bars 1–2 after bar %d with their melody and band', (atBar, lane, drums, tune) => {
 		const { value } = repeatBars(song, bars(0, 2), atBar, newId);
@@ -114,9 +139,18 @@ describe('key and scale', () => {
 		expect([laneOf(moved), moved.notes[0].pitch]).toEqual(['A E/G# F#m D', 57]);
 	});
 
-	it('comes back from every key to the same song', () => {
-		for (let root = 0; root < 12; root++)
-			expect(transposeSong(transposeSong(song, root), 0)).toEqual(song);
+	it('ends on the same pitches through F, G and C, even if the song is stored between them', () => {
+		const stored = (moved) => decodeSong(moved.id, encodeSong(moved)).song;
+		const toured = [5, 7, 0].reduce((moved, root) => stored(transposeSong(moved, root)), song);
+		expect(toured).toEqual(song);
+	});
+
+	it('moves a tune by a semitone to either neighbour of the key that it was written in', () => {
+		for (let root = 0; root < 12; root++) {
+			const written = withTake(transposeSong(songOf('C'), root), [note(0, 1, 70)], newId);
+			const pitchIn = (key) => transposeSong(written, key % 12).notes[0].pitch;
+			expect([pitchIn(root + 11), pitchIn(root + 1)]).toEqual([69, 71]);
+		}
 	});
 
 	it('changes the scale and nothing else', () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '@/dev/seeded-random';
+import { tuneOf } from '@/test/support/song-text';
 import { looping, songAt120, withTune } from '@/test/support/songs';
 import { QUANTIZE_GRIDS, type Quantize } from '@domain/settings';
 import { deleteLastTake } from '@domain/song/edits/melody-edits';
@@ -82,24 +83,21 @@ describe('a tap', () => {
 
 describe('a take', () => {
 	it('does not grow the song for a note that only rings past its end', () => {
-		expect(record(song, 23, 3)).toMatchObject({ bars: 6, notes: [{ lengthBeats: 1 }] });
+		const recorded = record(song, 23, 3);
+		expect([recorded.bars, tuneOf(recorded)]).toEqual([6, [[23, 1, 60]]]);
 	});
 
 	it('grows the song to the end of the phrase that holds its last note', () => {
 		expect([24, 31.75, 32].map((beat) => record(song, beat).bars)).toEqual([8, 8, 12]);
 	});
 
-	it('trims an overlapped note of the same pitch', () => {
-		const { notes } = record(withTune(song, [[0, 4, 60]]), 1);
-		expect(notes.map((note) => [note.startBeat, note.lengthBeats])).toEqual([
-			[0, 1],
-			[1, 1],
-		]);
-	});
-
-	it('leaves an earlier note that it doubled when it is deleted', () => {
-		const earlier = withTune(song, [[0, 1, 60]]);
-		const played = [0, 2].map((startBeat) => ({ pitch: 60, startBeat, lengthBeats: 1 }));
-		expect(deleteLastTake(addTake(earlier, played, newId, 0))).toEqual(earlier);
+	it.each([
+		['a sixteenth late', 0.25, '0,0.25,60 0.25,1,60'],
+		['exactly', 0, '0,1,60'],
+	])('that doubles an earlier one %s leaves it as recorded once deleted', (_, late, heard) => {
+		const first = withTune(song, [[0, 4, 60]]);
+		const second = record(first, late);
+		expect(tuneOf(second).join(' ')).toBe(heard);
+		expect(deleteLastTake(second, newId)).toEqual(first);
 	});
 });
