@@ -1,7 +1,9 @@
 import { temporal, type TemporalState } from 'zundo';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { success, type Result } from '@domain/result';
-import type { NewId, Song } from '@domain/song/song';
+import { changedBars } from '@domain/song/changed-bars';
+import type { BarRange, NewId, Song } from '@domain/song/song';
+import { isUndoStep, restoreVersion } from '@domain/song/undo-steps';
 import type { Beats } from '@domain/units';
 import type { Notices } from './notices';
 import type { Device } from './ports/device';
@@ -15,17 +17,24 @@ export interface EditorState {
 	/** A beat inside the selected block, so that the selection outlives edits to it. */
 	readonly selectedBeat: Beats | null;
 	readonly selectedNoteId: string | null;
+	/** The bars that the last Undo or Redo changed: a new value each time, or null for none. */
+	readonly restoredBars: BarRange | null;
 }
+
+export type History = TemporalState<Pick<EditorState, 'song'>>;
 
 /** The open song, its selection and its undo history. */
 export interface Editor {
 	readonly store: StoreApi<EditorState>;
-	readonly history: StoreApi<TemporalState<Pick<EditorState, 'song'>>>;
+	readonly history: StoreApi<History>;
 	open(song: Song): void;
 	close(): void;
-	/** One undo step. A refused edit shows its reason, changes nothing and returns false. */
+	/**
+	 * One undo step, unless it changes only the loop. A refused edit shows its reason, changes
+	 * nothing and returns false.
+	 */
 	apply(edit: SongEdit): boolean;
-	/** Edits from here until `endGesture` undo as one step. */
+	/** Edits from here until `endGesture` are one undo step, or none if they end where they began. */
 	beginGesture(): void;
 	endGesture(): void;
 	undo(): void;
@@ -40,16 +49,15 @@ interface EditorNeeds {
 }
 
 const NO_SELECTION = { selectedBeat: null, selectedNoteId: null };
+const CLOSED: EditorState = { song: null, restoredBars: null, ...NO_SELECTION };
 
 export function createEditor({ device, notices }: EditorNeeds): Editor {
-	const store = createStore<EditorState>()(
-		temporal((): EditorState => ({ song: null, ...NO_SELECTION }), {
-			limit: UNDO_STEPS,
-			partialize: ({ song }) => ({ song }),
-			equality: (past, current) => past.song === current.song,
-		}),
+	const store = createStore<EditorState>(() => CLOSED);
+	/** The song as each undo step left it. */
+	const steps = createStore<Pick<EditorState, 'song'>>()(
+		temporal(() => ({ song: CLOSED.song }), { limit: UNDO_STEPS }),
 	);
-	const history = store.temporal.getState();
+	const history = steps.temporal.getState();
 	let inGesture = false;
 
 	// A toast tells of the last edit, and its Undo must never take back a different one.
@@ -57,15 +65,31 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 		if (song !== before.song) notices.dismiss();
 	});
 
+	function keepStep(song: Song | null): void {
+		const last = steps.getState().song;
+		if (last && song && isUndoStep(last, song)) steps.setState({ song });
+	}
+
 	function endGesture(): void {
 		inGesture = false;
-		history.resume();
+		keepStep(store.getState().song);
 	}
 
 	function reset(song: Song | null): void {
-		endGesture();
-		store.setState({ song, ...NO_SELECTION });
+		inGesture = false;
+		steps.setState({ song });
 		history.clear();
+		store.setState({ ...CLOSED, song });
+	}
+
+	function travel(move: () => void): void {
+		endGesture();
+		move();
+		const { song } = store.getState();
+		const version = steps.getState().song;
+		if (!song || !version || !isUndoStep(song, version)) return;
+		const restoredBars = changedBars(song, version);
+		store.setState({ song: restoreVersion(song, version), restoredBars });
 	}
 
 	function apply(edit: SongEdit): boolean {
@@ -76,15 +100,15 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 		if (!result.ok) {
 			notices.show(result.message);
 		} else if (result.value !== song) {
+			if (!inGesture) keepStep(result.value);
 			store.setState({ song: result.value });
-			if (inGesture) history.pause();
 		}
 		return result.ok;
 	}
 
 	return {
 		store,
-		history: store.temporal,
+		history: steps.temporal,
 		open: reset,
 		close: () => reset(null),
 		apply,
@@ -93,14 +117,8 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 			inGesture = true;
 		},
 		endGesture,
-		undo: () => {
-			endGesture();
-			history.undo();
-		},
-		redo: () => {
-			endGesture();
-			history.redo();
-		},
+		undo: () => travel(history.undo),
+		redo: () => travel(history.redo),
 		selectBlock: (selectedBeat) => store.setState({ ...NO_SELECTION, selectedBeat }),
 		selectNote: (selectedNoteId) => store.setState({ ...NO_SELECTION, selectedNoteId }),
 	};
