@@ -1,0 +1,76 @@
+// npm run build:keys -- FOLDER [--cross-validate]
+// Learns the key guess from the corpus, or measures it on songs that it has not seen.
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { seededRandom } from '@/dev/seeded-random';
+import { mean, range } from '@domain/numbers';
+import { rankKeys, type KeyWeights } from '@domain/theory/key-guess/guess-key';
+import { keySigns } from '@domain/theory/key-guess/key-signs';
+import { fitKeyWeights } from './fit-key-weights';
+import { readHits, readStandards, readTunes, type KeyedMusic } from './keyed-songs';
+
+const TABLE = join(__dirname, '../../../assets/data/key-weights.json');
+const FOLDS = 5;
+
+const chordsAlone = (song: KeyedMusic): KeyedMusic => ({ ...song, notes: [] });
+const melodyAlone = (song: KeyedMusic): KeyedMusic => ({ ...song, chords: [] });
+
+/** Users' songs are mostly unfinished, so each song is also learnt as far as some point early in it. */
+function learn(songs: readonly KeyedMusic[]): KeyWeights {
+	const random = seededRandom(1);
+	const opening = ({ key, chords, notes }: KeyedMusic): KeyedMusic => {
+		const length = 4 + random.below(16);
+		return { key, chords: chords.slice(0, length), notes: notes.slice(0, 3 * length) };
+	};
+	const parts = songs.flatMap((song) =>
+		song.notes.length > 0 ? [song, chordsAlone(song), melodyAlone(song)] : [song],
+	);
+	return fitKeyWeights(parts.flatMap((part) => [part, opening(part)]));
+}
+
+function crossValidate(sets: Record<string, KeyedMusic[]>): object {
+	const models = range(0, FOLDS).map((fold) =>
+		learn(Object.values(sets).flatMap((songs) => songs.filter((_, at) => at % FOLDS !== fold))),
+	);
+	const score = (songs: readonly KeyedMusic[]): object => {
+		const hits = songs.map((song, at) =>
+			Number(rankKeys(keySigns(song), models[at % FOLDS])[0].key.root === song.key.root),
+		);
+		return { songs: songs.length, 'tonic named': `${(100 * mean(hits)).toFixed(1)}%` };
+	};
+	return {
+		hits: score(sets.hits),
+		standards: score(sets.standards),
+		tunes: score(sets.tunes),
+		'tunes, melody alone': score(sets.tunes.map(melodyAlone)),
+	};
+}
+
+function writeTable(weights: KeyWeights): void {
+	const json = JSON.stringify(weights, (_, value) =>
+		typeof value === 'number' ? Number(value.toFixed(2)) : value,
+	);
+	writeFileSync(TABLE, `${json.replaceAll('],', '],\n')}\n`);
+}
+
+const {
+	positionals: [folder],
+	values,
+} = parseArgs({
+	allowPositionals: true,
+	options: { 'cross-validate': { type: 'boolean' } },
+});
+
+if (folder) {
+	const sets = {
+		hits: readHits(join(folder, 'learn')),
+		standards: readStandards(join(folder, 'learn-jazz.jsonl')),
+		tunes: readTunes(join(folder, 'learn-tunes.jsonl')),
+	};
+	if (values['cross-validate']) console.table(crossValidate(sets));
+	else writeTable(learn(Object.values(sets).flat()));
+} else {
+	console.error("Name the corpus's folder: npm run build:keys -- FOLDER");
+	process.exitCode = 1;
+}
