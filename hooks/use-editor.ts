@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { EditorState } from '@application/editor';
@@ -20,6 +21,16 @@ export function useCanUndo(): boolean {
 
 export function useCanRedo(): boolean {
 	return useStore(useServices().editor.history, (history) => history.futureStates.length > 0);
+}
+
+/** All the edits of one visit to a sheet undo together. */
+export function useOneUndoStep(open: boolean): void {
+	const { editor } = useServices();
+	useEffect(() => {
+		if (!open) return;
+		editor.beginGesture();
+		return editor.endGesture;
+	}, [open, editor]);
 }
 
 export function useSelectedBlock(): Block | null {

@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { Grid } from '@/components/ui/grid';
 import { Sheet } from '@/components/ui/sheet';
 import { ValueSlider } from '@/components/ui/value-slider';
-import { useSelectedBlock } from '@/hooks/use-editor';
+import { useOneUndoStep, useSelectedBlock } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { describeLength, USUAL_LENGTHS } from '@domain/song/chord-lengths';
 import { setChordLength } from '@domain/song/edits/chord-edits';
@@ -45,13 +45,8 @@ function LengthControl({ song, chord }: SongProps & { readonly chord: ChordEvent
 }
 
 export function LengthSheet({ song, ...sheet }: SongSheetProps): ReactNode {
-	const { editor } = useServices();
 	const chord = useSelectedBlock()?.chord;
-	useEffect(() => {
-		if (!sheet.open) return;
-		editor.beginGesture();
-		return editor.endGesture;
-	}, [sheet.open, editor]);
+	useOneUndoStep(sheet.open);
 	return (
 		<Sheet
 			title="Chord length"

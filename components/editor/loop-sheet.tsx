@@ -19,8 +19,6 @@ export function LoopSheet({ song, ...sheet }: SongSheetProps): ReactNode {
 				bars={loopBars(song)}
 				choices={rangeChoices(song)}
 				onChange={change}
-				onDragStart={editor.beginGesture}
-				onDragEnd={editor.endGesture}
 			/>
 			<Chip
 				icon={Repeat}

@@ -7,6 +7,7 @@ import { ScaleSheet } from '@/components/chord/scale-sheet';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { RenameDialog } from '@/components/ui/rename-dialog';
 import { Sheet } from '@/components/ui/sheet';
+import { useOneUndoStep } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { setScale } from '@domain/song/edits/key-edits';
 import { keyOf } from '@domain/song/song';
@@ -17,6 +18,7 @@ import type { SheetsProps } from './destinations';
 /** What the title opens: the song's name, key and scale. */
 export function SongSheets({ song, shown, onOpen, onClose }: SheetsProps): ReactNode {
 	const { editor, audibleEdits } = useServices();
+	useOneUndoStep(shown === 'key' || shown === 'scale');
 
 	return (
 		<>

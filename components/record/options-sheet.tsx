@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { TempoControl } from '@/components/ui/tempo-control';
 import { ValueSlider } from '@/components/ui/value-slider';
-import { useCanRedo } from '@/hooks/use-editor';
+import { useCanRedo, useOneUndoStep } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
 import { playedBars } from '@domain/song/playhead';
@@ -23,6 +23,7 @@ interface OptionsSheetProps extends OverlayProps {
 export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): ReactNode {
 	const { editor, recorder } = useServices();
 	const canRedo = useCanRedo();
+	useOneUndoStep(sheet.open);
 	const { fromBar, toBar } = playedBars(song);
 	const closeAnd = (action: () => void) => (): void => {
 		sheet.onClose();
@@ -38,8 +39,6 @@ export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): R
 				tempo={song.tempo}
 				timeSig={song.timeSig}
 				onChange={(tempo) => editor.apply((open) => setTempo(open, tempo))}
-				onDragStart={editor.beginGesture}
-				onDragEnd={editor.endGesture}
 			/>
 			{toBar - fromBar > 1 && (
 				<ValueSlider

@@ -5,9 +5,9 @@ import { placeEdge, sameBars } from '@domain/song/bar-range';
 import { loopChoice, rangeChoices, type RangeChoice } from '@domain/song/range-choices';
 import type { BarRange, Song } from '@domain/song/song';
 import { ChoiceChips } from './choice-chips';
-import { ValueSlider, type DragProps } from './value-slider';
+import { ValueSlider } from './value-slider';
 
-export interface BarRangeControlProps extends DragProps {
+export interface BarRangeControlProps {
 	readonly song: Song;
 	readonly bars: BarRange;
 	/** The ranges that take one tap: unless given, the sections, the whole song and the loop. */
@@ -21,10 +21,9 @@ export function BarRangeControl({
 	bars,
 	choices,
 	onChange,
-	...drag
 }: BarRangeControlProps): ReactNode {
 	const offered = choices ?? rangeChoices(song, [loopChoice(song)]);
-	const shared = { min: 1, max: song.bars, ...drag };
+	const shared = { min: 1, max: song.bars };
 	return (
 		<View style={styles.control}>
 			<View style={styles.edgeToEdge}>

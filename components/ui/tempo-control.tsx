@@ -5,9 +5,9 @@ import { describeTempo } from '@domain/song/tempo';
 import { METERS, type TimeSig } from '@domain/theory/meter';
 import type { Bpm } from '@domain/units';
 import { Text } from './text';
-import { ValueSlider, type DragProps } from './value-slider';
+import { ValueSlider } from './value-slider';
 
-interface TempoControlProps extends DragProps {
+interface TempoControlProps {
 	readonly tempo: Bpm;
 	readonly timeSig: TimeSig;
 	readonly onChange: (tempo: Bpm) => void;

@@ -9,12 +9,7 @@ import { clamp } from '@domain/numbers';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
-export interface DragProps {
-	readonly onDragStart?: () => void;
-	readonly onDragEnd?: () => void;
-}
-
-interface ValueSliderProps extends DragProps {
+interface ValueSliderProps {
 	readonly label: string;
 	/** The value in words, such as "96 BPM". */
 	readonly reading: string;
@@ -25,6 +20,8 @@ interface ValueSliderProps extends DragProps {
 	readonly max: number;
 	readonly step?: number;
 	readonly onChange: (value: number) => void;
+	readonly onDragStart?: () => void;
+	readonly onDragEnd?: () => void;
 }
 
 /** A slider between − and + buttons, so that any value can be set exactly and without dragging. */
