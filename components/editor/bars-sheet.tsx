@@ -14,8 +14,9 @@ import { GUTTER } from '@/lib/theme/shapes';
 import type { Result } from '@domain/result';
 import { barsOfSpan, describeBars } from '@domain/song/bar-range';
 import { outlineChords } from '@domain/song/describe-song';
-import { deleteBars, insertBars, repeatBars } from '@domain/song/edits/bar-edits';
+import { deleteBars, insertBars } from '@domain/song/edits/bar-edits';
 import { defaultBars } from '@domain/song/range-choices';
+import { insertBarsBefore, repeatRange } from '@domain/song/sections/bars-in-sections';
 import type { BarRange, NewId, Song } from '@domain/song/song';
 import { counted } from '@domain/wording';
 import type { SongProps, SongSheetProps } from './destinations';
@@ -26,37 +27,34 @@ interface BarsFormProps extends SongProps {
 }
 
 function BarsForm({ song, firstBars, onClose }: BarsFormProps): ReactNode {
-	const { editor, notices } = useServices();
+	const { editor } = useServices();
 	const [bars, setBars] = useState(firstBars);
 	const named = describeBars(bars);
 	const count = bars.toBar - bars.fromBar;
 	const isWholeSong = count === song.bars;
 	const emptyBars = counted(count, 'empty bar');
-	const act = (done: string, edit: (newId: NewId) => Result<Song>) => () => {
-		if (editor.apply((_current, newId) => edit(newId))) notices.show(done);
-	};
+	const act = (message: string, edit: (newId: NewId) => Result<Song>) => () =>
+		editor.apply((_current, newId) => edit(newId), { message });
 
 	const items: MenuItem[] = [
 		{
 			icon: CopyPlus,
 			label: 'Repeat right after',
 			onPress: act(`Repeated ${named}.`, (newId) =>
-				repeatBars(song, bars, bars.toBar, newId),
+				repeatRange(song, bars, bars.toBar, newId),
 			),
 		},
 		{
 			icon: ArrowRightToLine,
 			label: 'Repeat at the end',
 			onPress: act(`Repeated ${named} at the end.`, (newId) =>
-				repeatBars(song, bars, song.bars, newId),
+				repeatRange(song, bars, song.bars, newId),
 			),
 		},
 		{
 			icon: SquarePlus,
 			label: `Insert ${emptyBars} before`,
-			onPress: act(`Inserted ${emptyBars}.`, (newId) =>
-				insertBars(song, bars.fromBar, count, newId),
-			),
+			onPress: act(`Inserted ${emptyBars}.`, (newId) => insertBarsBefore(song, bars, newId)),
 		},
 		{
 			icon: SquarePlus,

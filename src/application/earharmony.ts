@@ -20,7 +20,6 @@ import type { Beats } from '@domain/units';
 import { counted } from '@domain/wording';
 import type { Editor } from './editor';
 import type { InHand } from './in-hand';
-import type { Notices } from './notices';
 import type { Device } from './ports/device';
 import type { Transport } from './transport/transport';
 
@@ -67,7 +66,6 @@ interface EarharmonyNeeds {
 	readonly transport: Transport;
 	readonly inHand: Pick<InHand, 'beat'>;
 	readonly device: Pick<Device, 'vibrate'>;
-	readonly notices: Pick<Notices, 'show'>;
 }
 
 const CLOSED: EarharmonyState = {
@@ -90,7 +88,6 @@ export function createEarharmony({
 	transport,
 	inHand,
 	device,
-	notices,
 }: EarharmonyNeeds): Earharmony {
 	const store = createStore<EarharmonyState>(() => CLOSED);
 	const isPlaying = (): boolean => transport.isPlaying('earharmony');
@@ -182,13 +179,15 @@ export function createEarharmony({
 			if (!trial || !hasChange(trial)) return;
 			// A chord that is applied in mid-audition is heard out.
 			if (trial.version || heard.original) stop();
-			editor.apply((song, newId) => triedSong({ ...trial, song }, newId));
-			device.vibrate('confirm');
 			// The list moves on to new versions, so nothing else shows what happened.
-			if (trial.version)
-				notices.show(
-					`${trial.version.name}: changed ${counted(trial.version.changes.size, 'chord')}.`,
-				);
+			const { version } = trial;
+			const message =
+				version && `${version.name}: changed ${counted(version.changes.size, 'chord')}.`;
+			editor.apply(
+				(song, newId) => triedSong({ ...trial, song }, newId),
+				message ? { message } : undefined,
+			);
+			device.vibrate('confirm');
 			store.setState({ appliedAt: [...appliedAt, trial.chord.startBeat] });
 			goTo((trial.scope === 'chord' ? trialSpan(trial) : trial.chord).startBeat, trial.scope);
 		},

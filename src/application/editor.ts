@@ -2,10 +2,11 @@ import { temporal, type TemporalState } from 'zundo';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { success, type Result } from '@domain/result';
 import { changedBars } from '@domain/song/changed-bars';
+import { keepAlike } from '@domain/song/sections/keep-alike';
 import type { BarRange, NewId, Song } from '@domain/song/song';
 import { isUndoStep, restoreVersion } from '@domain/song/undo-steps';
 import type { Beats } from '@domain/units';
-import type { Notices } from './notices';
+import type { Notice, Notices } from './notices';
 import type { Device } from './ports/device';
 
 const UNDO_STEPS = 50;
@@ -31,9 +32,9 @@ export interface Editor {
 	close(): void;
 	/**
 	 * One undo step, unless it changes only the loop. A refused edit shows its reason, changes
-	 * nothing and returns false.
+	 * nothing and returns false. Otherwise `done` is shown, with any word about alike sections.
 	 */
-	apply(edit: SongEdit): boolean;
+	apply(edit: SongEdit, done?: Notice): boolean;
 	/** Edits from here until `endGesture` are one undo step, or none if they end where they began. */
 	beginGesture(): void;
 	endGesture(): void;
@@ -92,18 +93,23 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 		store.setState({ song: restoreVersion(song, version), restoredBars });
 	}
 
-	function apply(edit: SongEdit): boolean {
+	function apply(edit: SongEdit, done?: Notice): boolean {
 		const { song } = store.getState();
 		if (!song) return false;
 		const outcome = edit(song, device.newId);
 		const result = 'ok' in outcome ? outcome : success(outcome);
 		if (!result.ok) {
 			notices.show(result.message);
-		} else if (result.value !== song) {
-			if (!inGesture) keepStep(result.value);
-			store.setState({ song: result.value });
+			return false;
 		}
-		return result.ok;
+		const { song: edited, word } = keepAlike(song, result.value, device.newId);
+		if (edited !== song) {
+			if (!inGesture) keepStep(edited);
+			store.setState({ song: edited });
+		}
+		const message = [done?.message, word].filter(Boolean).join('\n');
+		if (message) notices.show(message, done?.action);
+		return true;
 	}
 
 	return {

@@ -1,4 +1,7 @@
 import { heardNotes } from '@domain/song/heard-notes';
+import { range } from '@domain/numbers';
+import { bandsIn } from '@domain/song/band';
+import { chordAt } from '@domain/song/blocks';
 import {
 	barBeats,
 	endOf,
@@ -30,6 +33,15 @@ const entitiesOf = (song: Song) => [
 	...song.assignments,
 	...song.sections,
 ];
+
+function playedIn(song: Song, section) {
+	const { startBeat, lengthBeats } = spanOfBars(song, section);
+	const chords = range(0, 2 * lengthBeats).map((eighth) => {
+		const chord = chordAt(song, startBeat + eighth / 2);
+		return chord && [chord.root, chord.quality, chord.bass, chord.voicingOctave];
+	});
+	return JSON.stringify([section.energy, chords, bandsIn(song, section)]);
+}
 
 const RULES: Record<string, (song: Song) => boolean> = {
 	'the song keeps to its limits': ({ bars, notes }) =>
@@ -71,6 +83,11 @@ const RULES: Record<string, (song: Song) => boolean> = {
 			({ fromBar, toBar }, index) =>
 				fromBar < toBar && toBar === (sections[index + 1]?.fromBar ?? bars),
 		) && !sections[0]?.fromBar,
+	'alike sections have the same length, chords and band': (song) =>
+		song.sections.every((section) => {
+			const first = song.sections.find(({ alikeId }) => alikeId === section.alikeId);
+			return first === section || playedIn(song, first) === playedIn(song, section);
+		}),
 	'ids are unique': (song) =>
 		new Set(entitiesOf(song).map(({ id }) => id)).size === entitiesOf(song).length,
 	'everything belongs to the song': (song) =>

@@ -29,6 +29,7 @@ import { setTempo } from '@domain/song/tempo';
 import { renameSong } from '@domain/song/title';
 import { SCALE_TYPES } from '@domain/theory/key';
 import { QUALITIES } from '@domain/theory/quality';
+import { SECTION_EDITS } from './section-edits';
 
 type RandomEdit = (song: Song, random: SeededRandom, newId: NewId) => ReturnType<SongEdit>;
 
@@ -80,6 +81,7 @@ const withMelody =
 		song.notes.length > 0 ? edit(song, random, newId) : song;
 
 const EDITS: Record<string, RandomEdit> = {
+	...SECTION_EDITS,
 	setChord: (song, random, newId) =>
 		chords.setChord(song, anyBlock(song, random), anyChord(random), newId),
 	appendChord: (song, random, newId) => chords.appendChord(song, anyChord(random), newId),

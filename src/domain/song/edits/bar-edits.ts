@@ -2,6 +2,7 @@ import { range } from '../../numbers';
 import { failure, success, type Result } from '../../result';
 import type { Beats } from '../../units';
 import { bandAt } from '../band';
+import { withAddedSection } from '../sections/sections';
 import { barBeats, MAX_BARS, songBeats, type BarRange, type NewId, type Song } from '../song';
 import { shifted } from '../spans';
 import { copyBars, EMPTY_CLIP, insertClip, spliceBars, TOO_MANY_BARS } from './splice';
@@ -48,5 +49,5 @@ export function cycleTo(song: Song, bars: number, newId: NewId): Song {
 		chords: rounds.flatMap(({ chords }, round) => shifted(chords, round * songBeats(song))),
 	};
 	const grown = insertClip(song, song.bars, clip, newId);
-	return grown.ok ? grown.value : song;
+	return grown.ok ? withAddedSection(song, grown.value, newId) : song;
 }

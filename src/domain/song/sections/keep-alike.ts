@@ -1,5 +1,6 @@
 import { bandsIn, bandsOf, sameBand, withBands } from '../band';
 import { barCount } from '../bar-range';
+import { untied } from '../edits/ties';
 import { endOf, spanOfBars, type NewId, type Section, type Song } from '../song';
 import * as spans from '../spans';
 import { alikeGroups, backingText, isBackingChanged, sectionChords } from './likeness';
@@ -32,7 +33,7 @@ function copiesFor(before: Song, edited: Song, group: readonly Section[]): Copy[
 
 function copyChords(song: Song, { source, target }: Copy, newId: NewId): Song {
 	const span = spanOfBars(song, target);
-	const copies = sectionChords(song, source).map((chord) => ({ ...chord, id: newId() }));
+	const copies = sectionChords(song, source).map((chord) => ({ ...untied(chord), id: newId() }));
 	const chords = [
 		...spans.before(song.chords, span.startBeat),
 		...spans.shifted(copies, span.startBeat),

@@ -2,7 +2,7 @@ import { bandsIn } from '../band';
 import { temporaryId } from '../create-song';
 import { spanOfBars, type ChordEvent, type NewId, type Section, type Song } from '../song';
 import { chordsIn, notesIn, shifted, within } from '../spans';
-import { snapToTick } from '../ticks';
+import { ticksOf } from '../ticks';
 
 /** A section's chords, cut at its ends and timed from its start. */
 export function sectionChords(song: Song, section: Section): ChordEvent[] {
@@ -19,15 +19,11 @@ export function backingText(song: Song, section: Section): string {
 	return JSON.stringify([section.energy, chords, bandsIn(song, section)]);
 }
 
-/** The same text for sections in which the same notes start; empty where none does. */
+/** The same text for sections in which the same notes sound; empty where none does. */
 export function melodyText(song: Song, section: Section): string {
 	const span = spanOfBars(song, section);
-	return shifted(notesIn(song, span), -span.startBeat)
-		.filter(({ startBeat }) => startBeat >= 0)
-		.map(({ startBeat, lengthBeats, pitch }) => {
-			const length = Math.min(lengthBeats, span.lengthBeats - startBeat);
-			return `${snapToTick(startBeat)} ${snapToTick(length)} ${pitch}`;
-		})
+	return shifted(within(notesIn(song, span), span, temporaryId), -span.startBeat)
+		.map((note) => `${ticksOf(note.startBeat)} ${ticksOf(note.lengthBeats)} ${note.pitch}`)
 		.sort()
 		.join();
 }

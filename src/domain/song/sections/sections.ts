@@ -65,6 +65,16 @@ export function sectioned(song: Song, newId: NewId, name = 'Verse'): Song {
 	return song.sections.length > 0 ? song : withSections(song, [{ name, bars: song.bars }], newId);
 }
 
+/** Where a song has sections, bars that were added at its end form one of their own. */
+export function withAddedSection(before: Song, grown: Song, newId: NewId): Song {
+	if (before.sections.length === 0) return grown;
+	const bars = { fromBar: before.bars, toBar: grown.bars };
+	return {
+		...grown,
+		sections: [...before.sections, newSection(grown, 'New section', bars, newId)],
+	};
+}
+
 /** The sections once some bars have given way to others, which join the section before them. */
 export function sectionsAfterSplice(
 	{ sections }: Pick<Song, 'sections'>,
