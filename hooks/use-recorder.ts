@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { RecorderState } from '@application/recorder';
 import type { Source } from '@application/transport/source';
+import type { RecordVisitState } from '@application/record-visit';
 import { countedInBeat, countInNumber } from '@domain/song/playhead';
 import { jamBacking } from '@domain/song/recording/take';
 import type { Song } from '@domain/song/song';
@@ -24,6 +25,10 @@ const FOLLOWED_SOURCES: readonly Source[] = ['song', 'jam', 'take'];
 
 export function useRecorderState<T>(select: (state: RecorderState) => T): T {
 	return useStore(useServices().recorder.store, select);
+}
+
+export function useRecordVisit<T>(select: (state: RecordVisitState) => T): T {
+	return useStore(useServices().recorder.visit.store, select);
 }
 
 export function usePerformance(song: Song): Performance {

@@ -66,7 +66,7 @@ export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): R
 					icon={Trash}
 					label="Clear melody"
 					disabled={song.notes.length === 0}
-					onPress={closeAnd(recorder.clearMelody)}
+					onPress={closeAnd(recorder.visit.clearMelody)}
 				/>
 			</View>
 		</Sheet>

@@ -32,7 +32,7 @@ export function TakeButtons({
 				label="Delete last take"
 				icon={Eraser}
 				disabled={recording || song.takes.length === 0}
-				onPress={recorder.deleteLastTake}
+				onPress={recorder.visit.deleteLastTake}
 			/>
 		</View>
 	);

@@ -1,30 +1,25 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Quantize } from '@domain/settings';
 import { temporaryId } from '@domain/song/create-song';
-import { clearMelody, deleteLastTake } from '@domain/song/edits/melody-edits';
-import { heardNotes } from '@domain/song/heard-notes';
 import { countedInBeat } from '@domain/song/playhead';
 import { addTake, jamBacking, takeBacking, type CapturedNote } from '@domain/song/recording/take';
 import { barBeats, MAX_BARS, type Song } from '@domain/song/song';
 import type { Beats } from '@domain/units';
-import { counted } from '@domain/wording';
-import type { Editor, SongEdit } from './editor';
+import type { Editor } from './editor';
 import type { Library } from './library/library';
 import type { LiveKeys } from './live-keys';
 import type { Notices } from './notices';
 import type { Playback } from './playback';
 import type { Device } from './ports/device';
+import { createRecordVisit, type RecordVisit } from './record-visit';
 import type { SettingsService } from './settings';
 import { createTakeCapture, type TakeCapture } from './take-capture';
 import type { Ending, Transport } from './transport/transport';
 
-export const JAM_SOURCE = 'jam';
-export const TAKE_SOURCE = 'take';
-
 const COUNTED_IN = { countIn: true, metronome: true };
 
 export interface RecorderState {
-	/** Starts as the default in Settings. */
+	/** Starts as the default in Settings for each song. */
 	readonly quantize: Quantize;
 	readonly melodyMuted: boolean;
 	/** While recording, the song that the band plays, which may run past the open song's end. */
@@ -36,6 +31,7 @@ export interface RecorderState {
 /** Jams and takes over the editor's open song. Both start with a bar's count-in. */
 export interface Recorder {
 	readonly store: StoreApi<RecorderState>;
+	readonly visit: RecordVisit;
 	playAlong(): void;
 	record(): void;
 	/** Ends a jam, or ends a take and keeps it, and lets a muted melody be heard again. */
@@ -44,12 +40,10 @@ export interface Recorder {
 	moveToBar(bar: number): void;
 	setQuantize(quantize: Quantize): void;
 	setMelodyMuted(muted: boolean): void;
-	deleteLastTake(): void;
-	clearMelody(): void;
 }
 
 interface RecorderNeeds {
-	readonly device: Pick<Device, 'now'>;
+	readonly device: Pick<Device, 'now' | 'newId'>;
 	readonly notices: Notices;
 	readonly settings: Pick<SettingsService, 'store'>;
 	readonly editor: Editor;
@@ -70,7 +64,7 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 	let capture: TakeCapture | null = null;
 
 	const openSong = (): Song | null => editor.store.getState().song;
-	const isJamming = (): boolean => transport.store.getState().source === JAM_SOURCE;
+	const isJamming = (): boolean => transport.store.getState().source === 'jam';
 	const audible = (song: Song): Song =>
 		store.getState().melodyMuted ? { ...song, notes: [] } : song;
 	const heardNow = (): Beats | null =>
@@ -82,11 +76,11 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 	}
 
 	function playAlong(): void {
-		transport.stop(TAKE_SOURCE);
+		transport.stop('take');
 		const song = openSong();
 		if (!song) return;
 		const passage = { song: audible(jamBacking(song)), fromBeat: firstBeat(song) };
-		transport.play({ ...passage, ...COUNTED_IN, source: JAM_SOURCE });
+		transport.play({ ...passage, ...COUNTED_IN, source: 'jam' });
 	}
 
 	function refreshBand(): void {
@@ -125,18 +119,6 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 			notices.show(`The song grew to ${bars} bars to hold your melody.`);
 	}
 
-	function removeNotes(edit: SongEdit): void {
-		const before = openSong();
-		editor.apply(edit);
-		const kept = new Set(openSong()?.notes.map(({ id }) => id));
-		const removed = before ? heardNotes(before).filter(({ id }) => !kept.has(id)).length : 0;
-		if (removed > 0)
-			notices.show(`Deleted ${counted(removed, 'note')}`, {
-				label: 'Undo',
-				run: editor.undo,
-			});
-	}
-
 	liveKeys.store.subscribe(({ held }, { held: before }) => {
 		const elapsed = heardNow();
 		if (!capture || elapsed === null) return;
@@ -145,13 +127,15 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 		for (const pitch of held.filter((key) => !before.includes(key))) {
 			const result = capture.keyDown(pitch, elapsed, store.getState().quantize);
 			if (result.ok) continue;
-			transport.stop(TAKE_SOURCE);
+			transport.stop('take');
 			return notices.show(result.message);
 		}
 		store.setState({ take: capture.notes() });
 		if (held.length < before.length && store.getState().backing?.loopOn) refreshBand();
 	});
 	editor.store.subscribe(({ song }, before) => {
+		if (song?.id !== before.song?.id)
+			store.setState({ quantize: settings.store.getState().quantize });
 		if (song !== before.song) refreshBand();
 	});
 	settings.store.subscribe(({ quantize }, before) => {
@@ -160,6 +144,7 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 
 	return {
 		store,
+		visit: createRecordVisit(needs),
 		playAlong,
 		record: () => {
 			const song = openSong();
@@ -168,15 +153,15 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 			const passage = { song: audible(backing), fromBeat: firstBeat(song) };
 			const started = createTakeCapture(backing, passage.fromBeat);
 			const onEnd = (ending: Ending): void => keepTake(started, song.id, ending);
-			transport.play({ ...passage, ...COUNTED_IN, source: TAKE_SOURCE, onEnd });
+			transport.play({ ...passage, ...COUNTED_IN, source: 'take', onEnd });
 			capture = started;
 			store.setState({ backing });
 			// An Undo still on offer would change the song under the take.
 			notices.dismiss();
 		},
 		stop: () => {
-			transport.stop(JAM_SOURCE);
-			transport.stop(TAKE_SOURCE);
+			transport.stop('jam');
+			transport.stop('take');
 			setMelodyMuted(false);
 		},
 		moveToBar: (bar) => {
@@ -188,7 +173,5 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 		},
 		setQuantize: (quantize) => store.setState({ quantize }),
 		setMelodyMuted,
-		deleteLastTake: () => removeNotes(deleteLastTake),
-		clearMelody: () => removeNotes(clearMelody),
 	};
 }

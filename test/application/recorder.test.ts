@@ -1,33 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { randomSong } from '@/dev/random-song';
-import { openPlayer, settle } from '@/test/support/player';
+import { settle } from '@/test/support/player';
+import { fourBars, openRecorder } from '@/test/support/recorder';
 import { looping, songAt120, withTune } from '@/test/support/songs';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
-import { MAX_NOTES, type Song } from '@domain/song/song';
-
-const fourBars = songAt120('C G Am F');
-
-async function openRecorder(start: Song = fourBars) {
-	const player = await openPlayer(start);
-	const { engine, transport, liveKeys, editor, notices, wait } = player;
-	/** Waits until this many beats after the count-in. */
-	function reach(beat: number) {
-		const secondsLeft = () => ((beat - transport.elapsed()!) * 60) / start.tempo;
-		wait(secondsLeft() - 0.025);
-		engine.advance(secondsLeft());
-	}
-	function tap(beat: number, pitch = 60, beats = 0.2) {
-		reach(beat);
-		liveKeys.press(pitch);
-		reach(beat + beats);
-		liveKeys.release(pitch);
-	}
-	const song = () => editor.store.getState().song!;
-	const starts = () => song().notes.map((note) => note.startBeat);
-	const notice = () => notices.store.getState().current;
-	return { ...player, reach, tap, song, starts, notice };
-}
+import { MAX_NOTES } from '@domain/song/song';
 
 describe('recording', () => {
 	it('lands taps at -0.05 and 0.97 on 0 and 1, and ignores the rest of the count-in', async () => {
@@ -58,6 +36,27 @@ describe('recording', () => {
 		expect(starts()).toEqual([2 / 3]);
 	});
 
+	it.each([-0.07, 0, 0.07])(
+		'keeps eight even sixteenths over a shuffle, %d of a beat off',
+		async (off) => {
+			const { recorder, tap, starts } = await openRecorder(
+				songAt120('C7', { band: genreBand('blues', '4/4') }),
+			);
+			recorder.record();
+			range(0, 8).forEach((step) => tap(step / 4 + off, 60, 0.1));
+			recorder.stop();
+			expect(starts().map((beat) => Math.round(beat * 6))).toEqual([0, 2, 3, 4, 6, 8, 9, 10]);
+		},
+	);
+
+	it('starts each song on the default grid', async () => {
+		const { recorder, settings, editor } = await openRecorder();
+		settings.change({ quantize: '1/8' });
+		recorder.setQuantize('off');
+		editor.open(songAt120('G'));
+		expect(recorder.store.getState().quantize).toBe('1/8');
+	});
+
 	it("starts from the playhead's bar, and shows each note as it lands", async () => {
 		const { recorder, playback, liveKeys, reach } = await openRecorder();
 		playback.seek(9);
@@ -70,15 +69,15 @@ describe('recording', () => {
 	});
 
 	it('makes a take, its deletion and a cleared melody one undo step each', async () => {
-		const { recorder, editor, tap, song } = await openRecorder(
+		const { recorder, recordVisit, editor, tap, song } = await openRecorder(
 			withTune(fourBars, [[0, 1, 72]]),
 		);
 		recorder.record();
 		range(0, 8).forEach((beat) => tap(beat));
 		const counts = [
 			recorder.stop,
-			recorder.deleteLastTake,
-			recorder.clearMelody,
+			recordVisit.deleteLastTake,
+			recordVisit.clearMelody,
 			editor.undo,
 			editor.undo,
 			editor.undo,

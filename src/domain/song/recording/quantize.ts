@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import type { Quantize } from '../../settings';
 import type { Beats } from '../../units';
 import { snapToTick, TICKS_A_BEAT } from '../ticks';
@@ -7,10 +8,10 @@ export type Swing = 'straight' | 'eighths' | 'sixteenths';
 /** Where a grid's lines fall inside one beat, by the notes that swing. */
 const GRID_LINES: Readonly<Record<Exclude<Quantize, 'off'>, Record<Swing, readonly Beats[]>>> = {
 	'1/8': { straight: [0, 1 / 2], eighths: [0, 2 / 3], sixteenths: [0, 1 / 2] },
-	// Players divide swung eighths into triplets, not into uneven halves.
 	'1/16': {
 		straight: [0, 1 / 4, 1 / 2, 3 / 4],
-		eighths: [0, 1 / 3, 2 / 3],
+		// The shuffle's triplets, and a line between them so that even sixteenths stay four notes.
+		eighths: [0, 1 / 3, 1 / 2, 2 / 3],
 		sixteenths: [0, 1 / 3, 1 / 2, 5 / 6],
 	},
 };
@@ -19,6 +20,10 @@ const SHORTEST_FREE_NOTE: Beats = 1 / 8;
 
 function linesAround(beat: Beats, lines: readonly Beats[]): Beats[] {
 	return [...lines, 1].map((line) => Math.floor(beat) + line);
+}
+
+export function gridSwings(grid: Quantize, swing: Swing): boolean {
+	return grid !== 'off' && !equal(GRID_LINES[grid][swing], GRID_LINES[grid].straight);
 }
 
 /** The nearest grid line: at 1/16, 0.97 gives 1. */
