@@ -53,7 +53,7 @@ describe('recording', () => {
 		const { recorder, settings, editor } = await openRecorder();
 		settings.change({ quantize: '1/8' });
 		recorder.setQuantize('off');
-		editor.open(songAt120('G'));
+		editor.open({ ...fourBars, id: 'another' });
 		expect(recorder.store.getState().quantize).toBe('1/8');
 	});
 
