@@ -103,7 +103,6 @@ test('a composer writes 32 bars in A dorian for two bands, reharmonizes and expo
 	await tapTimes(page, 'Increase first bar', 12);
 	await tap(page, 'Done');
 	await tab(page, 'Rock').tap();
-	await tap(page, 'Use the whole Rock band');
 	await hearUntil(page, (notes) => notes.some((note) => note.instrument === 'driven_guitar'));
 	await tap(page, 'Apply');
 	await expectSilence(page);

@@ -8,10 +8,8 @@ import {
 	hearUntil,
 	isBass,
 	isDrum,
-	isHarmony,
 	isMelody,
 	listenToSound,
-	startedNotes,
 } from './support/sound';
 import { button, launchInEditor, openSong, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
@@ -33,8 +31,8 @@ async function openSelector(page, opened = song) {
 }
 
 async function choose(page, genre, part, pattern) {
-	await tab(page, genre).tap();
 	await tab(page, part).tap();
+	await tab(page, genre).tap();
 	await row(page, pattern).tap();
 }
 
@@ -83,18 +81,17 @@ test('a bossa nova bass and punk drums play together, and are there after a rela
 test("one tap takes a genre's whole band, and one undo takes it back", async ({ page }) => {
 	await openSelector(page);
 	await tab(page, 'Reggae').tap();
-	await tap(page, 'Use the whole Reggae band');
 	await leaveBy(page, 'Apply');
-	await expect(button(page, 'Band: Reggae, One drop · Roots line · Skank')).toBeVisible();
 
 	await tap(page, 'Pattern');
 	await expect(tab(page, 'Reggae')).toBeInViewport({ ratio: 0.9 });
-	await expect(row(page, 'One drop')).toBeChecked();
+	await expectBand(page, 'One drop', 'Roots line', 'Skank');
 	await leaveBy(page, 'Apply');
 
 	await tap(page, 'Undo');
-	await expect(button(page, /^Band: Pop,/)).toBeVisible();
 	await expect(button(page, 'Undo')).toBeDisabled();
+	await tap(page, 'Pattern');
+	await expectBand(page, 'Backbeat', 'With the kick', 'Piano pulse');
 });
 
 test('a bar range gets its own band, which outlasts a new bass for the whole song', async ({
@@ -109,7 +106,6 @@ test('a bar range gets its own band, which outlasts a new bass for the whole son
 	await tap(page, 'Done');
 	await expect(button(page, 'Bars 3–6, choose bars')).toBeVisible();
 	await tab(page, 'Rock').tap();
-	await tap(page, 'Use the whole Rock band');
 	const previewed = await hearUntil(page, (heard) => heard.filter(isBass).length >= 4);
 	expect(pitchClassesOf(previewed.filter(isBass).slice(0, 4))).toEqual([9]);
 	await leaveBy(page, 'Apply');
@@ -127,16 +123,22 @@ test('a bar range gets its own band, which outlasts a new bass for the whole son
 	await expectBand(page, 'Straight rock', 'Slap octaves', 'Crunch chords');
 });
 
-test('a part that is off stays silent', async ({ page }) => {
+test('a part that is Off keeps its pattern and starts unticked, and the melody changes instrument', async ({
+	page,
+}) => {
 	await openSelector(page);
-	await row(page, 'Off').tap();
-	await expectBand(page, 'Off', 'With the kick', 'Piano pulse');
+	await tab(page, 'Bass').tap();
+	await selector(page).getByRole('radio', { name: 'Off', exact: true }).tap();
+	await tab(page, 'Melody').tap();
+	await row(page, 'Vibraphone').tap();
+	await hearUntil(page, plays('vibes'));
+	await tap(page, 'Stop preview');
+	await expectSilence(page);
+	await expect(tab(page, 'Bass, With the kick, Pop, off')).toBeVisible();
 	await leaveBy(page, 'Apply');
-	await forgetNotes(page);
-	await tap(page, 'Play');
-	const notes = await hearUntil(page, (heard) => heard.filter(isBass).length > 3);
-	expect(notes.some(isHarmony)).toBe(true);
-	expect(notes.filter(isDrum)).toEqual([]);
+	await tap(page, 'Export');
+	await expect(page.getByRole('checkbox', { name: /^Bass/ })).not.toBeChecked();
+	await expect(page.getByRole('checkbox', { name: /^Drums/ })).toBeChecked();
 });
 
 test('the preview loops two bars, switches pattern in time, and changes nothing', async ({
@@ -163,19 +165,6 @@ test('the preview loops two bars, switches pattern in time, and changes nothing'
 	await expectBand(page, 'Backbeat', 'With the kick', 'Piano pulse');
 });
 
-test('a stopped preview stays stopped while patterns are chosen', async ({ page }) => {
-	await openSelector(page);
-	await row(page, 'Tropical').tap();
-	await hearUntil(page, plays('machine_kit'));
-	await tap(page, 'Stop preview');
-	await expectSilence(page);
-	await forgetNotes(page);
-	await row(page, 'Shimmer').tap();
-	await expect(row(page, 'Shimmer')).toBeChecked();
-	await expect(button(page, 'Preview')).toBeVisible();
-	expect(await startedNotes(page)).toEqual([]);
-});
-
 test('a playing song tries each choice, and gets its own band back on closing', async ({
 	page,
 }) => {
@@ -183,7 +172,7 @@ test('a playing song tries each choice, and gets its own band back on closing', 
 	await launchInEditor(page, song);
 	await tap(page, 'Play');
 	await tap(page, 'Pattern');
-	await row(page, 'Tropical').tap();
+	await choose(page, 'Pop', 'Drums', 'Tropical');
 	await hearUntil(page, plays('machine_kit'));
 	await forgetNotes(page);
 	await hearUntil(page, (heard) => heard.some(isMelody));

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Drum from 'lucide-react-native/icons/drum';
 import Guitar from 'lucide-react-native/icons/guitar';
+import Music from 'lucide-react-native/icons/music';
 import Piano from 'lucide-react-native/icons/piano';
-import type { Part } from '@domain/song/song';
+import type { Track } from '@domain/song/song';
 
 interface PartLook {
 	readonly title: string;
@@ -11,8 +12,9 @@ interface PartLook {
 	readonly icon: LucideIcon;
 }
 
-export const PART_LOOKS: Readonly<Record<Part, PartLook>> = {
+export const PART_LOOKS: Readonly<Record<Track, PartLook>> = {
 	drums: { title: 'Drums', noun: 'drums', icon: Drum },
 	bass: { title: 'Bass', noun: 'bass', icon: Guitar },
 	harmony: { title: 'Keys/guitar', noun: 'keys or guitar', icon: Piano },
+	melody: { title: 'Melody', noun: 'melody', icon: Music },
 };

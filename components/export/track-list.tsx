@@ -1,4 +1,3 @@
-import Music from 'lucide-react-native/icons/music';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import type { ReactNode } from 'react';
 import { PART_LOOKS } from '@/components/chord/part-looks';
@@ -15,7 +14,6 @@ interface TrackListProps {
 
 const TRACK_LOOKS = {
 	...PART_LOOKS,
-	melody: { title: TRACK_NAMES.melody, icon: Music },
 	chords: { title: TRACK_NAMES.chords, icon: Rows3 },
 };
 

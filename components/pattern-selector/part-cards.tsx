@@ -1,80 +1,98 @@
+import Users from 'lucide-react-native/icons/users';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PART_LOOKS } from '@/components/chord/part-looks';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS } from '@/lib/theme/shapes';
+import type { PatternCard, PatternVisit } from '@/hooks/use-pattern-selector';
+import { useServices } from '@/hooks/use-services';
+import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
-import { genreOf, patternById } from '@domain/accompaniment/patterns/pattern-library';
-import { PARTS, type Band, type Part } from '@domain/song/song';
+import { describeTrack } from '@domain/accompaniment/describe-track';
+import { PARTS } from '@domain/song/song';
+import { CardDetail } from './card-detail';
 
-interface PartCardsProps {
-	/** A part is left out where it changes within the bars. */
-	readonly band: Partial<Band>;
-	readonly shownPart: Part;
-	readonly onShow: (part: Part) => void;
-}
+const CARDS: readonly PatternCard[] = ['band', ...PARTS, 'melody'];
+const LOOKS = { ...PART_LOOKS, band: { title: 'Whole band', icon: Users } };
+/** Five titles must share a small phone's width. */
+const MAX_TITLE_SCALE = 1.1;
 
-/** Lets "Keys/guitar" wrap at its slash under large text. */
-const LINE_BREAK_CHANCE = '\u200B';
-
-function playing(patternId: string | null | undefined): { name: string; genre?: string } {
-	if (patternId === undefined) return { name: 'Varies' };
-	if (patternId === null) return { name: 'Off' };
-	const pattern = patternById(patternId);
-	return { name: pattern.name, genre: genreOf(pattern).name };
-}
-
-/** What each part plays. The chosen card's patterns are listed below. */
-export function PartCards({ band, shownPart, onShow }: PartCardsProps): ReactNode {
+/** The whole band and each track. The chosen card opens out below the row. */
+export function PartCards({ visit }: { readonly visit: PatternVisit }): ReactNode {
 	const styles = useStyles();
+	const { patternSelector } = useServices();
+	const { song, bars } = visit;
 	return (
-		<View role="tablist" aria-label="Part" style={styles.cards}>
-			{PARTS.map((part) => {
-				const { title, icon } = PART_LOOKS[part];
-				const { name, genre } = playing(band[part]);
-				return (
-					<Touchable
-						key={part}
-						role="tab"
-						aria-selected={part === shownPart}
-						aria-label={[title, name, genre].filter(Boolean).join(', ')}
-						onPress={() => onShow(part)}
-						style={[styles.card, part === shownPart && styles.shown]}
-					>
-						<View style={styles.top}>
-							<Icon icon={icon} size={18} />
-							<Text variant="labelSmall" color="primary" style={styles.genre}>
-								{genre}
+		<View style={styles.cards}>
+			<View role="tablist" aria-label="Part" style={styles.row}>
+				{CARDS.map((card) => {
+					const { title, icon } = LOOKS[card];
+					const playing = card === 'band' ? null : describeTrack(song, bars, card);
+					const isShown = card === visit.card;
+					const isOff = card !== 'band' && song.levels[card] === 'off';
+					const ink = isShown ? 'primary' : 'onSurfaceVariant';
+					return (
+						<Touchable
+							key={card}
+							role="tab"
+							aria-selected={isShown}
+							aria-label={[title, playing?.name, playing?.genre, playing?.level]
+								.filter(Boolean)
+								.join(', ')}
+							onPress={() => patternSelector.showCard(card)}
+							style={[styles.card, isShown && styles.shown]}
+						>
+							<Icon icon={isOff ? VolumeOff : icon} size={20} color={ink} />
+							<Text
+								variant="labelMedium"
+								color={ink}
+								numberOfLines={1}
+								maxFontSizeMultiplier={MAX_TITLE_SCALE}
+							>
+								{title}
 							</Text>
-						</View>
-						<Text variant="titleSmall">
-							{title.replace('/', `/${LINE_BREAK_CHANCE}`)}
-						</Text>
-						<Text variant="bodySmall" color="onSurfaceVariant">
-							{name}
-						</Text>
-					</Touchable>
-				);
-			})}
+						</Touchable>
+					);
+				})}
+			</View>
+			<View
+				style={[
+					styles.detail,
+					visit.card === CARDS[0] && styles.underFirst,
+					visit.card === CARDS.at(-1) && styles.underLast,
+				]}
+			>
+				<CardDetail visit={visit} />
+			</View>
 		</View>
 	);
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	cards: { flexDirection: 'row', gap: 6 },
+	cards: { marginHorizontal: GUTTER, marginBottom: 10 },
+	row: { flexDirection: 'row' },
 	card: {
-		flex: 1,
-		paddingHorizontal: 7,
-		paddingTop: 2,
-		paddingBottom: 8,
-		borderRadius: RADIUS.large,
-		borderWidth: 2,
-		borderColor: colors.surfaceRaised,
-		backgroundColor: colors.surfaceRaised,
+		flexGrow: 1,
+		minWidth: TOUCH_TARGET,
+		minHeight: 56,
+		paddingTop: 4,
+		paddingHorizontal: 4,
+		borderTopLeftRadius: RADIUS.large,
+		borderTopRightRadius: RADIUS.large,
+		alignItems: 'center',
+		justifyContent: 'center',
+		gap: 3,
 	},
-	shown: { borderColor: colors.primary },
-	top: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: 28 },
-	genre: { flex: 1, textAlign: 'right' },
+	shown: { backgroundColor: colors.surfaceRaised },
+	detail: {
+		minHeight: 62,
+		paddingHorizontal: 12,
+		borderRadius: RADIUS.large,
+		backgroundColor: colors.surfaceRaised,
+		justifyContent: 'center',
+	},
+	underFirst: { borderTopLeftRadius: 0 },
+	underLast: { borderTopRightRadius: 0 },
 }));

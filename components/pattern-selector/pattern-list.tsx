@@ -1,24 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PART_LOOKS } from '@/components/chord/part-looks';
-import { SectionTitle } from '@/components/ui/section-title';
-import { Text } from '@/components/ui/text';
+import type { PatternVisit } from '@/hooks/use-pattern-selector';
+import { useServices } from '@/hooks/use-services';
+import { NO_PATTERN } from '@domain/accompaniment/describe-track';
 import { INSTRUMENTS } from '@domain/accompaniment/instrument';
 import type { Pattern } from '@domain/accompaniment/patterns/pattern';
 import { genrePatterns, type Genre } from '@domain/accompaniment/patterns/pattern-library';
+import { steadyParts } from '@domain/song/band-sections';
+import { describeBars } from '@domain/song/bar-range';
 import type { Part } from '@domain/song/song';
-import type { TimeSig } from '@domain/theory/meter';
 import { PatternRow } from './pattern-row';
-import { PreviewCursor } from './preview-cursor';
-import { RhythmPicture } from './rhythm-picture';
 
-interface PatternListProps {
-	readonly genre: Genre;
+interface PatternListProps extends Pick<PatternVisit, 'song' | 'bars'> {
 	readonly part: Part;
-	readonly timeSig: TimeSig;
-	/** Null where the part is off, and undefined where it changes within the bars. */
-	readonly patternId: string | null | undefined;
-	readonly onChoose: (patternId: string | null) => void;
+	readonly genre: Genre;
 }
 
 function detailOf({ instrument, swing }: Pattern): string {
@@ -26,55 +22,30 @@ function detailOf({ instrument, swing }: Pattern): string {
 	return swing ? `${name}, swung` : name;
 }
 
-export function PatternList({
-	genre,
-	part,
-	timeSig,
-	patternId,
-	onChoose,
-}: PatternListProps): ReactNode {
+export function PatternList({ song, bars, part, genre }: PatternListProps): ReactNode {
+	const { patternSelector } = useServices();
 	const { noun } = PART_LOOKS[part];
-	const title = `${genre.name} ${noun}`;
+	const chosenId = steadyParts(song, bars)[part];
+	const choose = (patternId: string | null): void =>
+		patternSelector.choose({ bars, patterns: { [part]: patternId } });
 	return (
-		<View>
-			<View style={styles.heading}>
-				<SectionTitle>{title}</SectionTitle>
-				<Text variant="bodySmall" color="onSurfaceVariant">
-					Best near {genre.tempo} BPM
-				</Text>
-			</View>
-			<View role="radiogroup" aria-label={title}>
-				{genrePatterns(genre.id, part, timeSig).map((pattern) => (
-					<PatternRow
-						key={pattern.id}
-						title={pattern.name}
-						detail={detailOf(pattern)}
-						checked={pattern.id === patternId}
-						onPress={() => onChoose(pattern.id)}
-					>
-						<RhythmPicture pattern={pattern} />
-						{pattern.id === patternId && <PreviewCursor timeSig={timeSig} />}
-					</PatternRow>
-				))}
+		<View role="radiogroup" aria-label={`${genre.name} ${noun}`}>
+			{genrePatterns(genre.id, part, song.timeSig).map((pattern) => (
 				<PatternRow
-					title="Off"
-					detail={`No ${noun}`}
-					checked={patternId === null}
-					onPress={() => onChoose(null)}
+					key={pattern.id}
+					title={pattern.name}
+					detail={detailOf(pattern)}
+					pattern={pattern}
+					checked={pattern.id === chosenId}
+					onPress={() => choose(pattern.id)}
 				/>
-			</View>
+			))}
+			<PatternRow
+				title={NO_PATTERN}
+				detail={`No ${noun} in ${describeBars(bars)}`}
+				checked={chosenId === null}
+				onPress={() => choose(null)}
+			/>
 		</View>
 	);
 }
-
-const styles = StyleSheet.create({
-	heading: {
-		paddingTop: 4,
-		paddingBottom: 8,
-		flexDirection: 'row',
-		flexWrap: 'wrap',
-		alignItems: 'baseline',
-		justifyContent: 'space-between',
-		columnGap: 12,
-	},
-});

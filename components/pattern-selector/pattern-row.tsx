@@ -5,40 +5,51 @@ import { ToggleMark } from '@/components/ui/toggle-mark';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
+import type { Pattern } from '@domain/accompaniment/patterns/pattern';
+import { PreviewCursor } from './preview-cursor';
+import { RhythmPicture } from './rhythm-picture';
 
 interface PatternRowProps {
 	readonly title: string;
 	readonly detail: string;
-	readonly checked: boolean;
+	/** Makes it one of a list of choices. Any other row is a button, with `leading` at its start. */
+	readonly checked?: boolean;
+	readonly leading?: ReactNode;
+	/** Its rhythm is drawn at the row's end. */
+	readonly pattern?: Pattern;
 	readonly onPress: () => void;
-	/** The picture at the row's end. */
-	readonly children?: ReactNode;
 }
 
 export function PatternRow({
 	title,
 	detail,
 	checked,
+	leading,
+	pattern,
 	onPress,
-	children,
 }: PatternRowProps): ReactNode {
 	const styles = useStyles();
 	return (
 		<Touchable
-			role="radio"
+			role={checked === undefined ? 'button' : 'radio'}
 			aria-checked={checked}
 			aria-label={`${title}, ${detail}`}
 			onPress={onPress}
 			style={[styles.row, checked && styles.checked]}
 		>
-			<ToggleMark role="radio" checked={checked} />
+			{checked === undefined ? leading : <ToggleMark role="radio" checked={checked} />}
 			<View style={styles.texts}>
 				<Text variant="titleMedium">{title}</Text>
 				<Text variant="bodySmall" color="onSurfaceVariant">
 					{detail}
 				</Text>
 			</View>
-			<View>{children}</View>
+			{pattern && (
+				<View>
+					<RhythmPicture pattern={pattern} />
+					{checked !== false && <PreviewCursor timeSig={pattern.timeSig} />}
+				</View>
+			)}
 		</Touchable>
 	);
 }

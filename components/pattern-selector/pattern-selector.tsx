@@ -1,39 +1,41 @@
-import Check from 'lucide-react-native/icons/check';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useIsCrowded } from '@/components/ui/app-size';
-import { Button } from '@/components/ui/button';
-import { Frozen } from '@/components/ui/frozen';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PanelSheet, useIsPanelDrawn, useIsPanelOpen } from '@/components/ui/panel-sheet';
 import { Segmented } from '@/components/ui/segmented';
-import type { OverlayProps } from '@/components/ui/sheet-frame';
+import { SHEET_TOP_GAP, type OverlayProps } from '@/components/ui/sheet-frame';
 import { SongBanners } from '@/components/ui/song-banners';
-import { usePatternSelector, type PatternSelection } from '@/hooks/use-pattern-selector';
+import { usePatternVisit, type PatternVisit } from '@/hooks/use-pattern-selector';
+import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
-import { genreBand, genresFor } from '@domain/accompaniment/patterns/pattern-library';
-import { PARTS } from '@domain/song/song';
+import { genresFor } from '@domain/accompaniment/patterns/pattern-library';
+import { BandSummary } from './band-summary';
+import { InstrumentList } from './instrument-list';
 import { PartCards } from './part-cards';
 import { PatternList } from './pattern-list';
 import { SelectorFooter } from './selector-footer';
 import { SelectorHeader } from './selector-header';
 
-interface SelectorContentProps {
-	readonly selection: PatternSelection;
-	readonly onClose: () => void;
+/** Enough for the longest list. On a taller phone the song stays in view above. */
+const SHEET_HEIGHT = 630;
+
+function CardList({ visit }: { readonly visit: PatternVisit }): ReactNode {
+	const { song, bars, card, genre } = visit;
+	if (card === 'band') return <BandSummary song={song} bars={bars} />;
+	if (card === 'melody') return <InstrumentList chosen={song.melodyInstrument} />;
+	return genre && <PatternList song={song} bars={bars} part={card} genre={genre} />;
 }
 
-/** The song's title and tempo stay in view above the sheet. */
-const EDITOR_BAR_HEIGHT = 124;
-
-function SelectorContent({ selection, onClose }: SelectorContentProps): ReactNode {
-	const { song, bars, band, genre, part, choose } = selection;
+/** The state lives inside the sheet, so that a tap does not render the sheet itself again. */
+function SelectorPanel({ onClose }: Pick<OverlayProps, 'onClose'>): ReactNode {
+	const { patternSelector } = useServices();
+	const visit = usePatternVisit(useIsPanelOpen());
+	if (!useIsPanelDrawn() || !visit) return null;
+	const { song, bars, card, genre } = visit;
 	const genres = genresFor(song.timeSig);
-	const wholeBand = genreBand(genre.id, song.timeSig);
-	const hasWholeBand = PARTS.every((each) => band[each] === wholeBand[each]);
 
 	function apply(): void {
-		selection.apply();
+		patternSelector.apply();
 		onClose();
 	}
 
@@ -42,62 +44,45 @@ function SelectorContent({ selection, onClose }: SelectorContentProps): ReactNod
 			<SelectorHeader
 				song={song}
 				bars={bars}
-				onChange={selection.setBars}
+				onChange={patternSelector.showBars}
 				onClose={onClose}
 			/>
-			<Segmented
-				scrollable
-				label="Genre"
-				options={genres.map(({ name }, index) => ({ value: index, label: name }))}
-				value={genres.indexOf(genre)}
-				onChange={(index) => selection.showGenre(genres[index])}
-			/>
-			<ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
-				<SongBanners />
-				<Button
-					kind="tonal"
-					icon={hasWholeBand ? Check : Users}
-					label={`${useIsCrowded() ? 'Whole' : 'Use the whole'} ${genre.name} band`}
-					aria-label={`Use the whole ${genre.name} band`}
-					selected={hasWholeBand}
-					onPress={() => choose(wholeBand)}
+			<PartCards visit={visit} />
+			{card !== 'melody' && (
+				<Segmented
+					scrollable
+					label="Genre"
+					options={genres.map(({ name }, index) => ({ value: index, label: name }))}
+					value={genres.findIndex((each) => each === genre)}
+					onChange={(index) => patternSelector.showGenre(genres[index])}
 				/>
-				<PartCards band={band} shownPart={part} onShow={selection.showPart} />
-				<PatternList
-					genre={genre}
-					part={part}
-					timeSig={song.timeSig}
-					patternId={band[part]}
-					onChoose={(patternId) => choose({ [part]: patternId })}
-				/>
+			)}
+			<ScrollView key={card} contentContainerStyle={styles.list}>
+				<SongBanners style={styles.banner} />
+				<CardList visit={visit} />
 			</ScrollView>
-			<SelectorFooter onTogglePreview={selection.togglePreview} onApply={apply} />
+			<SelectorFooter onToggleSound={patternSelector.toggleSound} onApply={apply} />
 		</>
 	);
 }
 
-/** The state lives inside the sheet, so that a tap does not render the sheet itself again. */
-function SelectorPanel({ onClose }: Pick<OverlayProps, 'onClose'>): ReactNode {
-	const open = useIsPanelOpen();
-	const selection = usePatternSelector(open);
-	if (!useIsPanelDrawn() || !selection) return null;
-	return (
-		<Frozen when={!open}>
-			<SelectorContent selection={selection} onClose={onClose} />
-		</Frozen>
-	);
-}
-
-/** Chooses the band of the open song, or of some of its bars. */
+/** Chooses the band of the open song or of some of its bars, and how each track sounds. */
 export function PatternSelector({ open, onClose }: OverlayProps): ReactNode {
+	const { top, bottom } = useSafeAreaInsets();
+	const spare = useWindowDimensions().height - top - bottom - SHEET_HEIGHT;
 	return (
-		<PanelSheet open={open} onClose={onClose} label="Pattern" peek={EDITOR_BAR_HEIGHT}>
+		<PanelSheet
+			open={open}
+			onClose={onClose}
+			label="Pattern"
+			peek={Math.max(SHEET_TOP_GAP, spare)}
+		>
 			<SelectorPanel onClose={onClose} />
 		</PanelSheet>
 	);
 }
 
 const styles = StyleSheet.create({
-	scroller: { marginTop: 10 },
-	content: { paddingHorizontal: GUTTER, gap: 10 },
+	list: { paddingHorizontal: GUTTER, paddingTop: 8 },
+	banner: { marginBottom: 8 },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { BAND_PREVIEW_SOURCE } from '@/hooks/use-band-preview';
 import { usePlayPosition } from '@/hooks/use-transport';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
@@ -12,7 +11,7 @@ import { PICTURE_WIDTH } from './rhythm-picture';
 export function PreviewCursor({ timeSig }: { readonly timeSig: TimeSig }): ReactNode {
 	const styles = useStyles();
 	const { pulseBeats } = METERS[timeSig];
-	const pulse = usePlayPosition(BAND_PREVIEW_SOURCE, (beat) =>
+	const pulse = usePlayPosition('band preview', (beat) =>
 		beat === null ? null : Math.floor(beat / pulseBeats),
 	);
 	if (pulse === null) return null;

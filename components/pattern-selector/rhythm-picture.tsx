@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/lib/theme/theme';
 import type { Pattern } from '@domain/accompaniment/patterns/pattern';
@@ -30,11 +30,7 @@ function tailOf({ start, length, lane }: RhythmMark): string {
 }
 
 /** Time runs across, low sounds lie low, held notes have a tail and ghost notes are faint. */
-export const RhythmPicture = memo(function RhythmPicture({
-	pattern,
-}: {
-	readonly pattern: Pattern;
-}): ReactNode {
+export function RhythmPicture({ pattern }: { readonly pattern: Pattern }): ReactNode {
 	const pen = {
 		stroke: useTheme().colors.primary,
 		strokeWidth: STROKE,
@@ -50,4 +46,4 @@ export const RhythmPicture = memo(function RhythmPicture({
 			<Path d={firm.map(strikeOf).join('')} {...pen} />
 		</Svg>
 	);
-});
+}

@@ -4,24 +4,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
-import { BAND_PREVIEW_SOURCE } from '@/hooks/use-band-preview';
 import { useIsPlaying } from '@/hooks/use-transport';
 
 interface SelectorFooterProps {
-	readonly onTogglePreview: () => void;
+	readonly onToggleSound: () => void;
 	readonly onApply: () => void;
 }
 
-export function SelectorFooter({ onTogglePreview, onApply }: SelectorFooterProps): ReactNode {
-	const previewing = useIsPlaying(BAND_PREVIEW_SOURCE);
+export function SelectorFooter({ onToggleSound, onApply }: SelectorFooterProps): ReactNode {
+	const previewing = useIsPlaying('band preview');
+	const sounding = useIsPlaying('song') || previewing;
+	const label = sounding ? 'Stop' : 'Preview';
 	return (
 		<Footer>
 			<Button
 				kind="tonal"
-				label={previewing ? 'Stop' : 'Preview'}
-				aria-label={previewing ? 'Stop preview' : 'Preview'}
-				icon={previewing ? Square : Play}
-				onPress={onTogglePreview}
+				label={label}
+				aria-label={previewing ? 'Stop preview' : label}
+				icon={sounding ? Square : Play}
+				onPress={onToggleSound}
 				style={styles.preview}
 			/>
 			<Button grow label="Apply" onPress={onApply} />

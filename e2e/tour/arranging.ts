@@ -12,8 +12,11 @@ export const arranging: Leg = async (page, stop) => {
 	await stop('pattern-bars');
 	await tap(page, 'Done');
 	await showTab(page, 'Bossa nova');
-	await tap(page, /^Use the whole/);
 	await stop('pattern-preview');
+	await showTab(page, /^Bass,/);
+	await stop('pattern-part');
+	await showTab(page, /^Melody,/);
+	await stop('pattern-melody');
 	await tap(page, 'Apply');
 	await stop('editor-two-bands');
 

@@ -7,6 +7,7 @@ import { createInHand, type InHand } from './in-hand';
 import { createLibrary, type Library } from './library/library';
 import { createLiveKeys, type LiveKeys } from './live-keys';
 import { createNotices, type Notices } from './notices';
+import { createPatternSelector, type PatternSelector } from './pattern-selector/pattern-selector';
 import { createPlayback, type Playback } from './playback';
 import type { AudioEngine } from './ports/audio-engine';
 import type { Device } from './ports/device';
@@ -36,6 +37,7 @@ export interface Services {
 	readonly audibleEdits: AudibleEdits;
 	readonly progressionPreview: ProgressionPreview;
 	readonly chordPicker: ChordPicker;
+	readonly patternSelector: PatternSelector;
 	readonly earharmony: Earharmony;
 	readonly liveKeys: LiveKeys;
 	readonly recorder: Recorder;
@@ -65,6 +67,7 @@ export function createServices(adapters: Adapters): Services {
 		audibleEdits: createAudibleEdits({ ...core, ...players }),
 		progressionPreview: createProgressionPreview(transport),
 		chordPicker: createChordPicker({ ...core, ...players }),
+		patternSelector: createPatternSelector({ ...needs, ...players, inHand }),
 		earharmony: createEarharmony({ ...needs, inHand }),
 		exporter: createExporter(needs),
 	};

@@ -81,11 +81,28 @@ export function leadingGenre(band: Band): Genre {
 }
 
 export function describeBand(band: Band): BandDescription {
-	const patterns = bandPatterns(band);
-	if (patterns.length === 0) return { title: 'No band', detail: 'Every part is off' };
-	const isMixed = patterns.some((pattern) => pattern.genre !== patterns[0].genre);
+	const names = bandPatterns(band).map((pattern) => pattern.name);
+	return { title: bandTitle([band]), detail: names.join(' · ') || 'Every part is off' };
+}
+
+export function bandTitle(bands: readonly Band[]): string {
+	const plays = bands.some((band) => bandPatterns(band).length > 0);
+	return soleGenre(bands)?.name ?? (plays ? 'Mixed band' : 'No band');
+}
+
+/** The one genre that all these bands play. Null where they mix several, or play nothing. */
+export function soleGenre(bands: readonly Band[]): Genre | null {
+	const patterns = bands.flatMap(bandPatterns);
+	const isSole =
+		patterns.length > 0 && patterns.every(({ genre }) => genre === patterns[0].genre);
+	return isSole ? genreOf(patterns[0]) : null;
+}
+
+/** A genre's whole band, which keeps those of another band's patterns that are of that genre. */
+export function bandInGenre(band: Band, genreId: string, timeSig: TimeSig): Band {
+	const kept = bandPatterns(band).filter(({ genre }) => genre === genreId);
 	return {
-		title: isMixed ? 'Mixed band' : leadingGenre(band).name,
-		detail: patterns.map((pattern) => pattern.name).join(' · '),
+		...genreBand(genreId, timeSig),
+		...Object.fromEntries(kept.map(({ part, id }) => [part, id])),
 	};
 }
