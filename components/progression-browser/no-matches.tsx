@@ -10,7 +10,7 @@ interface NoMatchesProps {
 	readonly inAllStyles: number;
 	readonly onAllStyles: () => void;
 	readonly onShowAll: () => void;
-	readonly onBuild: () => void;
+	readonly onBuild?: () => void;
 }
 
 export function NoMatches({
@@ -38,7 +38,7 @@ export function NoMatches({
 			message="Try a name (doo-wop), a style (blues) or a few chords (C G Am F, or 1 5 6 4). Only some hits from before 1992 can be found by title."
 		>
 			<Button label="Show all progressions" kind="tonal" onPress={onShowAll} />
-			<Button label="Build my own" kind="text" onPress={onBuild} />
+			{onBuild && <Button label="Build my own" kind="text" onPress={onBuild} />}
 		</EmptyState>
 	);
 }

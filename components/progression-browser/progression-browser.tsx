@@ -1,14 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { useIsCrowded } from '@/components/ui/app-size';
-import { SearchField } from '@/components/ui/search-field';
-import { SongBanners } from '@/components/ui/song-banners';
+import { StyleSheet, View } from 'react-native';
 import { useUntitledName } from '@/hooks/use-library';
 import { useProgressionPreview } from '@/hooks/use-progression-preview';
-import { useProgressionSearch } from '@/hooks/use-progression-search';
 import { useServices } from '@/hooks/use-services';
 import { useIsBandLoading } from '@/hooks/use-transport';
-import { GUTTER } from '@/lib/theme/shapes';
 import {
 	previewTreatment,
 	progressionDraft,
@@ -17,11 +12,8 @@ import {
 } from '@domain/accompaniment/progression-song';
 import type { SongDraft } from '@domain/song/create-song';
 import type { Progression } from '@domain/song/progressions/progression';
-import type { Style } from '@domain/song/progressions/progression-style';
-import { NoMatches } from './no-matches';
 import { PreviewPlayer } from './preview-player';
-import { ProgressionList } from './progression-list';
-import { StyleChips } from './style-chips';
+import { ProgressionFinder } from './progression-finder';
 import { TreatmentSheet } from './treatment-sheet';
 
 interface ProgressionBrowserProps {
@@ -30,20 +22,12 @@ interface ProgressionBrowserProps {
 }
 
 export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProps): ReactNode {
-	const [query, setQuery] = useState('');
-	const [style, setStyle] = useState<Style | null>(null);
 	const [chosen, setChosen] = useState<Treatment | null>(null);
 	const [choosing, setChoosing] = useState(false);
-	const { matches, inAllStyles } = useProgressionSearch(query, style);
 	const { play, follow, stop } = useServices().progressionPreview;
 	const playing = useProgressionPreview();
 	const loading = useIsBandLoading();
 	const title = useUntitledName();
-
-	function preview(progression: Progression): void {
-		play(previewTreatment(progression));
-		Keyboard.dismiss();
-	}
 
 	function treat(treatment: Treatment): void {
 		follow(treatment);
@@ -57,35 +41,13 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 
 	return (
 		<View style={styles.browser}>
-			<SearchField
-				label="Search progressions"
-				placeholder={`Name, song or chords${useIsCrowded() ? '' : ', like 1 5 6 4'}`}
-				value={query}
-				onChangeText={setQuery}
-				style={styles.gutters}
+			<ProgressionFinder
+				playing={playing?.progression}
+				onChoose={choose}
+				onPreview={(progression) => play(previewTreatment(progression))}
+				onStop={stop}
+				onBuild={onBuild}
 			/>
-			<StyleChips value={style} onChange={setStyle} />
-			<SongBanners style={styles.gutters} />
-			{matches.length > 0 ? (
-				<ProgressionList
-					matches={matches}
-					playing={playing?.progression}
-					onChoose={choose}
-					onPreview={preview}
-					onStop={stop}
-				/>
-			) : (
-				<NoMatches
-					chosenStyle={style}
-					inAllStyles={inAllStyles}
-					onAllStyles={() => setStyle(null)}
-					onShowAll={() => {
-						setQuery('');
-						setStyle(null);
-					}}
-					onBuild={onBuild}
-				/>
-			)}
 			{playing && !choosing && (
 				<PreviewPlayer
 					treatment={playing}
@@ -115,6 +77,5 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 }
 
 const styles = StyleSheet.create({
-	browser: { flex: 1, gap: 6 },
-	gutters: { marginHorizontal: GUTTER },
+	browser: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Icon } from './icon';
 import { ListRow } from './list-row';
@@ -8,6 +9,8 @@ export interface MenuItem {
 	readonly icon: LucideIcon;
 	readonly label: string;
 	readonly detail?: string;
+	/** Marks an item that opens more choices. */
+	readonly leadsOn?: boolean;
 	readonly destructive?: boolean;
 	readonly disabled?: boolean;
 	readonly onPress: () => void;
@@ -24,7 +27,7 @@ export function MenuItems({
 }: Pick<MenuSheetProps, 'items' | 'onClose'>): ReactNode {
 	return (
 		<>
-			{items.map(({ icon, label, detail, destructive, disabled, onPress }) => (
+			{items.map(({ icon, label, detail, leadsOn, destructive, disabled, onPress }) => (
 				<ListRow
 					key={label}
 					title={label}
@@ -32,6 +35,9 @@ export function MenuItems({
 					subtitle={detail}
 					leading={
 						<Icon icon={icon} color={destructive ? 'error' : 'onSurfaceVariant'} />
+					}
+					trailing={
+						leadsOn && <Icon icon={ChevronRight} size={20} color="onSurfaceVariant" />
 					}
 					disabled={disabled}
 					onPress={() => {

@@ -1,19 +1,36 @@
 import { useState, type ReactNode } from 'react';
+import type { Result } from '@domain/result';
 import { readTitle } from '@domain/song/title';
 import { Dialog, DialogButtons } from './dialog';
 import type { OverlayProps } from './sheet-frame';
 import { TextField } from './text-field';
 
+interface NameDialogProps extends OverlayProps {
+	readonly heading: string;
+	readonly label: string;
+	readonly confirmLabel: string;
+	readonly name: string;
+	readonly readName: (text: string) => Result<string>;
+	/** Gets what was read, once the dialog has closed. */
+	readonly onName: (name: string) => void;
+}
+
 interface RenameDialogProps extends OverlayProps {
 	readonly title: string;
-	/** Gets a tidy title of a valid length, once the dialog has closed. */
 	readonly onRename: (title: string) => void;
 }
 
-function RenameForm({ title, onRename, onClose }: Omit<RenameDialogProps, 'open'>): ReactNode {
-	const [text, setText] = useState(title);
+function NameForm({
+	label,
+	confirmLabel,
+	name,
+	readName,
+	onName,
+	onClose,
+}: Omit<NameDialogProps, 'open' | 'heading'>): ReactNode {
+	const [text, setText] = useState(name);
 	const [submitted, setSubmitted] = useState(false);
-	const read = readTitle(text);
+	const read = readName(text);
 	// Clearing the field is how most renames begin, so that alone is no error yet.
 	const error = !read.ok && (submitted || text !== '') ? read.message : null;
 
@@ -21,13 +38,13 @@ function RenameForm({ title, onRename, onClose }: Omit<RenameDialogProps, 'open'
 		setSubmitted(true);
 		if (!read.ok) return;
 		onClose();
-		onRename(read.value);
+		onName(read.value);
 	}
 
 	return (
 		<>
 			<TextField
-				label="Title"
+				label={label}
 				value={text}
 				error={error}
 				autoFocus
@@ -35,15 +52,29 @@ function RenameForm({ title, onRename, onClose }: Omit<RenameDialogProps, 'open'
 				onChangeText={setText}
 				onSubmitEditing={submit}
 			/>
-			<DialogButtons confirmLabel="Rename" onConfirm={submit} onClose={onClose} />
+			<DialogButtons confirmLabel={confirmLabel} onConfirm={submit} onClose={onClose} />
 		</>
 	);
 }
 
-export function RenameDialog({ open, ...form }: RenameDialogProps): ReactNode {
+export function NameDialog({ open, heading, ...form }: NameDialogProps): ReactNode {
 	return (
-		<Dialog open={open} onClose={form.onClose} title="Rename song">
-			<RenameForm {...form} />
+		<Dialog open={open} onClose={form.onClose} title={heading}>
+			<NameForm {...form} />
 		</Dialog>
+	);
+}
+
+export function RenameDialog({ title, onRename, ...dialog }: RenameDialogProps): ReactNode {
+	return (
+		<NameDialog
+			heading="Rename song"
+			label="Title"
+			confirmLabel="Rename"
+			name={title}
+			readName={readTitle}
+			onName={onRename}
+			{...dialog}
+		/>
 	);
 }

@@ -1,5 +1,4 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -9,14 +8,11 @@ import { DURATION } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { Frozen } from './frozen';
-import { IconButton } from './icon-button';
 import { SheetFrame, type OverlayProps } from './sheet-frame';
-import { Text } from './text';
+import { SheetHeader, type SheetHeaderProps } from './sheet-header';
 import { TAP_SLOP } from './touchable';
 
-export interface SheetProps extends OverlayProps {
-	readonly title: string;
-	readonly subtitle?: string;
+export interface SheetProps extends OverlayProps, SheetHeaderProps {
 	/** For rows that run from edge to edge; otherwise children get gutters and gaps. */
 	readonly flush?: boolean;
 	readonly children: ReactNode;
@@ -26,7 +22,7 @@ export interface SheetProps extends OverlayProps {
 const SLOP: [number, number] = [-TAP_SLOP, TAP_SLOP];
 
 /** A titled sheet as tall as its content, which scrolls if it must. Mounted only while open. */
-export function Sheet({ open, onClose, title, subtitle, flush, children }: SheetProps): ReactNode {
+export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNode {
 	const styles = useStyles();
 	const { bottom } = useSafeAreaInsets();
 	if (!useLingering(open, DURATION.long)) return null;
@@ -34,31 +30,14 @@ export function Sheet({ open, onClose, title, subtitle, flush, children }: Sheet
 		<Portal>
 			<SheetFrame
 				open={open}
-				onClose={onClose}
-				label={title}
+				onClose={header.onClose}
+				label={header.title}
 				activeOffsetY={SLOP}
 				failOffsetX={SLOP}
 			>
 				<Frozen when={!open}>
 					<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-						<View style={styles.header}>
-							<View style={styles.titleLine}>
-								<Text
-									role="heading"
-									aria-level={2}
-									variant="titleLarge"
-									style={styles.title}
-								>
-									{title}
-								</Text>
-								<IconButton icon={X} label="Close" onPress={onClose} />
-							</View>
-							{subtitle ? (
-								<Text color="onSurfaceVariant" style={styles.subtitle}>
-									{subtitle}
-								</Text>
-							) : null}
-						</View>
+						<SheetHeader {...header} />
 						<View style={[!flush && styles.padded, { paddingBottom: bottom + GUTTER }]}>
 							{children}
 						</View>
@@ -71,10 +50,6 @@ export function Sheet({ open, onClose, title, subtitle, flush, children }: Sheet
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	header: { paddingHorizontal: GUTTER, paddingBottom: 8 },
-	titleLine: { flexDirection: 'row', marginRight: -8 },
-	title: { flex: 1, paddingVertical: 8 },
-	subtitle: { marginTop: -4 },
 	padded: { paddingHorizontal: GUTTER, paddingTop: 4, gap: 16 },
 	homeBar: {
 		position: 'absolute',

@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { chordAudition } from '@domain/accompaniment/auditions/audition';
+import { temporaryId } from '@domain/song/create-song';
 import type { ChordChoice } from '@domain/song/edits/chord-edits';
 import { loopKeepsFrom, startingBeat } from '@domain/song/playhead';
+import { keepAlike } from '@domain/song/sections/keep-alike';
 import { barBeats, songBeats, type Song, type Span } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import type { Editor } from './editor';
@@ -104,9 +106,10 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 			if (isPlaying()) playFrom(song, store.getState().restingBeat);
 		},
 		tryOut: (song, changed) => {
-			tried = song;
-			if (song && changed && isPlaying() && loopKeepsFrom(song, playhead(), changed))
-				playFrom(song, changed.startBeat);
+			const open = editor.store.getState().song;
+			tried = song && open && keepAlike(open, song, temporaryId).song;
+			if (tried && changed && isPlaying() && loopKeepsFrom(tried, playhead(), changed))
+				playFrom(tried, changed.startBeat);
 			else follow();
 		},
 		audition: (span, chord) => {

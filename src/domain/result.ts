@@ -13,3 +13,12 @@ export function success<T>(value: T): Result<T> {
 export function failure(message: string): Failure {
 	return { ok: false, message };
 }
+
+/** Takes a step for each item, until one fails. */
+export function inTurn<Item, T>(
+	items: readonly Item[],
+	first: Result<T>,
+	step: (value: T, item: Item) => Result<T>,
+): Result<T> {
+	return items.reduce((result, item) => (result.ok ? step(result.value, item) : result), first);
+}

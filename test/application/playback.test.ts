@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { randomSong } from '@/dev/random-song';
 import type { StandInEngine } from '@/test/stand-ins/audio-engine';
 import { openPlayer } from '@/test/support/player';
+import { formOf } from '@/test/support/song-form';
 import { looping, songAt120 } from '@/test/support/songs';
 import { pitchClassesOf } from '@/test/support/theory';
 import { instrumentsOf } from '@domain/accompaniment/arrange';
@@ -46,6 +47,15 @@ describe('playback', () => {
 		wait(4);
 		expect([bassAt(engine, 4), bassAt(engine, 12)]).toEqual([4, 7]);
 		expect(editor.store.getState().song).toBe(looped);
+	});
+
+	it('plays a tried chord in the alike sections too', async () => {
+		const twice = formOf('Chorus: C G', 'Chorus');
+		const { engine, playback, wait } = await openPlayer(twice);
+		playback.play();
+		playback.tryOut(setChord(twice, secondBar, eMinor, temporaryId));
+		wait(8);
+		expect([bassAt(engine, 4), bassAt(engine, 12)]).toEqual([4, 4]);
 	});
 
 	it('drops a tried song at the next edit, so the band never plays a stale one', async () => {

@@ -16,6 +16,10 @@ export interface ChartEntry {
 	readonly beats: Beats;
 }
 
+export function chartBeats(chart: readonly Pick<ChartEntry, 'beats'>[]): Beats {
+	return chart.reduce((sum, { beats }) => sum + beats, 0);
+}
+
 /** A chord with its root in the bass. The root may lie in any octave. */
 export function chordOn(root: Semitones, quality: string): Chord {
 	return { root: modulo(root, 12), quality, bass: null };

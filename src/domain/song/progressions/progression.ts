@@ -1,6 +1,6 @@
 import { memoise } from '../../memoise';
 import { modulo, range } from '../../numbers';
-import { sameChord, withoutRepeats, type Chord } from '../../theory/chord';
+import { chartBeats, sameChord, withoutRepeats, type Chord } from '../../theory/chord';
 import type { Key, ScaleType } from '../../theory/key';
 import type { TimeSig } from '../../theory/meter';
 import { degreeOffset } from '../../theory/naming/numeral';
@@ -65,7 +65,7 @@ export function progressionChart(
 }
 
 export function progressionBeats(progression: Progression): Beats {
-	return progression.degrees.reduce((sum, { beats }) => sum + beats, 0);
+	return chartBeats(progression.degrees);
 }
 
 export function progressionBars(progression: Progression): number {

@@ -1,5 +1,5 @@
 // The Bars sheet's edits. In a song with sections, they also say whose the new bars are.
-import { success, type Result } from '../../result';
+import { inTurn, success, type Result } from '../../result';
 import { barCount, sameBars } from '../bar-range';
 import { insertBars, repeatBars } from '../edits/bar-edits';
 import type { BarRange, NewId, Song } from '../song';
@@ -29,12 +29,8 @@ export function repeatRange(song: Song, bars: BarRange, atBar: number, newId: Ne
 	);
 	const last = touched.at(-1);
 	if (last && sameBars(bars, { fromBar: touched[0].fromBar, toBar: last.toBar })) {
-		return touched.reduce(
-			(grown: Result<Song>, section) =>
-				grown.ok
-					? playAgain(grown.value, section, newId, atBar + section.fromBar - bars.fromBar)
-					: grown,
-			success(song),
+		return inTurn(touched, success(song), (grown, section) =>
+			playAgain(grown, section, newId, atBar + section.fromBar - bars.fromBar),
 		);
 	}
 	const grown = repeatBars(song, bars, atBar, newId);

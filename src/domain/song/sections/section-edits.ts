@@ -1,6 +1,6 @@
 // Edits that add, move or remove a whole section, with its chords, melody and band.
 import { failure, success, type Result } from '../../result';
-import type { ChartEntry } from '../../theory/chord';
+import { chartBeats, type ChartEntry } from '../../theory/chord';
 import { barCount } from '../bar-range';
 import { deleteBars, insertBars, repeatBars } from '../edits/bar-edits';
 import { writeChart } from '../edits/chord-edits';
@@ -36,7 +36,7 @@ export function addSection(
 	chart: readonly ChartEntry[],
 	newId: NewId,
 ): Result<Song> {
-	const bars = chart.reduce((sum, { beats }) => sum + beats, 0) / barBeats(song);
+	const bars = chartBeats(chart) / barBeats(song);
 	const atBar = barForSection(song, name);
 	let grown = insertBars(song, atBar, bars, newId);
 	if (grown.ok && isBlank(song))

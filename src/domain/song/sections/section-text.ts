@@ -1,8 +1,8 @@
 import { capitalised } from '../../wording';
 import { describeBars } from '../bar-range';
 import type { Section, Song } from '../song';
-import { sectionKind } from './section-kind';
-import { alikeSections, sectionLabel } from './sections';
+import { SECTION_KINDS, sectionKind } from './section-kind';
+import { alikeSections, sectionAt, sectionLabel } from './sections';
 
 const MOST_NAMED = 3;
 
@@ -31,4 +31,16 @@ export function describeOthers(song: Song, section: Section): string {
 	if (!kind || !isKindAlike) return listSections(song, others);
 	const plural = kind.endsWith('s') ? 'es' : 's';
 	return `the other ${kind.toLowerCase()}${others.length > 1 ? plural : ''}`;
+}
+
+/** Where a section that starts at this bar stands: "at the end" or "after Verse 2". */
+export function describePlace(song: Song, bar: number): string {
+	if (bar === song.bars) return 'at the end';
+	const earlier = sectionAt(song, bar - 1);
+	return earlier ? `after ${sectionLabel(song, earlier)}` : 'at the start';
+}
+
+/** "Add chorus", but a name of the user's own keeps its capitals. */
+export function nameInSentence(name: string): string {
+	return SECTION_KINDS.some((kind) => kind === name) ? name.toLowerCase() : name;
 }

@@ -21,6 +21,11 @@ export function alikeSections({ sections }: Pick<Song, 'sections'>, section: Sec
 	return sections.filter(({ alikeId }) => alikeId === section.alikeId);
 }
 
+/** Of those that are alike, only the first. */
+export function distinctSections(sections: readonly Section[]): Section[] {
+	return sections.filter((section) => alikeSections({ sections }, section)[0] === section);
+}
+
 /** "Chorus 2" where several sections share the name. */
 export function sectionLabel({ sections }: Pick<Song, 'sections'>, section: Section): string {
 	const namesakes = sections.filter(({ name }) => name === section.name);

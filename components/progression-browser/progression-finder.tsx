@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useIsCrowded } from '@/components/ui/app-size';
+import { SearchField } from '@/components/ui/search-field';
+import { SongBanners } from '@/components/ui/song-banners';
+import { useProgressionSearch } from '@/hooks/use-progression-search';
+import { GUTTER } from '@/lib/theme/shapes';
+import type { Progression } from '@domain/song/progressions/progression';
+import type { Style } from '@domain/song/progressions/progression-style';
+import { NoMatches } from './no-matches';
+import { ProgressionList } from './progression-list';
+import type { RowActions } from './progression-row';
+import { StyleChips } from './style-chips';
+
+interface ProgressionFinderProps extends RowActions {
+	readonly playing?: Progression;
+	/** Offered when nothing is found. */
+	readonly onBuild?: () => void;
+}
+
+/** The list of famous progressions, under its search field and styles. */
+export function ProgressionFinder({
+	onBuild,
+	onPreview,
+	...list
+}: ProgressionFinderProps): ReactNode {
+	const [query, setQuery] = useState('');
+	const [style, setStyle] = useState<Style | null>(null);
+	const { matches, inAllStyles } = useProgressionSearch(query, style);
+
+	function preview(progression: Progression): void {
+		onPreview(progression);
+		Keyboard.dismiss();
+	}
+
+	return (
+		<View style={styles.finder}>
+			<SearchField
+				label="Search progressions"
+				placeholder={`Name, song or chords${useIsCrowded() ? '' : ', like 1 5 6 4'}`}
+				value={query}
+				onChangeText={setQuery}
+				style={styles.gutters}
+			/>
+			<StyleChips value={style} onChange={setStyle} />
+			<SongBanners style={styles.gutters} />
+			{matches.length > 0 ? (
+				<ProgressionList matches={matches} onPreview={preview} {...list} />
+			) : (
+				<NoMatches
+					chosenStyle={style}
+					inAllStyles={inAllStyles}
+					onAllStyles={() => setStyle(null)}
+					onShowAll={() => {
+						setQuery('');
+						setStyle(null);
+					}}
+					onBuild={onBuild}
+				/>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	finder: { flex: 1, gap: 6 },
+	gutters: { marginHorizontal: GUTTER },
+});
