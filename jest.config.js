@@ -1,16 +1,23 @@
 // Jest runs only test/phone, which mounts the whole app as each phone would. Vitest runs the rest.
 const UNCOMPILED = ['@gorhom', '@material', '@shopify/flash-list', 'chord-symbol'];
+const SCRIPTS = '\\.[jt]sx?$';
 
 function phone(platform) {
 	const preset = `jest-expo/${platform}`;
-	const [packages, ...others] = require(`${preset}/jest-preset`).transformIgnorePatterns;
+	const { transform, transformIgnorePatterns } = require(`${preset}/jest-preset`);
+	const [packages, ...others] = transformIgnorePatterns;
+	const [babel, { caller }] = transform[SCRIPTS];
 	return {
 		preset,
 		displayName: platform,
 		testMatch: ['<rootDir>/test/phone/*.test.ts', `<rootDir>/test/phone/${platform}/*.test.ts`],
 		setupFiles: ['react-native-gesture-handler/jestSetup'],
 		setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
-		transform: { '\\.flac$': '<rootDir>/test/stand-ins/flac-asset.js' },
+		transform: {
+			// Metro turns React Compiler on from the app's config, which Jest does not read.
+			[SCRIPTS]: [babel, { caller: { ...caller, supportsReactCompiler: true } }],
+			'\\.flac$': '<rootDir>/test/stand-ins/flac-asset.js',
+		},
 		transformIgnorePatterns: [
 			packages.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`),
 			...others,

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
-import { useCoverLastTap } from '@/components/ui/double-tap-guard';
+import { useDoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { useTheme } from '@/lib/theme/theme';
 import { AboutScreen } from '../screens/about-screen';
 import { BuildSongScreen } from '../screens/build-song-screen';
@@ -37,7 +37,7 @@ export function RootStack(): ReactNode {
 		<NavigationContainer
 			theme={theme}
 			documentTitle={DOCUMENT_TITLE}
-			onStateChange={useCoverLastTap()}
+			onStateChange={useDoubleTapGuard().coverLastTap}
 		>
 			<Stack.Navigator
 				screenOptions={({ navigation }) => ({

@@ -41,6 +41,7 @@ export const ChordTile = memo(function ChordTile({
 	const width = useContentWidth() / columns - GAP;
 	return (
 		<Touchable
+			repeats={!suggested}
 			aria-label={`${spokenChord(chord, songKey)}, ${caption ?? roleWords(role)}`}
 			selected={selected}
 			onPress={() => onPress(chord)}

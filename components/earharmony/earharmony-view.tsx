@@ -43,12 +43,14 @@ function StepButtons({ trial: { song, chord } }: { readonly trial: Trial }): Rea
 			<IconButton
 				icon={StepBack}
 				label="Previous chord"
+				repeats
 				disabled={!chordBeside(song, chord, -1)}
 				onPress={() => earharmony.step(-1)}
 			/>
 			<IconButton
 				icon={StepForward}
 				label="Next chord"
+				repeats
 				disabled={!chordBeside(song, chord, 1)}
 				onPress={() => earharmony.step(1)}
 			/>

@@ -11,8 +11,20 @@ export const EditorActions = memo(function EditorActions({ onOpen }: OpenProps):
 	const { editor } = useServices();
 	return (
 		<>
-			<IconButton icon={Undo} label="Undo" disabled={!useCanUndo()} onPress={editor.undo} />
-			<IconButton icon={Redo} label="Redo" disabled={!useCanRedo()} onPress={editor.redo} />
+			<IconButton
+				icon={Undo}
+				label="Undo"
+				repeats
+				disabled={!useCanUndo()}
+				onPress={editor.undo}
+			/>
+			<IconButton
+				icon={Redo}
+				label="Redo"
+				repeats
+				disabled={!useCanRedo()}
+				onPress={editor.redo}
+			/>
 			<IconButton icon={Share} label="Export" onPress={() => onOpen('export')} />
 		</>
 	);

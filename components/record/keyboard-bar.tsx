@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
+import { LiveText } from '@/components/ui/live-text';
 import { Segmented } from '@/components/ui/segmented';
-import { Text } from '@/components/ui/text';
 import { useRecorderState } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { QUANTIZE_GRIDS } from '@domain/settings';
@@ -44,16 +44,18 @@ export const KeyboardBar = memo(function KeyboardBar({
 			<IconButton
 				icon={Minus}
 				label="Octave down"
+				repeats
 				kind="neutral"
 				disabled={lowest <= LOWEST_MELODY_PITCH}
 				onPress={() => onShift(lowest - 12)}
 			/>
-			<Text variant="titleSmall" aria-live="polite" style={styles.range}>
+			<LiveText variant="titleSmall" style={styles.range}>
 				{`C${octaveOf(lowest)}–B${octaveOf(highest)}`}
-			</Text>
+			</LiveText>
 			<IconButton
 				icon={Plus}
 				label="Octave up"
+				repeats
 				kind="neutral"
 				disabled={highest >= HIGHEST_MELODY_PITCH}
 				onPress={() => onShift(lowest + 12)}

@@ -47,6 +47,7 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 			<IconButton
 				icon={Undo2}
 				label="Undo"
+				repeats
 				disabled={recording || !canUndo}
 				onPress={editor.undo}
 			/>

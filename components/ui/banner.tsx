@@ -7,6 +7,7 @@ import { themedStyles } from '@/lib/theme/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps extends Pick<ViewProps, 'style'> {
 	readonly message: string;
@@ -17,8 +18,9 @@ interface BannerProps extends Pick<ViewProps, 'style'> {
 /** A problem that stays in view until it is over. */
 export function Banner({ message, icon = TriangleAlert, action, style }: BannerProps): ReactNode {
 	const styles = useStyles();
+	useAnnouncement(message);
 	return (
-		<View role="alert" aria-live="polite" style={[styles.banner, style]}>
+		<View role="alert" style={[styles.banner, style]}>
 			<Icon icon={icon} size={20} color="onErrorContainer" />
 			<Text color="onErrorContainer" style={styles.message}>
 				{message}

@@ -28,7 +28,7 @@ export function Chip({
 	const ink = props.selected && !outside ? 'onPrimaryContainer' : 'onSurface';
 	const isBrief = label.length <= 2 && !icon && !trailingIcon;
 	return (
-		<Touchable aria-label={label} style={[styles.target, style]} {...props}>
+		<Touchable repeats aria-label={label} style={[styles.target, style]} {...props}>
 			<View
 				style={[
 					styles.chip,

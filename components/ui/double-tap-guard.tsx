@@ -8,81 +8,96 @@ import {
 } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { UNSEEN_GROUND } from '@/lib/theme/colors';
 
-interface Tap {
+/** A place in the window. */
+export interface Spot {
 	readonly pageX: number;
 	readonly pageY: number;
-	readonly at: number;
 }
 
 interface Guard {
-	readonly covered: StoreApi<Tap | null>;
-	noteTap(event: GestureResponderEvent): false;
-	coverLastTap(): void;
+	readonly covered: StoreApi<Spot | null>;
+	readonly noteTap: (event: GestureResponderEvent) => false;
+	readonly cover: (spot: Spot) => void;
+	/** Call it as a screen, a sheet, a dialog or a toast comes or goes, whatever brought that about. */
+	readonly coverLastTap: () => void;
+	readonly isCovered: (spot: Spot) => boolean;
 }
 
-const DOUBLE_TAP_MS = 300;
+const DOUBLE_TAP_MS = 350;
 /** A change that comes later than this after a tap was not its doing. */
 const CAUSE_MS = 1000;
 const REACH = 24;
 
-const CoverLastTap = createContext(() => {});
+const GuardContext = createContext<Guard | null>(null);
 
 function createGuard(): Guard {
-	const covered = createStore<Tap | null>(() => null);
-	let last: Tap | null = null;
+	const covered = createStore<Spot | null>(() => null);
+	const cover = ({ pageX, pageY }: Spot): void => covered.setState({ pageX, pageY }, true);
+	let last: (Spot & { readonly at: number }) | null = null;
 	return {
 		covered,
+		cover,
 		noteTap: ({ nativeEvent: { pageX, pageY } }) => {
 			last = { pageX, pageY, at: Date.now() };
 			return false;
 		},
 		coverLastTap: () => {
-			if (last && Date.now() - last.at < CAUSE_MS) covered.setState(last, true);
+			if (last && Date.now() - last.at < CAUSE_MS) cover(last);
 			last = null;
+		},
+		isCovered: ({ pageX, pageY }) => {
+			const spot = covered.getState();
+			if (!spot) return false;
+			return Math.max(Math.abs(pageX - spot.pageX), Math.abs(pageY - spot.pageY)) < REACH;
 		},
 	};
 }
 
 function Cover({ covered }: Pick<Guard, 'covered'>): ReactNode {
-	const tap = useStore(covered);
+	const spot = useStore(covered);
 	useEffect(() => {
-		if (!tap) return;
+		if (!spot) return;
 		const timer = setTimeout(() => covered.setState(null, true), DOUBLE_TAP_MS);
 		return () => clearTimeout(timer);
-	}, [tap, covered]);
+	}, [spot, covered]);
 	return (
-		tap && (
-			<View
-				collapsable={false}
-				style={[styles.cover, { left: tap.pageX - REACH, top: tap.pageY - REACH }]}
-			/>
+		spot && (
+			<View style={[styles.cover, { left: spot.pageX - REACH, top: spot.pageY - REACH }]} />
 		)
 	);
 }
 
 /**
- * Fills the window. When a tap changes what lies under the finger, the second tap of a double tap
- * would press something that the user has not seen, so that spot alone is covered for a moment.
+ * Fills the window. The second tap of a double tap would act twice, or press something that the
+ * user has not yet seen, so after a tap that spot alone is covered for a moment.
  */
 export function DoubleTapGuard({
 	style,
 	children,
 }: PropsWithChildren<Pick<ViewProps, 'style'>>): ReactNode {
-	const [{ covered, noteTap, coverLastTap }] = useState(createGuard);
+	const [guard] = useState(createGuard);
 	return (
-		<View style={style} onStartShouldSetResponderCapture={noteTap}>
-			<CoverLastTap value={coverLastTap}>{children}</CoverLastTap>
-			<Cover covered={covered} />
+		<View style={[styles.window, style]} onStartShouldSetResponderCapture={guard.noteTap}>
+			<GuardContext value={guard}>{children}</GuardContext>
+			<Cover covered={guard.covered} />
 		</View>
 	);
 }
 
-/** Call it as a screen, a sheet or a dialog comes or goes. */
-export function useCoverLastTap(): () => void {
-	return use(CoverLastTap);
+export function useDoubleTapGuard(): Guard {
+	return use(GuardContext)!;
 }
 
 const styles = StyleSheet.create({
-	cover: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, userSelect: 'none' },
+	window: { overflow: 'hidden' },
+	cover: {
+		position: 'absolute',
+		width: 2 * REACH,
+		height: 2 * REACH,
+		// Android's gestures, a sheet's backdrop among them, look through a view with no ground.
+		backgroundColor: UNSEEN_GROUND,
+		userSelect: 'none',
+	},
 });

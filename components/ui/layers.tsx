@@ -3,50 +3,19 @@ import {
 	use,
 	useEffect,
 	useId,
-	useLayoutEffect,
-	useRef,
 	useState,
 	type PropsWithChildren,
 	type ReactNode,
 } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { DURATION } from '@/lib/theme/motion';
-import { useCoverLastTap } from './double-tap-guard';
-
-interface Control {
-	focus(): void;
-	blur(): void;
-}
+import { useDoubleTapGuard } from './double-tap-guard';
+import { Layer } from './layer';
 
 /** The ids of the open sheets and dialogs, the front one last. */
 const OpenLayers = createContext<StoreApi<readonly string[]> | null>(null);
-
-/** Out of reach, it is closed to screen readers and the Tab key, which later resumes where it was. */
-function Layer({ inReach, ...props }: ViewProps & { readonly inReach: boolean }): ReactNode {
-	const keyed = useRef<Control | null>(null);
-	const focused = useRef<Control | null>(null);
-	useLayoutEffect(() => {
-		if (inReach) keyed.current?.focus();
-		else focused.current?.blur();
-	}, [inReach]);
-	const browserProps = {
-		inert: !inReach,
-		onFocus: ({ target }: { target: Control }) => void (focused.current = target),
-		onKeyDownCapture: ({ target }: { target: Control }) => void (keyed.current = target),
-		onPointerDown: () => void (keyed.current = null),
-	};
-	return (
-		<View
-			collapsable={false}
-			accessibilityElementsHidden={!inReach}
-			importantForAccessibility={inReach ? 'auto' : 'no-hide-descendants'}
-			{...browserProps}
-			{...props}
-		/>
-	);
-}
 
 /** Holds the screens, and over them every `ModalLayer` that is sent through a `Portal`. */
 export function LayerHost({ children }: PropsWithChildren): ReactNode {
@@ -74,7 +43,7 @@ export function ModalLayer({ open, label, onClose, children }: ModalLayerProps):
 	const layers = use(OpenLayers)!;
 	const id = useId();
 	const covered = useStore(layers, (ids) => ids.slice(0, -1).includes(id));
-	const coverLastTap = useCoverLastTap();
+	const { coverLastTap } = useDoubleTapGuard();
 
 	useEffect(() => {
 		if (!open) return;

@@ -50,6 +50,7 @@ export function Segmented<T extends string | number>({
 				return (
 					<Touchable
 						key={option.value}
+						repeats
 						role="tab"
 						aria-label={option.label}
 						aria-selected={chosen}

@@ -4,6 +4,7 @@ import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
+import { useAnnouncement } from './use-announcement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
 	readonly label: string;
@@ -13,6 +14,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 export function TextField({ label, error, ...props }: TextFieldProps): ReactNode {
 	const styles = useStyles();
 	const [focused, setFocused] = useState(false);
+	useAnnouncement(error);
 	return (
 		<View style={styles.field}>
 			<Text variant="titleSmall" color="onSurfaceVariant">

@@ -8,6 +8,7 @@ import { useFadeIn } from '@/lib/theme/motion';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { useIsShortScreen, useSideMargin } from './app-size';
+import { useDoubleTapGuard } from './double-tap-guard';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -23,14 +24,16 @@ export function Toast(): ReactNode {
 	const side = useSideMargin() + GUTTER;
 	const { notices } = useServices();
 	const notice = useNotice();
+	const { coverLastTap } = useDoubleTapGuard();
 	const fadeIn = useFadeIn();
 
 	useEffect(() => {
 		if (!notice) return;
 		AccessibilityInfo.announceForAccessibility(notice.message);
+		if (notice.action) coverLastTap();
 		const timer = setTimeout(notices.dismiss, SHOWN_MS);
 		return () => clearTimeout(timer);
-	}, [notice, notices]);
+	}, [notice, notices, coverLastTap]);
 
 	if (!notice) return null;
 	const { message, action } = notice;

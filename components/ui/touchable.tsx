@@ -1,72 +1,70 @@
-import { useRef, useState, type ReactNode } from 'react';
-import {
-	StyleSheet,
-	View,
-	type AccessibilityProps,
-	type GestureResponderEvent,
-	type ViewProps,
-} from 'react-native';
-import { usePress } from '@/hooks/use-press';
+import type { ReactNode } from 'react';
+import { View, type AccessibilityProps, type ViewProps } from 'react-native';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/lib/theme/motion';
+import { themedStyles } from '@/lib/theme/theme';
 import { assistedPress } from './assisted-press';
+import { AnyFingerTap, useIsMultiTouch } from './multi-touch';
 import { selectedState } from './selected-state';
+import { usePress, type Press, type PressOptions } from './use-press';
 
-/** A finger that travels further than this was scrolling. */
-export const TAP_SLOP = 12;
+export { TAP_SLOP } from './use-press';
 
 export interface TouchableProps
-	extends AccessibilityProps, Pick<ViewProps, 'style' | 'children' | 'testID' | 'onLayout'> {
-	readonly onPress: () => void;
-	readonly disabled?: boolean;
+	extends
+		PressOptions,
+		AccessibilityProps,
+		Pick<ViewProps, 'style' | 'children' | 'testID' | 'onLayout'> {
 	/** For a button that stays chosen. Other roles take `aria-checked` or `aria-selected`. */
 	readonly selected?: boolean;
 }
 
-/** Whatever can be tapped: a button unless given another role. It fires as the finger lifts. */
+function responder({ land, lift, cancel }: Press): ViewProps {
+	return {
+		onStartShouldSetResponder: () => true,
+		onResponderGrant: ({ nativeEvent }) => land(nativeEvent),
+		onResponderRelease: ({ nativeEvent }) => lift(nativeEvent),
+		onResponderTerminate: cancel,
+	};
+}
+
+/**
+ * Whatever can be tapped: a button unless given another role. It is one plain view, so that
+ * hundreds mount quickly, and it fires as the finger lifts, without waiting for a click.
+ */
 export function Touchable({
 	onPress,
+	repeats,
 	selected,
 	disabled,
 	style,
 	...props
 }: TouchableProps): ReactNode {
-	const press = usePress(onPress);
-	const [pressed, setPressed] = useState(false);
-	const origin = useRef({ pageX: 0, pageY: 0 });
-
-	function grant({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-		origin.current = { pageX, pageY };
-		press.begin();
-		setPressed(true);
-	}
-
-	function release({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-		if (Math.hypot(pageX - origin.current.pageX, pageY - origin.current.pageY) <= TAP_SLOP)
-			press.finish();
-		setPressed(false);
-	}
-
-	return (
+	const styles = useStyles();
+	const press = usePress({ onPress, repeats, disabled });
+	const isMultiTouch = useIsMultiTouch();
+	const view = (
 		<View
 			accessible
 			role="button"
 			aria-disabled={disabled}
-			onStartShouldSetResponder={() => !disabled}
-			onResponderGrant={grant}
-			onResponderRelease={release}
-			onResponderTerminate={() => setPressed(false)}
-			// A browser would go on to click whatever the press puts under the finger.
-			onTouchEnd={(event) => event.cancelable && event.preventDefault()}
-			style={[styles.base, style, pressed && styles.pressed, disabled && styles.disabled]}
-			{...(!disabled && assistedPress(press.finish))}
+			style={[
+				styles.base,
+				press.isDown && !disabled && styles.pressed,
+				style,
+				disabled && styles.disabled,
+			]}
+			{...(!isMultiTouch && responder(press))}
+			{...(!disabled && assistedPress(press.fire))}
 			{...selectedState(selected)}
 			{...props}
 		/>
 	);
+	return isMultiTouch ? <AnyFingerTap press={press}>{view}</AnyFingerTap> : view;
 }
 
-const styles = StyleSheet.create({
-	base: { cursor: 'pointer', userSelect: 'none' },
-	pressed: { opacity: PRESSED_OPACITY },
-	disabled: { opacity: DISABLED_OPACITY },
-});
+const useStyles = themedStyles(({ pressTint }) => ({
+	base: { cursor: 'pointer', userSelect: 'none', touchAction: 'manipulation' },
+	// The tint shows only on a control that has no ground of its own.
+	pressed: { opacity: PRESSED_OPACITY, backgroundColor: pressTint },
+	disabled: { opacity: DISABLED_OPACITY, cursor: 'auto' },
+}));

@@ -8,6 +8,7 @@ import { useTheme } from '@/lib/theme/theme';
 import { clamp } from '@domain/numbers';
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { useChangeAnnouncement } from './use-announcement';
 
 interface ValueSliderProps {
 	readonly label: string;
@@ -38,6 +39,7 @@ export function ValueSlider({
 	onDragEnd,
 }: ValueSliderProps): ReactNode {
 	const { colors } = useTheme();
+	useChangeAnnouncement(reading);
 	const change = (next: number): void => onChange(clamp(next, min, max));
 	return (
 		<View>
@@ -55,6 +57,7 @@ export function ValueSlider({
 				<IconButton
 					icon={Minus}
 					label={`Decrease ${label.toLowerCase()}`}
+					repeats
 					kind="neutral"
 					disabled={value <= min}
 					onPress={() => change(value - step)}
@@ -85,6 +88,7 @@ export function ValueSlider({
 				<IconButton
 					icon={Plus}
 					label={`Increase ${label.toLowerCase()}`}
+					repeats
 					kind="neutral"
 					disabled={value >= max}
 					onPress={() => change(value + step)}

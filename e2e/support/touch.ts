@@ -48,3 +48,16 @@ export async function longPress(target: Locator) {
 	await target.page().waitForTimeout(800);
 	await touch.up();
 }
+
+/** The page's clock is held, so that the taps are 200 ms apart however busy the computer is. */
+export async function doubleTap(target: Locator) {
+	const page = target.page();
+	await target.tap({ trial: true });
+	const { x, y } = await centreOf(target);
+	await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+	await page.touchscreen.tap(x, y);
+	await page.clock.runFor(200);
+	await page.touchscreen.tap(x, y);
+	await page.clock.runFor(500);
+	await page.clock.resume();
+}

@@ -18,6 +18,9 @@ const ROLE_SEEDS: Readonly<Record<Role, string>> = {
 	outside: '#B983E0',
 };
 
+/** For a view that must have a ground, but must not show. */
+export const UNSEEN_GROUND = '#80808001';
+
 export interface RoleColors {
 	/** A tile's ground. */
 	readonly container: string;

@@ -11,6 +11,8 @@ export interface Theme {
 	readonly roles: Readonly<Record<Role, RoleColors>>;
 	/** The `boxShadow` of whatever floats over a screen. */
 	readonly shadow: string;
+	/** The see-through ground of a control while it is pressed. */
+	readonly pressTint: string;
 }
 
 export function createTheme(accent: Accent, isDark: boolean): Theme {
@@ -24,6 +26,7 @@ export function createTheme(accent: Accent, isDark: boolean): Theme {
 			outside: roleColorsOf('outside', isDark),
 		},
 		shadow: `0 2px 8px rgba(0, 0, 0, ${isDark ? 0.5 : 0.18})`,
+		pressTint: isDark ? 'rgba(255, 255, 255, 0.16)' : 'rgba(0, 0, 0, 0.12)',
 	};
 }
 

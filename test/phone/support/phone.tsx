@@ -2,6 +2,7 @@ import { jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { Root } from '@/app/root';
 import { storedEntries } from '@/dev/stored-entries';
 import { createNativeAudio } from '../../stand-ins/native-audio';
@@ -50,16 +51,24 @@ export async function launchInEditor(song, options) {
 	await openSong(song.title);
 }
 
-/** A finger down and up, through the responder system as on a phone. */
+/** The nearest gesture of a kind, such as "Pan", on this view or around it. */
+export function gestureOn(view, kind) {
+	const gestures = view.props.gesture?.toGestureArray() ?? [];
+	const gesture = gestures.find(({ handlerName }) => handlerName === `${kind}GestureHandler`);
+	return gesture ?? gestureOn(view.parent, kind);
+}
+
+/** A finger down and up, through the responder system or the control's own gesture. No time passes. */
+export function touch(target) {
+	if (!target.props.onResponderGrant)
+		return act(() => fireGestureHandler(gestureOn(target, 'Tap')));
+	const event = { nativeEvent: { pageX: 0, pageY: 0 } };
+	fireEvent(target, 'responderGrant', event);
+	fireEvent(target, 'responderRelease', event);
+}
+
 export async function tap(name) {
-	const target = button(name);
-	const touch = {
-		persist() {},
-		currentTarget: { measure() {} },
-		nativeEvent: { pageX: 0, pageY: 0, timestamp: Date.now() },
-	};
-	fireEvent(target, 'responderGrant', touch);
-	fireEvent(target, 'responderRelease', touch);
+	touch(button(name));
 	await wait(SETTLE_MS);
 }
 
