@@ -1,6 +1,7 @@
 import { randomSong } from '@/dev/random-song';
 import { songOf, withTune } from '@/test/support/songs';
 import { pitchClassesOf } from '@/test/support/theory';
+import { BARS_HEADING } from './support/editor';
 import { buildSong } from './support/new-song';
 import { forgetNotes, hearUntil, isMelody, listenToSound } from './support/sound';
 import {
@@ -40,7 +41,7 @@ test('a long press splits, resizes and deletes, and each step undoes', async ({ 
 	await expectChords(page, 'C - G Am F F');
 	await tap(page, 'Close');
 
-	await tap(page, 'Split, resize or delete C major');
+	await longPress(blockInBar(page, 1));
 	await tap(page, /^Delete chord/);
 	await expectChords(page, '- G Am F F');
 
@@ -68,7 +69,7 @@ test('"What comes next?" adds and sounds a chord, and "+" adds a bar', async ({ 
 
 test('bars repeat with their melody, and can be inserted and deleted', async ({ page }) => {
 	await launchInEditor(page, threeNotes());
-	await tap(page, 'Repeat, insert or delete bars');
+	await tap(page, BARS_HEADING);
 	await tap(page, 'Increase first bar');
 	await tap(page, 'Repeat at the end');
 	await expectChords(page, 'C G Am F G Am F');
@@ -102,7 +103,7 @@ test('the title renames the song, moves its key and changes its scale', async ({
 	await title.tap();
 	await tap(page, /^Change scale/);
 	await page.getByRole('radio', { name: /^Mixolydian/ }).tap();
-	await expect(title).toHaveText('밤 버스D mixolydian · 4/4 · 4 bars');
+	await expect(title).toHaveText('밤 버스D mixolydian · 4/4 · 0:10');
 	await expectChords(page, 'D A Bm G');
 	await tap(page, 'Play');
 	const heard = await hearUntil(page, (notes) => notes.some(isMelody));
@@ -135,14 +136,13 @@ test('a tap in the piano roll sounds the nearest note, which moves and deletes',
 	await expect(tools).toBeHidden();
 });
 
-test('a narrow block shows its root until it is selected or zoomed', async ({ page }) => {
-	await launchInEditor(page, songOf('F#m7b5/C G | C'));
-	await expectChords(page, 'F# G C');
-	await longPress(blockInBar(page, 1));
-	await page.keyboard.press('Escape');
-	await expect(button(page, /^Split, resize/)).toHaveText('F#m7b5/C');
-	await tap(page, 'Zoom in');
-	await expectChords(page, 'F#m7b5/C G C');
+test('a crowded bar shows every symbol whole', async ({ page }) => {
+	await launchInEditor(page, songOf('F#m7b5/C G | C | Dm7 G7 Em7 A7 | Bbmaj9/D'));
+	await expectChords(page, 'F#m7b5/C G C Dm7 G7 Em7 A7 Bbmaj9/D');
+	const cutShort = await blocks(page).evaluateAll((all) =>
+		all.filter(({ firstChild: symbol }) => symbol.scrollWidth > symbol.clientWidth),
+	);
+	expect(cutShort).toEqual([]);
 });
 
 test('a 256-bar song draws only what is in view, and takes no further bar', async ({ page }) => {

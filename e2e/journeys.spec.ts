@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { hearRoots } from './support/bars';
+import { BARS_HEADING } from './support/editor';
 import { download } from './support/export';
 import { buildSong, songFromProgression } from './support/new-song';
 import { card, countIn, key } from './support/record';
@@ -106,9 +107,9 @@ test('a composer writes 32 bars in A dorian for two bands, reharmonizes and expo
 	await hearUntil(page, (notes) => notes.some((note) => note.instrument === 'driven_guitar'));
 	await tap(page, 'Apply');
 	await expectSilence(page);
-	await tap(page, 'Repeat, insert or delete bars');
+	await tap(page, BARS_HEADING);
 	await tap(page, 'Repeat at the end');
-	await expect(page.getByText('A dorian · 4/4 · 32 bars')).toBeVisible();
+	await expect(page.getByText('32 bars', { exact: true })).toBeVisible();
 
 	await blockInBar(page, 3).tap();
 	await tap(sheet(page), 'Reharmonize');
@@ -160,5 +161,5 @@ test('a jammer loops four bars of 6/8, plays along to a click, and records nothi
 
 	await tap(page, 'Back');
 	await expectSilence(page);
-	await expect(page.getByText('Tap Record to play along or add a melody')).toBeVisible();
+	await expect(button(page, /^Melody in/)).toHaveCount(0);
 });

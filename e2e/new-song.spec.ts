@@ -25,7 +25,7 @@ test('"Build my own" makes four empty bars as asked, and Back goes to the list',
 		timeSig: '6/8',
 	});
 	await expectChords(page, '- - - -');
-	await expect(button(page, /^Low tide, A dorian · 6\/8 · 4 bars/)).toBeVisible();
+	await expect(button(page, /^Low tide, A dorian · 6\/8 · 0:\d\d/)).toBeVisible();
 
 	await tap(page, 'Back');
 	await expect(heading(page, 'Songs')).toBeVisible();

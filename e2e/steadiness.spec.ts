@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { songOf } from '@/test/support/songs';
+import { BARS_HEADING, zoomTo } from './support/editor';
 import { blockInBar, button, launchInEditor, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 import { centreOf } from './support/touch';
@@ -24,7 +25,7 @@ test('the second half of a double tap presses nothing that the first one brought
 }) => {
 	await page.clock.install();
 	await launchInEditor(page, songOf('C G Am F'));
-	await doubleTap(button(page, 'Repeat, insert or delete bars'));
+	await doubleTap(button(page, BARS_HEADING));
 	await tap(sheet(page, 'Bars'), 'Close');
 	await doubleTap(button(page, /^Tempo/));
 	await tap(sheet(page, 'Tempo'), 'Close');
@@ -51,7 +52,7 @@ test('"What comes next?" stays under the finger as rows are added', async ({ pag
 	const place = await suggestion.boundingBox();
 	for (let bars = 5; bars <= 17; bars++) {
 		await page.touchscreen.tap(x, y);
-		await expect(page.getByText(`C major · 4/4 · ${bars} bars`)).toBeVisible();
+		await expect(blockInBar(page, bars)).toBeInViewport();
 		await expect.poll(() => suggestion.boundingBox()).toEqual(place);
 	}
 });
@@ -60,22 +61,22 @@ test('the timeline keeps its place through each zoom and a visit to another scre
 	page,
 }) => {
 	await launchInEditor(page, songOf('C G Am F '.repeat(16)));
-	await page.getByTestId('timeline').evaluate((list) => (list.scrollTop = 950));
+	await page.getByTestId('timeline').evaluate((list) => (list.scrollTop = 500));
 	await expect(blockInBar(page, 25)).toBeInViewport();
-	for (const step of ['Zoom in', 'Zoom in', 'Zoom out', 'Zoom out']) {
-		await tap(page, step);
+	for (const barsPerRow of [2, 1, 4]) {
+		await zoomTo(page, barsPerRow);
 		await expect(barNumber(page, 25)).toBeInViewport();
 	}
 
-	await blockInBar(page, 31).tap();
+	await blockInBar(page, 39).tap();
 	await tap(sheet(page), 'Close');
-	for (const step of ['Zoom in', 'Zoom in']) {
-		await tap(page, step);
-		await expect(blockInBar(page, 31)).toBeInViewport();
+	for (const barsPerRow of [2, 1]) {
+		await zoomTo(page, barsPerRow);
+		await expect(blockInBar(page, 39)).toBeInViewport();
 	}
-	await barNumber(page, 31).tap();
+	await barNumber(page, 39).tap();
 	await tap(page, 'Record');
 	await tap(page, 'Back');
-	await expect(blockInBar(page, 31)).toBeInViewport();
-	await expect(page.getByText('Bar 31', { exact: true })).toBeVisible();
+	await expect(blockInBar(page, 39)).toBeInViewport();
+	await expect(page.getByText('Bar 39', { exact: true })).toBeVisible();
 });

@@ -8,15 +8,15 @@ import { EditorDock } from '@/components/editor/editor-dock';
 import { EditorSheets } from '@/components/editor/editor-sheets';
 import { LoopStrip } from '@/components/editor/loop-strip';
 import { NextChords } from '@/components/editor/next-chords';
-import { TimelineTools } from '@/components/editor/timeline-tools';
+import { NoteTools } from '@/components/editor/note-tools';
 import { TransportBar } from '@/components/editor/transport-bar';
+import { USUAL_BARS_PER_ROW, ZoomSheet } from '@/components/editor/zoom-sheet';
 import { PatternSelector } from '@/components/pattern-selector/pattern-selector';
-import { ZOOMS } from '@/components/timeline/row-layout';
 import { Timeline, type TimelineHandle } from '@/components/timeline/timeline';
 import { Screen } from '@/components/ui/screen';
 import { SongBanners } from '@/components/ui/song-banners';
 import { useElapsed } from '@/hooks/use-elapsed';
-import { useOpenSong } from '@/hooks/use-editor';
+import { useOpenSong, useSelectedNote } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { DURATION } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
@@ -32,11 +32,12 @@ const SCREENS: Partial<Record<Destination, keyof Routes>> = {
 const BANNER_MARGINS = { marginHorizontal: GUTTER, marginTop: 8 };
 
 export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
-	const { library, notices } = useServices();
+	const { inHand, library, notices } = useServices();
 	const song = useOpenSong();
+	const note = useSelectedNote();
 	const timeline = useRef<TimelineHandle>(null);
 	const [shown, setShown] = useState<Destination | null>(null);
-	const [zoom, setZoom] = useState(0);
+	const [barsPerRow, setBarsPerRow] = useState(USUAL_BARS_PER_ROW);
 	// The two big sheets open faster if they are mounted, but not at the cost of the first paint.
 	const settled = useElapsed(DURATION.long);
 
@@ -50,13 +51,15 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 		const screen = SCREENS[destination];
 		// A toast about the last step would hide the controls of the next.
 		notices.dismiss();
+		if (destination === 'record') inHand.bringPlayhead();
 		setShown(screen ? null : destination);
 		if (screen) navigation.navigate(screen);
 	});
 	const openPicker = useLatestCallback(() => open('picker'));
 	const openBlockMenu = useLatestCallback(() => open('blockMenu'));
 	const openEarharmony = useLatestCallback(() => open('earharmony'));
-	const showEnd = useLatestCallback(() => timeline.current?.showEnd());
+	const openHeading = useLatestCallback(() => open('bars'));
+	const pinFooter = useLatestCallback(() => timeline.current?.pinFooter());
 
 	if (!song) return null;
 	return (
@@ -80,26 +83,15 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 			<Timeline
 				ref={timeline}
 				song={song}
-				barsPerRow={ZOOMS[zoom]}
+				barsPerRow={barsPerRow}
 				onOpenPicker={openPicker}
 				onOpenMenu={openBlockMenu}
+				onPressHeading={openHeading}
 			>
-				<NextChords song={song} onAdded={showEnd} />
+				<NextChords song={song} onAdded={pinFooter} />
 				<ColourKey />
 			</Timeline>
-			<EditorDock
-				song={song}
-				onOpen={open}
-				tools={
-					<TimelineTools
-						song={song}
-						zoom={zoom}
-						closestZoom={ZOOMS.length - 1}
-						onZoom={setZoom}
-						onOpen={open}
-					/>
-				}
-			/>
+			{note ? <NoteTools song={song} note={note} /> : <EditorDock onOpen={open} />}
 			{(settled || shown === 'picker') && (
 				<ChordPicker
 					open={shown === 'picker'}
@@ -111,6 +103,12 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 			{(settled || shown === 'patterns') && (
 				<PatternSelector open={shown === 'patterns'} onClose={close} />
 			)}
+			<ZoomSheet
+				open={shown === 'zoom'}
+				barsPerRow={barsPerRow}
+				onChange={setBarsPerRow}
+				onClose={close}
+			/>
 			<EditorSheets song={song} shown={shown} onOpen={open} onClose={close} />
 		</Screen>
 	);

@@ -13,6 +13,8 @@ export interface Lane extends PitchRange {
 	readonly span: Span;
 	readonly width: number;
 	readonly height: number;
+	/** Where each beat lies, if they are not evenly spread. */
+	readonly xOf?: (beat: Beats) => number;
 }
 
 export const NOTE_THICKNESS = 6;
@@ -31,8 +33,11 @@ export function pitchRangeOf(notes: readonly DrawnNote[]): PitchRange {
 	return { lowest: lowest - spare, highest: highest + spare };
 }
 
-export function beatX({ span, width }: Pick<Lane, 'span' | 'width'>, beat: Beats): number {
-	return ((beat - span.startBeat) / span.lengthBeats) * width;
+export function beatX(
+	{ span, width, xOf }: Pick<Lane, 'span' | 'width' | 'xOf'>,
+	beat: Beats,
+): number {
+	return xOf?.(beat) ?? ((beat - span.startBeat) / span.lengthBeats) * width;
 }
 
 export function noteLine(lane: Lane, note: DrawnNote): { left: number; right: number; y: number } {

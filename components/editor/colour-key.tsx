@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';
@@ -8,7 +8,7 @@ import { ROLES } from '@domain/theory/role';
 import { capitalised } from '@domain/wording';
 
 /** What the four chord colours mean. A screen reader hears the same words on each chord. */
-export const ColourKey = memo(function ColourKey(): ReactNode {
+export function ColourKey(): ReactNode {
 	const { roles } = useTheme();
 	return (
 		<View aria-hidden style={styles.key}>
@@ -22,7 +22,7 @@ export const ColourKey = memo(function ColourKey(): ReactNode {
 			))}
 		</View>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	key: {

@@ -12,6 +12,7 @@ export type Destination =
 	| 'tempo'
 	| 'loop'
 	| 'songMenu'
+	| 'zoom'
 	| 'rename'
 	| 'key'
 	| 'scale'

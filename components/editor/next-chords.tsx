@@ -1,13 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { ChordTile } from '@/components/chord/chord-tile';
 import { Grid } from '@/components/ui/grid';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionTitle } from '@/components/ui/section-title';
 import { useServices } from '@/hooks/use-services';
-import { useSteady } from '@/hooks/use-steady';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { nextChords } from '@domain/harmony/next-chords';
 import { insertBars } from '@domain/song/edits/bar-edits';
@@ -22,16 +20,16 @@ interface NextChordsProps extends SongProps {
 /** Four chords that could follow the song's last, and the button that adds an empty bar. */
 export function NextChords({ song, onAdded }: NextChordsProps): ReactNode {
 	const { editor, audibleEdits } = useServices();
-	const songKey = useSteady(keyOf(song));
-	const suggestions = useMemo(() => nextChords(song), [song]);
+	const { keyRoot, scaleType } = song;
+	const songKey = keyOf({ keyRoot, scaleType });
 
-	const add = useLatestCallback((chord: Chord) => {
+	function add(chord: Chord): void {
 		if (audibleEdits.appendChord(chord)) onAdded();
-	});
+	}
 
 	function addBar(): void {
-		editor.apply((current, newId) => insertBars(current, current.bars, 1, newId));
-		onAdded();
+		if (editor.apply((current, newId) => insertBars(current, current.bars, 1, newId)))
+			onAdded();
 	}
 
 	return (
@@ -40,7 +38,7 @@ export function NextChords({ song, onAdded }: NextChordsProps): ReactNode {
 				{song.chords.length > 0 ? 'What comes next?' : 'Start with one of these'}
 			</SectionTitle>
 			<Grid columns={5}>
-				{suggestions.map((chord, place) => (
+				{nextChords(song).map((chord, place) => (
 					<ChordTile
 						key={place}
 						suggested
@@ -53,7 +51,7 @@ export function NextChords({ song, onAdded }: NextChordsProps): ReactNode {
 				<IconButton
 					icon={Plus}
 					label="Add a bar"
-					kind="accent"
+					kind="neutral"
 					style={styles.addBar}
 					onPress={addBar}
 				/>
@@ -63,6 +61,6 @@ export function NextChords({ song, onAdded }: NextChordsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	section: { marginTop: 'auto', paddingHorizontal: GUTTER, paddingVertical: 12, gap: 8 },
+	section: { paddingHorizontal: GUTTER + 2, paddingTop: 20, paddingBottom: 12, gap: 8 },
 	addBar: { width: '100%', flexGrow: 1, borderRadius: RADIUS.medium },
 });

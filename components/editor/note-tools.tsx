@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: 3,
+		paddingVertical: 13,
 		paddingLeft: GUTTER,
 		paddingRight: 8,
 	},

@@ -2,7 +2,6 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsShortScreen } from '@/components/ui/app-size';
 import { useEmphasis } from '@/components/ui/emphasis';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
@@ -14,12 +13,11 @@ export function PlayButton(): ReactNode {
 	const { playback } = useServices();
 	const playing = useIsSongPlaying();
 	const { ground, ink } = useEmphasis('filled');
-	const size = useIsShortScreen() ? 48 : 56;
 	return (
 		<Touchable
 			aria-label={playing ? 'Stop' : 'Play'}
 			onPress={playback.toggle}
-			style={[styles.button, ground, { width: size, height: size }]}
+			style={[styles.button, ground]}
 		>
 			<Icon icon={playing ? Square : Play} color={ink} filled />
 		</Touchable>
@@ -27,5 +25,11 @@ export function PlayButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	button: { borderRadius: RADIUS.large, alignItems: 'center', justifyContent: 'center' },
+	button: {
+		width: 56,
+		height: 48,
+		borderRadius: RADIUS.large,
+		alignItems: 'center',
+		justifyContent: 'center',
+	},
 });

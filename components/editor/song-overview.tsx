@@ -1,48 +1,78 @@
-import { memo, type ReactNode } from 'react';
-import { Path, Svg } from 'react-native-svg';
-import { useTheme } from '@/lib/theme/theme';
-import type { Song } from '@domain/song/song';
-import type { Key } from '@domain/theory/key';
-import { chordRole, ROLES } from '@domain/theory/role';
-import type { Beats } from '@domain/units';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { textEms } from '@/components/ui/text-width';
+import { usePlayheadBar } from '@/hooks/use-playback';
+import { themedStyles } from '@/lib/theme/theme';
+import { TYPE_SCALE } from '@/lib/theme/typography';
+import type { SongProps } from './destinations';
+import { overviewParts } from './overview-parts';
 
-interface SongOverviewProps extends Pick<Song, 'chords'> {
-	readonly songKey: Key;
-	readonly beats: Beats;
+export const OVERVIEW_HEIGHT = 28;
+const GAP = 2;
+
+interface PartProps {
+	readonly name: string | undefined;
+	readonly left: number;
 	readonly width: number;
+	readonly current: boolean;
 }
 
-const OVERVIEW_HEIGHT = 14;
-const ROOM_FOR_A_GAP = 8;
-
-/** The whole song as a strip of its chords' colours: one path a colour, however many chords. */
-export const SongOverview = memo(function SongOverview({
-	chords,
-	songKey,
-	beats,
-	width,
-}: SongOverviewProps): ReactNode {
-	const { roles } = useTheme();
-	const pointBeats = beats / width;
-	const paths = { home: '', away: '', pull: '', outside: '' };
-	for (const chord of chords) {
-		const gap = chord.lengthBeats > ROOM_FOR_A_GAP * pointBeats ? pointBeats : 0;
-		paths[chordRole(chord, songKey)] +=
-			`M${chord.startBeat + gap} 0.5h${chord.lengthBeats - 2 * gap}`;
-	}
+function Part({ name, left, width, current }: PartProps): ReactNode {
+	const styles = useStyles();
 	return (
-		<Svg
-			width={width}
-			height={OVERVIEW_HEIGHT}
-			viewBox={`0 0 ${beats} 1`}
-			preserveAspectRatio="none"
-		>
-			{ROLES.map(
-				(role) =>
-					paths[role] !== '' && (
-						<Path key={role} d={paths[role]} stroke={roles[role].solid} />
-					),
+		<View style={[styles.part, current && styles.current, { left, width }]}>
+			{name !== undefined && (
+				<Text
+					variant="labelSmall"
+					color={current ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+					allowFontScaling={false}
+					numberOfLines={1}
+				>
+					{name}
+				</Text>
 			)}
-		</Svg>
+		</View>
 	);
-});
+}
+
+/** The whole song as a strip of its sections, with the playhead's tinted. */
+export function SongOverview({
+	song,
+	barWidth,
+}: SongProps & { readonly barWidth: number }): ReactNode {
+	const styles = useStyles();
+	const bar = usePlayheadBar(song);
+	return (
+		<View aria-hidden testID="overview" style={styles.overview}>
+			{overviewParts(song).map(({ fromBar, toBar, names }) => {
+				const whole = (toBar - fromBar) * barWidth;
+				const width = Math.max(whole - GAP, whole / 2);
+				return (
+					<Part
+						key={fromBar}
+						name={names.find(
+							(name) => textEms(name) * TYPE_SCALE.labelSmall.fontSize + GAP <= width,
+						)}
+						left={fromBar * barWidth + (whole - width) / 2}
+						width={width}
+						current={bar >= fromBar && bar < toBar}
+					/>
+				);
+			})}
+		</View>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	overview: { height: OVERVIEW_HEIGHT, pointerEvents: 'none' },
+	part: {
+		position: 'absolute',
+		height: OVERVIEW_HEIGHT,
+		borderRadius: 6,
+		alignItems: 'center',
+		justifyContent: 'center',
+		backgroundColor: colors.surfaceContainerHighest,
+	},
+	current: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,6 +1,8 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactNode } from 'react';
 import { KeyChooser } from '@/components/chord/key-chooser';
 import { ScaleSheet } from '@/components/chord/scale-sheet';
@@ -15,7 +17,7 @@ import { renameSong } from '@domain/song/title';
 import { tonicName } from '@domain/theory/key';
 import type { SheetsProps } from './destinations';
 
-/** What the title opens: the song's name, key and scale. */
+/** What the title opens: the song's name, key and scale, and the ways to Bars and Zoom. */
 export function SongSheets({ song, shown, onOpen, onClose }: SheetsProps): ReactNode {
 	const { editor, audibleEdits } = useServices();
 	useOneUndoStep(shown === 'key' || shown === 'scale');
@@ -39,6 +41,18 @@ export function SongSheets({ song, shown, onOpen, onClose }: SheetsProps): React
 						label: 'Change scale',
 						detail: `Now ${song.scaleType}. Get other chords to pick.`,
 						onPress: () => onOpen('scale'),
+					},
+					{
+						icon: CopyPlus,
+						label: 'Bars',
+						detail: 'Repeat, insert or delete some.',
+						onPress: () => onOpen('bars'),
+					},
+					{
+						icon: ZoomIn,
+						label: 'Zoom',
+						detail: 'Show fewer bars in a row.',
+						onPress: () => onOpen('zoom'),
 					},
 				]}
 			/>

@@ -1,4 +1,3 @@
-import Gauge from 'lucide-react-native/icons/gauge';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,20 +9,13 @@ import { usePlayheadBar } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { barNumbers, describeBars } from '@domain/song/bar-range';
-import { loopBars, loopsWholeSong, setLoopOn } from '@domain/song/loop';
-import type { Song } from '@domain/song/song';
+import { loopBars, setLoopOn } from '@domain/song/loop';
 import { describeTempo } from '@domain/song/tempo';
 import type { OpenProps, SongProps } from './destinations';
 import { PlayButton } from './play-button';
 
 function PlayheadBar({ song }: SongProps): ReactNode {
 	return <Text variant="titleMedium" numberOfLines={1}>{`Bar ${usePlayheadBar(song) + 1}`}</Text>;
-}
-
-function describeLoop(song: Song): string {
-	const named = `Loop ${barNumbers(loopBars(song))}`;
-	if (song.loopOn) return named;
-	return loopsWholeSong(song) ? 'Loop off' : `${named} off`;
 }
 
 export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode {
@@ -35,15 +27,14 @@ export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode
 			<IconButton
 				icon={Repeat}
 				label="Loop"
-				kind={song.loopOn ? 'accent' : 'outlined'}
+				kind={song.loopOn ? 'accent' : 'neutral'}
 				selected={song.loopOn}
 				onPress={() => editor.apply((current) => setLoopOn(current, !current.loopOn))}
 			/>
 			<Button
-				icon={Gauge}
 				label={`${song.tempo} BPM`}
 				aria-label={`Tempo, ${describeTempo(song.tempo, song.timeSig)}`}
-				kind="outlined"
+				kind="neutral"
 				style={styles.tempo}
 				onPress={() => onOpen('tempo')}
 			/>
@@ -53,13 +44,13 @@ export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode
 				onPress={() => onOpen('loop')}
 			>
 				<PlayheadBar song={song} />
-				<Text
-					variant="labelMedium"
-					color={song.loopOn ? 'primary' : 'onSurfaceVariant'}
-					style={styles.loop}
-				>
-					{describeLoop(song)}
-				</Text>
+				{song.loopOn && (
+					<Text
+						variant="labelMedium"
+						color="primary"
+						style={styles.loop}
+					>{`Loop ${barNumbers(loop)}`}</Text>
+				)}
 			</Touchable>
 		</View>
 	);
@@ -73,7 +64,7 @@ const styles = StyleSheet.create({
 		paddingLeft: GUTTER,
 		paddingRight: GUTTER - 6,
 	},
-	tempo: { minHeight: TOUCH_TARGET, paddingHorizontal: 12, gap: 6 },
+	tempo: { minHeight: TOUCH_TARGET, paddingHorizontal: 16 },
 	position: {
 		flex: 1,
 		minHeight: TOUCH_TARGET,

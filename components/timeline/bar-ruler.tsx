@@ -1,99 +1,98 @@
-import Drum from 'lucide-react-native/icons/drum';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { themedStyles } from '@/lib/theme/theme';
 import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
-import { range } from '@domain/numbers';
-import type { BandSection } from '@domain/song/band-sections';
-import type { BarRange } from '@domain/song/song';
-import { BAR_NUMBER_HEIGHT, RULER_HEIGHT } from './row-layout';
+import { clamp, range } from '@domain/numbers';
+import { bandsIn, sameBand } from '@domain/song/band';
+import { loopBars, loopsWholeSong } from '@domain/song/loop';
+import { barBeats, type Song } from '@domain/song/song';
+import { xOfBeat } from './row-spacing';
+import { RULER_HEIGHT, stretchesOf, type Row } from './song-layout';
 
-interface BarRulerProps {
-	readonly row: BarRange;
-	readonly barWidth: number;
-	/** Null while the loop is off. */
-	readonly loop: BarRange | null;
-	readonly sections: readonly BandSection[];
+interface BarNumberProps {
+	readonly bar: number;
+	readonly left: number;
+	readonly right: number;
+	/** The name of a band that comes in here. */
+	readonly band: string | null;
 	readonly onSeek: (bar: number) => void;
 }
 
-/** A row's bar numbers, tinted where the loop runs, under the name of each band that comes in. */
-export const BarRuler = memo(function BarRuler({
-	row,
-	barWidth,
-	loop,
-	sections,
-	onSeek,
-}: BarRulerProps): ReactNode {
+function BarNumber({ bar, left, right, band, onSeek }: BarNumberProps): ReactNode {
+	return (
+		<Touchable
+			testID="bar-number"
+			aria-label={`Go to bar ${bar + 1}${band ? `, ${band}` : ''}`}
+			onPress={() => onSeek(bar)}
+			style={[useStyles().bar, { left, width: right - left }]}
+		>
+			<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+				{bar + 1}
+				{band && (
+					<Text testID="band-mark" variant="labelSmall" color="primary">
+						{`\u2002${band}`}
+					</Text>
+				)}
+			</Text>
+		</Touchable>
+	);
+}
+
+interface BarRulerProps extends Pick<BarNumberProps, 'onSeek'> {
+	readonly song: Song;
+	readonly row: Row;
+}
+
+/** A row's bar numbers, tinted where a loop over part of the song runs. */
+export function BarRuler({ song, row, onSeek }: BarRulerProps): ReactNode {
 	const styles = useStyles();
-	const place = ({ fromBar, toBar }: BarRange): { left: number; width: number } => {
-		const first = Math.max(fromBar, row.fromBar);
-		return {
-			left: (first - row.fromBar) * barWidth,
-			width: Math.max(0, Math.min(toBar, row.toBar) - first) * barWidth,
-		};
-	};
-	const entering =
-		sections.length > 1
-			? sections.filter(({ fromBar }) => fromBar >= row.fromBar && fromBar < row.toBar)
-			: [];
+	const xOf = (barLine: number): number =>
+		clamp(xOfBeat(stretchesOf(row), barLine * barBeats(song)), 0, row.width);
+	const loop = loopBars(song);
+	const loopWidth =
+		song.loopOn && !loopsWholeSong(song) ? xOf(loop.toBar) - xOf(loop.fromBar) : 0;
+	const [before, ...bands] = bandsIn(song, { fromBar: row.fromBar - 1, toBar: row.toBar });
+	// A heading names the band of its first bar.
+	const known = [row.heading ? bands[0] : before, ...bands];
 
 	return (
-		<View style={styles.ruler}>
-			{loop && <View style={[styles.loop, place(loop)]} />}
-			{entering.map((section) => (
-				<View
-					key={section.fromBar}
-					testID="band-mark"
-					style={[styles.band, place(section)]}
-				>
-					<Icon icon={Drum} size={12} color="primary" />
-					<Text
-						variant="labelSmall"
-						color="primary"
-						numberOfLines={1}
-						style={styles.bandName}
-					>
-						{describeBand(section.band).title}
-					</Text>
-				</View>
-			))}
+		<>
+			{loopWidth > 0 && (
+				<View style={[styles.loop, { left: xOf(loop.fromBar), width: loopWidth }]} />
+			)}
 			{range(row.fromBar, row.toBar).map((bar, column) => (
-				<Touchable
+				<BarNumber
 					key={column}
-					aria-label={`Go to bar ${bar + 1}`}
-					onPress={() => onSeek(bar)}
-					style={[styles.bar, { width: barWidth }]}
-				>
-					<Text variant="bodySmall" color="onSurfaceVariant">
-						{bar + 1}
-					</Text>
-				</Touchable>
+					bar={bar}
+					left={xOf(bar)}
+					right={xOf(bar + 1)}
+					band={
+						sameBand(bands[column], known[column])
+							? null
+							: describeBand(bands[column]).title
+					}
+					onSeek={onSeek}
+				/>
 			))}
-		</View>
+		</>
 	);
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
-	ruler: { height: RULER_HEIGHT, flexDirection: 'row' },
 	loop: {
 		position: 'absolute',
-		bottom: 0,
-		height: BAR_NUMBER_HEIGHT,
+		top: 5,
+		height: RULER_HEIGHT - 7,
 		borderRadius: 6,
 		backgroundColor: colors.primaryContainer,
 	},
-	band: {
+	bar: {
 		position: 'absolute',
-		bottom: BAR_NUMBER_HEIGHT + 1,
-		paddingLeft: 4,
-		flexDirection: 'row',
-		alignItems: 'center',
-		gap: 4,
+		height: RULER_HEIGHT,
+		paddingLeft: 8,
+		paddingBottom: 2,
+		justifyContent: 'flex-end',
 	},
-	bandName: { flexShrink: 1 },
-	bar: { justifyContent: 'flex-end', paddingLeft: 8, paddingBottom: 3 },
 }));

@@ -1,65 +1,56 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Lane } from '@/components/chord/lane-geometry';
+import { pitchRangeOf, type Lane } from '@/components/chord/lane-geometry';
 import { MelodyLane } from '@/components/chord/melody-lane';
 import { assistedPress } from '@/components/ui/assisted-press';
-import { Text } from '@/components/ui/text';
+import { useSelectedNote } from '@/hooks/use-editor';
+import { memoiseWeakly } from '@domain/memoise';
 import { describeBars } from '@domain/song/bar-range';
-import type { BarRange, MelodyNote } from '@domain/song/song';
-import type { Beats } from '@domain/units';
+import { barBeats, type MelodyNote, type Song } from '@domain/song/song';
+import { notesIn } from '@domain/song/spans';
 import { counted } from '@domain/wording';
+import { xOfBeat } from './row-spacing';
+import { MELODY_LANE_HEIGHT, MELODY_TOP, stretchesOf, type Row } from './song-layout';
 
 interface PianoRollProps {
-	readonly row: BarRange;
-	readonly lane: Lane;
-	readonly barBeats: Beats;
-	readonly notes: readonly MelodyNote[];
-	readonly selected: MelodyNote | undefined;
-	/** Says what the lane is for, in a song with no melody yet. */
-	readonly inviting: boolean;
+	readonly song: Song;
+	readonly row: Row;
 	readonly onPressNote: (note: MelodyNote) => void;
 }
 
+const rangeOfMelody = memoiseWeakly(pitchRangeOf);
+
+export function laneOf(song: Song, row: Row): Lane {
+	return {
+		...rangeOfMelody(song.notes),
+		span: row,
+		width: row.width,
+		height: MELODY_LANE_HEIGHT,
+		xOf: (beat) => xOfBeat(stretchesOf(row), beat),
+	};
+}
+
 /** A row's melody. A keyboard or a screen reader cannot aim, so each press takes the next note. */
-export const PianoRoll = memo(function PianoRoll({
-	row,
-	selected,
-	inviting,
-	onPressNote,
-	...drawing
-}: PianoRollProps): ReactNode {
-	const { notes } = drawing;
-	const pressNext = (): void =>
-		onPressNote(notes[selected ? (notes.indexOf(selected) + 1) % notes.length : 0]);
+export function PianoRoll({ song, row, onPressNote }: PianoRollProps): ReactNode {
+	const notes = notesIn(song, row);
+	const selectedId = useSelectedNote()?.id;
+	const selected = notes.findIndex(({ id }) => id === selectedId);
 	return (
-		<View>
-			<MelodyLane {...drawing} marked={selected && [selected]} />
-			{notes.length > 0 && (
-				<View
-					accessible
-					role="button"
-					aria-label={`Melody in ${describeBars(row)}, ${counted(notes.length, 'note')}`}
-					style={StyleSheet.absoluteFill}
-					{...assistedPress(pressNext)}
-				/>
-			)}
-			{inviting && (
-				<View style={[StyleSheet.absoluteFill, styles.centre]}>
-					<Text
-						variant="bodySmall"
-						color="onSurfaceVariant"
-						numberOfLines={2}
-						style={styles.invitation}
-					>
-						Tap Record to play along or add a melody
-					</Text>
-				</View>
-			)}
+		<View
+			accessible
+			role="button"
+			aria-label={`Melody in ${describeBars(row)}, ${counted(notes.length, 'note')}`}
+			style={styles.roll}
+			{...assistedPress(() => onPressNote(notes[(selected + 1) % notes.length]))}
+		>
+			<MelodyLane
+				lane={laneOf(song, row)}
+				barBeats={barBeats(song)}
+				notes={notes}
+				marked={notes.filter(({ id }) => id === selectedId)}
+			/>
 		</View>
 	);
-});
+}
 
-const styles = StyleSheet.create({
-	centre: { justifyContent: 'center' },
-	invitation: { textAlign: 'center' },
-});
+const styles = StyleSheet.create({ roll: { position: 'absolute', top: MELODY_TOP } });

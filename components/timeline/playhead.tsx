@@ -1,44 +1,53 @@
 import type { ReactNode } from 'react';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { usePlayheadFrames } from '@/hooks/use-playback';
 import { OFTEN_MOVED } from '@/lib/theme/motion';
 import { themedStyles } from '@/lib/theme/theme';
-import { BAR_NUMBER_HEIGHT, rowHeight, RULER_HEIGHT } from './row-layout';
-import type { RowView } from './use-row-view';
+import { xOfBeat } from './row-spacing';
+import { rowAtBeat, stretchesOf, type Row } from './song-layout';
+import type { Viewport } from './viewport';
 
-interface PlayheadProps extends Pick<RowView, 'barsPerRow' | 'barWidth'> {
-	/** Bars from the song's start, with their fraction. */
-	readonly bar: SharedValue<number>;
+interface PlayheadProps {
+	readonly rows: readonly Row[];
+	readonly viewport: Viewport;
 }
 
-const TOP = RULER_HEIGHT - BAR_NUMBER_HEIGHT;
+/** Keeps the line clear of the row above. */
+const INSET = 6;
 
-/** The line that crosses the rows, moved without rendering. */
-export function Playhead({ bar, barsPerRow, barWidth }: PlayheadProps): ReactNode {
+/** The line that crosses the rows and takes the view with it, moved without rendering. */
+export function Playhead({ rows, viewport }: PlayheadProps): ReactNode {
 	const styles = useStyles();
-	const height = rowHeight(barsPerRow);
-	const position = useAnimatedStyle(() => ({
-		transform: [
-			{ translateX: (bar.get() % barsPerRow) * barWidth },
-			{ translateY: Math.floor(bar.get() / barsPerRow) * height },
-		],
+	const x = useSharedValue(0);
+	const y = useSharedValue(0);
+	const height = useSharedValue(0);
+
+	usePlayheadFrames((beat, playing) => {
+		const row = rowAtBeat(rows, beat);
+		const seen = row.bottom > viewport.top() && row.top < viewport.top() + viewport.height();
+		// Out of sight it moves once a row, which leaves the frames to scrolling.
+		x.set(seen || !playing ? Math.min(row.width, xOfBeat(stretchesOf(row), beat)) : 0);
+		y.set(row.rulerTop + INSET);
+		height.set(playing || beat > 0 ? row.bottom - row.rulerTop - INSET : 0);
+		viewport.follow(playing ? row : null);
+	});
+
+	const place = useAnimatedStyle(() => ({
+		transform: [{ translateX: x.get() }, { translateY: y.get() }],
 	}));
-	return (
-		<Animated.View
-			testID="playhead"
-			style={[styles.line, { height: height - TOP }, position]}
-		/>
-	);
+	const size = useAnimatedStyle(() => ({ height: height.get() }));
+	return <Animated.View testID="playhead" style={[styles.line, size, place]} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
 	line: {
 		...OFTEN_MOVED,
 		position: 'absolute',
-		top: TOP,
+		top: 0,
 		left: -1,
 		width: 2,
 		borderRadius: 1,
-		backgroundColor: colors.onSurface,
+		backgroundColor: colors.primary,
 		pointerEvents: 'none',
 	},
 }));

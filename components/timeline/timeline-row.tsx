@@ -1,87 +1,57 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { beatX } from '@/components/chord/lane-geometry';
+import { chordFace } from '@/components/chord/chord-face';
+import { useEditorState } from '@/hooks/use-editor';
 import type { TimelineActions } from '@/hooks/use-timeline-actions';
-import { blocksIn } from '@domain/song/blocks';
-import { barAt, barBeats, endOf, type MelodyNote } from '@domain/song/song';
-import { notesIn } from '@domain/song/spans';
-import type { Beats } from '@domain/units';
+import { barAt, endOf, keyOf, type Song } from '@domain/song/song';
 import { BarRuler } from './bar-ruler';
 import { ChordBlock } from './chord-block';
 import { PianoRoll } from './piano-roll';
-import { barsOfRow, CHORD_LANE_HEIGHT, laneOf, rowHeight } from './row-layout';
-import type { RowView } from './use-row-view';
+import { RowHeading } from './row-heading';
+import { xOfBeat } from './row-spacing';
+import { stretchesOf, type Row } from './song-layout';
 
-export interface RowProps extends Omit<TimelineActions, 'onHoldBlock'> {
-	readonly view: RowView;
-	readonly selectedStart: Beats | undefined;
-	readonly selectedNote: MelodyNote | undefined;
+export interface RowProps {
+	readonly song: Song;
+	readonly actions: TimelineActions;
 }
 
-export const TimelineRow = memo(function TimelineRow({
-	index,
-	view,
-	selectedStart,
-	selectedNote,
-	onSeek,
-	onPressBlock,
-	onPressNote,
-}: RowProps & { readonly index: number }): ReactNode {
-	const { song, barsPerRow, barWidth, pitches } = view;
-	const { bars, timeSig, notes: melody } = song;
-	const row = useMemo(() => barsOfRow(index, barsPerRow, bars), [index, barsPerRow, bars]);
-	const lane = useMemo(
-		() => laneOf(row, timeSig, barsPerRow, barWidth, pitches),
-		[row, timeSig, barsPerRow, barWidth, pitches],
+export function TimelineRow({ song, row, actions }: RowProps & { readonly row: Row }): ReactNode {
+	const selected = useEditorState(({ selectedBeat: beat }) =>
+		row.parts.findIndex(
+			({ block }) => beat !== null && beat >= block.startBeat && beat < endOf(block),
+		),
 	);
-	const { span, width } = lane;
-	const notes = useMemo(
-		() => notesIn({ notes: melody, bars, timeSig }, span),
-		[melody, bars, timeSig, span],
-	);
-
 	return (
-		<View style={[styles.row, { width, top: index * rowHeight(barsPerRow) }]}>
-			<BarRuler
-				row={row}
-				barWidth={barWidth}
-				loop={view.loop}
-				sections={view.sections}
-				onSeek={onSeek}
-			/>
-			<View style={styles.chords}>
-				{blocksIn(song, span).map((block) => {
-					const from = Math.max(block.startBeat, span.startBeat);
-					const x = beatX(lane, from);
-					return (
-						<ChordBlock
-							key={block.startBeat}
-							chord={block.chord}
-							songKey={view.songKey}
-							startBeat={block.startBeat}
-							barNumber={barAt(song, from) + 1}
-							width={Math.min(width, beatX(lane, endOf(block))) - x}
-							x={x}
-							selected={block.startBeat === selectedStart}
-							onPress={onPressBlock}
-						/>
-					);
-				})}
+		<>
+			{row.heading && (
+				<RowHeading
+					song={song}
+					top={row.top}
+					onPress={actions.onPressHeading}
+					{...row.heading}
+				/>
+			)}
+			<View style={[styles.row, { top: row.rulerTop, height: row.bottom - row.rulerTop }]}>
+				<BarRuler song={song} row={row} onSeek={actions.onSeek} />
+				{row.parts.map((part, place) => (
+					<ChordBlock
+						key={place}
+						face={part.block.chord && chordFace(part.block.chord, keyOf(song))}
+						startBeat={part.startBeat}
+						barNumber={barAt(song, part.startBeat) + 1}
+						left={xOfBeat(stretchesOf(row), part.startBeat)}
+						right={xOfBeat(stretchesOf(row), endOf(part))}
+						selected={place === selected}
+						onPress={actions.onPressBlock}
+					/>
+				))}
+				{row.hasMelody && (
+					<PianoRoll song={song} row={row} onPressNote={actions.onPressNote} />
+				)}
 			</View>
-			<PianoRoll
-				row={row}
-				lane={lane}
-				barBeats={barBeats(song)}
-				notes={notes}
-				selected={notes.find((note) => note === selectedNote)}
-				inviting={index === 0 && melody.length === 0}
-				onPressNote={onPressNote}
-			/>
-		</View>
+		</>
 	);
-});
+}
 
-const styles = StyleSheet.create({
-	row: { position: 'absolute' },
-	chords: { height: CHORD_LANE_HEIGHT, flexDirection: 'row' },
-});
+const styles = StyleSheet.create({ row: { position: 'absolute', left: 0, right: 0 } });

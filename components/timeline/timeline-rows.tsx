@@ -2,10 +2,11 @@ import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
 import { range } from '@domain/numbers';
 import { drawOneMore, type RowsInView } from './drawn-rows';
+import type { Row } from './song-layout';
 import { TimelineRow, type RowProps } from './timeline-row';
 
 interface TimelineRowsProps extends RowProps {
-	readonly rowCount: number;
+	readonly rows: readonly Row[];
 	readonly inView: StoreApi<RowsInView>;
 }
 
@@ -13,7 +14,8 @@ interface TimelineRowsProps extends RowProps {
  * Draws the rows near the view, one a render, in renders that give way to frames and to the band.
  * A list component draws all that a fling uncovers in one go, which makes notes late.
  */
-export function TimelineRows({ rowCount, inView, ...row }: TimelineRowsProps): ReactNode {
+export function TimelineRows({ rows, inView, ...shared }: TimelineRowsProps): ReactNode {
+	const rowCount = rows.length;
 	const [drawn, setDrawn] = useState<readonly number[]>(() =>
 		range(inView.getState().first, inView.getState().end),
 	);
@@ -31,6 +33,6 @@ export function TimelineRows({ rowCount, inView, ...row }: TimelineRowsProps): R
 	}, [drawn, inView, rowCount]);
 
 	return drawn.map(
-		(index) => index < rowCount && <TimelineRow key={index} index={index} {...row} />,
+		(index) => index < rowCount && <TimelineRow key={index} row={rows[index]} {...shared} />,
 	);
 }

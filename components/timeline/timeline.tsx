@@ -1,32 +1,41 @@
-import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { useSelectedBlock, useSelectedNote } from '@/hooks/use-editor';
-import { usePlayheadFrames, useRestingBeat } from '@/hooks/use-playback';
-import { useSteady } from '@/hooks/use-steady';
-import { useTimelineActions, type BlockOpeners } from '@/hooks/use-timeline-actions';
+import { useContentWidth } from '@/components/ui/app-size';
+import { MAX_TEXT_SCALE } from '@/components/ui/text';
+import { useTimelineActions, type TimelineOpeners } from '@/hooks/use-timeline-actions';
+import { KEEPS_OWN_PLACE } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
-import { barsOfSpan } from '@domain/song/bar-range';
-import { barAt, barBeats, type Song } from '@domain/song/song';
+import { TYPE_SCALE } from '@/lib/theme/typography';
+import type { Song } from '@domain/song/song';
 import { Playhead } from './playhead';
-import { rowHeight, type BarsPerRow } from './row-layout';
+import { heightOf, layOutSong, type Page } from './song-layout';
 import { TimelineRows } from './timeline-rows';
-import { useRowView } from './use-row-view';
+import { usePinnedFooter } from './use-pinned-footer';
 import { useTimelineGestures } from './use-timeline-gestures';
-import { useTimelineScroll } from './use-timeline-scroll';
+import { useViewport } from './use-viewport';
 
 export interface TimelineHandle {
-	/** Keeps the footer under the finger when it has just added a row. */
-	showEnd(): void;
+	/** Keeps the footer under the finger through the edit that it has just made. */
+	pinFooter(): void;
 }
 
-interface TimelineProps extends BlockOpeners {
+interface TimelineProps extends TimelineOpeners {
 	readonly ref: Ref<TimelineHandle>;
 	readonly song: Song;
-	readonly barsPerRow: BarsPerRow;
-	/** The footer, which follows the last row. */
+	readonly barsPerRow: number;
+	/** The footer, which follows the last bar. */
 	readonly children: ReactNode;
+}
+
+function usePage(barsPerRow: number): Page {
+	const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+	const { fontSize, lineHeight } = TYPE_SCALE.bodyMedium;
+	return {
+		width: useContentWidth(),
+		barsPerRow,
+		wordsFont: { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+	};
 }
 
 /** The song, wrapped into rows like a lead sheet. Only the rows near the view are drawn. */
@@ -38,67 +47,40 @@ export function Timeline({
 	...openers
 }: TimelineProps): ReactNode {
 	const scroller = useRef<ScrollView>(null);
-	const view = useRowView(song, barsPerRow);
+	const rows = layOutSong(song, usePage(barsPerRow));
+	const viewport = useViewport(scroller, rows);
+	const footer = usePinnedFooter(viewport, heightOf(rows));
 	const actions = useTimelineActions(openers);
-	const { gesture, pressBlock } = useTimelineGestures(view, actions);
-	const block = useSelectedBlock();
-	const note = useSelectedNote();
-	const selection = note ?? block;
-	const selectedBars = useSteady(selection && barsOfSpan(song, selection));
-	const { inView, reveal, follow, showEnd, scrollProps } = useTimelineScroll(
-		scroller,
-		barsPerRow,
-		selectedBars,
-	);
-	const rowCount = Math.ceil(song.bars / barsPerRow);
-
-	const playhead = useSharedValue(0);
-	usePlayheadFrames((beat, playing) => {
-		const bar = barAt(song, beat);
-		const { first, end } = inView.getState();
-		const unseen = playing && (bar < first * barsPerRow || bar >= end * barsPerRow);
-		// Out of sight it moves once a bar, which leaves the frames to scrolling.
-		playhead.set(unseen ? bar : beat / barBeats(song));
-		follow(playing ? bar : null);
-	});
-
-	const restingBar = barAt(song, useRestingBeat());
-	useEffect(() => reveal(restingBar), [reveal, restingBar]);
-	useImperativeHandle(ref, () => ({ showEnd }), [showEnd]);
+	const { gesture, pressBlock } = useTimelineGestures(song, rows, actions);
+	useImperativeHandle(ref, () => ({ pinFooter: footer.pin }));
 
 	return (
 		<ScrollView
 			ref={scroller}
 			testID="timeline"
 			scrollEventThrottle={16}
-			contentContainerStyle={styles.content}
-			{...scrollProps}
+			style={KEEPS_OWN_PLACE}
+			onScroll={({ nativeEvent }) => viewport.scrolled(nativeEvent.contentOffset.y)}
+			onLayout={({ nativeEvent }) => viewport.resized(nativeEvent.layout.height)}
+			onContentSizeChange={viewport.contentResized}
+			onTouchMove={viewport.hold}
 		>
 			<GestureDetector gesture={gesture} touchAction="pan-y">
-				<View
-					collapsable={false}
-					style={[styles.rows, { height: rowCount * rowHeight(barsPerRow) }]}
-				>
+				<View collapsable={false} style={[styles.rows, { height: heightOf(rows) }]}>
 					<TimelineRows
-						rowCount={rowCount}
-						inView={inView}
-						view={view}
-						selectedStart={block?.startBeat}
-						selectedNote={note}
-						onSeek={actions.onSeek}
-						onPressBlock={pressBlock}
-						onPressNote={actions.onPressNote}
+						song={song}
+						rows={rows}
+						inView={viewport.inView}
+						actions={{ ...actions, onPressBlock: pressBlock }}
 					/>
-					<Playhead bar={playhead} barsPerRow={barsPerRow} barWidth={view.barWidth} />
+					<Playhead rows={rows} viewport={viewport} />
 				</View>
 			</GestureDetector>
-			{children}
+			<View style={{ minHeight: footer.minHeight }}>
+				<View onLayout={footer.onLayout}>{children}</View>
+			</View>
 		</ScrollView>
 	);
 }
 
-const styles = StyleSheet.create({
-	// The footer reaches the bottom even of a short song, so it stays put as rows are added.
-	content: { flexGrow: 1 },
-	rows: { marginHorizontal: GUTTER },
-});
+const styles = StyleSheet.create({ rows: { marginHorizontal: GUTTER } });

@@ -1,13 +1,16 @@
 import { useRef } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
-import { nearestNote, type Lane } from '@/components/chord/lane-geometry';
+import { nearestNote } from '@/components/chord/lane-geometry';
 import { TAP_SLOP } from '@/components/ui/touchable';
 import type { TimelineActions } from '@/hooks/use-timeline-actions';
+import { blockAt } from '@domain/song/blocks';
+import type { Song } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
-import { barsOfRow, laneOf, MELODY_TOP, rowHeight, RULER_HEIGHT } from './row-layout';
-import type { RowView } from './use-row-view';
+import { laneOf } from './piano-roll';
+import { beatOfX } from './row-spacing';
+import { MELODY_TOP, rowIndexAt, RULER_HEIGHT, stretchesOf, type Row } from './song-layout';
 
 interface TimelineGestures {
 	readonly gesture: ComposedGesture;
@@ -21,33 +24,34 @@ interface Point {
 
 const HOLD_MS = 450;
 
-/** The row under a touch and how far down it the touch lies. Null past the last bar. */
-function locate(view: RowView, { x, y }: Point): { lane: Lane; depth: number } | null {
-	const height = rowHeight(view.barsPerRow);
-	const bars = barsOfRow(Math.floor(y / height), view.barsPerRow, view.song.bars);
-	const lane = laneOf(bars, view.song.timeSig, view.barsPerRow, view.barWidth, view.pitches);
-	return x <= lane.width ? { lane, depth: y % height } : null;
+/** The row under a touch and how far below its bar numbers' top the touch lies. Null past its last bar. */
+function locate(rows: readonly Row[], { x, y }: Point): { row: Row; depth: number } | null {
+	const row = rows[rowIndexAt(rows, y)];
+	return x < row.width ? { row, depth: y - row.rulerTop } : null;
 }
 
 /** A long press on a chord lane and a tap on a melody lane, for all the rows at once. */
-export function useTimelineGestures(view: RowView, actions: TimelineActions): TimelineGestures {
+export function useTimelineGestures(
+	song: Song,
+	rows: readonly Row[],
+	actions: TimelineActions,
+): TimelineGestures {
 	// In a browser, the finger that lifts after a long press also presses the block under it.
 	const held = useRef(false);
 	const begin = useLatestCallback(() => {
 		held.current = false;
 	});
 	const hold = useLatestCallback((touch: Point) => {
-		const place = locate(view, touch);
+		const place = locate(rows, touch);
 		if (!place || place.depth < RULER_HEIGHT || place.depth >= MELODY_TOP) return;
 		held.current = true;
-		const { span, width } = place.lane;
-		actions.onHoldBlock(span.startBeat + (touch.x / width) * span.lengthBeats);
+		actions.onHoldBlock(blockAt(song, beatOfX(stretchesOf(place.row), touch.x)).startBeat);
 	});
 	const tap = useLatestCallback((touch: Point) => {
-		const place = locate(view, touch);
+		const place = locate(rows, touch);
 		if (!place || place.depth < MELODY_TOP) return;
-		const notes = notesIn(view.song, place.lane.span);
-		const note = nearestNote(place.lane, notes, touch.x, place.depth - MELODY_TOP);
+		const notes = notesIn(song, place.row);
+		const note = nearestNote(laneOf(song, place.row), notes, touch.x, place.depth - MELODY_TOP);
 		if (note) actions.onPressNote(note);
 	});
 	const pressBlock = useLatestCallback((beat: Beats) => {

@@ -28,8 +28,8 @@ export const awkwardSongs: Leg = async (page, stop) => {
 	await stop('chord-picker-long');
 	await closeSheet(page);
 	await stop('editor-long');
-	await tap(page, 'Zoom in');
-	await stop('editor-long-zoomed');
+	await tap(page, /change key or scale$/);
+	await visitSheet(page, stop, 'zoom', /^Zoom/);
 	await tap(page, 'Reharmonize');
 	await stop('earharmony-long');
 	await showTab(page, 'Whole song');

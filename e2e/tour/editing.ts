@@ -1,5 +1,7 @@
 import { demoSongs } from '@/dev/demo-songs';
+import { BARS_HEADING, zoomTo } from '../support/editor';
 import { blockInBar, launchInEditor, sheet, tap } from '../support/steps';
+import { longPress } from '../support/touch';
 import { closeSheet, showTab, visitSheet, type Leg } from './leg';
 
 const chordPicker: Leg = async (page, stop) => {
@@ -34,7 +36,7 @@ export const editing: Leg = async (page, stop) => {
 	await launchInEditor(page, demoSongs()[0]);
 	await chordPicker(page, stop);
 	await stop('editor');
-	await tap(page, /^Split, resize or delete/);
+	await longPress(blockInBar(page, 2));
 	await stop('chord-menu');
 	await visitSheet(page, stop, 'chord-length', /^Change length/);
 	await visitSheet(page, stop, 'tempo', /^Tempo/);
@@ -44,11 +46,11 @@ export const editing: Leg = async (page, stop) => {
 	await visitSheet(page, stop, 'key', /^Change key/);
 
 	const block = await blockInBar(page, 1).boundingBox();
-	await page.touchscreen.tap(block.x + 10, block.y + block.height + 40);
+	await page.touchscreen.tap(block.x + 10, block.y + block.height + 30);
 	await stop('editor-note');
 	await tap(page, 'Done');
-	await tap(page, 'Zoom in');
-	await tap(page, 'Repeat, insert or delete bars');
+	await zoomTo(page, 2);
+	await tap(page, BARS_HEADING);
 	await stop('bars');
 	await tap(page, /^Repeat at the end/);
 	await stop('editor-zoomed-toast');

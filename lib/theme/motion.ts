@@ -26,6 +26,9 @@ export const OFTEN_MOVED = { willChange: 'transform, opacity' } as ViewStyle;
 /** A browser then skips the view's content but keeps its layout. Phones ignore it. */
 export const SET_ASIDE = { contentVisibility: 'hidden' } as ViewStyle;
 
+/** A browser then leaves a scroll position alone as the content changes, as phones do. */
+export const KEEPS_OWN_PLACE = { overflowAnchor: 'none' } as ViewStyle;
+
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.38;
 export const SCRIM_OPACITY = 0.5;

@@ -1,24 +1,32 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { barsOfSpan } from '@domain/song/bar-range';
 import { blockAt } from '@domain/song/blocks';
+import { PHRASE_BARS } from '@domain/song/recording/take';
 import { sectionAt } from '@domain/song/sections/sections';
 import { allBars, barAt, barBeats, type BarRange, type Section } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import type { Editor } from './editor';
 import type { Playback } from './playback';
 
-const PHRASE_BARS = 4;
+interface InHandState {
+	/** What the timeline was last asked to bring into view: a new value each time. */
+	readonly barsToShow: BarRange | null;
+}
 
 /**
  * The place that the user is working on, from which the Editor's sheets and screens start: the
  * selected chord if it is in view, or else the playhead if it is, or else the first bar in view.
  */
 export interface InHand {
+	readonly store: StoreApi<InHandState>;
 	beat(): Beats;
 	bar(): number;
 	/** Null in a song with no sections. */
 	section(): Section | null;
-	/** The timeline reports what it shows. Null counts the whole song as in view. */
-	setBarsInView(bars: BarRange | null): void;
+	/** The timeline reports what it shows. Until it does, the whole song counts as in view. */
+	setBarsInView(bars: BarRange): void;
+	/** Scrolls to these bars. So do a selection, an Undo, a Redo and a move of the playhead. */
+	show(bars: BarRange): void;
 	/** Moves the playhead, and lets go of a selection that would otherwise stay in hand. */
 	moveTo(bar: number): void;
 	/** Unless the playhead is there already, brings it to the start of the section or phrase in hand. */
@@ -27,11 +35,17 @@ export interface InHand {
 
 interface InHandNeeds {
 	readonly editor: Pick<Editor, 'store' | 'selectBlock'>;
-	readonly playback: Pick<Playback, 'playhead' | 'seek'>;
+	readonly playback: Pick<Playback, 'store' | 'playhead' | 'seek'>;
 }
 
+const oneBar = (fromBar: number): BarRange => ({ fromBar, toBar: fromBar + 1 });
+
 export function createInHand({ editor, playback }: InHandNeeds): InHand {
+	const store = createStore<InHandState>(() => ({ barsToShow: null }));
 	let barsInView: BarRange | null = null;
+
+	const show = ({ fromBar, toBar }: BarRange): void =>
+		store.setState({ barsToShow: { fromBar, toBar } });
 
 	function isInView(bars: BarRange): boolean {
 		return !barsInView || (bars.fromBar < barsInView.toBar && bars.toBar > barsInView.fromBar);
@@ -44,8 +58,7 @@ export function createInHand({ editor, playback }: InHandNeeds): InHand {
 		if (selected && isInView(barsOfSpan(song, selected))) return selected.startBeat;
 		const lastBar = song.bars - 1;
 		const fromBar = barAt(song, playback.playhead());
-		if (fromBar <= lastBar && isInView({ fromBar, toBar: fromBar + 1 }))
-			return playback.playhead();
+		if (fromBar <= lastBar && isInView(oneBar(fromBar))) return playback.playhead();
 		return Math.min((barsInView ?? allBars(song)).fromBar, lastBar) * barBeats(song);
 	}
 
@@ -59,7 +72,24 @@ export function createInHand({ editor, playback }: InHandNeeds): InHand {
 		return song && sectionAt(song, bar());
 	}
 
+	editor.store.subscribe(({ song, selectedBeat, restoredBars }, before) => {
+		if (!song || song.id !== before.song?.id) {
+			barsInView = null;
+			store.setState({ barsToShow: null });
+		} else if (restoredBars && restoredBars !== before.restoredBars) {
+			show(restoredBars);
+		} else if (selectedBeat !== null && selectedBeat !== before.selectedBeat) {
+			show(barsOfSpan(song, blockAt(song, selectedBeat)));
+		}
+	});
+	playback.store.subscribe(({ restingBeat }, before) => {
+		const { song } = editor.store.getState();
+		if (song && restingBeat !== before.restingBeat) show(oneBar(barAt(song, restingBeat)));
+	});
+
 	return {
+		store,
+		show,
 		beat,
 		bar,
 		section,
@@ -71,14 +101,14 @@ export function createInHand({ editor, playback }: InHandNeeds): InHand {
 			if (!song) return;
 			playback.seek(target * barBeats(song));
 			editor.selectBlock(null);
+			show(oneBar(target));
 		},
 		bringPlayhead: () => {
 			const { song } = editor.store.getState();
 			if (!song) return;
 			const fromBar = barAt(song, playback.playhead());
 			const held = section();
-			if (sectionAt(song, fromBar) === held && isInView({ fromBar, toBar: fromBar + 1 }))
-				return;
+			if (sectionAt(song, fromBar) === held && isInView(oneBar(fromBar))) return;
 			playback.seek((held?.fromBar ?? bar() - (bar() % PHRASE_BARS)) * barBeats(song));
 		},
 	};

@@ -1,15 +1,19 @@
 import { keyName } from '../theory/key';
 import { chordSymbol } from '../theory/naming/spelling';
-import { counted } from '../wording';
-import { keyOf, spanOfBars, type BarRange, type ChordEvent, type Song } from './song';
+import { keyOf, songBeats, spanOfBars, type BarRange, type ChordEvent, type Song } from './song';
 import { chordsIn } from './spans';
 
 const CHORDS_AT_EACH_END = 3;
 
-/** "C major · 4/4 · 8 bars" */
+/** How long the song plays, as "1:40". */
+export function describeDuration(song: Pick<Song, 'bars' | 'timeSig' | 'tempo'>): string {
+	const seconds = Math.round((songBeats(song) * 60) / song.tempo);
+	return `${Math.floor(seconds / 60)}:${`${seconds % 60}`.padStart(2, '0')}`;
+}
+
+/** "C major · 4/4 · 1:40" */
 export function describeSong(song: Song): string {
-	const unbrokenLength = counted(song.bars, 'bar').replace(' ', '\u00a0');
-	return [keyName(keyOf(song)), song.timeSig, unbrokenLength].join(' · ');
+	return [keyName(keyOf(song)), song.timeSig, describeDuration(song)].join(' · ');
 }
 
 /** The chords of some bars, or the first and last few: "C · G · Am … F · G · C". */

@@ -1,0 +1,70 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { FONTS } from '@/lib/theme/typography';
+import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
+import { bandAt } from '@domain/song/band';
+import { describeBars } from '@domain/song/bar-range';
+import { sectionLabel } from '@domain/song/sections/sections';
+import type { Section, Song } from '@domain/song/song';
+import { capitalised, counted } from '@domain/wording';
+import { HEADING_HEIGHT, type Heading } from './song-layout';
+
+interface RowHeadingProps extends Heading {
+	readonly song: Song;
+	readonly top: number;
+	readonly onPress: (section: Section | null) => void;
+}
+
+/** A section's name, band and words. A song with no sections has its length and band there. */
+export function RowHeading({ song, section, words, top, onPress }: RowHeadingProps): ReactNode {
+	const band = describeBand(bandAt(song, section?.fromBar ?? 0)).title;
+	const name = section ? sectionLabel(song, section) : counted(song.bars, 'bar');
+	const details = section ? [band, capitalised(section.energy)] : [band];
+	const spoken = section ? describeBars(section) : 'repeat, insert or delete bars';
+	return (
+		<Touchable
+			testID="heading"
+			aria-label={[name, ...details, spoken, words.text].filter(Boolean).join(', ')}
+			onPress={() => onPress(section)}
+			style={[styles.heading, { top }]}
+		>
+			<View style={styles.line}>
+				<Text variant="titleMedium" numberOfLines={1} style={styles.name}>
+					{name}
+				</Text>
+				<Text
+					variant="bodySmall"
+					color="onSurfaceVariant"
+					numberOfLines={1}
+					style={styles.details}
+				>
+					{details.join(' · ')}
+				</Text>
+				<Icon icon={Ellipsis} size={20} color="onSurfaceVariant" />
+			</View>
+			{words.lines > 0 && (
+				<Text color="onSurfaceVariant" numberOfLines={words.lines}>
+					{words.text}
+				</Text>
+			)}
+		</Touchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	heading: { position: 'absolute', left: 2, right: 2 },
+	line: {
+		height: HEADING_HEIGHT,
+		paddingTop: 14,
+		paddingRight: 2,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 8,
+	},
+	name: { flexShrink: 1, fontFamily: FONTS.bold },
+	details: { flexGrow: 1, paddingTop: 2 },
+});

@@ -1,0 +1,127 @@
+import { TOUCH_TARGET } from '@/lib/theme/shapes';
+import { memoiseWeakly } from '@domain/memoise';
+import { barsOfSpan } from '@domain/song/bar-range';
+import {
+	allBars,
+	endOf,
+	spanOfBars,
+	type BarRange,
+	type Section,
+	type Song,
+	type Span,
+} from '@domain/song/song';
+import { indexFrom, notesIn, spanBetween } from '@domain/song/spans';
+import type { Beats } from '@domain/units';
+import { blockParts, leastWidth, spaceRow, type BlockPart, type Stretch } from './row-spacing';
+import { shownWords, type ShownWords } from './shown-words';
+
+const TOP_MARGIN = 6;
+export const HEADING_HEIGHT = TOUCH_TARGET;
+export const RULER_HEIGHT = 24;
+export const CHORD_LANE_HEIGHT = 50;
+export const MELODY_TOP = RULER_HEIGHT + CHORD_LANE_HEIGHT + 4;
+export const MELODY_LANE_HEIGHT = TOUCH_TARGET;
+
+export interface Page {
+	readonly width: number;
+	/** The most that a row holds: a power of two. */
+	readonly barsPerRow: number;
+	readonly wordsFont: { readonly fontSize: number; readonly lineHeight: number };
+}
+
+export interface Heading {
+	/** Null over a song with no sections. */
+	readonly section: Section | null;
+	readonly words: ShownWords;
+}
+
+interface Line extends Span {
+	readonly parts: readonly BlockPart[];
+	readonly width: number;
+}
+
+/** Bar numbers over a chord lane, with a heading above if a section starts and a melody lane below if it has notes. */
+export interface Row extends Line, BarRange, Pick<Song, 'timeSig'> {
+	readonly heading: Heading | null;
+	readonly hasMelody: boolean;
+	readonly top: number;
+	readonly rulerTop: number;
+	readonly bottom: number;
+}
+
+/** A bar too crowded for a row of its own runs on in the next. */
+function wrapBar(parts: readonly BlockPart[], width: number): Line[] {
+	if (parts.length === 1 || leastWidth(parts) <= width)
+		return [
+			{ ...spanBetween(parts[0].startBeat, endOf(parts[parts.length - 1])), parts, width },
+		];
+	const half = Math.ceil(parts.length / 2);
+	return [parts.slice(0, half), parts.slice(half)].flatMap((some) => wrapBar(some, width));
+}
+
+/** Bars whose symbols do not fit one row take two, so that phrases still start at the left. */
+function wrap(song: Song, bars: BarRange, barsPerRow: number, width: number): Line[] {
+	const lines: Line[] = [];
+	for (let fromBar = bars.fromBar; fromBar < bars.toBar; fromBar += barsPerRow) {
+		const toBar = Math.min(bars.toBar, fromBar + barsPerRow);
+		const span = spanOfBars(song, { fromBar, toBar });
+		const parts = blockParts(song, span);
+		const least = leastWidth(parts);
+		const usual = (width * (toBar - fromBar)) / barsPerRow;
+		if (least <= width) lines.push({ ...span, parts, width: Math.max(usual, least) });
+		else if (barsPerRow === 1) lines.push(...wrapBar(parts, width));
+		else lines.push(...wrap(song, { fromBar, toBar }, barsPerRow / 2, width));
+	}
+	return lines;
+}
+
+/** The song wrapped into rows like a lead sheet. Each section starts a row. */
+export function layOutSong(song: Song, { width, barsPerRow, wordsFont }: Page): Row[] {
+	const rows: Row[] = [];
+	for (const section of song.sections.length > 0 ? song.sections : [null]) {
+		const words = shownWords(section?.words ?? '', width / wordsFont.fontSize);
+		const headingHeight = HEADING_HEIGHT + Math.ceil(words.lines * wordsFont.lineHeight);
+		wrap(song, section ?? allBars(song), barsPerRow, width).forEach((line, index) => {
+			const top = rows.at(-1)?.bottom ?? TOP_MARGIN;
+			const rulerTop = top + (index === 0 ? headingHeight : 0);
+			const hasMelody = notesIn(song, line).length > 0;
+			const height = hasMelody
+				? MELODY_TOP + MELODY_LANE_HEIGHT
+				: RULER_HEIGHT + CHORD_LANE_HEIGHT;
+			rows.push({
+				...line,
+				...barsOfSpan(song, line),
+				timeSig: song.timeSig,
+				heading: index === 0 ? { section, words } : null,
+				hasMelody,
+				top,
+				rulerTop,
+				bottom: rulerTop + height,
+			});
+		});
+	}
+	return rows;
+}
+
+/** Worked out only for the rows that are drawn. */
+export const stretchesOf = memoiseWeakly((row: Row): Stretch[] =>
+	spaceRow(row, row, row.parts, row.width),
+);
+
+export function heightOf(rows: readonly Row[]): number {
+	return rows[rows.length - 1].bottom;
+}
+
+/** The last row, for a beat past the song's end. */
+export function rowAtBeat(rows: readonly Row[], beat: Beats): Row {
+	const index = indexFrom(rows, beat);
+	return rows[rows[index]?.startBeat === beat ? index : Math.max(0, index - 1)];
+}
+
+/** The index of the row at a height, or of the nearest one. */
+export function rowIndexAt(rows: readonly Row[], y: number): number {
+	return Math.max(
+		0,
+		rows.findLastIndex(({ top }) => top <= y),
+	);
+}

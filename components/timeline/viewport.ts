@@ -1,0 +1,146 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { clamp } from '@domain/numbers';
+import { spanOfBars, type BarRange } from '@domain/song/song';
+import type { RowsInView } from './drawn-rows';
+import {
+	CHORD_LANE_HEIGHT,
+	heightOf,
+	rowAtBeat,
+	rowIndexAt,
+	RULER_HEIGHT,
+	type Row,
+} from './song-layout';
+
+/** How long the view stays where the user left it. */
+export const USER_HOLDS_MS = 4000;
+/** Scroll events this soon after our own scroll are its echo, not the user. */
+export const OWN_SCROLL_MS = 1000;
+
+/** The window onto the rows, and every reason for moving it. */
+export interface Viewport {
+	readonly inView: StoreApi<RowsInView>;
+	top(): number;
+	height(): number;
+	scrolled(top: number): void;
+	resized(height: number): void;
+	/** A phone may not have had the room yet for a move that came with a new layout. */
+	contentResized(): void;
+	/** Glides if the way is short. */
+	moveTo(top: number): void;
+	/** Takes a new layout, and keeps the first row in view where it was. */
+	setRows(rows: readonly Row[]): void;
+	/** The next layout keeps the footer where it is instead, so that a new row pushes the song up. */
+	pinFooter(): void;
+	/** Brings these bars into view, unless some of them are. */
+	reveal(bars: BarRange): void;
+	/** Keeps the playing row (null in silence) in view. Cheap enough for every frame. */
+	follow(row: Row | null): void;
+	/** Stops following for a while, because the user is looking at something else. */
+	hold(): void;
+}
+
+interface ViewportNeeds {
+	readonly rows: readonly Row[];
+	/** A guess, for the first paint. */
+	readonly height: number;
+	readonly scrollTo: (top: number, glide: boolean) => void;
+	readonly onBarsInView: (bars: BarRange) => void;
+}
+
+export function createViewport(needs: ViewportNeeds): Viewport {
+	let { rows, height } = needs;
+	let top = 0;
+	let heldAt = 0;
+	let ownScroll = { y: 0, glide: false, at: 0 };
+	let footerPinned = false;
+	let playing = false;
+	let followedTop: number | null = null;
+
+	const rowsInView = (): RowsInView => ({
+		first: rowIndexAt(rows, top),
+		end: rowIndexAt(rows, top + height) + 1,
+	});
+	const inView = createStore(rowsInView);
+
+	/** Those whose chords can be read. */
+	function barsInView(): BarRange {
+		const { first, end } = rowsInView();
+		const read = rows.slice(first, end).filter(({ rulerTop }) => {
+			const middle = rulerTop + RULER_HEIGHT + CHORD_LANE_HEIGHT / 2;
+			return middle >= top && middle <= top + height;
+		});
+		return {
+			fromBar: (read[0] ?? rows[first]).fromBar,
+			toBar: (read.at(-1) ?? rows[first]).toBar,
+		};
+	}
+
+	function report(): void {
+		inView.setState(rowsInView());
+		needs.onBarsInView(barsInView());
+	}
+
+	function scrollTo(y: number, glide: boolean): void {
+		ownScroll = { y: Math.max(0, y), glide, at: Date.now() };
+		needs.scrollTo(ownScroll.y, glide);
+	}
+
+	const isOwnScroll = (): boolean => Date.now() - ownScroll.at < OWN_SCROLL_MS;
+	// Gliding a long way would draw every row in between.
+	const moveTo = (y: number): void => scrollTo(y, Math.abs(y - top) < 2 * height);
+
+	function hold(): void {
+		heldAt = Date.now();
+		followedTop = null;
+	}
+
+	return {
+		inView,
+		moveTo,
+		hold,
+		top: () => top,
+		height: () => height,
+		scrolled: (y) => {
+			if (!isOwnScroll()) hold();
+			top = y;
+			report();
+		},
+		resized: (newHeight) => {
+			height = newHeight;
+			report();
+		},
+		contentResized: () => {
+			if (isOwnScroll()) needs.scrollTo(ownScroll.y, ownScroll.glide);
+		},
+		setRows: (next) => {
+			const first = rows[rowIndexAt(rows, top)];
+			const shift = footerPinned
+				? heightOf(next) - heightOf(rows)
+				: rowAtBeat(next, first.startBeat).top - first.top;
+			rows = next;
+			footerPinned = false;
+			if (shift !== 0) {
+				top = clamp(top + shift, 0, heightOf(rows));
+				scrollTo(top, false);
+			}
+			report();
+		},
+		pinFooter: () => {
+			footerPinned = true;
+			hold();
+		},
+		reveal: (bars) => {
+			const shown = barsInView();
+			const row = rowAtBeat(rows, spanOfBars(rows[0], bars).startBeat);
+			if (row.fromBar < shown.toBar && bars.toBar > shown.fromBar) return;
+			moveTo(row.top);
+		},
+		follow: (row) => {
+			if (!playing) [heldAt, followedTop] = [0, null];
+			playing = row !== null;
+			if (!row || row.top === followedTop || Date.now() - heldAt < USER_HOLDS_MS) return;
+			followedTop = row.top;
+			if (row.rulerTop < top || row.bottom > top + height) moveTo(row.top);
+		},
+	};
+}
