@@ -15,5 +15,6 @@ export function libraryJson(): string {
 		.map((file) => readGenre(readFileSync(join(GENRES_FOLDER, file), 'utf8')));
 	const genres = listJson(sources.map((source) => source.genre));
 	const patterns = listJson(sources.flatMap((source) => source.patterns));
-	return `{"genres":${genres},"patterns":${patterns}}\n`;
+	const fills = listJson(sources.flatMap((source) => source.fills));
+	return `{"genres":${genres},"patterns":${patterns},"fills":${fills}}\n`;
 }

@@ -1,5 +1,5 @@
 import { INSTRUMENTS, type InstrumentId } from '@domain/accompaniment/instrument';
-import type { PackedPattern } from '@domain/accompaniment/patterns/packed-pattern';
+import type { PackedPattern, PackedSteps } from '@domain/accompaniment/patterns/packed-pattern';
 import { clamp } from '@domain/numbers';
 import { PARTS } from '@domain/song/song';
 import { METERS, TIME_SIGS } from '@domain/theory/meter';
@@ -11,13 +11,21 @@ const TITLE = /^\[(?<id>[a-z0-9-]+)\] (?<name>.+)$/;
 const SETTINGS =
 	/^(?<part>\w+), (?<instrument>\w+), (?<timeSig>[\d/]+)(, swung (?<swing>\w+))?(, (?<power>power))?(, level (?<level>\d+)%)?$/;
 
-function fieldsOf(line: string, form: RegExp, example: string): Record<string, string> {
+export function fieldsOf(line: string, form: RegExp, example: string): Record<string, string> {
 	const fields = form.exec(line)?.groups;
 	if (!fields) throw new Error(`"${line}" should read like "${example}"`);
 	return fields;
 }
 
-function pack(hits: readonly Hit[], level: number): Pick<PackedPattern, 'sounds' | 'steps'> {
+export function timingOf({ timeSig, swing }: Record<string, string>): Timing {
+	return {
+		timeSig: oneOf(timeSig, TIME_SIGS),
+		swing: swing ? oneOf(swing, ['eighths', 'sixteenths'] as const) : null,
+	};
+}
+
+export function pack(hits: readonly Hit[], level = 100): PackedSteps {
+	if (hits.length === 0) throw new Error('it plays nothing');
 	const sounds = new Map(hits.map(({ sound }) => [JSON.stringify(sound), sound]));
 	const soundKeys = [...sounds.keys()];
 	return {
@@ -41,10 +49,7 @@ export function readPattern(lines: readonly string[], genre: string): PackedPatt
 		'drums, standard_kit, 4/4, swung eighths, level 90%',
 	);
 	const part = oneOf(settings.part, PARTS);
-	const timing: Timing = {
-		timeSig: oneOf(settings.timeSig, TIME_SIGS),
-		swing: settings.swing ? oneOf(settings.swing, ['eighths', 'sixteenths'] as const) : null,
-	};
+	const timing = timingOf(settings);
 	const rows = gridLines.map(readRow);
 	const barCount = Math.max(...rows.map((row) => row.bars.length));
 	const hits = readHits(
@@ -52,7 +57,6 @@ export function readPattern(lines: readonly string[], genre: string): PackedPatt
 		rows.map((row) => repeatRow(row, barCount)),
 		timing,
 	);
-	if (hits.length === 0) throw new Error('it plays nothing');
 	return {
 		id,
 		name,

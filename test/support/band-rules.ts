@@ -7,7 +7,9 @@ import { PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
 import { setBand } from '@domain/song/band';
 import { setLoop } from '@domain/song/loop';
-import { allBars, PARTS, songBeats, VOICING_OCTAVES } from '@domain/song/song';
+import { SECTION_KINDS } from '@domain/song/sections/section-kind';
+import { withSections } from '@domain/song/sections/sections';
+import { allBars, ENERGIES, PARTS, songBeats, VOICING_OCTAVES } from '@domain/song/song';
 import { SCALE_TYPES } from '@domain/theory/key';
 import { TIME_SIGS } from '@domain/theory/meter';
 import { QUALITIES, qualityOf } from '@domain/theory/quality';
@@ -29,7 +31,7 @@ export const randomChord = ({ below, pick }) => ({
 	bass: below(5) === 0 ? below(12) : null,
 });
 
-/** Any chords, lengths, rests, octaves, changes of band, loop and unquantized melody. */
+/** Any chords, lengths, rests, octaves, changes of band, sections, loop and unquantized melody. */
 function unrulySong(seed) {
 	const random = seededRandom(seed);
 	const { below, pick, newId } = random;
@@ -65,7 +67,14 @@ function unrulySong(seed) {
 		pitch: 70 + below(5),
 		velocity: 1 + below(127),
 	}));
-	return withTake(setLoop(song, someBars()), melody, newId);
+	song = withTake(setLoop(song, someBars()), melody, newId);
+	const starts = below(2) === 0 ? [] : range(0, song.bars).filter((bar) => !bar || !below(3));
+	const sections = starts.map((fromBar, index) => ({
+		name: pick(SECTION_KINDS),
+		energy: pick(ENERGIES),
+		bars: (starts[index + 1] ?? song.bars) - fromBar,
+	}));
+	return withSections(song, sections, newId);
 }
 
 export const unrulySongs = fc.noShrink(fc.noBias(fc.nat())).map(unrulySong);

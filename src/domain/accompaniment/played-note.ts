@@ -9,6 +9,9 @@ export interface PlayedNote extends Span {
 	readonly velocity: number;
 }
 
+/** One part's notes that start in a half-open range, in time order. */
+export type Player = (fromBeat: Beats, toBeat: Beats, afterWrap: boolean) => PlayedNote[];
+
 /** Where a note's pitch is struck again, if that is while the note still sounds. */
 function restrikeOf(notes: readonly PlayedNote[], index: number): Beats | null {
 	const { pitch, startBeat, lengthBeats } = notes[index];

@@ -37,7 +37,14 @@ function conductorTrack(song: Song): TrackWriter {
 	writer.meta(0, timeSignature(song.timeSig));
 	writer.meta(0, keySignature(key));
 	const markerOf = memoise((chord: Chord) => marker(chordSymbol(chord, key)), chordId);
-	for (const chord of song.chords) writer.meta(ticksOf(chord.startBeat), markerOf(chord));
+	const markers = [
+		...song.sections.map(({ fromBar, name }) => ({
+			beat: fromBar * barBeats(song),
+			event: marker(name),
+		})),
+		...song.chords.map((chord) => ({ beat: chord.startBeat, event: markerOf(chord) })),
+	].sort((a, b) => a.beat - b.beat);
+	for (const { beat, event } of markers) writer.meta(ticksOf(beat), event);
 	return writer;
 }
 

@@ -4,6 +4,7 @@ import { randomSong } from '@/dev/random-song';
 import { unrulySongs } from '@/test/support/band-rules';
 import { createPlayer } from '@/test/support/player';
 import { readMidi } from '@/test/support/read-midi';
+import { formOf } from '@/test/support/song-form';
 import { looping, songOf, withTune } from '@/test/support/songs';
 import { ALL_KEYS, key } from '@/test/support/theory';
 import { INSTRUMENTS } from '@domain/accompaniment/instrument';
@@ -115,6 +116,13 @@ describe('the first track', () => {
 	it('marks each chord by its name', () => {
 		const markers = conducted(SONG, 'marker').map(({ tick, text }) => `${text}@${tick}`);
 		expect(markers).toEqual(['C@0', 'G7/B@1920', 'Bb@5760', 'F@6720']);
+	});
+
+	it('marks each section, ahead of its first chord', () => {
+		const markers = conducted(formOf('Verse: C G', 'Chorus: F', 'Verse'), 'marker');
+		expect(markers.map(({ tick, text }) => `${text}@${tick / 1920}`).join(' ')).toBe(
+			'Verse@0 C@0 G@1 Chorus@2 F@2 Verse@3 C@3 G@4',
+		);
 	});
 
 	it('keeps a long title in any script', () => {

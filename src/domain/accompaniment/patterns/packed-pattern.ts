@@ -8,11 +8,25 @@ type Untimed<T> = T extends Step ? Omit<T, 'beatOffset' | 'lengthBeats' | 'veloc
 /** What a step plays, apart from when and how hard. */
 export type StepSound = Untimed<Step>;
 
-/** A pattern as it is bundled: a quarter of the size of its steps written out. */
-export interface PackedPattern extends Omit<Pattern, 'steps'> {
+/** Steps as they are bundled: a quarter of their size written out. */
+export interface PackedSteps {
 	readonly sounds: readonly StepSound[];
 	/** Each is its start and length in ticks, its velocity and its place in `sounds`. */
 	readonly steps: readonly (readonly number[])[];
+}
+
+export type PackedPattern = PackedSteps & Omit<Pattern, 'steps'>;
+
+/** One bar for the drums, empty until the fill begins. */
+export type PackedFill = PackedSteps & Pick<Pattern, 'id' | 'genre' | 'timeSig' | 'swing'>;
+
+export function unpackSteps({ sounds, steps }: PackedSteps): Step[] {
+	return steps.map(([start, length, velocity, sound]) => ({
+		beatOffset: start / GRID_TICKS_A_BEAT,
+		...sounds[sound],
+		lengthBeats: length / GRID_TICKS_A_BEAT,
+		velocity,
+	}));
 }
 
 /** The steps are unpacked when they are first read, which keeps the launch quick. */
@@ -21,13 +35,7 @@ export function unpackPattern({ sounds, steps, ...details }: PackedPattern): Pat
 	return {
 		...details,
 		get steps(): readonly Step[] {
-			unpacked ??= steps.map(([start, length, velocity, sound]) => ({
-				beatOffset: start / GRID_TICKS_A_BEAT,
-				...sounds[sound],
-				lengthBeats: length / GRID_TICKS_A_BEAT,
-				velocity,
-			}));
-			return unpacked;
+			return (unpacked ??= unpackSteps({ sounds, steps }));
 		},
 	};
 }

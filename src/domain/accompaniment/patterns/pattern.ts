@@ -37,6 +37,8 @@ export interface ChordStep extends PitchedTiming {
 	readonly kind: 'chord';
 	/** A down strum starts on the lowest note. Without one the notes are struck together. */
 	readonly strum?: 'down' | 'up';
+	/** Leaves a note out of the voicing, or doubles one. */
+	readonly weight?: 'thin' | 'full';
 }
 
 export type PitchedStep = DegreeStep | ChordToneStep | ChordStep;

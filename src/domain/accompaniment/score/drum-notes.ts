@@ -1,27 +1,55 @@
-import { barAt, barBeats, songBeats, type Band, type Song } from '../../song/song';
-import type { Beats } from '../../units';
-import { playedPattern } from '../patterns/held-pattern';
-import type { DrumStep } from '../patterns/pattern';
-import type { PlayedNote } from '../played-note';
+import { barAt, barBeats, songBeats, type Song } from '../../song/song';
+import type { Beats, Pitch } from '../../units';
+import type { BarPlan } from '../form/bar-plans';
+import { landing } from '../form/fills';
+import { turnsOf } from '../form/turns';
+import { DRUM_NOTES } from '../instrument';
+import type { DrumStep, Pattern } from '../patterns/pattern';
+import { withoutOverlaps, type PlayedNote, type Player } from '../played-note';
 import { noteOf, placeSteps } from './placed-steps';
 
-/** Drums play through chords and rests alike. `bands` holds the band of each of the song's bars. */
-export function drumNotes(
-	song: Song,
-	bands: readonly Band[],
-	fromBeat: Beats,
-	toBeat: Beats,
-): PlayedNote[] {
-	const notes: PlayedNote[] = [];
+const { kick, hat, openHat, ride, rideBell, crash } = DRUM_NOTES;
+/** The hand and the foot that play these are busy with a section's first beat. */
+const GIVE_WAY: readonly Pitch[] = [kick, hat, openHat, ride, rideBell, crash];
+
+function strokesOf(pattern: Pattern, origin: Beats, fromBeat: Beats, toBeat: Beats): PlayedNote[] {
+	return placeSteps<DrumStep>(pattern, origin, fromBeat, toBeat).map((hit) =>
+		noteOf(hit, hit.step.note),
+	);
+}
+
+/** Drums play through chords and rests alike. A fill takes over from its first stroke on. */
+export function drumPlayer(song: Song, plans: readonly BarPlan[]): Player {
 	const beats = barBeats(song);
-	const endBeat = Math.min(toBeat, songBeats(song));
-	for (let bar = Math.max(0, barAt(song, fromBeat)); bar * beats < endBeat; bar++) {
-		const { drums } = bands[bar];
-		if (drums === null) continue;
-		const [from, to] = [Math.max(fromBeat, bar * beats), Math.min(toBeat, (bar + 1) * beats)];
-		for (const hit of placeSteps<DrumStep>(playedPattern(drums), from, to)) {
-			notes.push(noteOf(hit, hit.step.note));
-		}
+	const { fills, landings } = turnsOf(song, plans);
+
+	function barNotes(bar: number, afterWrap: boolean): PlayedNote[] {
+		const { drums, origin, isLastChord } = plans[bar];
+		if (!drums) return [];
+		const [start, end] = [bar * beats, (bar + 1) * beats];
+		const fill = fills.get(bar);
+		const filled = fill ? strokesOf(fill, start, start, end) : [];
+		const notes = strokesOf(drums, origin, start, filled.at(0)?.startBeat ?? end);
+		notes.push(...filled);
+		// Nothing leads into the song's first bar until the loop has come round.
+		const energy = (bar > 0 || afterWrap) && !isLastChord && landings.get(bar);
+		if (!energy) return notes;
+		const marked = strokesOf({ ...drums, steps: landing(energy) }, start, start, end);
+		return withoutOverlaps(
+			marked.concat(
+				notes.filter((note) => note.startBeat > start || !GIVE_WAY.includes(note.pitch)),
+			),
+		);
 	}
-	return notes;
+
+	return (fromBeat, toBeat, afterWrap) => {
+		const notes: PlayedNote[] = [];
+		const endBeat = Math.min(toBeat, songBeats(song));
+		for (let bar = Math.max(0, barAt(song, fromBeat)); bar * beats < endBeat; bar++) {
+			for (const note of barNotes(bar, afterWrap)) {
+				if (note.startBeat >= fromBeat && note.startBeat < toBeat) notes.push(note);
+			}
+		}
+		return notes;
+	};
 }

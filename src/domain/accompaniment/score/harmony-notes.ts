@@ -12,6 +12,7 @@ import { noteOf } from './placed-steps';
 import { bassPitch, foldInto, HARMONY_REGISTER, type Register } from './registers';
 import type { Segment, SegmentInContext } from './segments';
 import type { Voicing } from './voicing';
+import { weighted } from './voicing-weights';
 
 /** From one string to the next: 10 ticks, or 12 ms at 100 BPM. */
 const STRUM_GAP: Beats = 1 / 48;
@@ -26,7 +27,10 @@ function voicingTone(voicing: Voicing, n: number): Pitch {
 
 /** In the order that they are struck. */
 function unshiftedPitches(step: PitchedStep, { chord, voicing }: Segment): readonly Pitch[] {
-	if (step.kind === 'chord') return step.strum === 'up' ? [...voicing].reverse() : voicing;
+	if (step.kind === 'chord') {
+		const pitches = step.weight ? weighted(voicing, chord)[step.weight] : voicing;
+		return step.strum === 'up' ? [...pitches].reverse() : pitches;
+	}
 	if (step.kind === 'chordTone') return [voicingTone(voicing, step.n)];
 	const root = inOctave(chord.root, chord.voicingOctave);
 	return [step.kind === 'root' ? root : root + degreesOf(chord.quality).fifth];

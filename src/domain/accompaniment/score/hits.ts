@@ -23,7 +23,9 @@ function pushesOutOf(segment: Segment, part: PitchedPart): Hit[] {
 	if (!pattern) return [];
 	const change = endOf(segment);
 	const from = Math.max(change - PUSH_REACH, segment.startBeat + MIN_CHORD_BEATS);
-	return placeSteps<PitchedStep>(pattern, from, change).filter(({ step }) => step.push);
+	return placeSteps<PitchedStep>(pattern, segment.origin, from, change).filter(
+		({ step }) => step.push,
+	);
 }
 
 /** Pushes over the loop's wrap are placed just before the loop's start. */
@@ -55,8 +57,8 @@ function tieOver(pushes: readonly Hit[], change: Beats, steps: readonly Hit[]): 
 }
 
 /** What is left of the bass and `chord` steps that the change cuts, where enough is left. */
-function restrikes(pattern: Pattern, change: Beats): Hit[] {
-	return placeSteps<PitchedStep>(pattern, change - pattern.lengthBeats, change)
+function restrikes(pattern: Pattern, { origin, startBeat: change }: Segment): Hit[] {
+	return placeSteps<PitchedStep>(pattern, origin, change - pattern.lengthBeats, change)
 		.filter((hit) => pattern.part === 'bass' || hit.step.kind === 'chord')
 		.filter((hit) => endOf(hit) - change >= SHORTEST_RESTRIKE)
 		.map((hit) => between(hit, change, endOf(hit)));
@@ -72,21 +74,18 @@ function plainSteps(pattern: Pattern): readonly PitchedStep[] {
 }
 
 /** What a chord that nothing pushed into needs at its start, ahead of its own steps. */
-function openingHits(
-	pattern: Pattern,
-	{ startBeat, barBeats }: Segment,
-	steps: readonly Hit[],
-): Hit[] {
+function openingHits(pattern: Pattern, segment: Segment, steps: readonly Hit[]): Hit[] {
+	const { startBeat, barBeats } = segment;
 	const wait = steps.length > 0 ? steps[0].startBeat - startBeat : Infinity;
 	if (wait <= RESTRIKE_CLEARANCE) return [];
-	const struckAgain = restrikes(pattern, startBeat);
+	const struckAgain = restrikes(pattern, segment);
 	if (struckAgain.length > 0 || wait < barBeats) return struckAgain;
 	return plainSteps(pattern).map((step) => ({ startBeat, lengthBeats: barBeats, step, pattern }));
 }
 
 /** Where a part leaves a segment's chord: at its end, or earlier on a push. */
 export function partEnd(part: PitchedPart, { segment, next }: SegmentInContext): Beats {
-	const pushes = next?.[part] ? pushesOutOf(segment, part) : [];
+	const pushes = next?.[part] && !next.isLastChord ? pushesOutOf(segment, part) : [];
 	return pushes.at(0)?.startBeat ?? endOf(segment);
 }
 
@@ -97,8 +96,8 @@ export function hitsOf(part: PitchedPart, context: SegmentInContext): Hit[] {
 	if (!pattern) return [];
 	const start = segment.startBeat;
 	const end = partEnd(part, context);
-	const steps = placeSteps<PitchedStep>(pattern, start, end);
-	const pushes = previous ? pushesInto(start, previous, part) : [];
+	const steps = placeSteps<PitchedStep>(pattern, segment.origin, start, end);
+	const pushes = previous && !segment.isLastChord ? pushesInto(start, previous, part) : [];
 	const hits =
 		pushes.length > 0
 			? tieOver(pushes, start, steps)

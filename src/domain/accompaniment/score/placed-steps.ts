@@ -10,19 +10,21 @@ export interface PlacedStep<S extends Step> extends Span {
 }
 
 /**
- * The steps that start in a half-open range. Every pattern repeats from the song's first beat, so
- * the two-bar figures of different parts stay in step wherever each of them joins.
+ * The steps that start in a half-open range. Every part repeats its pattern from one origin, so
+ * their two-bar figures stay in step wherever each of them joins.
  */
 export function placeSteps<S extends Step>(
 	pattern: Pattern,
+	origin: Beats,
 	fromBeat: Beats,
 	toBeat: Beats,
 ): PlacedStep<S>[] {
 	const placed: PlacedStep<S>[] = [];
 	const period = pattern.lengthBeats;
-	for (let origin = Math.floor(fromBeat / period) * period; origin < toBeat; origin += period) {
+	const first = origin + Math.floor((fromBeat - origin) / period) * period;
+	for (let round = first; round < toBeat; round += period) {
 		for (const step of pattern.steps as readonly S[]) {
-			const startBeat = origin + step.beatOffset;
+			const startBeat = round + step.beatOffset;
 			if (startBeat >= fromBeat && startBeat < toBeat) {
 				placed.push({ startBeat, lengthBeats: step.lengthBeats, step, pattern });
 			}

@@ -1,17 +1,14 @@
 import { memoise, memoiseWeakly } from '../../memoise';
-import { bandsOf } from '../../song/band';
 import { endOf, type Part, type Song } from '../../song/song';
 import { indexFrom, shifted } from '../../song/spans';
 import type { Beats } from '../../units';
-import type { PlayedNote } from '../played-note';
+import { planBars } from '../form/bar-plans';
+import type { PlayedNote, Player } from '../played-note';
 import { bassNotes } from './bass-notes';
-import { drumNotes } from './drum-notes';
+import { drumPlayer } from './drum-notes';
 import { harmonyNotes } from './harmony-notes';
 import { PUSH_REACH } from './hits';
 import { segmentsOf, type Segment, type SegmentInContext } from './segments';
-
-/** One part's notes that start in a half-open range, in time order. */
-type Player = (fromBeat: Beats, toBeat: Beats, afterWrap: boolean) => PlayedNote[];
 
 /** What the band plays in one song value. A chord's notes are worked out when first asked for. */
 type Score = Readonly<Record<Part, Player>>;
@@ -65,10 +62,10 @@ function chordPlayer(
 }
 
 function writeScore(song: Song): Score {
-	const bands = bandsOf(song);
-	const segments = segmentsOf(song, bands);
+	const plans = planBars(song);
+	const segments = segmentsOf(song, plans);
 	return {
-		drums: (fromBeat, toBeat) => drumNotes(song, bands, fromBeat, toBeat),
+		drums: drumPlayer(song, plans),
 		bass: chordPlayer(song, segments, bassNotes),
 		harmony: chordPlayer(song, segments, harmonyNotes),
 	};

@@ -1,22 +1,13 @@
-import {
-	barAt,
-	barBeats,
-	endOf,
-	type Band,
-	type ChordEvent,
-	type Song,
-	type Span,
-} from '../../song/song';
+import { barAt, barBeats, endOf, type ChordEvent, type Song, type Span } from '../../song/song';
 import type { Beats, Pitch } from '../../units';
-import { playedPattern } from '../patterns/held-pattern';
-import type { Pattern } from '../patterns/pattern';
+import type { BarPlan } from '../form/bar-plans';
 import { bassLine } from './bass-line';
 import { voiceChords, type Voicing } from './voicing';
 
 export type PitchedPart = 'bass' | 'harmony';
 
-/** A chord, or the piece of one that lies between changes of band and the loop's ends. */
-export interface Segment extends Span, Readonly<Record<PitchedPart, Pattern | null>> {
+/** A chord, or the piece of one that lies between changes of band or section and the loop's ends. */
+export interface Segment extends Span, Pick<BarPlan, PitchedPart | 'origin' | 'isLastChord'> {
 	readonly chord: ChordEvent;
 	readonly voicing: Voicing;
 	/** Where the bass plays the chord's root or slash note. */
@@ -31,31 +22,31 @@ export interface SegmentInContext {
 	readonly next: Segment | null;
 }
 
-function cutsAt(song: Song, bands: readonly Band[], bar: number): boolean {
+function cutsAt(song: Song, plans: readonly BarPlan[], bar: number): boolean {
 	const beat = bar * barBeats(song);
 	return (
 		(song.loopOn && (beat === song.loopStartBeat || beat === song.loopEndBeat)) ||
-		bands[bar].bass !== bands[bar - 1].bass ||
-		bands[bar].harmony !== bands[bar - 1].harmony
+		plans[bar].origin === beat ||
+		plans[bar].bass !== plans[bar - 1].bass ||
+		plans[bar].harmony !== plans[bar - 1].harmony
 	);
 }
 
-function segmentStarts(song: Song, bands: readonly Band[], chord: ChordEvent): Beats[] {
+function segmentStarts(song: Song, plans: readonly BarPlan[], chord: ChordEvent): Beats[] {
 	const starts = [chord.startBeat];
 	for (let bar = barAt(song, chord.startBeat) + 1; bar * barBeats(song) < endOf(chord); bar++) {
-		if (cutsAt(song, bands, bar)) starts.push(bar * barBeats(song));
+		if (cutsAt(song, plans, bar)) starts.push(bar * barBeats(song));
 	}
 	return starts;
 }
 
-/** `bands` holds the band of each of the song's bars. */
-export function segmentsOf(song: Song, bands: readonly Band[]): Segment[] {
+export function segmentsOf(song: Song, plans: readonly BarPlan[]): Segment[] {
 	const voicings = voiceChords(song.chords);
 	const bassNotes = bassLine(song);
 	const segments: Segment[] = [];
 	song.chords.forEach((chord, chordIndex) => {
-		segmentStarts(song, bands, chord).forEach((startBeat, index, starts) => {
-			const { bass, harmony } = bands[barAt(song, startBeat)];
+		segmentStarts(song, plans, chord).forEach((startBeat, index, starts) => {
+			const { bass, harmony, origin, isLastChord } = plans[barAt(song, startBeat)];
 			segments.push({
 				startBeat,
 				lengthBeats: (starts.at(index + 1) ?? endOf(chord)) - startBeat,
@@ -63,8 +54,10 @@ export function segmentsOf(song: Song, bands: readonly Band[]): Segment[] {
 				voicing: voicings[chordIndex],
 				bassNote: bassNotes[chordIndex],
 				barBeats: barBeats(song),
-				bass: bass === null ? null : playedPattern(bass),
-				harmony: harmony === null ? null : playedPattern(harmony),
+				bass,
+				harmony,
+				origin,
+				isLastChord,
 			});
 		});
 	});

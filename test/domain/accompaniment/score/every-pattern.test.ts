@@ -5,6 +5,8 @@ import { arrangeTrack } from '@domain/accompaniment/arrange';
 import { defaultBand, PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { modulo } from '@domain/numbers';
 import { NO_BAND } from '@domain/song/band';
+import { temporaryId } from '@domain/song/create-song';
+import { withSections } from '@domain/song/sections/sections';
 import { barBeats, endOf, songBeats } from '@domain/song/song';
 import { snapToTick } from '@domain/song/ticks';
 import { bassOf, chordPitchClasses } from '@domain/theory/chord';
@@ -89,10 +91,11 @@ function harmonyRules({ pattern, chord, notes, hasBass }) {
 	};
 }
 
-function brokenRules(pattern, chart, hasBass) {
+function brokenRules(pattern, chart, hasBass, energy = 'steady') {
 	const { part, timeSig } = pattern;
 	const band = { ...(hasBass ? defaultBand(timeSig) : NO_BAND), [part]: pattern.id };
-	const song = plainSong(chart, { timeSig, band });
+	const plain = plainSong(chart, { timeSig, band });
+	const song = withSections(plain, [{ name: 'All', bars: plain.bars, energy }], temporaryId);
 	const played = arrangeTrack(song, part, 0, songBeats(song));
 	return song.chords.flatMap((chord, index) => {
 		const next = song.chords[index + 1];
@@ -120,6 +123,12 @@ describe('every bass and harmony pattern, against every quality', () => {
 		expect(brokenRules(pattern, everyQuality([1, 0.5, 2, 1.5, 2 * bar + 0.5]), false)).toEqual(
 			[],
 		);
+		for (const energy of ['soft', 'big']) {
+			expect(brokenRules(pattern, everyQuality([bar]), true, energy)).toEqual([]);
+			expect(
+				brokenRules(pattern, everyQuality([1, 0.5, 2, 1.5, bar]), false, energy),
+			).toEqual([]);
+		}
 	});
 });
 
