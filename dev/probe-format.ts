@@ -1,13 +1,15 @@
 // The fields that the probe's questions and answers share. A field that cannot be read throws the
 // message that a user would see, which the probe gives as that question's error.
 import type { Result } from '@domain/result';
-import { MAX_BARS } from '@domain/song/song';
+import type { SectionDraft } from '@domain/song/sections/sections';
+import { readSheetAt } from '@domain/song/sheet/paste-sheet';
+import { chartOf, type Sheet, type SheetReading } from '@domain/song/sheet/read-sheet';
+import { sectionDrafts } from '@domain/song/sheet/sheet-sections';
 import type { ChartEntry, Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import type { TimeSig } from '@domain/theory/meter';
 import { chordSymbol } from '@domain/theory/naming/spelling';
 import { qualityOf } from '@domain/theory/quality';
-import { readChart } from '@domain/theory/typing/chart-reader';
 import { readChord } from '@domain/theory/typing/chord-reader';
 import { readKey } from '@domain/theory/typing/key-reader';
 
@@ -21,8 +23,30 @@ export function askedChord(field: unknown, key: Key): Chord {
 	return accepted(readChord(textIn(field, 'a chord, such as "G7"'), key));
 }
 
-export function askedChart(field: unknown, key: Key, timeSig: TimeSig = '4/4'): ChartEntry[] {
-	return accepted(readChart(textIn(field, 'chords, such as "C G Am F"'), key, timeSig, MAX_BARS));
+/** Chords, and the sections that any headings and words make, as pasted at the start of a song. */
+export function askedSheet(
+	field: unknown,
+	{ root, scale }: Key,
+	timeSig: TimeSig = '4/4',
+): { chart: ChartEntry[]; sections: SectionDraft[] } {
+	const song = { keyRoot: root, scaleType: scale, timeSig };
+	const sheet = acceptedSheet(readSheetAt(song, 0, askedText(field)));
+	return { chart: chartOf(sheet), sections: sectionDrafts(sheet.sections) };
+}
+
+export function askedChart(field: unknown, key: Key, timeSig?: TimeSig): ChartEntry[] {
+	return askedSheet(field, key, timeSig).chart;
+}
+
+export function askedText(field: unknown): string {
+	return textIn(field, 'chords, such as "C G Am F"');
+}
+
+/** A user may agree to the nearest chords, but here there is nobody to ask. */
+export function acceptedSheet<T extends Sheet>(reading: SheetReading<T>): T {
+	const sheet = accepted(reading.sheet);
+	if (sheet.nearMiss) throw new Error(sheet.nearMiss);
+	return sheet;
 }
 
 export function chordAnswer(chord: Chord, key: Key): object {

@@ -8,10 +8,9 @@ import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import type { PickerVisit } from '@/hooks/use-chord-picker';
 import { GUTTER } from '@/lib/theme/shapes';
-import { readChartAt } from '@domain/song/typed-chart';
+import { readSheetAt } from '@domain/song/sheet/paste-sheet';
+import { chartOf } from '@domain/song/sheet/read-sheet';
 import type { Key } from '@domain/theory/key';
-import { MAX_CHART_LENGTH } from '@domain/theory/typing/chart-reader';
-import { closestValue } from '@domain/theory/typing/reading';
 import { TypedChart } from './typed-chart';
 import { TypedChord } from './typed-chord';
 import { TypingHelp } from './typing-help';
@@ -37,12 +36,14 @@ export function ChordTyping({
 }: ChordTypingProps): ReactNode {
 	const { song, block } = visit;
 	const reading = useMemo(
-		() => (text.trim() === '' ? null : readChartAt(song, block.startBeat, text)),
+		() => (text.trim() === '' ? null : readSheetAt(song, block.startBeat, text).sheet),
 		[song, block, text],
 	);
-	const chart = reading && closestValue(reading);
+	const sheet = reading?.ok ? reading.value : null;
+	const message = reading?.ok === false ? reading.message : sheet?.nearMiss;
+	const chart = sheet && chartOf(sheet);
 	const onlyChord = chart?.length === 1 ? chart[0].chord : null;
-	const result = { songKey, isNearest: !reading?.ok, onWritten };
+	const result = { songKey, isNearest: Boolean(message), onWritten };
 
 	return (
 		<>
@@ -59,7 +60,6 @@ export function ChordTyping({
 					autoFocus
 					multiline
 					numberOfLines={ONE_LINE.test(text) ? 1 : 3}
-					maxLength={MAX_CHART_LENGTH + 1}
 					spellCheck={false}
 					enterKeyHint="enter"
 					label="Type or paste chords"
@@ -69,15 +69,15 @@ export function ChordTyping({
 				/>
 			</View>
 			{reading === null && <TypingHelp onTry={onChangeText} />}
-			{reading?.ok === false && (
+			{message && (
 				<View role="alert" aria-live="polite" style={styles.problem}>
 					<Icon icon={Info} size={20} color="error" />
-					<Text style={styles.fill}>{reading.message}</Text>
+					<Text style={styles.fill}>{message}</Text>
 				</View>
 			)}
 			{onlyChord && <TypedChord chord={onlyChord} {...result} />}
-			{chart && !onlyChord && (
-				<TypedChart chart={chart} song={song} startBeat={block.startBeat} {...result} />
+			{sheet && !onlyChord && (
+				<TypedChart sheet={sheet} song={song} startBeat={block.startBeat} {...result} />
 			)}
 		</>
 	);

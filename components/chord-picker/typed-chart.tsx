@@ -2,8 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { useServices } from '@/hooks/use-services';
 import { describeBars } from '@domain/song/bar-range';
 import { describeLength } from '@domain/song/chord-lengths';
-import { barBeats, type Song } from '@domain/song/song';
-import { placeChart } from '@domain/song/typed-chart';
+import { chartOf, type Sheet } from '@domain/song/sheet/read-sheet';
+import { barAt, barBeats, type Song } from '@domain/song/song';
 import type { ChartEntry } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import type { Beats } from '@domain/units';
@@ -11,7 +11,7 @@ import { ChordList } from './chord-list';
 import { WriteButton } from './write-button';
 
 interface TypedChartProps {
-	readonly chart: readonly ChartEntry[];
+	readonly sheet: Sheet;
 	readonly song: Song;
 	readonly startBeat: Beats;
 	readonly songKey: Key;
@@ -20,9 +20,18 @@ interface TypedChartProps {
 	readonly onWritten: () => void;
 }
 
+function placeChart(song: Song, startBeat: Beats, sheet: Sheet): (ChartEntry & { bar: number })[] {
+	let beat = startBeat;
+	return chartOf(sheet).map((entry) => {
+		const bar = barAt(song, beat);
+		beat += entry.beats;
+		return { ...entry, bar };
+	});
+}
+
 /** Shows where each chord of a typed line will land, before any is written. */
 export function TypedChart({
-	chart,
+	sheet,
 	song,
 	startBeat,
 	songKey,
@@ -30,7 +39,7 @@ export function TypedChart({
 	onWritten,
 }: TypedChartProps): ReactNode {
 	const { chordPicker } = useServices();
-	const placed = useMemo(() => placeChart(song, startBeat, chart), [song, startBeat, chart]);
+	const placed = useMemo(() => placeChart(song, startBeat, sheet), [song, startBeat, sheet]);
 	const sections = useMemo(() => {
 		const sharesBars = placed.some(({ beats }) => beats < barBeats(song));
 		const tiles = placed.map(({ chord, bar, beats }) => ({
@@ -57,7 +66,7 @@ export function TypedChart({
 			/>
 			<WriteButton
 				label={`Confirm ${describeBars(bars)}`}
-				write={() => chordPicker.fill(chart)}
+				write={() => chordPicker.fill(sheet)}
 				onWritten={onWritten}
 			/>
 		</>

@@ -10,7 +10,7 @@ import { readTitle, untitledName } from '@domain/song/title';
 import { TIME_SIGS, type TimeSig } from '@domain/theory/meter';
 import { askedMelody } from '../asked-melody';
 import { keyFields } from '../plain-song';
-import { accepted, askedChart, askedKey } from '../probe-format';
+import { accepted, askedKey, askedSheet } from '../probe-format';
 import { withTake } from '../with-take';
 
 const saying = (message: string): z.RawCreateParams => ({ errorMap: () => ({ message }) });
@@ -61,7 +61,7 @@ export function answer(question: unknown): Result<object> {
 		tempo: asked.tempo ?? DEFAULT_TEMPO,
 		timeSig,
 		band: askedBand(asked.patterns ?? {}, timeSig),
-		chart: askedChart(asked.text, key, timeSig),
+		...askedSheet(asked.text, key, timeSig),
 	};
 	const melodyEnd = Math.max(0, ...melody.map(endOf));
 	const grown = accepted(growTo(createSong(draft, temporaryId, 0), melodyEnd, temporaryId));

@@ -1,11 +1,14 @@
 import { nextChords } from '@domain/harmony/next-chords';
 import { success, type Result } from '@domain/result';
 import { keyFields, plainSong } from '../plain-song';
-import { askedChart, askedKey, chordAnswer } from '../probe-format';
+import { askedKey, askedSheet, chordAnswer } from '../probe-format';
 
 export function answer(question: { key?: unknown; text?: unknown }): Result<object> {
 	const key = askedKey(question.key);
 	const isEmpty = String(question.text ?? '').trim() === '';
-	const song = plainSong(isEmpty ? [] : askedChart(question.text, key), keyFields(key));
+	const song = plainSong([], {
+		...keyFields(key),
+		...(!isEmpty && askedSheet(question.text, key)),
+	});
 	return success({ chords: nextChords(song).map((chord) => chordAnswer(chord, key)) });
 }

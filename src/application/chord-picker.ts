@@ -3,7 +3,9 @@ import { success, type Result } from '@domain/result';
 import { blockAt, type Block } from '@domain/song/blocks';
 import { temporaryId } from '@domain/song/create-song';
 import { growTo } from '@domain/song/edits/bar-edits';
-import { setChord, writeChart } from '@domain/song/edits/chord-edits';
+import { setChord } from '@domain/song/edits/chord-edits';
+import { pasteSheet } from '@domain/song/sheet/paste-sheet';
+import type { Sheet } from '@domain/song/sheet/read-sheet';
 import {
 	barAt,
 	barBeats,
@@ -13,7 +15,7 @@ import {
 	type NewId,
 	type Song,
 } from '@domain/song/song';
-import type { ChartEntry, Chord } from '@domain/theory/chord';
+import type { Chord } from '@domain/theory/chord';
 import type { Beats } from '@domain/units';
 import type { Editor, SongEdit } from './editor';
 import type { Playback } from './playback';
@@ -52,8 +54,8 @@ export interface ChordPicker {
 	keep(): void;
 	/** Moves to the following block. False after the last bar that a song can have. */
 	advance(): boolean;
-	/** Writes a typed chart from the block on. */
-	fill(chart: readonly ChartEntry[]): boolean;
+	/** Writes typed or pasted chords, headings and words from the block on. */
+	fill(sheet: Sheet): boolean;
 }
 
 interface ChordPickerNeeds {
@@ -148,11 +150,11 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 			goTo(grown.value, beat);
 			return true;
 		},
-		fill: (chart) => {
+		fill: (sheet) => {
 			const { visit } = store.getState();
 			if (!visit) return false;
 			return write(visit, (song, newId) =>
-				writeChart(song, visit.block.startBeat, chart, newId),
+				pasteSheet(song, visit.block.startBeat, sheet, newId),
 			);
 		},
 	};

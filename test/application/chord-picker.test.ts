@@ -4,7 +4,7 @@ import { openPlayer, settle } from '@/test/support/player';
 import { looping, songAt120 } from '@/test/support/songs';
 import { chord, pitchClassesOf, symbols } from '@/test/support/theory';
 import { mean, range } from '@domain/numbers';
-import { readChartAt } from '@domain/song/typed-chart';
+import { readSheetAt } from '@domain/song/sheet/paste-sheet';
 import { chordOn } from '@domain/theory/chord';
 import { definingIntervals, QUALITIES } from '@domain/theory/quality';
 
@@ -182,7 +182,7 @@ describe('confirming', () => {
 describe('a typed chart', () => {
 	it("fills from the block on, on the song's bar lines, as one undo step", async () => {
 		const app = await openPicker('C G | Am', 2);
-		app.chordPicker.fill(readChartAt(app.song(), 2, 'Em F G7').value);
+		app.chordPicker.fill(readSheetAt(app.song(), 2, 'Em F G7').sheet.value);
 		expect(app.written()).toBe('C Em F G7');
 		expect(app.song().chords.map(({ startBeat }) => startBeat)).toEqual([0, 2, 4, 8]);
 		app.editor.undo();
@@ -190,7 +190,7 @@ describe('a typed chart', () => {
 	});
 
 	it('is refused where it would pass bar 256', () => {
-		const reading = readChartAt(songAt120('C '.repeat(255)), 254 * 4, 'C G Am');
-		expect(reading.message).toBe('That is 3 bars. There is room for 2 bars.');
+		const { sheet } = readSheetAt(songAt120('C '.repeat(255)), 254 * 4, 'C G Am');
+		expect(sheet.message).toBe('That is 3 bars. There is room for 2 bars.');
 	});
 });

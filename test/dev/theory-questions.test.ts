@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { answer as catalogue } from '@/dev/questions/catalogue';
 import { answer as parse } from '@/dev/questions/parse';
+import { answer as sheet } from '@/dev/questions/sheet';
 
 it('parse gives each chord and rest with its beats', () => {
 	expect(parse({ key: 'C major', text: 'G7/B N.C. | C' }).value.chords).toEqual([
@@ -27,5 +28,21 @@ it("catalogue gives the Picker's whole list with each chord's group", () => {
 		intervals: [0, 3, 7],
 		bass: null,
 		group: 'diatonic',
+	});
+});
+
+it('sheet gives the song that pasting would create', () => {
+	expect(
+		sheet({ text: 'Kettle\n[Verse]\nG D\nOn the sill\n[Chorus] x2\nC D G' }).value,
+	).toMatchObject({
+		title: 'Kettle',
+		key: 'G major',
+		chords: [...'GDCDGCDG'].map((symbol) => ({ symbol, beats: 4 })),
+		sections: [
+			{ name: 'Verse', bars: 2 },
+			{ name: 'Chorus', bars: 3 },
+			{ name: 'Chorus', bars: 3 },
+		],
+		words: ['On the sill', '', ''],
 	});
 });

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { keyFields, PLAIN_DRAFT, plainSong } from '@/dev/plain-song';
-import { askedChart, askedKey } from '@/dev/probe-format';
+import { askedKey, askedSheet } from '@/dev/probe-format';
 import { withTake } from '@/dev/with-take';
 import { defaultBand } from '@domain/accompaniment/patterns/pattern-library';
 import { MELODY_VELOCITY } from '@domain/song/edits/melody-edits';
 import { setLoop, setLoopOn } from '@domain/song/loop';
 import { keyOf } from '@domain/song/song';
 
-/** A `plainSong` from typed chords, with the default band. */
+/** A `plainSong` from typed chords and headings, with the default band. */
 export function songOf(text, fields = {}) {
 	const draft = { ...PLAIN_DRAFT, ...fields };
-	const chart = askedChart(text, keyOf(draft), draft.timeSig);
-	return plainSong(chart, { band: defaultBand(draft.timeSig), ...fields });
+	const { chart, sections } = askedSheet(text, keyOf(draft), draft.timeSig);
+	return plainSong(chart, { band: defaultBand(draft.timeSig), sections, ...fields });
 }
 
 /** `songIn('D dorian', 'Dm G')`. */

@@ -1,6 +1,6 @@
 import { Note } from 'tonal';
 import { modulo } from '../../numbers';
-import { failure, success } from '../../result';
+import { failure, success, type Failure } from '../../result';
 import type { PitchClass } from '../../units';
 import { chordOn, withBass, type Chord } from '../chord';
 import { triadOn } from '../diatonic';
@@ -8,11 +8,18 @@ import type { Key } from '../key';
 import { degreeOffset, ROMAN_NUMERALS } from '../naming/numeral';
 import { chordSymbol } from '../naming/spelling';
 import { hasSameNotes, nearestQuality } from '../nearest-quality';
-import type { Reading } from './reading';
+import { fault, type Reading } from './reading';
 import { readSuffix } from './suffix-reader';
 import { plainSymbols, quoted } from './typed-text';
 
-const MAX_SYMBOL_LENGTH = 48;
+export const MAX_SYMBOL_LENGTH = 48;
+
+/** A letter or a tension is natural already. A degree may not be, so there the sign stays unread. */
+const NATURAL = /([a-g])(?:♮|-?nat(?:ural)?)|([\d(,])♮(?=9|1[13])/gi;
+/** ConE, C(onE), C over E, C\E, C/E bass and C(E bass). */
+const OTHER_BASS = /(?:\(?(?:on|over|[/\\])([a-g][b#]?)(?:bass)?|\(([a-g][b#]?)bass)\)?$/i;
+/** Chinese sheets write bB and #Fm. */
+const ACCIDENTAL_FIRST = /(^|\/)([b#])([A-G])/g;
 
 const LETTER_SYMBOL = /^([a-g](?:bb?|##?)?)(.*?)(?:\/([a-g](?:bb?|##?)?))?$/i;
 const DEGREE = '[b#]?(?:vii|vi|v|iv|iii|ii|i|[1-7])';
@@ -33,16 +40,14 @@ interface SymbolParts {
 export function readChord(text: string, key: Key, amongNumbers = false): Reading<Chord> {
 	const parts = text.length > MAX_SYMBOL_LENGTH ? null : splitSymbol(text, key, amongNumbers);
 	const intervals = parts && readSuffix(parts.suffix);
-	if (!parts || !intervals) {
-		return failure(`${quoted(text)} is not a chord. Try one like Am, G7 or D/F#.`);
-	}
+	if (!parts || !intervals) return notAChord(text);
 
 	// A lone M is major, but where the key's own chord is minor it is as likely to be Caps Lock.
 	if (parts.suffix === 'M' && triadOn(parts.root, key)?.quality === 'm') {
 		const [major, minor] = ['maj', 'm'].map((name) =>
-			chordSymbol(chordOn(parts.root, name), key),
+			chordSymbol(withBass(chordOn(parts.root, name), parts.bass), key),
 		);
-		return failure(`${quoted(text)} could be major or minor. Write ${major} or ${minor}.`);
+		return fault(text, `could be major or minor. Write ${major} or ${minor}.`, minor, major);
 	}
 
 	const quality = nearestQuality(intervals);
@@ -52,11 +57,23 @@ export function readChord(text: string, key: Key, amongNumbers = false): Reading
 	return { ...failure(message), nearest: chord };
 }
 
-function splitSymbol(text: string, key: Key, amongNumbers: boolean): SymbolParts | null {
-	const symbol = plainSymbols(text)
+export function notAChord(text: string): Failure {
+	return failure(`${quoted(text)} is not a chord. Try one like Am, G7 or D/F#.`);
+}
+
+/** A symbol without spaces, with its accidentals and its bass note each written the one usual way. */
+export function compactSymbol(text: string): string {
+	return plainSymbols(text)
 		.replace(/\s/g, '')
 		.replace(/-?flat/gi, 'b')
-		.replace(/-?sharp/gi, '#');
+		.replace(/-?sharp/gi, '#')
+		.replace(NATURAL, '$1$2')
+		.replace(OTHER_BASS, '/$1$2')
+		.replace(ACCIDENTAL_FIRST, '$1$3$2');
+}
+
+function splitSymbol(text: string, key: Key, amongNumbers: boolean): SymbolParts | null {
+	const symbol = compactSymbol(text);
 	const isNoteB = !amongNumbers && /^b\d/i.test(symbol);
 	return (isNoteB ? null : splitDegreeSymbol(symbol, key)) ?? splitLetterSymbol(symbol);
 }

@@ -1,0 +1,38 @@
+import { modulo } from '../../numbers';
+import { bassOf, chordOn, withBass, type ChartEntry } from '../../theory/chord';
+import { isMinorKey, type Key } from '../../theory/key';
+import { chartMusic, guessKey, rankKeys } from '../../theory/key-guess/guess-key';
+import { keySigns } from '../../theory/key-guess/key-signs';
+import type { Semitones } from '../../units';
+import type { SheetSection } from './sheet-sections';
+
+/** Beside a capo, some sites give the key of the written chords and others the key that sounds. */
+export function writtenKey(
+	chart: readonly ChartEntry[],
+	given: Key | undefined,
+	fret: number,
+): Key | null {
+	const music = chartMusic(chart);
+	if (!given || fret === 0) return given ?? guessKey(music);
+	const candidates = [given, raised(given, -fret)];
+	const fitting = rankKeys(keySigns(music)).flatMap(({ key }) =>
+		candidates.filter(({ root }) => root === key.root && isMinorKey(key) === isMinorKey(given)),
+	);
+	return fitting[0];
+}
+
+export function raised(key: Key, by: Semitones): Key {
+	return { ...key, root: modulo(key.root + by, 12) };
+}
+
+export function raisedSection(section: SheetSection, by: Semitones): SheetSection {
+	const bars = section.bars.map((bar) =>
+		bar.map(({ chord, ...entry }) => ({
+			...entry,
+			chord:
+				chord &&
+				withBass(chordOn(chord.root + by, chord.quality), (bassOf(chord) + by) % 12),
+		})),
+	);
+	return { ...section, bars };
+}

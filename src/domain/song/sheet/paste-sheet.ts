@@ -1,0 +1,53 @@
+import { success, type Result } from '../../result';
+import type { Beats } from '../../units';
+import { writeChart } from '../edits/chord-edits';
+import { setWords } from '../sections/heading-edits';
+import { laySections } from '../sections/lay-sections';
+import { sectionAt } from '../sections/sections';
+import { separateUnlike } from '../sections/separate';
+import { barAt, barBeats, keyOf, MAX_BARS, type NewId, type Song } from '../song';
+import { chartOf, readSheet, type Sheet, type SheetChoices, type SheetReading } from './read-sheet';
+import { sectionDrafts } from './sheet-sections';
+
+/** Reads a sheet to be written into a song from a beat on, keeping its bar lines on the song's. */
+export function readSheetAt(
+	song: Pick<Song, 'keyRoot' | 'scaleType' | 'timeSig'>,
+	startBeat: Beats,
+	text: string,
+	choices: SheetChoices = {},
+): SheetReading {
+	const bar = barAt(song, startBeat);
+	const target = {
+		keyOn: () => keyOf(song),
+		timeSig: song.timeSig,
+		maxBars: MAX_BARS - bar,
+		firstBarBeats: (bar + 1) * barBeats(song) - startBeat,
+	};
+	const reading = readSheet(text, () => target, choices);
+	if (!reading.sheet.ok || !reading.lines.some(({ facts }) => facts)) return reading;
+	const { value } = reading.sheet;
+	const notice =
+		'Only chords, headings and words are taken. The song keeps its title, key, tempo and time signature.';
+	return { ...reading, sheet: success({ ...value, notices: [notice, ...value.notices] }) };
+}
+
+/** Writes a sheet's chords, headings and words over a song from a beat on. */
+export function pasteSheet(song: Song, startBeat: Beats, sheet: Sheet, newId: NewId): Result<Song> {
+	const written = writeChart(song, startBeat, chartOf(sheet), newId);
+	if (!written.ok) return written;
+	const bar = barAt(song, startBeat);
+	const [first, ...later] = sheet.sections;
+	// Bars under no heading stay in the section that they land in, which gains their words.
+	const staysPut = !first.isHeaded && song.sections.length > 0;
+	const laid = laySections(
+		written.value,
+		staysPut ? bar + first.bars.length : bar,
+		sectionDrafts(staysPut ? later : sheet.sections),
+		newId,
+	);
+	const pasted = separateUnlike(laid, newId);
+	const host = staysPut ? sectionAt(pasted, bar) : null;
+	return host && !host.words.includes(first.words)
+		? setWords(pasted, host, `${host.words}\n${first.words}`)
+		: success(pasted);
+}

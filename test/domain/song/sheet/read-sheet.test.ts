@@ -1,0 +1,311 @@
+import { describe, expect, it } from 'vitest';
+import { pasted } from '@/test/support/sheets';
+import { key } from '@/test/support/theory';
+import { mendings } from '@domain/song/sheet/mend-sheet';
+import { readSongSheet, sheetDraft } from '@domain/song/sheet/sheet-as-song';
+
+const sheetOf = (text, choices) => readSongSheet(text, choices).sheet.value;
+const draftOf = (text) => sheetDraft(sheetOf(text), 'Untitled 1');
+
+const KETTLE = `Kettle Song
+Capo 2
+Key: G
+Tuning: E A D G B E
+
+[Verse]
+G             D
+Kettle on the window sill
+Em         C
+Morning is coming`;
+
+describe('what a sheet says about its song', () => {
+	it('gives the title, the key, and named sections with their words', () => {
+		expect(pasted(KETTLE)).toBe('Verse: G D Em C');
+		expect(draftOf(KETTLE)).toMatchObject({
+			title: 'Kettle Song',
+			keyRoot: 7,
+			sections: [
+				{ name: 'Verse', bars: 4, words: 'Kettle on the window sill\nMorning is coming' },
+			],
+		});
+	});
+
+	it('offers the key that the capo makes it sound in', () => {
+		expect(sheetOf(KETTLE).capo).toEqual({ fret: 2, written: key('G'), sounding: key('A') });
+		expect(pasted(KETTLE, { soundsWithCapo: true })).toBe('Verse: A E F#m D');
+		expect(sheetOf(KETTLE, { soundsWithCapo: true }).key).toEqual(key('A'));
+	});
+
+	it.each([
+		['', { key: key('G'), title: null, tempo: 100, timeSig: '4/4', capo: null }],
+		['Key: A\nCapo: 2nd fret', { key: key('G'), capo: { sounding: key('A') } }],
+		['Key of E minor', { key: key('Em') }],
+		['Key: D mixolydian', { key: key('D mixolydian') }],
+		['Original key: B flat', { key: key('Bb') }],
+		['Tonalité : Mi mineur', { key: key('Em') }],
+		['Tonart: B-Dur', { key: key('Bb') }],
+		['capo on the third fret', { capo: { fret: 3 } }],
+		['CAPO IV', { capo: { fret: 4 } }],
+		['No capo', { capo: null, title: null }],
+		['Kettle Song (capo 5)', { title: 'Kettle Song', capo: { fret: 5 } }],
+		['84 bpm, 6/8', { tempo: 84, timeSig: '6/8', title: null }],
+		['♩. = 60\nTime signature: 6/8', { tempo: 90, timeSig: '6/8' }],
+		['3/4', { timeSig: '3/4' }],
+		['A Day In G\nThe Window Sills', { title: 'A Day In G' }],
+		['Artist: The Sills\nTitle: Am', { title: 'Am' }],
+	])('%j above G D Em C', (top, expected) => {
+		expect(sheetOf(`${top}\nG D Em C`)).toMatchObject({ ...expected, notices: [] });
+	});
+
+	it.each([
+		['Tempo: 300\nC G', '300 BPM is out of reach, so the tempo is 240.'],
+		['Time: 5/4\nC G', 'A song cannot be in 5/4, so it is read in 4/4.'],
+		['4/4\nC G\n3/4\nF G', 'Line 3 is not followed'],
+		['1 4 5', 'The numbers are read in C major.'],
+		['i VII VI V', 'The numbers are read in A minor.'],
+		['[Solo]\ne|--0--3--|\n[Verse]\nC', '“Solo” has no chords, so it is left out.'],
+		[
+			'[Verse]\nC\n[Bridge]\nHum along',
+			'“Bridge” has no chords, so its words join the section before it.',
+		],
+		['| C | G |\nD.S. al Coda', '“D.S. al Coda” is not followed'],
+		[`${'Long '.repeat(20)}\nC`, 'is shortened to 60 characters.'],
+		[`[Verse ${'and more '.repeat(5)}]\nC`, 'is shortened to 30 characters.'],
+		[
+			`C G\n${'Forty characters of words on each line.\n'.repeat(60)}`,
+			'from line 52 on are left out',
+		],
+	])('says what it left out or changed in %#', (text, notice) => {
+		expect(sheetOf(text).notices).toEqual([expect.stringContaining(notice)]);
+	});
+});
+
+describe.each([
+	[
+		'ChordPro',
+		[
+			['{title: Kettle}\n{start_of_chorus}\n[G]Kettle on the [D]sill', 'Chorus: G D'],
+			['[F] [C] [Dm] [Bb]', 'F C Dm Bb'],
+			['[F][C] x2', 'F C F C'],
+			['[A]\n[D]Kettle on the [E]sill', 'Verse: A D E'],
+			['Intro: [G] [D]', 'Intro: G D'],
+			['| [G] / / / | [C] / [D] / |', 'G C:2 D:2'],
+			['|[G]Kettle on the |sill, [C]oh [D]my |', 'Verse: G:6 C:1 D:1'],
+			['[ch]G[/ch] [ch]D[/ch]', 'G D'],
+			['[G]Kettle on the [N.C.]sill', 'Verse: G -'],
+			['[Do]La tetera en la [Sol]ventana', 'Verse: C G'],
+		],
+	],
+	[
+		'headings',
+		[
+			['Intro C G', 'Intro: C G'],
+			['Intro A', 'Intro: A'],
+			['Intro | C | G', 'Intro: C G'],
+			['Verse - C G Am F', 'Verse: C G Am F'],
+			['Verse 1 C G', 'Verse 1: C G'],
+			['Verse I IV V', 'Verse: C F G'],
+			['Verse II\nC', 'Verse II: C'],
+			['verse 1-4-5', 'Verse: C F G'],
+			['(Bridge) C', 'Bridge: C'],
+			['[Guitar Solo]\nAm F', 'Guitar Solo: Am F'],
+			['[Intro] x2\nC G', 'Intro: C G; Intro: C G'],
+			['[Intro x2]\nC G', 'Intro: C G; Intro: C G'],
+			['Intro 2x\nC G', 'Intro: C G; Intro: C G'],
+			['Intro: C G x2', 'Intro: C G C G'],
+			['[Intro]\nC G\n(x2)', 'Intro: C G C G'],
+			['Chorus (x2):\nF G', 'Chorus: F G; Chorus: F G'],
+			['Chorus (softly)\nF G', 'Chorus: F G'],
+			['[Chorus]\nF G\n[Verse]\nC\n[Chorus]', 'Chorus: F G; Verse: C; Chorus: F G'],
+			['[Chorus]\nF\nRepeat chorus twice\nC', 'Chorus: F; Chorus: F; Chorus: F; Verse: C'],
+			['[Verse 1]\nC G\nOne\n[Verse 2]\nTwo', 'Verse 1: C G; Verse 2: C G'],
+			['C G\n--- CHORUS ---\nF', 'Intro: C G; Chorus: F'],
+			['Intro: C G\nAm F\nKettle on the sill', 'Intro: C G; Verse: Am F'],
+			['[Verse 1: Both]\nC', 'Verse 1: Both: C'],
+			['Quiet bit:\nC\nLoud bit:\nG', 'Quiet bit: C; Loud bit: G'],
+			['Part A\nC\nPart B: G', 'Part A: C; Part B: G'],
+			['A: C G\nB: F G\nA:', 'A: C G; B: F G; A: C G'],
+			['A\n| C | G |\nB\n| F | G |', 'A: C G; B: F G'],
+			['[A] | C | G |\n[B] F G', 'A: C G; B: F G'],
+			['[A] x2\n| C | G |', 'A: C G; A: C G'],
+			['<Chorus>\nF', 'Chorus: F'],
+		],
+	],
+	[
+		'other lines',
+		[
+			['Chords: C G Am F', 'C G Am F'],
+			['Chords\nG\nC\nStrumming\nD D D D\n[Verse]\nC G C', 'Verse: C G C'],
+			['3/4 | C | G |', 'C G'],
+			['capo 2, G D Em C', 'G D Em C'],
+			['Key: G\n1 4\nKey: A\n1 4', 'G C A D'],
+			['1 5/4\n4 1', 'C G/F F C'],
+			['> C G\n> Am F', 'C G Am F'],
+			['A\nE\nAm', 'A E Am'],
+		],
+	],
+])('%s', (_, cases) => {
+	it.each(cases)('%j is %s', (text, expected) => expect(pasted(text)).toBe(expected));
+});
+
+describe('a line between two lines of chords', () => {
+	const taken = (line) => readSongSheet(`[Verse]\nC G\n${line}\nF G\nKettle on`).lines[2];
+
+	it.each([
+		'A day ago',
+		'I do',
+		'I am',
+		'Am I',
+		'I',
+		"I'm a",
+		'Go',
+		'Ah ah ah',
+		'La la la',
+		'do do do',
+		'Do Re Mi',
+		'Boom boom',
+		'Dad',
+		'A cab',
+		'Be a face',
+		'Add a bed',
+		'Emma',
+		'E a',
+		'As a',
+		'1, 2, 3, 4',
+		'Plan B',
+		'(oh yeah)',
+		'Bridge across the bay',
+		'Solo tú',
+		'End a day',
+		'Break a leg',
+		'Hook, line and sinker',
+		'Key of a cupboard',
+		'Time 4 tea',
+		'And she said:',
+		'Half a cup, 3/4 full',
+		'Repeat after me',
+		'A minor thing',
+		'To the end',
+		'Song for a day',
+		'Down down down',
+		'Part of me',
+	])('%j is words', (line) => {
+		expect(taken(line)).toMatchObject({ words: line });
+		expect(taken(line).chords).toBeUndefined();
+	});
+
+	it.each([
+		['e|--0--2--3--|', 'tablature'],
+		['B|-1-3-1-| x2', 'tablature'],
+		['E-----3-----5---', 'tablature'],
+		['G|--------------|', 'tablature'],
+		['D:--5h7--7/9--', 'tablature'],
+		['|--3--5--|', 'tablature'],
+		['D DU UDU', 'strumming'],
+		['D D U U D U', 'strumming'],
+		['D - D - U - D', 'strumming'],
+		['Strum: D D D D', 'strumming'],
+		['1 & 2 & 3 & 4 &', 'strumming'],
+		['G 320003', 'fingering'],
+		['C: x32010   F: 133211', 'fingering'],
+		['Bm = x-2-4-4-3-2', 'fingering'],
+		['Am (2000)', 'fingering'],
+		['x 3 2 0 1 0', 'fingering'],
+		['E A D G B e', 'note'],
+		['Tuning: D A D G A D', 'note'],
+		['https://example.com/a/b', 'note'],
+		['==========', 'note'],
+	])('%j is skipped as %s', (line, skipped) => expect(taken(line)).toMatchObject({ skipped }));
+});
+
+describe('sections of one name', () => {
+	const repeats = (text) => draftOf(text).sections.map((section) => section.repeats);
+
+	it('are alike only if their chords match', () => {
+		expect(repeats('Verse 1: C G\nChorus: C G\nVerse 2: C G\nVerse 3: C F')).toEqual([
+			undefined,
+			undefined,
+			0,
+			undefined,
+		]);
+	});
+
+	it('keep their own words, and a bare heading sings them again', () => {
+		const { sections } = draftOf(
+			'[Verse 1]\nC\nOne\n[Chorus]\nF\nAll\n[Verse 2]\nTwo\n[Chorus]',
+		);
+		expect(sections.map(({ words }) => words)).toEqual(['One', 'All', 'Two', 'All']);
+	});
+
+	it('are not made of bare chords', () => expect(draftOf('C G Am F').sections).toEqual([]));
+});
+
+describe('what a sheet leaves open', () => {
+	it('gives a bar one chord or two, except where it says', () => {
+		const text = 'Verse: C G Am\nChorus: F G\nTag: | F | G |';
+		expect(pasted(text, { chordsPerBar: 2 })).toBe(
+			'Verse: C:2 G:2 Am; Chorus: F:2 G:2; Tag: F G',
+		);
+		expect(pasted(text, { sectionChordsPerBar: new Map([['Chorus', 2]]) })).toBe(
+			'Verse: C G Am; Chorus: F:2 G:2; Tag: F G',
+		);
+		expect(readSongSheet('| C | G |').isLoose).toBe(false);
+	});
+
+	it('offers the other reading of small letters', () => {
+		expect(sheetOf('F d g C').openHabits).toEqual([
+			{ habit: 'small is minor', isTaken: true, written: 'd', readAs: 'Dm', otherwise: 'D' },
+		]);
+		expect(pasted('F d g C', { habits: { 'small is minor': false } })).toBe('F D G C');
+	});
+
+	it.each([
+		['C G Am F (2)', ['C G Am F C G Am F', 'C G Am Fadd9']],
+		['C(2)  G(2)', ['C:2 G:2', 'C:8 G:8', 'Cadd9 Gadd9']],
+		['Do7', ['C7', 'Ddim7']],
+		['C /B Am', ['C/B Am', 'C C/B Am']],
+		['D / F# G', ['D/F# G', 'D F# G']],
+		['Dm7 G7, C', ['Dm7:2 G7:2 C', 'Dm7 G7 C']],
+		['C AM F', ['C Am F', 'C A F']],
+		['Verse 1 4 5', ['Verse 1: F G', 'Verse: C F G']],
+		['Verse A\nD E', ['Verse A: D E', 'Verse: A D E']],
+		['C F\nand then it goes to G D Em I think', ['C F G D Em', 'Verse: C F']],
+		['C F\nB side', ['Verse: C F']],
+	])('%j is refused, and mended by choosing a meaning', (text, meanings) => {
+		const mended = mendings(text, readSongSheet(text).sheet);
+		expect(mended.map((meaning) => pasted(meaning.text))).toEqual(meanings);
+	});
+});
+
+describe('refusing a sheet', () => {
+	it.each([
+		['[Verse]\nG Cmja7 D\nKettle on', 'Cmja7'],
+		['[Verse]\nG riff D\nKettle on', 'riff'],
+		['[Verse]\nXm\nKettle on\nC G', 'Xm'],
+		['{soc}\n[G]Kettle [Dsuss]on', 'Dsuss'],
+		['{soc}\n[G]Kettle [Q]on', 'Q'],
+		['1 4 5 1\n1 4 y 5', 'y'],
+	])('names the unreadable chord in %j, with its line', (text, written) => {
+		expect(readSongSheet(text).sheet).toMatchObject({
+			line: 2,
+			written,
+			message: expect.stringContaining(`Line 2: “${written}” is not a chord`),
+		});
+	});
+
+	it('counts only real bars, repeats included', () => {
+		const verse = 'C G Am F\nSeven words are sung on this line\n'.repeat(33);
+		expect(draftOf(verse).chart).toHaveLength(132);
+		expect(pasted(`[Verse] x2\n${verse}`)).toBe(
+			'That is 264 bars. There is room for 256 bars.',
+		);
+		expect(readSongSheet(`[Verse] x2\n${verse}`).isLoose).toBe(true);
+	});
+
+	it.each(['I do', 'I am', 'A day ago', 'Kettle on\nla la la', 'e|--0--|'])(
+		'finds no chords in %j',
+		(text) => {
+			expect(readSongSheet(text).sheet.ok).toBe(false);
+		},
+	);
+});
