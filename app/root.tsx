@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ServicesContext } from '@/hooks/use-services';
 import { FONT_FILES } from '@/lib/theme/typography';
 import { createServices, type Services } from '@application/create-services';
+import { createDeviceAudio } from '@infrastructure/audio/device-audio';
 import { createSampledEngine } from '@infrastructure/audio/sampled-engine';
 import { createDevice } from '@infrastructure/device/device';
 import { createFileSharer } from '@infrastructure/files/file-sharer';
@@ -12,7 +13,7 @@ import { Shell } from './shell';
 
 function createRealServices(): Services {
 	return createServices({
-		engine: createSampledEngine(),
+		engine: createSampledEngine(createDeviceAudio()),
 		storage: createAsyncStorage(),
 		files: createFileSharer(),
 		device: createDevice(),

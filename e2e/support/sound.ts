@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import { MELODY_INSTRUMENT } from '@domain/accompaniment/instrument';
 
 /** A sample that the browser was really told to play. Times are seconds on the audio clock. */
 export interface StartedNote {
@@ -58,9 +57,10 @@ function wrapWebAudio() {
 	const { start, stop } = AudioBufferSourceNode.prototype;
 	AudioBufferSourceNode.prototype.start = function (time = 0, ...rest) {
 		start.call(this, time, ...rest);
-		const [, instrument, root] = /([a-z_]+)_(\d+)\.(?:\w+\.)?flac/.exec(
-			urls.get(this.buffer!)!,
-		)!;
+		// The mixer's loop of silence comes from no file.
+		const url = urls.get(this.buffer!);
+		if (!url) return;
+		const [, instrument, root] = /([a-z_]+)_(\d+)\.(?:\w+\.)?flac/.exec(url)!;
 		const note: StartedNote = {
 			instrument,
 			pitch: Number(root) + Math.round(12 * Math.log2(this.playbackRate.value)),
@@ -77,7 +77,8 @@ function wrapWebAudio() {
 	};
 	AudioBufferSourceNode.prototype.stop = function (time = 0) {
 		stop.call(this, time);
-		const note = voices.get(this)!;
+		const note = voices.get(this);
+		if (!note) return;
 		note.stopsAt = Math.max(time, this.context.currentTime);
 		note.withdrawn = note.stopsAt <= note.time;
 	};
@@ -147,6 +148,7 @@ export function decodedBytes(page: Page) {
 export const isDrum = (note: StartedNote) => note.instrument.endsWith('_kit');
 export const isBass = (note: StartedNote) => note.instrument.endsWith('_bass');
 export const isClick = (note: StartedNote) => note.instrument === 'click';
-export const isMelody = (note: StartedNote) => note.instrument === MELODY_INSTRUMENT;
+/** The default melody instrument, which no pattern uses. */
+export const isMelody = (note: StartedNote) => note.instrument === 'flute';
 export const isHarmony = (note: StartedNote) =>
 	![isDrum, isBass, isClick, isMelody].some((is) => is(note));

@@ -28,7 +28,7 @@ async function buildSound(font: BasicSoundBank, sound: SoundId): Promise<BuiltSa
 			pitch,
 		);
 	const notes = await Promise.all(recipe.pitches.map(record));
-	const levels = notes.map(loopStart ? loudness : strikeLoudness);
+	const levels = notes.map((audio) => (loopStart ? loudness(audio) : strikeLoudness(audio)));
 
 	return notes.map((audio, index) => {
 		const pitch = recipe.pitches[index];

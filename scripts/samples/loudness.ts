@@ -14,12 +14,15 @@ const SILENCE_LUFS = -70;
 function filter(audio: Float32Array, [b0, b1, b2, a1, a2]: Biquad): Float32Array {
 	let first = 0;
 	let second = 0;
-	return audio.map((input) => {
+	const filtered = new Float32Array(audio.length);
+	for (let index = 0; index < audio.length; index++) {
+		const input = audio[index];
 		const output = b0 * input + first;
 		first = b1 * input - a1 * output + second;
 		second = b2 * input - a2 * output;
-		return output;
-	});
+		filtered[index] = output;
+	}
+	return filtered;
 }
 
 function blockPowers(audio: Float32Array, seconds: Seconds): number[] {
@@ -32,14 +35,16 @@ function blockPowers(audio: Float32Array, seconds: Seconds): number[] {
 	});
 }
 
-/** Mono sound comes out of both channels, which doubles its power. */
+/** Takes the power of one of the two speakers. */
 function toLufs(power: number): number {
 	return -0.691 + 10 * Math.log10(2 * power);
 }
 
-/** Gated loudness in LUFS; minus infinity for silence. */
-export function loudness(audio: Float32Array): number {
-	const audible = blockPowers(audio, 0.4).filter((power) => toLufs(power) > SILENCE_LUFS);
+/** Gated loudness in LUFS, of mono or of left and right; minus infinity for silence. */
+export function loudness(...channels: Float32Array[]): number {
+	const powers = channels.map((audio) => blockPowers(audio, 0.4));
+	const blocks = powers[0].map((_, block) => mean(powers.map((channel) => channel[block])));
+	const audible = blocks.filter((power) => toLufs(power) > SILENCE_LUFS);
 	const gate = mean(audible) / 10;
 	return toLufs(mean(audible.filter((power) => power > gate)));
 }

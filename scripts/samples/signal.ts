@@ -10,7 +10,10 @@ export function between(audio: Float32Array, from: Seconds, to: Seconds): Float3
 }
 
 export function peak(audio: Float32Array): number {
-	return audio.reduce((most, value) => Math.max(most, Math.abs(value)), 0);
+	let most = 0;
+	for (let index = 0; index < audio.length; index++)
+		most = Math.max(most, Math.abs(audio[index]));
+	return most;
 }
 
 /** The first frame that reaches this share of the peak. */

@@ -1,14 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { MELODY_INSTRUMENT } from '@domain/accompaniment/instrument';
 import { MELODY_VELOCITY } from '@domain/song/edits/melody-edits';
+import { MELODY_INSTRUMENTS } from '@domain/song/song';
 import type { Pitch, Seconds } from '@domain/units';
+import type { Editor } from './editor';
 import type { AudioEngine } from './ports/audio-engine';
 import type { Device } from './ports/device';
 import type { Transport } from './transport/transport';
 
 const SHORT_NOTE: Seconds = 0.35;
 const SOUND_CHECK_NOTE: Pitch = 72;
-const INSTRUMENTS = [MELODY_INSTRUMENT];
 
 export interface LiveKeysState {
 	readonly held: readonly Pitch[];
@@ -30,23 +30,30 @@ export interface LiveKeys {
 interface LiveKeysNeeds {
 	readonly engine: AudioEngine;
 	readonly device: Pick<Device, 'vibrate' | 'onBackground'>;
+	readonly editor: Pick<Editor, 'store'>;
 	readonly transport: Pick<Transport, 'output'>;
 }
 
-export function createLiveKeys({ engine, device, transport: { output } }: LiveKeysNeeds): LiveKeys {
+export function createLiveKeys({ engine, device, editor, transport }: LiveKeysNeeds): LiveKeys {
+	const { output } = transport;
 	const store = createStore<LiveKeysState>(() => ({ held: [] }));
 	/** A key waits while the engine wakes, and may be let go before it has sounded. */
 	const keys = new Map<Pitch, 'waiting' | 'sounding'>();
 	const publish = (): void => store.setState({ held: [...keys.keys()] });
 
-	async function whenReady(play: () => void): Promise<void> {
+	/** Keys sound as the open song's melody does. */
+	function whenReady(play: () => void): void {
+		const instrument = editor.store.getState().song?.melodyInstrument ?? MELODY_INSTRUMENTS[0];
 		const letGo = output.hold();
-		if (engine.isReady(INSTRUMENTS) || (await output.wake(INSTRUMENTS))) play();
-		letGo();
+		void output.keep('keys', [instrument]);
+		output.wake([instrument], (working) => {
+			engine.setInstrument('live', instrument);
+			if (working) play();
+			letGo();
+		});
 	}
 
 	function noteOn(pitch: Pitch): void {
-		engine.setInstrument('live', MELODY_INSTRUMENT);
 		engine.noteOn('live', pitch, MELODY_VELOCITY, engine.now());
 	}
 
@@ -74,7 +81,7 @@ export function createLiveKeys({ engine, device, transport: { output } }: LiveKe
 		release,
 		standBy: () => {
 			const letGo = output.hold();
-			void output.wake(INSTRUMENTS);
+			whenReady(() => {});
 			return () => {
 				releaseAll();
 				letGo();

@@ -88,7 +88,11 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 		if (!song) return;
 		follow();
 		if (song.bars !== before?.bars) rest(song, store.getState().restingBeat);
-		if (song.assignments !== before?.assignments) transport.prepare(song);
+		if (
+			song.assignments !== before?.assignments ||
+			song.melodyInstrument !== before.melodyInstrument
+		)
+			transport.prepare(song);
 	});
 
 	return {

@@ -46,6 +46,16 @@ describe('live keys', () => {
 		},
 	);
 
+	it("play the song's melody instrument, at once after it is changed", async () => {
+		const { engine, editor, liveKeys } = await openPlayer(song);
+		liveKeys.press(60);
+		editor.apply((open) => ({ ...open, melodyInstrument: 'vibes' }));
+		await settle();
+		liveKeys.press(62);
+		liveKeys.sound(64);
+		expect(engine.notes.map((note) => note.instrument)).toEqual(['flute', 'vibes', 'vibes']);
+	});
+
 	it('end a short note by themselves', async () => {
 		const { engine, liveKeys } = await openPlayer(song);
 		liveKeys.sound(72);

@@ -38,7 +38,8 @@ describe('the audio session', () => {
 		expect(audio).toMatchObject({ hasFocus: false, sessionActive: false });
 
 		await tap('Play');
-		expect(audio).toMatchObject({ category: 'playback', hasFocus: true, sessionActive: true });
+		expect(audio).toMatchObject({ category: 'playback', hasFocus: true });
+		expect(audio.sessionActive).toBe(Platform.OS === 'ios');
 		expect(audio.context.sampleRate).toBe(48_000);
 	});
 

@@ -1,5 +1,6 @@
 import type { AudioEngine, Channel } from '@application/ports/audio-engine';
 import type { InstrumentId } from '@domain/accompaniment/instrument';
+import { NORMAL_LEVELS } from '@domain/song/song';
 import type { Beats, Bpm, Pitch, Seconds } from '@domain/units';
 
 interface HeardNote {
@@ -41,7 +42,9 @@ export function createStandInEngine() {
 		strayOffs: 0,
 		stopAlls: 0,
 		loaded: [] as readonly InstrumentId[],
+		warm: false,
 		active: false,
+		levels: NORMAL_LEVELS,
 		volume: 1,
 		/** Set it to make loading and activating fail, as where the audio module is missing. */
 		broken: false,
@@ -75,12 +78,16 @@ export function createStandInEngine() {
 			if (state.broken) throw new Error('There is no audio.');
 			state.loaded = wanted;
 		},
+		warmUp: () => {
+			state.warm = true;
+		},
 		activate: async () => {
+			if (!state.warm && !state.active) await Promise.resolve();
 			if (state.broken) throw new Error('There is no audio.');
 			state.active = true;
 		},
 		deactivate: () => {
-			state.active = false;
+			state.warm = state.active = false;
 		},
 		isReady: (ids) => state.active && ids.every((id) => state.loaded.includes(id)),
 		now: () => clock,
@@ -100,6 +107,7 @@ export function createStandInEngine() {
 			if (note) release(note, time);
 			else state.strayOffs++;
 		},
+		damp: () => {},
 		setTempo: (tempo, time) => {
 			const beat = beatAt(time);
 			state.tempos = state.tempos.filter((mark) => mark.time < time);
@@ -108,7 +116,17 @@ export function createStandInEngine() {
 		setVolume: (volume) => {
 			state.volume = volume;
 		},
-		withdrawFrom: (time) => keepOnly((note) => note.time < time),
+		setLevels: (levels) => {
+			state.levels = levels;
+		},
+		withdrawFrom: (time) => {
+			keepOnly((note) => note.channel === 'live' || note.time < time);
+			const heldAgain = state.notes.filter(
+				(note) => note.channel !== 'live' && note.offTime !== null && note.offTime > time,
+			);
+			for (const note of heldAgain) note.offTime = note.offBeat = null;
+			held = [...heldAgain, ...held];
+		},
 		stopAll: () => {
 			state.stopAlls++;
 			keepOnly((note) => note.time <= clock);

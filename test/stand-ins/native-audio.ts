@@ -11,6 +11,11 @@ const param = () => ({
 	cancelScheduledValues: nothing,
 });
 
+const nodeWith = (...params) => ({
+	...Object.fromEntries(params.map((name) => [name, param()])),
+	connect: nothing,
+});
+
 /**
  * Stands in for the native half of react-native-audio-api, so that the library's own JavaScript
  * runs: `module` is its TurboModule, whose `install` adds the globals that the C++ would.
@@ -23,7 +28,7 @@ export function createNativeAudio(platform) {
 		[...listeners.values()].forEach((each) => each.name === name && each.listener(event));
 
 	function createSource(context) {
-		let voice;
+		let voice = {};
 		let buffer;
 		return {
 			detune: param(),
@@ -33,6 +38,8 @@ export function createNativeAudio(platform) {
 			start(time) {
 				if (context.state !== 'running')
 					throw new Error('A voice was made on a stopped clock.');
+				// The mixer's loop of silence comes from no file.
+				if (!buffer.path) return;
 				const [, instrument, root] = /([a-z_]+)_(\d+)\.flac/.exec(buffer.path);
 				const rate = this.playbackRate.value;
 				const pitch = Number(root) + Math.round(12 * Math.log2(rate));
@@ -52,7 +59,8 @@ export function createNativeAudio(platform) {
 	function createContext(sampleRate) {
 		let played = 0;
 		let resumedAt = null;
-		audio.context = {
+		let broken = false;
+		const context = {
 			sampleRate,
 			destination: {},
 			get state() {
@@ -62,23 +70,39 @@ export function createNativeAudio(platform) {
 				return played + (resumedAt === null ? 0 : (Date.now() - resumedAt) / 1000);
 			},
 			async resume() {
+				// Android never reopens a stream that failed to start.
+				broken ||= audio.failingStarts-- > 0;
+				if (broken) throw new Error('Failed to resume audio context.');
+				// iOS activates the session by itself.
+				if (platform === 'ios') await audio.module.setAudioSessionActivity(true);
 				resumedAt ??= Date.now();
 			},
 			async suspend() {
 				played = this.currentTime;
 				resumedAt = null;
 			},
+			close: () => context.suspend(),
 			createGain,
+			createStereoPanner: () => nodeWith('pan'),
+			createDelay: () => nodeWith('delayTime'),
+			createBiquadFilter: () => nodeWith('frequency', 'detune', 'Q', 'gain'),
 			createWaveShaper: () => ({ setCurve: nothing, connect: nothing }),
-			createBufferSource: () => createSource(audio.context),
+			createBufferSource: () => createSource(context),
 		};
-		return audio.context;
+		audio.context = context;
+		return context;
 	}
 
 	const globals = {
 		createAudioContext: createContext,
+		createAudioBuffer: () => ({ getChannelData: nothing }),
 		createAudioDecoder: () => ({
-			decodeWithFilePath: async (path) => ({ path, duration: 2, getChannelData: nothing }),
+			decodeWithFilePath: async (path) => ({
+				path,
+				duration: 2,
+				length: 96_000,
+				getChannelData: nothing,
+			}),
 		}),
 		AudioEventEmitter: {
 			addAudioEventListener(name, listener) {
@@ -108,12 +132,17 @@ export function createNativeAudio(platform) {
 				hasFocus: false,
 				sessionActive: false,
 				inCall: false,
+				failingStarts: 0,
 				outputs: [SPEAKER],
 				voices: [],
 				gainEvents: 0,
 			});
 		},
-		sounding: () => audio.voices.filter((voice) => voice.endsAt > audio.context.currentTime),
+		sounding: () =>
+			audio.voices.filter(
+				({ endsAt }) =>
+					audio.context.state === 'running' && endsAt > audio.context.currentTime,
+			),
 		startCall() {
 			audio.inCall = true;
 			if (audio.hasFocus) emit('interruption', { type: 'began', shouldResume: false });

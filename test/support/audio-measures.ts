@@ -1,21 +1,41 @@
-import { frames, peak, spectrum } from '@/scripts/samples/signal';
+import { between, correlation, frames, onsetFrame, peak, spectrum } from '@/scripts/samples/signal';
 import { range } from '@domain/numbers';
 import { SAMPLE_RATE } from '@infrastructure/audio/sample';
 
 /** The highest sample in dBFS; minus infinity for silence. */
-export function peakDb(audio) {
-	return 20 * Math.log10(peak(audio));
+export function peakDb(...channels) {
+	return 20 * Math.log10(Math.max(...channels.map(peak)));
 }
 
-/** When the hit that is due at about this time begins: where the treble's energy jumps most. */
-export function onsetNear(audio, time, reach = 0.03) {
-	const slope = (frame) => (audio[frame] ?? 0) - (audio[frame - 1] ?? 0);
-	const energy = (from, to) => range(from, to).reduce((sum, at) => sum + slope(at) ** 2, 1e-6);
-	const jumps = range(frames(time - reach), frames(time + reach)).map((frame) => ({
-		frame,
-		size: energy(frame, frame + frames(0.001)) / energy(frame - frames(0.004), frame),
-	}));
-	return jumps.reduce((best, jump) => (jump.size > best.size ? jump : best)).frame / SAMPLE_RATE;
+/** What a phone's one speaker plays. */
+export function mono([left, right]) {
+	return left.map((value, frame) => (value + right[frame]) / 2);
+}
+
+/** What is left of one stereo render when another is taken from it. */
+export function difference(whole, part) {
+	return whole.map((audio, side) => audio.map((value, frame) => value - part[side][frame]));
+}
+
+const treble = (audio) => audio.subarray(1).map((value, frame) => value - audio[frame]);
+
+/**
+ * When a hit that is due at about this time is heard: where the sound is most like one of its
+ * samples, plus the time that the sample itself takes to reach a tenth of its peak.
+ */
+export function onsetNear(audio, time, samples, reach = 0.008) {
+	const from = Math.max(0, time - reach);
+	const heard = treble(between(audio, from, time + reach + 0.02));
+	const matches = samples.flatMap((sample) => {
+		const attack = treble(between(sample, 0, 0.015));
+		const rise = onsetFrame(between(sample, 0, 0.1), 0.1);
+		return range(0, frames(time + reach - from)).map((lag) => ({
+			frame: frames(from) + lag + rise,
+			likeness: correlation(attack, heard.subarray(lag, lag + attack.length)) || 0,
+		}));
+	});
+	const best = matches.reduce((most, match) => (match.likeness > most.likeness ? match : most));
+	return best.frame / SAMPLE_RATE;
 }
 
 /** The strength of each pitch class from C2 to B5, C first; the strongest is 1. */

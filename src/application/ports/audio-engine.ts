@@ -1,8 +1,8 @@
 import type { InstrumentId } from '@domain/accompaniment/instrument';
-import type { Part } from '@domain/song/song';
+import type { Levels, Track } from '@domain/song/song';
 import type { Bpm, Pitch, Seconds } from '@domain/units';
 
-export type Channel = Part | 'melody' | 'live' | 'metronome';
+export type Channel = Track | 'live' | 'metronome';
 
 /** The metronome channel needs no instrument: it always has these two sounds. */
 export const CLICK_PITCH = { downbeat: 76, pulse: 77 } as const;
@@ -10,6 +10,8 @@ export const CLICK_PITCH = { downbeat: 76, pulse: 77 } as const;
 export interface AudioEngine {
 	/** Decodes these instruments and may let go of others. Rejects where there is no audio. */
 	load(instruments: readonly InstrumentId[]): Promise<void>;
+	/** Starts the clock where that leaves other apps playing, so that `activate` holds at once. */
+	warmUp(): void;
 	/** Takes the audio focus and starts the clock. Rejects where there is no audio. */
 	activate(): Promise<void>;
 	/** Hands the audio focus back to other apps. */
@@ -22,10 +24,14 @@ export interface AudioEngine {
 	noteOn(channel: Channel, pitch: Pitch, velocity: number, time: Seconds): void;
 	/** Ends the channel's oldest held note of this pitch. Drums and clicks ring out regardless. */
 	noteOff(channel: Channel, pitch: Pitch, time: Seconds): void;
+	/** Cuts short the fade of the notes of this pitch that have been let go by then. */
+	damp(channel: Channel, pitch: Pitch, time: Seconds): void;
 	setTempo(tempo: Bpm, time: Seconds): void;
 	/** From 0 to 1. */
 	setVolume(volume: number): void;
-	/** Takes back the notes that would start at this time or later. */
+	/** Notes that are already sounding follow too. Live keys and the click have no level. */
+	setLevels(levels: Levels): void;
+	/** Takes back the notes from this time on, and the note-offs after it. Live keys keep theirs. */
 	withdrawFrom(time: Seconds): void;
 	stopAll(): void;
 	/** A call or another app took the audio, or the headphones came out. */

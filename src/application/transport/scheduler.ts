@@ -1,5 +1,5 @@
 import { arrange } from '@domain/accompaniment/arrange';
-import { notesHeldAt } from '@domain/accompaniment/held-notes';
+import { notesHeldAt, notesStruckAt } from '@domain/accompaniment/held-notes';
 import type { PlayedNote } from '@domain/accompaniment/played-note';
 import { scoreOf } from '@domain/accompaniment/score/score';
 import { barAt, barBeats, endOf, songBeats, type Levels, type Song } from '@domain/song/song';
@@ -7,7 +7,7 @@ import type { Beats, Seconds } from '@domain/units';
 import type { AudioEngine } from '../ports/audio-engine';
 import { createBeatClock } from './beat-clock';
 import { playClicks } from './metronome';
-import { createVoices, sameKey } from './voices';
+import { createSentNotes, sameKey } from './sent-notes';
 
 const LOOK_AHEAD: Seconds = 0.12;
 const TOP_UP: Seconds = 0.7;
@@ -57,7 +57,7 @@ export function createScheduler(
 	scoreOf(song);
 	const startTime = engine.now() + (toBeat === undefined ? BAND_LEAD : LEAD);
 	const clock = createBeatClock({ time: startTime, beat: cursor, tempo: song.tempo });
-	const voices = createVoices(engine, clock);
+	const sent = createSentNotes(engine, clock);
 	engine.setTempo(song.tempo, clock.timeOf(cursor));
 
 	const loops = (): boolean => song.loopOn && toBeat === undefined;
@@ -84,17 +84,17 @@ export function createScheduler(
 			playClicks(engine, clock, song.timeSig, cursor, untilBeat);
 		if (countingIn()) return;
 		if (clock.unwrap(cursor) === fromBeat || (behind && Number.isInteger(cursor))) {
-			voices.join(heldNotes(), cursor);
+			sent.join(heldNotes(), cursor);
 			behind = false;
 		}
 		for (const note of arrange(song, cursor, untilBeat, cameRound()).filter(isHeard))
-			voices.start(note, note.startBeat);
+			sent.start(note, note.startBeat);
 	}
 
 	function reachEnd(): void {
 		// The band's only notes that overhang the loop's end are pushes into its first chord.
 		const ties = loops() && cursor === song.loopEndBeat;
-		voices.cut(cursor, (note) => !ties || note.track === 'melody');
+		sent.cut(cursor, (note) => !ties || note.track === 'melody');
 		if (!loops()) return;
 		clock.wrap(cursor, song.loopStartBeat);
 		cursor = song.loopStartBeat;
@@ -111,7 +111,7 @@ export function createScheduler(
 			const end = endBeat();
 			const untilBeat = Math.min(clock.stepAt(time), Math.floor(cursor) + 1, end);
 			visit(untilBeat);
-			voices.releaseDue(untilBeat);
+			sent.releaseDue(untilBeat);
 			cursor = untilBeat;
 			if (cursor === end) reachEnd();
 		}
@@ -119,7 +119,7 @@ export function createScheduler(
 
 	function scheduleAhead(seconds: Seconds): void {
 		const now = engine.now();
-		voices.forgetEndedBy(now - TOO_LATE);
+		sent.forgetFadedBy(now);
 		advance(now - TOO_LATE, () => (behind = true));
 		advance(now + seconds, playWindow);
 	}
@@ -130,13 +130,20 @@ export function createScheduler(
 		behind = true;
 	}
 
+	/** The same note in the edited song. It may have been struck before the loop came round. */
+	function editedNote(old: PlayedNote): PlayedNote | undefined {
+		return [cameRound(), !cameRound()]
+			.flatMap((afterWrap) => notesStruckAt(song, old.track, old.startBeat, afterWrap))
+			.find(
+				(note) => isHeard(note) && sameKey(note, old) && note.instrument === old.instrument,
+			);
+	}
+
 	/** A long chord gives way to an edit at once, without waiting to be struck again. */
-	function exchange(before: readonly PlayedNote[], after: readonly PlayedNote[]): void {
-		const among = (notes: readonly PlayedNote[], note: PlayedNote): boolean =>
-			notes.some((other) => sameKey(note, other) && note.instrument === other.instrument);
-		voices.cut(cursor, (note) => among(before, note) && !among(after, note));
-		voices.join(
-			after.filter((note) => note.track !== 'melody' && endOf(note) >= cursor + 1),
+	function followEdit(): void {
+		sent.revise(cursor, editedNote);
+		sent.join(
+			heldNotes().filter((note) => note.track !== 'melody' && endOf(note) >= cursor + 1),
 			cursor,
 		);
 	}
@@ -149,12 +156,11 @@ export function createScheduler(
 		// The next beat may lie inside the look-ahead, and a new tempo must not miss it.
 		const heardFrom = engine.now() + (next.tempo === song.tempo ? LOOK_AHEAD : LEAD);
 		if (heardFrom < scheduledUntil) rewindTo(heardFrom);
-		voices.withdrawFrom(clock.timeOf(cursor));
-		const before = heldNotes();
+		sent.withdrawFrom(clock.timeOf(cursor));
 		song = next;
 		levels = nextLevels;
-		if (cursor >= endBeat()) voices.cut(cursor, () => true);
-		else if (!countingIn()) exchange(before, heldNotes());
+		if (cursor >= endBeat()) sent.cut(cursor, () => true);
+		else if (!countingIn()) followEdit();
 		advance(Math.max(scheduledUntil, engine.now() + LOOK_AHEAD), playWindow);
 	}
 

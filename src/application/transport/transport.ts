@@ -47,8 +47,10 @@ export interface Transport {
 	position(): Beats | null;
 	/** The beats played by `ago` seconds back, through every wrap; negative in a count-in. */
 	elapsed(ago?: Seconds): Beats | null;
-	/** Loads a song's instruments ahead of Play. */
+	/** Loads a song's instruments ahead of Play and of the first key. */
 	prepare(song: Song): void;
+	/** Call it as a finger lands, so that a sound can start as it lifts. Other apps play on. */
+	warmUp(): void;
 	/** Schedules further ahead, once. Call it just before a heavy screen change. */
 	topUp(): void;
 }
@@ -114,21 +116,18 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 	}
 
 	/** Sounds the run's latest song as soon as it can. Until then the last one plays on. */
-	async function sound(run: Run): Promise<void> {
+	function sound(run: Run): void {
 		const { song } = run;
 		const instruments = instrumentsOf(song);
-		const both = [...run.instruments, ...instruments];
-		if (!engine.isReady(instruments)) {
-			if (!run.scheduler) store.setState({ source: run.request.source, loading: true });
-			void output.keep('playing', both);
-			const working = await output.wake(instruments);
+		void output.keep('playing', [...run.instruments, ...instruments]);
+		output.wake(instruments, (working) => {
 			if (current !== run || run.song !== song) return;
 			if (!working) return end('stopped');
-		}
-		if (run.scheduler) run.scheduler.update(song, levelsOf(run));
-		else begin(run);
-		run.instruments = instruments;
-		void output.keep('playing', instruments);
+			engine.setLevels(levelsOf(run));
+			if (run.scheduler) run.scheduler.update(song, levelsOf(run));
+			else begin(run);
+			run.instruments = instruments;
+		});
 	}
 
 	function interrupt(): void {
@@ -153,7 +152,7 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 		output,
 		play: (request) => {
 			close('stopped');
-			current = {
+			const run: Run = {
 				request,
 				song: request.song,
 				levels: request.levels ?? {},
@@ -161,17 +160,19 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 				scheduler: null,
 				cleanUps: [output.hold()],
 			};
-			void sound(current);
+			current = run;
+			sound(run);
+			if (!run.scheduler) store.setState({ source: request.source, loading: true });
 		},
 		update: (song) => {
 			if (!current || current.song === song) return;
 			current.song = song;
-			void sound(current);
+			sound(current);
 		},
 		setLevels: (levels) => {
 			if (!current) return;
 			current.levels = levels;
-			void sound(current);
+			sound(current);
 		},
 		isPlaying: (source) => store.getState().source === source,
 		stop: (source) => {
@@ -181,10 +182,11 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 			current && (current.scheduler?.beatAt(engine.now()) ?? current.request.fromBeat ?? 0),
 		elapsed: (ago = 0) => current?.scheduler?.elapsedAt(engine.now() - ago) ?? null,
 		prepare: async (song) => {
-			await output.keep('open song', instrumentsOf(song));
+			await output.keep('open song', [...instrumentsOf(song), song.melodyInstrument]);
 			// Voices the chords now, or the first touch would wait for it.
 			arrange(song, 0, 1);
 		},
+		warmUp: output.warmUp,
 		topUp: () => current?.scheduler?.topUp(),
 	};
 }

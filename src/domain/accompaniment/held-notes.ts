@@ -1,8 +1,9 @@
 import { chordAt } from '../song/blocks';
-import { endOf, type Song } from '../song/song';
+import { endOf, type Song, type Track } from '../song/song';
 import { notesIn } from '../song/spans';
+import { TICKS_A_BEAT } from '../song/ticks';
 import type { Beats } from '../units';
-import { arrange } from './arrange';
+import { arrange, arrangeTrack } from './arrange';
 import type { PlayedNote } from './played-note';
 import { PUSH_REACH } from './score/hits';
 
@@ -17,4 +18,13 @@ export function notesHeldAt(song: Song, beat: Beats, afterWrap: boolean): Played
 	return arrange(song, Math.max(0, fromBeat), beat, afterWrap).filter(
 		(note) => note.track !== 'drums' && endOf(note) >= beat + SHORTEST_REMAINDER,
 	);
+}
+
+export function notesStruckAt(
+	song: Song,
+	track: Track,
+	beat: Beats,
+	afterWrap: boolean,
+): PlayedNote[] {
+	return arrangeTrack(song, track, beat, beat + 1 / TICKS_A_BEAT, afterWrap);
 }

@@ -27,9 +27,6 @@ export const INSTRUMENTS = {
 
 export type InstrumentId = keyof typeof INSTRUMENTS;
 
-/** No pattern uses it, so the tune is never mistaken for the band. */
-export const MELODY_INSTRUMENT: InstrumentId = 'flute';
-
 /** The General MIDI percussion notes that every kit has a sample for. */
 export const DRUM_NOTES = {
 	kick: 36,

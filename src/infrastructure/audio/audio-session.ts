@@ -1,59 +1,68 @@
-import type { AudioContext, AudioManager } from 'react-native-audio-api';
+import { Platform } from 'react-native';
+import type { AudioManager } from 'react-native-audio-api';
+import type { AudioClock } from './audio-clock';
+import type { AudioHost } from './audio-host';
 import { watchHeadphones } from './headphones';
-import { QUICK_FADE } from './sampler';
 
-export interface AudioSession {
-	/** Takes the audio from other apps and starts the clock. */
-	take(): Promise<void>;
-	giveBack(): void;
-	isHeld(): boolean;
-}
+export type AudioSession = Pick<AudioHost, 'warmUp' | 'take' | 'giveBack' | 'isHeld'>;
 
-/** `onLost` is called when a call or another app takes the audio, or the headphones come out. */
+/** Shares the phone's audio with other apps. It uses no timer: Android stops them in the background. */
 export function createAudioSession(
 	manager: typeof AudioManager,
-	context: AudioContext,
+	clock: AudioClock,
 	onLost: () => void,
 ): AudioSession {
-	let wanted = false;
+	let wanted: 'nothing' | 'clock' | 'focus' = 'nothing';
 	let stopWatching: (() => void) | null = null;
 	let closing: Promise<unknown> = Promise.resolve();
 
 	// The playback category is the one that sounds through the silent switch.
 	manager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
 	manager.addSystemEventListener('interruption', ({ type }) => {
-		if (type === 'began' && wanted) onLost();
+		if (type === 'began' && wanted === 'focus') onLost();
 	});
 
-	async function close(): Promise<void> {
-		manager.observeAudioInterruptions(false);
-		// A fade that the clock stopped part of the way through would be heard on the next Play.
-		await new Promise((resolve) => setTimeout(resolve, 2 * QUICK_FADE * 1000));
-		await context.suspend();
-		await manager.setAudioSessionActivity(false);
+	function holdFocus(): void {
+		if (stopWatching) return;
+		// On Android this is what takes the audio focus, so it waits for the first sound.
+		manager.observeAudioInterruptions(true);
+		stopWatching = watchHeadphones(manager, onLost);
 	}
 
 	function giveBack(): void {
-		wanted = false;
-		if (!stopWatching) return;
-		stopWatching();
+		wanted = 'nothing';
+		if (stopWatching) manager.observeAudioInterruptions(false);
+		stopWatching?.();
 		stopWatching = null;
-		// iOS may refuse to close a session that a call has already taken, which is just as good.
-		closing = close().catch(() => undefined);
+		closing = clock
+			.stop()
+			.then(() => manager.setAudioSessionActivity(false))
+			// iOS may refuse to close a session that a call has already taken, which is just as good.
+			.catch(() => undefined);
+	}
+
+	async function startClock(): Promise<void> {
+		await closing;
+		if (Platform.OS === 'ios') await manager.setAudioSessionActivity(true);
+		await clock.start();
+		if (wanted === 'nothing') giveBack();
 	}
 
 	return {
-		async take() {
-			wanted = true;
-			await closing;
-			// On Android this is what takes the audio focus, so it waits for the first sound.
-			manager.observeAudioInterruptions(true);
-			await manager.setAudioSessionActivity(true);
-			await context.resume();
-			stopWatching ??= watchHeadphones(manager, onLost);
-			if (!wanted) giveBack();
+		async warmUp() {
+			// On iOS the clock runs only in an active session, which silences other apps.
+			if (Platform.OS === 'ios' || wanted !== 'nothing') return;
+			wanted = 'clock';
+			await startClock();
 		},
-		giveBack,
+		async take() {
+			wanted = 'focus';
+			if (!clock.isRunning()) await startClock();
+			if (wanted === 'focus') holdFocus();
+		},
+		giveBack: () => {
+			if (wanted !== 'nothing') giveBack();
+		},
 		isHeld: () => stopWatching !== null,
 	};
 }

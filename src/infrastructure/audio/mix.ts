@@ -1,6 +1,8 @@
+import type { Channel } from '@application/ports/audio-engine';
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
+import type { MelodyInstrument } from '@domain/song/song';
 import type { Pitch, Seconds } from '@domain/units';
-import type { SoundId } from './sample';
+import type { Note, SoundId } from './sample';
 
 interface MixSetting {
 	/** At 0, a note of velocity 100 measures -23 LUFS. */
@@ -31,6 +33,16 @@ export const MIX: Readonly<Record<SoundId, MixSetting>> = {
 	click: { decibels: -6, release: null },
 };
 
+/** An instrument is played louder as the tune, where one note must stand out over its own chords. */
+const TUNE_DECIBELS: Readonly<Partial<Record<SoundId, number>>> = {
+	flute: MIX.flute.decibels,
+	piano: 7.5,
+	electric_piano: 6,
+	vibes: 7,
+	steel_guitar: 7,
+	clean_guitar: 6,
+} satisfies Record<MelodyInstrument, number>;
+
 const { kick, hat, pedalHat, openHat, ride, cabasa, maracas, tambourine, claves } = DRUM_NOTES;
 
 /** Decibels for the drums that sit oddly in their kit as it was recorded. */
@@ -52,7 +64,16 @@ const DRUM_TRIMS: Readonly<Partial<Record<SoundId, Record<Pitch, number>>>> = {
 /** A little gentler than General MIDI's square law, so ghost notes carry on a phone's speaker. */
 const VELOCITY_CURVE = 1.5;
 
-export function noteGain(sound: SoundId, pitch: Pitch, velocity: number): number {
-	const decibels = MIX[sound].decibels + (DRUM_TRIMS[sound]?.[pitch] ?? 0);
-	return 10 ** (decibels / 20) * (velocity / 100) ** VELOCITY_CURVE;
+export function isTune(channel: Channel): boolean {
+	return channel === 'melody' || channel === 'live';
+}
+
+export function gainOf(decibels: number): number {
+	return 10 ** (decibels / 20);
+}
+
+export function noteGain({ channel, sound, pitch, velocity }: Note): number {
+	const inBand = MIX[sound].decibels + (DRUM_TRIMS[sound]?.[pitch] ?? 0);
+	const decibels = isTune(channel) ? (TUNE_DECIBELS[sound] ?? inBand) : inBand;
+	return gainOf(decibels) * (velocity / 100) ** VELOCITY_CURVE;
 }

@@ -1,3 +1,4 @@
+import type { Channel } from '@application/ports/audio-engine';
 import type { InstrumentId } from '@domain/accompaniment/instrument';
 import type { Pitch, Seconds } from '@domain/units';
 
@@ -8,6 +9,14 @@ export const SAMPLE_RATE = 48_000;
 const MAX_STRETCH = 18;
 
 export type SoundId = InstrumentId | 'click';
+
+export interface Note {
+	readonly channel: Channel;
+	readonly sound: SoundId;
+	readonly pitch: Pitch;
+	readonly velocity: number;
+	readonly time: Seconds;
+}
 
 export interface Sample {
 	/** An asset number on a phone, a URL on the web. */
@@ -21,13 +30,16 @@ export interface Sample {
 	readonly loopStart?: Seconds;
 }
 
-export interface Choice<S extends Sample> {
+export interface TunedSample<S extends Sample> {
 	readonly sample: S;
 	readonly rate: number;
 }
 
 /** The nearest of some rising samples. A pitch out of their reach sounds in the nearest octave. */
-export function chooseSample<S extends Sample>(samples: readonly S[], pitch: Pitch): Choice<S> {
+export function chooseSample<S extends Sample>(
+	samples: readonly S[],
+	pitch: Pitch,
+): TunedSample<S> {
 	let target = pitch;
 	while (target < samples[0].pitch - MAX_STRETCH) target += 12;
 	while (target > samples[samples.length - 1].pitch + MAX_STRETCH) target -= 12;

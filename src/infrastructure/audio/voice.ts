@@ -1,11 +1,21 @@
-import type { AudioContext, AudioNode } from 'react-native-audio-api';
+import type { AudioNode, BaseAudioContext } from 'react-native-audio-api';
 import type { Seconds } from '@domain/units';
-import type { Choice } from './sample';
+import type { TunedSample } from './sample';
 import type { DecodedSample } from './sample-cache';
 
-interface Strike extends Choice<DecodedSample> {
+/** A source's `stop` can be moved but not taken back, so it is put off by this much. */
+const A_DAY: Seconds = 86_400;
+
+export interface Strike extends TunedSample<DecodedSample> {
 	readonly gain: number;
 	readonly time: Seconds;
+}
+
+export interface VoiceOutlet {
+	readonly context: BaseAudioContext;
+	/** The time at which the context's own clock reads 0. */
+	readonly origin: Seconds;
+	readonly output: AudioNode;
 }
 
 export interface Voice {
@@ -15,6 +25,8 @@ export interface Voice {
 	endsAt(): Seconds;
 	/** Fades to silence, unless the voice would be silent sooner anyway. */
 	fadeOut(time: Seconds, length: Seconds): void;
+	/** Takes back a fade that would begin after this time. */
+	withdrawFade(time: Seconds): void;
 	/** Keeps a voice that has not started from ever sounding. */
 	cancel(): void;
 }
@@ -23,11 +35,14 @@ export interface Voice {
  * Plays one sample through its own gain. Nothing is ever disconnected: on a phone that leaks the
  * voice, while `stop` alone frees it.
  */
-export function startVoice(context: AudioContext, output: AudioNode, strike: Strike): Voice {
+export function startVoice({ context, origin, output }: VoiceOutlet, strike: Strike): Voice {
 	const { buffer, loopStart } = strike.sample;
-	const startsAt = Math.max(strike.time, context.currentTime);
-	let endsAt = loopStart === undefined ? startsAt + buffer.duration / strike.rate : Infinity;
-	let fade = { from: Infinity, level: strike.gain * strike.sample.gain };
+	const startsAt = Math.max(strike.time, origin + context.currentTime);
+	const runsOutAt = loopStart === undefined ? startsAt + buffer.duration / strike.rate : Infinity;
+	const unfaded = { from: Infinity, level: strike.gain * strike.sample.gain, to: runsOutAt };
+	/** The latest of its fades, each of which ends sooner than the last. */
+	let fade = unfaded;
+	let fadesAt = Infinity;
 
 	const source = context.createBufferSource();
 	// Setting the buffer resets the loop, so it comes first.
@@ -44,30 +59,36 @@ export function startVoice(context: AudioContext, output: AudioNode, strike: Str
 	gain.value = fade.level;
 	source.connect(amplifier);
 	amplifier.connect(output);
-	source.start(Math.max(0, strike.time));
+	source.start(Math.max(0, strike.time - origin));
 
 	return {
 		startsAt,
-		fadesAt: () => fade.from,
-		endsAt: () => endsAt,
+		fadesAt: () => fadesAt,
+		endsAt: () => fade.to,
 		fadeOut(time, length) {
-			const from = Math.max(time, startsAt, context.currentTime);
-			if (from + length >= endsAt) return;
+			const from = Math.max(time, startsAt, origin + context.currentTime);
+			if (from + length >= fade.to) return;
 			// An earlier fade left in place would bring the note back.
-			gain.cancelScheduledValues(from);
+			gain.cancelScheduledValues(from - origin);
 			let { level } = fade;
 			if (from > fade.from) {
-				level *= (endsAt - from) / (endsAt - fade.from);
-				gain.linearRampToValueAtTime(level, from);
+				level *= (fade.to - from) / (fade.to - fade.from);
+				gain.linearRampToValueAtTime(level, from - origin);
 			}
-			fade = { from, level };
-			endsAt = from + length;
-			gain.setValueAtTime(level, from);
-			gain.linearRampToValueAtTime(0, endsAt);
-			source.stop(endsAt);
+			fade = { from, level, to: from + length };
+			fadesAt = Math.min(fadesAt, from);
+			gain.setValueAtTime(level, from - origin);
+			gain.linearRampToValueAtTime(0, fade.to - origin);
+			source.stop(fade.to - origin);
+		},
+		withdrawFade(time) {
+			if (fade === unfaded || fadesAt <= time) return;
+			gain.cancelScheduledValues(fadesAt - origin);
+			source.stop(fadesAt - origin + A_DAY);
+			fade = unfaded;
+			fadesAt = Infinity;
 		},
 		cancel() {
-			endsAt = 0;
 			source.stop();
 		},
 	};

@@ -12,7 +12,7 @@ import { range } from '@domain/numbers';
 import { NO_BAND } from '@domain/song/band';
 import { endOf, songBeats } from '@domain/song/song';
 
-const source = 'test';
+const source = 'song';
 const round = (beat: number) => Math.round(beat * 1e6) / 1e6;
 /** One melody note on each beat, whose pitch names the beat. */
 const countingSong = (chart: string, tempo: number) => {

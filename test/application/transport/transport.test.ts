@@ -2,6 +2,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createPlayer, settle } from '@/test/support/player';
 import { songAt120 } from '@/test/support/songs';
 import { genreBand, patternById } from '@domain/accompaniment/patterns/pattern-library';
+import { setLevel } from '@domain/song/levels';
 
 const song = songAt120('C G Am F');
 const punkSong = songAt120('C G Am F', { band: genreBand('punk', '4/4') });
@@ -12,23 +13,23 @@ afterEach(() => vi.useRealTimers());
 describe('the transport', () => {
 	it('starts its first notes before it tells the screen, when the engine is ready', async () => {
 		const { engine, transport, play } = createPlayer();
-		await play({ song, source: 'first' });
+		await play({ song, source: 'song' });
 		transport.stop();
 		const notesWhenTold: number[] = [];
 		transport.store.subscribe(() => notesWhenTold.push(engine.notes.length));
-		transport.play({ song, source: 'second' });
+		transport.play({ song, source: 'jam' });
 		expect(notesWhenTold[0]).toBeGreaterThan(0);
 	});
 
 	it('replaces what plays, and stops only the source that is named', async () => {
 		const { engine, transport, play } = createPlayer();
 		const onEnd = vi.fn();
-		await play({ song, source: 'first', onEnd });
-		await play({ song, source: 'second' });
-		transport.stop('first');
+		await play({ song, source: 'song', onEnd });
+		await play({ song, source: 'jam' });
+		transport.stop('song');
 		expect(onEnd.mock.calls).toEqual([['stopped']]);
 		expect(engine.stopAlls).toBe(1);
-		expect(transport.store.getState().source).toBe('second');
+		expect(transport.store.getState().source).toBe('jam');
 	});
 
 	it('stays silent when stopped while its instruments load', async () => {
@@ -107,6 +108,42 @@ describe('the transport', () => {
 		expect(engine.volume).toBe(settings.store.getState().volume);
 		settings.change({ volume: 0.25 });
 		expect(engine.volume).toBe(0.25);
+	});
+
+	it("plays at the song's levels unless the request names others, and follows a change", async () => {
+		const { engine, transport, play, wait } = createPlayer();
+		const quiet = setLevel(setLevel(song, 'drums', 'quiet'), 'bass', 'loud');
+		await play({ song: quiet, source: 'song', levels: { bass: 'off' } });
+		wait(1);
+		expect(engine.levels).toEqual({ ...quiet.levels, bass: 'off' });
+		expect(engine.notesOn('bass')).toEqual([]);
+
+		transport.setLevels({});
+		transport.update(setLevel(quiet, 'drums', 'off'));
+		wait(3);
+		expect(engine.levels).toMatchObject({ bass: 'loud', drums: 'off' });
+		expect(engine.notesOn('bass')[0].beat).toBeLessThanOrEqual(3);
+		expect(engine.notesOn('drums').at(-1).beat).toBeLessThan(2.5);
+		expect(engine.stopAlls).toBe(0);
+	});
+
+	it('leaves other apps playing as a finger lands, yet sounds the moment that it lifts', async () => {
+		const { engine, transport } = createPlayer();
+		transport.prepare(song);
+		transport.warmUp();
+		await settle();
+		expect(engine.active).toBe(false);
+		transport.play({ song, source: 'song' });
+		expect(engine.notes).not.toEqual([]);
+	});
+
+	it('stops a clock that was warmed up for nothing', () => {
+		vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+		const { engine, transport } = createPlayer();
+		transport.warmUp();
+		expect(engine.warm).toBe(true);
+		vi.runAllTimers();
+		expect(engine.warm).toBe(false);
 	});
 
 	it('takes the audio focus on Play, keeps it between touches and hands it back when idle', async () => {

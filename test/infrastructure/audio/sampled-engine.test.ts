@@ -3,24 +3,28 @@ import { describe, expect, it } from 'vitest';
 import { loudness } from '@/scripts/samples/loudness';
 import { between, peak, spectrum } from '@/scripts/samples/signal';
 import { centsSharp } from '@/scripts/samples/tuning';
-import { onsetNear, peakDb } from '@/test/support/audio-measures';
-import { createOfflineEngine } from '@/test/support/render-audio';
+import { mono, onsetNear, peakDb } from '@/test/support/audio-measures';
+import { createOfflineEngine, recordingOf } from '@/test/support/render-audio';
 import { CLICK_PITCH } from '@application/ports/audio-engine';
 import { DRUM_NOTES, INSTRUMENTS } from '@domain/accompaniment/instrument';
 import { range } from '@domain/numbers';
+import { LEVEL_DECIBELS } from '@domain/song/levels';
+import { NORMAL_LEVELS } from '@domain/song/song';
 import { MAX_VOICES } from '@infrastructure/audio/sampler';
 
 const ALL = Object.keys(INSTRUMENTS);
 const SOUNDING = -35;
 
-/** Renders what `play` does with one instrument on the live channel. */
+/** Renders what `play` does with one instrument in the band, in mono and without the room. */
 async function hear(instrument, seconds, play) {
-	const { engine, clock, render } = await createOfflineEngine(seconds, [instrument]);
-	engine.setInstrument('live', instrument);
-	const on = (pitch, time, velocity = 100) => engine.noteOn('live', pitch, velocity, time);
-	const off = (pitch, time) => engine.noteOff('live', pitch, time);
+	const { engine, clock, render } = await createOfflineEngine(seconds, [instrument], {
+		dry: true,
+	});
+	engine.setInstrument('harmony', instrument);
+	const on = (pitch, time, velocity = 100) => engine.noteOn('harmony', pitch, velocity, time);
+	const off = (pitch, time) => engine.noteOff('harmony', pitch, time);
 	play({ on, off, engine, clock });
-	const audio = await render();
+	const audio = mono(await render());
 	return (from = 0, to = seconds) => between(audio, from, to);
 }
 
@@ -86,7 +90,8 @@ describe('the sampled engine', () => {
 	it('clicks with no instrument loaded', async () => {
 		const { engine, render } = await createOfflineEngine(1);
 		engine.noteOn('metronome', CLICK_PITCH.downbeat, 100, 0.5);
-		expect(onsetNear(await render(), 0.5)).toBeCloseTo(0.5, 3);
+		const click = await recordingOf({ instrument: 'click', pitch: CLICK_PITCH.downbeat });
+		expect(onsetNear(mono(await render()), 0.5, [click])).toBeCloseTo(0.5, 3);
 	});
 
 	it('withdraws what has not started, and forgets that it was held', async () => {
@@ -102,6 +107,42 @@ describe('the sampled engine', () => {
 		expect(peak(audio(0.6, 1.99))).toBe(0);
 		expect(peakDb(audio(2.4, 2.5))).toBeGreaterThan(SOUNDING);
 		expect(peak(audio(2.6))).toBe(0);
+	});
+
+	it('withdraws a note-off that is not yet due, but not that of a live key', async () => {
+		const audio = await hear('organ', 3, ({ on, off, engine }) => {
+			engine.setInstrument('live', 'organ');
+			engine.noteOn('live', 67, 100, 0);
+			engine.noteOff('live', 67, 1);
+			on(60, 0);
+			off(60, 1);
+			engine.withdrawFrom(0.5);
+			off(60, 2);
+		});
+		expect(peakDb(audio(1.9, 2))).toBeGreaterThan(SOUNDING);
+		expect(peak(audio(2.1))).toBe(0);
+	});
+
+	it.each(['quiet', 'loud', 'off'])('turns a sounding note to %s within 20 ms', async (level) => {
+		const steady = await hear('organ', 1, ({ on }) => on(60, 0));
+		const changed = await hear('organ', 1, ({ on, engine, clock }) => {
+			on(60, 0);
+			clock.now = 0.5;
+			engine.setLevels({ ...NORMAL_LEVELS, harmony: level });
+		});
+		expect(changed(0, 0.5)).toEqual(steady(0, 0.5));
+		expect(peakDb(changed(0.521)) - peakDb(steady(0.521))).toBeCloseTo(LEVEL_DECIBELS[level]);
+	});
+
+	it("keeps the melody's note when the band lets go of the same one, or has too many", async () => {
+		const audio = await hear('flute', 1, ({ on, off, engine }) => {
+			engine.setInstrument('melody', 'flute');
+			engine.noteOn('melody', 60, 100, 0);
+			on(60, 0.05);
+			off(60, 0.1);
+			range(0, 2 * MAX_VOICES).forEach(() => on(84, 0.2, 1));
+		});
+		expect(spectrum(audio(0.5))(60)).toBeGreaterThan(spectrum(audio(0.5))(84));
 	});
 
 	it('does not bring a fading note back when it is stopped', async () => {
@@ -138,7 +179,7 @@ describe('the sampled engine', () => {
 			range(60, 70).forEach((pitch) => on(pitch, 0, 127)),
 		);
 		expect(peak(audio())).toBeGreaterThan(0.9);
-		expect(peak(audio())).toBeLessThan(1);
+		expect(peakDb(audio())).toBeLessThan(-0.5);
 	});
 
 	it('follows the volume, whether it moves in silence or during a note', async () => {
@@ -155,20 +196,19 @@ describe('the sampled engine', () => {
 		expect(peak(movedDuring())).toBe(0);
 	});
 
-	it('makes no sound while inactive, and then lets go of instruments not asked for lately', async () => {
-		const { engine, render } = await createOfflineEngine(1, ALL);
-		await engine.load(['pad']);
-		expect(engine.isReady(ALL)).toBe(true);
-
-		engine.deactivate();
+	it('makes no sound while inactive, and keeps nothing in the room for the next Play', async () => {
+		const { engine, render } = await createOfflineEngine(1, ['pad']);
 		engine.setInstrument('harmony', 'pad');
 		engine.noteOn('harmony', 60, 100, 0);
+		engine.deactivate();
+		engine.noteOn('harmony', 64, 100, 0);
 		expect(engine.isReady(['pad'])).toBe(false);
-		expect(peak(await render())).toBe(0);
 
 		await engine.activate();
-		expect(engine.isReady(['pad'])).toBe(true);
-		expect(engine.isReady(['brush_kit'])).toBe(false);
+		engine.noteOn('harmony', 67, 100, 0.5);
+		const audio = mono(await render());
+		expect(peak(between(audio, 0, 0.5))).toBe(0);
+		expect(peakDb(audio)).toBeGreaterThan(SOUNDING);
 	});
 
 	it('leaves no voice stuck after any playing, once everything is stopped', async () => {
