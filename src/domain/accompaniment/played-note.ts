@@ -12,6 +12,12 @@ export interface PlayedNote extends Span {
 /** One part's notes that start in a half-open range, in time order. */
 export type Player = (fromBeat: Beats, toBeat: Beats, afterWrap: boolean) => PlayedNote[];
 
+/** Written out, because a spread copy has another shape, and one shape is read much faster. */
+export function endingAt(note: PlayedNote, endBeat: Beats): PlayedNote {
+	const { track, instrument, pitch, velocity, startBeat } = note;
+	return { track, instrument, pitch, velocity, startBeat, lengthBeats: endBeat - startBeat };
+}
+
 /** Where a note's pitch is struck again, if that is while the note still sounds. */
 function restrikeOf(notes: readonly PlayedNote[], index: number): Beats | null {
 	const { pitch, startBeat, lengthBeats } = notes[index];
@@ -28,10 +34,11 @@ function restrikeOf(notes: readonly PlayedNote[], index: number): Beats | null {
  */
 export function withoutOverlaps(notes: readonly PlayedNote[]): PlayedNote[] {
 	const kept: PlayedNote[] = [];
-	notes.forEach((note, index) => {
+	for (let index = 0; index < notes.length; index++) {
+		const note = notes[index];
 		const cut = restrikeOf(notes, index);
 		if (cut === null) kept.push(note);
-		else if (cut > note.startBeat) kept.push({ ...note, lengthBeats: cut - note.startBeat });
-	});
+		else if (cut > note.startBeat) kept.push(endingAt(note, cut));
+	}
 	return kept;
 }

@@ -6,6 +6,8 @@ const STATUS = { noteOff: 0x80, noteOn: 0x90, control: 0xb0, programChange: 0xc0
 const VOLUME_CONTROL = 7;
 const DEFAULT_VOLUME = 100;
 const FIRST_CAPACITY = 4096;
+/** A time, a status, a type and a length, before a meta event's own data. */
+const MOST_EVENT_BYTES = 10;
 
 interface SoundingNote {
 	readonly pitch: Pitch;
@@ -27,9 +29,9 @@ export class TrackWriter {
 
 	meta(tick: Ticks, { type, data }: MetaEvent): void {
 		this.releaseUntil(tick);
-		this.begin(tick, STATUS.meta, type);
+		this.begin(tick, STATUS.meta, type, data.length);
 		this.variableLength(data.length);
-		for (const byte of data) this.byte(byte);
+		for (const byte of data) this.data[this.length++] = byte;
 	}
 
 	program(tick: Ticks, program: number): void {
@@ -40,13 +42,13 @@ export class TrackWriter {
 	/** General MIDI's gain goes with the square of the volume. */
 	volume(tick: Ticks, decibels: number): void {
 		this.begin(tick, STATUS.control | this.channel, VOLUME_CONTROL);
-		this.byte(Math.round(DEFAULT_VOLUME * 10 ** (decibels / 40)));
+		this.data[this.length++] = Math.round(DEFAULT_VOLUME * 10 ** (decibels / 40));
 	}
 
 	note(on: Ticks, off: Ticks, pitch: Pitch, velocity: number): void {
 		this.releaseUntil(on);
 		this.begin(on, STATUS.noteOn | this.channel, pitch);
-		this.byte(velocity);
+		this.data[this.length++] = velocity;
 		const { sounding } = this;
 		let place = sounding.length;
 		for (; place > 0 && sounding[place - 1].off <= off; place--) {
@@ -67,27 +69,24 @@ export class TrackWriter {
 			const { pitch, off } = sounding[sounding.length - 1];
 			sounding.pop();
 			this.begin(off, STATUS.noteOff | this.channel, pitch);
-			this.byte(0);
+			this.data[this.length++] = 0;
 		}
 	}
 
-	/** Every event opens with the time since the last, its status and one more byte. */
-	private begin(tick: Ticks, status: number, first: number): void {
-		this.variableLength(tick - this.now);
+	/** Makes room for an event, and opens it with the time since the last, its status and a byte. */
+	private begin(tick: Ticks, status: number, first: number, dataBytes = 0): void {
+		while (this.length + MOST_EVENT_BYTES + dataBytes > this.data.length) this.grow();
+		if (tick === this.now) this.data[this.length++] = 0;
+		else this.variableLength(tick - this.now);
 		this.now = tick;
-		this.byte(status);
-		this.byte(first);
+		this.data[this.length++] = status;
+		this.data[this.length++] = first;
 	}
 
 	/** Seven bits a byte, with the top bit set on all but the last: 480 is 83 60. */
 	private variableLength(value: number, topBit = 0): void {
 		if (value > 0x7f) this.variableLength(value >> 7, 0x80);
-		this.byte(topBit | (value & 0x7f));
-	}
-
-	private byte(value: number): void {
-		if (this.length === this.data.length) this.grow();
-		this.data[this.length++] = value;
+		this.data[this.length++] = topBit | (value & 0x7f);
 	}
 
 	private grow(): void {

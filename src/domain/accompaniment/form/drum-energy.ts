@@ -4,7 +4,7 @@ import { METERS } from '../../theory/meter';
 import type { Beats, Pitch } from '../../units';
 import { DRUM_NOTES } from '../instrument';
 import type { DrumStep, Pattern } from '../patterns/pattern';
-import { hardestOf, isFirm, scaled } from './pattern-edits';
+import { hardestOf, isFirm, scaled } from '../patterns/pattern-edits';
 
 const { kick, rim, snare, clap, floorTom, lowTom, highTom, tambourine, cowbell, maracas } =
 	DRUM_NOTES;

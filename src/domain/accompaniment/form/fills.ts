@@ -5,7 +5,7 @@ import { DRUM_NOTES } from '../instrument';
 import { unpackSteps, type PackedFill } from '../patterns/packed-pattern';
 import type { DrumStep, Pattern } from '../patterns/pattern';
 import { stroke } from './drum-energy';
-import { hardestOf, scaled } from './pattern-edits';
+import { hardestOf, scaled, withSteps } from '../patterns/pattern-edits';
 
 /** The velocity that a fill's accents are written at. A groove that is gentler scales them down. */
 const WRITTEN_ACCENT = 110;
@@ -21,12 +21,10 @@ export const fillsOf = memoiseWeakly((groove: Pattern): readonly Pattern[] => {
 	const shared = ['genre', 'timeSig', 'swing'] as const;
 	return (library.fills as PackedFill[])
 		.filter((fill) => shared.every((field) => fill[field] === groove[field]))
-		.map((fill) => ({
-			...groove,
-			id: fill.id,
-			lengthBeats: barBeats(groove),
-			steps: unpackSteps(fill).map((step) => scaled(step, level)),
-		}));
+		.map((fill) => {
+			const steps = unpackSteps(fill).map((step) => scaled(step, level));
+			return withSteps({ ...groove, id: fill.id }, steps, barBeats(groove));
+		});
 });
 
 /**

@@ -3,7 +3,7 @@ import { barBeats, type Energy, type Section, type Song } from '../../song/song'
 import type { Pattern, PitchedStep, Step } from '../patterns/pattern';
 import { FORCE } from './energy';
 import { landing } from './fills';
-import { hardestOf, withSteps } from './pattern-edits';
+import { hardestOf, withSteps } from '../patterns/pattern-edits';
 
 /** A little under the pattern's accents, since everything is struck at once. */
 const STRENGTH = 0.95;
@@ -31,5 +31,5 @@ function lastSteps(pattern: Pattern, energy: Energy): readonly Step[] {
 
 /** What a part plays in an Ending's last bar, in place of its pattern: one stroke, held. */
 export function lastChord(pattern: Pattern, energy: Energy): Pattern {
-	return { ...withSteps(pattern, lastSteps(pattern, energy)), lengthBeats: barBeats(pattern) };
+	return withSteps(pattern, lastSteps(pattern, energy), barBeats(pattern));
 }

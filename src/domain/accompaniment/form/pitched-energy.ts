@@ -3,7 +3,7 @@ import { METERS } from '../../theory/meter';
 import type { Beats } from '../../units';
 import { snapToTick } from '../../song/ticks';
 import type { Pattern, PitchedStep } from '../patterns/pattern';
-import { isFirm, scaled } from './pattern-edits';
+import { isFirm, scaled } from '../patterns/pattern-edits';
 
 /** Notes that fill a figure out are struck this much as hard as its own. */
 const SUPPORT = 0.8;

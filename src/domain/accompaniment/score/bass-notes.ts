@@ -41,13 +41,17 @@ function unshiftedPitch(
 export function bassNotes(context: SegmentInContext): PlayedNote[] {
 	const { segment, next } = context;
 	const coming = next && !sameChord(next.chord, segment.chord) ? next : null;
-	const notes = hitsOf('bass', context).map((hit, index, hits) => {
+	const hits = hitsOf('bass', context);
+	const notes: PlayedNote[] = [];
+	for (const hit of hits) {
 		const { step } = hit;
-		if (index === 0 && step.kind !== 'root') return noteOf(hit, segment.bassNote);
 		const leadsOn =
-			index === hits.length - 1 || endOf(segment) - hit.startBeat <= APPROACH_REACH;
-		const pitch = unshiftedPitch(step, segment, leadsOn ? coming : null);
-		return noteOf(hit, foldInto(BASS_REGISTER, pitch + 12 * (step.octave ?? 0)));
-	});
+			hit === hits[hits.length - 1] || endOf(segment) - hit.startBeat <= APPROACH_REACH;
+		const pitch =
+			hit === hits[0] && step.kind !== 'root'
+				? segment.bassNote
+				: unshiftedPitch(step, segment, leadsOn ? coming : null) + 12 * (step.octave ?? 0);
+		notes.push(noteOf(hit, foldInto(BASS_REGISTER, pitch)));
+	}
 	return withoutOverlaps(notes);
 }

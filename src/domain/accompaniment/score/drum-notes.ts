@@ -1,7 +1,9 @@
 import { barAt, barBeats, songBeats, type Song } from '../../song/song';
+import { ticksOf } from '../../song/ticks';
 import type { Beats, Pitch } from '../../units';
 import type { BarPlan } from '../form/bar-plans';
 import { landing } from '../form/fills';
+import { withSteps } from '../patterns/pattern-edits';
 import { turnsOf } from '../form/turns';
 import { DRUM_NOTES } from '../instrument';
 import type { DrumStep, Pattern } from '../patterns/pattern';
@@ -13,12 +15,20 @@ const { kick, hat, openHat, ride, rideBell, crash } = DRUM_NOTES;
 const GIVE_WAY: readonly Pitch[] = [kick, hat, openHat, ride, rideBell, crash];
 
 function strokesOf(pattern: Pattern, origin: Beats, fromBeat: Beats, toBeat: Beats): PlayedNote[] {
-	return placeSteps<DrumStep>(pattern, origin, fromBeat, toBeat).map((hit) =>
-		noteOf(hit, hit.step.note),
-	);
+	const notes: PlayedNote[] = [];
+	for (const hit of placeSteps<DrumStep>(pattern, origin, fromBeat, toBeat)) {
+		notes.push(noteOf(hit, hit.step.note));
+	}
+	return notes;
 }
 
-/** Drums play through chords and rests alike. A fill takes over from its first stroke on. */
+/** A fill takes over from its first stroke on. */
+function filled(groove: readonly PlayedNote[], fill: readonly PlayedNote[]): PlayedNote[] {
+	const before = groove.filter((note) => ticksOf(note.startBeat) < ticksOf(fill[0].startBeat));
+	return withoutOverlaps(before.concat(fill));
+}
+
+/** Drums play through chords and rests alike. */
 export function drumPlayer(song: Song, plans: readonly BarPlan[]): Player {
 	const beats = barBeats(song);
 	const { fills, landings } = turnsOf(song, plans);
@@ -28,13 +38,12 @@ export function drumPlayer(song: Song, plans: readonly BarPlan[]): Player {
 		if (!drums) return [];
 		const [start, end] = [bar * beats, (bar + 1) * beats];
 		const fill = fills.get(bar);
-		const filled = fill ? strokesOf(fill, start, start, end) : [];
-		const notes = strokesOf(drums, origin, start, filled.at(0)?.startBeat ?? end);
-		notes.push(...filled);
+		const groove = strokesOf(drums, origin, start, end);
+		const notes = fill ? filled(groove, strokesOf(fill, start, start, end)) : groove;
 		// Nothing leads into the song's first bar until the loop has come round.
 		const energy = (bar > 0 || afterWrap) && !isLastChord && landings.get(bar);
 		if (!energy) return notes;
-		const marked = strokesOf({ ...drums, steps: landing(energy) }, start, start, end);
+		const marked = strokesOf(withSteps(drums, landing(energy)), start, start, end);
 		return withoutOverlaps(
 			marked.concat(
 				notes.filter((note) => note.startBeat > start || !GIVE_WAY.includes(note.pitch)),

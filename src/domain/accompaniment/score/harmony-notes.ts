@@ -5,7 +5,7 @@ import { inOctave } from '../../theory/octave';
 import { definingIntervals, TONE } from '../../theory/quality';
 import type { Beats, Pitch } from '../../units';
 import type { PitchedStep } from '../patterns/pattern';
-import { withoutOverlaps, type PlayedNote } from '../played-note';
+import { endingAt, withoutOverlaps, type PlayedNote } from '../played-note';
 import { degreesOf } from './chord-degrees';
 import { hitsOf, partEnd, type Hit } from './hits';
 import { noteOf } from './placed-steps';
@@ -56,26 +56,25 @@ function patternNotes(hits: readonly Hit[], segment: Segment): PlayedNote[] {
 		const gap = isStrummed ? strumGap(hit, pitches.length) : 0;
 		const shift = 12 * (step.octave ?? 0);
 		const register = registerOf(step, segment.chord);
-		pitches.forEach((pitch, order) => {
-			notes.push(noteOf(hit, foldInto(register, pitch + shift), order * gap));
-		});
+		for (let order = 0; order < pitches.length; order++) {
+			notes.push(noteOf(hit, foldInto(register, pitches[order] + shift), order * gap));
+		}
 	}
 	return notes;
 }
 
 /** The notes that tell the chord from others, where its first bar of steps would miss them. */
 function missedNotes(first: Hit, segment: Segment, played: readonly PlayedNote[]): PlayedNote[] {
-	if (first.step.kind === 'chord') return [];
 	const { chord, voicing, startBeat, barBeats } = segment;
 	const defining = definingIntervals(chord.quality).map((step) => (chord.root + step) % 12);
 	const isHeard = (pitch: Pitch): boolean =>
 		played.some(
 			(note) => note.startBeat < startBeat + barBeats && note.pitch % 12 === pitch % 12,
 		);
-	const velocity = Math.ceil(first.step.velocity * SOFTLY);
+	const softly = { velocity: Math.ceil(first.step.velocity * SOFTLY) };
 	return voicing
 		.filter((pitch) => defining.includes(pitch % 12) && !isHeard(pitch))
-		.map((pitch) => ({ ...noteOf(first, pitch), velocity }));
+		.map((pitch) => Object.assign(noteOf(first, pitch), softly));
 }
 
 /** The chord's bass note, struck with the first hit in each bar of the chord and held. */
@@ -87,7 +86,7 @@ function standInBass(hits: readonly Hit[], context: SegmentInContext): PlayedNot
 		.filter((hit, index) => index === 0 || barOf(hit) > barOf(hits[index - 1]))
 		.map((hit, index, firsts) => {
 			const end = firsts.at(index + 1)?.startBeat ?? partEnd('harmony', context);
-			return { ...noteOf(hit, bassPitch(chord)), lengthBeats: end - hit.startBeat };
+			return endingAt(noteOf(hit, bassPitch(chord)), end);
 		});
 }
 
@@ -95,8 +94,9 @@ export function harmonyNotes(context: SegmentInContext): PlayedNote[] {
 	const { segment } = context;
 	if (!segment.harmony) return [];
 	const hits = hitsOf('harmony', context);
-	const played = patternNotes(hits, segment);
-	const missed = segment.harmony.power ? [] : missedNotes(hits[0], segment, played);
-	const bass = segment.bass ? [] : standInBass(hits, context);
-	return withoutOverlaps(played.concat(missed, bass).sort(byStart));
+	const notes = patternNotes(hits, segment);
+	const isWhole = segment.harmony.power || hits[0].step.kind === 'chord';
+	if (!isWhole) notes.push(...missedNotes(hits[0], segment, notes));
+	if (!segment.bass) notes.push(...standInBass(hits, context));
+	return withoutOverlaps(notes.sort(byStart));
 }

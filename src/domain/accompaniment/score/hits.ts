@@ -1,7 +1,9 @@
 // When a pitched part plays: its pattern's steps, fitted to the chord changes.
+import { memoiseWeakly } from '../../memoise';
 import { endOf, MIN_CHORD_BEATS } from '../../song/song';
 import type { Beats } from '../../units';
 import type { Pattern, PitchedStep } from '../patterns/pattern';
+import { withSteps } from '../patterns/pattern-edits';
 import { placeSteps, type PlacedStep } from './placed-steps';
 import type { PitchedPart, Segment, SegmentInContext } from './segments';
 
@@ -17,15 +19,18 @@ function between({ step, pattern }: Hit, startBeat: Beats, endBeat: Beats): Hit 
 	return { startBeat, lengthBeats: endBeat - startBeat, step, pattern };
 }
 
+const pushesOf = memoiseWeakly((pattern: Pattern): Pattern | null => {
+	const pushes = (pattern.steps as readonly PitchedStep[]).filter((step) => step.push);
+	return pushes.length > 0 ? withSteps(pattern, pushes) : null;
+});
+
 /** The steps that would play the coming chord. They leave this one time to be heard. */
 function pushesOutOf(segment: Segment, part: PitchedPart): Hit[] {
-	const pattern = segment[part];
-	if (!pattern) return [];
+	const pushes = segment[part] && pushesOf(segment[part]);
+	if (!pushes) return [];
 	const change = endOf(segment);
 	const from = Math.max(change - PUSH_REACH, segment.startBeat + MIN_CHORD_BEATS);
-	return placeSteps<PitchedStep>(pattern, segment.origin, from, change).filter(
-		({ step }) => step.push,
-	);
+	return placeSteps<PitchedStep>(pushes, segment.origin, from, change);
 }
 
 /** Pushes over the loop's wrap are placed just before the loop's start. */
@@ -44,16 +49,24 @@ function standsInFor(push: Hit, { step, pattern }: Hit): boolean {
 /** Holds the last pushes over the change, in place of the steps that they anticipate. */
 function tieOver(pushes: readonly Hit[], change: Beats, steps: readonly Hit[]): Hit[] {
 	const lastBeat = pushes[pushes.length - 1].startBeat;
-	const replaces = (push: Hit, hit: Hit): boolean =>
-		push.startBeat === lastBeat && hit.startBeat === change && standsInFor(push, hit);
 	const nextBeat = steps.find((hit) => hit.startBeat > change)?.startBeat ?? Infinity;
-	const tied = pushes.map((push) => {
-		if (push.startBeat < lastBeat) return push;
-		const replaced = steps.find((hit) => replaces(push, hit));
-		const tieEnd = replaced ? endOf(replaced) : Math.min(change + SHORTEST_TIE, nextBeat);
-		return between(push, push.startBeat, Math.max(endOf(push), tieEnd));
-	});
-	return [...tied, ...steps.filter((hit) => !pushes.some((push) => replaces(push, hit)))];
+	const tied: Hit[] = [];
+	let later = steps;
+	for (const push of pushes) {
+		let tieEnd = endOf(push);
+		if (push.startBeat === lastBeat) {
+			const replaced = steps.filter(
+				(hit) => hit.startBeat === change && standsInFor(push, hit),
+			);
+			later = later.filter((hit) => !replaced.includes(hit));
+			tieEnd =
+				replaced.length > 0
+					? endOf(replaced[0])
+					: Math.min(change + SHORTEST_TIE, nextBeat);
+		}
+		tied.push(between(push, push.startBeat, Math.max(endOf(push), tieEnd)));
+	}
+	return tied.concat(later);
 }
 
 /** What is left of the bass and `chord` steps that the change cuts, where enough is left. */
@@ -102,5 +115,9 @@ export function hitsOf(part: PitchedPart, context: SegmentInContext): Hit[] {
 		pushes.length > 0
 			? tieOver(pushes, start, steps)
 			: openingHits(pattern, segment, steps).concat(steps);
-	return hits.map((hit) => (endOf(hit) > end ? between(hit, hit.startBeat, end) : hit));
+	for (let index = 0; index < hits.length; index++) {
+		const hit = hits[index];
+		if (endOf(hit) > end) hits[index] = between(hit, hit.startBeat, end);
+	}
+	return hits;
 }

@@ -25,7 +25,8 @@ export function placeSteps<S extends Step>(
 	for (let round = first; round < toBeat; round += period) {
 		for (const step of pattern.steps as readonly S[]) {
 			const startBeat = round + step.beatOffset;
-			if (startBeat >= fromBeat && startBeat < toBeat) {
+			if (startBeat >= toBeat) break;
+			if (startBeat >= fromBeat) {
 				placed.push({ startBeat, lengthBeats: step.lengthBeats, step, pattern });
 			}
 		}

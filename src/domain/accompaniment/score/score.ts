@@ -41,18 +41,22 @@ function chordPlayer(
 		firstAfterWrap.filter((note) => note.startBeat < loopStartBeat),
 		loopEndBeat - loopStartBeat,
 	);
-	const inOrder = memoise((segment: Segment) => {
+
+	function inOrder(segment: Segment): PlayedNote[] {
 		const previous = endingAt(segments, segment.startBeat);
 		const notes = notesAfter(previous === loopLast ? null : previous, segment);
 		return segment === loopLast ? notes.concat(pushedOverWrap) : notes;
-	});
+	}
+	const kept = memoise(inOrder);
 
 	return (fromBeat, toBeat, afterWrap) => {
 		const notes: PlayedNote[] = [];
 		const first = Math.max(0, indexFrom(segments, fromBeat) - 1);
 		const end = indexFrom(segments, Math.ceil(toBeat) + PUSH_REACH);
 		for (const segment of segments.slice(first, end)) {
-			const played = afterWrap && segment === loopFirst ? firstAfterWrap : inOrder(segment);
+			// Only a chord that the window cuts will be asked for again.
+			const read = segment.startBeat >= fromBeat && endOf(segment) <= toBeat ? inOrder : kept;
+			const played = afterWrap && segment === loopFirst ? firstAfterWrap : read(segment);
 			for (const note of played) {
 				if (note.startBeat >= fromBeat && note.startBeat < toBeat) notes.push(note);
 			}

@@ -8,7 +8,7 @@ import { shapesOf, type Shape } from './voicing-shapes';
 /** The notes that the harmony part plays for a chord, from the bottom up. */
 export type Voicing = readonly Pitch[];
 
-interface Choice {
+interface Candidate {
 	readonly voicing: Voicing;
 	/** What counts against it whatever came before, weighed in semitones of movement. */
 	readonly cost: number;
@@ -38,14 +38,12 @@ function costOf(voicing: Voicing, octave: number): number {
 	);
 }
 
-const choicesFor = memoise(
-	(chord: ChordEvent): readonly Choice[] =>
-		shapesOf(chord.quality, chord.bass !== null)
-			.map((shape) => place(shape, chord))
-			.map((voicing) => ({ voicing, cost: costOf(voicing, chord.voicingOctave) }))
-			.sort((a, b) => a.cost - b.cost),
-	(chord) => `${chord.root} ${chord.quality} ${chord.voicingOctave} ${chord.bass !== null}`,
-);
+function candidatesFor(chord: ChordEvent): Candidate[] {
+	return shapesOf(chord.quality, chord.bass !== null)
+		.map((shape) => place(shape, chord))
+		.map((voicing) => ({ voicing, cost: costOf(voicing, chord.voicingOctave) }))
+		.sort((a, b) => a.cost - b.cost);
+}
 
 /** How far the notes of one voicing lie from their nearest neighbours in another. */
 function reach(from: Voicing, to: Voicing): Semitones {
@@ -58,9 +56,9 @@ function reach(from: Voicing, to: Voicing): Semitones {
 	return total;
 }
 
-function nearestVoicing(chord: ChordEvent, last: Voicing | undefined): Voicing {
-	let best: Choice = { voicing: [], cost: Infinity };
-	for (const { voicing, cost: ownCost } of choicesFor(chord)) {
+function nearestVoicing(candidates: readonly Candidate[], last: Voicing | undefined): Voicing {
+	let best: Candidate = { voicing: [], cost: Infinity };
+	for (const { voicing, cost: ownCost } of candidates) {
 		if (voicing === last) return last;
 		if (ownCost >= best.cost) continue;
 		const cost = last ? ownCost + reach(last, voicing) + reach(voicing, last) : ownCost;
@@ -69,19 +67,17 @@ function nearestVoicing(chord: ChordEvent, last: Voicing | undefined): Voicing {
 	return best.voicing;
 }
 
-// An edit keeps the other chord objects, so only the few chords after it are voiced again.
-const voiced = new WeakMap<ChordEvent, { last: Voicing | undefined; voicing: Voicing }>();
+/** Songs make the same few changes over and over, so each is worked out once. */
+const voicerOf = memoise(
+	(chord: ChordEvent) => {
+		const candidates = candidatesFor(chord);
+		return memoise((last: Voicing | undefined) => nearestVoicing(candidates, last));
+	},
+	(chord) => `${chord.root} ${chord.quality} ${chord.voicingOctave} ${chord.bass !== null}`,
+);
 
 /** A voicing for each chord, led from the song's first, so that playback can start anywhere. */
 export function voiceChords(chords: readonly ChordEvent[]): Voicing[] {
 	let last: Voicing | undefined;
-	return chords.map((chord) => {
-		let known = voiced.get(chord);
-		if (!known || known.last !== last) {
-			known = { last, voicing: nearestVoicing(chord, last) };
-			voiced.set(chord, known);
-		}
-		last = known.voicing;
-		return last;
-	});
+	return chords.map((chord) => (last = voicerOf(chord)(last)));
 }
