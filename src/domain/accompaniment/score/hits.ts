@@ -43,7 +43,9 @@ function pushesInto(change: Beats, previous: Segment, part: PitchedPart): Hit[] 
 
 /** Whether a pushed step already plays what a step on the change would. */
 function standsInFor(push: Hit, { step, pattern }: Hit): boolean {
-	return pattern === push.pattern && (pattern.part === 'bass' || step.kind === push.step.kind);
+	return (
+		pattern.id === push.pattern.id && (pattern.part === 'bass' || step.kind === push.step.kind)
+	);
 }
 
 /** Holds the last pushes over the change, in place of the steps that they anticipate. */
