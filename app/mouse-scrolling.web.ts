@@ -21,6 +21,8 @@ function turn({ target, deltaX, deltaY, ctrlKey }: WheelEvent): void {
 
 function grab({ target, pointerType, button, clientX: fromX }: PointerEvent): void {
 	if (pointerType !== 'mouse' || button !== 0) return;
+	// What a finger cannot scroll by, such as a note, is there to be dragged.
+	if (getComputedStyle(target as Element).touchAction === 'none') return;
 	// A press on the list itself is on its scroll bar.
 	const list = listAround((target as Element).parentElement, 'overflowX');
 	if (!list) return;

@@ -8,6 +8,7 @@ import { RecoveryBoundary } from '@/components/recovery/recovery-boundary';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { LayerHost } from '@/components/ui/layers';
 import { Toast } from '@/components/ui/toast';
+import { ToastClearanceProvider } from '@/components/ui/toast-clearance';
 import { useSetting } from '@/hooks/use-settings';
 import { MAX_APP_WIDTH } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
@@ -42,7 +43,9 @@ export function Shell(): ReactNode {
 	return (
 		<SafeAreaProvider initialMetrics={initialWindowMetrics}>
 			<ThemeProvider mode={useSetting('theme')} accent={useSetting('accent')}>
-				<Column />
+				<ToastClearanceProvider>
+					<Column />
+				</ToastClearanceProvider>
 			</ThemeProvider>
 		</SafeAreaProvider>
 	);

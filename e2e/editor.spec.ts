@@ -3,7 +3,7 @@ import { songOf, withTune } from '@/test/support/songs';
 import { pitchClassesOf } from '@/test/support/theory';
 import { BARS_HEADING } from './support/editor';
 import { buildSong } from './support/new-song';
-import { forgetNotes, hearUntil, isMelody, listenToSound } from './support/sound';
+import { hearUntil, isMelody, listenToSound } from './support/sound';
 import {
 	blockInBar,
 	blocks,
@@ -108,32 +108,6 @@ test('the title renames the song, moves its key and changes its scale', async ({
 	await tap(page, 'Play');
 	const heard = await hearUntil(page, (notes) => notes.some(isMelody));
 	expect(heard.find(isMelody).pitch).toBe(66);
-});
-
-test('a tap in the piano roll sounds the nearest note, which moves and deletes', async ({
-	page,
-}) => {
-	await launchInEditor(page, threeNotes());
-	const tools = page.getByRole('toolbar', { name: 'Selected note' });
-	await button(page, 'Melody in bars 1–4, 3 notes').tap({ position: { x: 180, y: 6 } });
-	await expect(tools).toHaveText('G4');
-	expect((await hearUntil(page))[0].pitch).toBe(67);
-
-	await tap(tools, 'Move note up');
-	await expect(tools).toHaveText('Ab4');
-	await tap(tools, 'Move note earlier');
-	await hearUntil(page, (notes) => notes.length === 3);
-	await forgetNotes(page);
-	await tap(page, 'Play');
-	const [first, moved] = (
-		await hearUntil(page, (notes) => notes.filter(isMelody).length > 1)
-	).filter(isMelody);
-	expect(moved.pitch).toBe(68);
-	expect(moved.time - first.time).toBeCloseTo(5.75 * 0.6, 3);
-
-	await tap(tools, 'Delete note');
-	await expect(button(page, 'Melody in bars 1–4, 2 notes')).toBeVisible();
-	await expect(tools).toBeHidden();
 });
 
 test('a crowded bar shows every symbol whole', async ({ page }) => {

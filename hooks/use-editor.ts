@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { EditorState } from '@application/editor';
 import { blockAt, type Block } from '@domain/song/blocks';
-import type { MelodyNote, Song } from '@domain/song/song';
+import type { Song } from '@domain/song/song';
 import { useServices } from './use-services';
 
 export function useEditorState<T>(select: (state: EditorState) => T): T {
@@ -38,11 +38,5 @@ export function useSelectedBlock(): Block | null {
 		useShallow(({ song, selectedBeat }) =>
 			song && selectedBeat !== null ? blockAt(song, selectedBeat) : null,
 		),
-	);
-}
-
-export function useSelectedNote(): MelodyNote | undefined {
-	return useEditorState(({ song, selectedNoteId }) =>
-		selectedNoteId === null ? undefined : song?.notes.find(({ id }) => id === selectedNoteId),
 	);
 }

@@ -13,7 +13,7 @@ export interface TimelineActions extends Pick<TimelineOpeners, 'onPressHeading'>
 	readonly onSeek: (bar: number) => void;
 	readonly onPressBlock: (beat: Beats) => void;
 	readonly onHoldBlock: (beat: Beats) => void;
-	readonly onPressNote: (note: MelodyNote) => void;
+	readonly onOpenNotes: (bar: number, selected?: MelodyNote) => void;
 }
 
 export function useTimelineActions({
@@ -21,7 +21,7 @@ export function useTimelineActions({
 	onOpenMenu,
 	onPressHeading,
 }: TimelineOpeners): TimelineActions {
-	const { audibleEdits, device, editor, inHand, liveKeys, transport } = useServices();
+	const { audibleEdits, device, editor, inHand, noteEditor, transport } = useServices();
 	return {
 		onPressHeading,
 		onSeek: inHand.moveTo,
@@ -35,10 +35,10 @@ export function useTimelineActions({
 			editor.selectBlock(beat);
 			onOpenMenu();
 		},
-		onPressNote: (note) => {
-			liveKeys.sound(note.pitch);
-			transport.topUp();
-			editor.selectNote(note.id);
+		onOpenNotes: (bar, note) => {
+			noteEditor.open(bar);
+			if (note) noteEditor.select(note);
+			else transport.topUp();
 		},
 	};
 }

@@ -8,15 +8,16 @@ import { EditorDock } from '@/components/editor/editor-dock';
 import { EditorSheets } from '@/components/editor/editor-sheets';
 import { LoopStrip } from '@/components/editor/loop-strip';
 import { NextChords } from '@/components/editor/next-chords';
-import { NoteTools } from '@/components/editor/note-tools';
 import { TransportBar } from '@/components/editor/transport-bar';
 import { USUAL_BARS_PER_ROW, ZoomSheet } from '@/components/editor/zoom-sheet';
+import { NoteEditor } from '@/components/note-editor/note-editor';
 import { PatternSelector } from '@/components/pattern-selector/pattern-selector';
 import { Timeline, type TimelineHandle } from '@/components/timeline/timeline';
 import { Screen } from '@/components/ui/screen';
 import { SongBanners } from '@/components/ui/song-banners';
 import { useElapsed } from '@/hooks/use-elapsed';
-import { useOpenSong, useSelectedNote } from '@/hooks/use-editor';
+import { useOpenSong } from '@/hooks/use-editor';
+import { useIsNoteEditorOpen } from '@/hooks/use-note-editor';
 import { useServices } from '@/hooks/use-services';
 import { DURATION } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
@@ -32,9 +33,9 @@ const SCREENS: Partial<Record<Destination, keyof Routes>> = {
 const BANNER_MARGINS = { marginHorizontal: GUTTER, marginTop: 8 };
 
 export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
-	const { inHand, library, notices } = useServices();
+	const { inHand, library, noteEditor, notices } = useServices();
 	const song = useOpenSong();
-	const note = useSelectedNote();
+	const isWritingNotes = useIsNoteEditorOpen();
 	const timeline = useRef<TimelineHandle>(null);
 	const [shown, setShown] = useState<Destination | null>(null);
 	const [barsPerRow, setBarsPerRow] = useState(USUAL_BARS_PER_ROW);
@@ -70,7 +71,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 				label: 'rename, or change key or scale',
 				onPress: () => open('songMenu'),
 			}}
-			onBack={navigation.goBack}
+			onBack={isWritingNotes ? noteEditor.close : navigation.goBack}
 			actions={<EditorActions onOpen={open} />}
 			stage={
 				<>
@@ -80,18 +81,24 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 			}
 		>
 			<SongBanners style={BANNER_MARGINS} />
-			<Timeline
-				ref={timeline}
-				song={song}
-				barsPerRow={barsPerRow}
-				onOpenPicker={openPicker}
-				onOpenMenu={openBlockMenu}
-				onPressHeading={openHeading}
-			>
-				<NextChords song={song} onAdded={pinFooter} />
-				<ColourKey />
-			</Timeline>
-			{note ? <NoteTools song={song} note={note} /> : <EditorDock onOpen={open} />}
+			{isWritingNotes ? (
+				<NoteEditor song={song} />
+			) : (
+				<>
+					<Timeline
+						ref={timeline}
+						song={song}
+						barsPerRow={barsPerRow}
+						onOpenPicker={openPicker}
+						onOpenMenu={openBlockMenu}
+						onPressHeading={openHeading}
+					>
+						<NextChords song={song} onAdded={pinFooter} />
+						<ColourKey />
+					</Timeline>
+					<EditorDock onOpen={open} />
+				</>
+			)}
 			{(settled || shown === 'picker') && (
 				<ChordPicker
 					open={shown === 'picker'}

@@ -11,7 +11,7 @@ interface MelodyLaneProps {
 	readonly lane: Lane;
 	readonly barBeats: Beats;
 	readonly notes: readonly DrawnNote[];
-	/** Drawn over the others in red: the selected note, or those of a take under way. */
+	/** Drawn over the others in red: the notes of a take under way. */
 	readonly marked?: readonly DrawnNote[];
 }
 

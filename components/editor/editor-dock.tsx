@@ -16,7 +16,7 @@ export function EditorDock({ onOpen }: OpenProps): ReactNode {
 			<TileButton
 				icon={Ear}
 				label="Reharmonize"
-				wide={useIsCrowded()}
+				flex={useIsCrowded() ? 1.4 : 1}
 				onPress={() => onOpen('earharmony')}
 			/>
 			<TileButton icon={Piano} label="Record" onPress={() => onOpen('record')} />

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { usePerformedBeat, type Performance } from '@/hooks/use-recorder';
@@ -7,7 +7,6 @@ import { range } from '@domain/numbers';
 import { chordAt } from '@domain/song/blocks';
 import { keyOf } from '@domain/song/song';
 import { noteFits } from '@domain/theory/note-fit';
-import { chordRole } from '@domain/theory/role';
 import type { Pitch } from '@domain/units';
 import { createFingerTracker } from './finger-tracker';
 import { OCTAVE_KEYS, OCTAVES } from './keyboard-layout';
@@ -22,33 +21,26 @@ interface KeyboardProps {
 /** One gesture follows every finger, so that they can slide from key to key. */
 export function Keyboard({ performance, lowest }: KeyboardProps): ReactNode {
 	const { liveKeys } = useServices();
-	const fingers = useMemo(() => createFingerTracker(liveKeys), [liveKeys]);
+	const [fingers] = useState(() => createFingerTracker(liveKeys));
 	useEffect(() => fingers.shiftTo(lowest), [fingers, lowest]);
 	useEffect(() => liveKeys.standBy(), [liveKeys]);
 
-	const gesture = useMemo(
-		() =>
-			Gesture.Manual()
-				.runOnJS(true)
-				.onTouchesDown(({ changedTouches, pointerType }) => {
-					// Enter and Space arrive as touches too, but the focused key answers those itself.
-					if (pointerType !== PointerType.KEY) changedTouches.forEach(fingers.place);
-				})
-				.onTouchesMove(({ changedTouches }) => changedTouches.forEach(fingers.place))
-				.onTouchesUp(({ changedTouches, numberOfTouches }) =>
-					numberOfTouches === 0
-						? fingers.liftAll()
-						: changedTouches.forEach(fingers.lift),
-				)
-				.onTouchesCancelled(fingers.liftAll)
-				.onFinalize(fingers.liftAll),
-		[fingers],
-	);
+	const gesture = Gesture.Manual()
+		.runOnJS(true)
+		.onTouchesDown(({ changedTouches, pointerType }) => {
+			// Enter and Space arrive as touches too, but the focused key answers those itself.
+			if (pointerType !== PointerType.KEY) changedTouches.forEach(fingers.place);
+		})
+		.onTouchesMove(({ changedTouches }) => changedTouches.forEach(fingers.place))
+		.onTouchesUp(({ changedTouches, numberOfTouches }) =>
+			numberOfTouches === 0 ? fingers.liftAll() : changedTouches.forEach(fingers.lift),
+		)
+		.onTouchesCancelled(fingers.liftAll)
+		.onFinalize(fingers.liftAll);
 
 	const { song } = performance;
 	const chord = usePerformedBeat(performance, (beat) => chordAt(song, beat));
 	const notes = noteFits(chord, keyOf(song));
-	const role = chord && chordRole(chord, keyOf(song));
 
 	return (
 		<GestureDetector gesture={gesture}>
@@ -66,7 +58,6 @@ export function Keyboard({ performance, lowest }: KeyboardProps): ReactNode {
 								key={shape.step}
 								shape={shape}
 								pitch={lowest + 12 * octave + shape.step}
-								tint={notes[shape.step].fit === 'chord' ? role : null}
 								{...notes[shape.step]}
 							/>
 						))}

@@ -8,7 +8,8 @@ import { Sheet } from '@/components/ui/sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { TempoControl } from '@/components/ui/tempo-control';
 import { ValueSlider } from '@/components/ui/value-slider';
-import { useCanRedo, useOneUndoStep } from '@/hooks/use-editor';
+import { useOneUndoStep } from '@/hooks/use-editor';
+import { useRecordVisit } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
 import { playedBars } from '@domain/song/playhead';
@@ -22,7 +23,7 @@ interface OptionsSheetProps extends OverlayProps {
 
 export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): ReactNode {
 	const { editor, recorder } = useServices();
-	const canRedo = useCanRedo();
+	const canRedo = useRecordVisit((visit) => visit.canRedo);
 	useOneUndoStep(sheet.open);
 	const { fromBar, toBar } = playedBars(song);
 	const closeAnd = (action: () => void) => (): void => {
@@ -32,7 +33,7 @@ export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): R
 	return (
 		<Sheet
 			title="Recording options"
-			subtitle="Coloured keys belong to the chord and always fit; grey keys may clash. 1/8 and 1/16 pull your notes into time, and Off keeps them as you played."
+			subtitle="Coloured keys belong to the chord and always fit; grey keys may clash."
 			{...sheet}
 		>
 			<TempoControl

@@ -1,52 +1,39 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { assistedPress } from '@/components/ui/assisted-press';
 import { selectedState } from '@/components/ui/selected-state';
 import { Text } from '@/components/ui/text';
 import { useIsKeyHeld } from '@/hooks/use-live-keys';
 import { useServices } from '@/hooks/use-services';
+import type { ColorName } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
 import { spokenNote } from '@domain/theory/naming/speech';
-import type { Fit, FittedNote } from '@domain/theory/note-fit';
+import { FIT_WORDS, type Fit, type FittedNote } from '@domain/theory/note-fit';
 import { octaveOf } from '@domain/theory/octave';
-import type { Role } from '@domain/theory/role';
 import type { Pitch } from '@domain/units';
 import { BLACK_KEY_LENGTH, type KeyShape } from './keyboard-layout';
 
 interface PianoKeyProps extends FittedNote {
 	readonly shape: KeyShape;
 	readonly pitch: Pitch;
-	/** The sounding chord's, on a key that belongs to it. */
-	readonly tint: Role | null;
 }
 
-const FIT_WORDS: Readonly<Record<Fit, string>> = {
-	chord: 'in the chord',
-	scale: 'in the scale',
-	outside: 'may clash',
+const KEY_COLORS: Readonly<Record<'whiteKey' | 'blackKey', Record<Fit, ColorName>>> = {
+	whiteKey: { chord: 'whiteKeyFitting', scale: 'whiteKey', outside: 'whiteKeyDimmed' },
+	blackKey: { chord: 'blackKeyFitting', scale: 'blackKey', outside: 'blackKeyDimmed' },
 };
 
 /** A screen reader or a computer's keyboard cannot hold a key, so it is held for them. */
 const ASSISTED_HOLD_MS = 250;
 
-export const PianoKey = memo(function PianoKey({
-	shape,
-	pitch,
-	name,
-	fit,
-	tint,
-}: PianoKeyProps): ReactNode {
+export function PianoKey({ shape, pitch, name, fit }: PianoKeyProps): ReactNode {
 	const styles = useStyles();
-	const { colors, roles, isDark } = useTheme();
+	const { colors } = useTheme();
 	const { liveKeys } = useServices();
 	const held = useIsKeyHeld(pitch);
 
 	const kind = shape.black ? 'blackKey' : 'whiteKey';
-	const plain = colors[fit === 'outside' ? (`${kind}Dimmed` as const) : kind];
-	const [resting, lit] = tint
-		? [roles[tint][kind], roles[tint].solid]
-		: [plain, isDark ? colors.primary : colors.inversePrimary];
 	const isC = shape.step === 0;
 
 	function strike(): void {
@@ -65,7 +52,7 @@ export const PianoKey = memo(function PianoKey({
 				{
 					left: `${shape.left * 100}%`,
 					width: `${shape.width * 100}%`,
-					backgroundColor: held ? lit : resting,
+					backgroundColor: colors[held ? 'heldKey' : KEY_COLORS[kind][fit]],
 				},
 			]}
 			{...assistedPress(strike)}
@@ -76,11 +63,11 @@ export const PianoKey = memo(function PianoKey({
 				color={shape.black && !held ? 'onBlackKey' : 'onWhiteKey'}
 				maxFontSizeMultiplier={1.2}
 			>
-				{isC ? `C${octaveOf(pitch)}` : tint && name}
+				{isC ? `C${octaveOf(pitch)}` : fit === 'chord' && name}
 			</Text>
 		</View>
 	);
-});
+}
 
 const useStyles = themedStyles(({ colors, isDark }) => ({
 	key: {

@@ -6,10 +6,11 @@ import { useIsShortScreen } from '@/components/ui/app-size';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SongBanners } from '@/components/ui/song-banners';
-import { useCanUndo } from '@/hooks/use-editor';
-import { usePerformance, type Performance } from '@/hooks/use-recorder';
+import { ClearOfToast } from '@/components/ui/toast-clearance';
+import { usePerformance, useRecordVisit, type Performance } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
+import { heardNotes } from '@domain/song/heard-notes';
 import { barAt, type Song } from '@domain/song/song';
 import { MIDDLE_C } from '@domain/theory/octave';
 import { counted } from '@domain/wording';
@@ -17,6 +18,7 @@ import { ChordCards } from './chord-cards';
 import { Keyboard } from './keyboard';
 import { KeyboardBar } from './keyboard-bar';
 import { OptionsSheet } from './options-sheet';
+import { ReplaceOffer } from './replace-offer';
 import { TakeButtons } from './take-buttons';
 import { TakeLane } from './take-lane';
 
@@ -25,22 +27,32 @@ interface RecordViewProps {
 	readonly onBack: () => void;
 }
 
-function describeProgress({ activity, song: { takes, notes } }: Performance): string {
+function describeProgress({ activity, song }: Performance): string {
+	const { takes } = song;
 	if (activity === 'recording') return `Recording take ${takes.length + 1}`;
 	if (takes.length === 0) return 'Coloured keys fit the chord';
-	return `${counted(takes.length, 'take')} · ${counted(notes.length, 'note')}`;
+	return `${counted(takes.length, 'take')} · ${counted(heardNotes(song).length, 'note')}`;
 }
 
 export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
-	const { editor, recorder } = useServices();
+	const { editor, noteEditor, recorder } = useServices();
 	const performance = usePerformance(song);
 	const [lowest, setLowest] = useState(MIDDLE_C);
 	const [optionsOpen, setOptionsOpen] = useState(false);
 	const spacing = useIsShortScreen() ? styles.tight : styles.roomy;
-	const canUndo = useCanUndo();
+	const canUndo = useRecordVisit((visit) => visit.canUndo);
+	const offersReplace = useRecordVisit((visit) => visit.offersReplace);
+	const startBar = barAt(song, performance.startBeat);
 	const recording = performance.activity === 'recording';
 
+	useEffect(() => recorder.visit.begin(), [recorder]);
 	useEffect(() => recorder.stop, [recorder]);
+
+	function tapNotesIn(): void {
+		recorder.stop();
+		noteEditor.open(startBar);
+		onBack();
+	}
 
 	const actions = (
 		<>
@@ -74,16 +86,21 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 					contentContainerStyle={spacing}
 				>
 					<SongBanners />
-					<ChordCards performance={performance} />
+					<View>
+						<ChordCards performance={performance} />
+						{offersReplace && performance.activity === 'idle' && <ReplaceOffer />}
+					</View>
 					<TakeLane performance={performance} />
 				</ScrollView>
-				<TakeButtons performance={performance} />
-				<KeyboardBar lowest={lowest} onShift={setLowest} />
-				<Keyboard performance={performance} lowest={lowest} />
+				<ClearOfToast style={[styles.controls, spacing]}>
+					<TakeButtons performance={performance} onTapNotes={tapNotesIn} />
+					<KeyboardBar performance={performance} lowest={lowest} onShift={setLowest} />
+					<Keyboard performance={performance} lowest={lowest} />
+				</ClearOfToast>
 			</View>
 			<OptionsSheet
 				song={song}
-				startBar={barAt(song, performance.startBeat)}
+				startBar={startBar}
 				open={optionsOpen}
 				onClose={() => setOptionsOpen(false)}
 			/>
@@ -94,7 +111,8 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 const styles = StyleSheet.create({
 	// Scrolls only when a banner would otherwise squeeze the keys.
 	display: { flexGrow: 0 },
-	content: { flex: 1, paddingHorizontal: GUTTER, paddingBottom: 10 },
+	content: { flex: 1, paddingHorizontal: GUTTER },
+	controls: { flexGrow: 1, paddingBottom: 10 },
 	roomy: { gap: 12 },
 	tight: { gap: 8 },
 });

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { pitchRangeOf, type Lane } from '@/components/chord/lane-geometry';
 import { MelodyLane } from '@/components/chord/melody-lane';
 import { assistedPress } from '@/components/ui/assisted-press';
-import { useSelectedNote } from '@/hooks/use-editor';
 import { memoiseWeakly } from '@domain/memoise';
 import { describeBars } from '@domain/song/bar-range';
-import { barBeats, type MelodyNote, type Song } from '@domain/song/song';
+import { barBeats, type Song } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import { counted } from '@domain/wording';
 import { xOfBeat } from './row-spacing';
@@ -15,7 +14,7 @@ import { MELODY_LANE_HEIGHT, MELODY_TOP, stretchesOf, type Row } from './song-la
 interface PianoRollProps {
 	readonly song: Song;
 	readonly row: Row;
-	readonly onPressNote: (note: MelodyNote) => void;
+	readonly onOpen: (bar: number) => void;
 }
 
 const rangeOfMelody = memoiseWeakly(pitchRangeOf);
@@ -30,25 +29,18 @@ export function laneOf(song: Song, row: Row): Lane {
 	};
 }
 
-/** A row's melody. A keyboard or a screen reader cannot aim, so each press takes the next note. */
-export function PianoRoll({ song, row, onPressNote }: PianoRollProps): ReactNode {
+/** A row's melody. A keyboard or a screen reader cannot aim, so it opens at the first bar. */
+export function PianoRoll({ song, row, onOpen }: PianoRollProps): ReactNode {
 	const notes = notesIn(song, row);
-	const selectedId = useSelectedNote()?.id;
-	const selected = notes.findIndex(({ id }) => id === selectedId);
 	return (
 		<View
 			accessible
 			role="button"
 			aria-label={`Melody in ${describeBars(row)}, ${counted(notes.length, 'note')}`}
 			style={styles.roll}
-			{...assistedPress(() => onPressNote(notes[(selected + 1) % notes.length]))}
+			{...assistedPress(() => onOpen(row.fromBar))}
 		>
-			<MelodyLane
-				lane={laneOf(song, row)}
-				barBeats={barBeats(song)}
-				notes={notes}
-				marked={notes.filter(({ id }) => id === selectedId)}
-			/>
+			<MelodyLane lane={laneOf(song, row)} barBeats={barBeats(song)} notes={notes} />
 		</View>
 	);
 }

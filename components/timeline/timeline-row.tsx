@@ -46,9 +46,7 @@ export function TimelineRow({ song, row, actions }: RowProps & { readonly row: R
 						onPress={actions.onPressBlock}
 					/>
 				))}
-				{row.hasMelody && (
-					<PianoRoll song={song} row={row} onPressNote={actions.onPressNote} />
-				)}
+				{row.hasMelody && <PianoRoll song={song} row={row} onOpen={actions.onOpenNotes} />}
 			</View>
 		</>
 	);

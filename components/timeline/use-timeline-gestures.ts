@@ -2,10 +2,11 @@ import { useRef } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 import { nearestNote } from '@/components/chord/lane-geometry';
+import { useDoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { TAP_SLOP } from '@/components/ui/touchable';
 import type { TimelineActions } from '@/hooks/use-timeline-actions';
 import { blockAt } from '@domain/song/blocks';
-import type { Song } from '@domain/song/song';
+import { barAt, spanOfBar, type Song } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
 import { laneOf } from './piano-roll';
@@ -20,6 +21,8 @@ interface TimelineGestures {
 interface Point {
 	readonly x: number;
 	readonly y: number;
+	readonly absoluteX: number;
+	readonly absoluteY: number;
 }
 
 const HOLD_MS = 450;
@@ -36,6 +39,7 @@ export function useTimelineGestures(
 	rows: readonly Row[],
 	actions: TimelineActions,
 ): TimelineGestures {
+	const guard = useDoubleTapGuard();
 	// In a browser, the finger that lifts after a long press also presses the block under it.
 	const held = useRef(false);
 	const begin = useLatestCallback(() => {
@@ -49,10 +53,13 @@ export function useTimelineGestures(
 	});
 	const tap = useLatestCallback((touch: Point) => {
 		const place = locate(rows, touch);
-		if (!place || place.depth < MELODY_TOP) return;
-		const notes = notesIn(song, place.row);
+		if (!place || place.depth < MELODY_TOP || notesIn(song, place.row).length === 0) return;
+		const bar = barAt(song, beatOfX(stretchesOf(place.row), touch.x));
+		const notes = notesIn(song, spanOfBar(song, bar));
 		const note = nearestNote(laneOf(song, place.row), notes, touch.x, place.depth - MELODY_TOP);
-		if (note) actions.onPressNote(note);
+		actions.onOpenNotes(bar, note);
+		// The second tap of a double tap would write a note.
+		guard.cover({ pageX: touch.absoluteX, pageY: touch.absoluteY });
 	});
 	const pressBlock = useLatestCallback((beat: Beats) => {
 		if (!held.current) actions.onPressBlock(beat);

@@ -11,7 +11,8 @@ interface TileButtonProps {
 	readonly label: string;
 	readonly icon: LucideIcon;
 	readonly kind?: Emphasis;
-	readonly wide?: boolean;
+	/** Its share of the row, for a label that is longer or shorter than the others. */
+	readonly flex?: number;
 	readonly disabled?: boolean;
 	readonly onPress: () => void;
 }
@@ -21,16 +22,12 @@ export function TileButton({
 	label,
 	icon,
 	kind = 'neutral',
-	wide,
+	flex = 1,
 	...props
 }: TileButtonProps): ReactNode {
 	const { ground, ink } = useEmphasis(kind);
 	return (
-		<Touchable
-			aria-label={label}
-			style={[styles.button, ground, wide && styles.wide]}
-			{...props}
-		>
+		<Touchable aria-label={label} style={[styles.button, ground, { flex }]} {...props}>
 			<Icon
 				icon={icon}
 				size={20}
@@ -46,7 +43,6 @@ export function TileButton({
 
 const styles = StyleSheet.create({
 	button: {
-		flex: 1,
 		minHeight: 54,
 		paddingVertical: 3,
 		gap: 2,
@@ -54,6 +50,5 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		justifyContent: 'center',
 	},
-	wide: { flex: 1.4 },
 	label: { textAlign: 'center' },
 });

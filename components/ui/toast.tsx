@@ -7,20 +7,22 @@ import { useServices } from '@/hooks/use-services';
 import { useFadeIn } from '@/lib/theme/motion';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
-import { useIsShortScreen, useSideMargin } from './app-size';
+import { useSideMargin } from './app-size';
 import { useDoubleTapGuard } from './double-tap-guard';
 import { Text } from './text';
+import { useToastClearance } from './toast-clearance';
 import { Touchable } from './touchable';
 
 const SHOWN_MS = 5000;
-/** Clears the buttons at a screen's foot. On a short one the Editor's tools sit right above them. */
-const LIFT = { tall: 82, short: 124 };
+/** Clears a row of buttons at a screen's foot. */
+const USUAL_LIFT = 82;
+const GAP = 8;
 
 /** Shows the current notice. Touches pass through it, so it never stands in the way of playing. */
 export function Toast(): ReactNode {
 	const styles = useStyles();
 	const { bottom } = useSafeAreaInsets();
-	const lift = useIsShortScreen() ? LIFT.short : LIFT.tall;
+	const lift = Math.max(USUAL_LIFT, useToastClearance() + GAP);
 	const side = useSideMargin() + GUTTER;
 	const { notices } = useServices();
 	const notice = useNotice();

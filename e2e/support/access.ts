@@ -8,10 +8,11 @@ const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch', 'slider', 'lin
 	.join();
 
 /**
- * Blocks and keys are as wide as the music makes them. A bar number is a 24-point shortcut to what
+ * Blocks, notes and keys are as wide as the music makes them. A bar number is a 24-point shortcut to what
  * the overview strip does.
  */
-const SIZED_BY_MUSIC = '[data-testid=block], [data-testid=bar-number], [aria-label=Keyboard] *';
+const SIZED_BY_MUSIC =
+	'[data-testid=block], [data-testid=bar-number], [data-testid=note-grid] *, [aria-label=Keyboard] *';
 
 export async function seriousViolations(page: Page) {
 	// The app has no frames, so axe needs no second page to gather its results in.

@@ -6,6 +6,7 @@ import { failures } from './failures';
 import { firstSong } from './first-song';
 import type { Leg, Stop } from './leg';
 import { library } from './library';
+import { melody } from './melody';
 
 /** Every screen and sheet, with its empty, loading and error states. */
 export const TOUR: Record<string, Leg> = {
@@ -13,6 +14,7 @@ export const TOUR: Record<string, Leg> = {
 	library,
 	editing,
 	arranging,
+	melody,
 	'awkward songs': awkwardSongs,
 	failures,
 };

@@ -30,9 +30,6 @@ export interface RoleColors {
 	readonly subtext: string;
 	/** Bars, outlines and lit keys. */
 	readonly solid: string;
-	/** A tinted white piano key and a tinted black one, the same in light and dark. */
-	readonly whiteKey: string;
-	readonly blackKey: string;
 }
 
 /** Picks a hue's tone for the light theme or for the dark one. */
@@ -70,9 +67,13 @@ const SCHEME = {
 	scrim: ['neutral', 0, 0],
 	whiteKey: ['neutral', 100, 96],
 	whiteKeyDimmed: ['neutral', 84, 66],
+	/** Keys that fit take the accent, since a chord's own coral would read as a warning. */
+	whiteKeyFitting: ['primary', 88, 82],
+	heldKey: ['primary', 68, 62],
 	onWhiteKey: ['neutral', 10, 10],
 	blackKey: ['variant', 17, 14],
 	blackKeyDimmed: ['variant', 48, 38],
+	blackKeyFitting: ['primary', 40, 40],
 	onBlackKey: ['neutral', 100, 100],
 } as const;
 
@@ -105,7 +106,5 @@ export function roleColorsOf(role: Role, isDark: boolean): RoleColors {
 		text: vivid(12, 84),
 		subtext: vivid(30, 78),
 		solid: vivid(64, 72),
-		whiteKey: soft(89, 87),
-		blackKey: vivid(38, 38),
 	};
 }

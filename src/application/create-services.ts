@@ -6,6 +6,7 @@ import { createExporter, type Exporter } from './exporter';
 import { createInHand, type InHand } from './in-hand';
 import { createLibrary, type Library } from './library/library';
 import { createLiveKeys, type LiveKeys } from './live-keys';
+import { createNoteEditor, type NoteEditor } from './note-editor/note-editor';
 import { createNotices, type Notices } from './notices';
 import { createPatternSelector, type PatternSelector } from './pattern-selector/pattern-selector';
 import { createPlayback, type Playback } from './playback';
@@ -41,6 +42,7 @@ export interface Services {
 	readonly earharmony: Earharmony;
 	readonly liveKeys: LiveKeys;
 	readonly recorder: Recorder;
+	readonly noteEditor: NoteEditor;
 	readonly exporter: Exporter;
 }
 
@@ -69,6 +71,7 @@ export function createServices(adapters: Adapters): Services {
 		chordPicker: createChordPicker({ ...core, ...players }),
 		patternSelector: createPatternSelector({ ...needs, ...players, inHand }),
 		earharmony: createEarharmony({ ...needs, inHand }),
+		noteEditor: createNoteEditor({ ...needs, ...players, inHand }),
 		exporter: createExporter(needs),
 	};
 }

@@ -17,7 +17,6 @@ export interface EditorState {
 	readonly song: Song | null;
 	/** A beat inside the selected block, so that the selection outlives edits to it. */
 	readonly selectedBeat: Beats | null;
-	readonly selectedNoteId: string | null;
 	/** The bars that the last Undo or Redo changed: a new value each time, or null for none. */
 	readonly restoredBars: BarRange | null;
 }
@@ -41,7 +40,6 @@ export interface Editor {
 	undo(): void;
 	redo(): void;
 	selectBlock(beat: Beats | null): void;
-	selectNote(id: string | null): void;
 }
 
 interface EditorNeeds {
@@ -49,8 +47,7 @@ interface EditorNeeds {
 	readonly notices: Notices;
 }
 
-const NO_SELECTION = { selectedBeat: null, selectedNoteId: null };
-const CLOSED: EditorState = { song: null, restoredBars: null, ...NO_SELECTION };
+const CLOSED: EditorState = { song: null, selectedBeat: null, restoredBars: null };
 
 export function createEditor({ device, notices }: EditorNeeds): Editor {
 	const store = createStore<EditorState>(() => CLOSED);
@@ -125,7 +122,6 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 		endGesture,
 		undo: () => travel(history.undo),
 		redo: () => travel(history.redo),
-		selectBlock: (selectedBeat) => store.setState({ ...NO_SELECTION, selectedBeat }),
-		selectNote: (selectedNoteId) => store.setState({ ...NO_SELECTION, selectedNoteId }),
+		selectBlock: (selectedBeat) => store.setState({ selectedBeat }),
 	};
 }

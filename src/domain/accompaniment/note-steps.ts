@@ -1,15 +1,50 @@
 import type { Quantize } from '../settings';
-import { nudgeNote } from '../song/edits/melody-edits';
-import { adjacentLine } from '../song/recording/quantize';
-import type { MelodyNote, Song } from '../song/song';
+import type { Nudge } from '../song/edits/melody-edits';
+import { adjacentLine, quantizeBeat } from '../song/recording/quantize';
+import { endOf, type MelodyNote, type Song, type Span } from '../song/song';
+import { notesIn, spanBetween } from '../song/spans';
+import { snapToTick } from '../song/ticks';
+import type { Beats, Pitch } from '../units';
 import { swingAt } from './swing';
 
 export type NoteStep = 'up' | 'down' | 'earlier' | 'later';
 
-/** Moves a note by a semitone, or to the next line of the grid, which swings when the drums do. */
-export function stepNote(song: Song, note: MelodyNote, step: NoteStep, grid: Quantize): Song {
+/** A finger cannot aim at less than an eighth note. */
+const CELLS: Quantize = '1/8';
+
+/** The edge of a cell just after a beat, or just before it. Cells swing when the drums do. */
+export function adjacentEdge(song: Song, beat: Beats, direction: 1 | -1): Beats {
+	return snapToTick(adjacentLine(beat, direction, CELLS, swingAt(song, beat)));
+}
+
+export function nearestEdge(song: Song, beat: Beats): Beats {
+	return snapToTick(quantizeBeat(beat, CELLS, swingAt(song, beat)));
+}
+
+export function cellAt(song: Song, beat: Beats): Span {
+	const endBeat = adjacentEdge(song, beat, 1);
+	return spanBetween(snapToTick(adjacentLine(endBeat, -1, CELLS, swingAt(song, beat))), endBeat);
+}
+
+/** The note under a touch. A short one also takes touches from the rest of its cell. */
+export function noteUnder(song: Song, beat: Beats, pitch: Pitch): MelodyNote | undefined {
+	const cell = cellAt(song, beat);
+	const near = notesIn(song, cell).filter((note) => note.pitch === pitch);
+	return (
+		near.find((note) => note.startBeat <= beat && endOf(note) > beat) ??
+		near.find((note) => note.startBeat >= cell.startBeat)
+	);
+}
+
+/** The way to the next row (they run from the top down), or to the next line of the grid. */
+export function nudgeOfStep(
+	song: Song,
+	{ startBeat, pitch }: MelodyNote,
+	step: NoteStep,
+	{ grid, rows }: { readonly grid: Quantize; readonly rows: readonly Pitch[] },
+): Nudge {
 	const direction = step === 'up' || step === 'later' ? 1 : -1;
-	if (step === 'up' || step === 'down') return nudgeNote(song, note.id, { semitones: direction });
-	const line = adjacentLine(note.startBeat, direction, grid, swingAt(song, note.startBeat));
-	return nudgeNote(song, note.id, { beats: line - note.startBeat });
+	return step === 'up' || step === 'down'
+		? { semitones: (rows[rows.indexOf(pitch) - direction] ?? pitch) - pitch }
+		: { beats: adjacentLine(startBeat, direction, grid, swingAt(song, startBeat)) - startBeat };
 }

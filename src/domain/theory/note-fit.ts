@@ -1,8 +1,9 @@
+import { memoise } from '../memoise';
 import { modulo, range } from '../numbers';
 import type { PitchClass } from '../units';
-import { bassOf, type Chord } from './chord';
+import { bassOf, chordId, type Chord } from './chord';
 import { rootDegree } from './degree';
-import { inScale, scaleDegree, type Key } from './key';
+import { inScale, keyId, scaleDegree, type Key } from './key';
 import { bassName, noteName, rootName, toneName } from './naming/spelling';
 import { qualityOf } from './quality';
 
@@ -13,6 +14,12 @@ export interface FittedNote {
 	readonly name: string;
 	readonly fit: Fit;
 }
+
+export const FIT_WORDS: Readonly<Record<Fit, string>> = {
+	chord: 'in the chord',
+	scale: 'in the scale',
+	outside: 'may clash',
+};
 
 const LETTERS = 'CDEFGAB';
 
@@ -32,8 +39,7 @@ function alteredDegrees(chord: Chord, key: Key): number[] {
 		.map(([, name]) => modulo(letterOf(name) - tonicLetter, LETTERS.length));
 }
 
-/** The twelve notes from C, as they sound over a chord or, given null, over a rest. */
-export function noteFits(chord: Chord | null, key: Key): FittedNote[] {
+function fitNotes(chord: Chord | null, key: Key): FittedNote[] {
 	const own = chord && namedTones(chord, key);
 	const altered = chord ? alteredDegrees(chord, key) : [];
 	return range(0, 12).map((pitchClass) => {
@@ -42,4 +48,14 @@ export function noteFits(chord: Chord | null, key: Key): FittedNote[] {
 		const safe = inScale(pitchClass, key) && !altered.includes(scaleDegree(pitchClass, key));
 		return { name: noteName(pitchClass, key), fit: safe ? 'scale' : 'outside' };
 	});
+}
+
+const fitsOf = memoise(
+	([chord, key]: readonly [Chord | null, Key]) => fitNotes(chord, key),
+	([chord, key]) => `${chord && chordId(chord)} in ${keyId(key)}`,
+);
+
+/** The twelve notes from C, as they sound over a chord or, given null, over a rest. */
+export function noteFits(chord: Chord | null, key: Key): readonly FittedNote[] {
+	return fitsOf([chord, key]);
 }

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { songOf, withTune } from '@/test/support/songs';
-import { stepNote } from '@domain/accompaniment/note-steps';
+import { nudgeOfStep } from '@domain/accompaniment/note-steps';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
+import { nudgeNote } from '@domain/song/edits/melody-edits';
 
 it.each([
 	['pop', '1/16', 1, 'later', 1.25],
@@ -14,5 +15,7 @@ it.each([
 	['swing', '1/8', 5 / 3, 'earlier', 1],
 ])('over %s at %s, a note on %d steps %s to %d', (genre, grid, startBeat, step, expected) => {
 	const song = withTune(songOf('C', { band: genreBand(genre, '4/4') }), [[startBeat, 0.5, 60]]);
-	expect(stepNote(song, song.notes[0], step, grid).notes[0].startBeat).toBeCloseTo(expected, 9);
+	const [note] = song.notes;
+	const moved = nudgeNote(song, note.id, nudgeOfStep(song, note, step, { grid, rows: [] }));
+	expect(moved.notes[0].startBeat).toBeCloseTo(expected, 9);
 });

@@ -1,5 +1,7 @@
 import { clamp } from '../../numbers';
+import { failure, success, type Result } from '../../result';
 import type { Beats, Pitch, Semitones } from '../../units';
+import { heardNotes } from '../heard-notes';
 import { withNotes } from '../notes';
 import { untouchedBarsOf } from '../recording/added-bars';
 import { songBeats, type MelodyNote, type NewId, type Song } from '../song';
@@ -13,7 +15,10 @@ export const MELODY_VELOCITY = 100;
 export const LOWEST_MELODY_PITCH: Pitch = 48;
 export const HIGHEST_MELODY_PITCH: Pitch = 107;
 
-interface Nudge {
+/** The least that a note can be shortened to. */
+export const SHORTEST_NOTE: Beats = 0.25;
+
+export interface Nudge {
 	readonly semitones?: Semitones;
 	readonly beats?: Beats;
 }
@@ -50,6 +55,32 @@ export function nudgeNote(song: Song, id: string, { semitones = 0, beats = 0 }: 
 	if (stays || startBeat >= songBeats(song)) return song;
 	const others = song.notes.filter((other) => other !== note);
 	return withNotes(song, [...others, { ...note, pitch, startBeat }]);
+}
+
+/** A note as it is drawn: at its heard length, or at its own while another hides it. */
+export function noteById(song: Song, id: string | null): MelodyNote | undefined {
+	const isIt = (note: MelodyNote): boolean => note.id === id;
+	return heardNotes(song).find(isIt) ?? song.notes.find(isIt);
+}
+
+/** Ends a note on a beat, unless that would make no difference to what is heard. */
+export function setNoteEnd(song: Song, id: string, endBeat: Beats): Song {
+	const notes = song.notes.map((note) =>
+		note.id === id
+			? { ...note, lengthBeats: Math.max(SHORTEST_NOTE, endBeat - note.startBeat) }
+			: note,
+	);
+	const resized = withNotes(song, notes);
+	return noteById(resized, id)?.lengthBeats === noteById(song, id)?.lengthBeats ? song : resized;
+}
+
+export function moveMelodyByOctave(song: Song, direction: 1 | -1): Result<Song> {
+	const notes = song.notes.map((note) => ({ ...note, pitch: note.pitch + 12 * direction }));
+	const fits = ({ pitch }: MelodyNote): boolean =>
+		direction > 0 ? pitch <= HIGHEST_MELODY_PITCH : pitch >= LOWEST_MELODY_PITCH;
+	return notes.every(fits)
+		? success({ ...song, notes })
+		: failure(`The melody cannot go ${direction > 0 ? 'above B7' : 'below C3'}.`);
 }
 
 /** The bars that the take added go with it, unless they were edited since. */

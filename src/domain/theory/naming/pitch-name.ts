@@ -1,10 +1,16 @@
 import { Note } from 'tonal';
-import { modulo } from '../../numbers';
 import type { Pitch } from '../../units';
+import type { Chord } from '../chord';
 import type { Key } from '../key';
-import { noteName } from './spelling';
+import { noteFits } from '../note-fit';
+import { spokenNote } from './speech';
 
-/** A note with its octave, as the key spells it: 70 in F major is "Bb4". */
-export function pitchName(pitch: Pitch, key: Key): string {
-	return Note.enharmonic(Note.fromMidi(pitch), noteName(modulo(pitch, 12), key));
+/** A note with its octave, as its chord or else the key spells it: 68 over E7 in C is "G#4". */
+export function pitchName(pitch: Pitch, key: Key, chord: Chord | null = null): string {
+	return Note.enharmonic(Note.fromMidi(pitch), noteFits(chord, key)[pitch % 12].name);
+}
+
+/** "G#4" is "G sharp 4". */
+export function spokenPitch(name: string): string {
+	return name.replace(/^[A-G][#b]*/, (note) => `${spokenNote(note)} `);
 }

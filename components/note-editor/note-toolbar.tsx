@@ -1,0 +1,107 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { ClearOfToast } from '@/components/ui/toast-clearance';
+import { useChangeAnnouncement } from '@/components/ui/use-announcement';
+import { useSelectedNote } from '@/hooks/use-note-editor';
+import { useServices } from '@/hooks/use-services';
+import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/theme';
+import { notePlace, spokenMelodyNote } from '@domain/song/describe-note';
+import { pitchNameIn } from '@domain/song/note-rows';
+import type { Song } from '@domain/song/song';
+
+const NO_NOTE = 'Tap a row to add a note';
+
+const STEPS = [
+	['earlier', ArrowLeft],
+	['later', ArrowRight],
+	['down', ArrowDown],
+	['up', ArrowUp],
+] as const;
+
+const LENGTHS = [
+	['Shorter', -1],
+	['Longer', 1],
+] as const;
+
+/** Every button keeps its place, and those that need a note wait for one to be selected. */
+export function NoteToolbar({ song }: { readonly song: Song }): ReactNode {
+	const styles = useStyles();
+	const { noteEditor } = useServices();
+	const { bottom } = useSafeAreaInsets();
+	const note = useSelectedNote(song);
+	useChangeAnnouncement(note ? spokenMelodyNote(song, note) : NO_NOTE);
+	const stepper = { kind: 'neutral', repeats: true, disabled: !note } as const;
+	return (
+		<ClearOfToast
+			role="toolbar"
+			aria-label="Selected note"
+			style={[styles.toolbar, { marginBottom: -bottom, paddingBottom: bottom + 10 }]}
+		>
+			<View style={styles.row}>
+				<View aria-live="polite" style={styles.name}>
+					{note && (
+						<Text variant="titleMedium">{pitchNameIn(song, note, note.pitch)}</Text>
+					)}
+					<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={note ? 1 : 2}>
+						{note ? notePlace(song, note) : NO_NOTE}
+					</Text>
+				</View>
+				<IconButton repeats icon={Plus} label="Add note" onPress={noteEditor.addNext} />
+				<IconButton
+					icon={Trash}
+					label="Delete note"
+					disabled={!note}
+					onPress={noteEditor.deleteNote}
+				/>
+				<Button label="Done" style={styles.done} onPress={noteEditor.close} />
+			</View>
+			<View style={styles.row}>
+				{STEPS.map(([step, icon]) => (
+					<IconButton
+						key={step}
+						icon={icon}
+						label={`Move note ${step}`}
+						onPress={() => noteEditor.step(step)}
+						{...stepper}
+					/>
+				))}
+				{LENGTHS.map(([label, direction]) => (
+					<Button
+						key={label}
+						label={label}
+						style={styles.length}
+						onPress={() => noteEditor.lengthen(direction)}
+						{...stepper}
+					/>
+				))}
+			</View>
+		</ClearOfToast>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	toolbar: {
+		marginTop: 8,
+		paddingTop: 8,
+		paddingHorizontal: GUTTER,
+		gap: 4,
+		borderTopLeftRadius: RADIUS.extraLarge,
+		borderTopRightRadius: RADIUS.extraLarge,
+		backgroundColor: colors.surfaceContainer,
+	},
+	row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+	name: { flex: 1, height: 52, paddingLeft: 4, justifyContent: 'center' },
+	done: { minHeight: TOUCH_TARGET, marginLeft: 4, paddingHorizontal: 24 },
+	length: { flex: 1, minHeight: TOUCH_TARGET, paddingHorizontal: 0 },
+}));
