@@ -58,6 +58,8 @@ const config: ExpoConfig = {
 				disableStaticExternalLibs: true,
 			},
 		],
+		// iOS 27 stops an app at launch unless it has a scene manifest.
+		['expo-build-properties', { ios: { enableSceneSupport: true } }],
 		'./plugins/with-larger-storage',
 		'./plugins/with-debug-internet',
 	],

@@ -58,6 +58,15 @@ describe('the generated release config', () => {
 		).toEqual([]);
 	});
 
+	it('has the scene manifest without which iOS 27 stops the app at launch', () => {
+		const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+		expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+			expect.objectContaining({
+				UISceneDelegateClassName: expect.stringMatching(/SceneDelegate$/),
+			}),
+		]);
+	});
+
 	it('has no background audio and no service', () => {
 		expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
 		expect(application.service).toBeUndefined();
