@@ -3,7 +3,7 @@ import type { Quantize } from '@domain/settings';
 import { temporaryId } from '@domain/song/create-song';
 import { countedInBeat } from '@domain/song/playhead';
 import { addTake, jamBacking, takeBacking, type CapturedNote } from '@domain/song/recording/take';
-import { barBeats, MAX_BARS, type Song } from '@domain/song/song';
+import { barBeats, MAX_BARS, type Levels, type Song } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import type { Editor } from './editor';
 import type { Library } from './library/library';
@@ -49,7 +49,7 @@ interface RecorderNeeds {
 	readonly editor: Editor;
 	readonly library: Pick<Library, 'save'>;
 	readonly transport: Transport;
-	readonly playback: Pick<Playback, 'playhead' | 'seek' | 'tryOut'>;
+	readonly playback: Pick<Playback, 'playhead' | 'seek'>;
 	readonly liveKeys: Pick<LiveKeys, 'store'>;
 }
 
@@ -64,9 +64,8 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 	let capture: TakeCapture | null = null;
 
 	const openSong = (): Song | null => editor.store.getState().song;
-	const isJamming = (): boolean => transport.store.getState().source === 'jam';
-	const audible = (song: Song): Song =>
-		store.getState().melodyMuted ? { ...song, notes: [] } : song;
+	const isJamming = (): boolean => transport.isPlaying('jam');
+	const levels = (): Partial<Levels> => (store.getState().melodyMuted ? { melody: 'off' } : {});
 	const heardNow = (): Beats | null =>
 		transport.elapsed(settings.store.getState().recordingDelayMs / 1000);
 
@@ -79,28 +78,26 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 		transport.stop('take');
 		const song = openSong();
 		if (!song) return;
-		const passage = { song: audible(jamBacking(song)), fromBeat: firstBeat(song) };
-		transport.play({ ...passage, ...COUNTED_IN, source: 'jam' });
+		const passage = { song: jamBacking(song), fromBeat: firstBeat(song) };
+		transport.play({ ...passage, ...COUNTED_IN, levels: levels(), source: 'jam' });
 	}
 
 	function refreshBand(): void {
-		const { backing, take, melodyMuted } = store.getState();
+		const { backing, take } = store.getState();
 		const song = openSong();
-		// The song may still be playing from the Editor.
-		if (melodyMuted) playback.tryOut(song && audible(song));
 		if (backing) {
 			// Round a loop, the passes already played are heard under the next.
 			const heard = backing.loopOn ? take.filter((note) => !note.held) : [];
-			transport.update(audible(addTake(backing, heard, temporaryId, 0)));
+			transport.update(addTake(backing, heard, temporaryId, 0));
 		} else if (song && isJamming()) {
-			transport.update(audible(jamBacking(song)));
+			transport.update(jamBacking(song));
 		}
 	}
 
 	function setMelodyMuted(melodyMuted: boolean): void {
 		store.setState({ melodyMuted });
-		if (!melodyMuted) playback.tryOut(null);
-		refreshBand();
+		// This also reaches a song that is still playing from the Editor.
+		transport.setLevels(levels());
 	}
 
 	function keepTake(ended: TakeCapture, songId: string, ending: Ending): void {
@@ -150,10 +147,10 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 			const song = openSong();
 			if (!song || capture) return;
 			const backing = takeBacking(song);
-			const passage = { song: audible(backing), fromBeat: firstBeat(song) };
+			const passage = { song: backing, fromBeat: firstBeat(song) };
 			const started = createTakeCapture(backing, passage.fromBeat);
 			const onEnd = (ending: Ending): void => keepTake(started, song.id, ending);
-			transport.play({ ...passage, ...COUNTED_IN, source: 'take', onEnd });
+			transport.play({ ...passage, ...COUNTED_IN, levels: levels(), source: 'take', onEnd });
 			capture = started;
 			store.setState({ backing });
 			// An Undo still on offer would change the song under the take.
@@ -167,7 +164,7 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 		moveToBar: (bar) => {
 			const song = openSong();
 			if (song) playback.seek(bar * barBeats(song));
-			if (!isJamming()) return;
+			if (!isJamming()) return transport.setLevels(levels());
 			transport.stop();
 			playAlong();
 		},
