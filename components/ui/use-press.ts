@@ -26,7 +26,7 @@ export interface Press {
  * band is topped up first. Most of that is done as the finger lands, where it delays nothing.
  */
 export function usePress({ onPress, repeats, disabled }: PressOptions): Press {
-	const { topUp } = useServices().transport;
+	const { topUp, warmUp } = useServices().transport;
 	const guard = useDoubleTapGuard();
 	const [isDown, setIsDown] = useState(false);
 	const origin = useRef<Spot | null>(null);
@@ -40,6 +40,7 @@ export function usePress({ onPress, repeats, disabled }: PressOptions): Press {
 		// A busy phone takes the second tap before the guard has drawn its cover.
 		if (disabled || guard.isCovered({ pageX, pageY })) return;
 		origin.current = { pageX, pageY };
+		warmUp();
 		topUp();
 		setIsDown(true);
 	}

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { songOf } from '@/test/support/songs';
@@ -41,6 +42,65 @@ describe('the audio session', () => {
 		expect(audio).toMatchObject({ category: 'playback', hasFocus: true });
 		expect(audio.sessionActive).toBe(Platform.OS === 'ios');
 		expect(audio.context.sampleRate).toBe(48_000);
+	});
+
+	it('leaves them playing through a scroll that starts on a chord', async () => {
+		await launchInEditor(SONG);
+		const chord = button(/^G( major)?, bar 2,/);
+		await wait(200, () =>
+			fireEvent(chord, 'responderGrant', { nativeEvent: { pageX: 0, pageY: 0 } }),
+		);
+		await wait(200, () => fireEvent(chord, 'responderTerminate'));
+		expect(audio).toMatchObject({ hasFocus: false, sessionActive: false, voices: [] });
+		expect(audio.context.state).toBe(Platform.OS === 'android' ? 'running' : 'suspended');
+
+		await wait(31_000);
+		expect(audio.context.state).toBe('suspended');
+	});
+
+	it('plays on a new context after a failed start, and tries once only', async () => {
+		await launchInEditor(SONG);
+		const first = audio.context;
+		audio.failingStarts = 1;
+		await tap('Play');
+		expect(screen.queryByText(NO_SOUND)).toBeNull();
+		expect(audio.context).not.toBe(first);
+		expect(audio.sounding()).not.toEqual([]);
+
+		await moveAppTo('background');
+		audio.failingStarts = Infinity;
+		await tap('Play');
+		expect(screen.getByText(NO_SOUND)).toBeOnTheScreen();
+
+		audio.failingStarts = 0;
+		audio.voices = [];
+		await tap('Play');
+		expect(audio.sounding()).not.toEqual([]);
+	});
+
+	it('stops its stream in the background, where Android runs no timers', async () => {
+		await playSong();
+		const frozen = ['setTimeout', 'setInterval'].map((timer) =>
+			jest.spyOn(globalThis, timer).mockReturnValue(0),
+		);
+		await moveAppTo('background');
+		frozen.forEach((timer) => timer.mockRestore());
+		expectPaused();
+	});
+
+	it.each([
+		{ disk: 'has room', folder: '/cache' },
+		{ disk: 'is full', folder: '' },
+	])('decodes a copy of each sample natively if it can: the disk $disk', async ({ folder }) => {
+		const copy = jest
+			.spyOn(Asset.prototype, 'downloadAsync')
+			.mockImplementation(async function () {
+				this.localUri = folder ? this.uri.replace('//', `//${folder}`) : null;
+				if (!folder) throw new Error('No space left on device');
+			});
+		await playSong();
+		copy.mockRestore();
+		expect(audio.voices.map(({ path }) => path)).toContain(`${folder}/standard_kit_36.flac`);
 	});
 
 	it('is handed back once the app has been quiet for a while', async () => {

@@ -44,7 +44,7 @@ export function createNativeAudio(platform) {
 				const rate = this.playbackRate.value;
 				const pitch = Number(root) + Math.round(12 * Math.log2(rate));
 				const endsAt = this.loop ? Infinity : time + buffer.duration / rate;
-				voice = { instrument, pitch, time, endsAt };
+				voice = { instrument, pitch, time, endsAt, path: buffer.path };
 				audio.voices.push(voice);
 			},
 			stop: (time) => (voice.endsAt = time),
