@@ -15,7 +15,8 @@ async function openPicker(page: Page, bar: number, chords: string, fields = {}) 
 	return sheet(page, 'Chord Picker');
 }
 
-const tiles = (picker: Locator) => picker.getByTestId('chord-list').getByRole('button');
+const tiles = (picker: Locator) =>
+	picker.getByTestId(/chord-list|chart-preview/).getByRole('button', { name: /, / });
 const tileSymbols = async (picker: Locator) =>
 	(await tiles(picker).allInnerTexts()).map((text) => text.split('\n')[0]).join(' ');
 const tile = (picker: Locator, spoken: string) => button(picker, new RegExp(`^${spoken},`)).last();
@@ -50,13 +51,13 @@ test('builds Dm9, G13 and Cmaj9/E with taps alone, in one visit', async ({ page 
 
 	await tile(picker, 'G major').tap();
 	await tap(picker, 'Tension thirteen');
-	await expect(picker.getByText('Pulls home. Rich and jazzy')).toBeVisible();
+	await expect(picker.getByText('Pulls home. The 13 makes it jazzy')).toBeVisible();
 	await tap(picker, 'Confirm and next');
 
 	await tile(picker, 'C major').tap();
 	await tap(picker, 'Tension major seven');
 	await tap(picker, 'Tension nine');
-	await tap(picker, 'Bass note: C');
+	await tap(picker, 'Bass, octave');
 	await tap(picker, 'E in the bass');
 	await tap(picker, 'Confirm');
 	await expectChords(page, 'Dm9 G13 Cmaj9/E -');
@@ -65,12 +66,31 @@ test('builds Dm9, G13 and Cmaj9/E with taps alone, in one visit', async ({ page 
 	await expectChords(page, 'Dm9 G13 - -');
 });
 
+test('a chip tapped on and off in one spot gives the chord back', async ({ page }) => {
+	const picker = await openPicker(page, 2, 'C G Am F');
+	await tap(picker, 'Tension sus four');
+	const { x, y } = await centreOf(button(picker, 'Tension sus four'));
+	await expectChosen(picker, 'Gsus4');
+	await expect(button(picker, 'Tension eleven')).toBeDisabled();
+	await page.touchscreen.tap(x, y);
+	await expectChosen(picker, 'G');
+	expect(await centreOf(button(picker, 'Tension sus four'))).toEqual({ x, y });
+});
+
+test('a word finds chords of that kind', async ({ page }) => {
+	const picker = await openPicker(page, 2, 'C G Am F');
+	await type(picker, 'sus');
+	await tile(picker, 'G sus four').tap();
+	await tap(picker, 'Confirm Gsus4');
+	await expectChords(page, 'C Gsus4 Am F');
+});
+
 test('goes on past the last bar, and adds only the bars that were confirmed', async ({ page }) => {
 	const picker = await openPicker(page, 4, 'C G Am F');
 	await tap(picker, 'Confirm and next');
 	await tile(picker, 'D minor').tap();
 	await tap(picker, 'Confirm and next');
-	await expectChosen(picker, 'Bar 6');
+	await expectChosen(picker, 'bar 6');
 	await tap(picker, 'Close');
 	await expectChords(page, 'C G Am F Dm');
 });
@@ -85,7 +105,7 @@ test('a touch sounds the chord, a scroll does not, and closing writes nothing', 
 	await showGroup(picker, 'Borrowed');
 	await hearUntil(page);
 	await forgetNotes(page);
-	await tap(picker, 'F minor, from C minor');
+	await tap(picker, 'F minor, Bittersweet');
 	const notes = await hearUntil(page, (heard) => heard.length >= 4);
 	expect(pitchClassesOf(notes)).toEqual([0, 5, 8]);
 	expect(notes[0]).toMatchObject({ instrument: 'piano', pitch: 41 });
@@ -180,8 +200,8 @@ test.describe('on a small phone', () => {
 		for (const name of [
 			'Close',
 			/^B diminished,/,
-			'Tension nine',
-			'Octave: 4',
+			'Tension six',
+			'Colour flat thirteen',
 			'Reharmonize',
 			'Confirm',
 			'Confirm and next',

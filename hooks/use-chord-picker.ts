@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
-import type { PickerVisit } from '@application/chord-picker';
+import type { PickerVisit } from '@application/picker-visit';
 import { useServices } from './use-services';
 
 export type { PickerVisit };

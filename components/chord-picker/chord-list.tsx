@@ -1,21 +1,9 @@
-import {
-	useDeferredValue,
-	useEffect,
-	useMemo,
-	useRef,
-	type ReactElement,
-	type ReactNode,
-} from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { range } from '@domain/numbers';
-import { sameChord, type Chord } from '@domain/theory/chord';
+import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
-import { TileRow, type Row } from './tile-row';
-
-/** Wraps into as many rows as its tiles need, and with none it is left out. */
-export interface Section extends Row {
-	readonly title: string;
-}
+import { TileRow } from './tile-row';
+import { ringedPlaces, rowsOf, type Row, type TileGroup } from './tile-rows';
 
 export interface ChordListProps {
 	readonly songKey: Key;
@@ -24,35 +12,16 @@ export interface ChordListProps {
 	readonly onPress: (chord: Chord) => void;
 }
 
-interface SectionsProps extends ChordListProps {
-	readonly sections: readonly Section[];
+interface GroupsProps extends ChordListProps {
+	readonly groups: readonly TileGroup[];
 	readonly header?: ReactElement;
 }
 
-function rowsOf({ title, aside, columns, tiles }: Section): Row[] {
-	return range(0, Math.ceil(tiles.length / columns)).map((index) => ({
-		title: index === 0 ? title : undefined,
-		aside,
-		columns,
-		tiles: tiles.slice(index * columns, (index + 1) * columns),
-	}));
-}
-
-function placeIn({ tiles }: Row, wanted: Chord | null | undefined): number {
-	return wanted ? tiles.findIndex(({ chord }) => chord && sameChord(chord, wanted)) : -1;
-}
-
-/** Sections of chord tiles. Rows are drawn in slices, so that the band plays on undisturbed. */
-export function ChordList({
-	sections,
-	header,
-	songKey,
-	chosen,
-	onPress,
-}: SectionsProps): ReactNode {
+/** Groups of chord tiles. Rows are drawn in slices, so that the band plays on undisturbed. */
+export function ChordList({ groups, header, songKey, chosen, onPress }: GroupsProps): ReactNode {
 	const list = useRef<FlatList<Row>>(null);
-	const rows = useDeferredValue(useMemo(() => sections.flatMap(rowsOf), [sections]));
-	const ringed = chosen.find((chord) => rows.some((row) => placeIn(row, chord) >= 0));
+	const rows = useDeferredValue(groups.flatMap(rowsOf));
+	const ringed = ringedPlaces(rows, chosen);
 
 	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [rows]);
 
@@ -61,13 +30,8 @@ export function ChordList({
 			ref={list}
 			testID="chord-list"
 			data={rows}
-			renderItem={({ item }) => (
-				<TileRow
-					row={item}
-					songKey={songKey}
-					chosen={placeIn(item, ringed)}
-					onPress={onPress}
-				/>
+			renderItem={({ item, index }) => (
+				<TileRow row={item} songKey={songKey} chosen={ringed[index]} onPress={onPress} />
 			)}
 			ListHeaderComponent={header}
 			initialNumToRender={5}
@@ -75,10 +39,10 @@ export function ChordList({
 			updateCellsBatchingPeriod={16}
 			windowSize={5}
 			keyboardShouldPersistTaps="handled"
-			style={styles.list}
-			contentContainerStyle={styles.content}
+			style={listStyles.list}
+			contentContainerStyle={listStyles.content}
 		/>
 	);
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: 12 } });
+export const listStyles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: 12 } });

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Frozen } from '@/components/ui/frozen';
 import { PanelSheet, useIsPanelDrawn, useIsPanelOpen } from '@/components/ui/panel-sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
@@ -7,7 +7,9 @@ import { useServices } from '@/hooks/use-services';
 import { keyOf } from '@domain/song/song';
 import type { ChordGroup } from '@domain/theory/catalogue/catalogue';
 import { ChordBrowser } from './chord-browser';
+import { ChordTray } from './chord-tray';
 import { ChordTyping } from './chord-typing';
+import { PickerActions } from './picker-actions';
 import { PickerHeader } from './picker-header';
 
 interface ChordPickerProps extends OverlayProps {
@@ -49,7 +51,7 @@ function Pages({
 	onMore,
 }: ChordPickerProps & { readonly visit: PickerVisit }): ReactNode {
 	const { keyRoot, scaleType } = visit.song;
-	const songKey = useMemo(() => keyOf({ keyRoot, scaleType }), [keyRoot, scaleType]);
+	const songKey = keyOf({ keyRoot, scaleType });
 	const [group, setGroup] = useState<ChordGroup>('diatonic');
 	const [typing, setTyping] = useState(false);
 	// Typed text outlasts the sheet until it is written, so that a stray swipe loses nothing.
@@ -71,7 +73,8 @@ function Pages({
 
 	const page = typing ? (
 		<ChordTyping
-			visit={visit}
+			song={visit.song}
+			startBeat={visit.block.startBeat}
 			songKey={songKey}
 			text={text}
 			onChangeText={setText}
@@ -80,20 +83,21 @@ function Pages({
 		/>
 	) : (
 		<>
-			<PickerHeader
-				visit={visit}
-				onType={() => setTyping(true)}
-				onMore={onMore}
-				onClose={onClose}
-			/>
+			<PickerHeader visit={visit} songKey={songKey} onMore={onMore} onClose={onClose} />
 			<ChordBrowser
 				visit={visit}
 				songKey={songKey}
 				group={group}
 				onGroupChange={setGroup}
-				onReharmonize={onReharmonize}
-				onClose={onClose}
+				onSearch={() => setTyping(true)}
 			/>
+			<ChordTray visit={visit} songKey={songKey}>
+				<PickerActions
+					hasChord={visit.chord !== null}
+					onReharmonize={onReharmonize}
+					onClose={onClose}
+				/>
+			</ChordTray>
 		</>
 	);
 	return <Frozen when={!open}>{page}</Frozen>;

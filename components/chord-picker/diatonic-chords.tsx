@@ -1,12 +1,17 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { fittingChords } from '@domain/harmony/fitting-chords';
+import { memoise } from '@domain/memoise';
 import { neighbours } from '@domain/song/blocks';
 import { keyOf, type Song, type Span } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
 import { diatonicSevenths, diatonicTriads } from '@domain/theory/diatonic';
-import { keyName } from '@domain/theory/key';
+import { keyId, keyName, type Key } from '@domain/theory/key';
 import { chordSymbol } from '@domain/theory/naming/spelling';
-import { ChordList, type ChordListProps, type Section } from './chord-list';
+import { listStyles, type ChordListProps } from './chord-list';
+import { GroupLine } from './group-line';
+import { TileRow } from './tile-row';
+import { ringedPlaces, rowsOf, type Row } from './tile-rows';
 
 interface DiatonicChordsProps extends ChordListProps {
 	readonly song: Song;
@@ -23,19 +28,51 @@ function fitsTitle(song: Song, block: Span): string {
 	return after ? `Fits before ${after}` : 'Good to start with';
 }
 
-function section(title: string, chords: readonly Chord[]): Section {
-	return { title, columns: 4, tiles: chords.map((chord) => ({ chord })) };
+function titledRows(title: string, chords: readonly Chord[]): Row[] {
+	return rowsOf({ title, columns: 4, tiles: chords.map((chord) => ({ chord })) });
 }
 
-export function DiatonicChords({ song, block, ...list }: DiatonicChordsProps): ReactNode {
-	const { songKey } = list;
-	const sections = useMemo(
-		() => [
-			section(fitsTitle(song, block), fittingChords(song, block)),
-			section(`The seven chords of ${keyName(songKey)}`, diatonicTriads(songKey)),
-			section('Sevenths: the same, but richer', diatonicSevenths(songKey)),
-		],
-		[song, block, songKey],
+/** They are ranked while the sheet rises, not before it can. */
+function useFittingRows(song: Song, block: Span): Row[] {
+	const rankedSong = useDeferredValue(song);
+	const rankedBlock = useDeferredValue(block);
+	return titledRows(fitsTitle(rankedSong, rankedBlock), fittingChords(rankedSong, rankedBlock));
+}
+
+const rowsOfKey = memoise(
+	(key: Key): Row[] => [
+		...titledRows(`The seven chords of ${keyName(key)}`, diatonicTriads(key)),
+		...titledRows('Sevenths: the same, but richer', diatonicSevenths(key)),
+	],
+	keyId,
+);
+
+/** Five rows that stay drawn, so that opening the Picker redraws only the ring and the first row. */
+export function DiatonicChords({
+	song,
+	block,
+	songKey,
+	chosen,
+	onPress,
+}: DiatonicChordsProps): ReactNode {
+	const rows = [...useFittingRows(song, block), ...rowsOfKey(songKey)];
+	const ringed = ringedPlaces(rows, chosen);
+	return (
+		<ScrollView
+			testID="chord-list"
+			style={listStyles.list}
+			contentContainerStyle={listStyles.content}
+		>
+			<GroupLine>The key’s own chords. They always sound right together.</GroupLine>
+			{rows.map((row, index) => (
+				<TileRow
+					key={rows.length - index}
+					row={row}
+					songKey={songKey}
+					chosen={ringed[index]}
+					onPress={onPress}
+				/>
+			))}
+		</ScrollView>
 	);
-	return <ChordList sections={sections} {...list} />;
 }

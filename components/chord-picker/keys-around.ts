@@ -9,8 +9,8 @@ export interface DrawnKey {
 	readonly centre: number;
 }
 
-/** Enough for a 13th chord on any root, so that only a slash bass ever widens the keyboard. */
-const LEAST_SPAN = 28;
+/** Two octaves hold any seventh chord, so that only a tension or a slash bass ever adds keys. */
+const LEAST_SPAN = 23;
 
 /** Keys that hold these pitches, starting on a C or an F so that the picture seldom moves. */
 export function keysAround(lowest: Pitch, highest: Pitch): DrawnKey[] {

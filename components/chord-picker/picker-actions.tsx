@@ -1,27 +1,23 @@
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Ear from 'lucide-react-native/icons/ear';
-import { memo, type ReactNode } from 'react';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCrowded } from '@/components/ui/app-size';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { useIsSongPlaying } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
-import { GUTTER } from '@/lib/theme/shapes';
 
 interface PickerActionsProps {
-	readonly canConfirm: boolean;
-	readonly canReharmonize: boolean;
+	readonly hasChord: boolean;
 	readonly onReharmonize: () => void;
 	readonly onClose: () => void;
 }
 
-export const PickerActions = memo(function PickerActions({
-	canConfirm,
-	canReharmonize,
-	onReharmonize,
-	onClose,
-}: PickerActionsProps): ReactNode {
-	const { chordPicker } = useServices();
+export function PickerActions({ hasChord, onReharmonize, onClose }: PickerActionsProps): ReactNode {
+	const { chordPicker, playback } = useServices();
+	const playing = useIsSongPlaying();
 
 	function confirm(then: 'close' | 'advance'): void {
 		if (!chordPicker.confirm()) return;
@@ -30,33 +26,35 @@ export const PickerActions = memo(function PickerActions({
 
 	return (
 		<View style={styles.actions}>
-			<Button
-				kind="tonal"
-				icon={useIsCrowded() ? undefined : Ear}
-				label="Reharmonize"
-				disabled={!canReharmonize}
-				onPress={onReharmonize}
-			/>
-			<Button grow label="Confirm" disabled={!canConfirm} onPress={() => confirm('close')} />
 			<IconButton
-				kind="accent"
+				kind="tonal"
+				icon={playing ? Square : Play}
+				label={playing ? 'Stop the band' : 'Hear it with the band'}
+				onPress={playing ? playback.stop : chordPicker.playIntoBlock}
+				style={styles.round}
+			/>
+			<IconButton
+				kind="tonal"
+				icon={Ear}
+				label="Reharmonize"
+				disabled={!hasChord}
+				onPress={onReharmonize}
+				style={styles.round}
+			/>
+			<Button grow label="Confirm" disabled={!hasChord} onPress={() => confirm('close')} />
+			<IconButton
+				kind="tonal"
 				icon={ArrowRightToLine}
 				label="Confirm and next"
-				disabled={!canConfirm}
+				disabled={!hasChord}
 				onPress={() => confirm('advance')}
-				style={styles.next}
+				style={styles.round}
 			/>
 		</View>
 	);
-});
+}
 
 const styles = StyleSheet.create({
-	actions: {
-		flexDirection: 'row',
-		gap: 8,
-		paddingHorizontal: GUTTER,
-		paddingTop: 4,
-		paddingBottom: 10,
-	},
-	next: { width: 48, height: 48 },
+	actions: { flexDirection: 'row', gap: 8, paddingTop: 4, paddingBottom: 10 },
+	round: { width: 48, height: 48 },
 });

@@ -1,41 +1,47 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChordNumeral } from '@/components/chord/chord-numeral';
-import { ChordSymbol, scaled } from '@/components/chord/chord-symbol';
+import { chordFace } from '@/components/chord/chord-face';
+import { ChordSymbol } from '@/components/chord/chord-symbol';
 import { useContentWidth } from '@/components/ui/app-size';
 import { IconButton } from '@/components/ui/icon-button';
+import { LiveText } from '@/components/ui/live-text';
 import { Text } from '@/components/ui/text';
 import type { PickerVisit } from '@/hooks/use-chord-picker';
 import { GUTTER, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
-import { barAt, keyOf } from '@domain/song/song';
-import { chordNumeral, numeralText } from '@domain/theory/naming/numeral';
-import { roleWords, spokenChord } from '@domain/theory/naming/speech';
-import { chordSymbol } from '@domain/theory/naming/spelling';
+import { describePlace } from '@domain/song/bar-range';
+import { describeTap } from '@domain/theory/catalogue/tension-tones';
+import type { Key } from '@domain/theory/key';
+import { numeralText } from '@domain/theory/naming/numeral';
+import { roleWords } from '@domain/theory/naming/speech';
 import { qualityOf } from '@domain/theory/quality';
-import { chordRole } from '@domain/theory/role';
 import { capitalised } from '@domain/wording';
+import { ChordKeyboard } from './chord-keyboard';
 
 interface PickerHeaderProps {
 	readonly visit: PickerVisit;
-	readonly onType: () => void;
+	readonly songKey: Key;
 	readonly onMore: () => void;
 	readonly onClose: () => void;
 }
 
-const SMALL_LETTER_WIDTH = 7;
+const PICTURE_SHARE = 0.34;
+/** Each line stays one line with large text, so that the tiles below never move. */
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.15 };
+/** In letters. A longer line leaves out the numeral. */
+const SMALL_PRINT_ROOM = 23;
 
-export function PickerHeader({ visit, onType, onMore, onClose }: PickerHeaderProps): ReactNode {
-	const { song, block, chord } = visit;
-	const key = keyOf(song);
-	const bar = `bar ${barAt(song, block.startBeat) + 1}`;
-	const numeral = chord ? numeralText(chord, key) : '';
-	const smallPrintWidth = Math.max(numeral.length, bar.length) * scaled(SMALL_LETTER_WIDTH);
-	const room = useContentWidth() - 3 * TOUCH_TARGET - smallPrintWidth;
+export function PickerHeader({ visit, songKey, onMore, onClose }: PickerHeaderProps): ReactNode {
 	const { colors } = useTheme();
+	const width = useContentWidth();
+	const { song, block, chord, lastChip } = visit;
+	const face = chord && chordFace(chord, songKey);
+	const place = describePlace(song, block);
+	const smallPrint = chord ? `${numeralText(chord, songKey)} · ${place}` : place;
+	const sound =
+		chord && (lastChip ? describeTap(lastChip.chip) : qualityOf(chord.quality).description);
 	return (
 		<View style={styles.header}>
 			<View style={styles.top}>
@@ -43,50 +49,43 @@ export function PickerHeader({ visit, onType, onMore, onClose }: PickerHeaderPro
 					accessible
 					role="heading"
 					aria-level={1}
-					aria-label={`${chord ? spokenChord(chord, key) : 'Pick a chord'} in ${bar}`}
+					aria-label={`${face?.spoken ?? 'No chord'} in ${place}`}
 					style={styles.name}
 				>
 					<ChordSymbol
-						symbol={chord ? chordSymbol(chord, key) : capitalised(bar)}
-						color={colors.onSurface}
-						width={room}
-						size={30}
+						symbol={face?.symbol ?? 'No chord'}
+						color={face ? colors.onSurface : colors.onSurfaceVariant}
+						width={width * (1 - PICTURE_SHARE) - 2 * TOUCH_TARGET}
+						size={28}
 					/>
-					{chord && (
-						<View>
-							<ChordNumeral
-								{...chordNumeral(chord, key)}
-								color={colors.onSurface}
-								width={smallPrintWidth}
-							/>
-							<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
-								{bar}
-							</Text>
-						</View>
-					)}
+					<Text variant="bodySmall" color="onSurfaceVariant" {...ONE_LINE}>
+						{smallPrint.length > SMALL_PRINT_ROOM ? place : smallPrint}
+					</Text>
 				</View>
-				<IconButton icon={Search} label="Search or type chords" onPress={onType} />
-				{block.chord && (
-					<IconButton
-						icon={EllipsisVertical}
-						label="More: split, length, delete"
-						onPress={onMore}
-					/>
-				)}
+				<ChordKeyboard
+					chord={chord}
+					songKey={songKey}
+					width={Math.round(width * PICTURE_SHARE)}
+				/>
+				<IconButton
+					icon={EllipsisVertical}
+					label="More: split, length, delete"
+					disabled={!chord}
+					onPress={onMore}
+				/>
 				<IconButton icon={X} label="Close" onPress={onClose} />
 			</View>
-			<Text color="onSurfaceVariant" style={styles.words}>
-				{chord
-					? `${capitalised(roleWords(chordRole(chord, key)))}. ${qualityOf(chord.quality).description}`
+			<LiveText color="onSurfaceVariant" {...ONE_LINE}>
+				{face
+					? `${capitalised(roleWords(face.role))}. ${sound}`
 					: 'Touch a chord to hear it'}
-			</Text>
+			</LiveText>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	header: { paddingLeft: GUTTER, paddingRight: GUTTER / 2, paddingBottom: 8 },
-	top: { flexDirection: 'row', alignItems: 'center' },
-	name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-	words: { marginTop: -2 },
+	header: { paddingLeft: GUTTER, paddingRight: GUTTER / 2, gap: 2 },
+	top: { flexDirection: 'row' },
+	name: { flex: 1 },
 });

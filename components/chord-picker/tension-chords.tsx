@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChordTile } from '@/components/chord/chord-tile';
 import { Grid } from '@/components/ui/grid';
@@ -9,6 +9,7 @@ import { scaleDegree } from '@domain/theory/key';
 import { qualityOf } from '@domain/theory/quality';
 import type { PitchClass } from '@domain/units';
 import { ChordList, type ChordListProps } from './chord-list';
+import { GroupLine } from './group-line';
 
 interface TensionChordsProps extends ChordListProps {
 	readonly root: PitchClass;
@@ -29,21 +30,18 @@ export function TensionChords({ root, ...list }: TensionChordsProps): ReactNode 
 	const { songKey, onPress } = list;
 	const triads = diatonicTriads(songKey);
 	const degree = Math.max(0, scaleDegree(root, songKey));
-	const sections = useMemo(
-		() =>
-			tensionChords(songKey, degree).map(({ family, chords }) => ({
-				title: family,
-				aside: FAMILY_WORDS[family],
-				columns: Math.min(2, chords.length),
-				tiles: chords.map((chord) => ({
-					chord,
-					caption: qualityOf(chord.quality).description,
-				})),
-			})),
-		[songKey, degree],
-	);
+	const groups = tensionChords(songKey, degree).map(({ family, chords }) => ({
+		title: family,
+		aside: FAMILY_WORDS[family],
+		columns: Math.min(2, chords.length),
+		tiles: chords.map((chord) => ({
+			chord,
+			caption: qualityOf(chord.quality).description,
+		})),
+	}));
 	return (
 		<>
+			<GroupLine>The key’s chords with extra notes, for more colour.</GroupLine>
 			<View style={styles.degrees}>
 				<Grid columns={triads.length} gap={3}>
 					{triads.map((triad, index) => (
@@ -58,7 +56,7 @@ export function TensionChords({ root, ...list }: TensionChordsProps): ReactNode 
 					))}
 				</Grid>
 			</View>
-			<ChordList sections={sections} {...list} />
+			<ChordList groups={groups} {...list} />
 		</>
 	);
 }

@@ -1,28 +1,14 @@
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ChordTile } from '@/components/chord/chord-tile';
+import { useIsShortScreen } from '@/components/ui/app-size';
 import { Grid } from '@/components/ui/grid';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
-import { GUTTER, RADIUS } from '@/lib/theme/shapes';
-import { themedStyles } from '@/lib/theme/theme';
+import { GUTTER } from '@/lib/theme/shapes';
 import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
-
-export interface Tile {
-	/** Null draws a rest. */
-	readonly chord: Chord | null;
-	readonly caption?: string;
-}
-
-export interface Row {
-	/** On the first row of a section. */
-	readonly title?: string;
-	/** A few words under a short title, which then stands beside the tiles and not above them. */
-	readonly aside?: string;
-	readonly columns: number;
-	readonly tiles: readonly Tile[];
-}
+import type { Row } from './tile-rows';
 
 interface TileRowProps {
 	readonly row: Row;
@@ -35,42 +21,32 @@ interface TileRowProps {
 /** An aside takes a fifth of the row. */
 const ASIDE_SQUEEZE = 5 / 4;
 
-export const TileRow = memo(function TileRow({
-	row,
-	songKey,
-	chosen,
-	onPress,
-}: TileRowProps): ReactNode {
-	const styles = useStyles();
+export function TileRow({ row, songKey, chosen, onPress }: TileRowProps): ReactNode {
+	const isShort = useIsShortScreen();
 	const tiles = (
 		<Grid columns={row.columns}>
-			{row.tiles.map(({ chord, caption }, place) =>
-				chord ? (
-					<ChordTile
-						key={place}
-						chord={chord}
-						songKey={songKey}
-						caption={caption}
-						columns={row.columns * (row.aside ? ASIDE_SQUEEZE : 1)}
-						selected={place === chosen}
-						onPress={onPress}
-						style={styles.tile}
-					/>
-				) : (
-					<View key={place} style={styles.rest}>
-						<Text variant="titleMedium">Rest</Text>
-						<Text variant="bodySmall" color="onSurfaceVariant" style={styles.caption}>
-							{caption}
-						</Text>
-					</View>
-				),
-			)}
+			{row.tiles.map(({ chord, caption }, place) => (
+				<ChordTile
+					key={place}
+					chord={chord}
+					songKey={songKey}
+					caption={caption}
+					columns={row.columns * (row.aside ? ASIDE_SQUEEZE : 1)}
+					selected={place === chosen}
+					onPress={onPress}
+					style={styles.tile}
+				/>
+			))}
 		</Grid>
 	);
 	if (!row.aside) {
 		return (
 			<View style={styles.row}>
-				{row.title && <SectionTitle style={styles.title}>{row.title}</SectionTitle>}
+				{row.title && (
+					<SectionTitle style={isShort ? styles.tightTitle : styles.title}>
+						{row.title}
+					</SectionTitle>
+				)}
 				{tiles}
 			</View>
 		);
@@ -92,22 +68,14 @@ export const TileRow = memo(function TileRow({
 			<View style={styles.tiles}>{tiles}</View>
 		</View>
 	);
-});
+}
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
 	row: { paddingHorizontal: GUTTER, paddingVertical: 3 },
-	title: { paddingTop: 5, paddingBottom: 6 },
+	title: { paddingTop: 8, paddingBottom: 5 },
+	tightTitle: { paddingBottom: 4 },
 	beside: { flexDirection: 'row', alignItems: 'center' },
 	aside: { flex: 1 },
 	tiles: { flex: 4 },
 	tile: { flexGrow: 1, paddingHorizontal: 3 },
-	rest: {
-		flexGrow: 1,
-		minHeight: 52,
-		borderRadius: RADIUS.medium,
-		alignItems: 'center',
-		justifyContent: 'center',
-		backgroundColor: colors.surfaceContainerHighest,
-	},
-	caption: { textAlign: 'center' },
-}));
+});

@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/list-row';
 
 const EXAMPLES = [
 	['Dm7', 'One chord, right here'],
+	['sus', 'Or a word: minor, maj7, dreamy'],
 	['C G Am F', 'A bar each, from here on'],
 	['Dm7 G7 | C', 'Chords between bar lines share a bar'],
 	['1-5-6-4', 'Numbers or numerals follow the key'],

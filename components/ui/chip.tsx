@@ -13,6 +13,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 	readonly trailingIcon?: LucideIcon;
 	/** Dashed in the colour of whatever lies outside the key. */
 	readonly outside?: boolean;
+	/** For a narrow cell of a grid: it has no padding, and its label grows little with large text. */
+	readonly snug?: boolean;
 }
 
 export function Chip({
@@ -20,6 +22,7 @@ export function Chip({
 	icon,
 	trailingIcon,
 	outside,
+	snug,
 	style,
 	...props
 }: ChipProps): ReactNode {
@@ -32,7 +35,7 @@ export function Chip({
 			<View
 				style={[
 					styles.chip,
-					isBrief && styles.snug,
+					(snug ?? isBrief) && styles.snug,
 					icon && styles.leadingIcon,
 					trailingIcon && styles.trailingIcon,
 					outside && styles.outside,
@@ -40,7 +43,12 @@ export function Chip({
 				]}
 			>
 				{icon && <Icon icon={icon} size={16} color={ink} />}
-				<Text variant="titleSmall" color={ink} numberOfLines={1}>
+				<Text
+					variant="titleSmall"
+					color={ink}
+					numberOfLines={1}
+					{...(snug && { maxFontSizeMultiplier: 1.15 })}
+				>
 					{label}
 				</Text>
 				{trailingIcon && <Icon icon={trailingIcon} size={16} color={ink} />}
@@ -64,7 +72,7 @@ const useStyles = themedStyles(({ colors, roles }) => ({
 	},
 	leadingIcon: { paddingLeft: 9 },
 	trailingIcon: { paddingRight: 7 },
-	snug: { paddingHorizontal: 4 },
+	snug: { paddingHorizontal: 0 },
 	selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
 	outside: { borderStyle: 'dashed', borderColor: roles.outside.solid },
 	outsideSelected: { borderStyle: 'solid', backgroundColor: roles.outside.container },

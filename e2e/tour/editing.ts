@@ -11,10 +11,10 @@ const chordPicker: Leg = async (page, stop) => {
 	await tap(page, 'Tension nine');
 	await stop('chord-picker');
 	await showTab(page, 'Tensions');
-	await tap(page, /^Bass note/);
+	await tap(page, 'Bass, octave');
 	await stop('chord-picker-tensions');
 	await showTab(page, 'Borrowed');
-	await tap(page, /^Octave/);
+	await tap(page, 'Done');
 	await stop('chord-picker-borrowed');
 	await showTab(page, /^All/);
 	await stop('chord-picker-all');
@@ -24,7 +24,8 @@ const chordPicker: Leg = async (page, stop) => {
 		['typing-help', ''],
 		['typing-chord', 'Dm7'],
 		['typing-chart', 'Dm7 G7 | C | N.C. | Gdim9'],
-		['typing-error', 'C Hm F'],
+		['typing-word', 'sus'],
+		['typing-error', 'C G Am F (2)'],
 	]) {
 		await sheet(page).getByRole('searchbox').fill(text);
 		await stop(name);

@@ -1,9 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { success, type Result } from '@domain/result';
-import { blockAt, type Block } from '@domain/song/blocks';
+import { blockAt } from '@domain/song/blocks';
 import { temporaryId } from '@domain/song/create-song';
 import { growTo } from '@domain/song/edits/bar-edits';
-import { setChord } from '@domain/song/edits/chord-edits';
 import { pasteSheet } from '@domain/song/sheet/paste-sheet';
 import type { Sheet } from '@domain/song/sheet/read-sheet';
 import {
@@ -12,25 +10,14 @@ import {
 	DEFAULT_VOICING_OCTAVE,
 	endOf,
 	MIN_CHORD_BEATS,
-	type NewId,
 	type Song,
 } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
-import type { Beats } from '@domain/units';
+import type { Beats, Semitones } from '@domain/units';
 import type { Editor, SongEdit } from './editor';
+import { afterChip, isTrying, withTriedChord, type PickerVisit } from './picker-visit';
 import type { Playback } from './playback';
 import type { Device } from './ports/device';
-
-/** The block that the Picker is on, and the chord being tried in it. */
-export interface PickerVisit {
-	/** The open song. Past its end, it has one more bar, which is real only once it is confirmed. */
-	readonly song: Song;
-	readonly block: Block;
-	/** The chord that was touched, which tensions and a bass note build on. */
-	readonly picked: Chord | null;
-	readonly chord: Chord | null;
-	readonly voicingOctave: number;
-}
 
 interface PickerState {
 	/** Outlasts `end`, so that a closing sheet has something to show. */
@@ -43,6 +30,8 @@ export interface ChordPicker {
 	begin(): void;
 	end(): void;
 	pick(chord: Chord): void;
+	/** A second tap gives back the chord that was there, with all that the first brought or dropped. */
+	toggle(tone: Semitones): void;
 	adjust(change: Partial<Pick<PickerVisit, 'chord' | 'voicingOctave'>>): void;
 	/** Sounds a chord without choosing it. */
 	hear(chord: Chord): void;
@@ -64,17 +53,6 @@ interface ChordPickerNeeds {
 	readonly device: Pick<Device, 'vibrate'>;
 }
 
-function withTriedChord(song: Song, visit: PickerVisit, newId: NewId): Result<Song> {
-	const { block, chord, voicingOctave } = visit;
-	const grown = growTo(song, endOf(block), newId);
-	if (!grown.ok || !chord) return grown;
-	return success(setChord(grown.value, block, { ...chord, voicingOctave }, newId));
-}
-
-function isTrying({ block, chord, voicingOctave }: PickerVisit): boolean {
-	return chord !== block.chord || voicingOctave !== block.chord?.voicingOctave;
-}
-
 export function createChordPicker({ editor, playback, device }: ChordPickerNeeds): ChordPicker {
 	const store = createStore<PickerState>(() => ({ visit: null }));
 
@@ -82,7 +60,9 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 		const block = blockAt(song, beat);
 		const { chord } = block;
 		const voicingOctave = chord?.voicingOctave ?? DEFAULT_VOICING_OCTAVE;
-		store.setState({ visit: { song, block, picked: chord, chord, voicingOctave } });
+		store.setState({
+			visit: { song, block, picked: chord, chord, voicingOctave, lastChip: null },
+		});
 	}
 
 	function sound({ block, chord, voicingOctave }: PickerVisit): void {
@@ -93,7 +73,7 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 		const { song } = editor.store.getState();
 		const { visit: before } = store.getState();
 		if (!song || !before) return;
-		const visit = { ...before, ...change };
+		const visit = { ...before, ...(change.chord && { lastChip: null }), ...change };
 		sound(visit);
 		const tried = withTriedChord(song, visit, temporaryId);
 		playback.tryOut(tried.ok ? tried.value : null, visit.block);
@@ -124,6 +104,11 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 		},
 		end: () => playback.tryOut(null),
 		pick: (chord) => tryOut({ picked: chord, chord }),
+		toggle: (tone) => {
+			const { visit } = store.getState();
+			const change = visit && afterChip(visit, tone);
+			if (change) tryOut(change);
+		},
 		adjust: tryOut,
 		hear: (chord) => {
 			const { visit } = store.getState();

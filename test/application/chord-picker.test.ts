@@ -4,9 +4,11 @@ import { openPlayer, settle } from '@/test/support/player';
 import { looping, songAt120 } from '@/test/support/songs';
 import { chord, pitchClassesOf, symbols } from '@/test/support/theory';
 import { mean, range } from '@domain/numbers';
+import { describePlace } from '@domain/song/bar-range';
 import { readSheetAt } from '@domain/song/sheet/paste-sheet';
+import { describeTap, TENSION_TONES } from '@domain/theory/catalogue/tension-tones';
 import { chordOn } from '@domain/theory/chord';
-import { definingIntervals, QUALITIES } from '@domain/theory/quality';
+import { definingIntervals, QUALITIES, TONE } from '@domain/theory/quality';
 
 async function openPicker(text, beat = 0) {
 	const app = await openPlayer(songAt120(text));
@@ -177,6 +179,43 @@ describe('confirming', () => {
 		const app = await openPicker('C '.repeat(256), 255 * 4);
 		expect(app.chordPicker.advance()).toBe(false);
 	});
+});
+
+describe('a tension chip', () => {
+	it('gives back the chord that was there when tapped twice, on every chord', async () => {
+		const app = await openPicker('C G');
+		for (const { name } of QUALITIES) {
+			const start = { root: 7, quality: name, bass: 2 };
+			app.chordPicker.pick(start);
+			for (const { tone, label } of TENSION_TONES) {
+				app.chordPicker.toggle(tone);
+				app.chordPicker.toggle(tone);
+				expect(app.visit().chord, label).toEqual(start);
+			}
+		}
+	});
+
+	it('is told in plain words until another chord is picked', async () => {
+		const app = await openPicker('G7');
+		app.chordPicker.toggle(TONE.ninth);
+		expect(symbols([app.visit().chord])).toBe('G9');
+		expect(describeTap(app.visit().lastChip.chip)).toBe('The 9 opens it up');
+		app.chordPicker.toggle(TONE.ninth);
+		expect(describeTap(app.visit().lastChip.chip)).toBe('The 9 is taken out');
+		app.chordPicker.pick(chord('F'));
+		expect(app.visit().lastChip).toBeNull();
+	});
+});
+
+it.each([
+	['C G | F', 0, 'bar 1, first half'],
+	['C G | F', 2, 'bar 1, second half'],
+	['C / / G | F', 3, 'bar 1, beat 4'],
+	['C G | F', 4, 'bar 2'],
+	['C | - | F', 4, 'bars 1–2'],
+])('in %j, the block at beat %i is %s', async (text, beat, place) => {
+	const { song, block } = (await openPicker(text, beat)).visit();
+	expect(describePlace(song, block)).toBe(place);
 });
 
 describe('a typed chart', () => {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { chartOf } from '@domain/song/sheet/read-sheet';
 import { readSongSheet } from '@domain/song/sheet/sheet-as-song';
-import { playedSections } from '@domain/song/sheet/sheet-sections';
+import { isPlainLoop, playedSections } from '@domain/song/sheet/sheet-sections';
 import { METERS } from '@domain/theory/meter';
 import { chordSymbol } from '@domain/theory/naming/spelling';
 
@@ -15,7 +15,7 @@ export function pasted(text, choices = {}) {
 	const name = ({ chord, beats }) =>
 		(chord ? chordSymbol(chord, key) : '-') +
 		(beats === METERS[timeSig].barBeats ? '' : `:${beats}`);
-	const isLoop = sections.every(({ isHeaded, words }) => !isHeaded && !words);
+	const isLoop = isPlainLoop(sections);
 	return playedSections(sections)
 		.map((section) => {
 			const chords = chartOf({ sections: [{ ...section, times: 1 }] }).map(name);

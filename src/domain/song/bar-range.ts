@@ -24,6 +24,19 @@ export function describeBars(bars: BarRange): string {
 	return `${bars.toBar - bars.fromBar === 1 ? 'bar' : 'bars'} ${barNumbers(bars)}`;
 }
 
+/** Tells apart the chords of one bar: "bar 3, first half", "bar 3, beat 2½". */
+export function describePlace(song: Pick<Song, 'timeSig'>, span: Span): string {
+	const offset = span.startBeat % barBeats(song);
+	if (offset === 0 && span.lengthBeats >= barBeats(song))
+		return describeBars(barsOfSpan(song, span));
+	const bar = `bar ${barAt(song, span.startBeat) + 1}`;
+	const half = barBeats(song) / 2;
+	if (span.lengthBeats === half && offset % half === 0)
+		return `${bar}, ${offset === 0 ? 'first' : 'second'} half`;
+	if (song.timeSig === '6/8') return `${bar}, eighth ${offset * 2 + 1}`;
+	return `${bar}, beat ${Math.floor(offset) + 1}${offset % 1 === 0 ? '' : '½'}`;
+}
+
 export function barCount({ fromBar, toBar }: BarRange): number {
 	return toBar - fromBar;
 }

@@ -1,7 +1,7 @@
 import { modulo } from '../numbers';
 import type { Semitones } from '../units';
 import { chromaticNotes } from './catalogue/catalogue';
-import { toneLabel } from './catalogue/tension-chips';
+import { toneLabel } from './catalogue/tension-tones';
 import { bassOf, chordPitchClasses, withBass, type Chord } from './chord';
 import { inScale, type Key } from './key';
 import { bassName, toneName } from './naming/spelling';

@@ -1,43 +1,73 @@
-import type { Fault, Meaning } from '../../theory/typing/reading';
+import type { Meaning } from '../../theory/typing/reading';
 import { plainSymbols, splitLines } from '../../theory/typing/typed-text';
 import { looksOf } from './lines/chord-looks';
 import { asWords } from './lines/sheet-line';
+import type { SheetReading } from './read-sheet';
 
-export function lineOf(text: string, line: number): string {
-	return splitLines(text)[line - 1];
+/** How a refused sheet can be put right where it went wrong. */
+export interface Mending {
+	/** The chord at fault, or else its whole line. */
+	readonly part: string;
+	/** The whole sheet with other text for that part. */
+	readonly withPart: (text: string) => string;
+	/** The whole sheet as it would read with each thing that the part may have meant. */
+	readonly meanings: readonly Meaning[];
 }
 
-export function withLine(text: string, line: number, mended: string): string {
-	return splitLines(text)
-		.map((old, index) => (index === line - 1 ? mended : old))
-		.join('\n');
-}
-
-/** A line with other text for the part at fault. Null where that part cannot be found as written. */
-export function withPart(line: string, written: string, replacement: string): string | null {
-	const spelled = [...written.replace(/\s/g, '')].map((mark) =>
-		mark.replace(/[^\p{L}\d]/u, (sign) => `\\u{${sign.codePointAt(0)?.toString(16)}}`),
+/** Finds text as a word of its own, however it was spaced. */
+function finderOf(written: string): RegExp {
+	const marks = [...written.replace(/\s/g, '')].map(
+		(mark) => `\\u{${mark.codePointAt(0)?.toString(16)}}`,
 	);
-	const part = new RegExp(`(^|[^\\p{L}\\d#])${spelled.join('[\\s,;]*')}(?![\\p{L}\\d#])`, 'gu');
-	const found = [line, plainSymbols(line)].find((form) => form.search(part) >= 0);
-	return found?.replace(part, (_, before: string) => before + replacement) ?? null;
+	return new RegExp(`(^|[^\\p{L}\\d#])${marks.join('[\\s,;]*')}(?![\\p{L}\\d#])`, 'gu');
 }
 
-/** The whole sheet as it would read with each thing that a fault may have meant. */
-export function mendings(text: string, { line, written, meanings = [] }: Fault): Meaning[] {
-	if (line === undefined || written === undefined) return [];
-	const old = lineOf(text, line);
-	const lines = meanings.map(({ label, text: part }) => ({
-		label,
-		text: withPart(old, written, part),
-	}));
-	const mayBeSung =
-		meanings.length === 0 &&
-		!old.includes('[') &&
-		old.trim() !== text.trim() &&
-		looksOf(written).some(({ style, isSure }) => !style && !isSure);
-	if (mayBeSung) lines.push(asWords(old));
-	return lines.flatMap(({ label, text: mended }) =>
-		mended === null ? [] : { label, text: withLine(text, line, mended) },
+const LONGEST_PART = 200;
+
+/** Null where no one line is at fault. */
+export function mendingOf(text: string, { lines, sheet }: SheetReading): Mending | null {
+	const faulty = !sheet.ok && lines.find(({ number }) => number === sheet.line);
+	if (!faulty) return null;
+	const { written = '', meanings = [] } = sheet;
+	const rewritten = (
+		changes: readonly (readonly [line: number, text: string | undefined])[],
+	): string => {
+		const changed = new Map(changes);
+		return splitLines(text)
+			.map((old, index) => changed.get(index + 1) ?? old)
+			.join('\n');
+	};
+	const withLine = (line: string): string => rewritten([[faulty.number, line]]);
+
+	const finder = finderOf(written.slice(0, LONGEST_PART));
+	const holding = (line: string): string | undefined =>
+		[line, plainSymbols(line)].find((form) => form.search(finder) >= 0);
+	if (!written || written.length > LONGEST_PART || !holding(faulty.text)) {
+		return { part: faulty.text.trim(), withPart: withLine, meanings: [] };
+	}
+
+	// A chord is mistyped the same way in every verse, but a misplaced sign is wrong only here.
+	const mended = lines.filter(
+		(line) => line === faulty || (line.chords && /^[A-Z]/.test(written)),
 	);
+	const withPart = (part: string): string =>
+		rewritten(
+			mended.map((line) => [
+				line.number,
+				holding(line.text)?.replace(finder, (_, before: string) => before + part),
+			]),
+		);
+	const offered = meanings.map(({ label, text: part }) => ({ label, text: withPart(part) }));
+	const isPlainWord = looksOf(written).some(({ style, isSure }) => !style && !isSure);
+	if (
+		offered.length === 0 &&
+		isPlainWord &&
+		lines.length > 1 &&
+		faulty.unsorted &&
+		!faulty.heading
+	) {
+		const { label, text: sung } = asWords(faulty.text);
+		offered.push({ label, text: withLine(sung) });
+	}
+	return { part: written, withPart, meanings: offered };
 }

@@ -1,4 +1,5 @@
 import { success, type Result } from '../../result';
+import type { Chord } from '../../theory/chord';
 import type { Beats } from '../../units';
 import { writeChart } from '../edits/chord-edits';
 import { setWords } from '../sections/heading-edits';
@@ -6,7 +7,8 @@ import { laySections } from '../sections/lay-sections';
 import { sectionAt } from '../sections/sections';
 import { separateUnlike } from '../sections/separate';
 import { barAt, barBeats, keyOf, MAX_BARS, type NewId, type Song } from '../song';
-import { chartOf, readSheet, type Sheet, type SheetChoices, type SheetReading } from './read-sheet';
+import { chartOf, readSheet, type Sheet, type SheetReading } from './read-sheet';
+import type { SheetChoices } from './sheet-choices';
 import { sectionDrafts } from './sheet-sections';
 
 /** Reads a sheet to be written into a song from a beat on, keeping its bar lines on the song's. */
@@ -50,4 +52,10 @@ export function pasteSheet(song: Song, startBeat: Beats, sheet: Sheet, newId: Ne
 	return host && !host.words.includes(first.words)
 		? setWords(pasted, host, `${host.words}\n${first.words}`)
 		: success(pasted);
+}
+
+/** The chord of text that is one chord and no more. It goes into the block, however long that is. */
+export function onlyChord({ sections: [first, ...later] }: Sheet): Chord | null {
+	const [entry, ...others] = first.bars.flat();
+	return later.length + others.length > 0 || first.isHeaded || first.words ? null : entry.chord;
 }

@@ -3,34 +3,25 @@ import type { ChartEntry } from '../../theory/chord';
 import type { Key } from '../../theory/key';
 import type { TimeSig } from '../../theory/meter';
 import { joinBars } from '../../theory/typing/bar-timing';
-import type { ChordsPerBar } from '../../theory/typing/chart-bars';
 import { readBars, tooManyBars } from '../../theory/typing/chart-reader';
 import { countBars, unfold } from '../../theory/typing/chart-repeats';
 import { notAChord } from '../../theory/typing/chord-reader';
-import type { HabitChoices, OpenHabit } from '../../theory/typing/habits';
+import type { OpenHabit } from '../../theory/typing/habits';
 import type { Attempt, Fault } from '../../theory/typing/reading';
 import { quoted } from '../../theory/typing/typed-text';
 import type { Beats } from '../../units';
 import { looksOf } from './lines/chord-looks';
 import { readLines } from './lines/read-lines';
 import type { SheetLine } from './lines/sheet-line';
+import { chordsPerBarIn, type SheetChoices } from './sheet-choices';
 import { readForm } from './sheet-form';
 import { fillSections, playedSections, type SheetSection } from './sheet-sections';
-import { groupStanzas, nameFamily } from './stanzas';
+import { groupStanzas } from './stanzas';
 
 /** More than the longest song needs with a long symbol on every eighth note. */
 export const MAX_SHEET_LENGTH = 32_000;
 
 const PORTUGUESE = /^\W*(?:tom ?:|refrão|primeira parte|introdução|capotraste|afinação)/im;
-
-/** What the user has settled of all that a sheet leaves open. */
-export interface SheetChoices {
-	readonly chordsPerBar?: ChordsPerBar;
-	/** By `nameFamily`, so that alike sections stay alike. */
-	readonly sectionChordsPerBar?: ReadonlyMap<string, ChordsPerBar>;
-	readonly habits?: HabitChoices;
-	readonly soundsWithCapo?: boolean;
-}
 
 /** Where the sheet's bars are to go. */
 export interface SheetTarget {
@@ -41,6 +32,8 @@ export interface SheetTarget {
 }
 
 export interface Sheet {
+	readonly key: Key;
+	readonly timeSig: TimeSig;
 	readonly sections: readonly SheetSection[];
 	/** What was left out or changed. */
 	readonly notices: readonly string[];
@@ -85,8 +78,7 @@ export function readSheet(
 	const target = targetOf(lines);
 	const form = readForm(groupStanzas(lines), (name) => ({
 		timeSig: target.timeSig,
-		chordsPerBar:
-			choices.sectionChordsPerBar?.get(nameFamily(name)) ?? choices.chordsPerBar ?? 1,
+		chordsPerBar: chordsPerBarIn(choices, name),
 	}));
 	if (!form.ok) return refused(form);
 	const written = form.value.sections;
@@ -106,7 +98,13 @@ export function readSheet(
 	return {
 		lines,
 		isLoose,
-		sheet: success({ sections, notices: [...new Set(notices)], ...doubts }),
+		sheet: success({
+			key: target.keyOn(0),
+			timeSig: target.timeSig,
+			sections,
+			notices: [...new Set(notices)],
+			...doubts,
+		}),
 	};
 }
 

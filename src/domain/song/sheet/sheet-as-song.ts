@@ -1,21 +1,15 @@
 import { clamp } from '../../numbers';
 import { success } from '../../result';
 import { keyName, type Key } from '../../theory/key';
-import { TIME_SIGS, type TimeSig } from '../../theory/meter';
+import { TIME_SIGS } from '../../theory/meter';
 import type { Bpm } from '../../units';
 import type { SongDraft } from '../create-song';
 import { DEFAULT_TEMPO, MAX_BARS, MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from '../song';
 import { raised, raisedSection, writtenKey } from './capo';
 import { looksOf } from './lines/chord-looks';
 import type { SheetLine, SongFacts } from './lines/sheet-line';
-import {
-	chartOf,
-	readSheet,
-	type Sheet,
-	type SheetChoices,
-	type SheetReading,
-	type SheetTarget,
-} from './read-sheet';
+import { chartOf, readSheet, type Sheet, type SheetReading, type SheetTarget } from './read-sheet';
+import type { SheetChoices } from './sheet-choices';
 import { sectionDrafts, shortened } from './sheet-sections';
 
 const C_MAJOR: Key = { root: 0, scale: 'major' };
@@ -24,9 +18,7 @@ const HIGHEST_FRET = 11;
 
 export interface SongSheet extends Sheet {
 	readonly title: string | null;
-	readonly key: Key;
 	readonly tempo: Bpm;
-	readonly timeSig: TimeSig;
 	readonly capo: { readonly fret: number; readonly written: Key; readonly sounding: Key } | null;
 }
 
@@ -35,12 +27,12 @@ export function readSongSheet(text: string, choices: SheetChoices = {}): SheetRe
 	const { lines, isLoose, sheet } = readSheet(text, targetOf, choices);
 	if (!sheet.ok) return { lines, isLoose, sheet };
 	const facts = factsIn(lines);
-	const { timeSig, keyOn } = targetOf(lines);
+	const { timeSig, key } = sheet.value;
 	const notices = [...sheet.value.notices];
 
 	const isNumbered = degreesIn(lines).length > 0;
 	const fret = isNumbered || (facts.capo ?? 0) > HIGHEST_FRET ? 0 : (facts.capo ?? 0);
-	const written = (!isNumbered && writtenKey(chartOf(sheet.value), facts.key, fret)) || keyOn(0);
+	const written = (!isNumbered && writtenKey(chartOf(sheet.value), facts.key, fret)) || key;
 	const sounding = raised(written, fret);
 	const tempo = clamp(facts.tempo ?? DEFAULT_TEMPO, MIN_TEMPO, MAX_TEMPO);
 	if (isNumbered && !facts.key)
@@ -67,7 +59,6 @@ export function readSongSheet(text: string, choices: SheetChoices = {}): SheetRe
 		sheet: success({
 			...value,
 			tempo,
-			timeSig,
 			notices: [...notices, ...changeNotices(lines, facts)],
 		}),
 	};

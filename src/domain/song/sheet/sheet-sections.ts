@@ -71,9 +71,14 @@ export function playedSections(sections: readonly SheetSection[]): SheetSection[
 	return sections.flatMap((section) => range(0, section.times).map(() => section));
 }
 
-/** None for bare chords, which make a plain loop. Sections of one name are alike if their chords match. */
+/** Bare chords make no sections. */
+export function isPlainLoop(sections: readonly SheetSection[]): boolean {
+	return sections.every(({ isHeaded, words }) => !isHeaded && !words);
+}
+
+/** Sections of one name are alike if their chords match. */
 export function sectionDrafts(sections: readonly SheetSection[]): SectionDraft[] {
-	if (!sections.some(({ isHeaded, words }) => isHeaded || words)) return [];
+	if (isPlainLoop(sections)) return [];
 	const played = playedSections(sections);
 	const likenesses = played.map(({ name, bars }, index) => {
 		// A chord that rings across a section's edge belongs to two sections, so neither can have a twin.

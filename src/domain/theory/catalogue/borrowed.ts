@@ -1,37 +1,43 @@
 import { memoise } from '../../memoise';
 import { chordOn, isDiatonic, sameChord, type Chord } from '../chord';
 import { diatonicSevenths, diatonicTriads } from '../diatonic';
-import { isMinorKey, keyId, tonicName, type Key, type ScaleType } from '../key';
+import { isMinorKey, keyId, type Key } from '../key';
 import { chordSymbol } from '../naming/spelling';
 import { hasTones, TONE } from '../quality';
+import { borrowedMood } from './borrowed-moods';
 
 export type BorrowedKind = 'dominant' | 'parallel' | 'secondary' | 'tritone' | 'passing';
 
 interface BorrowedChord {
 	readonly chord: Chord;
 	readonly kind: BorrowedKind;
-	/** Where it is from or where it leads: "from C minor", "leads to Am". */
-	readonly origin: string;
+	/** What it does to the ear: "Bittersweet", "Pushes on to Am". */
+	readonly mood: string;
 }
 
 /** The chords from outside a key that songs in it use most. Each appears once, kind by kind. */
 export const borrowedChords = memoise((key: Key): readonly BorrowedChord[] => {
 	// Nothing leads to a diminished or augmented chord, which is no place to rest.
 	const targets = diatonicTriads(key).filter(({ quality }) => hasTones(quality, TONE.fifth));
-	const leading = (kind: BorrowedKind, above: number, quality: string): BorrowedChord[] =>
+	const leading = (
+		kind: BorrowedKind,
+		above: number,
+		quality: string,
+		verb: string,
+	): BorrowedChord[] =>
 		targets.map((target) => ({
 			chord: chordOn(target.root + above, quality),
 			kind,
-			origin: `leads to ${chordSymbol(target, key)}`,
+			mood: `${verb} to ${chordSymbol(target, key)}`,
 		}));
 
 	return [
 		...minorDominants(key),
 		...parallelChords(key),
-		...leading('secondary', TONE.fifth, '7'),
-		...leading('secondary', TONE.fifth, 'maj'),
-		...leading('tritone', 1, '7'),
-		...leading('passing', -1, 'dim7'),
+		...leading('secondary', TONE.fifth, '7', 'Pushes on'),
+		...leading('secondary', TONE.fifth, 'maj', 'Lifts'),
+		...leading('tritone', 1, '7', 'Slinks'),
+		...leading('passing', -1, 'dim7', 'Creeps'),
 	].filter(
 		({ chord }, index, all) =>
 			!isDiatonic(chord, key) &&
@@ -39,31 +45,23 @@ export const borrowedChords = memoise((key: Key): readonly BorrowedChord[] => {
 	);
 }, keyId);
 
-function from(key: Key, scale: ScaleType): string {
-	return `from ${tonicName(key)} ${scale}`;
-}
-
 function minorDominants(key: Key): BorrowedChord[] {
-	const [tonic] = diatonicTriads(key);
-	return (isMinorKey(key) ? ['maj', '7'] : []).map((quality) => ({
-		chord: chordOn(key.root + TONE.fifth, quality),
-		kind: 'dominant',
-		origin: tonic.quality === 'm' ? `leads to ${chordSymbol(tonic, key)}` : from(key, 'major'),
-	}));
+	const dominants = ['maj', '7'].map((quality) => chordOn(key.root + TONE.fifth, quality));
+	return withMoods(isMinorKey(key) ? dominants : [], 'dominant', key);
 }
 
 function parallelChords(key: Key): BorrowedChord[] {
-	const lend = (scale: ScaleType, chords: readonly Chord[]): BorrowedChord[] =>
-		chords.map((chord) => ({ chord, kind: 'parallel', origin: from(key, scale) }));
 	const dorianFour = ['maj', '7'].map((quality) => chordOn(key.root + TONE.fourth, quality));
-
-	return [
-		...lend('dorian', isMinorKey(key) ? dorianFour : []),
+	const chords = [
+		...(isMinorKey(key) ? dorianFour : []),
 		...[diatonicTriads, diatonicSevenths].flatMap((chordsOf) =>
-			(['major', 'minor'] as const).flatMap((scale) =>
-				lend(scale, chordsOf({ ...key, scale })),
-			),
+			(['major', 'minor'] as const).flatMap((scale) => chordsOf({ ...key, scale })),
 		),
-		...lend('phrygian', [chordOn(key.root + 1, 'maj')]),
+		chordOn(key.root + 1, 'maj'),
 	];
+	return withMoods(chords, 'parallel', key);
+}
+
+function withMoods(chords: readonly Chord[], kind: BorrowedKind, key: Key): BorrowedChord[] {
+	return chords.map((chord) => ({ chord, kind, mood: borrowedMood(chord, key) }));
 }

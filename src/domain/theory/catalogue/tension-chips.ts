@@ -1,50 +1,45 @@
+import { memoise } from '../../memoise';
 import type { Semitones } from '../../units';
 import type { Chord } from '../chord';
 import { triadOf, type Triad } from '../chord-shape';
 import { thirdOf } from '../diatonic';
-import { inScale, type Key } from '../key';
+import { inScale, keyId, type Key } from '../key';
 import { nearestQuality, notesNotIn } from '../nearest-quality';
 import { QUALITIES, qualityOf, TONE, type Quality } from '../quality';
+import { TENSION_TONES } from './tension-tones';
 
-interface TensionChip {
+export interface TensionChip {
+	readonly tone: Semitones;
 	readonly label: string;
 	readonly on: boolean;
 	/** False for a "colour" chip, which brings in a note from outside the scale. */
 	readonly inScale: boolean;
-	/** The chord that a tap gives. */
-	readonly toggled: Chord;
+	/** The quality that a tap gives. Null where the chip means nothing on this chord. */
+	readonly toggled: string | null;
 }
 
 /** The triad under a chord's chips. Only the sus chips and b5 move it from one to another. */
 type Foundation = Exclude<Triad, 'aug' | '5'>;
 
-const CHIPS: readonly (readonly [label: string, tone: Semitones])[] = [
-	['6', TONE.sixth],
-	['7', TONE.minorSeventh],
-	['maj7', TONE.majorSeventh],
-	['9', TONE.ninth],
-	['11', TONE.eleventh],
-	['13', TONE.thirteenth],
-	['sus2', TONE.second],
-	['sus4', TONE.fourth],
-	['b5', TONE.flatFifth],
-	['#5', TONE.sharpFifth],
-	['b9', TONE.flatNinth],
-	['#9', TONE.sharpNinth],
-	['#11', TONE.sharpEleventh],
-	['b13', TONE.flatThirteenth],
-];
-
 /**
- * The chips that mean something on a chord, those inside the scale first. A tap lands on the
- * nearest bundled quality with or without the chip's note, which is how a chip drops what it
- * conflicts with and brings what it needs. `third` is the one that a sus chord goes back to.
+ * Every chip, always in the same order. A tap lands on the nearest bundled quality with or without
+ * the chip's note, which is how a chip drops what it conflicts with and brings what it needs.
+ * `third` is the one that a sus chord goes back to.
  */
 export function tensionChips(
 	chord: Chord,
 	key: Key,
 	third: Semitones = thirdOf(chord, key),
-): TensionChip[] {
+): readonly TensionChip[] {
+	return rememberedChips([chord, key, third]);
+}
+
+const rememberedChips = memoise(
+	(input: Parameters<typeof chipsOn>) => chipsOn(...input),
+	([{ root, quality }, key, third]) => `${root} ${quality} ${keyId(key)} ${third}`,
+);
+
+function chipsOn(chord: Chord, key: Key, third: Semitones): TensionChip[] {
 	const quality = qualityOf(chord.quality);
 	const plain = third === TONE.minorThird ? 'm' : 'maj';
 	const foundation = foundationOf(quality) ?? plain;
@@ -59,34 +54,28 @@ export function tensionChips(
 		.sort((a, b) => a.outside - b.outside || a.rank - b.rank)
 		.map(({ other }) => ({ other, builtOn: foundationOf(other) }));
 
-	const chips = CHIPS.flatMap(([label, tone]): TensionChip[] => {
+	return TENSION_TONES.map(({ label: name, tone }) => {
+		const label = tone === TONE.sixth && foundation === 'dim' ? 'dim7' : name;
 		const on = quality.intervals.includes(tone);
 		const target = foundationAfter(foundation, label, on, plain);
 		const candidates = byFit
 			.filter(({ other, builtOn }) => builtOn === target && answersTap(other, tone, on))
 			.map(({ other }) => other);
-		if (candidates.length === 0) return [];
+		if (candidates.length === 0) return { tone, label, on, inScale: true, toggled: null };
 
 		const kept = quality.intervals.filter(
 			(interval) => interval !== tone && !(isSus(tone) && isSus(interval)),
 		);
 		const landed = nearestQuality(on ? kept : [...kept, tone], candidates);
 		const brought = on ? [] : notesNotIn(landed.intervals, quality.intervals);
-		return [
-			{
-				label: tone === TONE.sixth && foundation === 'dim' ? 'dim7' : label,
-				on,
-				inScale: outsideNotes([tone, ...brought]) === 0,
-				toggled: { root: chord.root, quality: landed.name, bass: chord.bass },
-			},
-		];
+		return {
+			tone,
+			label,
+			on,
+			inScale: outsideNotes([tone, ...brought]) === 0,
+			toggled: landed.name,
+		};
 	});
-	return [...chips.filter((chip) => chip.inScale), ...chips.filter((chip) => !chip.inScale)];
-}
-
-/** A chord tone as its chip names it: 13 semitones is "b9". */
-export function toneLabel(interval: Semitones): string | null {
-	return CHIPS.find(([, tone]) => tone === interval)?.[0] ?? null;
 }
 
 function isSus(tone: Semitones): boolean {

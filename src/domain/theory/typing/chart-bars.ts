@@ -5,8 +5,7 @@ import { HOLD, isNumberWord, SAME_BAR, splitWords } from './chart-words';
 import { bracketedBars, slashedBars } from './counted-bars';
 import { fault, type Attempt } from './reading';
 
-export const CHORDS_PER_BAR = [1, 2] as const;
-export type ChordsPerBar = (typeof CHORDS_PER_BAR)[number];
+export type ChordsPerBar = 1 | 2;
 
 export interface BarLayout {
 	readonly timeSig: TimeSig;

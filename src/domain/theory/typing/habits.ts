@@ -44,7 +44,8 @@ export function dialectOf(
 			: word;
 		let symbol = inEnglish(isSolfege ? fromSolfege(flattened) : flattened);
 		if (habits['small is minor']) symbol = symbol.replace(SMALL_ROOT, '$1m');
-		if (habits['7+ is major']) symbol = symbol.replace(SEVEN_PLUS, '$1maj7');
+		if ('7+ is major' in habits)
+			symbol = symbol.replace(SEVEN_PLUS, habits['7+ is major'] ? '$1maj7' : '$17#5');
 		return habits['9 is added'] ? symbol.replace(/^([A-G][b#]?m?)9(?=$|\/)/, '$1add9') : symbol;
 	};
 

@@ -30,7 +30,12 @@ export function plainSymbols(text: string): string {
 
 /** A user's words for a message, cut short where they would fill the screen. */
 export function quoted(text: string): string {
-	const letters = Array.from(text.trim().slice(0, MAX_QUOTED_LENGTH * 2 + 1));
+	const letters = Array.from(
+		text
+			.trim()
+			.replace(/\s+/g, ' ')
+			.slice(0, MAX_QUOTED_LENGTH * 2 + 1),
+	);
 	const ending = letters.length > MAX_QUOTED_LENGTH ? '…' : '';
 	return `“${letters.slice(0, MAX_QUOTED_LENGTH).join('')}${ending}”`;
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { pasted } from '@/test/support/sheets';
 import { key } from '@/test/support/theory';
-import { mendings } from '@domain/song/sheet/mend-sheet';
+import { mendingOf } from '@domain/song/sheet/mend-sheet';
 import { readSongSheet, sheetDraft } from '@domain/song/sheet/sheet-as-song';
 
 const sheetOf = (text, choices) => readSongSheet(text, choices).sheet.value;
@@ -272,7 +272,7 @@ describe('what a sheet leaves open', () => {
 		['C F\nand then it goes to G D Em I think', ['C F G D Em', 'Verse: C F']],
 		['C F\nB side', ['Verse: C F']],
 	])('%j is refused, and mended by choosing a meaning', (text, meanings) => {
-		const mended = mendings(text, readSongSheet(text).sheet);
+		const mended = mendingOf(text, readSongSheet(text)).meanings;
 		expect(mended.map((meaning) => pasted(meaning.text))).toEqual(meanings);
 	});
 });

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { ALL_KEYS, C_MAJOR, chord, key, symbols } from '@/test/support/theory';
 import { borrowedChords } from '@domain/theory/catalogue/borrowed';
 import { catalogue, CATALOGUE_SIZE, completions } from '@domain/theory/catalogue/catalogue';
+import { chordsByWord } from '@domain/theory/catalogue/chord-search';
 import { tensionChords } from '@domain/theory/catalogue/tensions';
 import { chordId, isDiatonic } from '@domain/theory/chord';
 import { diatonicSevenths, diatonicTriads } from '@domain/theory/diatonic';
@@ -68,28 +69,26 @@ describe('tensions', () => {
 });
 
 describe('borrowed chords', () => {
-	const origins = (name) =>
-		borrowedChords(key(name)).map(
-			(each) => `${symbols([each.chord], key(name))} ${each.origin}`,
-		);
+	const moods = (name) =>
+		borrowedChords(key(name)).map((each) => `${symbols([each.chord], key(name))} ${each.mood}`);
 
-	it('say where they are from or where they lead', () => {
-		expect(origins('C major')).toEqual(
+	it('each say their mood, or where they lead', () => {
+		expect(moods('C major')).toEqual(
 			expect.arrayContaining([
-				'Fm from C minor',
-				'Db from C phrygian',
-				'E7 leads to Am',
-				'Db7 leads to C',
-				'C#dim7 leads to Dm',
+				'Fm Bittersweet',
+				'Db Dark and grand',
+				'E7 Pushes on to Am',
+				'Db7 Slinks to C',
+				'C#dim7 Creeps to Dm',
 			]),
 		);
 	});
 
 	it("start with V and V7 where a minor scale lacks them, then dorian's IV", () => {
-		expect(origins('A minor').slice(0, 3)).toEqual([
-			'E leads to Am',
-			'E7 leads to Am',
-			'D from A dorian',
+		expect(moods('A minor').slice(0, 3)).toEqual([
+			'E Firm, dramatic',
+			'E7 Urgent',
+			'D Hopeful',
 		]);
 	});
 
@@ -100,9 +99,37 @@ describe('borrowed chords', () => {
 				.flatMap((other) => [...diatonicTriads(other), ...diatonicSevenths(other)])
 				.filter((lent) => !isDiatonic(lent, each));
 			expect(group(each, 'borrowed')).toEqual(expect.arrayContaining(parallel));
-			for (const { origin } of borrowedChords(each)) {
-				expect(origin).toMatch(/^(from [A-G][b#]? \w+|leads to [A-G][b#]?m?)$/);
-			}
+			const told = borrowedChords(each).map(({ mood }) => mood);
+			expect(new Set(told).size).toBe(told.length);
+			for (const mood of told) expect(mood).toMatch(/^[A-Z](?!.* to .*(dim|aug))/);
 		}
+	});
+});
+
+describe('searching by word', () => {
+	it.each([
+		['sus', 'Csus2 Dsus2 Fsus2 Gsus2 Asus2 Csus4'],
+		['Suspended', 'Csus2 Dsus2'],
+		['minor', 'Dm Em Am Dm7'],
+		['maj7', 'Cmaj7 Fmaj7'],
+		['M7', 'Cmaj7 Fmaj7'],
+		['major seventh chords', 'Cmaj7 Fmaj7'],
+		['m7', 'Dm7 Em7 Am7 Bm7b5'],
+		['min7', 'Dm7 Em7 Am7'],
+		['dim', 'Bdim'],
+		['half-diminished', 'Bm7b5'],
+		['dominant', 'G7 G9'],
+		['add9', 'Cadd9 Fadd9 Gadd9'],
+		['9', 'G9 Dm9'],
+		['power chord', 'C5 D5'],
+		['dreamy', 'Cmaj7 Fmaj7'],
+	])('%j finds first %s', (word, first) => {
+		expect(symbols(chordsByWord(word, C_MAJOR).inKey).slice(0, first.length)).toBe(first);
+	});
+
+	it('goes outside the key, and finds nothing for other text', () => {
+		expect(symbols(chordsByWord('aug', C_MAJOR).outside)).toMatch(/^Caug/);
+		for (const text of ['Xm', '', '(', 'C G Am F'])
+			expect(chordsByWord(text, C_MAJOR)).toEqual({ inKey: [], outside: [] });
 	});
 });

@@ -8,6 +8,8 @@ import { SCALE_TYPES } from '@domain/theory/key';
 import { hasTones, qualityOf, TONE } from '@domain/theory/quality';
 
 const chipOn = (from, label) => tensionChips(from, C_MAJOR).find((chip) => chip.label === label);
+const tapped = (from, { toggled }) => ({ ...from, quality: toggled });
+const isLive = (chip) => chip.toggled !== null;
 const labels = (typed, keep = () => true) =>
 	tensionChips(chord(typed), C_MAJOR)
 		.filter(keep)
@@ -39,19 +41,23 @@ describe('tapping chips', () => {
 	])('%s, then %s, is %s', (start, taps, expected) => {
 		const end = taps
 			.split(' ')
-			.reduce((from, label) => chipOn(from, label).toggled, chord(start));
+			.reduce((from, label) => tapped(from, chipOn(from, label)), chord(start));
 		expect(symbols([end])).toBe(expected);
 	});
 
 	it('goes back from a sus chord to the third that it was given', () => {
 		const chips = tensionChips(chord('Dsus4'), C_MAJOR, TONE.majorThird);
-		expect(symbols([chips.find(({ label }) => label === 'sus4').toggled])).toBe('D');
+		expect(chips.find(({ label }) => label === 'sus4').toggled).toBe('maj');
 	});
 
 	it('turns the tapped chip on or off, on every chord', () => {
 		for (const from of chromaticNotes(C_MAJOR).flatMap(chordsOnRoot)) {
-			for (const { label, on, toggled } of tensionChips(from, C_MAJOR)) {
-				expect(chipOn(toggled, label)?.on, `${symbols([from])} ${label}`).toBe(!on);
+			for (const chip of tensionChips(from, C_MAJOR).filter(isLive)) {
+				const after = chipOn(tapped(from, chip), chip.label);
+				expect([after.on, isLive(after)], `${symbols([from])} ${chip.label}`).toEqual([
+					!chip.on,
+					true,
+				]);
 			}
 		}
 	});
@@ -64,8 +70,8 @@ describe('tapping chips', () => {
 				chords.flatMap((from) => [
 					from,
 					...tensionChips(from, key)
-						.filter((chip) => chip.inScale)
-						.map((chip) => chip.toggled),
+						.filter((chip) => chip.inScale && isLive(chip))
+						.map((chip) => tapped(from, chip)),
 				]);
 			for (const triad of diatonicTriads(key)) {
 				const reached = new Set(step(step(step([triad]))).map(({ quality }) => quality));
@@ -81,18 +87,25 @@ describe('tapping chips', () => {
 });
 
 describe('the chips on offer', () => {
-	it("put the scale's before the colours", () => {
-		expect(labels('G')).toBe('6 7 9 11 13 sus2 sus4 maj7 b5 #5 b9 #9 #11 b13');
-		expect(labels('G', (chip) => chip.inScale)).toBe('6 7 9 11 13 sus2 sus4');
+	it('keep their 14 places on every chord', () => {
+		for (const from of chordsOnRoot(7)) {
+			expect(labels(symbols([from])).replace('dim7', '6')).toBe(
+				'6 7 maj7 9 11 13 sus4 sus2 b5 #5 b9 #9 #11 b13',
+			);
+		}
+	});
+
+	it("tell the scale's from the colours", () => {
+		expect(labels('G', (chip) => chip.inScale)).toBe('6 7 9 11 13 sus4 sus2');
 	});
 
 	it('show what the chord already has', () => {
 		expect(labels('G13b9', (chip) => chip.on)).toBe('7 13 b9');
 	});
 
-	it('leave out those that mean nothing on the chord', () => {
-		expect(labels('Am')).not.toContain('#9');
-		expect(labels('Gsus4').split(' ')).not.toContain('11');
-		expect(labels('Bdim')).toBe('7 11 b5 dim7 maj7 9');
+	it('dim those that mean nothing on the chord', () => {
+		expect(labels('Am', isLive)).not.toContain('#9');
+		expect(labels('Gsus4', isLive).split(' ')).not.toContain('11');
+		expect(labels('Bdim', isLive)).toBe('dim7 7 maj7 9 11 b5');
 	});
 });
