@@ -9,6 +9,7 @@ import { EarharmonyScreen } from '../screens/earharmony-screen';
 import { EditorScreen } from '../screens/editor-screen';
 import { ExportScreen } from '../screens/export-screen';
 import { NewSongScreen } from '../screens/new-song-screen';
+import { PasteSheetScreen } from '../screens/paste-sheet-screen';
 import { ProgressionsScreen } from '../screens/progressions-screen';
 import { RecordScreen } from '../screens/record-screen';
 import { SettingsScreen } from '../screens/settings-screen';
@@ -49,6 +50,7 @@ export function RootStack(): ReactNode {
 				<Stack.Screen name="SongList" component={SongListScreen} />
 				<Stack.Screen name="NewSong" component={NewSongScreen} />
 				<Stack.Screen name="BuildSong" component={BuildSongScreen} />
+				<Stack.Screen name="PasteSheet" component={PasteSheetScreen} />
 				<Stack.Screen name="Progressions" component={ProgressionsScreen} />
 				<Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
 				<Stack.Screen name="Earharmony" component={EarharmonyScreen} />

@@ -4,6 +4,7 @@ type RouteName =
 	| 'SongList'
 	| 'NewSong'
 	| 'BuildSong'
+	| 'PasteSheet'
 	| 'Progressions'
 	| 'Editor'
 	| 'Earharmony'

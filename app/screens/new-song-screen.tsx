@@ -1,9 +1,11 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BarsPicture } from '@/components/new-song/bars-picture';
 import { StartCard } from '@/components/new-song/start-card';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { GUTTER } from '@/lib/theme/shapes';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
@@ -26,6 +28,12 @@ export function NewSongScreen({ navigation }: ScreenProps<'NewSong'>): ReactNode
 					detail="Choose a key and a mood, then add chords by ear, with suggestions as you go."
 					picture={<BarsPicture filled={1} />}
 					onPress={() => navigation.navigate('BuildSong')}
+				/>
+				<Button
+					kind="text"
+					icon={ClipboardPaste}
+					label="Paste a chord sheet"
+					onPress={() => navigation.navigate('PasteSheet')}
 				/>
 			</ScrollView>
 		</Screen>

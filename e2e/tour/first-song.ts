@@ -1,6 +1,7 @@
 import { browseProgressions, searchField } from '../support/new-song';
 import { launch, tap } from '../support/steps';
 import { visitSheet, type Leg } from './leg';
+import { pasting } from './pasting';
 
 export const firstSong: Leg = async (page, stop) => {
 	await launch(page);
@@ -18,6 +19,7 @@ export const firstSong: Leg = async (page, stop) => {
 	await stop('progressions-other-styles');
 	await tap(page, 'Back');
 	await stop('new-song');
+	await pasting(page, stop);
 
 	await tap(page, 'Build my own');
 	await stop('build-song');

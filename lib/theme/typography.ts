@@ -1,6 +1,7 @@
 import { GoogleSansFlex_400Regular } from '@expo-google-fonts/google-sans-flex/400Regular';
 import { GoogleSansFlex_500Medium } from '@expo-google-fonts/google-sans-flex/500Medium';
 import { GoogleSansFlex_700Bold } from '@expo-google-fonts/google-sans-flex/700Bold';
+import { Platform } from 'react-native';
 
 export const FONT_FILES = {
 	GoogleSansFlex_400Regular,
@@ -13,6 +14,8 @@ export const FONTS = {
 	medium: 'GoogleSansFlex_500Medium',
 	bold: 'GoogleSansFlex_700Bold',
 } as const satisfies Record<string, keyof typeof FONT_FILES>;
+
+export const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 /** The Material 3 type scale, with bold headings. */
 export const TYPE_SCALE = {

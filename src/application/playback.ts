@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { chordAudition } from '@domain/accompaniment/auditions/audition';
+import { chordAudition, loneChordAudition } from '@domain/accompaniment/auditions/audition';
 import { temporaryId } from '@domain/song/create-song';
 import type { ChordChoice } from '@domain/song/edits/chord-edits';
 import { loopKeepsFrom, startingBeat } from '@domain/song/playhead';
@@ -33,6 +33,8 @@ export interface Playback {
 	tryOut(song: Song | null, changed?: Span): void;
 	/** Sounds a chord on the piano as it would be voiced there, unless the band is playing. */
 	audition(span: Span, chord: ChordChoice): void;
+	/** Sounds a chord that belongs to no song yet. */
+	auditionAlone(chord: ChordChoice): void;
 }
 
 interface PlaybackNeeds {
@@ -116,6 +118,7 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 				playFrom(tried, changed.startBeat);
 			else follow();
 		},
+		auditionAlone: (chord) => transport.play({ ...loneChordAudition(chord), source: 'chord' }),
 		audition: (span, chord) => {
 			const { song } = editor.store.getState();
 			if (!song || isPlaying()) return;

@@ -12,6 +12,7 @@ export function createStandInDevice() {
 		vibrate: (haptic: Haptic) => void device.haptics.push(haptic),
 		keepAwake: (awake: boolean) => void (device.awake = awake),
 		onBackground: (listener: () => void) => void backgroundListeners.push(listener),
+		readClipboard: async () => '',
 		takeBackPress: () => () => {},
 		startTicking(tick: () => void) {
 			tickers.add(tick);

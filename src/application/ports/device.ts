@@ -9,6 +9,8 @@ export interface Device {
 	now(): Timestamp;
 	vibrate(haptic: Haptic): void;
 	keepAwake(awake: boolean): void;
+	/** Empty where it holds no text, or the user would not have it read. */
+	readClipboard(): Promise<string>;
 	/** The app left the foreground, and may be ended without further notice. */
 	onBackground(listener: () => void): void;
 	/** The newest taker gets Android's back button or Escape, until it calls the returned function. */

@@ -1,3 +1,4 @@
+import { getStringAsync } from 'expo-clipboard';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import type { Device } from '@application/ports/device';
@@ -15,6 +16,7 @@ export function createDevice(): Device {
 		now: Date.now,
 		vibrate,
 		keepAwake,
+		readClipboard: () => getStringAsync().catch(() => ''),
 		takeBackPress,
 		startTicking,
 		onBackground: (listener) => {

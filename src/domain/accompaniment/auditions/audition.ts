@@ -1,4 +1,5 @@
-import { temporaryId } from '../../song/create-song';
+import { NO_BAND } from '../../song/band';
+import { createSong, temporaryId } from '../../song/create-song';
 import { setChord, type ChordChoice } from '../../song/edits/chord-edits';
 import { allBars, barAt, type Part, type Song, type Span } from '../../song/song';
 import { before, spanBetween } from '../../song/spans';
@@ -54,4 +55,16 @@ export function chordAudition(song: Song, span: Span, chord: ChordChoice): Audit
 		fromBeat,
 		toBeat,
 	};
+}
+
+export function loneChordAudition(chord: ChordChoice): Audition {
+	const draft = {
+		title: '',
+		keyRoot: chord.root,
+		scaleType: 'major',
+		tempo: AUDITION_TEMPO,
+		timeSig: '4/4',
+		band: NO_BAND,
+	} as const;
+	return chordAudition(createSong(draft, temporaryId, 0), spanBetween(0, AUDITION_BEATS), chord);
 }

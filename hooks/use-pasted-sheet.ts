@@ -1,0 +1,59 @@
+import { useDeferredValue, useState } from 'react';
+import { defaultBand } from '@domain/accompaniment/patterns/pattern-library';
+import type { SongDraft } from '@domain/song/create-song';
+import type { SheetReading } from '@domain/song/sheet/read-sheet';
+import { readSongSheet, sheetDraft, type SongSheet } from '@domain/song/sheet/sheet-as-song';
+import type { SheetChoices } from '@domain/song/sheet/sheet-choices';
+import { useUntitledName } from './use-library';
+import { useServices } from './use-services';
+
+export interface PastedSheet {
+	readonly text: string;
+	/** The text of the reading, which gives way to typing. */
+	readonly readText: string;
+	readonly reading: SheetReading<SongSheet>;
+	readonly choices: SheetChoices;
+	/** Null while the sheet cannot be read. */
+	readonly draft: SongDraft | null;
+	readonly setText: (text: string) => void;
+	readonly setChoices: (choices: SheetChoices) => void;
+	readonly paste: () => Promise<void>;
+	readonly clear: () => void;
+}
+
+export function usePastedSheet(): PastedSheet {
+	const { device, notices } = useServices();
+	const untitled = useUntitledName();
+	const [text, setText] = useState('');
+	const [choices, setChoices] = useState<SheetChoices>({});
+	const readText = useDeferredValue(text);
+	const reading = readSongSheet(readText, choices);
+	const { sheet } = reading;
+	return {
+		text,
+		readText,
+		reading,
+		choices,
+		draft: sheet.ok
+			? { ...sheetDraft(sheet.value, untitled), band: defaultBand(sheet.value.timeSig) }
+			: null,
+		setChoices,
+		setText: (typed) => {
+			setText(typed);
+			if (typed === '') setChoices({});
+		},
+		clear: () => {
+			setText('');
+			setChoices({});
+			notices.show('Sheet cleared', { label: 'Undo', run: () => setText(text) });
+		},
+		paste: async () => {
+			const copied = await device.readClipboard();
+			if (copied.trim() === '')
+				notices.show(
+					'Nothing to paste. Copy a sheet first, or hold the field and choose Paste.',
+				);
+			else setText(copied);
+		},
+	};
+}
