@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { LongList } from '@/components/ui/long-list';
 import type { LibraryEntry } from '@domain/song/library-entry';
 import type { Timestamp } from '@domain/units';
 import { NEW_SONG_BUTTON_ROOM } from './new-song-button';
@@ -13,27 +13,16 @@ interface SongRowsProps {
 	readonly onMenu: (id: string) => void;
 }
 
-const FOLLOW_NO_ROW = { disabled: true };
-
 const idOf = (entry: LibraryEntry): string => entry.id;
 
+/** A song that was made, copied or edited goes to the top, and the view goes with it. */
 export function SongRows({ entries, ...row }: SongRowsProps): ReactNode {
-	const list = useRef<FlashListRef<LibraryEntry>>(null);
-	const firstId = entries[0].id;
-
-	// A song that was made, copied or edited goes to the top, and the view goes with it.
-	useEffect(() => {
-		list.current?.scrollToTop({ animated: false });
-	}, [firstId]);
-
 	return (
-		<FlashList
-			ref={list}
-			data={entries}
-			keyExtractor={idOf}
-			renderItem={({ item }) => <SongRow entry={item} {...row} />}
-			maintainVisibleContentPosition={FOLLOW_NO_ROW}
-			keyboardShouldPersistTaps="handled"
+		<LongList
+			items={entries}
+			idOf={idOf}
+			renderRow={(entry) => <SongRow entry={entry} {...row} />}
+			showsTopFor={entries[0].id}
 			contentContainerStyle={styles.content}
 		/>
 	);
