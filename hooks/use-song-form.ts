@@ -3,7 +3,7 @@ import { defaultBand } from '@domain/accompaniment/patterns/pattern-library';
 import { success, type Result } from '@domain/result';
 import type { SongDraft } from '@domain/song/create-song';
 import { DEFAULT_TEMPO } from '@domain/song/song';
-import { readTitle } from '@domain/song/title';
+import { readTitle, tidyLine } from '@domain/song/title';
 import { useUntitledName } from './use-library';
 
 type Fields = Pick<SongDraft, 'title' | 'keyRoot' | 'scaleType' | 'tempo' | 'timeSig'>;
@@ -28,7 +28,7 @@ export function useSongForm(): SongFormState {
 		timeSig: '4/4',
 		...changes,
 	};
-	const hasTypedTitle = !['', untitled].includes(fields.title.trim());
+	const hasTypedTitle = !['', untitled].includes(tidyLine(fields.title));
 	const title = readTitle(hasTypedTitle ? fields.title : untitled);
 	return {
 		fields,

@@ -1,4 +1,4 @@
-import { isPatternId } from '@domain/accompaniment/patterns/pattern-library';
+import { isPatternId, patternById } from '@domain/accompaniment/patterns/pattern-library';
 import type { SongProblem } from '@domain/song/library-entry';
 import type { Song } from '@domain/song/song';
 import { isQuality } from '@domain/theory/quality';
@@ -115,7 +115,9 @@ function validate(value: JsonObject): StoredSong | SongProblem {
 	const knowsEveryName =
 		value.chords.every(([, , , , quality]) => isQuality(quality)) &&
 		value.assignments.every(([, , patternId]) => isPatternId(patternId));
-	return knowsEveryName ? value : 'newer';
+	if (!knowsEveryName) return 'newer';
+	const partsMatch = value.assignments.every(([, part, id]) => patternById(id).part === part);
+	return partsMatch ? value : 'damaged';
 }
 
 /** Null for a song that would not open again, so that a faulty edit cannot replace a good copy. */

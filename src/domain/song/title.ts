@@ -1,12 +1,16 @@
 import { failure, success, type Result } from '../result';
 import { MAX_TITLE_LENGTH, type Song } from './song';
 
-/** Typed text as one line, with single spaces. */
+/** Not a space, a joiner, a filler, a direction mark or braille's empty cell. */
+const VISIBLE = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** Typed text as one line, with single spaces. It is empty if nothing of it would show. */
 export function tidyLine(text: string): string {
-	return text
+	const line = text
 		.normalize('NFC')
 		.replace(/[\s\p{Cc}]+/gu, ' ')
 		.trim();
+	return VISIBLE.test(line) ? line : '';
 }
 
 /** Length counts characters, so an emoji is one. */

@@ -33,7 +33,8 @@ function largestSong(): Song {
 	const { newId } = seededRandom(7);
 	const longest = (names: string[]) => names.sort((a, b) => b.length - a.length)[0];
 	const quality = longest(QUALITIES.map(({ name }) => name));
-	const patternId = longest(PATTERNS.map(({ id }) => id));
+	const patternOf = (part) =>
+		longest(PATTERNS.filter((each) => each.part === part).map(({ id }) => id));
 	const entity = () => ({ id: newId(), songId: song.id });
 	const takes = range(0, MAX_NOTES).map(() => ({
 		...entity(),
@@ -68,7 +69,7 @@ function largestSong(): Song {
 			range(0, MAX_BARS).map((bar) => ({
 				...entity(),
 				part,
-				patternId,
+				patternId: patternOf(part),
 				fromBar: bar,
 				toBar: bar + 1,
 			})),
@@ -123,6 +124,7 @@ describe('a stored song', () => {
 		['notes.0.5', 1],
 		['takes', []],
 		['assignments.0.1', 'vocals'],
+		['assignments.0.1', 'harmony'],
 		['assignments.0.3', 4],
 		['assignments.0.4', 5],
 	])('is damaged, but keeps its title, when %s is %j', (path, value) => {
@@ -135,6 +137,10 @@ describe('a stored song', () => {
 		['assignments.0.2', 'polka-drums-oompah'],
 	])('comes from a newer release when %s is %j', (path, value) => {
 		expect(readWith(path, value)).toEqual({ problem: 'newer', salvagedTitle: 'Night Bus' });
+	});
+
+	it('opens with an invisible title, which the first release let through', () => {
+		expect(readWith('title', '\u200b').problem).toBeNull();
 	});
 
 	it('takes its id from its key', () => {
