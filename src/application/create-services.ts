@@ -53,8 +53,8 @@ export function createServices(adapters: Adapters): Services {
 	const settings = createSettings({ ...adapters, notices });
 	const editor = createEditor({ device, notices });
 	const core = { device, notices, settings, editor };
-	const library = createLibrary({ ...adapters, ...core });
 	const transport = createTransport({ ...adapters, ...core });
+	const library = createLibrary({ ...adapters, ...core, transport });
 	const needs = { ...adapters, ...core, library, transport };
 	const players = { playback: createPlayback(needs), liveKeys: createLiveKeys(needs) };
 	const inHand = createInHand({ ...core, ...players });

@@ -25,34 +25,40 @@ interface SettingsNeeds {
 
 export function createSettings({ storage, notices }: SettingsNeeds): SettingsService {
 	const store = createStore<Settings>(() => DEFAULT_SETTINGS);
-	// Only these are written, so defaults shown after a failed read never replace real choices.
-	let chosen: Partial<Settings> = {};
+	// Only these are written, so neither another tab's choices nor unread ones are ever replaced.
+	let unsaved: Partial<Settings> = {};
 	let lastOutcome: WriteOutcome = 'written';
 
 	const queue = createStorageQueue(async () => {
+		const changes = unsaved;
 		const outcome = await storage.getItem(SETTINGS_KEY).then(
-			(stored) => storage.setItem(SETTINGS_KEY, encodeSettings(chosen, stored)),
+			(stored) => storage.setItem(SETTINGS_KEY, encodeSettings(changes, stored)),
 			(): WriteOutcome => 'failed',
 		);
+		if (outcome === 'written' && unsaved === changes) unsaved = {};
 		if (outcome !== 'written' && outcome !== lastOutcome) notices.show(SAVE_ERRORS[outcome]);
 		lastOutcome = outcome;
 		return outcome;
 	});
 
+	function load(): Promise<void> {
+		return queue.run(() =>
+			storage.getItem(SETTINGS_KEY).then(
+				(stored) => store.setState({ ...decodeSettings(stored), ...unsaved }),
+				() => notices.show('Could not read your settings, so the defaults apply for now.'),
+			),
+		);
+	}
+
+	storage.onOutsideChange?.((key) => {
+		if (key === null || key === SETTINGS_KEY) void load();
+	});
+
 	return {
 		store,
-		load: () =>
-			queue.run(() =>
-				storage.getItem(SETTINGS_KEY).then(
-					(stored) => store.setState({ ...decodeSettings(stored), ...chosen }),
-					() =>
-						notices.show(
-							'Could not read your settings, so the defaults apply for now.',
-						),
-				),
-			),
+		load,
 		change(changes) {
-			chosen = { ...chosen, ...changes };
+			unsaved = { ...unsaved, ...changes };
 			store.setState(changes);
 			void queue.save();
 		},

@@ -7,11 +7,13 @@ import type { Notices } from '../notices';
 import type { Device } from '../ports/device';
 import type { KeyValueStorage } from '../ports/key-value-storage';
 import { createSongRepository } from '../storage/song-repository';
+import type { Transport } from '../transport/transport';
 import { startAutosave } from './autosave';
+import { createOtherTabs, type OtherTabs } from './other-tabs';
 import { createShelf, type LibraryState } from './shelf';
 
 /** Every song. An action on one that cannot be read does nothing, and its entry then says why. */
-export interface Library {
+export interface Library extends Pick<OtherTabs, 'onOpenSongReplaced'> {
 	readonly store: StoreApi<LibraryState>;
 	load(): Promise<void>;
 	/** Saves a new song and opens it in the editor. */
@@ -34,11 +36,15 @@ interface LibraryNeeds {
 	readonly device: Pick<Device, 'newId' | 'now' | 'onBackground'>;
 	readonly notices: Notices;
 	readonly editor: Editor;
+	readonly transport: Pick<Transport, 'stop'>;
 }
 
-export function createLibrary({ storage, device, notices, editor }: LibraryNeeds): Library {
+export function createLibrary(needs: LibraryNeeds): Library {
+	const { storage, device, notices, editor } = needs;
 	const openId = (): string | undefined => editor.store.getState().song?.id;
-	const shelf = createShelf(createSongRepository(storage), openId);
+	const repository = createSongRepository(storage, openId);
+	const shelf = createShelf(repository, openId, (id) => otherTabs.takeUp(id));
+	const otherTabs: OtherTabs = createOtherTabs({ ...needs, repository, shelf });
 	const verifiedIds = new Set<string>();
 	startAutosave({ editor, device, keep: shelf.keep, save: shelf.save });
 
@@ -51,6 +57,7 @@ export function createLibrary({ storage, device, notices, editor }: LibraryNeeds
 		store: shelf.store,
 		load: shelf.load,
 		save: shelf.save,
+		onOpenSongReplaced: otherTabs.onOpenSongReplaced,
 		create(draft) {
 			const song = createSong(draft, device.newId, device.now());
 			editor.open(song);

@@ -23,7 +23,7 @@ export interface LibraryState {
 }
 
 /** The stored songs, with the changes that are not yet written laid over them. */
-interface Shelf {
+export interface Shelf {
 	readonly store: StoreApi<LibraryState>;
 	load(): Promise<void>;
 	/** The latest version, or null for a song that is gone or has a problem. Corrects its entry. */
@@ -31,10 +31,18 @@ interface Shelf {
 	/** Holds a song in memory until a save has written it. */
 	keep(song: Song): void;
 	discard(id: string): void;
+	/** The version of a song that is waiting to be written. */
+	unsaved(id: string): Song | undefined;
+	/** Gives up that version, and lists what another tab has stored, or nothing. */
+	replace(id: string, entry: LibraryEntry | null): void;
 	save(): Promise<void>;
 }
 
-export function createShelf(repository: SongRepository, openId: () => string | undefined): Shelf {
+export function createShelf(
+	repository: SongRepository,
+	openId: () => string | undefined,
+	takeUp: (id: string) => Promise<void>,
+): Shelf {
 	const store = createStore<LibraryState>(() => ({
 		status: 'loading',
 		entries: [],
@@ -44,12 +52,21 @@ export function createShelf(repository: SongRepository, openId: () => string | u
 	const kept = new Map<string, Song>();
 	const discarded = new Set<string>();
 	const listed = new WeakSet<Song>();
+	const changedOutside = new Set<string>();
 	const queue = createStorageQueue(writeChanges);
+	repository.onOutsideChange((ids) => {
+		ids.forEach((id) => changedOutside.add(id));
+		void queue.save();
+	});
 
 	function list(changed: readonly LibraryEntry[]): void {
 		const present = changed.filter(({ id }) => !discarded.has(id));
 		if (present.length > 0)
 			store.setState({ entries: withEntries(store.getState().entries, present) });
+	}
+
+	function unlist(id: string): void {
+		store.setState(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) }));
 	}
 
 	function listKept(): void {
@@ -70,6 +87,10 @@ export function createShelf(repository: SongRepository, openId: () => string | u
 	}
 
 	async function writeChanges(): Promise<WriteOutcome> {
+		for (const id of new Set([...changedOutside, ...kept.keys()])) {
+			changedOutside.delete(id);
+			await takeUp(id);
+		}
 		listKept();
 		const changed = [...kept];
 		const failures = new Map<string, WriteOutcome>();
@@ -131,9 +152,13 @@ export function createShelf(repository: SongRepository, openId: () => string | u
 		discard(id) {
 			kept.delete(id);
 			discarded.add(id);
-			store.setState(({ entries }) => ({
-				entries: entries.filter((entry) => entry.id !== id),
-			}));
+			unlist(id);
+		},
+		unsaved: (id) => kept.get(id),
+		replace(id, entry) {
+			kept.delete(id);
+			if (entry) list([entry]);
+			else unlist(id);
 		},
 		save() {
 			listKept();

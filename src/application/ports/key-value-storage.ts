@@ -8,4 +8,6 @@ export interface KeyValueStorage {
 	getItem(key: string): Promise<string | null>;
 	setItem(key: string, json: string): Promise<WriteOutcome>;
 	removeItem(key: string): Promise<WriteOutcome>;
+	/** Only where others write to it too, as browser tabs do. Null means that any key may have changed. */
+	readonly onOutsideChange?: (listener: (key: string | null) => void) => void;
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage, WriteOutcome } from '@application/ports/key-value-storage';
 import { isDiskFull } from '../disk-full';
+import { onOutsideChange } from './outside-changes';
 
 /**
  * On iOS a longer value has a file of its own, replaced atomically. When a value shrinks to this
@@ -22,5 +23,6 @@ export function createAsyncStorage(): KeyValueStorage {
 		setItem: (key, json) =>
 			outcomeOf(AsyncStorage.setItem(key, json.padEnd(IOS_INLINE_LENGTH + 1))),
 		removeItem: (key) => outcomeOf(AsyncStorage.removeItem(key)),
+		onOutsideChange,
 	};
 }
