@@ -1,4 +1,5 @@
 import { songOf } from '@/test/support/songs';
+import { expectSilence, listenToSound } from './support/sound';
 import { blockInBar, blocks, button, launchInEditor, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 import { doubleTap } from './support/touch';
@@ -33,4 +34,25 @@ test('a double tap acts once, but twice on a stepper and on Undo', async ({ page
 	await doubleTap(button(page, 'Export MIDI'));
 	await tap(page, 'Back');
 	expect(downloads).toHaveLength(1);
+});
+
+test('the band can be stopped from the screen, sheet or dialog in view', async ({ page }) => {
+	await listenToSound(page);
+	await launchInEditor(page, songOf('C G Am F', { title: 'Ferry', loopOn: true }));
+	const menu = /^Ferry, .*rename/;
+	for (const [name, ...way] of [
+		['Tempo', /^Tempo/],
+		['Scale', menu, /^Change scale/],
+		['Rename song', menu, 'Rename'],
+	]) {
+		await tap(page, 'Play');
+		for (const step of way) await tap(page, step);
+		await tap(sheet(page, name), 'Stop playing');
+		await expectSilence(page);
+		await page.keyboard.press('Escape');
+	}
+	await tap(page, 'Play');
+	await tap(page, 'Export');
+	await tap(page, 'Stop playing');
+	await expectSilence(page);
 });

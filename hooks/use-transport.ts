@@ -39,6 +39,14 @@ export function useIsPlaying(source: Source): boolean {
 	return useStore(useServices().transport.store, (state) => state.source === source);
 }
 
+/** Anything but a touched chord, which is over before it could be stopped. */
+export function useIsMusicPlaying(): boolean {
+	return useStore(
+		useServices().transport.store,
+		({ source }) => source !== null && source !== 'chord',
+	);
+}
+
 export function useIsBandLoading(): boolean {
 	return useStore(useServices().transport.store, (state) => state.loading);
 }

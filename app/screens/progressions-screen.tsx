@@ -7,7 +7,7 @@ import { useStartSong } from '../navigation/use-start-song';
 export function ProgressionsScreen({ navigation }: ScreenProps<'Progressions'>): ReactNode {
 	const startSong = useStartSong();
 	return (
-		<Screen title="Famous progressions" onBack={navigation.goBack}>
+		<Screen hasOwnStop title="Famous progressions" onBack={navigation.goBack}>
 			<ProgressionBrowser
 				onCreate={startSong}
 				onBuild={() => navigation.replace('BuildSong')}

@@ -43,7 +43,7 @@ export function TreatmentSheet({
 	const { progression, keyRoot, genre, tempo } = treatment;
 	const { name, about, heardIn, timeSig } = progression;
 	return (
-		<Sheet title={name} subtitle={about} {...sheet}>
+		<Sheet hasOwnStop title={name} subtitle={about} {...sheet}>
 			<View style={styles.section}>
 				<ChordStrip treatment={treatment} onPlayFrom={onPlayFrom} />
 				{heardIn.length > 0 && (

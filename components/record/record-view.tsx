@@ -74,6 +74,7 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 
 	return (
 		<Screen
+			hasOwnStop
 			title="Record melody"
 			subtitle={describeProgress(performance)}
 			onBack={onBack}

@@ -15,6 +15,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
 	readonly grow?: boolean;
 }
 
+/** Paper's takes four times as long to mount, and would be a second pressable beside `Touchable`. */
 export function Button({
 	label,
 	icon,

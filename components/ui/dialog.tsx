@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useBackPress } from '@/hooks/use-back-press';
-import { SCRIM_OPACITY, useFadeIn } from '@/lib/theme/motion';
-import { RADIUS } from '@/lib/theme/shapes';
+import { useFadeIn } from '@/lib/theme/motion';
 import { themedStyles } from '@/lib/theme/theme';
 import { Button } from './button';
 import { ModalLayer } from './layers';
 import type { OverlayProps } from './sheet-frame';
+import { StopButton } from './stop-button';
 import { Text } from './text';
 
 interface DialogProps extends OverlayProps {
@@ -26,13 +26,30 @@ export function Dialog({ open, onClose, title, children }: DialogProps): ReactNo
 		<Portal>
 			<ModalLayer open label={title} onClose={onClose}>
 				<Animated.View style={[StyleSheet.absoluteFill, fadeIn]}>
-					<View style={[StyleSheet.absoluteFill, styles.scrim]} />
-					<KeyboardAvoidingView behavior="padding" style={styles.centre}>
-						<View style={styles.card}>
-							<Text role="heading" aria-level={2} variant="titleLarge">
-								{title}
-							</Text>
-							{children}
+					<KeyboardAvoidingView behavior="padding" style={styles.fill}>
+						<View style={styles.fill}>
+							<PaperDialog
+								visible
+								dismissable={false}
+								dismissableBackButton
+								onDismiss={onClose}
+								style={styles.card}
+							>
+								<View style={styles.content}>
+									<View style={styles.titleLine}>
+										<Text
+											role="heading"
+											aria-level={2}
+											variant="titleLarge"
+											style={styles.title}
+										>
+											{title}
+										</Text>
+										<StopButton />
+									</View>
+									{children}
+								</View>
+							</PaperDialog>
 						</View>
 					</KeyboardAvoidingView>
 				</Animated.View>
@@ -67,15 +84,16 @@ export function DialogButtons({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	scrim: { backgroundColor: colors.scrim, opacity: SCRIM_OPACITY },
-	centre: { flex: 1, paddingHorizontal: 24, alignItems: 'center', justifyContent: 'center' },
+	fill: { flex: 1 },
 	card: {
-		width: '100%',
+		width: '88%',
 		maxWidth: 400,
-		padding: 24,
-		gap: 16,
-		borderRadius: RADIUS.extraLarge,
+		marginHorizontal: 0,
+		alignSelf: 'center',
 		backgroundColor: colors.surfaceContainerHigh,
 	},
+	content: { margin: 24, gap: 16 },
+	titleLine: { flexDirection: 'row', marginVertical: -8, marginRight: -8 },
+	title: { flex: 1, paddingVertical: 8 },
 	buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
 }));

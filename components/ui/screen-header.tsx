@@ -8,10 +8,11 @@ import { useIsShortScreen } from './app-size';
 import { Icon } from './icon';
 import { IconBadge } from './icon-badge';
 import { IconButton } from './icon-button';
+import { StopButton, type OwnStopProps } from './stop-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export interface ScreenHeaderProps {
+export interface ScreenHeaderProps extends OwnStopProps {
 	readonly title: string;
 	readonly subtitle?: string;
 	/** The first screen shows an icon where the others show Back. */
@@ -32,6 +33,7 @@ export function ScreenHeader({
 	onBack,
 	titleAction,
 	actions,
+	hasOwnStop,
 }: ScreenHeaderProps): ReactNode {
 	const isShort = useIsShortScreen();
 	const titles = (
@@ -73,7 +75,10 @@ export function ScreenHeader({
 			) : (
 				<View style={styles.titles}>{titles}</View>
 			)}
-			<View style={styles.actions}>{actions}</View>
+			<View style={styles.actions}>
+				{!hasOwnStop && <StopButton />}
+				{actions}
+			</View>
 		</View>
 	);
 }

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/lib/theme/shapes';
 import { IconButton } from './icon-button';
+import { StopButton, type OwnStopProps } from './stop-button';
 import { Text } from './text';
 
-export interface SheetHeaderProps {
+export interface SheetHeaderProps extends OwnStopProps {
 	readonly title: string;
 	readonly subtitle?: string;
 	/** A button beside Close. */
@@ -13,13 +14,20 @@ export interface SheetHeaderProps {
 	readonly onClose: () => void;
 }
 
-export function SheetHeader({ title, subtitle, action, onClose }: SheetHeaderProps): ReactNode {
+export function SheetHeader({
+	title,
+	subtitle,
+	action,
+	hasOwnStop,
+	onClose,
+}: SheetHeaderProps): ReactNode {
 	return (
 		<View style={styles.header}>
 			<View style={styles.titleLine}>
 				<Text role="heading" aria-level={2} variant="titleLarge" style={styles.title}>
 					{title}
 				</Text>
+				{!hasOwnStop && <StopButton />}
 				{action}
 				<IconButton icon={X} label="Close" onPress={onClose} />
 			</View>

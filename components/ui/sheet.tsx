@@ -36,8 +36,13 @@ export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNo
 				failOffsetX={SLOP}
 			>
 				<Frozen when={!open}>
-					<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-						<SheetHeader {...header} />
+					<BottomSheetScrollView
+						keyboardShouldPersistTaps="handled"
+						stickyHeaderIndices={[0]}
+					>
+						<View style={styles.header}>
+							<SheetHeader {...header} />
+						</View>
 						<View style={[!flush && styles.padded, { paddingBottom: bottom + GUTTER }]}>
 							{children}
 						</View>
@@ -50,6 +55,7 @@ export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNo
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+	header: { backgroundColor: colors.surfaceContainer },
 	padded: { paddingHorizontal: GUTTER, paddingTop: 4, gap: 16 },
 	homeBar: {
 		position: 'absolute',

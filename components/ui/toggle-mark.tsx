@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { MOTION } from '@/lib/theme/motion';
+import { Switch } from 'react-native-paper';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { Icon } from './icon';
+import { Layer } from './layer';
 
 export type ToggleRole = 'switch' | 'checkbox' | 'radio';
 
@@ -14,24 +14,16 @@ interface ToggleMarkProps {
 	readonly checked: boolean;
 }
 
-const THUMB_TRAVEL = 20;
-
-function SwitchMark({ checked }: Pick<ToggleMarkProps, 'checked'>): ReactNode {
-	const styles = useStyles();
-	const slide = useAnimatedStyle(() => ({
-		transform: [{ translateX: withTiming(checked ? THUMB_TRAVEL : 0, MOTION.enter) }],
-	}));
-	return (
-		<View style={[styles.outline, styles.track, checked && styles.filled]}>
-			<Animated.View style={[styles.thumb, checked && styles.thumbOn, slide]} />
-		</View>
-	);
-}
-
 /** The picture of a toggle. The row around it is the control, so that there is one large target. */
 export function ToggleMark({ role, checked }: ToggleMarkProps): ReactNode {
 	const styles = useStyles();
-	if (role === 'switch') return <SwitchMark checked={checked} />;
+	if (role === 'switch') {
+		return (
+			<Layer aria-hidden inReach={false} style={styles.untouchable}>
+				<Switch value={checked} />
+			</Layer>
+		);
+	}
 	return role === 'radio' ? (
 		<View style={[styles.outline, styles.radio, checked && styles.lit]}>
 			{checked && <View style={styles.dot} />}
@@ -47,9 +39,7 @@ const useStyles = themedStyles(({ colors }) => ({
 	outline: { borderWidth: 2, borderColor: colors.outline, justifyContent: 'center' },
 	lit: { borderColor: colors.primary },
 	filled: { borderColor: colors.primary, backgroundColor: colors.primary },
-	track: { width: 52, height: 32, padding: 4, borderRadius: RADIUS.full },
-	thumb: { width: 20, height: 20, borderRadius: RADIUS.full, backgroundColor: colors.outline },
-	thumbOn: { backgroundColor: colors.onPrimary },
+	untouchable: { pointerEvents: 'none' },
 	box: { width: 22, height: 22, borderRadius: 6, alignItems: 'center' },
 	radio: { width: 22, height: 22, borderRadius: RADIUS.full, alignItems: 'center' },
 	dot: { width: 10, height: 10, borderRadius: RADIUS.full, backgroundColor: colors.primary },

@@ -1,7 +1,8 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import type { Settings } from '@domain/settings';
+import { SCRIM_OPACITY } from './motion';
 import { createTheme, ThemeContext } from './theme';
 
 interface ThemeProviderProps {
@@ -13,11 +14,10 @@ interface ThemeProviderProps {
 export function ThemeProvider({ mode, accent, children }: ThemeProviderProps): ReactNode {
 	const systemMode = useColorScheme();
 	const isDark = (mode === 'system' ? systemMode : mode) === 'dark';
-	const theme = useMemo(() => createTheme(accent, isDark), [accent, isDark]);
-	const paperTheme = useMemo(() => {
-		const base = theme.isDark ? MD3DarkTheme : MD3LightTheme;
-		return { ...base, colors: { ...base.colors, ...theme.colors } };
-	}, [theme]);
+	const theme = createTheme(accent, isDark);
+	const base = isDark ? MD3DarkTheme : MD3LightTheme;
+	const backdrop = `rgba(0, 0, 0, ${SCRIM_OPACITY})`;
+	const paperTheme = { ...base, colors: { ...base.colors, ...theme.colors, backdrop } };
 
 	return (
 		<ThemeContext value={theme}>
