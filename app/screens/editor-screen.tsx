@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ChordPicker } from '@/components/chord-picker/chord-picker';
 import { ColourKey } from '@/components/editor/colour-key';
@@ -6,6 +6,7 @@ import type { Destination } from '@/components/editor/destinations';
 import { EditorActions } from '@/components/editor/editor-actions';
 import { EditorDock } from '@/components/editor/editor-dock';
 import { EditorSheets } from '@/components/editor/editor-sheets';
+import { KeyHint } from '@/components/editor/key-hint';
 import { LoopStrip } from '@/components/editor/loop-strip';
 import { NextChords } from '@/components/editor/next-chords';
 import { TransportBar } from '@/components/editor/transport-bar';
@@ -23,6 +24,7 @@ import { DURATION } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
 import { describeSong } from '@domain/song/describe-song';
 import type { Routes, ScreenProps } from '../navigation/routes';
+import { useOpenSongLifetime } from '../navigation/use-open-song-lifetime';
 
 const SCREENS: Partial<Record<Destination, keyof Routes>> = {
 	earharmony: 'Earharmony',
@@ -33,7 +35,7 @@ const SCREENS: Partial<Record<Destination, keyof Routes>> = {
 const BANNER_MARGINS = { marginHorizontal: GUTTER, marginTop: 8 };
 
 export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
-	const { inHand, library, noteEditor, notices } = useServices();
+	const { inHand, noteEditor, notices } = useServices();
 	const song = useOpenSong();
 	const isWritingNotes = useIsNoteEditorOpen();
 	const timeline = useRef<TimelineHandle>(null);
@@ -41,11 +43,6 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 	const [barsPerRow, setBarsPerRow] = useState(USUAL_BARS_PER_ROW);
 	// The two big sheets open faster if they are mounted, but not at the cost of the first paint.
 	const settled = useElapsed(DURATION.long);
-
-	useEffect(
-		() => navigation.addListener('beforeRemove', () => void library.close()),
-		[navigation, library],
-	);
 
 	const close = useLatestCallback(() => setShown(null));
 	const open = useLatestCallback((destination: Destination) => {
@@ -61,10 +58,12 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 	const openEarharmony = useLatestCallback(() => open('earharmony'));
 	const openHeading = useLatestCallback(() => open('bars'));
 	const pinFooter = useLatestCallback(() => timeline.current?.pinFooter());
+	useOpenSongLifetime(navigation, close);
 
 	if (!song) return null;
 	return (
 		<Screen
+			hasOwnStop
 			title={song.title}
 			subtitle={describeSong(song)}
 			titleAction={{
@@ -94,6 +93,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 						onPressHeading={openHeading}
 					>
 						<NextChords song={song} onAdded={pinFooter} />
+						<KeyHint song={song} />
 						<ColourKey />
 					</Timeline>
 					<EditorDock onOpen={open} />

@@ -51,6 +51,7 @@ export function NextChords({ song, onAdded }: NextChordsProps): ReactNode {
 				<IconButton
 					icon={Plus}
 					label="Add a bar"
+					repeats
 					kind="neutral"
 					style={styles.addBar}
 					onPress={addBar}

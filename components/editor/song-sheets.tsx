@@ -4,23 +4,20 @@ import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactNode } from 'react';
-import { KeyChooser } from '@/components/chord/key-chooser';
 import { ScaleSheet } from '@/components/chord/scale-sheet';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { RenameDialog } from '@/components/ui/rename-dialog';
-import { Sheet } from '@/components/ui/sheet';
-import { useOneUndoStep } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { setScale } from '@domain/song/edits/key-edits';
 import { keyOf } from '@domain/song/song';
 import { renameSong } from '@domain/song/title';
 import { tonicName } from '@domain/theory/key';
 import type { SheetsProps } from './destinations';
+import { KeySheet } from './key-sheet';
 
 /** What the title opens: the song's name, key and scale, and the ways to Bars and Zoom. */
 export function SongSheets({ song, shown, onOpen, onClose }: SheetsProps): ReactNode {
-	const { editor, audibleEdits } = useServices();
-	useOneUndoStep(shown === 'key' || shown === 'scale');
+	const { editor } = useServices();
 
 	return (
 		<>
@@ -33,7 +30,7 @@ export function SongSheets({ song, shown, onOpen, onClose }: SheetsProps): React
 					{
 						icon: ArrowUpDown,
 						label: 'Change key',
-						detail: `Now ${tonicName(keyOf(song))}. Move it higher or lower.`,
+						detail: `Now ${tonicName(keyOf(song))}. Move the song, or rename its key.`,
 						onPress: () => onOpen('key'),
 					},
 					{
@@ -62,14 +59,7 @@ export function SongSheets({ song, shown, onOpen, onClose }: SheetsProps): React
 				title={song.title}
 				onRename={(title) => editor.apply((current) => renameSong(current, title))}
 			/>
-			<Sheet
-				open={shown === 'key'}
-				onClose={onClose}
-				title="Key"
-				subtitle="Chords and melody move together."
-			>
-				<KeyChooser value={keyOf(song)} onChange={audibleEdits.transpose} />
-			</Sheet>
+			<KeySheet open={shown === 'key'} onClose={onClose} song={song} />
 			<ScaleSheet
 				open={shown === 'scale'}
 				onClose={onClose}

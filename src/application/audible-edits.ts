@@ -1,9 +1,11 @@
 import { blockAt } from '@domain/song/blocks';
 import { appendChord, spanAfterLastChord } from '@domain/song/edits/chord-edits';
 import { transposeSong } from '@domain/song/edits/key-edits';
-import { spanOfBar } from '@domain/song/song';
+import { renameKey } from '@domain/song/real-key';
+import { spanOfBar, type Song } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
 import { diatonicTriads } from '@domain/theory/diatonic';
+import type { Key } from '@domain/theory/key';
 import type { Beats, PitchClass } from '@domain/units';
 import type { Editor } from './editor';
 import type { Playback } from './playback';
@@ -17,6 +19,8 @@ export interface AudibleEdits {
 	appendChord(chord: Chord): boolean;
 	/** Moves the song to another key, and sounds that key's home chord. */
 	transpose(root: PitchClass): void;
+	/** Keeps the notes and gives them another home, whose chord it sounds. */
+	renameKey(root: PitchClass): void;
 }
 
 interface AudibleEditsNeeds {
@@ -26,6 +30,14 @@ interface AudibleEditsNeeds {
 }
 
 export function createAudibleEdits({ editor, playback, device }: AudibleEditsNeeds): AudibleEdits {
+	function changeKey(root: PitchClass, change: (song: Song, key: Key) => Song): void {
+		const { song } = editor.store.getState();
+		if (!song) return;
+		const key = { root, scale: song.scaleType };
+		playback.audition(spanOfBar(song, 0), diatonicTriads(key)[0]);
+		editor.apply((current) => change(current, key));
+	}
+
 	return {
 		selectBlock: (beat) => {
 			const { song } = editor.store.getState();
@@ -44,12 +56,7 @@ export function createAudibleEdits({ editor, playback, device }: AudibleEditsNee
 			device.vibrate('confirm');
 			return true;
 		},
-		transpose: (root) => {
-			const { song } = editor.store.getState();
-			if (!song) return;
-			const [home] = diatonicTriads({ root, scale: song.scaleType });
-			playback.audition(spanOfBar(song, 0), home);
-			editor.apply((current) => transposeSong(current, root));
-		},
+		transpose: (root) => changeKey(root, (song) => transposeSong(song, root)),
+		renameKey: (root) => changeKey(root, renameKey),
 	};
 }

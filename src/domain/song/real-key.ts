@@ -79,3 +79,8 @@ export function betterKey(song: Song): Key | null {
 	if (lead < CLEAR_LEAD + doubts * LEAD_FOR_A_DOUBT) return null;
 	return holdsItsProgression(song) ? null : best.key;
 }
+
+/** The key that the Editor offers, until the user turns it down. */
+export function keyHint(song: Song): Key | null {
+	return song.keyHintDismissed ? null : betterKey(song);
+}
