@@ -22,8 +22,11 @@ export interface AudioEngine {
 	/** Chooses the loaded instrument that the channel's later `noteOn` calls play. */
 	setInstrument(channel: Channel, instrument: InstrumentId): void;
 	noteOn(channel: Channel, pitch: Pitch, velocity: number, time: Seconds): void;
-	/** Ends the channel's oldest held note of this pitch. Drums and clicks ring out regardless. */
-	noteOff(channel: Channel, pitch: Pitch, time: Seconds): void;
+	/**
+	 * Ends the channel's oldest held note of this pitch, with its instrument's own fade unless one is
+	 * given. Drums and clicks ring out regardless.
+	 */
+	noteOff(channel: Channel, pitch: Pitch, time: Seconds, fade?: Seconds): void;
 	/** Cuts short the fade of the notes of this pitch that have been let go by then. */
 	damp(channel: Channel, pitch: Pitch, time: Seconds): void;
 	setTempo(tempo: Bpm, time: Seconds): void;

@@ -1,4 +1,5 @@
 import { arrange } from '@domain/accompaniment/arrange';
+import { endsRinging } from '@domain/accompaniment/form/last-chord';
 import { notesHeldAt, notesStruckAt } from '@domain/accompaniment/held-notes';
 import type { PlayedNote } from '@domain/accompaniment/played-note';
 import { scoreOf } from '@domain/accompaniment/score/score';
@@ -17,6 +18,8 @@ const LEAD: Seconds = 0.012;
 const BAND_LEAD: Seconds = 0.035;
 /** A note later than this would sound out of time, and is dropped. */
 const TOO_LATE: Seconds = 0.03;
+/** How long after the song's end the last chord of an Ending dies away. */
+const RING_OUT: Seconds = 2.5;
 
 export interface Passage {
 	readonly song: Song;
@@ -57,7 +60,7 @@ export function createScheduler(
 	scoreOf(song);
 	const startTime = engine.now() + (toBeat === undefined ? BAND_LEAD : LEAD);
 	const clock = createBeatClock({ time: startTime, beat: cursor, tempo: song.tempo });
-	const sent = createSentNotes(engine, clock);
+	const sent = createSentNotes(engine, clock, (note) => ringOutFrom(endOf(note)));
 	engine.setTempo(song.tempo, clock.timeOf(cursor));
 
 	const loops = (): boolean => song.loopOn && toBeat === undefined;
@@ -77,6 +80,11 @@ export function createScheduler(
 		// A loop that has been moved behind the playhead takes over at the end of the bar.
 		const barEnd = (barAt(song, cursor) + 1) * barBeats(song);
 		return startedPastLoop() ? Math.max(barEnd, songBeats(song)) : barEnd;
+	}
+
+	function ringOutFrom(beat: Beats): Seconds | undefined {
+		const isLast = !loops() && Math.min(beat, endBeat()) >= songBeats(song);
+		return isLast && endsRinging(song) ? RING_OUT : undefined;
 	}
 
 	function playWindow(untilBeat: Beats): void {
@@ -170,7 +178,9 @@ export function createScheduler(
 		tick: () => scheduleAhead(LOOK_AHEAD),
 		topUp: () => scheduleAhead(TOP_UP),
 		update,
-		hasFinished: () => cursor >= endBeat() && engine.now() >= clock.timeOf(cursor),
+		hasFinished: () =>
+			cursor >= endBeat() &&
+			engine.now() >= clock.timeOf(cursor) + (ringOutFrom(cursor) ?? 0),
 		beatAt: (time) =>
 			elapsedAt(time) < 0
 				? fromBeat

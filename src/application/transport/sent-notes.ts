@@ -37,7 +37,12 @@ export function sameKey(a: PlayedNote, b: PlayedNote): boolean {
 	return a.track === b.track && a.pitch === b.pitch;
 }
 
-export function createSentNotes(engine: AudioEngine, clock: BeatClock): SentNotes {
+/** `fadeOf` gives the time that a note takes to die away, where that is not its instrument's own. */
+export function createSentNotes(
+	engine: AudioEngine,
+	clock: BeatClock,
+	fadeOf: (note: PlayedNote) => Seconds | undefined,
+): SentNotes {
 	let all: SentNote[] = [];
 	const held = (): SentNote[] => all.filter(({ offTime }) => offTime === null);
 	const outlasts = ({ offTime }: SentNote, time: Seconds): boolean =>
@@ -45,7 +50,7 @@ export function createSentNotes(engine: AudioEngine, clock: BeatClock): SentNote
 
 	function release(sent: SentNote, time: Seconds): void {
 		sent.offTime = time;
-		engine.noteOff(sent.note.track, sent.note.pitch, time);
+		engine.noteOff(sent.note.track, sent.note.pitch, time, fadeOf(sent.note));
 	}
 
 	function releaseDue(beat: Beats): void {

@@ -57,7 +57,8 @@ export function createSampledEngine(host: AudioHost): AudioEngine {
 			const samples = sound && cache.samplesOf(sound);
 			if (samples) path?.sampler.play({ channel, sound, pitch, velocity, time }, samples);
 		},
-		noteOff: (channel, pitch, time) => path?.sampler.release(channel, pitch, time, tempo),
+		noteOff: (channel, pitch, time, fade) =>
+			path?.sampler.release(channel, pitch, time, tempo, fade),
 		damp: (channel, pitch, time) => path?.sampler.damp(channel, pitch, time),
 		setTempo(next) {
 			tempo = next;

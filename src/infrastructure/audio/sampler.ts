@@ -22,7 +22,7 @@ interface PlayingNote extends Note {
 
 export interface Sampler {
 	play(note: Note, samples: readonly DecodedSample[]): void;
-	release(channel: Channel, pitch: Pitch, time: Seconds, tempo: Bpm): void;
+	release(channel: Channel, pitch: Pitch, time: Seconds, tempo: Bpm, fade?: Seconds): void;
 	damp(channel: Channel, pitch: Pitch, time: Seconds): void;
 	withdrawFrom(time: Seconds): void;
 	stopAll(): void;
@@ -80,12 +80,12 @@ export function createSampler(
 			const offTime = ringsOut(note) ? time : Infinity;
 			notes.push({ ...note, voice: startVoice(note, strike), offTime });
 		},
-		release(channel, pitch, time, tempo) {
+		release(channel, pitch, time, tempo, fade) {
 			const note = notesOn(channel, pitch).find(({ offTime }) => offTime === Infinity);
 			if (!note) return;
 			note.offTime = time;
 			const longest = (LONGEST_FADE * 60) / tempo;
-			note.voice.fadeOut(time, Math.min(MIX[note.sound].release ?? 0, longest));
+			note.voice.fadeOut(time, fade ?? Math.min(MIX[note.sound].release ?? 0, longest));
 		},
 		withdrawFrom(time) {
 			for (const note of notes.filter(({ channel }) => channel !== 'live')) {

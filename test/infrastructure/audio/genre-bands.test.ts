@@ -6,10 +6,8 @@ import { recordingOf, renderSong, secondsAt, solo } from '@/test/support/render-
 import { songOf, withTune } from '@/test/support/songs';
 import { pitchClassesOf } from '@/test/support/theory';
 import { arrangeTrack } from '@domain/accompaniment/arrange';
-import { genreBand, genresFor } from '@domain/accompaniment/patterns/pattern-library';
 import { memoise } from '@domain/memoise';
 import { endOf, MELODY_INSTRUMENTS, PARTS, songBeats, TRACKS } from '@domain/song/song';
-import { TIME_SIGS } from '@domain/theory/meter';
 import { KNEE } from '@infrastructure/audio/master-bus';
 
 /** Three equal parts each lie about 5 LU under their band. At 10, one is half as loud as the whole. */
@@ -21,16 +19,7 @@ const ELECTRIC_GUITARS = ['clean_guitar', 'driven_guitar'];
 const ALL_LOUD = Object.fromEntries(TRACKS.map((track) => [track, 'loud']));
 const TUNE = [72, 76, 79, 76, 74, 71, 67, 62, 64, 69].map((pitch, beat) => [beat, 1, pitch]);
 
-const SONGS = TIME_SIGS.flatMap((timeSig) =>
-	genresFor(timeSig).map(({ id, name, tempo }) =>
-		songOf('C | G | Am | F', {
-			title: `${name} in ${timeSig}`,
-			tempo,
-			timeSig,
-			band: genreBand(id, timeSig),
-		}),
-	),
-);
+const SONGS = DEFAULT_BANDS.map((fields) => songOf('C | G | Am | F', fields));
 
 const wholeBand = memoise((song) => renderSong(song));
 

@@ -9,7 +9,7 @@ import { bigHarmony, softBass, softHarmony } from './pitched-energy';
 type Rules = Partial<Record<Part, (pattern: Pattern) => readonly Step[]>>;
 
 /** How hard the band strikes, against the pattern as it is written. */
-export const FORCE: Readonly<Record<Energy, number>> = { soft: 0.84, steady: 1, big: 1.08 };
+export const FORCE: Readonly<Record<Energy, number>> = { soft: 0.84, steady: 1, big: 1.1 };
 
 function playedBy(rules: Rules, force: number): (pattern: Pattern) => Pattern {
 	return memoiseWeakly((pattern: Pattern) => {
