@@ -7,7 +7,7 @@ import { NO_PATTERN } from '@domain/accompaniment/describe-track';
 import { INSTRUMENTS } from '@domain/accompaniment/instrument';
 import type { Pattern } from '@domain/accompaniment/patterns/pattern';
 import { genrePatterns, type Genre } from '@domain/accompaniment/patterns/pattern-library';
-import { steadyParts } from '@domain/song/band-sections';
+import { unchangingParts } from '@domain/song/band-runs';
 import { describeBars } from '@domain/song/bar-range';
 import type { Part } from '@domain/song/song';
 import { PatternRow } from './pattern-row';
@@ -25,7 +25,7 @@ function detailOf({ instrument, swing }: Pattern): string {
 export function PatternList({ song, bars, part, genre }: PatternListProps): ReactNode {
 	const { patternSelector } = useServices();
 	const { noun } = PART_LOOKS[part];
-	const chosenId = steadyParts(song, bars)[part];
+	const chosenId = unchangingParts(song, bars)[part];
 	const choose = (patternId: string | null): void =>
 		patternSelector.choose({ bars, patterns: { [part]: patternId } });
 	return (

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';
 import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
-import { bandSections } from '@domain/song/band-sections';
+import { bandRuns } from '@domain/song/band-runs';
 import { loopChoice, namedRange, rangeChoices } from '@domain/song/range-choices';
 
 interface SelectorHeaderProps extends BarRangeControlProps {
@@ -16,7 +16,7 @@ interface SelectorHeaderProps extends BarRangeControlProps {
 
 export function SelectorHeader({ onClose, ...range }: SelectorHeaderProps): ReactNode {
 	const { song } = range;
-	const bands = bandSections(song).map((bars) => namedRange(describeBand(bars.band).title, bars));
+	const bands = bandRuns(song).map((bars) => namedRange(describeBand(bars.band).title, bars));
 	return (
 		<View style={styles.header}>
 			<Text role="heading" aria-level={2} variant="titleLarge" style={styles.title}>

@@ -1,4 +1,4 @@
-import { steadyParts } from '../song/band-sections';
+import { unchangingParts } from '../song/band-runs';
 import type { BarRange, Song, Track } from '../song/song';
 import { INSTRUMENTS } from './instrument';
 import type { Pattern } from './patterns/pattern';
@@ -21,7 +21,7 @@ interface TrackDescription {
 export function describeTrack(song: Song, bars: BarRange, track: Track): TrackDescription {
 	const level = song.levels[track] === 'normal' ? undefined : song.levels[track];
 	if (track === 'melody') return { name: INSTRUMENTS[song.melodyInstrument].name, level };
-	const patternId = steadyParts(song, bars)[track];
+	const patternId = unchangingParts(song, bars)[track];
 	if (!patternId) return { name: patternId === null ? NO_PATTERN : 'Varies', level };
 	const pattern = patternById(patternId);
 	return { name: pattern.name, level, pattern, genre: genreOf(pattern).name };

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { songOf } from '@/test/support/songs';
 import { defaultBand } from '@domain/accompaniment/patterns/pattern-library';
 import { setBand } from '@domain/song/band';
-import { bandSections, steadyParts } from '@domain/song/band-sections';
+import { bandRuns, unchangingParts } from '@domain/song/band-runs';
 import { temporaryId } from '@domain/song/create-song';
 
 const band = defaultBand('4/4');
@@ -10,8 +10,8 @@ const plain = songOf('C | G | Am | F', { band });
 const breakdown = setBand(plain, { fromBar: 1, toBar: 3 }, { drums: null }, temporaryId);
 
 it('cuts a song wherever its band changes', () => {
-	expect(bandSections(plain)).toEqual([{ fromBar: 0, toBar: 4, band }]);
-	expect(bandSections(breakdown)).toEqual([
+	expect(bandRuns(plain)).toEqual([{ fromBar: 0, toBar: 4, band }]);
+	expect(bandRuns(breakdown)).toEqual([
 		{ fromBar: 0, toBar: 1, band },
 		{ fromBar: 1, toBar: 3, band: { ...band, drums: null } },
 		{ fromBar: 3, toBar: 4, band },
@@ -20,10 +20,10 @@ it('cuts a song wherever its band changes', () => {
 
 it('tells a part that is off in some bars from one that changes in them', () => {
 	const { bass, harmony } = band;
-	expect(steadyParts(breakdown, { fromBar: 1, toBar: 3 })).toEqual({
+	expect(unchangingParts(breakdown, { fromBar: 1, toBar: 3 })).toEqual({
 		drums: null,
 		bass,
 		harmony,
 	});
-	expect(steadyParts(breakdown, { fromBar: 0, toBar: 4 })).toStrictEqual({ bass, harmony });
+	expect(unchangingParts(breakdown, { fromBar: 0, toBar: 4 })).toStrictEqual({ bass, harmony });
 });

@@ -2,12 +2,12 @@ import { range } from '../numbers';
 import { bandsIn, bandsOf, sameBand } from './band';
 import { PARTS, type Band, type BarRange, type Song } from './song';
 
-export interface BandSection extends BarRange {
+export interface BandRun extends BarRange {
 	readonly band: Band;
 }
 
 /** The song cut wherever its band changes. */
-export function bandSections(song: Pick<Song, 'bars' | 'assignments'>): BandSection[] {
+export function bandRuns(song: Pick<Song, 'bars' | 'assignments'>): BandRun[] {
 	const bands = bandsOf(song);
 	const starts = range(0, song.bars).filter(
 		(bar) => bar === 0 || !sameBand(bands[bar], bands[bar - 1]),
@@ -20,8 +20,8 @@ export function bandSections(song: Pick<Song, 'bars' | 'assignments'>): BandSect
 }
 
 /** The parts that stay the same through these bars. One that changes is left out. */
-export function steadyParts(song: Song, bars: BarRange): Partial<Band> {
+export function unchangingParts(song: Song, bars: BarRange): Partial<Band> {
 	const [first, ...later] = bandsIn(song, bars);
-	const steady = PARTS.filter((part) => later.every((band) => band[part] === first[part]));
-	return Object.fromEntries(steady.map((part) => [part, first[part]]));
+	const unchanging = PARTS.filter((part) => later.every((band) => band[part] === first[part]));
+	return Object.fromEntries(unchanging.map((part) => [part, first[part]]));
 }
