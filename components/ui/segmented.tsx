@@ -50,7 +50,8 @@ export function Segmented<T extends string | number>({
 				return (
 					<Touchable
 						key={option.value}
-						repeats
+						// A tap scrolls another option under the finger.
+						repeats={!scrollable}
 						role="tab"
 						aria-label={option.label}
 						aria-selected={chosen}
