@@ -25,8 +25,7 @@ function partContents(song: Song, part: Part): TrackContents {
 	return { isEmpty: false, words };
 }
 
-/** Tells what a track would hold without arranging the song. */
-export function trackContents(song: Song, track: ExportTrack): TrackContents {
+function contentsOf(song: Song, track: ExportTrack): TrackContents {
 	if (track === 'melody') {
 		const isEmpty = song.notes.length === 0;
 		return {
@@ -38,4 +37,11 @@ export function trackContents(song: Song, track: ExportTrack): TrackContents {
 	return song.chords.length === 0
 		? NO_CHORDS
 		: { isEmpty: false, words: 'Plain held piano chords' };
+}
+
+/** Tells what a track would hold without arranging the song, and why one starts unticked. */
+export function trackContents(song: Song, track: ExportTrack): TrackContents {
+	const { isEmpty, words } = contentsOf(song, track);
+	const isOff = !isEmpty && track !== 'chords' && song.levels[track] === 'off';
+	return { isEmpty, words: isOff ? `${words} · Off in this song` : words };
 }

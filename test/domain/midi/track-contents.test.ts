@@ -5,6 +5,7 @@ import { EXPORT_TRACKS } from '@domain/midi/export-tracks';
 import { trackContents } from '@domain/midi/track-contents';
 import { setBand } from '@domain/song/band';
 import { temporaryId } from '@domain/song/create-song';
+import { setLevel } from '@domain/song/levels';
 
 const band = genreBand('bossa-nova', '4/4');
 const wordsOf = (song) => EXPORT_TRACKS.map((track) => trackContents(song, track).words);
@@ -34,4 +35,12 @@ it('says why a track holds nothing', () => {
 		'Not in this song',
 		'No chords yet',
 	]);
+});
+
+it('still offers a track whose level is Off', () => {
+	const song = setLevel(songOf('C F', { band }), 'bass', 'off');
+	expect(trackContents(song, 'bass')).toEqual({
+		isEmpty: false,
+		words: 'Root and fifth · Off in this song',
+	});
 });
