@@ -1,8 +1,11 @@
+import { createHash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import fixture from '@/test/fixtures/stored-library.json';
 import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
 import { launch } from '@/test/support/library';
+import { readMidi } from '@/test/support/read-midi';
 import { arrange } from '@domain/accompaniment/arrange';
+import { songToMidi } from '@domain/midi/song-to-midi';
 import { songBeats, type Song } from '@domain/song/song';
 import { brokenRules } from '../random-edits/broken-rules';
 
@@ -47,6 +50,18 @@ describe('the library that version 1.0.0 stored', () => {
 				song.chords.length,
 			);
 		}
+	});
+
+	// The digests are of the notes that version 1.0.0 exported.
+	it.each([
+		['melody', 'f24afff3acf0'],
+		['harmony', '71358afef432'],
+		['chords', 'b7447fb3fb92'],
+		['drums', '8609a9e8fbc8'],
+	])('exports the same %s', async (track, digest) => {
+		const songs = await storedSongs();
+		const notes = songs.map((song) => readMidi(songToMidi(song, [track])).tracks[1]?.notes);
+		expect(createHash('sha256').update(JSON.stringify(notes)).digest('hex')).toMatch(digest);
 	});
 
 	it('keeps the meaning of every field', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { readGenre } from '@/scripts/patterns/read-genre';
-import { unpackPattern } from '@domain/accompaniment/patterns/packed-pattern';
+import { unpackPattern, unpackSteps } from '@domain/accompaniment/patterns/packed-pattern';
 
 const read = (settings, ...rows) =>
 	unpackPattern(
@@ -41,6 +41,18 @@ describe('a genre file', () => {
 				],
 			},
 		]);
+	});
+
+	it('gives a fill for each bar of a set of fills', () => {
+		const fillsIn = (...rows) =>
+			readGenre(['[ska] Ska, 150 BPM', '', 'fills, 3/4, swung eighths', ...rows].join('\n'))
+				.fills;
+		const fills = fillsIn('snare |.. .. xx|.. x. ..|', 'kick |. . .|. . x|');
+		expect(fills.map((fill) => offsets({ steps: unpackSteps(fill) }))).toEqual([
+			[2, 8 / 3],
+			[1, 2],
+		]);
+		expect(() => fillsIn('snare |. . x|. x x|', 'kick |. . x|')).toThrow('a bar for each fill');
 	});
 
 	it('needs its heading', () => {
