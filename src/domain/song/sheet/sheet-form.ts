@@ -35,26 +35,25 @@ export function readForm(
 			heading?.name ?? (sections.length === 0 && words.length === 0 ? 'Intro' : 'Verse');
 		const own = splitChart(chords, layoutOf(name));
 		if (!own.ok) return own;
-		const earlier = [...sections].reverse();
-		const sameName = earlier.find(
-			(section) => section.name.toLowerCase() === name.toLowerCase(),
-		);
-		const source =
-			countBars(own.value) > 0
-				? null
-				: (sameName ??
-					earlier.find((section) => nameFamily(section.name) === nameFamily(name)));
+		const hasChords = countBars(own.value) > 0;
+		const source = hasChords ? undefined : lastPlayed(sections, heading?.like ?? name);
 
-		if (source !== undefined) {
+		if (hasChords || source) {
+			const chart = source?.chart ?? own.value;
+			if (heading?.bars && heading.bars !== countBars(chart)) {
+				notices.push(
+					`${quoted(name)} says ${heading.bars} bars, but its chords make ${countBars(chart)}.`,
+				);
+			}
 			const isSungAgain =
 				source &&
 				words.length === 0 &&
-				(source === sameName || nameFamily(name) === 'Chorus');
+				(isSameName(source.name, name) || nameFamily(name) === 'Chorus');
 			sections.push({
 				name,
 				isHeaded: heading !== null,
 				times: heading?.times ?? 1,
-				chart: source?.chart ?? own.value,
+				chart,
 				words: isSungAgain ? source.words : [...waitingWords, ...words],
 			});
 			waitingWords = [];
@@ -71,4 +70,17 @@ export function readForm(
 		notices.push(`${quoted(name)} has no chords, so ${outcome}.`);
 	}
 	return success({ sections, notices });
+}
+
+function isSameName(a: string, b: string): boolean {
+	return a.toLowerCase() === b.toLowerCase();
+}
+
+function lastPlayed(sections: readonly WrittenSection[], name: string): WrittenSection | undefined {
+	const family = nameFamily(name);
+	const latestFirst = [...sections].reverse();
+	return (
+		latestFirst.find((section) => isSameName(section.name, name)) ??
+		latestFirst.find((section) => nameFamily(section.name) === family)
+	);
 }

@@ -14,7 +14,7 @@ import {
 	type Section,
 	type Song,
 } from '../song';
-import { looksOf } from './lines/chord-looks';
+import { isChordLike, looksOf } from './lines/chord-looks';
 import { readLines } from './lines/read-lines';
 import { tidyWords, WORDS_LABEL, type SheetLine } from './lines/sheet-line';
 
@@ -98,6 +98,6 @@ function wordsLine(line: string): string {
 /** Whether "A la" is chords depends on the rest of the sheet. With most words no chords, it cannot be. */
 function isProse(line: string): boolean {
 	const looks = looksOf(line);
-	const chords = looks.filter(({ style, isSure }) => style ?? isSure);
+	const chords = looks.filter(isChordLike);
 	return 2 * chords.length + Number(looks[0]?.isSure) <= looks.length;
 }

@@ -12,10 +12,14 @@ const TIMES = new RegExp(
 /** Quotes, arrows, bullets, and the signs for a push, a stab or a chord left to ring. */
 const DECORATION =
 	/(^|\W)['‘’]|['‘’](?!\w)|["“”`→⇒•·・、。*!?~〜↓↑<◇♦]|[-=]?>|(^|\s)\^|\p{Extended_Pictographic}|𝄐/gu;
-const HOW_TO_PLAY =
-	'hold|stop|pause|break|tacet|mute[d]?|palm|ring|strum|riff|fill|fade|slow(?:ly)?|soft(?:ly)?|rit|rall|barre|optional|once|build|pick(?:ing|ed)?|arpeggio|hammer|slide|walk(?:down|up)?';
-/** One with a number may say how long or how often, so it is never passed over. */
-const REMARK = new RegExp(`\\([a-z ]{0,20}\\b(?:${HOW_TO_PLAY})\\b[a-z .-]{0,20}\\)`, 'gi');
+/** A remark with one of these may name a chord or a length, so it is never passed over. */
+const TELLING =
+	'\\b(?:[A-H][b#]?m?|bars?|beats?)\\b|maj|min|dim|aug|sus|alt|bass|flat|sharp|measure|half|double';
+/** "(let ring)", "(spoken)", "<- softly". */
+const REMARK = new RegExp(
+	`(?!^)\\((?![^)]*(?:${TELLING}))(?=[^)]*[a-z]{4})[A-Za-z .,!'-]{4,40}\\)|<-+ ?[a-z][a-z ]{3,}$`,
+	'g',
+);
 
 /** Writes each way of saying how often something is played as " x2". */
 export function plainTimes(text: string): string {
@@ -36,6 +40,9 @@ export function plainMarks(line: string): string {
 	return plainTimes(plainSymbols(line))
 		.replace(/𝄎|[.•]\/[.•]/gu, '%')
 		.replace(/\bno chord\b|\bn\. c\./gi, 'N.C.')
+		.replace(/\[:|\{/g, '|:')
+		.replace(/:\]|\}/g, ':|')
+		.replace(/(-{2,}|\s\.{2,})(?=\s|$)/g, ' ')
 		.replace(REMARK, ' ')
 		.replace(DECORATION, '$1 ')
 		.trimEnd();

@@ -1,3 +1,4 @@
+import { memoise } from '../../memoise';
 import { capitalised } from '../../wording';
 import { isLetterWord } from './chart-words';
 import { fromSolfege, inEnglish, isGermanWord, isSolfegeWord, mayBeDo } from './note-names';
@@ -18,7 +19,6 @@ export interface OpenHabit {
 export interface Dialect {
 	/** A word as an English chord book would write it. */
 	readonly translate: (word: string) => string;
-	readonly isSolfege: boolean;
 	readonly openHabits: readonly OpenHabit[];
 }
 
@@ -33,61 +33,67 @@ export function dialectOf(
 	choices: HabitChoices = {},
 	isPortuguese = false,
 ): Dialect {
-	const inSolfege = words.filter(isSolfegeWord);
 	const inLetters = words.filter(
 		(word) => isLetterWord(word) && !isSolfegeWord(word) && !mayBeDo(word),
 	);
-	const isSolfege = inSolfege.length > inLetters.length;
-	const translated = (word: string, habits: HabitChoices): string => {
-		const flattened = habits['B is flat']
-			? word.replace(/(^|\/)(b)(?![b#e])/gi, '$1$2b')
-			: word;
-		let symbol = inEnglish(isSolfege ? fromSolfege(flattened) : flattened);
-		if (habits['small is minor']) symbol = symbol.replace(SMALL_ROOT, '$1m');
-		if ('7+ is major' in habits)
-			symbol = symbol.replace(SEVEN_PLUS, habits['7+ is major'] ? '$1maj7' : '$17#5');
-		return habits['9 is added'] ? symbol.replace(/^([A-G][b#]?m?)9(?=$|\/)/, '$1add9') : symbol;
-	};
+	const isSolfege = words.filter(isSolfegeWord).length > inLetters.length;
+	const taken = { ...likelyHabits(words, isSolfege, isPortuguese), ...choices };
+	const translate = memoise((word: string) => translated(word, isSolfege, taken));
 
-	const plain = words.map((word) => translated(word, {}));
-	const count = (shape: RegExp): number => plain.filter((word) => shape.test(word)).length;
-	const isGerman = words.some(isGermanWord);
-	const isBrazilian = isPortuguese || count(/7M/) > 0;
-	const taken: Record<Habit, boolean> = {
-		// Whoever writes Bb or Bes has another name for it, and Bbm is rare beside sharps.
-		'B is flat':
-			isGerman &&
-			!words.some((word) => /^b(b|es)/i.test(word)) &&
-			(count(/^.b/) > 0 ||
-				(words.some((word) => /(^|\/)h/i.test(word)) &&
-					!words.some((word) => /^Bm(?!a)/.test(word)))),
-		'small is minor': count(/^[A-G]/) >= (isGerman ? 1 : 2) && count(WRITTEN_MINOR) === 0,
-		'7+ is major':
-			count(WRITTEN_MAJOR_SEVENTH) === 0 &&
-			(isBrazilian ||
-				isSolfege ||
-				new Set(plain.filter((word) => SEVEN_PLUS.test(word))).size > 1),
-		'9 is added': isBrazilian,
-		...choices,
-	};
-	const isInQuestion: Record<Habit, boolean> = {
-		'B is flat': isGerman,
-		'small is minor': count(/^[A-G]/) > 0 && count(WRITTEN_MINOR) === 0,
-		'7+ is major': true,
-		'9 is added': isBrazilian,
-	};
-
-	const distinct = [...new Set(words)];
 	const openHabits = (Object.keys(taken) as Habit[]).flatMap((habit) => {
-		const other = { ...taken, [habit]: !taken[habit] };
-		const written =
-			(isInQuestion[habit] || habit in choices) &&
-			distinct.find((word) => translated(word, taken) !== translated(word, other));
-		if (!written) return [];
-		const [readAs, otherwise] = [taken, other].map((habits) =>
-			capitalised(translated(written, habits)),
-		);
-		return [{ habit, isTaken: taken[habit], written, readAs, otherwise }];
+		const isTaken = taken[habit] ?? false;
+		const otherwise = (word: string): string =>
+			translated(word, isSolfege, { ...taken, [habit]: !isTaken });
+		const written = [...new Set(words)].find((word) => translate(word) !== otherwise(word));
+		if (written === undefined) return [];
+		return {
+			habit,
+			isTaken,
+			written,
+			readAs: capitalised(translate(written)),
+			otherwise: capitalised(otherwise(written)),
+		};
 	});
-	return { translate: (word) => translated(word, taken), isSolfege, openHabits };
+	return { translate, openHabits };
+}
+
+function translated(word: string, isSolfege: boolean, habits: HabitChoices): string {
+	let symbol = habits['B is flat'] ? word.replace(/(^|\/)(b)(?![b#e])/gi, '$1$2b') : word;
+	symbol = inEnglish(isSolfege ? fromSolfege(symbol) : symbol);
+	if (habits['small is minor']) symbol = symbol.replace(SMALL_ROOT, '$1m');
+	if (habits['9 is added']) symbol = symbol.replace(/^([A-G][b#]?m?)9(?=$|\/)/, '$1add9');
+	if (habits['7+ is major'] === undefined) return symbol;
+	return symbol.replace(
+		SEVEN_PLUS,
+		(_, start) => start + (habits['7+ is major'] ? 'maj7' : '7#5'),
+	);
+}
+
+/** A guess for each habit that these chords put in question. The others are left out. */
+function likelyHabits(
+	words: readonly string[],
+	isSolfege: boolean,
+	isPortuguese: boolean,
+): HabitChoices {
+	const symbols = words.map((word) => translated(word, isSolfege, {}));
+	const matching = (shape: RegExp): string[] => symbols.filter((symbol) => shape.test(symbol));
+	const has = (shape: RegExp): boolean => matching(shape).length > 0;
+	const writes = (shape: RegExp): boolean => words.some((word) => shape.test(word));
+
+	const isGerman = words.some(isGermanWord);
+	const isBrazilian = isPortuguese || has(/7M/);
+	const capitals = matching(/^[A-G]/).length;
+	// Whoever writes Bb or Bes has another name for it, and Bbm is rare without other flats.
+	const isBFlat =
+		!writes(/^b(b|es)/i) && (has(/^.b/) || (writes(/(^|\/)h/i) && !writes(/^Bm(?!a)/)));
+	// Few songs have two augmented sevenths, and nobody has two ways to write maj7.
+	const isSevenMajor =
+		!has(WRITTEN_MAJOR_SEVENTH) &&
+		(isBrazilian || isSolfege || new Set(matching(SEVEN_PLUS)).size > 1);
+	return {
+		...(isGerman && { 'B is flat': isBFlat }),
+		...(capitals > 0 && !has(WRITTEN_MINOR) && { 'small is minor': isGerman || capitals > 1 }),
+		'7+ is major': isSevenMajor,
+		...(isBrazilian && { '9 is added': true }),
+	};
 }

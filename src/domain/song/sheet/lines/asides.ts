@@ -1,5 +1,6 @@
 import { plainSymbols } from '../../../theory/typing/typed-text';
 import { areAllChords } from './chord-looks';
+import { SECTION_WORD } from './section-words';
 import type { LineContent } from './sheet-line';
 
 const STRING_NAME = '[a-h][b#]?\\d? ?';
@@ -16,11 +17,15 @@ const STRUMMING_LABEL =
 const FRETS =
 	/(?:^|[\s:=([-])((?:[\dx]{6}|[\dx]{4}|(?:(?:\d\d?|x)[ ,.-]){3,5}(?:\d\d?|x)))(?=$|[\s)\],])/i;
 const NOTE_LABEL =
-	/^\W*(?:tuning|afina[cç](?:[aã]o|i[oó]n)|stimmung|accordage|accordatura|artist[ae]?|album|author|composer|composi[cç][aã]o(?: de)?|year|genre|style|feel|difficulty|notes?|source|order|structure|form|key|capo|tempo|作詞|作曲|歌|작사|작곡)\s*:/i;
+	/^\W*(?:tuning|afina[cç](?:[aã]o|i[oó]n)|stimmung|accordage|accordatura|artist[ae]?|album|author|composer|composi[cç][aã]o(?: de)?|year|genre|style|feel|difficulty|notes?|source|transpose|key|capo|tempo|作詞|作曲|歌|작사|작곡)\s*:/i;
 const CREDIT =
-	/^\W*(?:(?:words|music|lyrics|chords|written|tabbed|transcribed|arranged|performed)(?: (?:and|&) \w+)? by\b|(?:standard|drop \w) tuning|tuning\b.*[A-G]|tuned? down|copyright|ccli|page \d)|©|https?:\/\/|www\.|\S@\S+\.\w|^```|^[ed]\W*a\W*d\W*g\W*[bh]\W*e$/i;
+	/^\W*(?:(?:words|music|lyrics|chords|written|tabbed|transcribed|arranged|performed)(?: (?:and|&) \w+)? by\b|(?:standard|drop \w) tuning|tuning\b.*[A-G]|tuned? down|(?:half|whole)[ -]step down|standard\W+eadg|copyright|ccli|page \d)|©|https?:\/\/|www\.|\S@\S+\.\w|^```|^[ed]\W*a\W*d\W*g\W*[bh]\W*e$/i;
 const JUMP =
 	/^\W*(?:d\. ?[cs]\.|da capo|dal segno|to coda|al fine|repeat\b.*(?:\d|above|all|fade|from|last|line|top))/i;
+const RUNNING_ORDER = new RegExp(
+	`^(?:(?:song )?(?:order|structure|form|road ?map|sequence) ?:|(?:(?:${SECTION_WORD})(?: x?\\d)?(?:[ ,>→-]+|$)){3,}$)`,
+	'iu',
+);
 
 /** Why a line is no part of the song, or undefined if it may be. */
 export function kindOfAside(line: string): LineContent['skipped'] {
@@ -28,7 +33,7 @@ export function kindOfAside(line: string): LineContent['skipped'] {
 	if (TABLATURE.test(text)) return 'tablature';
 	if (STRUMMING.test(text) || STRUMMING_LABEL.test(text)) return 'strumming';
 	if (NOTE_LABEL.test(text) || CREDIT.test(text)) return 'note';
-	if (JUMP.test(text)) return 'jump';
+	if (JUMP.test(text) || RUNNING_ORDER.test(text)) return 'jump';
 	return isFingering(text) ? 'fingering' : undefined;
 }
 

@@ -68,7 +68,11 @@ function styleOf(symbol: string, isSolfege: boolean): ChordStyle | null {
 	return /^[a-g]/.test(symbol) ? `small ${style}` : style;
 }
 
+export function isChordLike({ style, isSure }: Look): boolean {
+	return style !== null || isSure;
+}
+
 export function areAllChords(text: string): boolean {
 	const looks = looksOf(text);
-	return looks.length > 0 && looks.every(({ style, isSure }) => style !== null || isSure);
+	return looks.length > 0 && looks.every(isChordLike);
 }

@@ -1,6 +1,7 @@
 import { capitalised } from '../../../wording';
+import { areAllChords } from './chord-looks';
 import { readHeading } from './heading';
-import { tidyWords, type LineContent } from './sheet-line';
+import { readTimes, tidyWords, type LineContent } from './sheet-line';
 import { readFacts } from './song-facts';
 
 const DIRECTIVE = /^\{\s*(?:meta[:\s]+)?([\w-]+)[:\s]*(.*?)\s*\}$/;
@@ -20,7 +21,11 @@ export const CLOSES_TABLATURE = /^\s*\{(?:eot|end_of_(?:tab|abc|ly))\b/i;
 /** A ChordPro line in braces. Null for any other line. */
 export function readDirective(line: string): LineContent | null {
 	const [, written, value] = DIRECTIVE.exec(tidyWords(line)) ?? [];
-	if (written === undefined) return null;
+	if (
+		written === undefined ||
+		(/^[A-H]/.test(written) && areAllChords(written) && !line.includes(':'))
+	)
+		return null;
 	const name = SHORT_FORMS.get(written.toLowerCase()) ?? written.toLowerCase();
 	const label = value.replace(/^label=["'](.*)["']$/, '$1');
 	const headed = (kind: string): LineContent['heading'] =>
@@ -42,5 +47,14 @@ export function readDirective(line: string): LineContent | null {
 			heading: { ...heading, isRecall: name === 'chorus', isDirective: name !== 'chorus' },
 		};
 	const comment = /^(c[ib]?$|comment|highlight)/.test(name) ? value : `${written} ${value}`;
-	return readFacts(comment) ?? readHeading(comment) ?? { skipped: 'note' };
+	const played =
+		/^[|A-H]/.test(value) && value === comment && areAllChords(value)
+			? { unsorted: value }
+			: null;
+	return (
+		readTimes(comment) ??
+		readFacts(comment) ??
+		readHeading(comment) ??
+		played ?? { skipped: 'note' }
+	);
 }

@@ -2,11 +2,11 @@ import { areAllChords, looksOf } from './chord-looks';
 import { ONLY_MARKS, sung } from './chords-or-words';
 import type { LineContent } from './sheet-line';
 
-const BRACKETS = /([[［][^[\]［］]{1,24}[\]］]|\([A-H][^\s()]{0,12}\))/;
+const BRACKETS = /([[［][^[\]［］]{1,24}[\]］]|[(<{][A-H][^\s()<>{}]{0,12}[)>}])/;
 /** Beside other chords, a short name in square brackets is meant as one too, and so is reported. */
 const MEANT_AS_CHORD = /^\[[A-Z]\S{0,3}\]$/;
 
-/** "[G]Kettle on the [D]sill", or the same with round brackets. Null for a line with no such chord. */
+/** "[G]Kettle on the [D]sill", or the same with other brackets. Null for a line with no such chord. */
 export function readInlineChords(text: string): LineContent | null {
 	const pieces = text.split(BRACKETS).map((piece, index) => {
 		const inside = piece.slice(1, -1);

@@ -1,10 +1,8 @@
-import { plainTimes, splitTimes } from '../../../theory/typing/chart-marks';
-import { plainSymbols } from '../../../theory/typing/typed-text';
 import { kindOfAside } from './asides';
 import { readDirective } from './chordpro';
 import { readHeading } from './heading';
 import { readInlineChords } from './inline-chords';
-import { tidyWords, WORDS_LABEL, type LineContent } from './sheet-line';
+import { readTimes, tidyWords, WORDS_LABEL, type LineContent } from './sheet-line';
 import { readFacts } from './song-facts';
 
 /** What chord sites, mail and chats put round a line. */
@@ -22,16 +20,15 @@ export function readLine(line: string): LineContent {
 	const literal = readLiteral(tidy);
 	if (literal) return literal;
 	const text = line
-		.replace(/[^\S\t]/g, ' ')
+		.replace(/(?!\t)[\s\p{Cc}]/gu, ' ')
 		.replace(LONG_RULE, '$1')
 		.trim()
 		.replace(WRAPPING, '')
 		.trim();
 	if (tidyWords(text) === '') return {};
-	const alone = splitTimes(plainTimes(plainSymbols(tidy)));
-	if (alone.text === '') return { times: alone.times };
 
-	const read = readDirective(text) ??
+	const read = readTimes(tidy) ??
+		readDirective(text) ??
 		readFacts(text) ??
 		readAside(text) ??
 		readHeading(text) ?? { unsorted: text };

@@ -1,10 +1,11 @@
 import { splitLines } from '../../../theory/typing/typed-text';
 import { looksOf } from './chord-looks';
 import { CLOSES_TABLATURE, OPENS_TABLATURE } from './chordpro';
-import { sortLine, stylesIn } from './chords-or-words';
+import { sortLine } from './chords-or-words';
 import { readLine } from './read-line';
 import { withOwnNames, withRehearsalMarks } from './section-marks';
 import { retaken, type SheetLine } from './sheet-line';
+import { stylesIn } from './sheet-styles';
 
 const CHORD_LIST =
 	/^[\s[#*]*(?:chords?|acordes|accords|accordi|akkorde)(?: used| needed)?\s*(?:\]|:|$)/i;

@@ -1,5 +1,8 @@
 import type { SectionKind } from '../../sections/section-kind';
 
+/** Latin and Cyrillic. Patterns that are built at launch stay small without all of Unicode's letters. */
+export const LETTERS = 'a-zà-ɏа-я';
+
 /** What sheets in several languages call each kind of section. A longer name precedes its start. */
 const NAMES: readonly (readonly [SectionKind | null, string])[] = [
 	[
@@ -33,7 +36,7 @@ const NAMES: readonly (readonly [SectionKind | null, string])[] = [
 export const SECTION_WORD = NAMES.map(([, names]) => names).join('|');
 
 const KINDS = NAMES.map(
-	([kind, names]) => [kind, new RegExp(`^(?:${names})(?!\\p{L})`, 'iu')] as const,
+	([kind, names]) => [kind, new RegExp(`^(?:${names})(?![${LETTERS}])`, 'iu')] as const,
 );
 
 /** "Refrão" is a Chorus. Null for a name that starts with no such word. */

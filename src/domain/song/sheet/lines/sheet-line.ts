@@ -1,5 +1,7 @@
 import type { Key } from '../../../theory/key';
+import { plainTimes, splitTimes } from '../../../theory/typing/chart-marks';
 import type { Fault, Meaning } from '../../../theory/typing/reading';
+import { plainSymbols } from '../../../theory/typing/typed-text';
 import type { Bpm } from '../../../units';
 import { tidyLine } from '../../title';
 
@@ -15,6 +17,10 @@ export interface SongFacts {
 export interface Heading {
 	readonly name: string;
 	readonly times: number;
+	/** The length that it claims: "Bridge (8 bars)". */
+	readonly bars?: number;
+	/** The section whose chords it takes: "Solo: same as verse". */
+	readonly like?: string;
 	/** "Repeat chorus": the lines after it are not its own. */
 	readonly isRecall?: boolean;
 	/** ChordPro's start of a section, which a comment beside it often names as well. */
@@ -52,6 +58,12 @@ export const WORDS_LABEL = 'Sing:';
 
 export function asWords(line: string): Meaning {
 	return { label: 'This line is words', text: `${WORDS_LABEL} ${line.trim()}` };
+}
+
+/** A line that only says "x2". */
+export function readTimes(line: string): LineContent | null {
+	const { text, times } = splitTimes(plainTimes(plainSymbols(line)));
+	return text === '' && times > 1 ? { times } : null;
 }
 
 /** Words without the spacing that only lined them up with chords. */
