@@ -43,11 +43,11 @@ export interface Recorder {
 }
 
 interface RecorderNeeds {
-	readonly device: Pick<Device, 'now' | 'newId'>;
+	readonly device: Pick<Device, 'now' | 'newId' | 'onInactive'>;
 	readonly notices: Notices;
 	readonly settings: Pick<SettingsService, 'store'>;
 	readonly editor: Editor;
-	readonly library: Pick<Library, 'save'>;
+	readonly library: Pick<Library, 'save' | 'saveUnfinished'>;
 	readonly transport: Transport;
 	readonly playback: Pick<Playback, 'playhead' | 'seek'>;
 	readonly liveKeys: Pick<LiveKeys, 'store'>;
@@ -129,6 +129,13 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 		}
 		store.setState({ take: capture.notes() });
 		if (held.length < before.length && store.getState().backing?.loopOn) refreshBand();
+	});
+	// A take runs on under iOS's app switcher, from which the app can be ended.
+	device.onInactive(() => {
+		const song = openSong();
+		const { take } = store.getState();
+		if (song && take.length > 0)
+			void library.saveUnfinished(addTake(song, take, device.newId, device.now()));
 	});
 	editor.store.subscribe(({ song }, before) => {
 		if (song?.id !== before.song?.id)

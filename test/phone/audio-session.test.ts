@@ -24,6 +24,26 @@ async function playSong() {
 	expect(audio.sounding()).not.toEqual([]);
 }
 
+async function recordG() {
+	await launchInEditor(SONG);
+	await tap('Record');
+	expect(button('Delete last take')).toBeDisabled();
+	await tap('Record');
+	await wait(2500);
+	fireEvent(button(/^G 4,/), 'accessibilityTap');
+	await wait(100);
+	expect(audio.sounding()).toContainEqual(
+		expect.objectContaining({ instrument: 'flute', pitch: 67 }),
+	);
+}
+
+async function melodyAfterRelaunch() {
+	await relaunch();
+	await openSong(SONG.title);
+	await tap('Play');
+	return audio.voices.filter((voice) => voice.instrument === 'flute').map((voice) => voice.pitch);
+}
+
 function expectPaused() {
 	expect(button('Play')).toBeOnTheScreen();
 	expect(audio.sounding()).toEqual([]);
@@ -134,32 +154,19 @@ describe('the audio session', () => {
 	});
 
 	it('ends a recording on backgrounding, and the take outlives the app', async () => {
-		await launchInEditor(SONG);
-		await tap('Record');
-		expect(button('Delete last take')).toBeDisabled();
-		await tap('Record');
-		await wait(2500);
-		fireEvent(button(/^G 4,/), 'accessibilityTap');
-		await wait(100);
-		expect(audio.sounding()).toContainEqual(
-			expect.objectContaining({ instrument: 'flute', pitch: 67 }),
-		);
-
+		await recordG();
 		await moveAppTo('background');
 		expect(audio.sounding()).toEqual([]);
 		expect(audio.hasFocus).toBe(false);
 
-		await relaunch();
-		await openSong(SONG.title);
-		await tap('Play');
-		const melody = audio.voices.filter((voice) => voice.instrument === 'flute');
-		expect(melody.map((voice) => voice.pitch)).toEqual([67]);
+		expect(await melodyAfterRelaunch()).toEqual([67]);
 	});
 
-	it('queues no volume changes in silence, where a phone would drop the last of them', async () => {
+	it('queues no volume changes on a stopped clock, where a phone would drop the last', async () => {
 		await launchInEditor(SONG);
 		await tap('Back');
 		await tap('Settings');
+		await wait(31_000);
 		const queued = audio.gainEvents;
 		const slider = screen.getByLabelText('Master volume');
 		fireEvent(slider, 'slidingStart');
@@ -184,6 +191,35 @@ describe('the audio session', () => {
 	});
 
 	if (Platform.OS === 'ios') {
+		it('plays on under Control Centre, and saves at once', async () => {
+			await playSong();
+			await tap(/^G( major)?, bar 2,/);
+			await tap(/^B diminished, /);
+			await tap('Confirm');
+			await moveAppTo('inactive');
+			expect(button('Stop')).toBeOnTheScreen();
+			expect(audio.sounding()).not.toEqual([]);
+
+			await relaunch();
+			await openSong(SONG.title);
+			expect(button(/^B diminished, bar 2,/)).toBeOnTheScreen();
+		});
+
+		it.each(['comes back', 'is ended there'])(
+			'records on under the app switcher, and has the take once if the app %s',
+			async (outcome) => {
+				await recordG();
+				await moveAppTo('inactive');
+				expect(button('Stop')).toBeOnTheScreen();
+				if (outcome === 'comes back') {
+					await moveAppTo('active');
+					await tap('Stop');
+					await wait(1000);
+				}
+				expect(await melodyAfterRelaunch()).toEqual([67]);
+			},
+		);
+
 		it('says so when a call keeps the audio, and recovers after it', async () => {
 			await launchInEditor(SONG);
 			audio.startCall();

@@ -11,6 +11,7 @@ export function createStandInDevice() {
 		now: () => Date.now(),
 		vibrate: (haptic: Haptic) => void device.haptics.push(haptic),
 		keepAwake: (awake: boolean) => void (device.awake = awake),
+		onInactive: (listener: () => void) => void backgroundListeners.push(listener),
 		onBackground: (listener: () => void) => void backgroundListeners.push(listener),
 		readClipboard: async () => '',
 		takeBackPress: () => () => {},

@@ -8,7 +8,7 @@ const LONGEST_WAIT_MS = 10_000;
 
 interface AutosaveNeeds {
 	readonly editor: Pick<Editor, 'store'>;
-	readonly device: Pick<Device, 'now' | 'onBackground'>;
+	readonly device: Pick<Device, 'now' | 'onInactive'>;
 	/** Told of every edit at once. */
 	keep(song: Song): void;
 	save(): void;
@@ -34,5 +34,5 @@ export function startAutosave({ editor, device, keep, save }: AutosaveNeeds): vo
 		pause = setTimeout(saveNow, PAUSE_MS);
 		deadline ??= setTimeout(saveNow, LONGEST_WAIT_MS);
 	});
-	device.onBackground(saveNow);
+	device.onInactive(saveNow);
 }

@@ -22,6 +22,8 @@ export interface Library extends Pick<OtherTabs, 'onOpenSongReplaced'> {
 	open(id: string): Promise<boolean>;
 	/** Saves now, without waiting for the autosave. */
 	save(): Promise<void>;
+	/** Saves the open song with work that is not in the editor yet. Its next edit replaces this. */
+	saveUnfinished(song: Song): Promise<void>;
 	/** Closes the editor and saves at once. */
 	close(): Promise<void>;
 	rename(id: string, title: string): Promise<void>;
@@ -33,7 +35,7 @@ export interface Library extends Pick<OtherTabs, 'onOpenSongReplaced'> {
 
 interface LibraryNeeds {
 	readonly storage: KeyValueStorage;
-	readonly device: Pick<Device, 'newId' | 'now' | 'onBackground'>;
+	readonly device: Pick<Device, 'newId' | 'now' | 'onInactive'>;
 	readonly notices: Notices;
 	readonly editor: Editor;
 	readonly transport: Pick<Transport, 'stop'>;
@@ -57,6 +59,7 @@ export function createLibrary(needs: LibraryNeeds): Library {
 		store: shelf.store,
 		load: shelf.load,
 		save: shelf.save,
+		saveUnfinished: (song) => put({ ...song, updatedAt: device.now() }),
 		onOpenSongReplaced: otherTabs.onOpenSongReplaced,
 		create(draft) {
 			const song = createSong(draft, device.newId, device.now());

@@ -11,7 +11,9 @@ export interface Device {
 	keepAwake(awake: boolean): void;
 	/** Empty where it holds no text, or the user would not have it read. */
 	readClipboard(): Promise<string>;
-	/** The app left the foreground, and may be ended without further notice. */
+	/** Something covers the app, if only iOS's Control Centre. It may be ended without further notice. */
+	onInactive(listener: () => void): void;
+	/** The app has left the screen. */
 	onBackground(listener: () => void): void;
 	/** The newest taker gets Android's back button or Escape, until it calls the returned function. */
 	takeBackPress(listener: () => void): () => void;

@@ -19,9 +19,11 @@ export function createDevice(): Device {
 		readClipboard: () => getStringAsync().catch(() => ''),
 		takeBackPress,
 		startTicking,
-		onBackground: (listener) => {
-			// iOS can end an app from the switcher, where it is only "inactive".
+		onInactive: (listener) => {
 			AppState.addEventListener('change', (state) => state !== 'active' && listener());
+		},
+		onBackground: (listener) => {
+			AppState.addEventListener('change', (state) => state === 'background' && listener());
 		},
 	};
 }
