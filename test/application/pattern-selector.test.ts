@@ -150,6 +150,11 @@ describe('a visit', () => {
 		expect(app.visit()).toMatchObject({ bars: { fromBar: 0, toBar: 8 }, card: 'drums' });
 	});
 
+	it('counts a band that varies within one genre as mixed', async () => {
+		const song = setBand(songAt120(CHORDS), FIRST_HALF, { drums: null }, temporaryId);
+		expect((await openSheet(song)).visit().card).toBe('drums');
+	});
+
 	it('leaves nothing behind when it is closed', async () => {
 		const app = await openSheet();
 		const song = app.song();

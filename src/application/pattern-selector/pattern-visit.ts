@@ -5,7 +5,7 @@ import {
 	soleGenre,
 	type Genre,
 } from '@domain/accompaniment/patterns/pattern-library';
-import { bandsIn } from '@domain/song/band';
+import { bandsIn, sameBand } from '@domain/song/band';
 import { PARTS, type BarRange, type Song, type Track } from '@domain/song/song';
 
 export type PatternCard = 'band' | Track;
@@ -33,5 +33,6 @@ export function visitAt(song: Song, bars: BarRange, card: PatternCard): PatternV
 export function firstVisit(song: Song, bars: BarRange): PatternVisit {
 	const bands = bandsIn(song, bars);
 	const playing = PARTS.find((part) => bands.some((band) => band[part] !== null));
-	return visitAt(song, bars, playing && !soleGenre(bands) ? playing : 'band');
+	const isMixed = !soleGenre(bands) || bands.some((band) => !sameBand(band, bands[0]));
+	return visitAt(song, bars, playing && isMixed ? playing : 'band');
 }
