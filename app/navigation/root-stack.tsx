@@ -8,6 +8,7 @@ import { BuildSongScreen } from '../screens/build-song-screen';
 import { EarharmonyScreen } from '../screens/earharmony-screen';
 import { EditorScreen } from '../screens/editor-screen';
 import { ExportScreen } from '../screens/export-screen';
+import { FamousSectionScreen } from '../screens/famous-section-screen';
 import { NewSongScreen } from '../screens/new-song-screen';
 import { PasteSheetScreen } from '../screens/paste-sheet-screen';
 import { ProgressionsScreen } from '../screens/progressions-screen';
@@ -53,6 +54,7 @@ export function RootStack(): ReactNode {
 				<Stack.Screen name="PasteSheet" component={PasteSheetScreen} />
 				<Stack.Screen name="Progressions" component={ProgressionsScreen} />
 				<Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
+				<Stack.Screen name="FamousSection" component={FamousSectionScreen} />
 				<Stack.Screen name="Earharmony" component={EarharmonyScreen} />
 				<Stack.Screen name="Record" component={RecordScreen} options={NO_SWIPE_BACK} />
 				<Stack.Screen name="Export" component={ExportScreen} />

@@ -7,6 +7,7 @@ type RouteName =
 	| 'PasteSheet'
 	| 'Progressions'
 	| 'Editor'
+	| 'FamousSection'
 	| 'Earharmony'
 	| 'Record'
 	| 'Export'

@@ -13,6 +13,7 @@ import { TransportBar } from '@/components/editor/transport-bar';
 import { USUAL_BARS_PER_ROW, ZoomSheet } from '@/components/editor/zoom-sheet';
 import { NoteEditor } from '@/components/note-editor/note-editor';
 import { PatternSelector } from '@/components/pattern-selector/pattern-selector';
+import { AddSectionButtons } from '@/components/sections/add-section-buttons';
 import { Timeline, type TimelineHandle } from '@/components/timeline/timeline';
 import { Screen } from '@/components/ui/screen';
 import { SongBanners } from '@/components/ui/song-banners';
@@ -23,11 +24,14 @@ import { useServices } from '@/hooks/use-services';
 import { DURATION } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
 import { describeSong } from '@domain/song/describe-song';
+import { allBars, type Section } from '@domain/song/song';
 import type { Routes, ScreenProps } from '../navigation/routes';
 import { useOpenSongLifetime } from '../navigation/use-open-song-lifetime';
+import { EditorSectionSheets } from './editor-section-sheets';
 
 const SCREENS: Partial<Record<Destination, keyof Routes>> = {
 	earharmony: 'Earharmony',
+	famousSection: 'FamousSection',
 	record: 'Record',
 	export: 'Export',
 };
@@ -40,6 +44,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 	const isWritingNotes = useIsNoteEditorOpen();
 	const timeline = useRef<TimelineHandle>(null);
 	const [shown, setShown] = useState<Destination | null>(null);
+	const [heading, setHeading] = useState<Section | null>(null);
 	const [barsPerRow, setBarsPerRow] = useState(USUAL_BARS_PER_ROW);
 	// The two big sheets open faster if they are mounted, but not at the cost of the first paint.
 	const settled = useElapsed(DURATION.long);
@@ -56,11 +61,16 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 	const openPicker = useLatestCallback(() => open('picker'));
 	const openBlockMenu = useLatestCallback(() => open('blockMenu'));
 	const openEarharmony = useLatestCallback(() => open('earharmony'));
-	const openHeading = useLatestCallback(() => open('bars'));
+	const openHeading = useLatestCallback((section: Section | null) => {
+		setHeading(section);
+		open(section ? 'section' : 'bars');
+	});
 	const pinFooter = useLatestCallback(() => timeline.current?.pinFooter());
 	useOpenSongLifetime(navigation, close);
 
 	if (!song) return null;
+	const section = song.sections.find(({ id }) => id === heading?.id);
+	const sheets = { song, shown, onOpen: open, onClose: close };
 	return (
 		<Screen
 			hasOwnStop
@@ -93,6 +103,10 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 						onPressHeading={openHeading}
 					>
 						<NextChords song={song} onAdded={pinFooter} />
+						<AddSectionButtons
+							isPlainLoop={song.sections.length === 0}
+							onAdd={() => open('addSection')}
+						/>
 						<KeyHint song={song} />
 						<ColourKey />
 					</Timeline>
@@ -116,7 +130,8 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 				onChange={setBarsPerRow}
 				onClose={close}
 			/>
-			<EditorSheets song={song} shown={shown} onOpen={open} onClose={close} />
+			<EditorSheets headingBars={section ?? allBars(song)} {...sheets} />
+			<EditorSectionSheets section={section ?? heading} {...sheets} />
 		</Screen>
 	);
 }

@@ -15,14 +15,13 @@ import type { Result } from '@domain/result';
 import { barsOfSpan, describeBars } from '@domain/song/bar-range';
 import { outlineChords } from '@domain/song/describe-song';
 import { deleteBars, insertBars } from '@domain/song/edits/bar-edits';
-import { defaultBars } from '@domain/song/range-choices';
 import { insertBarsBefore, repeatRange } from '@domain/song/sections/bars-in-sections';
-import type { BarRange, NewId, Song } from '@domain/song/song';
+import { allBars, type BarRange, type NewId, type Song } from '@domain/song/song';
 import { counted } from '@domain/wording';
 import type { SongProps, SongSheetProps } from './destinations';
 
 interface BarsFormProps extends SongProps {
-	readonly firstBars: () => BarRange;
+	readonly firstBars: BarRange;
 	readonly onClose: () => void;
 }
 
@@ -87,22 +86,17 @@ function BarsForm({ song, firstBars, onClose }: BarsFormProps): ReactNode {
 }
 
 interface BarsSheetProps extends SongSheetProps {
-	/** Starts on the selected block's bars rather than the section in hand. */
-	readonly fromSelection: boolean;
+	/** The bars to start on, or null for the selected block's. */
+	readonly bars: BarRange | null;
 }
 
-export function BarsSheet({ song, fromSelection, ...sheet }: BarsSheetProps): ReactNode {
-	const { inHand } = useServices();
+export function BarsSheet({ song, bars, ...sheet }: BarsSheetProps): ReactNode {
 	const block = useSelectedBlock();
 	return (
 		<Sheet title="Bars" subtitle="Their chords, melody and band go together." flush {...sheet}>
 			<BarsForm
 				song={song}
-				firstBars={() =>
-					fromSelection && block
-						? barsOfSpan(song, block)
-						: defaultBars(song, inHand.bar())
-				}
+				firstBars={bars ?? (block ? barsOfSpan(song, block) : allBars(song))}
 				onClose={sheet.onClose}
 			/>
 		</Sheet>

@@ -1,4 +1,5 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Flag from 'lucide-react-native/icons/flag';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Music from 'lucide-react-native/icons/music';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -10,6 +11,7 @@ import { useServices } from '@/hooks/use-services';
 import { barsOfSpan, describeBars } from '@domain/song/bar-range';
 import { describeLength } from '@domain/song/chord-lengths';
 import { deleteChord, halves, splitChord } from '@domain/song/edits/chord-edits';
+import { canStartSection } from '@domain/song/sections/heading-edits';
 import { keyOf, type ChordEvent } from '@domain/song/song';
 import { chordSymbol } from '@domain/theory/naming/spelling';
 import type { OpenProps, SongSheetProps } from './destinations';
@@ -42,10 +44,17 @@ export function BlockMenu({ song, onOpen, ...sheet }: SongSheetProps & OpenProps
 		},
 	];
 
+	const startItem: MenuItem = {
+		icon: Flag,
+		label: 'Start a section here',
+		detail: 'Such as a verse or a chorus',
+		onPress: () => onOpen('startSection'),
+	};
+	const bars = barsOfSpan(song, block);
 	const name = block.chord ? chordSymbol(block.chord, keyOf(song)) : 'No chord';
 	return (
 		<MenuSheet
-			title={`${name} in ${describeBars(barsOfSpan(song, block))}`}
+			title={`${name} in ${describeBars(bars)}`}
 			items={[
 				...(block.chord
 					? chordItems(block.chord)
@@ -56,6 +65,7 @@ export function BlockMenu({ song, onOpen, ...sheet }: SongSheetProps & OpenProps
 					detail: 'Repeat, insert or delete',
 					onPress: () => onOpen('selectedBars'),
 				},
+				...(canStartSection(song, bars.fromBar) ? [startItem] : []),
 			]}
 			{...sheet}
 		/>

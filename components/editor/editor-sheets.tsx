@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { BarRange } from '@domain/song/song';
 import { BarsSheet } from './bars-sheet';
 import { BlockMenu } from './block-menu';
 import type { SheetsProps } from './destinations';
@@ -7,8 +8,18 @@ import { LoopSheet } from './loop-sheet';
 import { SongSheets } from './song-sheets';
 import { TempoSheet } from './tempo-sheet';
 
+interface EditorSheetsProps extends SheetsProps {
+	/** Those under the heading that was last tapped. */
+	readonly headingBars: BarRange;
+}
+
 /** The Editor's small sheets, of which one at most is shown. */
-export function EditorSheets({ shown, onOpen, ...shared }: SheetsProps): ReactNode {
+export function EditorSheets({
+	shown,
+	headingBars,
+	onOpen,
+	...shared
+}: EditorSheetsProps): ReactNode {
 	return (
 		<>
 			<TempoSheet open={shown === 'tempo'} {...shared} />
@@ -17,7 +28,7 @@ export function EditorSheets({ shown, onOpen, ...shared }: SheetsProps): ReactNo
 			<LengthSheet open={shown === 'length'} {...shared} />
 			<BarsSheet
 				open={shown === 'bars' || shown === 'selectedBars'}
-				fromSelection={shown === 'selectedBars'}
+				bars={shown === 'bars' ? headingBars : null}
 				{...shared}
 			/>
 			<SongSheets shown={shown} onOpen={onOpen} {...shared} />

@@ -11,21 +11,27 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 	readonly error?: string | null;
 }
 
+/** With `multiline` it fills the height that it is given. */
 export function TextField({ label, error, ...props }: TextFieldProps): ReactNode {
 	const styles = useStyles();
 	const [focused, setFocused] = useState(false);
 	useAnnouncement(error);
 	return (
-		<View style={styles.field}>
+		<View style={[styles.field, props.multiline && styles.fill]}>
 			<Text variant="titleSmall" color="onSurfaceVariant">
 				{label}
 			</Text>
 			<TextInput
 				aria-label={label}
-				enterKeyHint="done"
+				enterKeyHint={props.multiline ? 'enter' : 'done'}
 				onFocus={() => setFocused(true)}
 				onBlur={() => setFocused(false)}
-				style={[styles.input, focused && styles.focused, Boolean(error) && styles.invalid]}
+				style={[
+					styles.input,
+					props.multiline && [styles.fill, styles.lines],
+					focused && styles.focused,
+					Boolean(error) && styles.invalid,
+				]}
 				{...props}
 			/>
 			{error ? (
@@ -47,6 +53,8 @@ const useStyles = themedStyles(({ colors }) => ({
 		borderColor: colors.outlineVariant,
 		backgroundColor: colors.surfaceRaised,
 	},
+	fill: { flex: 1 },
+	lines: { paddingVertical: 12, lineHeight: 24, textAlignVertical: 'top' },
 	focused: { borderColor: colors.primary },
 	invalid: { borderColor: colors.error },
 }));

@@ -7,6 +7,7 @@ import { firstSong } from './first-song';
 import type { Leg, Stop } from './leg';
 import { library } from './library';
 import { melody } from './melody';
+import { sections } from './sections';
 
 /** Every screen and sheet, with its empty, loading and error states. */
 export const TOUR: Record<string, Leg> = {
@@ -15,6 +16,7 @@ export const TOUR: Record<string, Leg> = {
 	editing,
 	arranging,
 	melody,
+	sections,
 	'awkward songs': awkwardSongs,
 	failures,
 };

@@ -16,6 +16,8 @@ import type { FileSharer } from './ports/file-sharer';
 import type { KeyValueStorage } from './ports/key-value-storage';
 import { createProgressionPreview, type ProgressionPreview } from './progression-preview';
 import { createRecorder, type Recorder } from './recorder';
+import { createSectionAdder, type SectionAdder } from './section-adder';
+import { createSectionPlayer, type SectionPlayer } from './section-player';
 import { createSettings, type SettingsService } from './settings';
 import { createTransport, type Transport } from './transport/transport';
 
@@ -39,6 +41,8 @@ export interface Services {
 	readonly progressionPreview: ProgressionPreview;
 	readonly chordPicker: ChordPicker;
 	readonly patternSelector: PatternSelector;
+	readonly sectionAdder: SectionAdder;
+	readonly sectionPlayer: SectionPlayer;
 	readonly earharmony: Earharmony;
 	readonly liveKeys: LiveKeys;
 	readonly recorder: Recorder;
@@ -70,6 +74,8 @@ export function createServices(adapters: Adapters): Services {
 		progressionPreview: createProgressionPreview(transport),
 		chordPicker: createChordPicker({ ...core, ...players }),
 		patternSelector: createPatternSelector({ ...needs, ...players, inHand }),
+		sectionAdder: createSectionAdder({ ...needs, ...players, inHand }),
+		sectionPlayer: createSectionPlayer({ ...needs, ...players }),
 		earharmony: createEarharmony({ ...needs, inHand }),
 		noteEditor: createNoteEditor({ ...needs, ...players, inHand }),
 		exporter: createExporter(needs),

@@ -1,3 +1,10 @@
 /** Names who plays, so that each button shows its own state and stops only its own sound. */
 export type Source =
-	'song' | 'chord' | 'jam' | 'take' | 'earharmony' | 'band preview' | 'progression preview';
+	| 'song'
+	| 'chord'
+	| 'jam'
+	| 'take'
+	| 'earharmony'
+	| 'band preview'
+	| 'progression preview'
+	| 'section preview';

@@ -1,0 +1,44 @@
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { ProgressionFinder } from '@/components/progression-browser/progression-finder';
+import { FamousFooter } from '@/components/sections/famous-footer';
+import { Screen } from '@/components/ui/screen';
+import { useSectionAdder } from '@/hooks/use-section-adder';
+import { useServices } from '@/hooks/use-services';
+import { useIsPlaying } from '@/hooks/use-transport';
+import type { Progression } from '@domain/song/progressions/progression';
+import { nameInSentence } from '@domain/song/sections/section-text';
+import type { ScreenProps } from '../navigation/routes';
+
+export function FamousSectionScreen({ navigation }: ScreenProps<'FamousSection'>): ReactNode {
+	const { sectionAdder } = useServices();
+	const { name, chosen } = useSectionAdder();
+	const playing = useIsPlaying('section preview');
+	useEffect(() => sectionAdder.stop, [sectionAdder]);
+
+	function choose(progression: Progression): void {
+		sectionAdder.playFamous(progression);
+		Keyboard.dismiss();
+	}
+
+	return (
+		<Screen
+			title="Famous progressions"
+			subtitle={`Tap one to hear it as your ${nameInSentence(name)}`}
+			onBack={navigation.goBack}
+		>
+			<ProgressionFinder
+				playing={playing ? chosen?.famous : undefined}
+				onChoose={choose}
+				onPreview={sectionAdder.playFamous}
+				onStop={sectionAdder.stop}
+			/>
+			{chosen?.famous && (
+				<FamousFooter
+					choice={chosen}
+					onAdd={() => sectionAdder.addChosen() && navigation.goBack()}
+				/>
+			)}
+		</Screen>
+	);
+}

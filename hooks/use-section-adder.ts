@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import type { AdderState } from '@application/section-adder';
+import { useServices } from './use-services';
+
+export function useSectionAdder(): AdderState {
+	return useStore(useServices().sectionAdder.store);
+}
