@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -15,7 +15,8 @@ import type { SongProps } from './destinations';
 export function KeyHint({ song }: SongProps): ReactNode {
 	const styles = useStyles();
 	const { editor } = useServices();
-	const key = keyHint(song);
+	// An edit shows first, since weighing a long song takes a few milliseconds.
+	const key = keyHint(useDeferredValue(song));
 	if (!key) return null;
 	const name = keyName(key);
 	const done = { message: `Now in ${name}. Every note stays where it was.` };

@@ -17,7 +17,7 @@ function middleOf(view) {
 
 it('a long press on a chord opens its menu', async () => {
 	await launchInEditor(EIGHT_BARS);
-	const finger = { x: 10, y: 100 };
+	const finger = { state: State.ACTIVE, x: 40, y: 100 };
 	await wait(600, () => fireGestureHandler(gestureOn(button(/, bar 1,/), 'LongPress'), [finger]));
 	await tap(/^Delete/);
 	expect(button(/^No chord, bar 1,/)).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { inScale, isMinorKey, scaleSteps, type Key } from '../theory/key';
 import { GUESSED_SCALES, rankKeys } from '../theory/key-guess/guess-key';
 import { keySigns } from '../theory/key-guess/key-signs';
 import { chordRole } from '../theory/role';
+import { heardNotes } from './heard-notes';
 import { progressionOutline } from './progressions/progression';
 import { PROGRESSIONS } from './progressions/progression-library';
 import { keyOf, type Song } from './song';
@@ -60,7 +61,8 @@ function holdsItsProgression({ sourceProgressionId, keyRoot, chords }: Song): bo
 }
 
 /** The key that the chords and melody clearly fit better than the song's own, if there is one. */
-export function betterKey(song: Song): Key | null {
+export function betterKey(stored: Song): Key | null {
+	const song = { ...stored, notes: heardNotes(stored) };
 	if (!hasVariety(song)) return null;
 	const own = keyOf(song);
 	const fits = rankKeys(keySigns(song));
@@ -72,10 +74,10 @@ export function betterKey(song: Song): Key | null {
 	const lead = best.fit - ownFit.fit;
 	if (lead < CLEAR_LEAD) return null;
 
-	const takesMoreIn = countOutside(song, best.key) < countOutside(song, own);
-	if (!takesMoreIn && !mayMoveHome(song, best.key)) return null;
+	const takenIn = countOutside(song, own) - countOutside(song, best.key);
+	if (takenIn < 0 || (takenIn === 0 && !mayMoveHome(song, best.key))) return null;
 	const isBrief = song.chords.length < ENOUGH.chords && song.notes.length < ENOUGH.notes;
-	const doubts = Number(!takesMoreIn) + Number(isBrief);
+	const doubts = Number(takenIn === 0) + Number(isBrief);
 	if (lead < CLEAR_LEAD + doubts * LEAD_FOR_A_DOUBT) return null;
 	return holdsItsProgression(song) ? null : best.key;
 }

@@ -54,6 +54,13 @@ describe('a better key', () => {
 		expect(offers.length).toBeLessThan(loops.length / 50);
 	});
 
+	it('is not swayed by the first notes of a tune', () => {
+		const whiteKeys = [60, 62, 64, 65, 67, 69, 71];
+		for (const song of ['C Am F G', 'Am F C G', 'F G Em Am'].map((text) => songOf(text)))
+			for (const pitch of whiteKeys)
+				expect(betterKey(withTune(song, [[8, 2, pitch]]))).toBeNull();
+	});
+
 	it('leaves a mode alone while the song keeps to it', () => {
 		expect(betterKey(songIn('D dorian', 'C F G C'))).toBeNull();
 		expect(betterKey(songIn('D dorian', 'E A B7 E'))).toEqual(key('E major'));

@@ -1,3 +1,5 @@
+import { memoiseWeakly } from '../../memoise';
+import { sum } from '../../numbers';
 import type { Beats, Pitch, PitchClass } from '../../units';
 import { chordPitchClasses, rootInterval, type Chord } from '../chord';
 import { isBuiltOn, triadOf } from '../chord-shape';
@@ -54,22 +56,33 @@ function tallyNotes(notes: NonNullable<Music['notes']>, tally: Tally): void {
  * Signs with the same name before a colon share out one whole, so a song's length does not matter.
  * The square root of a share lets a note that comes only once still tell.
  */
-export function keySigns({ chords = [], notes = [] }: Music): KeySigns {
+function signsFrom(count: (tally: Tally) => void, certainty: number): KeySigns {
 	const amounts: Record<string, number[]> = {};
-	const tally: Tally = (sign, note, amount = 1) => {
+	count((sign, note, amount = 1) => {
 		(amounts[sign] ??= new Array<number>(12).fill(0))[note % 12] += amount;
-	};
-	tallyChords(chords, tally);
-	tallyNotes(notes, tally);
-
+	});
 	const wholeOf = (sign: string): string => sign.split(':')[0];
 	const wholes: Record<string, number> = {};
 	for (const [sign, row] of Object.entries(amounts))
-		wholes[wholeOf(sign)] = row.reduce((sum, each) => sum + each, wholes[wholeOf(sign)] ?? 0);
+		wholes[wholeOf(sign)] = (wholes[wholeOf(sign)] ?? 0) + sum(row);
 	return Object.fromEntries(
 		Object.entries(amounts).map(([sign, row]) => [
 			sign,
-			row.map((amount) => Math.sqrt(amount / wholes[wholeOf(sign)])),
+			row.map((amount) => certainty * Math.sqrt(amount / wholes[wholeOf(sign)])),
 		]),
 	);
+}
+
+/** Fewer chords or notes than a phrase say that much less. */
+const PHRASE = { chords: 3, notes: 14 };
+
+const chordSigns = memoiseWeakly((chords: NonNullable<Music['chords']>) =>
+	signsFrom((tally) => tallyChords(chords, tally), Math.min(1, chords.length / PHRASE.chords)),
+);
+const noteSigns = memoiseWeakly((notes: NonNullable<Music['notes']>) =>
+	signsFrom((tally) => tallyNotes(notes, tally), Math.min(1, notes.length / PHRASE.notes)),
+);
+
+export function keySigns({ chords = [], notes = [] }: Music): KeySigns {
+	return { ...chordSigns(chords), ...noteSigns(notes) };
 }
