@@ -1,6 +1,6 @@
 import { demoSongs } from '@/dev/demo-songs';
 import { BARS_HEADING, zoomTo } from '../support/editor';
-import { blockInBar, launchInEditor, sheet, tap } from '../support/steps';
+import { blockInBar, button, launchInEditor, sheet, tap } from '../support/steps';
 import { longPress } from '../support/touch';
 import { closeSheet, showTab, visitSheet, type Leg } from './leg';
 
@@ -44,7 +44,15 @@ export const editing: Leg = async (page, stop) => {
 	await visitSheet(page, stop, 'loop', /^Loop range/);
 	await tap(page, /^Night Bus, .*rename/);
 	await stop('song-menu');
-	await visitSheet(page, stop, 'key', /^Change key/);
+	await tap(page, /^Change key/);
+	await showTab(page, 'Keep the notes');
+	await tap(page, 'Key of D');
+	await stop('key');
+	await closeSheet(page);
+	await button(page, 'Dismiss').scrollIntoViewIfNeeded();
+	await stop('key-hint');
+	await tap(page, 'Undo');
+	await blockInBar(page, 1).scrollIntoViewIfNeeded();
 
 	const block = await blockInBar(page, 1).boundingBox();
 	await page.touchscreen.tap(block.x + 10, block.y + block.height + 30);
