@@ -3,7 +3,7 @@ import { loudness } from '@/scripts/samples/loudness';
 import { between, correlation, dot, spectrum } from '@/scripts/samples/signal';
 import { difference, heardTriad, mono, onsetNear, peakDb } from '@/test/support/audio-measures';
 import { recordingOf, renderSong, secondsAt, solo } from '@/test/support/render-audio';
-import { songOf, withTune } from '@/test/support/songs';
+import { DEFAULT_BANDS, songOf, withTune } from '@/test/support/songs';
 import { pitchClassesOf } from '@/test/support/theory';
 import { arrangeTrack } from '@domain/accompaniment/arrange';
 import { memoise } from '@domain/memoise';
