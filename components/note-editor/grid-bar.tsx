@@ -64,9 +64,8 @@ const useStyles = themedStyles(({ colors }) => ({
 		top: 0,
 		bottom: 0,
 		width: 1,
-		opacity: 0.6,
 		backgroundColor: colors.background,
 	},
-	pulseLine: { width: 2, marginLeft: -1, opacity: 1 },
+	pulseLine: { width: 2, marginLeft: -1 },
 	barLine: { width: 4, marginLeft: -2 },
 }));

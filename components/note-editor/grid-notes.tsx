@@ -10,23 +10,23 @@ import { UNSEEN_GROUND } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { spokenMelodyNote } from '@domain/song/describe-note';
-import { endOf, spanOfBars, type MelodyNote } from '@domain/song/song';
+import { endOf, spanOfBars, type MelodyNote, type Song } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import type { GridProps } from './grid-ground';
 import { BEAT_WIDTH, ROW_HEIGHT } from './grid-size';
 import { HANDLE_WIDTH, useNoteDrag } from './use-note-drag';
 
 interface NoteProps {
+	readonly song: Song;
 	readonly note: MelodyNote;
 	readonly row: number;
-	readonly label: string;
 	readonly selected: boolean;
 }
 
 const GAP = 2;
 const MARGIN = 4;
 
-function Note({ note, row, label, selected }: NoteProps): ReactNode {
+function Note({ song, note, row, selected }: NoteProps): ReactNode {
 	const { noteEditor } = useServices();
 	const place = {
 		top: row * ROW_HEIGHT + MARGIN,
@@ -37,7 +37,7 @@ function Note({ note, row, label, selected }: NoteProps): ReactNode {
 		<View
 			accessible
 			role="button"
-			aria-label={label}
+			aria-label={spokenMelodyNote(song, note)}
 			testID="note"
 			style={[useStyles().note, place]}
 			{...assistedPress(() => noteEditor.select(note))}
@@ -75,9 +75,9 @@ export function GridNotes({ song, rows, drawn }: GridProps): ReactNode {
 				{notes.map((note) => (
 					<Note
 						key={note.id}
+						song={song}
 						note={note}
 						row={rows.indexOf(note.pitch)}
-						label={spokenMelodyNote(song, note)}
 						selected={note === selected}
 					/>
 				))}

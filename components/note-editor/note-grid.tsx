@@ -55,6 +55,7 @@ export function NoteGrid({ song }: { readonly song: Song }): ReactNode {
 					ref={barScroller}
 					horizontal
 					testID="note-grid"
+					contentOffset={barScroll.firstOffset}
 					scrollEventThrottle={16}
 					onScroll={({ nativeEvent }) => {
 						tap.scrolled();
@@ -110,10 +111,10 @@ export function NoteGrid({ song }: { readonly song: Song }): ReactNode {
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isDark }) => ({
 	grid: { flex: 1, flexDirection: 'row' },
 	chords: { height: CHORDS_HEIGHT, justifyContent: 'flex-end' },
 	rows: { position: 'absolute', top: CHORDS_HEIGHT, bottom: 0, left: 0, right: 0 },
-	cells: { backgroundColor: colors.surfaceContainer },
+	cells: { backgroundColor: isDark ? colors.surfaceContainerHigh : colors.surfaceContainer },
 	more: { width: 92, marginTop: BAR_NUMBERS_HEIGHT, marginLeft: 8, marginRight: GUTTER },
 }));

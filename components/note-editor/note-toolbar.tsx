@@ -2,11 +2,14 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Fold from 'lucide-react-native/icons/fold-horizontal';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import Unfold from 'lucide-react-native/icons/unfold-horizontal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCrowded } from '@/components/ui/app-size';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -30,8 +33,8 @@ const STEPS = [
 ] as const;
 
 const LENGTHS = [
-	['Shorter', -1],
-	['Longer', 1],
+	['Shorter', -1, Fold],
+	['Longer', 1, Unfold],
 ] as const;
 
 /** Every button keeps its place, and those that need a note wait for one to be selected. */
@@ -39,6 +42,7 @@ export function NoteToolbar({ song }: { readonly song: Song }): ReactNode {
 	const styles = useStyles();
 	const { noteEditor } = useServices();
 	const { bottom } = useSafeAreaInsets();
+	const isCrowded = useIsCrowded();
 	const note = useSelectedNote(song);
 	useChangeAnnouncement(note ? spokenMelodyNote(song, note) : NO_NOTE);
 	const stepper = { kind: 'neutral', repeats: true, disabled: !note } as const;
@@ -76,15 +80,19 @@ export function NoteToolbar({ song }: { readonly song: Song }): ReactNode {
 						{...stepper}
 					/>
 				))}
-				{LENGTHS.map(([label, direction]) => (
-					<Button
-						key={label}
-						label={label}
-						style={styles.length}
-						onPress={() => noteEditor.lengthen(direction)}
-						{...stepper}
-					/>
-				))}
+				{LENGTHS.map(([label, direction, icon]) => {
+					const button = {
+						...stepper,
+						label,
+						style: styles.length,
+						onPress: () => noteEditor.lengthen(direction),
+					};
+					return isCrowded ? (
+						<IconButton key={label} icon={icon} {...button} />
+					) : (
+						<Button key={label} {...button} />
+					);
+				})}
 			</View>
 		</ClearOfToast>
 	);

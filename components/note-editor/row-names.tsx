@@ -6,6 +6,7 @@ import Animated, {
 	type AnimatedRef,
 } from 'react-native-reanimated';
 import { Text } from '@/components/ui/text';
+import { OFTEN_MOVED } from '@/lib/theme/motion';
 import { pitchNameIn } from '@domain/song/note-rows';
 import { spanOfBars, type BarRange, type Song } from '@domain/song/song';
 import type { Pitch } from '@domain/units';
@@ -59,6 +60,6 @@ export function RowNames({ song, rows, inView, scroller }: RowNamesProps): React
 
 const styles = StyleSheet.create({
 	names: { width: ROW_NAMES_WIDTH, flex: 1, overflow: 'hidden' },
-	list: { position: 'absolute', left: 0, right: 0 },
+	list: { ...OFTEN_MOVED, position: 'absolute', left: 0, right: 0 },
 	row: { height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
-import type { ScrollView } from 'react-native';
+import { startTransition, useEffect, useRef, useState, type RefObject } from 'react';
+import type { PointProp, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useContentWidth } from '@/components/ui/app-size';
 import { useServices } from '@/hooks/use-services';
@@ -13,6 +13,8 @@ export interface BarScroll {
 	/** From the first bar that is at least half in view. */
 	readonly inView: BarRange;
 	readonly drawn: BarRange;
+	/** A phone cannot scroll a view that is not yet laid out, so it starts here. */
+	readonly firstOffset: PointProp;
 	scrolled(x: number): void;
 	/** How many beats of a span are in view. */
 	beatsShown(span: Span): Beats;
@@ -33,12 +35,14 @@ export function useBarScroll(
 	const viewBeats = (useContentWidth() + 2 * GUTTER - ROW_NAMES_WIDTH) / BEAT_WIDTH;
 	const leftBeat = useRef(-Infinity);
 	const [leftBar, setLeftBar] = useState(firstBar);
+	const [firstOffset] = useState({ x: firstBar * barBeats(song) * BEAT_WIDTH, y: 0 });
 	const fromBar = clamp(leftBar, 0, song.bars - 1);
 	const toBar = Math.min(song.bars, fromBar + Math.round(viewBeats / barBeats(song)));
 
 	useEffect(() => inHand.setBarsInView({ fromBar, toBar }), [inHand, fromBar, toBar]);
 
 	return {
+		firstOffset,
 		inView: { fromBar, toBar },
 		drawn: {
 			fromBar: Math.max(0, fromBar - SPARE_BARS),
@@ -46,7 +50,8 @@ export function useBarScroll(
 		},
 		scrolled: (x) => {
 			leftBeat.current = x / BEAT_WIDTH;
-			setLeftBar(Math.round(leftBeat.current / barBeats(song)));
+			// The new bar is still out of view, so drawing it can wait for a gap between frames.
+			startTransition(() => setLeftBar(Math.round(leftBeat.current / barBeats(song))));
 		},
 		beatsShown: (span) =>
 			Math.min(endOf(span), leftBeat.current + viewBeats) -

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useBarsToShow } from '@/hooks/use-bars-to-show';
 import { useSelectedNote } from '@/hooks/use-note-editor';
 import { usePlayheadFrames } from '@/hooks/use-playback';
@@ -16,7 +17,10 @@ const HOLD_MS = 4000;
  */
 export function useFollowing(song: Song, bars: BarScroll, rows: RowScroll): () => void {
 	const touchedAt = useRef(0);
-	const playingBar = useRef<number | null>(null);
+	const playingBar = useRef<number | 'stopped' | null>(null);
+	const hold = useLatestCallback(() => {
+		touchedAt.current = Date.now();
+	});
 
 	function showBar(bar: number): void {
 		bars.scrollTo(spanOfBar(song, bar).startBeat);
@@ -35,21 +39,21 @@ export function useFollowing(song: Song, bars: BarScroll, rows: RowScroll): () =
 
 	const note = useSelectedNote(song);
 	const showNote = useEffectEvent(() => {
+		hold();
 		if (!note) return;
 		if (bars.beatsShown(note) <= 0)
 			bars.scrollTo(spanOfBar(song, barAt(song, note.startBeat)).startBeat);
 		rows.reveal(note.pitch);
 	});
-	useEffect(() => showNote(), [note?.startBeat, note?.pitch]);
+	useEffect(() => showNote(), [note?.startBeat, note?.lengthBeats, note?.pitch]);
 
 	usePlayheadFrames((beat, playing) => {
-		const bar = playing ? barAt(song, beat) : null;
-		const isHeld = playingBar.current !== null && Date.now() - touchedAt.current < HOLD_MS;
-		if (bar !== null && bar !== playingBar.current && !isHeld) showBar(bar);
+		const bar = playing ? barAt(song, beat) : 'stopped';
+		const isHeld = Date.now() - touchedAt.current < HOLD_MS;
+		const follows = playingBar.current === 'stopped' || !isHeld;
+		if (bar !== 'stopped' && bar !== playingBar.current && follows) showBar(bar);
 		playingBar.current = bar;
 	});
 
-	return () => {
-		touchedAt.current = Date.now();
-	};
+	return hold;
 }

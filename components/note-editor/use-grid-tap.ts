@@ -39,7 +39,6 @@ export function useGridTap(rows: readonly Pitch[]): GridTap {
 
 	return {
 		gesture: Gesture.Tap()
-			.withTestId('grid tap')
 			.runOnJS(true)
 			.maxDistance(TAP_SLOP)
 			.maxDuration(LONGEST_TAP_MS)

@@ -61,7 +61,6 @@ export function useNoteDrag(song: Song, rows: readonly Pitch[], selected?: Melod
 	});
 
 	return Gesture.Pan()
-		.withTestId('note drag')
 		.runOnJS(true)
 		.minDistance(DRAG_SLOP)
 		.maxPointers(1)
