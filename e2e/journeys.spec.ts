@@ -3,6 +3,7 @@ import { hearRoots } from './support/bars';
 import { BARS_HEADING } from './support/editor';
 import { download } from './support/export';
 import { buildSong, songFromProgression } from './support/new-song';
+import { note } from './support/note-editor';
 import { card, countIn, key } from './support/record';
 import {
 	expectSilence,
@@ -61,14 +62,29 @@ test('with no network, a novice writes, plays and exports a first song', async (
 	await tap(page, 'Confirm');
 	await expectChords(page, 'C Em Am F');
 	await tap(page, 'Stop');
+	await tap(page, 'Pattern');
+	await tab(page, 'Ballad').tap();
+	await tap(page, 'Apply');
 
-	const tune = [64, 67, 69, 72];
+	const tune = [77, 79, 81, 84];
 	await tap(page, 'Record');
 	await expect(key(page, 'E 4')).toHaveAccessibleName('E 4, in the chord');
-	await countIn(page, 'Record');
-	for (const name of ['E 4', 'G 4', 'A 4', 'C 5']) await key(page, name).tap();
-	await tap(page, 'Stop');
-	await tap(page, 'Back');
+	for (const take of [
+		['E 4', 'G 4'],
+		['A 4', 'C 5'],
+	]) {
+		await countIn(page, 'Record');
+		for (const name of take) await key(page, name).tap();
+		await tap(page, 'Stop');
+		await tap(page, 'Start from bar 3');
+	}
+	await tap(page, 'Start from bar 1');
+	await tap(page, 'Tap notes in');
+	await note(page, 'E 4').press('Enter');
+	await tap(page, 'Move note up');
+	await tap(page, 'Melody options');
+	await tap(page, /^Octave up/);
+	await tap(page, 'Done');
 
 	await forgetNotes(page);
 	await tap(page, 'Play');

@@ -63,6 +63,23 @@ test('Delete last take removes its eight notes and leaves the earlier ones', asy
 	expect(new Set(heard.filter(isMelody).map((note) => note.pitch))).toEqual(new Set([72]));
 });
 
+test('a take replaces the notes under it with one tap, and nothing covers or moves the keys', async ({
+	page,
+}) => {
+	await openRecord(page, withTune(song, [[0, 400, 72]]));
+	const keys = await keyboard(page).boundingBox();
+	await countIn(page, 'Record');
+	await key(page, 'E 4').tap();
+	await tap(page, 'Stop');
+	await expect(button(page, 'Keep both')).toBeVisible();
+	expect(await keyboard(page).boundingBox()).toEqual(keys);
+	await tap(page, 'Replace the earlier notes');
+	const toast = await page.getByText('Replaced the earlier notes').boundingBox();
+	expect(toast.y + toast.height).toBeLessThan((await button(page, 'Record').boundingBox()).y);
+	await button(page, 'Undo').last().tap();
+	await expect(button(page, 'Keep both')).toBeVisible();
+});
+
 test('Clear melody can be undone', async ({ page }) => {
 	await openRecord(page, twoTakes);
 	await tap(page, 'More options');

@@ -4,6 +4,8 @@ import fixture from '@/test/fixtures/stored-library.json';
 import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
 import { launch } from '@/test/support/library';
 import { readMidi } from '@/test/support/read-midi';
+import { tuneOf } from '@/test/support/song-text';
+import { decodeSong, encodeSong } from '@application/storage/song-format';
 import { arrange } from '@domain/accompaniment/arrange';
 import { songToMidi } from '@domain/midi/song-to-midi';
 import { songBeats, type Song } from '@domain/song/song';
@@ -62,6 +64,16 @@ describe('the library that version 1.0.0 stored', () => {
 		const songs = await storedSongs();
 		const notes = songs.map((song) => readMidi(songToMidi(song, [track])).tracks[1]?.notes);
 		expect(createHash('sha256').update(JSON.stringify(notes)).digest('hex')).toMatch(digest);
+	});
+
+	it('sounds every note at its stored length, and saves again without loss', async () => {
+		for (const song of await storedSongs()) {
+			const [, json] = Object.entries(fixture).find(([key]) => key.endsWith(song.id));
+			const { chords, notes } = JSON.parse(json);
+			expect(tuneOf(song)).toEqual(notes.map((note) => note.slice(1, 4)));
+			expect(song.chords).toHaveLength(chords.length);
+			expect(decodeSong(song.id, encodeSong(song)).song).toEqual(song);
+		}
 	});
 
 	it('keeps the meaning of every field', async () => {
