@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { defaultBand, PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
+import { PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { midiFileName } from '@domain/midi/file-name';
 import { songToMidi } from '@domain/midi/song-to-midi';
 import { failure, success, type Result } from '@domain/result';
@@ -9,6 +9,7 @@ import { DEFAULT_TEMPO, endOf, MAX_TEMPO, MIN_TEMPO, PARTS, type Band } from '@d
 import { readTitle, untitledName } from '@domain/song/title';
 import { TIME_SIGS, type TimeSig } from '@domain/theory/meter';
 import { askedMelody } from '../asked-melody';
+import { askedGenreBand } from '../asked-song';
 import { keyFields } from '../plain-song';
 import { accepted, askedKey, askedSheet } from '../probe-format';
 import { withTake } from '../with-take';
@@ -19,6 +20,7 @@ const QUESTION = z.object({
 	key: z.unknown(),
 	text: z.unknown(),
 	melody: z.unknown(),
+	genre: z.unknown(),
 	title: z.string(saying('The title must be text.')).nullish(),
 	tempo: z
 		.number(saying(`The tempo must be a whole number from ${MIN_TEMPO} to ${MAX_TEMPO}.`))
@@ -38,8 +40,8 @@ const QUESTION = z.object({
 		.nullish(),
 });
 
-function askedBand(patterns: Partial<Band>, timeSig: TimeSig): Band {
-	const band = { ...defaultBand(timeSig), ...patterns };
+function askedBand(genre: unknown, patterns: Partial<Band>, timeSig: TimeSig): Band {
+	const band = { ...askedGenreBand(genre, timeSig), ...patterns };
 	for (const part of PARTS) {
 		const offered = PATTERNS.filter((one) => one.part === part && one.timeSig === timeSig);
 		if (band[part] !== null && !offered.some(({ id }) => id === band[part])) {
@@ -60,7 +62,7 @@ export function answer(question: unknown): Result<object> {
 		...keyFields(key),
 		tempo: asked.tempo ?? DEFAULT_TEMPO,
 		timeSig,
-		band: askedBand(asked.patterns ?? {}, timeSig),
+		band: askedBand(asked.genre, asked.patterns ?? {}, timeSig),
 		...askedSheet(asked.text, key, timeSig),
 	};
 	const melodyEnd = Math.max(0, ...melody.map(endOf));

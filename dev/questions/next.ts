@@ -1,14 +1,10 @@
 import { nextChords } from '@domain/harmony/next-chords';
 import { success, type Result } from '@domain/result';
-import { keyFields, plainSong } from '../plain-song';
-import { askedKey, askedSheet, chordAnswer } from '../probe-format';
+import { keyOf } from '@domain/song/song';
+import { askedSong, type SongQuestion } from '../asked-song';
+import { chordAnswer } from '../probe-format';
 
-export function answer(question: { key?: unknown; text?: unknown }): Result<object> {
-	const key = askedKey(question.key);
-	const isEmpty = String(question.text ?? '').trim() === '';
-	const song = plainSong([], {
-		...keyFields(key),
-		...(!isEmpty && askedSheet(question.text, key)),
-	});
-	return success({ chords: nextChords(song).map((chord) => chordAnswer(chord, key)) });
+export function answer(question: SongQuestion): Result<object> {
+	const song = askedSong(question);
+	return success({ chords: nextChords(song).map((chord) => chordAnswer(chord, keyOf(song))) });
 }

@@ -1,33 +1,37 @@
-// npm run build:counts -- FOLDER [--cross-validate]
-// Learns the ranking from a folder of corpus files, or measures it on songs that it has not seen.
+// npm run build:counts -- HITS_FOLDER JAZZ_FILE [--cross-validate]
+// Learns the ranking from the two corpora, or measures it on songs that it has not seen.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { crossValidate } from './cross-validate';
+import { readJsonLines } from './json-lines';
 import { learn } from './learn';
-import { lessonOf, type Lesson } from './lessons';
+import { jazzLesson, popLesson, type JazzChart, type Lesson } from './lessons';
 import { readCorpus } from './read-corpus';
 
 const TABLE = join(__dirname, '../../assets/data/chord-counts.json');
 
+function readLessons([hits, jazz]: readonly string[]): Lesson[] {
+	return [...readCorpus(hits).map(popLesson), ...readJsonLines<JazzChart>(jazz).map(jazzLesson)];
+}
+
 function writeTable(lessons: readonly Lesson[]): void {
-	// One context a line keeps the file small and its diffs readable.
-	const json = `${JSON.stringify(learn(lessons)).replaceAll('}},', '}},\n')}\n`;
+	// One weight a line keeps the diffs readable.
+	const json = `${JSON.stringify(learn(lessons)).replace(/\]\}*,/g, '$&\n')}\n`;
 	writeFileSync(TABLE, json);
-	console.log(`Counted ${lessons.length} songs into ${Math.ceil(json.length / 1000)} KB.`);
+	console.log(`Counted ${lessons.length} songs into ${Math.ceil(json.length / 1000)} kB.`);
 }
 
 const { positionals, values } = parseArgs({
 	allowPositionals: true,
 	options: { 'cross-validate': { type: 'boolean' } },
 });
-const lessons = positionals.flatMap(readCorpus).map(lessonOf);
 
-if (lessons.length === 0) {
-	console.error('Name a folder of salami_chords.txt files: npm run build:counts -- FOLDER');
+if (positionals.length !== 2) {
+	console.error('Name both corpora: npm run build:counts -- HITS_FOLDER JAZZ_FILE');
 	process.exitCode = 1;
 } else if (values['cross-validate']) {
-	console.table(crossValidate(lessons));
+	console.table(crossValidate(readLessons(positionals)));
 } else {
-	writeTable(lessons);
+	writeTable(readLessons(positionals));
 }

@@ -1,58 +1,93 @@
-import { changesOf } from '@domain/harmony/next-chords';
-import { FACTS, placed, type Fact } from '@domain/harmony/ranking/facts';
-import type { Counts } from '@domain/harmony/ranking/model';
+import type { Position } from '@domain/harmony/position';
+import { TOTAL, type Fact } from '@domain/harmony/ranking/counts';
+import { FACTS, placed, type Placed } from '@domain/harmony/ranking/facts';
+import { changesOf } from '@domain/harmony/ranking/next-clues';
+import { memoiseWeakly } from '@domain/memoise';
 import type { Lesson } from './lessons';
 
 /** A context heard less often than this says too little to be worth its bytes. */
-const LEAST_COUNT = 3;
+const LEAST_COUNT = 7;
 
-function factsOf({ key, chords, swaps }: Lesson): Fact[] {
-	const forms = chords
-		.map((chord) => placed(chord, key))
-		.flatMap((chord, index, all) => [
-			FACTS.form(chord),
-			FACTS.formOnDegree(chord),
-			...(index > 0 ? [FACTS.formBefore(all[index - 1], chord)] : []),
-		]);
+/** The songs of each style: pop, then jazz. */
+type Tally = [number, number];
 
-	const moves = changesOf(chords)
-		.map((chord) => placed(chord, key))
-		.flatMap((chord, index, all) => {
-			const [earlier, last] = [all[index - 2], all[index - 1]];
-			return [
-				FACTS.degree(chord),
-				...(last
-					? [FACTS.move(last, chord), FACTS.leap(last, chord)]
-					: [FACTS.opening(chord)]),
-				...(earlier
-					? [
-							FACTS.secondMove(earlier, last, chord),
-							FACTS.secondLeap(earlier, last, chord),
-						]
-					: []),
-			];
-		});
-
-	const trades = swaps.flatMap(({ place, substitute }) =>
-		[FACTS.formSwap, FACTS.degreeSwap, FACTS.exactSwap].map((fact) =>
-			fact(placed(place.chord, key), placed(substitute, key)),
-		),
-	);
-	return [...forms, ...moves, ...trades];
+function formFacts(chord: Placed, position: Position, last?: Placed): Fact[] {
+	const ofTwo = [FACTS.formBefore, FACTS.formAfter, FACTS.formInto];
+	return [
+		FACTS.form(chord),
+		FACTS.formOnDegree(chord),
+		FACTS.degreeAt(chord, position),
+		FACTS.formAt(chord, position),
+		...(last ? ofTwo.map((fact) => fact(last, chord)) : []),
+	];
 }
 
-/** A song counts once for each fact, however often it repeats it, so no long vamp can outvote the rest. */
-export function countFacts(lessons: readonly Lesson[]): Counts {
-	const tallies = new Map<string, { n: number; of: Record<string, number> }>();
+function moveFacts(before: readonly Placed[], chord: Placed): Fact[] {
+	const [last, earlier] = [before.at(-1), before.at(-2)];
+	if (!last) return [FACTS.degree(chord)];
+	const ofTwo = [FACTS.move, FACTS.exactMove, FACTS.leap, FACTS.formLeap];
+	return [
+		FACTS.degree(chord),
+		FACTS.thirdMove(before, chord),
+		...ofTwo.map((fact) => fact(last, chord)),
+		...(earlier
+			? [
+					FACTS.secondMove(earlier, last, chord),
+					FACTS.secondLeap(earlier, last, chord),
+					FACTS.moveAfterNext(earlier, chord),
+				]
+			: []),
+	];
+}
+
+/**
+ * A song counts once for each form and swap, and once for each different way that it comes to a
+ * move, so no long vamp can outvote the rest.
+ */
+const factsOf = memoiseWeakly(({ key, chords, positions, swaps }: Lesson): Fact[] => {
+	const facts = new Map<string, Fact>();
+	const note = (some: Fact[], way = ''): void =>
+		some.forEach((fact) => facts.set(way + fact, fact));
+
+	const all = chords.map((chord) => placed(chord, key));
+	all.forEach((chord, at) => note(formFacts(chord, positions[at], all[at - 1])));
+	const changes = changesOf(chords).map((chord) => placed(chord, key));
+	changes.forEach((chord, at) => {
+		const before = changes.slice(Math.max(0, at - 3), at);
+		note(moveFacts(before, chord), String(before.map(({ degree }) => degree)));
+	});
+	for (const { at, substitute } of swaps) {
+		const kinds = [FACTS.formSwap, FACTS.degreeSwap, FACTS.exactSwap];
+		note(kinds.map((fact) => fact(all[at], placed(substitute, key))));
+	}
+	return [...facts.values()];
+});
+
+function rowOf(context: string, tallies: ReadonlyMap<string, Tally>): string {
+	const entries = [...tallies]
+		.sort(([, a], [, b]) => b[0] + b[1] - a[0] - a[1])
+		.map(([outcome, [pop, jazz]]) => `${outcome}=${pop || ''}${jazz ? `,${jazz}` : ''}`);
+	return `${context}| ${entries.join(' ')} ;`;
+}
+
+/** The table that `readCounts` reads. */
+export function countFacts(lessons: readonly Lesson[]): string {
+	const contexts = new Map<string, Map<string, Tally>>();
 	for (const lesson of lessons) {
-		const distinct = new Map(factsOf(lesson).map((fact) => [String(fact), fact]));
-		for (const [context, outcome] of distinct.values()) {
-			const tally = tallies.get(context) ?? { n: 0, of: {} };
-			tally.n++;
-			tally.of[outcome] = (tally.of[outcome] ?? 0) + 1;
-			tallies.set(context, tally);
+		for (const [context, outcome] of factsOf(lesson)) {
+			const tallies = contexts.get(context) ?? new Map<string, Tally>();
+			for (const name of [TOTAL, outcome]) {
+				const tally = tallies.get(name) ?? [0, 0];
+				tally[Number(lesson.style === 'jazz')]++;
+				tallies.set(name, tally);
+			}
+			contexts.set(context, tallies);
 		}
 	}
-	const kept = [...tallies].filter(([, { n }]) => n >= LEAST_COUNT);
-	return Object.fromEntries(kept.sort(([a], [b]) => (a < b ? -1 : 1)));
+	const isCommon = ([pop, jazz]: Tally = [0, 0]): boolean => pop + jazz >= LEAST_COUNT;
+	return [...contexts]
+		.filter(([, tallies]) => isCommon(tallies.get(TOTAL)))
+		.map(([context, tallies]) => rowOf(context, tallies))
+		.sort()
+		.join('');
 }

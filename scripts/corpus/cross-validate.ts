@@ -1,10 +1,20 @@
-import { followers } from '@domain/harmony/next-chords';
+import { followers } from '@domain/harmony/followers';
+import type { Place } from '@domain/harmony/place';
+import { readCounts } from '@domain/harmony/ranking/counts';
 import type { Model } from '@domain/harmony/ranking/model';
 import { substitutes } from '@domain/harmony/substitutes';
 import { sameChord, withBass, type Chord } from '@domain/theory/chord';
-import { plainTriad } from '@domain/theory/chord-shape';
-import { foldsOf, learn, openingSteps } from './learn';
+import { sameTriad } from '@domain/theory/chord-shape';
+import { foldsOf } from './folds';
+import { learn } from './learn';
 import type { Lesson } from './lessons';
+import {
+	endingQuestions,
+	openingQuestions,
+	outOfSong,
+	swapQuestions,
+	type Question,
+} from './questions';
 
 /** Where the real chord stood in the app's list, from 0; -1 when it was not there. */
 type Rank = number;
@@ -13,21 +23,24 @@ function sameAboveBass(a: Chord, b: Chord): boolean {
 	return sameChord(withBass(a, null), withBass(b, null));
 }
 
-function substituteRanks(model: Model, { swaps }: Lesson): Rank[] {
-	return swaps
-		.filter(({ place, substitute }) => !sameAboveBass(place.chord, substitute))
-		.map(({ place, substitute }) =>
-			substitutes(place, model).findIndex(({ chord }) => sameAboveBass(chord, substitute)),
+function substituteRanks(model: Model, questions: readonly Question<Place>[]): Rank[] {
+	return questions
+		.filter(({ asked, answer }) => !sameAboveBass(asked.chord, answer))
+		.map(({ asked, answer }) =>
+			substitutes(asked, model).findIndex(({ chord }) => sameAboveBass(chord, answer)),
 		);
 }
 
-function nextRanks(model: Model, lesson: Lesson): Rank[] {
-	return openingSteps(lesson).map(({ history, triad }) =>
-		followers(lesson.key, history, model).findIndex(({ chord }) =>
-			sameChord(plainTriad(chord), triad),
+const MEASURES: Readonly<Record<string, (model: Model, lesson: Lesson) => Rank[]>> = {
+	substitute: (model, lesson) => substituteRanks(model, swapQuestions(lesson)),
+	'substitute, neighbours only': (model, lesson) =>
+		substituteRanks(model, swapQuestions(lesson).map(outOfSong)),
+	ending: (model, lesson) => substituteRanks(model, endingQuestions(lesson)),
+	'next chord': (model, lesson) =>
+		openingQuestions(lesson).map(({ asked, answer }) =>
+			followers(asked, model).findIndex(({ chord }) => sameTriad(chord, answer)),
 		),
-	);
-}
+};
 
 function summary(ranks: readonly Rank[]): object {
 	const within = (depth: number): string =>
@@ -37,19 +50,14 @@ function summary(ranks: readonly Rank[]): object {
 
 /** Scores every song by a ranking whose counts and weights both come from the other songs. */
 export function crossValidate(lessons: readonly Lesson[]): Record<string, object> {
-	const trials = foldsOf(lessons).flatMap(({ heldOut, others }) => {
-		const model = learn(others);
-		return heldOut.map((lesson) => ({
-			isMinor: lesson.key.scale === 'minor',
-			substitute: substituteRanks(model, lesson),
-			next: nextRanks(model, lesson),
-		}));
-	});
-	const minor = trials.filter(({ isMinor }) => isMinor);
-	return {
-		substitutes: summary(trials.flatMap(({ substitute }) => substitute)),
-		'substitutes, minor keys': summary(minor.flatMap(({ substitute }) => substitute)),
-		'next chord': summary(trials.flatMap(({ next }) => next)),
-		'next chord, minor keys': summary(minor.flatMap(({ next }) => next)),
-	};
+	const ranks: Record<string, Rank[]> = {};
+	for (const { heldOut, others } of foldsOf(lessons)) {
+		const { weights, table } = learn(others);
+		const model = { weights, counts: readCounts(table) };
+		for (const lesson of heldOut) {
+			for (const [name, measure] of Object.entries(MEASURES))
+				(ranks[`${lesson.style} ${name}`] ??= []).push(...measure(model, lesson));
+		}
+	}
+	return Object.fromEntries(Object.entries(ranks).map(([name, all]) => [name, summary(all)]));
 }

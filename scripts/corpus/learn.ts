@@ -1,78 +1,83 @@
-import { changesOf, triadsAfter } from '@domain/harmony/next-chords';
+import { formsOf, triadsAfter } from '@domain/harmony/next-candidates';
 import { proposalsFor } from '@domain/harmony/proposals';
-import type { Counts, Model } from '@domain/harmony/ranking/model';
+import { readCounts, sharesIn, type Counts } from '@domain/harmony/ranking/counts';
+import { formClues } from '@domain/harmony/ranking/form-clues';
+import type { Model, Weights } from '@domain/harmony/ranking/model';
 import { nextClues } from '@domain/harmony/ranking/next-clues';
 import { substituteClues } from '@domain/harmony/ranking/substitute-clues';
-import { range } from '@domain/numbers';
-import { sameChord, soundsSame, type Chord } from '@domain/theory/chord';
-import { plainTriad } from '@domain/theory/chord-shape';
+import { jazzAt } from '@domain/harmony/style';
+import { sameChord, soundsSame } from '@domain/theory/chord';
+import { plainTriad, sameTriad } from '@domain/theory/chord-shape';
 import { countFacts } from './count-facts';
-import { fitWeights, type Choice } from './fit-weights';
+import { fitStyles, styledChoice, type StyledChoice } from './fit-styles';
+import { foldsOf } from './folds';
 import type { Lesson } from './lessons';
+import {
+	endingQuestions,
+	nextQuestions,
+	openingQuestions,
+	outOfSong,
+	swapQuestions,
+} from './questions';
 
-const FOLDS = 5;
+type ChoicesOf = (counts: Counts, lesson: Lesson) => StyledChoice[];
 
-/** Suggestions matter most while a song is young, before it has begun to repeat itself. */
-const OPENING_CHORDS = 8;
+/** Each swap is asked in its song and out of it, since a user's song may be a few chords long. */
+const substituteChoices: ChoicesOf = (counts, lesson) => {
+	const swaps = swapQuestions(lesson);
+	return [...swaps, ...swaps.map(outOfSong), ...endingQuestions(lesson)].flatMap(
+		({ asked, answer }) => {
+			const jazz = jazzAt(counts, asked);
+			const chords = proposalsFor(asked).map(({ chord }) => chord);
+			return styledChoice(
+				chords.map(substituteClues(sharesIn(counts, jazz), asked)),
+				chords.findIndex((chord) => soundsSame(chord, answer)),
+				jazz,
+			);
+		},
+	);
+};
 
-interface Fold {
-	readonly heldOut: readonly Lesson[];
-	readonly others: readonly Lesson[];
-}
-
-export function foldsOf(lessons: readonly Lesson[]): Fold[] {
-	return range(0, FOLDS).map((fold) => ({
-		heldOut: lessons.filter((_, index) => index % FOLDS === fold),
-		others: lessons.filter((_, index) => index % FOLDS !== fold),
-	}));
-}
-
-/** Each of the song's opening chords but the first, as a triad, with the chords before it. */
-export function openingSteps({ chords }: Lesson): { history: Chord[]; triad: Chord }[] {
-	const opening = changesOf(chords).slice(0, OPENING_CHORDS);
-	return range(1, opening.length).map((at) => ({
-		history: opening.slice(0, at),
-		triad: plainTriad(opening[at]),
-	}));
-}
-
-function substituteChoices(counts: Counts, { swaps }: Lesson): Choice[] {
-	return swaps.map(({ place, substitute }) => {
-		const chords = proposalsFor(place).map(({ chord }) => chord);
-		return {
-			options: chords.map(substituteClues(counts, place)),
-			chosen: chords.findIndex((chord) => soundsSame(chord, substitute)),
-		};
+const nextChoices: ChoicesOf = (counts, lesson) =>
+	[...nextQuestions(lesson), ...openingQuestions(lesson)].flatMap(({ asked, answer }) => {
+		const jazz = jazzAt(counts, asked);
+		const triads = triadsAfter(asked);
+		return styledChoice(
+			triads.map(nextClues(sharesIn(counts, jazz), asked)),
+			triads.findIndex((triad) => sameTriad(triad, answer)),
+			jazz,
+		);
 	});
-}
 
-function nextChoices(counts: Counts, lesson: Lesson): Choice[] {
-	return openingSteps(lesson).map(({ history, triad }) => {
-		const triads = triadsAfter(lesson.key, history);
-		return {
-			options: triads.map(nextClues(counts, lesson.key, history)),
-			chosen: triads.findIndex((other) => sameChord(other, triad)),
-		};
+const formChoices: ChoicesOf = (counts, lesson) =>
+	nextQuestions(lesson).flatMap(({ asked, answer }) => {
+		const jazz = jazzAt(counts, asked);
+		const forms = formsOf(plainTriad(answer), asked);
+		return styledChoice(
+			forms.map(formClues(sharesIn(counts, jazz), asked)),
+			forms.findIndex((form) => sameChord(form, answer)),
+			jazz,
+		);
 	});
-}
 
 /** Each song is judged by the counts of other songs, or the weights would trust counts too much. */
-export function learn(lessons: readonly Lesson[]): Model {
+export function learn(lessons: readonly Lesson[]): { weights: Model['weights']; table: string } {
 	const folds = foldsOf(lessons).map(({ heldOut, others }) => ({
 		heldOut,
-		counts: countFacts(others),
+		counts: readCounts(countFacts(others)),
 	}));
-	const choices = (choicesOf: (counts: Counts, lesson: Lesson) => Choice[]): Choice[] =>
-		folds
-			.flatMap(({ heldOut, counts }) =>
+	const fit = (choicesOf: ChoicesOf): Weights =>
+		fitStyles(
+			folds.flatMap(({ heldOut, counts }) =>
 				heldOut.flatMap((lesson) => choicesOf(counts, lesson)),
-			)
-			.filter(({ chosen }) => chosen >= 0);
+			),
+		);
 	return {
 		weights: {
-			substitute: fitWeights(choices(substituteChoices)),
-			next: fitWeights(choices(nextChoices)),
+			substitute: fit(substituteChoices),
+			next: fit(nextChoices),
+			form: fit(formChoices),
 		},
-		counts: countFacts(lessons),
+		table: countFacts(lessons),
 	};
 }

@@ -29,6 +29,8 @@ export interface CorpusSong {
 	readonly mode: 'major' | 'minor';
 	/** The opening metre. */
 	readonly metre: string;
+	/** It fades out, so its last chord is no ending. */
+	readonly fades: boolean;
 	readonly sections: readonly CorpusSection[];
 	/** Every bar of every section, in order. */
 	readonly bars: readonly CorpusBar[];
@@ -95,6 +97,7 @@ export function readCorpusSong(text: string): CorpusSong {
 		tonic: Note.chroma(opening.tonic),
 		mode: modeOf(bars),
 		metre: opening.metre,
+		fades: /\bfade ?out\b/.test(text),
 		sections: sections.filter(({ phrases }) => phrases.length > 0),
 		bars,
 	};

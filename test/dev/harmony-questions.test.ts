@@ -40,3 +40,8 @@ it('answers next, also for an empty song', () => {
 	const first = (text) => next({ key: 'D major', text }).value.chords[0].symbol;
 	expect([first('D | G | A7'), first(''), first(undefined)]).toEqual(['D', 'D', 'D']);
 });
+
+it('gives the song the band of its genre, and names the genres for an unknown one', () => {
+	expect(next({ key: 'F major', genre: 'swing' }).value.chords[0].symbol).toBe('Fmaj7');
+	expect(() => next({ key: 'F major', genre: 'polka' })).toThrow(/one of pop, ballad/);
+});

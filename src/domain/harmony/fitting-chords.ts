@@ -1,25 +1,31 @@
 import { chordAt, neighbours } from '../song/blocks';
-import { endOf, keyOf, songBeats, type Song, type Span } from '../song/song';
-import { bassOf, sameChord, type Chord } from '../theory/chord';
-import { plainTriad } from '../theory/chord-shape';
-import { bestUnderMelody, chordsBefore, followers } from './next-chords';
-import { placeOf } from './place';
+import { endOf, type Song, type Span } from '../song/song';
+import { bassOf, type Chord } from '../theory/chord';
+import { sameTriad } from '../theory/chord-shape';
+import { followers, type Follower } from './followers';
+import { bestForRest, SUGGESTION_COUNT } from './next-chords';
+import { leadUpTo, placeOf } from './place';
+import { positionOfRest } from './position';
 import { proposalsFor } from './proposals';
+import { sharesIn } from './ranking/counts';
 import { moveShare, placed } from './ranking/facts';
 import { BUNDLED_MODEL } from './ranking/model';
-import { bestFirst, sunk, type Scored } from './ranking/order';
-import { rank } from './substitutes';
+import { bestFirst, sunk } from './ranking/order';
+import { jazzAt } from './style';
+import { rank, type Ranked } from './substitutes';
 
 /** "Fits between": chords for a block that suit both its neighbours and the melody. */
 export function fittingChords(song: Song, span: Span): Chord[] {
-	const chord = chordAt(song, span.startBeat);
-	if (!chord) return bestUnderMelody(song, span, fillers(song, span));
-	const place = placeOf(song, chord);
-	return bestUnderMelody(song, span, varied(rank(place, proposalsFor(place))));
+	const own = chordAt(song, span.startBeat);
+	if (!own) return bestForRest(song, span, fillers(song, span));
+	const place = placeOf(song, own);
+	return sunk(varied(rank(place, proposalsFor(place))), ({ clash }) => clash)
+		.slice(0, SUGGESTION_COUNT)
+		.map(({ chord }) => chord);
 }
 
 /** A short row has no room for two chords over one bass note. */
-function varied(ranked: readonly Scored[]): Scored[] {
+function varied(ranked: readonly Ranked[]): Ranked[] {
 	return sunk(
 		ranked,
 		(item) => ranked.find(({ chord }) => bassOf(chord) === bassOf(item.chord)) !== item,
@@ -27,18 +33,24 @@ function varied(ranked: readonly Scored[]): Scored[] {
 }
 
 /** For a rest: what follows the chords before it, and leads to a chord straight after it. */
-function fillers(song: Song, span: Span): Scored[] {
-	const key = keyOf(song);
+function fillers(song: Song, span: Span): Follower[] {
 	const { previous, next } = neighbours(song, span);
-	const ranked = followers(key, chordsBefore(song, span));
-	if (!next || ![next.startBeat, songBeats(song)].includes(endOf(span))) return ranked;
+	const leadUp = leadUpTo(song, span, positionOfRest(song, span));
+	const ranked = followers(leadUp);
+	const joins =
+		next?.startBeat === endOf(span) || (song.loopOn && song.loopEndBeat === endOf(span));
+	if (!next || !joins) return ranked;
 
-	const leadsOn = (chord: Chord): number => {
-		const before = (previous ? [previous, chord] : [chord]).map((each) => placed(each, key));
-		return Math.log(moveShare(BUNDLED_MODEL.counts, before, placed(next, key)));
-	};
+	const { key } = leadUp;
+	const share = sharesIn(BUNDLED_MODEL.counts, jazzAt(BUNDLED_MODEL.counts, leadUp));
+	const [before, after] = [previous ? placed(previous, key) : undefined, placed(next, key)];
+	// A line may run on through the rest and the next chord, all on one triad.
+	const runsOn = (chord: Chord): boolean =>
+		previous !== null && sameTriad(chord, previous) && sameTriad(chord, next);
+	const leadsOn = (chord: Chord): number =>
+		runsOn(chord) ? 0 : Math.log(moveShare(share, after, placed(chord, key), before));
 	return sunk(
-		bestFirst(ranked.map(({ chord, score }) => ({ chord, score: score + leadsOn(chord) }))),
-		({ chord }) => sameChord(plainTriad(chord), plainTriad(next)),
+		bestFirst(ranked.map((each) => ({ ...each, score: each.score + leadsOn(each.chord) }))),
+		({ chord }) => sameTriad(chord, next) && !runsOn(chord),
 	);
 }

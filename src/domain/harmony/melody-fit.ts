@@ -8,6 +8,7 @@ import { METERS, type Meter } from '../theory/meter';
 import { hasTones, isDominantSeventh, TONE } from '../theory/quality';
 import { isDominant } from '../theory/role';
 import type { Beats, PitchClass } from '../units';
+import { alikeSpans } from './position';
 
 const LONG_NOTE: Beats = 1;
 
@@ -25,6 +26,11 @@ export function exposedNotes(song: Song, span: Span): PitchClass[] {
 		(note) => isLongOver(note, span) || isAccentedIn(note, span, METERS[song.timeSig]),
 	);
 	return [...new Set(exposed.map(({ pitch }) => pitch % 12))];
+}
+
+/** The same, every time that the span's section is played, since a chord goes to them all. */
+export function exposedInRepeats(song: Song, span: Span): PitchClass[] {
+	return [...new Set(alikeSpans(song, span).flatMap((each) => exposedNotes(song, each)))];
 }
 
 /** Those of the melody's notes that sound wrong over the chord. */

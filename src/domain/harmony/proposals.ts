@@ -1,6 +1,7 @@
 import { soundsSame, type Chord } from '../theory/chord';
 import type { Place } from './place';
 import { APPROACH_RULES, LEAD_IN_RULES } from './rules/approach-rules';
+import { LINE_RULES } from './rules/line-rules';
 import { OPEN_RULES } from './rules/open-rules';
 import { RESHAPE_RULES, SIMPLER_RULES, SUSPENSION_RULES } from './rules/reshape-rules';
 import type { Rule, Seat } from './rules/rule';
@@ -14,6 +15,7 @@ export const RULES: readonly Rule[] = [
 	...COLOUR_RULES,
 	...SWAP_RULES,
 	...SUSPENSION_RULES,
+	...LINE_RULES,
 	...SIMPLER_RULES,
 	...RESHAPE_RULES,
 	...LEAD_IN_RULES,

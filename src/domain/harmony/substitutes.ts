@@ -1,12 +1,15 @@
 import { soundsSame, type Chord } from '../theory/chord';
+import { lineScorer } from './followers';
 import { rubbingNotes } from './melody-fit';
 import { modeLean } from './mode';
 import type { Place } from './place';
 import { proposalsFor, type Proposal } from './proposals';
+import { sharesIn } from './ranking/counts';
 import { BUNDLED_MODEL, weigh, type Model } from './ranking/model';
 import { bestFirst, sunk, type Scored } from './ranking/order';
 import { substituteClues } from './ranking/substitute-clues';
 import type { Feel, Seat } from './rules/rule';
+import { jazzAt } from './style';
 
 const LIST_LENGTH = 12;
 
@@ -32,13 +35,18 @@ export function rank(
 	proposals: readonly Proposal[],
 	model: Model = BUNDLED_MODEL,
 ): Ranked[] {
-	const cluesOf = substituteClues(model.counts, place);
+	const jazz = jazzAt(model.counts, place);
+	const cluesOf = substituteClues(sharesIn(model.counts, jazz), place);
+	const lineScore = lineScorer(place, model, jazz);
 	const isCopy = (chord: Chord): boolean =>
 		[place.previous, place.next].some((neighbour) => neighbour && soundsSame(neighbour, chord));
 	const scored = proposals.map(({ chord, rules }) => ({
 		chord,
 		rules,
-		score: weigh(cluesOf(chord), model.weights.substitute) + modeLean(chord, place.key),
+		score:
+			weigh(cluesOf(chord), model.weights.substitute, jazz) +
+			lineScore(chord) +
+			modeLean(chord, place.key),
 		clash: rubbingNotes(chord, place.melody, place.key).length > 0,
 	}));
 	return sunk(bestFirst(scored), ({ chord }) => isCopy(chord));
@@ -79,6 +87,6 @@ function shortlist(place: Place, ranked: readonly Ranked[], kept: readonly Ranke
 			label: rules[0].label,
 			words: rules[0].describe(place, chord),
 			clash,
-			leadsOn: rules.some((rule) => rule.leadsOn),
+			leadsOn: place.next !== null && rules.some((rule) => rule.leadsOn),
 		}));
 }

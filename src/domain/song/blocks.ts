@@ -63,18 +63,17 @@ export function nextBlock(song: Song, span: Span): Block | null {
 }
 
 /**
- * The chords heard before and after a span, across any rests. After the last chord of the loop or
- * song comes its first, unless that is the span itself.
+ * The chords heard before and after a span, across any rests. In a loop that is on, the last chord
+ * and the first are neighbours, unless they are the span itself.
  */
 export function neighbours(song: Song, span: Span): Neighbours {
 	const loop = loopSpan(song);
-	const inLoop = song.loopOn && span.startBeat >= loop.startBeat && span.startBeat < endOf(loop);
-	const round = inLoop ? chordsIn(song, loop) : song.chords;
-	const following = (chords: readonly ChordEvent[]): ChordEvent | undefined =>
-		chords[indexFrom(chords, endOf(span))] ??
-		(chords[0]?.startBeat < span.startBeat ? chords[0] : undefined);
+	const inLoop = song.loopOn && span.startBeat < endOf(loop) && endOf(span) > loop.startBeat;
+	const heard = inLoop ? chordsIn(song, loop) : song.chords;
+	const earlier = heard.slice(0, indexFrom(heard, span.startBeat));
+	const later = heard.slice(indexFrom(heard, endOf(span)));
 	return {
-		previous: song.chords[indexFrom(song.chords, span.startBeat) - 1] ?? null,
-		next: following(round) ?? following(song.chords) ?? null,
+		previous: earlier.at(-1) ?? ((inLoop && later.at(-1)) || null),
+		next: later.at(0) ?? ((inLoop && earlier.at(0)) || null),
 	};
 }

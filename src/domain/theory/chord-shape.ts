@@ -20,6 +20,10 @@ export function plainTriad({ root, quality }: Chord): Chord {
 	return chordOn(root, triadOf(quality));
 }
 
+export function sameTriad(a: Chord, b: Chord): boolean {
+	return a.root === b.root && triadOf(a.quality) === triadOf(b.quality);
+}
+
 export function isBuiltOn({ quality }: Chord, ...triads: Triad[]): boolean {
 	return triads.includes(triadOf(quality));
 }

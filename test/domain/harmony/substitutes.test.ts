@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { formOf } from '@/test/support/song-form';
 import { symbolsOf } from '@/test/support/song-text';
 import { looping, songIn, withTune } from '@/test/support/songs';
+import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { placeOf } from '@domain/harmony/place';
 import { proposalsFor } from '@domain/harmony/proposals';
 import { substitutes } from '@domain/harmony/substitutes';
@@ -9,6 +11,8 @@ function firstList(song, index) {
 	const list = substitutes(placeOf(song, song.chords[index]));
 	return list.map((item) => ({ ...item, symbol: symbolsOf(song, [item.chord])[0] }));
 }
+
+const firstSymbols = (song, index) => firstList(song, index).map(({ symbol }) => symbol);
 
 const labelled = (song, index, label) =>
 	symbolsOf(
@@ -63,10 +67,11 @@ describe('the rules, for the middle chord', () => {
 		expect(labelled(songIn(key, text), 1, label)).toBe(expected);
 	});
 
-	it('aims across a rest, and from the last chord to the first of the song or loop', () => {
+	it('aims across a rest, and from the last chord to the first of a loop that is on', () => {
 		const dominantOf = (song, index) => labelled(song, index, 'secondary dominant');
 		expect(dominantOf(songIn('C', 'C | N.C. | Dm'), 0)).toBe('A7');
-		expect(dominantOf(songIn('C', 'Am Dm G F'), 3)).toBe('E7');
+		expect(dominantOf(songIn('C', 'Am Dm G F'), 3)).toBe('');
+		expect(dominantOf(songIn('C', 'Am Dm G F', { loopOn: true }), 3)).toBe('E7');
 		expect(dominantOf(looping(songIn('C', 'Am Dm G F'), 1, 3), 2)).toBe('A7');
 		expect(dominantOf(songIn('C', 'F'), 0)).toBe('');
 	});
@@ -93,6 +98,37 @@ describe('the first list', () => {
 		expect(firstList(anthem, 1)[0].symbol).toBe('F');
 		expect(firstList(songIn('C', 'F G7 C'), 1)[0].symbol).toBe('G');
 		expect(firstList(songIn('E minor', 'E5 G5 A5'), 1)[0].chord.quality).toBe('5');
+	});
+
+	it("takes a jazz style from the song's own chords", () => {
+		const list = firstSymbols(songIn('C', 'Dm7 G7 Cmaj7'), 1);
+		expect(list[0]).not.toBe('G');
+		expect(list).toEqual(expect.arrayContaining(['G13', 'G7b9']));
+	});
+
+	it('takes a jazz style from the band', () => {
+		const [pop, swing] = ['pop', 'swing'].map((genre) =>
+			firstSymbols(songIn('C', 'Dm G7 C', { band: genreBand(genre, '4/4') }), 1),
+		);
+		expect(swing).toContain('G7b9');
+		expect(pop).not.toContain('G7b9');
+	});
+
+	it('judges the last chord as an ending, unless the loop is on', () => {
+		expect(firstSymbols(songIn('C', 'C Am F G'), 3)[0]).toBe('C');
+		expect(firstSymbols(songIn('C', 'C Am F G', { loopOn: true }), 3)).not.toContain('C');
+	});
+
+	it('follows a line that has begun', () => {
+		expect(firstSymbols(songIn('D minor', 'Dm DmMaj7 Bb A'), 2)[0]).toBe('Dm7');
+		expect(firstSymbols(songIn('C', 'C G/B Am Am/G Dm G'), 4)).toEqual(
+			expect.arrayContaining(['F', 'D/F#']),
+		);
+	});
+
+	it('respects the melody of a section that is alike', () => {
+		const song = withTune(formOf('Chorus: C G', 'Verse: Am F', 'Chorus'), [[20, 4, 71]]);
+		expect(firstList(song, 1).find(({ symbol }) => symbol === 'Gm').clash).toBe(true);
 	});
 
 	it('ranks the same in every key', () => {

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { unrulySongs } from '@/test/support/band-rules';
+import { formOf } from '@/test/support/song-form';
 import { symbolsOf } from '@/test/support/song-text';
 import { songIn, withTune } from '@/test/support/songs';
+import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { fittingChords } from '@domain/harmony/fitting-chords';
 import { nextChords } from '@domain/harmony/next-chords';
 import { blockAt } from '@domain/song/blocks';
@@ -26,10 +28,33 @@ describe('what comes next', () => {
 		['A harmonic minor', 'Am', 'E'],
 		['C', 'Dm7 G7', 'Cmaj7'],
 		['C', 'Cmaj7 Fm7', 'Bb7'],
+		['C', 'C Gm7', 'C7'],
+		['C', 'C G/B Am', 'Am/G'],
+		['C', 'C G/B Am Am/G', 'F'],
+		['A minor', 'Am AmMaj7', 'Am7'],
+		['A minor', 'Am AmMaj7 Am7', 'Am6'],
+		['F', 'F Faug', 'F6'],
 		['A', 'A7', 'D7'],
 		['E minor', 'E5 G5', 'A5'],
 	])('in %s, after %s, holds %s', (key, text, expected) => {
 		expect(after(songIn(key, text))).toEqual(expect.arrayContaining(expected.split(' ')));
+	});
+
+	it('answers a half-diminished chord with its dominant', () => {
+		expect(after(songIn('C', 'C Em7b5'))[0]).toMatch(/^A7/);
+	});
+
+	it("opens in the band's style", () => {
+		const opening = (genre) => after(songIn('C', 'N.C.', { band: genreBand(genre, '4/4') }))[0];
+		expect([opening('rock'), opening('bossa-nova')]).toEqual(['C', 'Cmaj7']);
+	});
+
+	it("knows a section's end from its middle", () => {
+		const first = (form) => after(formOf(form))[0];
+		expect(first('Verse: Am F C N.C. N.C.')).toBe('Am');
+		expect(first('Verse: Am F C N.C.')).toBe('G');
+		expect(first('Verse: Am Dm N.C. N.C.')).not.toBe('C');
+		expect(first('Ending: Am Dm N.C.')).toBe('C');
 	});
 
 	it('offers a move that the song has made before, however odd', () => {

@@ -77,7 +77,12 @@ const TRUTHS = {
 		sameRoot(sub, chord) && has(chord, 3, 4) && has(sub, has(chord, 4) ? 3 : 4),
 	'blues seventh': (sub, { chord }) => sameRoot(sub, chord) && sub.quality === '7',
 	'altered dominant': (sub, { chord }) =>
-		sameRoot(sub, chord) && has(sub, 10) && has(sub, 8, 13, 15),
+		sameRoot(sub, chord) && has(sub, 10) && has(sub, 8, 13, 15, 18, 20),
+	extended: (sub, { chord }) => sameRoot(sub, chord) && has(sub, 14) && tones(sub).length > 4,
+	'changed fifth': (sub, { chord }) => sameRoot(sub, chord) && has(sub, has(chord, 6) ? 7 : 6),
+	'moving line': (sub, { previous }) => sameRoot(sub, previous) || steps(sub, previous),
+	'from this song': (sub, { before, after }) =>
+		[...before, ...after].map(chordId).includes(chordId(sub)),
 	'in the key': (sub, { key }) => isDiatonic(sub, key),
 	'outside the key': (sub, { key }) => !isDiatonic(sub, key),
 	'power chord': (sub) => sub.quality === '5',
@@ -132,13 +137,22 @@ it('knows what every label promises', () => {
 
 it.each(SCALE_TYPES)('in %s, every quality gets 1 to 12 new chords with true labels', (scale) => {
 	QUALITIES.forEach(({ name }, index) => {
-		const places = fc.record({
-			key: fc.record({ root: note, scale: fc.constant(scale) }),
-			chord: chordOf(fc.constant(name)),
-			previous: neighbour,
-			next: neighbour,
-			melody: fc.uniqueArray(note, { maxLength: 3 }),
-		});
+		const places = fc
+			.record({
+				key: fc.record({ root: note, scale: fc.constant(scale) }),
+				chord: chordOf(fc.constant(name)),
+				previous: neighbour,
+				next: neighbour,
+				melody: fc.uniqueArray(note, { maxLength: 3 }),
+				earlier: chordOf(fc.constant('m')),
+				position: fc.constantFrom('opening', 'middle', 'closing', 'ending'),
+				jazzInBand: fc.constantFrom(0, 1),
+			})
+			.map(({ earlier, ...place }) => ({
+				...place,
+				before: place.previous ? [earlier, place.previous] : [],
+				after: place.next ? [place.next] : [],
+			}));
 		fc.assert(
 			fc.property(fc.noBias(places), (place) => {
 				expect(faultsAt(place)).toEqual([]);

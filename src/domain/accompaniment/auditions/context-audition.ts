@@ -29,20 +29,22 @@ export type AuditionPart = 'previous' | 'chord' | 'next';
 export function contextAudition(original: Song, span: Span, chord: Chord): ContextAudition {
 	const song = setChord(original, span, chord, temporaryId);
 	const { previous, next } = neighbours(song, span);
-	const chordBeat = span.startBeat;
-	const nextBeat = chordBeat + shortened(song, span.lengthBeats);
 	const leadIn = Math.min(previous?.lengthBeats ?? 0, pulsesWithin(song, LEAD_IN));
 	const leadOut = Math.min(next?.lengthBeats ?? 0, pulsesWithin(song, LEAD_OUT));
+	// A loop's first chord moves on by whole bars, to make room for its last.
+	const roomBars = Math.max(0, Math.ceil((leadIn - span.startBeat) / barBeats(song)));
+	const chordBeat = span.startBeat + roomBars * barBeats(song);
+	const nextBeat = chordBeat + shortened(song, span.lengthBeats);
 
 	const parts = [
 		previous &&
 			excerpt(song, endOf(previous) - leadIn, spanBetween(chordBeat - leadIn, chordBeat)),
-		excerpt(song, chordBeat, spanBetween(chordBeat, nextBeat)),
+		excerpt(song, span.startBeat, spanBetween(chordBeat, nextBeat)),
 		next && excerpt(song, next.startBeat, spanBetween(nextBeat, nextBeat + leadOut)),
 	].filter((part) => part !== null);
 
 	const bars = barAt(song, nextBeat + leadOut) + 1;
-	const band = bandAt(song, barAt(song, chordBeat));
+	const band = bandAt(song, barAt(song, span.startBeat));
 	const joined: Song = {
 		...song,
 		bars,

@@ -1,79 +1,83 @@
-import { chordPitchClasses, rootInterval, type Chord } from '../../theory/chord';
-import { hasSeventh, isBuiltOn, richShare } from '../../theory/chord-shape';
-import { inScale, type Key } from '../../theory/key';
-import { TONE } from '../../theory/quality';
-import { FACTS, leapShare, moveShare, placed, share, type Placed } from './facts';
-import type { Clues, Counts } from './model';
+import { chordPitchClasses, type Chord } from '../../theory/chord';
+import { sameTriad } from '../../theory/chord-shape';
+import { lineChords, linesAfter } from '../lines';
+import type { LeadUp } from '../place';
+import type { Share } from './counts';
+import { FACTS, leapShare, moveShare, placed, positionOdds, type Placed } from './facts';
+import { habitClues } from './habit-clues';
+import { together, type Measure } from './model';
 
-const PHRASE_CHORDS = 4;
-const LONGEST_ECHO = 3;
+/** Only changes of triad are counted. Any share serves for staying: its own clues make up the rest. */
+const STAYING_SHARE = 0.05;
 
-/** For each chord of the song so far: how many of the latest chords have led to it once before. */
-function echoes(history: readonly Placed[]): Map<string, number> {
-	const longest = new Map<string, number>();
-	history.forEach(({ degree }, index) => {
-		let length = 0;
-		while (
-			length < Math.min(index, LONGEST_ECHO) &&
-			history[index - 1 - length].degree === history[history.length - 1 - length].degree
-		) {
-			length++;
-		}
-		longest.set(degree, Math.max(length, longest.get(degree) ?? 0));
-	});
-	return longest;
-}
-
-/** As G does after Dm7, or A after Em7b5. */
-export function completesTwoFive(key: Key, history: readonly Chord[], triad: Chord): boolean {
-	const last = history.at(-1);
-	if (!last || last.root === key.root || !hasSeventh(last)) return false;
-	return (
-		isBuiltOn(last, 'm', 'dim') &&
-		isBuiltOn(triad, 'maj') &&
-		rootInterval(last, triad) === TONE.fourth
+/** A run of chords on one triad is one step of the progression, and its last chord leads on. */
+export function changesOf(chords: readonly Chord[]): Chord[] {
+	return chords.filter(
+		(chord, index) => index === chords.length - 1 || !sameTriad(chord, chords[index + 1]),
 	);
 }
 
 /** Prepares the chords so far once, and returns what measures each triad that could follow. */
-export function nextClues(
-	counts: Counts,
-	key: Key,
-	chords: readonly Chord[],
-): (candidate: Chord) => Clues {
-	const history = chords.map((chord) => placed(chord, key));
-	const echoOf = echoes(history);
-	const heardNotes = new Set(chords.flatMap(chordPitchClasses));
-	const richness = richShare(chords);
-	const endsPhrase = history.length % PHRASE_CHORDS === 0;
-	const [last, earlier] = [chords.at(-1), chords.at(-2)];
-	const lastLeapAgain = last && earlier ? (last.root + rootInterval(earlier, last)) % 12 : null;
+export function nextClues(share: Share, leadUp: LeadUp): Measure {
+	const chords = changesOf(leadUp.before);
+	const history = chords.map((chord) => placed(chord, leadUp.key));
+	return together(
+		countedClues(share, leadUp, history),
+		habitClues(leadUp, chords, history),
+		lineClues(leadUp),
+	);
+}
 
+/** How often real songs make this move. */
+function countedClues(share: Share, { key, position }: LeadUp, history: Placed[]): Measure {
+	const [last, earlier] = [history.at(-1), history.at(-2)];
 	return (candidate) => {
 		const proposed = placed(candidate, key);
-		const move = moveShare(counts, history, proposed);
-		const echo = echoOf.get(proposed.degree) ?? -1;
-		const newNotes = chordPitchClasses(candidate).filter((note) => !heardNotes.has(note));
-		const isAt = (index: number): boolean => history.at(index)?.degree === proposed.degree;
+		const counted = (value = 1): number =>
+			Math.log(proposed.degree === last?.degree ? STAYING_SHARE : value);
+		const anywhere = moveShare(share, proposed);
+		const move = moveShare(share, proposed, last);
+		const secondMove = moveShare(share, proposed, last, earlier);
+		const leap = leapShare(share, proposed, last);
+		const there = positionOdds(share, proposed, last ? position : 'opening');
 		return {
-			move: Math.log(
-				history.length > 0 ? move : share(counts, FACTS.opening(proposed), move),
+			common: Math.log(anywhere),
+			opens: last ? 0 : Math.log(anywhere) + there,
+			position: last && position !== 'ending' ? there : 0,
+			ends: position === 'ending' ? there : 0,
+			exactMove: counted(last && share(FACTS.exactMove(last, proposed), move)),
+			secondMove: counted(secondMove),
+			thirdMove: counted(share(FACTS.thirdMove(history, proposed), secondMove)),
+			moveAfterNext: counted(
+				earlier && share(FACTS.moveAfterNext(earlier, proposed), anywhere),
 			),
-			leap: Math.log(leapShare(counts, history, proposed)),
-			used: Number(echo >= 0),
-			echoesOne: Number(echo >= 1),
-			echoesTwo: Number(echo >= 2),
-			echoesThree: Number(echo >= 3),
-			repeatsLeap: Number(candidate.root === lastLeapAgain),
-			rocksBack: Number(isAt(-2)),
-			repeatsPhrase: Number(isAt(-PHRASE_CHORDS)),
-			startsOver: Number(endsPhrase && isAt(0)),
-			firstHome: Number(proposed.offset === 0 && history.every(({ offset }) => offset !== 0)),
-			rivalTriad: Number(
-				echo < 0 && history.some(({ offset }) => offset === proposed.offset),
-			),
-			twoFive: completesTwoFive(key, chords, candidate) ? richness : 0,
-			strangeNotes: newNotes.filter((note) => !inScale(note, key)).length,
+			leap: counted(leap),
+			formLeap: counted(last && share(FACTS.formLeap(last, proposed), leap)),
+			secondLeap: counted(leapShare(share, proposed, last, earlier)),
+			moveToNew: history.some(({ degree }) => degree === proposed.degree)
+				? 0
+				: Math.log(secondMove),
+		};
+	};
+}
+
+/** Whether the candidate could carry on a line that has begun. */
+export function lineClues({ before }: LeadUp): Measure {
+	const { bassGoals, isWalking, isLed, innerGoal } = linesAfter(before);
+	const last = before.at(-1);
+	const canStay = lineChords(before).length > 0;
+	return (candidate) => {
+		const notes = chordPitchClasses(candidate);
+		const stays = !!last && sameTriad(last, candidate);
+		const rootSteps = !stays && bassGoals.includes(candidate.root);
+		return {
+			rootWalksOn: Number(isWalking && rootSteps),
+			rootFollowsBass: Number(isLed && rootSteps),
+			thirdFollowsBass: Number(isLed && !stays && bassGoals.includes(notes[1])),
+			fifthFollowsBass: Number(isLed && !stays && bassGoals.includes(notes[2])),
+			takesInnerLine: Number(innerGoal !== null && notes.includes(innerGoal)),
+			staysForBass: Number(stays && canStay && innerGoal === null),
+			staysForInnerLine: Number(stays && canStay && innerGoal !== null),
 		};
 	};
 }

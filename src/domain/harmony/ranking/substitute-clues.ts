@@ -1,42 +1,50 @@
-import { chordPitchClasses, isDiatonic, sameChord, withBass, type Chord } from '../../theory/chord';
+import {
+	bassOf,
+	chordId,
+	chordPitchClasses,
+	isDiatonic,
+	sameChord,
+	withBass,
+} from '../../theory/chord';
 import { isBuiltOn, notesOutside, richShare } from '../../theory/chord-shape';
-import type { Place } from '../place';
-import { FACTS, leapShare, moveShare, placed, share } from './facts';
-import type { Clues, Counts } from './model';
-
-type Measure = (candidate: Chord) => Clues;
+import { bassStep } from '../lines';
+import { MEMORY_CHORDS, type Place } from '../place';
+import type { Share } from './counts';
+import { FACTS, formShare, leapShare, moveShare, placed, positionOdds } from './facts';
+import { together, type Measure } from './model';
 
 /** Prepares a place once, and returns what measures each candidate for it. */
-export function substituteClues(counts: Counts, place: Place): Measure {
-	const [counted, compared] = [countedClues(counts, place), comparedClues(place)];
-	return (candidate) => Object.assign(counted(candidate), compared(candidate));
+export function substituteClues(share: Share, place: Place): Measure {
+	return together(countedClues(share, place), comparedClues(place), playedClues(share, place));
 }
 
 /** How often real songs make this swap, use this chord, and move into and out of it. */
-function countedClues(counts: Counts, { key, chord, previous, next }: Place): Measure {
+function countedClues(share: Share, { key, chord, previous, next, position }: Place): Measure {
 	const original = placed(chord, key);
-	const before = previous ? [placed(previous, key)] : [];
-	const after = next && placed(next, key);
+	const [before, after] = [previous, next].map((each) => (each ? placed(each, key) : undefined));
 
 	return (candidate) => {
 		const proposed = placed(candidate, key);
-		const through = [...before, proposed];
-		const common = moveShare(counts, [], proposed);
-		const formSwap = share(counts, FACTS.formSwap(original, proposed));
-		const anyForm = share(counts, FACTS.form(proposed));
-		const form = share(counts, FACTS.formOnDegree(proposed), anyForm);
+		const common = moveShare(share, proposed);
+		const formSwap = share(FACTS.formSwap(original, proposed));
+		const form = formShare(share, proposed);
+		const there =
+			positionOdds(share, proposed, position) +
+			Math.log(share(FACTS.formAt(proposed, position), form) / form);
 		return {
-			exactSwap: Math.log(share(counts, FACTS.exactSwap(original, proposed), formSwap)),
-			degreeSwap: Math.log(share(counts, FACTS.degreeSwap(original, proposed), common)),
+			formInto: Math.log(after ? share(FACTS.formInto(proposed, after), form) : form),
+			exactSwap: Math.log(share(FACTS.exactSwap(original, proposed), formSwap)),
+			degreeSwap: Math.log(share(FACTS.degreeSwap(original, proposed), common)),
 			common: Math.log(common),
 			form: Math.log(form),
-			formBefore: Math.log(
-				after ? share(counts, FACTS.formBefore(proposed, after), form) : form,
-			),
-			moveIn: Math.log(moveShare(counts, before, proposed)),
-			moveOut: after ? Math.log(moveShare(counts, [proposed], after)) : 0,
-			moveThrough: after ? Math.log(moveShare(counts, through, after)) : 0,
-			leapThrough: after ? Math.log(leapShare(counts, through, after)) : 0,
+			formBefore: Math.log(after ? share(FACTS.formBefore(proposed, after), form) : form),
+			formAfter: Math.log(before ? share(FACTS.formAfter(before, proposed), form) : form),
+			moveIn: Math.log(moveShare(share, proposed, before)),
+			moveOut: after ? Math.log(moveShare(share, after, proposed)) : 0,
+			moveThrough: after ? Math.log(moveShare(share, after, proposed, before)) : 0,
+			leapThrough: after ? Math.log(leapShare(share, after, proposed, before)) : 0,
+			position: position === 'ending' ? 0 : there,
+			ends: position === 'ending' ? there : 0,
 			keepsTriad: Number(proposed.degree === original.degree),
 		};
 	};
@@ -56,8 +64,10 @@ function comparedClues({ key, chord, previous, next }: Place): Measure {
 		const keepsRoot = candidate.root === chord.root;
 		const sharedNotes = notes.filter((note) => ownNotes.includes(note)).length / notes.length;
 		const rich = richShare([candidate]);
+		const way = previous ? bassStep(previous, candidate) : 0;
 		return {
 			keepsRoot: Number(keepsRoot),
+			keepsBass: Number(bassOf(candidate) === bassOf(chord)),
 			keepsUnusualRoot: Number(keepsRoot && isUnusual),
 			keepsRareQuality: Number(hasRareTriad && candidate.quality === chord.quality),
 			sharedNotes,
@@ -69,6 +79,22 @@ function comparedClues({ key, chord, previous, next }: Place): Measure {
 			copiesNeighbour: Number(beside.some((neighbour) => sameChord(neighbour, candidate))),
 			neighbourRoot: Number(!keepsRoot && beside.some(({ root }) => root === candidate.root)),
 			slash: Number(candidate.bass !== null),
+			bassWalks: Number(way !== 0 && !!next && bassStep(candidate, next) === way),
 		};
 	};
+}
+
+/** Whether the song, beyond the neighbours, plays such a chord already. */
+function playedClues(share: Share, { key, chord, before, after }: Place): Measure {
+	const others = [...before.slice(0, -1), ...after.slice(1)];
+	const played = new Set(others.map(chordId));
+	const qualities = new Set([...before, chord, ...after].map(({ quality }) => quality));
+	// The longer a song, the more it says that it has never played a chord.
+	const length = Math.log(1 + others.length) / Math.log(2 * MEMORY_CHORDS);
+	return (candidate) => ({
+		played: Number(played.has(chordId(candidate))),
+		playedQuality: length * Number(qualities.has(candidate.quality)),
+		commonInLongSong: length * Math.log(moveShare(share, placed(candidate, key))),
+		keepsRootInLongSong: length * Number(candidate.root === chord.root),
+	});
 }

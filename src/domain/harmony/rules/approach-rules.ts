@@ -1,22 +1,13 @@
 // Rules that find another way into the next chord.
-import { modulo } from '../../numbers';
-import {
-	bassOf,
-	chordOn,
-	chordPitchClasses,
-	rootInterval,
-	withBass,
-	type Chord,
-} from '../../theory/chord';
+import { chordOn, chordPitchClasses, rootInterval, withBass, type Chord } from '../../theory/chord';
 import { isBuiltOn } from '../../theory/chord-shape';
 import { chordSymbol } from '../../theory/naming/spelling';
 import { isDominantSeventh, TONE } from '../../theory/quality';
 import { isDominant } from '../../theory/role';
 import type { Semitones } from '../../units';
+import { bassLeap, WHOLE_TONE } from '../lines';
 import type { Place } from '../place';
 import type { Rule } from './rule';
-
-const WHOLE_TONE: Semitones = 2;
 
 function nextName({ next, key }: Place): string {
 	return next ? chordSymbol(next, key) : '';
@@ -30,11 +21,7 @@ function aimedAt(next: Chord | null, above: Semitones, ...qualities: string[]): 
 
 /** How far the bass moves into and out of a chord in this place. */
 function bassLeaps({ previous, next }: Place, chord: Chord): Semitones[] {
-	return [previous, next].flatMap((neighbour) => {
-		if (!neighbour) return [];
-		const up = modulo(bassOf(neighbour) - bassOf(chord), 12);
-		return Math.min(up, 12 - up);
-	});
+	return [previous, next].flatMap((neighbour) => (neighbour ? bassLeap(chord, neighbour) : []));
 }
 
 function smootherInversions(place: Place): Chord[] {

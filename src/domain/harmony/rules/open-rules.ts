@@ -1,7 +1,8 @@
 // Rules that offer a whole family of the key's chords, and leave the choice to the ranking.
-import { chordOn, isDiatonic, sameChord, type Chord } from '../../theory/chord';
-import { isBuiltOn } from '../../theory/chord-shape';
+import { chordOn, isDiatonic, sameChord, withBass, type Chord } from '../../theory/chord';
+import { isBuiltOn, withTones } from '../../theory/chord-shape';
 import { diatonicChords, diatonicTriads } from '../../theory/diatonic';
+import { TONE } from '../../theory/quality';
 import { chordRole, type Role } from '../../theory/role';
 import { parallelKeys } from '../mode';
 import type { Place } from '../place';
@@ -55,11 +56,16 @@ function brightenedChords(place: Place): Chord[] {
 	);
 }
 
+/** In jazz, home is a sixth chord as often as a major seventh. */
+function homeSixth({ key }: Place): Chord[] {
+	return withTones(diatonicTriads(key)[0], [TONE.sixth]).filter((home) => isDiatonic(home, key));
+}
+
 export const OPEN_RULES: readonly Rule[] = [
 	{
 		label: 'in the key',
 		feel: 'softer',
-		propose: (place) => between(place, diatonicChords(place.key)),
+		propose: (place) => between(place, [...diatonicChords(place.key), ...homeSixth(place)]),
 		describe: describeNewRole,
 	},
 	{
@@ -80,5 +86,14 @@ export const OPEN_RULES: readonly Rule[] = [
 		feel: 'bolder',
 		propose: powerChords,
 		describe: () => 'A new turn in the riff',
+	},
+	{
+		label: 'from this song',
+		feel: 'softer',
+		propose: (place) =>
+			between(place, [...place.before, ...place.after]).map((chord) =>
+				withBass(chord, chord.bass),
+			),
+		describe: () => 'Echoes another bar',
 	},
 ];

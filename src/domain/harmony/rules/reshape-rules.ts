@@ -38,6 +38,14 @@ function resolvedChords(place: Place): Chord[] {
 	return [impliedTriad(place), ...withTones(chord, [thirdOf(chord, key)], suspended)];
 }
 
+/** Several tensions at once, or natural ones in place of altered ones. */
+function extendedChords({ chord, key }: Place): Chord[] {
+	if (isDominant(chord, key)) return asQualities(chord, '9', '13');
+	if (!isBuiltOn(chord, 'maj', 'm')) return [];
+	const qualities = isBuiltOn(chord, 'm') ? ['m9', 'm11'] : ['maj9', '6/9'];
+	return asQualities(chord, ...qualities).filter((extended) => isDiatonic(extended, key));
+}
+
 export const SUSPENSION_RULES: readonly Rule[] = [
 	{
 		label: 'sus4',
@@ -112,6 +120,22 @@ export const RESHAPE_RULES: readonly Rule[] = [
 		describe: () => 'A gentle, floating pull',
 	},
 	{
+		label: 'extended',
+		feel: 'richer',
+		propose: extendedChords,
+		describe: () => 'Lush and full',
+	},
+	{
+		label: 'changed fifth',
+		feel: 'bolder',
+		propose: ({ chord }) => {
+			if (isBuiltOn(chord, 'dim')) return asQualities(chord, 'm7');
+			return isBuiltOn(chord, 'm') && hasSeventh(chord) ? asQualities(chord, 'm7b5') : [];
+		},
+		describe: (_, proposed) =>
+			isBuiltOn(proposed, 'm') ? 'Steadier, less tense' : 'Dark and yearning',
+	},
+	{
 		label: 'changed third',
 		feel: 'bolder',
 		propose: ({ chord }) => {
@@ -130,7 +154,7 @@ export const RESHAPE_RULES: readonly Rule[] = [
 		label: 'altered dominant',
 		feel: 'bolder',
 		propose: ({ chord, key }) =>
-			isDominant(chord, key) ? asQualities(chord, '7b9', '7#9', '7#5') : [],
+			isDominant(chord, key) ? asQualities(chord, '7b9', '7#9', '7#5', '7b13', '7#11') : [],
 		describe: () => 'Tense and smoky',
 	},
 ];

@@ -6,7 +6,7 @@ export type Feel = (typeof FEELS)[number];
 
 /** The first list always holds a chord for each seat whose rules propose one. */
 export type Seat =
-	'function' | 'relative' | 'ninth' | 'dominant' | 'tritone' | 'suspension' | 'borrowed';
+	'function' | 'relative' | 'ninth' | 'dominant' | 'tritone' | 'suspension' | 'borrowed' | 'line';
 
 export interface Rule {
 	/** The musician's name for the change. */

@@ -21,15 +21,20 @@ it.each([
 	['C G Am F', 40, 1, 'C:0.5 Db7:4 Am:1'],
 	['C G Am F', 240, 1, 'C:4 Db7:4 Am:4'],
 	['C G Am F', 100, 0, 'Db7:4 G:3'],
-	['C G Am F', 100, 3, 'Am:2 Db7:4 C:3'],
+	['C G Am F', 100, 3, 'Am:2 Db7:4'],
 	['C | N.C. | G | N.C. | Am', 100, 1, 'C:2 Db7:4 Am:3'],
 	['C', 100, 0, 'Db7:4'],
 ])('%s at %d BPM, chord %d, plays %s', (text, tempo, index, expected) => {
 	expect(heard(songOf(text, { tempo }), index)).toBe(expected);
 });
 
-it("brings each chord's own melody, also round the song's end", () => {
-	const song = withTune(songOf('C G'), [
+it("joins a loop's last chord to its first, both ways", () => {
+	const song = songOf('C G Am F', { loopOn: true });
+	expect([heard(song, 0), heard(song, 3)]).toEqual(['F:2 Db7:4 G:3', 'Am:2 Db7:4 C:3']);
+});
+
+it("brings each chord's own melody, also round the loop's end", () => {
+	const song = withTune(songOf('C G', { loopOn: true }), [
 		[0, 1, 60],
 		[1, 3, 64],
 		[4, 2, 71],

@@ -82,9 +82,10 @@ describe('blocks', () => {
 		expect(nextBlock(gapped, blockAt(gapped, 99))).toBeNull();
 	});
 
-	it('follows the last chord with the first of the loop or the song', () => {
+	it('joins the last chord to the first only in a loop that is on', () => {
 		const looped = setLoop({ ...song, loopOn: true }, { fromBar: 1, toBar: 3 });
-		expect(neighbours(song, f)).toEqual({ previous: am, next: c });
+		expect(neighbours(song, f)).toEqual({ previous: am, next: null });
+		expect(neighbours({ ...song, loopOn: true }, c)).toEqual({ previous: f, next: g });
 		expect(neighbours(looped, am)).toEqual({ previous: g, next: g });
 		expect(neighbours({ ...looped, loopOn: false }, am).next).toBe(f);
 	});
