@@ -135,6 +135,8 @@ test('Tensions and All each reach a chord in three taps', async ({ page }) => {
 	await showGroup(picker, 'Tensions');
 	await tile(picker, 'G major').tap();
 	await tile(picker, 'G nine sus four').tap();
+	await expectChosen(picker, 'G9sus4');
+	await expect(tile(picker, 'G nine sus four')).toBeInViewport();
 	await tap(picker, 'Confirm and next');
 
 	await showGroup(picker, 'All');

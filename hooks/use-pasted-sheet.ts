@@ -21,13 +21,20 @@ export interface PastedSheet {
 	readonly clear: () => void;
 }
 
+function useReading(
+	text: string,
+	choices: SheetChoices,
+): Pick<PastedSheet, 'readText' | 'reading'> {
+	const readText = useDeferredValue(text);
+	return { readText, reading: readSongSheet(readText, choices) };
+}
+
 export function usePastedSheet(): PastedSheet {
 	const { device, notices } = useServices();
 	const untitled = useUntitledName();
 	const [text, setText] = useState('');
 	const [choices, setChoices] = useState<SheetChoices>({});
-	const readText = useDeferredValue(text);
-	const reading = readSongSheet(readText, choices);
+	const { readText, reading } = useReading(text, choices);
 	const { sheet } = reading;
 	return {
 		text,

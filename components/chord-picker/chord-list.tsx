@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import type { Chord } from '@domain/theory/chord';
+import { chordId, type Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import { TileRow } from './tile-row';
 import { ringedPlaces, rowsOf, type Row, type TileGroup } from './tile-rows';
@@ -23,7 +23,9 @@ export function ChordList({ groups, header, songKey, chosen, onPress }: GroupsPr
 	const rows = useDeferredValue(groups.flatMap(rowsOf));
 	const ringed = ringedPlaces(rows, chosen);
 
-	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [rows]);
+	// A list that starts with another chord is another list, and is read from its top.
+	const first = rows[0] && chordId(rows[0].tiles[0].chord);
+	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [first]);
 
 	return (
 		<FlatList

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Frozen } from '@/components/ui/frozen';
 import { PanelSheet, useIsPanelDrawn, useIsPanelOpen } from '@/components/ui/panel-sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
@@ -57,6 +57,10 @@ function Pages({
 	// Typed text outlasts the sheet until it is written, so that a stray swipe loses nothing.
 	const [text, setText] = useState('');
 
+	// In another block the header changes at once, and the rest follows while the sheet rises.
+	const earlier = useDeferredValue(visit);
+	const below = earlier.block === visit.block ? visit : earlier;
+
 	const [wasOpen, setWasOpen] = useState(open);
 	if (open !== wasOpen) {
 		setWasOpen(open);
@@ -85,13 +89,13 @@ function Pages({
 		<>
 			<PickerHeader visit={visit} songKey={songKey} onMore={onMore} onClose={onClose} />
 			<ChordBrowser
-				visit={visit}
+				visit={below}
 				songKey={songKey}
 				group={group}
 				onGroupChange={setGroup}
 				onSearch={() => setTyping(true)}
 			/>
-			<ChordTray visit={visit} songKey={songKey}>
+			<ChordTray visit={below} songKey={songKey}>
 				<PickerActions
 					hasChord={visit.chord !== null}
 					onReharmonize={onReharmonize}

@@ -3,6 +3,8 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
+import { StopButton } from '@/components/ui/stop-button';
+import { useIsMusicPlaying } from '@/hooks/use-transport';
 import { GUTTER } from '@/lib/theme/shapes';
 import { TypedResult, type TypedResultProps } from './typed-result';
 import { TypingHelp } from './typing-help';
@@ -19,6 +21,7 @@ export function ChordTyping({
 	onBack,
 	...result
 }: ChordTypingProps): ReactNode {
+	const isPlaying = useIsMusicPlaying();
 	const readText = useDeferredValue(text);
 	return (
 		<>
@@ -28,7 +31,7 @@ export function ChordTyping({
 					label="Back to the chords"
 					kind="text"
 					onPress={onBack}
-					style={styles.back}
+					style={styles.beside}
 				/>
 				{/* A one-line field would turn a pasted chart's line breaks into spaces, and merge its bars. */}
 				<SearchField
@@ -42,6 +45,11 @@ export function ChordTyping({
 					onChangeText={onChangeText}
 					style={styles.field}
 				/>
+				{isPlaying && (
+					<View style={styles.beside}>
+						<StopButton />
+					</View>
+				)}
 			</View>
 			{readText.trim() === '' ? (
 				<TypingHelp onTry={onChangeText} />
@@ -54,6 +62,6 @@ export function ChordTyping({
 
 const styles = StyleSheet.create({
 	search: { flexDirection: 'row', paddingLeft: 4, paddingRight: GUTTER, paddingBottom: 4 },
-	back: { marginTop: 4 },
+	beside: { marginTop: 4 },
 	field: { flex: 1 },
 });

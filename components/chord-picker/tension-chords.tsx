@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { ChordTile } from '@/components/chord/chord-tile';
 import { Grid } from '@/components/ui/grid';
 import { GUTTER } from '@/lib/theme/shapes';
+import { memoise } from '@domain/memoise';
 import { tensionChords, type TensionFamily } from '@domain/theory/catalogue/tensions';
 import { diatonicTriads } from '@domain/theory/diatonic';
-import { scaleDegree } from '@domain/theory/key';
+import { keyId, scaleDegree, type Key } from '@domain/theory/key';
 import { qualityOf } from '@domain/theory/quality';
 import type { PitchClass } from '@domain/units';
 import { ChordList, type ChordListProps } from './chord-list';
 import { GroupLine } from './group-line';
+import type { TileGroup } from './tile-rows';
 
 interface TensionChordsProps extends ChordListProps {
 	readonly root: PitchClass;
@@ -25,20 +27,26 @@ const FAMILY_WORDS: Readonly<Record<TensionFamily, string>> = {
 	other: 'in scale',
 };
 
+const familiesOn = memoise(
+	([key, degree]: [Key, number]): TileGroup[] =>
+		tensionChords(key, degree).map(({ family, chords }) => ({
+			title: family,
+			aside: FAMILY_WORDS[family],
+			columns: Math.min(2, chords.length),
+			tiles: chords.map((chord) => ({
+				chord,
+				caption: qualityOf(chord.quality).description,
+			})),
+		})),
+	([key, degree]) => `${keyId(key)} ${degree}`,
+);
+
 /** One degree at a time, family by family. Touching a degree picks its triad. */
 export function TensionChords({ root, ...list }: TensionChordsProps): ReactNode {
 	const { songKey, onPress } = list;
 	const triads = diatonicTriads(songKey);
 	const degree = Math.max(0, scaleDegree(root, songKey));
-	const groups = tensionChords(songKey, degree).map(({ family, chords }) => ({
-		title: family,
-		aside: FAMILY_WORDS[family],
-		columns: Math.min(2, chords.length),
-		tiles: chords.map((chord) => ({
-			chord,
-			caption: qualityOf(chord.quality).description,
-		})),
-	}));
+	const groups = familiesOn([songKey, degree]);
 	return (
 		<>
 			<GroupLine>The key’s chords with extra notes, for more colour.</GroupLine>

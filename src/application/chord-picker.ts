@@ -57,7 +57,11 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 	const store = createStore<PickerState>(() => ({ visit: null }));
 
 	function goTo(song: Song, beat: Beats): void {
-		const block = blockAt(song, beat);
+		const found = blockAt(song, beat);
+		const last = store.getState().visit;
+		// The same block stays the same value, so that what suits it is not ranked again.
+		const block =
+			last?.song === song && last.block.startBeat === found.startBeat ? last.block : found;
 		const { chord } = block;
 		const voicingOctave = chord?.voicingOctave ?? DEFAULT_VOICING_OCTAVE;
 		store.setState({
