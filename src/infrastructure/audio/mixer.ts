@@ -14,7 +14,7 @@ const SILENT_FRAMES = 128;
 
 /** Gives each note its track's level, its place between the speakers and its share of the room. */
 export interface Mixer {
-	inputFor(note: Pick<Note, 'channel' | 'pitch'>): AudioNode;
+	inputFor(note: Note): AudioNode;
 	setLevels(levels: Levels): void;
 	/** Lets its nodes be freed. */
 	close(): void;
@@ -46,7 +46,7 @@ export function createMixer(graph: AudioGraph, output: AudioNode, firstLevels: L
 	silence.start();
 
 	return {
-		inputFor: ({ channel, pitch }) => faders.get(placementOf(channel, pitch)) as GainNode,
+		inputFor: (note) => faders.get(placementOf(note)) as GainNode,
 		setLevels(next) {
 			for (const [placement, { gain }] of faders) {
 				const [from, to] = [levels, next].map((each) => levelGain(placement, each));

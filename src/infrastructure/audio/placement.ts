@@ -1,7 +1,7 @@
-import type { Channel } from '@application/ports/audio-engine';
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
 import type { Track } from '@domain/song/song';
 import type { Pitch } from '@domain/units';
+import type { Note, SoundId } from './sample';
 
 export interface Placement {
 	/** Whose level it follows. */
@@ -16,7 +16,9 @@ export const PLACEMENTS = {
 	live: { track: null, pan: 0, inRoom: true },
 	metronome: { track: null, pan: 0, inRoom: false },
 	bass: { track: 'bass', pan: 0, inRoom: false },
-	harmony: { track: 'harmony', pan: -0.31, inRoom: true },
+	harmony: { track: 'harmony', pan: -0.26, inRoom: true },
+	// They are mixed lower than guitars and strings, so they can go wider without tipping the band.
+	pianos: { track: 'harmony', pan: -0.37, inRoom: true },
 	drums: { track: 'drums', pan: 0, inRoom: true },
 	cymbals: { track: 'drums', pan: 0.7, inRoom: true },
 	percussion: { track: 'drums', pan: 0.55, inRoom: true },
@@ -26,8 +28,10 @@ const { kick, snare, snare2, rim, clap, floorTom, lowTom, highTom } = DRUM_NOTES
 const { hat, pedalHat, openHat, crash, ride, rideBell } = DRUM_NOTES;
 const CENTRE_DRUMS: readonly Pitch[] = [kick, snare, snare2, rim, clap, floorTom, lowTom, highTom];
 const CYMBALS: readonly Pitch[] = [hat, pedalHat, openHat, crash, ride, rideBell];
+const PIANOS: readonly SoundId[] = ['piano', 'electric_piano'];
 
-export function placementOf(channel: Channel, pitch: Pitch): Placement {
+export function placementOf({ channel, sound, pitch }: Note): Placement {
+	if (channel === 'harmony' && PIANOS.includes(sound)) return PLACEMENTS.pianos;
 	if (channel !== 'drums' || CENTRE_DRUMS.includes(pitch)) return PLACEMENTS[channel];
 	return CYMBALS.includes(pitch) ? PLACEMENTS.cymbals : PLACEMENTS.percussion;
 }
