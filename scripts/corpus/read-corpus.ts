@@ -104,11 +104,11 @@ export function readCorpusSong(text: string): CorpusSong {
 }
 
 /** Every `.txt` file under a folder, in name order. A song that charted twice is kept once. */
-export function readCorpus(folder: string): CorpusSong[] {
+export function readCorpus(folder: string, read = readCorpusSong): CorpusSong[] {
 	const songs = readdirSync(folder, { recursive: true, encoding: 'utf8' })
 		.filter((file) => file.endsWith('.txt'))
 		.sort()
-		.map((file) => readCorpusSong(readFileSync(join(folder, file), 'utf8')))
+		.map((file) => read(readFileSync(join(folder, file), 'utf8')))
 		.filter(({ bars }) => bars.length > 0);
 	return [...new Map(songs.map((song) => [`${song.artist}: ${song.title}`, song])).values()];
 }

@@ -4,14 +4,14 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { seededRandom } from '@/dev/seeded-random';
-import { mean, range } from '@domain/numbers';
+import { mean } from '@domain/numbers';
 import { rankKeys, type KeyWeights } from '@domain/theory/key-guess/guess-key';
 import { keySigns } from '@domain/theory/key-guess/key-signs';
+import { foldsOf } from '../folds';
 import { fitKeyWeights } from './fit-key-weights';
 import { readHits, readStandards, readTunes, type KeyedMusic } from './keyed-songs';
 
 const TABLE = join(__dirname, '../../../assets/data/key-weights.json');
-const FOLDS = 5;
 
 const chordsAlone = (song: KeyedMusic): KeyedMusic => ({ ...song, notes: [] });
 const melodyAlone = (song: KeyedMusic): KeyedMusic => ({ ...song, chords: [] });
@@ -30,20 +30,26 @@ function learn(songs: readonly KeyedMusic[]): KeyWeights {
 }
 
 function crossValidate(sets: Record<string, KeyedMusic[]>): object {
-	const models = range(0, FOLDS).map((fold) =>
-		learn(Object.values(sets).flatMap((songs) => songs.filter((_, at) => at % FOLDS !== fold))),
-	);
-	const score = (songs: readonly KeyedMusic[]): object => {
-		const hits = songs.map((song, at) =>
-			Number(rankKeys(keySigns(song), models[at % FOLDS])[0].key.root === song.key.root),
-		);
-		return { songs: songs.length, 'tonic named': `${(100 * mean(hits)).toFixed(1)}%` };
+	const weightsWithout = new Map<KeyedMusic, KeyWeights>();
+	for (const { heldOut, others } of foldsOf(Object.values(sets).flat())) {
+		const weights = learn(others);
+		for (const song of heldOut) weightsWithout.set(song, weights);
+	}
+	const score = (
+		songs: readonly KeyedMusic[],
+		partOf = (song: KeyedMusic): KeyedMusic => song,
+	): object => {
+		const named = songs.map((song) => {
+			const [best] = rankKeys(keySigns(partOf(song)), weightsWithout.get(song));
+			return Number(best.key.root === song.key.root);
+		});
+		return { songs: songs.length, 'tonic named': `${(100 * mean(named)).toFixed(1)}%` };
 	};
 	return {
 		hits: score(sets.hits),
 		standards: score(sets.standards),
 		tunes: score(sets.tunes),
-		'tunes, melody alone': score(sets.tunes.map(melodyAlone)),
+		'tunes, melody alone': score(sets.tunes, melodyAlone),
 	};
 }
 

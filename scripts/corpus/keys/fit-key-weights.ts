@@ -1,38 +1,52 @@
 // Logistic regression over the 24 keys. The twelve tonics share their weights, so no key is favoured.
-import { seededRandom } from '@/dev/seeded-random';
-import { modulo } from '@domain/numbers';
-import { GUESSED_SCALES, rankKeys, type KeyWeights } from '@domain/theory/key-guess/guess-key';
+import { modulo, sum } from '@domain/numbers';
+import {
+	GUESSED_SCALES,
+	rankKeys,
+	type GuessedKey,
+	type KeyWeights,
+} from '@domain/theory/key-guess/guess-key';
 import { keySigns } from '@domain/theory/key-guess/key-signs';
+import { ascend } from '../ascend';
 import type { KeyedMusic } from './keyed-songs';
 
-const ROUNDS = 12;
-const FIRST_STEP = 0.05;
+const SCHEDULE = { steps: 2000, batch: 64, stride: 0.03 };
+const RIDGE = 0.7;
 
-/** By stochastic gradient ascent. Its few rounds keep a rare sign from growing large. */
-export function fitKeyWeights(examples: readonly KeyedMusic[]): KeyWeights {
-	const cases = examples.map((example) => ({ key: example.key, signs: keySigns(example) }));
-	const names = [...new Set(cases.flatMap(({ signs }) => Object.keys(signs)))].sort();
-	const [major, minor] = GUESSED_SCALES.map(() =>
-		Object.fromEntries(names.map((name) => [name, new Array<number>(12).fill(0)])),
-	);
-	const weights = { major, minor };
+export function fitKeyWeights(songs: readonly KeyedMusic[]): KeyWeights {
+	const examples = songs.map((song) => ({ real: song.key, signs: keySigns(song) }));
+	const names = [...new Set(examples.flatMap(({ signs }) => Object.keys(signs)))].sort();
+	const rowStart = (scale: GuessedKey['scale'], name: string): number =>
+		12 * (GUESSED_SCALES.indexOf(scale) * names.length + names.indexOf(name));
 
-	const random = seededRandom(1);
-	const turns = ROUNDS * cases.length;
-	for (let turn = 0; turn < turns; turn++) {
-		const { key: real, signs } = random.pick(cases);
-		const fits = rankKeys(signs, weights);
-		const total = fits.reduce((sum, { fit }) => sum + Math.exp(fit), 0);
-		for (const { key, fit } of fits) {
-			const isReal = key.root === real.root && key.scale === real.scale;
-			const step = FIRST_STEP * (1 - turn / turns) * (Number(isReal) - Math.exp(fit) / total);
-			for (const name in signs) {
-				const row = weights[key.scale][name];
-				signs[name].forEach((strength, note) => {
-					row[modulo(note - key.root, 12)] += step * strength;
-				});
-			}
-		}
+	function tableOf(weights: Float64Array): KeyWeights {
+		const all = Array.from(weights);
+		const row = (start: number): number[] => all.slice(start, start + 12);
+		const [major, minor] = GUESSED_SCALES.map((scale) =>
+			Object.fromEntries(names.map((name) => [name, row(rowStart(scale, name))])),
+		);
+		return { major, minor };
 	}
-	return weights;
+
+	const fitted = ascend({
+		...SCHEDULE,
+		size: 12 * GUESSED_SCALES.length * names.length,
+		examples,
+		ridge: () => RIDGE,
+		addSlopes({ real, signs }, weights, slopes) {
+			const fits = rankKeys(signs, tableOf(weights));
+			const total = sum(fits.map(({ fit }) => Math.exp(fit)));
+			for (const { key, fit } of fits) {
+				const isReal = key.root === real.root && key.scale === real.scale;
+				const surprise = Number(isReal) - Math.exp(fit) / total;
+				for (const name in signs) {
+					const start = rowStart(key.scale, name);
+					signs[name].forEach((strength, note) => {
+						slopes[start + modulo(note - key.root, 12)] += surprise * strength;
+					});
+				}
+			}
+		},
+	});
+	return tableOf(fitted);
 }

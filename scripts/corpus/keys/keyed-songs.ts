@@ -1,12 +1,12 @@
 // The corpus's songs, each with the key that its transcriber gave it.
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { askedChord, askedKey } from '@/dev/probe-format';
 import { memoise } from '@domain/memoise';
 import type { Key } from '@domain/theory/key';
 import type { Music } from '@domain/theory/key-guess/key-signs';
 import { nearestQuality } from '@domain/theory/nearest-quality';
-import { readCorpusSong } from '../read-corpus';
+import { readJsonLines } from '../json-lines';
+import type { JazzChart } from '../lessons';
+import { readCorpus, readCorpusSong } from '../read-corpus';
 
 export interface KeyedMusic extends Required<Music> {
 	readonly key: Key;
@@ -18,23 +18,11 @@ const qualityNear = memoise(
 );
 const chordNamed = memoise((symbol: string) => askedChord(symbol, askedKey('C')));
 
-function linesOf<Line>(file: string): Line[] {
-	return readFileSync(file, 'utf8')
-		.trim()
-		.split('\n')
-		.map((line) => JSON.parse(line));
-}
+const LATER_TONICS = /# tonic(?<=# tonic[^]+).*/g;
 
-/** Later tonics are left out of each file, so that a song which changes key is heard to. */
+/** Later tonics are left out of each file, so that a song which changes key keeps its real chords. */
 export function readHits(folder: string): KeyedMusic[] {
-	const songs = readdirSync(folder)
-		.sort()
-		.map((file) =>
-			readCorpusSong(
-				readFileSync(join(folder, file), 'utf8').replace(/# tonic(?<=# tonic[^]+).*/g, ''),
-			),
-		);
-	return [...new Map(songs.map((song) => [song.artist + song.title, song])).values()].map(
+	return readCorpus(folder, (text) => readCorpusSong(text.replace(LATER_TONICS, ''))).map(
 		({ mode, bars }) => ({
 			key: { root: 0, scale: mode },
 			notes: [],
@@ -54,8 +42,7 @@ export function readHits(folder: string): KeyedMusic[] {
 }
 
 export function readStandards(file: string): KeyedMusic[] {
-	type Line = { key: string; chords: [number, number | null, number[], number | null][] };
-	return linesOf<Line>(file).map(({ key, chords }) => ({
+	return readJsonLines<JazzChart>(file).map(({ key, chords }) => ({
 		key: askedKey(key),
 		notes: [],
 		chords: chords.flatMap(([lengthBeats, root, intervals, bass]) =>
@@ -66,7 +53,7 @@ export function readStandards(file: string): KeyedMusic[] {
 
 export function readTunes(file: string): KeyedMusic[] {
 	type Line = { key: string; melody: number[][]; chords: [number, number, string][] };
-	return linesOf<Line>(file).map(({ key, melody, chords }) => ({
+	return readJsonLines<Line>(file).map(({ key, melody, chords }) => ({
 		key: askedKey(key),
 		notes: melody.map(([, lengthBeats, pitch]) => ({ pitch, lengthBeats })),
 		chords: chords.map(([, lengthBeats, symbol]) => ({ ...chordNamed(symbol), lengthBeats })),

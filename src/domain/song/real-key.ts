@@ -12,7 +12,7 @@ import { keyOf, type Song } from './song';
 /** In log odds: another key must be 20 times as likely as the song's own. */
 const CLEAR_LEAD = 3;
 /** Each reason for doubt asks for this much more. */
-const LEAD_FOR_A_DOUBT = 1.5;
+const LEAD_FOR_A_DOUBT = 1;
 /** A song that has just been begun could still go anywhere. */
 const ENOUGH = { roots: 3, pitches: 4, chords: 4, notes: 8 };
 
