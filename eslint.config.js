@@ -41,6 +41,7 @@ const HEAVY_ROOTS = [
 	'@expo-google-fonts/google-sans-flex',
 ];
 const NAVIGATION = { group: ['@react-navigation/*'], message: 'Only app/ knows navigation.' };
+const BARE_LIST = { group: ['@shopify/flash-list'], message: 'Use LongList.' };
 const PLATFORM = {
 	regex: '^(react|expo)($|[-/])|^@(react-native|expo|gorhom|shopify)',
 	message: 'The domain and the application run without React Native or Expo.',
@@ -87,8 +88,9 @@ module.exports = defineConfig([
 			'@typescript-eslint/no-explicit-any': 'error',
 		},
 	},
-	{ files: typeScriptIn(SHIPPED), rules: restrictImports(NAVIGATION) },
-	{ files: typeScriptIn(['app']), rules: restrictImports() },
+	{ files: typeScriptIn(SHIPPED), rules: restrictImports(NAVIGATION, BARE_LIST) },
+	{ files: ['components/ui/long-list.tsx'], rules: restrictImports(NAVIGATION) },
+	{ files: typeScriptIn(['app']), rules: restrictImports(BARE_LIST) },
 	{
 		files: typeScriptIn(['src/domain', 'src/application']),
 		rules: restrictImports(NAVIGATION, PLATFORM),
