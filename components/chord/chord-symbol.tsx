@@ -25,7 +25,6 @@ export function ChordSymbol({ symbol, color, width, size }: ChordSymbolProps): R
 	return (
 		<Text
 			allowFontScaling={false}
-			numberOfLines={1}
 			style={[
 				styles.symbol,
 				{ color, fontSize, lineHeight: Math.round(scaled(size) * 1.25) },

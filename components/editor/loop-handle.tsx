@@ -10,7 +10,8 @@ interface LoopHandleProps {
 	readonly edge: RangeEdge;
 	readonly barLine: number;
 	readonly songBars: number;
-	readonly barWidth: number;
+	/** Where its bar line lies along the overview. */
+	readonly x: number;
 	readonly loopWidth: number;
 	readonly loopOn: boolean;
 	readonly held: boolean;
@@ -26,7 +27,7 @@ export function LoopHandle({
 	edge,
 	barLine,
 	songBars,
-	barWidth,
+	x,
 	loopWidth,
 	loopOn,
 	held,
@@ -51,7 +52,7 @@ export function LoopHandle({
 			onAccessibilityAction={({ nativeEvent }) =>
 				onMove(edge, barLine + (nativeEvent.actionName === 'increment' ? 1 : -1))
 			}
-			style={[styles.target, { left: STRIP_MARGIN + barLine * barWidth - line }]}
+			style={[styles.target, { left: STRIP_MARGIN + x - line }]}
 		>
 			<View
 				style={[

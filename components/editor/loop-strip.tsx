@@ -2,13 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useContentWidth } from '@/components/ui/app-size';
+import { xOfBeat } from '@/components/ui/stretches';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
+import { TYPE_SCALE } from '@/lib/theme/typography';
 import type { RangeEdge } from '@domain/song/bar-range';
 import { loopBars, loopsWholeSong, moveLoopEdge, setLoopOn } from '@domain/song/loop';
+import { barBeats } from '@domain/song/song';
 import type { SongProps } from './destinations';
 import { GRIP_HEIGHT, LoopHandle } from './loop-handle';
+import { overviewParts } from './overview-parts';
 import { SongOverview } from './song-overview';
 import { STRIP_MARGIN, useLoopDrag } from './use-loop-drag';
 
@@ -19,23 +23,26 @@ export function LoopStrip({ song }: SongProps): ReactNode {
 	const styles = useStyles();
 	const { editor } = useServices();
 	const [held, setHeld] = useState<RangeEdge | null>(null);
-	const barWidth = (useContentWidth() - 2 * (STRIP_MARGIN - GUTTER)) / song.bars;
+	const { sections, bars, timeSig } = song;
+	const width = useContentWidth() - 2 * (STRIP_MARGIN - GUTTER);
+	const parts = overviewParts({ sections, bars, timeSig }, width, TYPE_SCALE.labelSmall.fontSize);
+	const xOf = (barLine: number): number => xOfBeat(parts, barLine * barBeats(song));
 	const loop = loopBars(song);
-	const loopWidth = (loop.toBar - loop.fromBar) * barWidth;
+	const loopWidth = xOf(loop.toBar) - xOf(loop.fromBar);
 
 	function move(edge: RangeEdge, barLine: number): void {
 		editor.apply((current) => setLoopOn(moveLoopEdge(current, edge, barLine), true));
 	}
 
 	return (
-		<GestureDetector gesture={useLoopDrag({ song, barWidth, onHold: setHeld, onMove: move })}>
+		<GestureDetector gesture={useLoopDrag({ song, parts, onHold: setHeld, onMove: move })}>
 			<View collapsable={false} style={styles.strip}>
-				<SongOverview song={song} barWidth={barWidth} />
+				<SongOverview song={song} parts={parts} />
 				{song.loopOn && !loopsWholeSong(song) && (
 					<View
 						style={[
 							styles.frame,
-							{ left: STRIP_MARGIN + loop.fromBar * barWidth, width: loopWidth },
+							{ left: STRIP_MARGIN + xOf(loop.fromBar), width: loopWidth },
 						]}
 					/>
 				)}
@@ -45,7 +52,7 @@ export function LoopStrip({ song }: SongProps): ReactNode {
 						edge={edge}
 						barLine={loop[edge]}
 						songBars={song.bars}
-						barWidth={barWidth}
+						x={xOf(loop[edge])}
 						loopWidth={loopWidth}
 						loopOn={song.loopOn}
 						held={held === edge}

@@ -1,65 +1,58 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { textEms } from '@/components/ui/text-width';
 import { usePlayheadBar } from '@/hooks/use-playback';
 import { themedStyles } from '@/lib/theme/theme';
-import { TYPE_SCALE } from '@/lib/theme/typography';
 import type { SongProps } from './destinations';
-import { overviewParts } from './overview-parts';
+import type { OverviewPart } from './overview-parts';
 
 export const OVERVIEW_HEIGHT = 28;
 const GAP = 2;
 
 interface PartProps {
-	readonly name: string | undefined;
-	readonly left: number;
-	readonly width: number;
+	readonly part: OverviewPart;
 	readonly current: boolean;
 }
 
-function Part({ name, left, width, current }: PartProps): ReactNode {
+function Part({ part: { name, left, width }, current }: PartProps): ReactNode {
 	const styles = useStyles();
+	const gap = Math.min(GAP, width / 2);
 	return (
-		<View style={[styles.part, current && styles.current, { left, width }]}>
-			{name !== undefined && (
-				<Text
-					variant="labelSmall"
-					color={current ? 'onPrimaryContainer' : 'onSurfaceVariant'}
-					allowFontScaling={false}
-					numberOfLines={1}
-				>
-					{name}
-				</Text>
-			)}
+		<View
+			style={[
+				styles.part,
+				current && styles.current,
+				{ left: left + gap / 2, width: width - gap },
+			]}
+		>
+			<Text
+				variant="labelSmall"
+				color={current ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+				allowFontScaling={false}
+			>
+				{name}
+			</Text>
 		</View>
 	);
 }
 
+interface SongOverviewProps extends SongProps {
+	readonly parts: readonly OverviewPart[];
+}
+
 /** The whole song as a strip of its sections, with the playhead's tinted. */
-export function SongOverview({
-	song,
-	barWidth,
-}: SongProps & { readonly barWidth: number }): ReactNode {
+export function SongOverview({ song, parts }: SongOverviewProps): ReactNode {
 	const styles = useStyles();
 	const bar = usePlayheadBar(song);
 	return (
 		<View aria-hidden testID="overview" style={styles.overview}>
-			{overviewParts(song).map(({ fromBar, toBar, names }) => {
-				const whole = (toBar - fromBar) * barWidth;
-				const width = Math.max(whole - GAP, whole / 2);
-				return (
-					<Part
-						key={fromBar}
-						name={names.find(
-							(name) => textEms(name) * TYPE_SCALE.labelSmall.fontSize + GAP <= width,
-						)}
-						left={fromBar * barWidth + (whole - width) / 2}
-						width={width}
-						current={bar >= fromBar && bar < toBar}
-					/>
-				);
-			})}
+			{parts.map((part) => (
+				<Part
+					key={part.fromBar}
+					part={part}
+					current={bar >= part.fromBar && bar < part.toBar}
+				/>
+			))}
 		</View>
 	);
 }

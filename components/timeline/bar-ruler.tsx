@@ -28,7 +28,7 @@ function BarNumber({ bar, left, right, band, onSeek }: BarNumberProps): ReactNod
 			onPress={() => onSeek(bar)}
 			style={[useStyles().bar, { left, width: right - left }]}
 		>
-			<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+			<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={band ? 1 : undefined}>
 				{bar + 1}
 				{band && (
 					<Text testID="band-mark" variant="labelSmall" color="primary">

@@ -6,7 +6,7 @@ import { ChordSymbol } from '@/components/chord/chord-symbol';
 import { Icon } from '@/components/ui/icon';
 import { SelectionRing } from '@/components/ui/selection-ring';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS } from '@/lib/theme/shapes';
+import { RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
 import { roleWords } from '@domain/theory/naming/speech';
 import type { Beats } from '@domain/units';
@@ -25,7 +25,8 @@ interface ChordBlockProps {
 	readonly onPress: (beat: Beats) => void;
 }
 
-const SYMBOL_SIZE = 19;
+/** Narrow blocks share a smaller size, so that a crowded bar reads evenly. */
+const symbolSize = (width: number): number => (width < TOUCH_TARGET ? 15 : 19);
 
 export function ChordBlock({
 	face,
@@ -63,7 +64,7 @@ export function ChordBlock({
 						symbol={face.symbol}
 						color={ink.text}
 						width={room}
-						size={SYMBOL_SIZE}
+						size={symbolSize(width)}
 					/>
 					<ChordNumeral {...face.numeral} color={ink.subtext} width={room} />
 				</>

@@ -1,3 +1,4 @@
+import { leastWidth, type Stretch } from '@/components/ui/stretches';
 import { TOUCH_TARGET } from '@/lib/theme/shapes';
 import { memoiseWeakly } from '@domain/memoise';
 import { barsOfSpan } from '@domain/song/bar-range';
@@ -12,7 +13,7 @@ import {
 } from '@domain/song/song';
 import { indexFrom, notesIn, spanBetween } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
-import { blockParts, leastWidth, spaceRow, type BlockPart, type Stretch } from './row-spacing';
+import { blockParts, spaceRow, type BlockPart } from './row-spacing';
 import { shownWords, type ShownWords } from './shown-words';
 
 const TOP_MARGIN = 6;

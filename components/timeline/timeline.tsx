@@ -10,6 +10,7 @@ import { TYPE_SCALE } from '@/lib/theme/typography';
 import type { Song } from '@domain/song/song';
 import { Playhead } from './playhead';
 import { heightOf, layOutSong, type Page } from './song-layout';
+import { TimelineFooter } from './timeline-footer';
 import { TimelineRows } from './timeline-rows';
 import { usePinnedFooter } from './use-pinned-footer';
 import { useTimelineGestures } from './use-timeline-gestures';
@@ -49,10 +50,10 @@ export function Timeline({
 	const scroller = useRef<ScrollView>(null);
 	const rows = layOutSong(song, usePage(barsPerRow));
 	const viewport = useViewport(scroller, rows);
-	const footer = usePinnedFooter(viewport, heightOf(rows));
+	const { pin, ...footer } = usePinnedFooter(viewport, heightOf(rows));
 	const actions = useTimelineActions(openers);
 	const { gesture, pressBlock } = useTimelineGestures(song, rows, actions);
-	useImperativeHandle(ref, () => ({ pinFooter: footer.pin }));
+	useImperativeHandle(ref, () => ({ pinFooter: pin }));
 
 	return (
 		<ScrollView
@@ -76,9 +77,9 @@ export function Timeline({
 					<Playhead rows={rows} viewport={viewport} />
 				</View>
 			</GestureDetector>
-			<View style={{ minHeight: footer.minHeight }}>
-				<View onLayout={footer.onLayout}>{children}</View>
-			</View>
+			<TimelineFooter rowCount={rows.length} inView={viewport.inView} {...footer}>
+				{children}
+			</TimelineFooter>
 		</ScrollView>
 	);
 }

@@ -3,7 +3,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { OWN_SCROLL_MS, USER_HOLDS_MS, type Viewport } from './viewport';
 
-interface PinnedFooter {
+export interface PinnedFooter {
 	/** The height that the footer needs so that the view can scroll far enough. */
 	readonly minHeight: number | undefined;
 	readonly onLayout: (event: LayoutChangeEvent) => void;

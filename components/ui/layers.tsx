@@ -1,6 +1,7 @@
 import {
 	createContext,
 	use,
+	useDeferredValue,
 	useEffect,
 	useId,
 	useState,
@@ -20,7 +21,7 @@ const OpenLayers = createContext<StoreApi<readonly string[]> | null>(null);
 /** Holds the screens, and over them every `ModalLayer` that is sent through a `Portal`. */
 export function LayerHost({ children }: PropsWithChildren): ReactNode {
 	const [layers] = useState(() => createStore<readonly string[]>(() => []));
-	const inReach = useStore(layers, (ids) => ids.length === 0);
+	const inReach = useDeferredValue(useStore(layers, (ids) => ids.length === 0));
 	return (
 		<OpenLayers value={layers}>
 			<Portal.Host>
@@ -44,6 +45,8 @@ export function ModalLayer({ open, label, onClose, children }: ModalLayerProps):
 	const id = useId();
 	const covered = useStore(layers, (ids) => ids.slice(0, -1).includes(id));
 	const { coverLastTap } = useDoubleTapGuard();
+	// A change of reach restyles a whole layer, so what a closing sheet has done is drawn first.
+	const takesTouches = useDeferredValue(open) || open;
 
 	useEffect(() => {
 		if (!open) return;
@@ -67,9 +70,9 @@ export function ModalLayer({ open, label, onClose, children }: ModalLayerProps):
 			aria-label={label}
 			aria-modal={open && !covered}
 			aria-hidden={!open || undefined}
-			inReach={open && !covered}
+			inReach={takesTouches && !covered}
 			onAccessibilityEscape={onClose}
-			style={[StyleSheet.absoluteFill, styles.modal, !open && styles.closed]}
+			style={[StyleSheet.absoluteFill, styles.modal, !takesTouches && styles.closed]}
 		>
 			{children}
 		</Layer>

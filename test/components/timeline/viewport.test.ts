@@ -1,0 +1,71 @@
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { heightOf, layOutSong } from '@/components/timeline/song-layout';
+import { createViewport, OWN_SCROLL_MS, USER_HOLDS_MS } from '@/components/timeline/viewport';
+import { songOf, withTune } from '@/test/support/songs';
+import { PHONE_PAGE } from '@/test/support/timeline';
+import { barNumbers } from '@domain/song/bar-range';
+
+const song = songOf('C G Am F '.repeat(16));
+const rows = layOutSong(song, PHONE_PAGE);
+
+function openAtRow(row) {
+	let inView;
+	const viewport = createViewport({
+		rows,
+		height: 300,
+		scrollTo: (top) => viewport.scrolled(top),
+		onBarsInView: (bars) => (inView = bars),
+	});
+	viewport.scrolled(rows[row].top);
+	return { viewport, shown: () => barNumbers(inView) };
+}
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+describe("the timeline's viewport", () => {
+	it('goes to bars only if none of them is in view', () => {
+		const { viewport, shown } = openAtRow(5);
+		viewport.reveal({ fromBar: 0, toBar: 64 });
+		expect(shown()).toBe('21–36');
+		viewport.reveal({ fromBar: 9, toBar: 10 });
+		expect(shown()).toBe('9–24');
+	});
+
+	it('goes to the end for bars that Undo has taken from there', () => {
+		const { viewport, shown } = openAtRow(0);
+		viewport.reveal({ fromBar: 64, toBar: 68 });
+		expect(shown()).toBe('61–64');
+	});
+
+	it('keeps its bars when rows above them grow', () => {
+		const { viewport, shown } = openAtRow(5);
+		viewport.setRows(layOutSong(withTune(song, [[0, 64, 60]]), PHONE_PAGE));
+		expect(shown()).toBe('21–36');
+	});
+
+	it('keeps a pinned footer still for one new layout', () => {
+		const { viewport } = openAtRow(14);
+		const before = heightOf(rows) - viewport.top();
+		const [longer, longest] = [17, 18].map((times) =>
+			layOutSong(songOf('C G Am F '.repeat(times)), PHONE_PAGE),
+		);
+		viewport.pinFooter();
+		viewport.setRows(longer);
+		viewport.setRows(longest);
+		expect(heightOf(longer) - viewport.top()).toBe(before);
+	});
+
+	it('follows the band, except for a while after the user has scrolled', () => {
+		const { viewport, shown } = openAtRow(0);
+		viewport.follow(rows[8]);
+		expect(shown()).toBe('33–48');
+		vi.advanceTimersByTime(OWN_SCROLL_MS);
+		viewport.scrolled(rows[1].top);
+		viewport.follow(rows[9]);
+		expect(shown()).toBe('5–20');
+		vi.advanceTimersByTime(USER_HOLDS_MS);
+		viewport.follow(rows[9]);
+		expect(shown()).toBe('37–52');
+	});
+});
