@@ -11,11 +11,23 @@ const ACCENT_SEEDS: Readonly<Record<Accent, string>> = {
 	violet: '#6F43C0',
 };
 
-const ROLE_SEEDS: Readonly<Record<Role, string>> = {
-	home: '#00AE94',
-	away: '#C99100',
-	pull: '#F07672',
-	outside: '#B983E0',
+/** A chroma and a tone. */
+type Shade = readonly [number, number];
+
+interface RoleShades {
+	readonly hue: number;
+	/** In the light theme, then in the dark. */
+	readonly container: readonly [Shade, Shade];
+	readonly solid: readonly [Shade, Shade];
+}
+
+/** The roles differ in tone as well as hue, which is what a colour-blind eye goes by. */
+// prettier-ignore
+const ROLE_SHADES: Readonly<Record<Role, RoleShades>> = {
+	home:    { hue: 180, container: [[22, 93], [24, 37]], solid: [[44, 66], [44, 80]] },
+	away:    { hue:  88, container: [[32, 90], [35, 42]], solid: [[52, 72], [54, 82]] },
+	pull:    { hue:  20, container: [[27, 80], [41, 26]], solid: [[60, 52], [56, 58]] },
+	outside: { hue: 298, container: [[24, 84], [28, 25]], solid: [[46, 50], [50, 64]] },
 };
 
 /** For a view that must have a ground, but must not show. */
@@ -98,13 +110,13 @@ export function colorsOf(accent: Accent, isDark: boolean): Colors {
 
 /** Colour means harmony, so these never follow the accent. */
 export function roleColorsOf(role: Role, isDark: boolean): RoleColors {
-	const seed = ROLE_SEEDS[role];
-	const soft = tonesOf(seed, role === 'home' ? 24 : 30, isDark);
-	const vivid = tonesOf(seed, 52, isDark);
+	const { hue, container, solid } = ROLE_SHADES[role];
+	const shade = (light: Shade, dark: Shade): string =>
+		hexFromArgb(Hct.from(hue, ...(isDark ? dark : light)).toInt());
 	return {
-		container: (isDark ? tonesOf(seed, 16, isDark) : soft)(90, 23),
-		text: vivid(12, 84),
-		subtext: vivid(30, 78),
-		solid: vivid(64, 72),
+		container: shade(...container),
+		text: shade([52, 12], [20, 96]),
+		subtext: shade([52, 28], [30, 91]),
+		solid: shade(...solid),
 	};
 }

@@ -1,6 +1,7 @@
 import { argbFromHex, Contrast, lstarFromArgb } from '@material/material-color-utilities';
 import { describe, expect, it } from 'vitest';
 import { colorsOf, roleColorsOf } from '@/lib/theme/colors';
+import { seenDistance, VISIONS } from '@/test/support/colour-vision';
 import { ACCENTS } from '@domain/settings';
 import { ROLES } from '@domain/theory/role';
 
@@ -41,6 +42,17 @@ describe.each([
 					contrast(colors[ink], colors[ground]),
 					`${ink} on ${ground}`,
 				).toBeGreaterThanOrEqual(4.5);
+		}
+	});
+
+	it.each(Object.keys(VISIONS))('keeps the four roles far apart for %s vision', (vision) => {
+		for (const [index, role] of ROLES.entries()) {
+			for (const other of ROLES.slice(index + 1)) {
+				const [a, b] = [role, other].map((each) => roleColorsOf(each, isDark));
+				const pair = `${role} and ${other}`;
+				expect(seenDistance(a.container, b.container, vision), pair).toBeGreaterThan(12);
+				expect(seenDistance(a.solid, b.solid, vision), pair).toBeGreaterThan(18);
+			}
 		}
 	});
 
