@@ -57,7 +57,6 @@ export function MelodyLane({ lane, barBeats, notes, marked = [] }: MelodyLanePro
 const useStyles = themedStyles(({ colors }) => ({
 	lane: {
 		borderRadius: RADIUS.small,
-		overflow: 'hidden',
 		pointerEvents: 'none',
 		backgroundColor: colors.surfaceContainer,
 	},

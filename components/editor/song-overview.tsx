@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { useIsPastFirstPaint } from '@/hooks/use-is-past-first-paint';
 import { usePlayheadBar } from '@/hooks/use-playback';
 import { themedStyles } from '@/lib/theme/theme';
 import type { SongProps } from './destinations';
@@ -43,16 +44,18 @@ interface SongOverviewProps extends SongProps {
 /** The whole song as a strip of its sections, with the playhead's tinted. */
 export function SongOverview({ song, parts }: SongOverviewProps): ReactNode {
 	const styles = useStyles();
+	const drawn = useIsPastFirstPaint();
 	const bar = usePlayheadBar(song);
 	return (
 		<View aria-hidden testID="overview" style={styles.overview}>
-			{parts.map((part) => (
-				<Part
-					key={part.fromBar}
-					part={part}
-					current={bar >= part.fromBar && bar < part.toBar}
-				/>
-			))}
+			{drawn &&
+				parts.map((part) => (
+					<Part
+						key={part.fromBar}
+						part={part}
+						current={bar >= part.fromBar && bar < part.toBar}
+					/>
+				))}
 		</View>
 	);
 }

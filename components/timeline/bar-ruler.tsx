@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { xOfBeat } from '@/components/ui/stretches';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { themedStyles } from '@/lib/theme/theme';
@@ -8,7 +9,6 @@ import { clamp, range } from '@domain/numbers';
 import { bandsIn, sameBand } from '@domain/song/band';
 import { loopBars, loopsWholeSong } from '@domain/song/loop';
 import { barBeats, type Song } from '@domain/song/song';
-import { xOfBeat } from './row-spacing';
 import { RULER_HEIGHT, stretchesOf, type Row } from './song-layout';
 
 interface BarNumberProps {

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { pitchRangeOf, type Lane } from '@/components/chord/lane-geometry';
 import { MelodyLane } from '@/components/chord/melody-lane';
 import { assistedPress } from '@/components/ui/assisted-press';
+import { xOfBeat } from '@/components/ui/stretches';
 import { memoiseWeakly } from '@domain/memoise';
 import { describeBars } from '@domain/song/bar-range';
 import { barBeats, type Song } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import { counted } from '@domain/wording';
-import { xOfBeat } from './row-spacing';
 import { MELODY_LANE_HEIGHT, MELODY_TOP, stretchesOf, type Row } from './song-layout';
 
 interface PianoRollProps {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { xOfBeat } from '@/components/ui/stretches';
 import { usePlayheadFrames } from '@/hooks/use-playback';
 import { OFTEN_MOVED } from '@/lib/theme/motion';
 import { themedStyles } from '@/lib/theme/theme';
-import { xOfBeat } from './row-spacing';
 import { rowAtBeat, stretchesOf, type Row } from './song-layout';
 import type { Viewport } from './viewport';
 

@@ -49,4 +49,3 @@ export function spaceRow(
 	});
 	return shareOut(bars, width).flatMap((bar) => shareOut(bar.pieces, bar.width, bar.left));
 }
-export { beatOfX, xOfBeat } from '@/components/ui/stretches';

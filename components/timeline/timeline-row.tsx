@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chordFace } from '@/components/chord/chord-face';
+import { xOfBeat } from '@/components/ui/stretches';
 import { useEditorState } from '@/hooks/use-editor';
 import type { TimelineActions } from '@/hooks/use-timeline-actions';
 import { barAt, endOf, keyOf, type Song } from '@domain/song/song';
@@ -8,7 +9,6 @@ import { BarRuler } from './bar-ruler';
 import { ChordBlock } from './chord-block';
 import { PianoRoll } from './piano-roll';
 import { RowHeading } from './row-heading';
-import { xOfBeat } from './row-spacing';
 import { stretchesOf, type Row } from './song-layout';
 
 export interface RowProps {
@@ -16,7 +16,13 @@ export interface RowProps {
 	readonly actions: TimelineActions;
 }
 
-export function TimelineRow({ song, row, actions }: RowProps & { readonly row: Row }): ReactNode {
+interface TimelineRowProps extends RowProps {
+	readonly row: Row;
+	/** False for the Editor's first paint, which leaves out the bar numbers and the melody. */
+	readonly whole: boolean;
+}
+
+export function TimelineRow({ song, row, whole, actions }: TimelineRowProps): ReactNode {
 	const selected = useEditorState(({ selectedBeat: beat }) =>
 		row.parts.findIndex(
 			({ block }) => beat !== null && beat >= block.startBeat && beat < endOf(block),
@@ -33,7 +39,7 @@ export function TimelineRow({ song, row, actions }: RowProps & { readonly row: R
 				/>
 			)}
 			<View style={[styles.row, { top: row.rulerTop, height: row.bottom - row.rulerTop }]}>
-				<BarRuler song={song} row={row} onSeek={actions.onSeek} />
+				{whole && <BarRuler song={song} row={row} onSeek={actions.onSeek} />}
 				{row.parts.map((part, place) => (
 					<ChordBlock
 						key={place}
@@ -46,7 +52,9 @@ export function TimelineRow({ song, row, actions }: RowProps & { readonly row: R
 						onPress={actions.onPressBlock}
 					/>
 				))}
-				{row.hasMelody && <PianoRoll song={song} row={row} onOpen={actions.onOpenNotes} />}
+				{whole && row.hasMelody && (
+					<PianoRoll song={song} row={row} onOpen={actions.onOpenNotes} />
+				)}
 			</View>
 		</>
 	);

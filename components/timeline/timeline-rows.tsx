@@ -1,5 +1,6 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
+import { useIsPastFirstPaint } from '@/hooks/use-is-past-first-paint';
 import { range } from '@domain/numbers';
 import { drawOneMore, type RowsInView } from './drawn-rows';
 import type { Row } from './song-layout';
@@ -15,12 +16,14 @@ interface TimelineRowsProps extends RowProps {
  * A list component draws all that a fling uncovers in one go, which makes notes late.
  */
 export function TimelineRows({ rows, inView, ...shared }: TimelineRowsProps): ReactNode {
+	const whole = useIsPastFirstPaint();
 	const rowCount = rows.length;
 	const [drawn, setDrawn] = useState<readonly number[]>(() =>
 		range(inView.getState().first, inView.getState().end),
 	);
 
 	useEffect(() => {
+		if (!whole) return;
 		function step(): void {
 			const next = drawOneMore(drawn, inView.getState(), rowCount);
 			if (next === drawn) return;
@@ -30,9 +33,12 @@ export function TimelineRows({ rows, inView, ...shared }: TimelineRowsProps): Re
 		const stopWatching = inView.subscribe(step);
 		step();
 		return stopWatching;
-	}, [drawn, inView, rowCount]);
+	}, [drawn, inView, rowCount, whole]);
 
 	return drawn.map(
-		(index) => index < rowCount && <TimelineRow key={index} row={rows[index]} {...shared} />,
+		(index) =>
+			index < rowCount && (
+				<TimelineRow key={index} row={rows[index]} whole={whole} {...shared} />
+			),
 	);
 }

@@ -3,6 +3,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 import { nearestNote } from '@/components/chord/lane-geometry';
 import { useDoubleTapGuard } from '@/components/ui/double-tap-guard';
+import { beatOfX } from '@/components/ui/stretches';
 import { TAP_SLOP } from '@/components/ui/touchable';
 import type { TimelineActions } from '@/hooks/use-timeline-actions';
 import { blockAt } from '@domain/song/blocks';
@@ -10,7 +11,6 @@ import { barAt, spanOfBar, type Song } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
 import { laneOf } from './piano-roll';
-import { beatOfX } from './row-spacing';
 import { MELODY_TOP, rowIndexAt, RULER_HEIGHT, stretchesOf, type Row } from './song-layout';
 
 interface TimelineGestures {

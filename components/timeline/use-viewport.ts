@@ -21,10 +21,16 @@ export function useViewport(
 	const scrollTo = useLatestCallback((y: number, glide: boolean) =>
 		scroller.current?.scrollTo({ y, animated: glide && !reducedMotion }),
 	);
-	const [viewport] = useState(() =>
-		createViewport({ rows, height, scrollTo, onBarsInView: inHand.setBarsInView }),
-	);
 	const wanted = useBarsToShow();
+	const [viewport] = useState(() =>
+		createViewport({
+			rows,
+			height,
+			firstBars: wanted,
+			scrollTo,
+			onBarsInView: inHand.setBarsInView,
+		}),
+	);
 
 	useLayoutEffect(() => viewport.setRows(rows), [viewport, rows]);
 	useEffect(() => {

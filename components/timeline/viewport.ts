@@ -43,13 +43,17 @@ interface ViewportNeeds {
 	readonly rows: readonly Row[];
 	/** A guess, for the first paint. */
 	readonly height: number;
+	/** Bars to start at, if they are not on the first screen. */
+	readonly firstBars?: BarRange | null;
 	readonly scrollTo: (top: number, glide: boolean) => void;
 	readonly onBarsInView: (bars: BarRange) => void;
 }
 
 export function createViewport(needs: ViewportNeeds): Viewport {
 	let { rows, height } = needs;
-	let top = 0;
+	const rowOf = (bars: BarRange): Row => rowAtBeat(rows, spanOfBars(rows[0], bars).startBeat);
+	const firstRow = needs.firstBars ? rowOf(needs.firstBars) : rows[0];
+	let top = firstRow.bottom > height ? firstRow.top : 0;
 	let heldAt = 0;
 	let ownScroll = { y: 0, glide: false, at: 0 };
 	let footerPinned = false;
@@ -117,9 +121,10 @@ export function createViewport(needs: ViewportNeeds): Viewport {
 			const shift = footerPinned
 				? heightOf(next) - heightOf(rows)
 				: rowAtBeat(next, first.startBeat).top - first.top;
+			const isFirstLayout = next === rows;
 			rows = next;
 			footerPinned = false;
-			if (shift !== 0) {
+			if (shift !== 0 || (isFirstLayout && top > 0)) {
 				top = clamp(top + shift, 0, heightOf(rows));
 				scrollTo(top, false);
 			}
@@ -131,7 +136,7 @@ export function createViewport(needs: ViewportNeeds): Viewport {
 		},
 		reveal: (bars) => {
 			const shown = barsInView();
-			const row = rowAtBeat(rows, spanOfBars(rows[0], bars).startBeat);
+			const row = rowOf(bars);
 			if (row.fromBar < shown.toBar && bars.toBar > shown.fromBar) return;
 			moveTo(row.top);
 		},

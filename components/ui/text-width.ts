@@ -9,6 +9,8 @@ const OTHER_EMS: readonly (readonly [RegExp, number])[] = [
 
 /** A generous guess at a line's width in any script, at a font size of 1. */
 export function textEms(line: string): number {
-	const differences = OTHER_EMS.map(([letters, ems]) => (line.match(letters)?.length ?? 0) * (ems - USUAL_EMS));
+	const differences = OTHER_EMS.map(
+		([letters, ems]) => (line.match(letters)?.length ?? 0) * (ems - USUAL_EMS),
+	);
 	return [...line].length * USUAL_EMS + sum(differences);
 }
