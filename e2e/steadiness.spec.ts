@@ -1,24 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { songOf } from '@/test/support/songs';
 import { BARS_HEADING, zoomTo } from './support/editor';
 import { blockInBar, button, launchInEditor, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
-import { centreOf } from './support/touch';
+import { centreOf, doubleTap } from './support/touch';
 
 const barNumber = (page: Page, bar: number) => button(page, `Go to bar ${bar}`);
-
-/** The page's clock is held, so that the taps are 200 ms apart however busy the computer is. */
-async function doubleTap(target: Locator) {
-	const page = target.page();
-	await target.tap({ trial: true });
-	const { x, y } = await centreOf(target);
-	await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-	await page.touchscreen.tap(x, y);
-	await page.clock.runFor(200);
-	await page.touchscreen.tap(x, y);
-	await page.clock.runFor(500);
-	await page.clock.resume();
-}
 
 test('the second half of a double tap presses nothing that the first one brought', async ({
 	page,
@@ -51,6 +38,11 @@ test('"What comes next?" stays under the finger as rows are added', async ({ pag
 	const { x, y } = await centreOf(suggestion);
 	const place = await suggestion.boundingBox();
 	for (let bars = 5; bars <= 17; bars++) {
+		// Playwright's own tap would scroll about while it waits out the double-tap guard.
+		await page.waitForFunction(
+			(at) => document.elementFromPoint(at.x, at.y).closest('[role=group]'),
+			{ x, y },
+		);
 		await page.touchscreen.tap(x, y);
 		await expect(blockInBar(page, bars)).toBeInViewport();
 		await expect.poll(() => suggestion.boundingBox()).toEqual(place);

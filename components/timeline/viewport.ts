@@ -16,6 +16,9 @@ export const USER_HOLDS_MS = 4000;
 /** Scroll events this soon after our own scroll are its echo, not the user. */
 export const OWN_SCROLL_MS = 1000;
 
+/** About what the footer's buttons take. */
+const FOOTER_ROOM = 176;
+
 /** The window onto the rows, and every reason for moving it. */
 export interface Viewport {
 	readonly inView: StoreApi<RowsInView>;
@@ -31,7 +34,7 @@ export interface Viewport {
 	setRows(rows: readonly Row[]): void;
 	/** The next layout keeps the footer where it is instead, so that a new row pushes the song up. */
 	pinFooter(): void;
-	/** Brings these bars into view, unless some of them are. */
+	/** Brings these bars into view, unless some of them are. The last section brings the footer. */
 	reveal(bars: BarRange): void;
 	/** Keeps the playing row (null in silence) in view. Cheap enough for every frame. */
 	follow(row: Row | null): void;
@@ -95,6 +98,7 @@ export function createViewport(needs: ViewportNeeds): Viewport {
 
 	function hold(): void {
 		heldAt = Date.now();
+		ownScroll.at = 0;
 		followedTop = null;
 	}
 
@@ -137,8 +141,11 @@ export function createViewport(needs: ViewportNeeds): Viewport {
 		reveal: (bars) => {
 			const shown = barsInView();
 			const row = rowOf(bars);
-			if (row.fromBar < shown.toBar && bars.toBar > shown.fromBar) return;
-			moveTo(row.top);
+			const { toBar } = rows[rows.length - 1];
+			const isLastSection = row.heading?.section?.toBar === toBar && bars.toBar === toBar;
+			const withFooter = Math.min(row.top, heightOf(rows) + FOOTER_ROOM - height);
+			if (isLastSection && withFooter > top) moveTo(withFooter);
+			else if (row.fromBar >= shown.toBar || bars.toBar <= shown.fromBar) moveTo(row.top);
 		},
 		follow: (row) => {
 			if (!playing) [heldAt, followedTop] = [0, null];

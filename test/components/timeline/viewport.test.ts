@@ -38,6 +38,19 @@ describe("the timeline's viewport", () => {
 		expect(shown()).toBe('61–64');
 	});
 
+	it('shows a new last section together with the footer', () => {
+		const { viewport, shown } = openAtRow(14);
+		const sections = [
+			{ name: 'Verse', bars: 64 },
+			{ name: 'Ending', bars: 2 },
+		];
+		const longer = layOutSong(songOf('C G '.repeat(33), { sections }), PHONE_PAGE);
+		viewport.setRows(longer);
+		viewport.reveal({ fromBar: 64, toBar: 66 });
+		expect(shown()).toBe('65–66');
+		expect(viewport.top() + 300 - heightOf(longer)).toBeGreaterThan(150);
+	});
+
 	it('keeps its bars when rows above them grow', () => {
 		const { viewport, shown } = openAtRow(5);
 		viewport.setRows(layOutSong(withTune(song, [[0, 64, 60]]), PHONE_PAGE));
