@@ -85,6 +85,12 @@ test('a chorus is marked out, given words, played again, changed and moved', asy
 	await tap(page, 'Add bridge');
 	await expectSections(page, 'Chorus Verse Chorus Bridge');
 
+	await blockInBar(page, 5).tap();
+	await tap(sheet(page), 'Close');
+	await tap(page, /^Loop range/);
+	await tap(page, 'Loop is off');
+	await expect(button(sheet(page), 'Chorus 2')).toHaveAttribute('aria-pressed', 'true');
+
 	await page.reload();
 	await openSong(page, 'Test');
 	await expect(heading(page, 'Chorus 1')).toContainText('Paper <b>kites</b>');

@@ -1,31 +1,49 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { BarRangeControl } from '@/components/ui/bar-range-control';
 import { Chip } from '@/components/ui/chip';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/hooks/use-services';
-import { loopBars, setLoop, setLoopOn } from '@domain/song/loop';
-import { rangeChoices } from '@domain/song/range-choices';
+import { loopBars, loopsWholeSong, setLoop, setLoopOn } from '@domain/song/loop';
+import { defaultBars, rangeChoices } from '@domain/song/range-choices';
 import type { BarRange } from '@domain/song/song';
-import type { SongSheetProps } from './destinations';
+import type { SongProps, SongSheetProps } from './destinations';
 
-export function LoopSheet({ song, ...sheet }: SongSheetProps): ReactNode {
-	const { editor } = useServices();
-	const change = (bars: BarRange): boolean => editor.apply((current) => setLoop(current, bars));
+function LoopForm({ song }: SongProps): ReactNode {
+	const { editor, inHand } = useServices();
+	// Until a loop has been chosen, the section in hand is offered.
+	const [offered, setOffered] = useState(() =>
+		song.loopOn || !loopsWholeSong(song) ? null : defaultBars(song, inHand.bar()),
+	);
+	const bars = offered ?? loopBars(song);
+
+	function change(looped: BarRange, on: boolean): void {
+		editor.apply((current) => setLoopOn(setLoop(current, looped), on));
+		setOffered(null);
+	}
+
 	return (
-		<Sheet title="Loop" subtitle="The bars that play round and round." {...sheet}>
+		<>
 			<BarRangeControl
 				song={song}
-				bars={loopBars(song)}
+				bars={bars}
 				choices={rangeChoices(song)}
-				onChange={change}
+				onChange={(chosen) => change(chosen, true)}
 			/>
 			<Chip
 				icon={Repeat}
 				label={song.loopOn ? 'Loop is on' : 'Loop is off'}
 				selected={song.loopOn}
-				onPress={() => editor.apply((current) => setLoopOn(current, !current.loopOn))}
+				onPress={() => change(bars, !song.loopOn)}
 			/>
+		</>
+	);
+}
+
+export function LoopSheet({ song, ...sheet }: SongSheetProps): ReactNode {
+	return (
+		<Sheet title="Loop" subtitle="The bars that play round and round." {...sheet}>
+			<LoopForm song={song} />
 		</Sheet>
 	);
 }
