@@ -36,7 +36,7 @@ export const CREDITS: readonly Credit[] = [
 		notices: [
 			{
 				heading: 'What it is for',
-				text: 'Chordlark ranks its suggestions by how often chords follow and replace one another in real songs. It holds counts drawn from the corpus, and none of the songs.',
+				text: 'Chordlark ranks its suggestions by how often chords follow and replace one another in real songs. It holds counts and short progressions drawn from the corpus, and none of the songs.',
 			},
 			{
 				heading: 'Source',
@@ -46,6 +46,19 @@ export const CREDITS: readonly Credit[] = [
 				heading: 'Licence',
 				text: 'The corpus is dedicated to the public domain under Creative Commons CC0.',
 			},
+		],
+	},
+	{
+		icon: ChartColumn,
+		subject: 'Jazz chord data',
+		source: 'ChoCo, by de Berardinis, Meroño-Peñuela, Poltronieri and Presutti',
+		licence: 'Creative Commons Attribution 4.0',
+		notices: [
+			{
+				heading: 'Source',
+				text: 'Charts of standards by iReal Pro’s users, as published in ChoCo: de Berardinis, Meroño-Peñuela, Poltronieri and Presutti, Scientific Data, 2023. Chordlark holds counts and short, simplified progressions drawn from them, and none of the charts.',
+			},
+			{ heading: 'Licence', text: 'CC BY 4.0, at creativecommons.org/licenses/by/4.0.' },
 		],
 	},
 	{

@@ -1,9 +1,11 @@
 // npm run build:sections -- FOLDER JAZZ_FILE
 // Ranks the progressions that Add a section offers, from the sections of real songs.
-import { writeFileSync, readFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listId, type ListName } from '@domain/form/known-sections';
 import { FULL_BARS, SHORT_BARS } from '@domain/form/section-shape';
+import { readJsonLines } from '../corpus/json-lines';
+import type { JazzChart } from '../corpus/lessons';
 import { readCorpus } from '../corpus/read-corpus';
 import { hitOutline, type Outline } from './outline';
 import { pointsList } from './rank';
@@ -30,10 +32,7 @@ function writeLists(songs: readonly Outline[]): void {
 
 const [folder, jazzFile] = process.argv.slice(2);
 if (jazzFile) {
-	const standards = readFileSync(jazzFile, 'utf8')
-		.trim()
-		.split('\n')
-		.map((line) => standardOutline(JSON.parse(line)));
+	const standards = readJsonLines<JazzChart>(jazzFile).map(standardOutline);
 	writeLists([...readCorpus(folder).map(hitOutline), ...standards]);
 } else {
 	console.error('Name the hits and the standards: npm run build:sections -- FOLDER JAZZ_FILE');

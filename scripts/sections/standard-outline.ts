@@ -6,12 +6,8 @@ import type { SectionKind } from '@domain/song/sections/section-kind';
 import { chordOn, type Chord } from '@domain/theory/chord';
 import { TONE } from '@domain/theory/quality';
 import type { Semitones } from '@domain/units';
+import type { JazzChart } from '../corpus/lessons';
 import type { Halves, Outline } from './outline';
-
-export interface JazzChart {
-	readonly key: string;
-	readonly chords: readonly [number, Semitones | null, Semitones[]][];
-}
 
 const HALF_BAR_BEATS = 2;
 const STRAIN_HALVES = 16;

@@ -1,4 +1,5 @@
 import { Note } from 'tonal';
+import { memoiseWeakly } from '../memoise';
 import { mean, range } from '../numbers';
 import { chordAt } from '../song/blocks';
 import { barBeats, type BarRange, type Song } from '../song/song';
@@ -11,7 +12,7 @@ export type HalfBars = readonly Chord[];
 const OPENING_HALVES = 8;
 
 /** The one or two chords of each bar. */
-export function barsOf(halves: HalfBars): Chord[][] {
+function barsOf(halves: HalfBars): Chord[][] {
 	return range(0, halves.length / 2).map((bar) =>
 		withoutRepeats(halves.slice(2 * bar, 2 * bar + 2)),
 	);
@@ -48,14 +49,14 @@ function overlap(halves: HalfBars, other: HalfBars): number {
 	return mean(halves.map(({ root }, half) => Number(root === other[half % other.length]?.root)));
 }
 
-function movesOf(halves: HalfBars): Set<number> {
+const movesOf = memoiseWeakly((halves: HalfBars): Set<number> => {
 	const moves = new Set<number>();
 	halves.forEach(({ root }, half) => {
 		const next = halves[(half + 1) % halves.length].root;
 		if (next !== root) moves.add(12 * root + next);
 	});
 	return moves;
-}
+});
 
 /** From 0 to 1. The same round of chords is the same music at any speed and from any starting point. */
 export function likeness(halves: HalfBars, other: HalfBars): number {

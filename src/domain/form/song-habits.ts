@@ -1,6 +1,5 @@
-import { leadingGenre } from '../accompaniment/patterns/pattern-library';
+import { jazzInBand } from '../harmony/style';
 import { mean } from '../numbers';
-import { bandAt } from '../song/band';
 import { allBars, keyOf, type Song } from '../song/song';
 import { chordOn, isDiatonic, rootInterval, withBass, type Chord } from '../theory/chord';
 import { hasSeventh, isBuiltOn, plainTriad, withSeventh } from '../theory/chord-shape';
@@ -24,7 +23,7 @@ export interface Habits {
 function mannerOf(song: Song, heard: readonly Chord[]): Habits['manner'] {
 	const share = (test: (chord: Chord) => boolean): number =>
 		mean(heard.map((chord) => Number(test(chord))));
-	const hasJazzBand = ['swing', 'bossa-nova'].includes(leadingGenre(bandAt(song, 0)).id);
+	const hasJazzBand = jazzInBand(song, 0) > 0.5;
 	const onTonic = heard.filter(({ root }) => root === song.keyRoot);
 	if (heard.length === 0) return hasJazzBand ? 'jazz' : 'triads';
 	if (share(({ quality }) => quality === '5') > 0.5) return 'power';
