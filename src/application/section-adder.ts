@@ -119,14 +119,9 @@ export function createSectionAdder(needs: AdderNeeds): SectionAdder {
 		addEmpty: () => add((song, { name }) => emptyChoice(song, name)),
 		addAgain: (section) => add((song) => againChoice(song, section)),
 		addForm: () => {
+			const message = 'Made a song. Tap a heading to change its section.';
 			const action = { label: 'Undo', run: editor.undo };
-			if (
-				!addEnding(makeSong, {
-					message: 'Made a song. Tap a heading to change its section.',
-					action,
-				})
-			)
-				return;
+			if (!addEnding(makeSong, { message, action })) return;
 			device.vibrate('confirm');
 			inHand.moveTo(0);
 			if (!playback.isPlaying()) playback.play();

@@ -1,6 +1,6 @@
 // Says what a progression does. Every word is worked out from its chords.
 import { modulo } from '../numbers';
-import { bassOf, rootInterval, withoutRepeats, type Chord } from '../theory/chord';
+import { bassOf, chordId, rootInterval, withoutRepeats, type Chord } from '../theory/chord';
 import { isBuiltOn } from '../theory/chord-shape';
 import { isMinorKey, type Key } from '../theory/key';
 import { chordSymbol } from '../theory/naming/spelling';
@@ -33,27 +33,18 @@ function bassMoves(chords: readonly Chord[], ...steps: Semitones[]): boolean {
 	return taken.some((_, place) => taken[place] && taken[place + 1] && taken[place + 2]);
 }
 
-function comesHomeFrom(how: string, ...degrees: Semitones[]): Trait {
-	return (chords, key) => {
-		const [approach, last] = chords.slice(-2);
-		const [from, to] = [approach, last].map((chord) => chordSymbol(chord, key));
-		return (
-			last.root === key.root &&
-			degrees.includes(rootInterval(key, approach)) &&
-			`${from} ${how} ${to}`
-		);
-	};
-}
-
 function startsAs(role: Role, words: string): Trait {
 	return ([first], key) => chordRole(first, key) === role && words;
 }
 
-const CLOSES: Readonly<Record<string, Trait>> = {
-	'A firm close': comesHomeFrom('resolves to', TONE.fifth),
-	'A gentle close': comesHomeFrom('settles on', TONE.fourth),
-	'Rises to rest': comesHomeFrom('steps up to', TONE.minorSeventh, TONE.majorSeventh),
-	'Sinks to rest': comesHomeFrom('steps down to', 1, TONE.second),
+/** By how far above the tonic an ending's last chord but one lies. */
+const CLOSES: Readonly<Record<Semitones, readonly [title: string, verb: string]>> = {
+	1: ['Sinks to rest', 'slides down to'],
+	[TONE.second]: ['Sinks to rest', 'steps down to'],
+	[TONE.fourth]: ['A gentle close', 'settles on'],
+	[TONE.fifth]: ['A classic close', 'resolves to'],
+	[TONE.minorSeventh]: ['Rises to rest', 'steps up to'],
+	[TONE.majorSeventh]: ['Rises to rest', 'slides up to'],
 };
 
 /** The most telling come first. */
@@ -62,9 +53,7 @@ const TRAITS: Readonly<Record<string, Trait>> = {
 	'Steps down': (chords) => bassMoves(chords, -1, -2) && 'The bass falls by step',
 	'Tumbles on': (chords) => bassMoves(chords, TONE.fourth) && 'One chord sets off the next',
 	'To and fro': (chords) =>
-		chords.length > 3 &&
-		new Set(chords.map(({ root }) => root)).size === 2 &&
-		'Rocks between two chords',
+		chords.length > 3 && new Set(chords.map(chordId)).size === 2 && 'Rocks between two chords',
 	'Adds colour': (chords, key) => {
 		const outside = chords.find((chord) => chordRole(chord, key) === 'outside');
 		return !!outside && `${chordSymbol(outside, key)} leaves the key`;
@@ -86,25 +75,31 @@ const TRAITS: Readonly<Record<string, Trait>> = {
 	'Light and shade': (chords) =>
 		(['maj', 'm'] as const).every((triad) => chords.some((chord) => isBuiltOn(chord, triad))) &&
 		'Mixes major and minor',
+	'Eases in': startsAs('home', 'Opens on a restful chord'),
 };
 
-function wordsFor(played: readonly Chord[], key: Key, isEnding: boolean): IdeaWords[] {
-	const chords = withoutRepeats(played);
-	const [first, last] = [chords[0], chords[chords.length - 1]];
+function traitWords(chords: readonly Chord[], key: Key): IdeaWords[] {
+	const last = chords[chords.length - 1];
 	const ends = last.root === key.root ? 'ends at home' : ENDS[chordRole(last, key)];
-	const plain: Record<string, Trait> = {
-		[`By way of ${chordSymbol(chords[1], key)}`]: () => `Opens on ${chordSymbol(first, key)}`,
-	};
-	return Object.entries({ ...(isEnding && CLOSES), ...TRAITS, ...plain }).flatMap(
-		([title, trait]) => {
-			const words = trait(chords, key);
-			if (!words) return [];
-			return {
-				title,
-				detail: title in CLOSES ? words : `${words}, ${ends}`,
-			};
-		},
-	);
+	return Object.entries(TRAITS).flatMap(([title, trait]) => {
+		const words = trait(chords, key);
+		return words ? { title, detail: `${words}, ${ends}` } : [];
+	});
+}
+
+function closeWords(chords: readonly Chord[], key: Key): IdeaWords {
+	const [approach, last] = chords.slice(-2);
+	const [title, verb] = CLOSES[rootInterval(last, approach)] ?? ['Comes home', 'leads to'];
+	return { title, detail: `${chordSymbol(approach, key)} ${verb} ${chordSymbol(last, key)}` };
+}
+
+/** The best first, and last of all titles that name one of its chords. */
+function wordsFor(chords: readonly Chord[], key: Key, isEnding: boolean): IdeaWords[] {
+	const words = isEnding ? [closeWords(chords, key)] : traitWords(chords, key);
+	const byWays = chords
+		.filter(({ root }) => root !== key.root)
+		.map((chord) => ({ ...words[0], title: `By way of ${chordSymbol(chord, key)}` }));
+	return [...words, ...byWays];
 }
 
 /** Words for progressions that are shown together, each under a title of its own if it can have one. */
@@ -115,7 +110,7 @@ export function describeIdeas(
 ): IdeaWords[] {
 	const said: IdeaWords[] = [];
 	for (const chords of progressions) {
-		const choices = wordsFor(chords, key, isEnding);
+		const choices = wordsFor(withoutRepeats(chords), key, isEnding);
 		said.push(
 			choices.find(({ title }) => said.every((other) => other.title !== title)) ?? choices[0],
 		);
