@@ -1,4 +1,5 @@
 import { demoSongs } from '@/dev/demo-songs';
+import { songOf } from '@/test/support/songs';
 import { pitchClassesOf } from '@/test/support/theory';
 import {
 	decodedBytes,
@@ -10,7 +11,7 @@ import {
 	isMelody,
 	listenToSound,
 } from './support/sound';
-import { launchInEditor, tap } from './support/steps';
+import { blockInBar, button, expectChords, launchInEditor, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const [nightBus] = demoSongs();
@@ -34,4 +35,24 @@ test('the browser plays the samples of every part, and frees every voice on Stop
 	await expectSilence(page);
 	expect(await decodedBytes(page)).toBeGreaterThan(10e6);
 	expect(await decodedBytes(page)).toBeLessThan(40e6);
+});
+
+test('a tried chord goes along to the menu and to Earharmony', async ({ page }) => {
+	await launchInEditor(page, songOf('C G'));
+	const picker = sheet(page, 'Chord Picker');
+	await blockInBar(page, 1).tap();
+	await button(picker, /^E minor,/)
+		.last()
+		.tap();
+	await tap(picker, /^More: split/);
+	await tap(sheet(page, 'Em in bar 1'), 'Close');
+
+	await blockInBar(page, 2).tap();
+	await button(picker, /^D minor,/)
+		.last()
+		.tap();
+	await tap(picker, 'Reharmonize');
+	await expect(page.getByRole('group', { name: 'Substitutes' })).toContainText('Dm7');
+	await tap(page, 'Back');
+	await expectChords(page, 'Em Dm');
 });
