@@ -6,16 +6,15 @@ import { readSongSheet, sheetDraft, type SongSheet } from '@domain/song/sheet/sh
 import type { SheetChoices } from '@domain/song/sheet/sheet-choices';
 import { useUntitledName } from './use-library';
 import { useServices } from './use-services';
+import { useSheetText, type SheetText } from './use-sheet-text';
 
-export interface PastedSheet {
-	readonly text: string;
+export interface PastedSheet extends SheetText {
 	/** The text of the reading, which gives way to typing. */
 	readonly readText: string;
 	readonly reading: SheetReading<SongSheet>;
 	readonly choices: SheetChoices;
 	/** Null while the sheet cannot be read. */
 	readonly draft: SongDraft | null;
-	readonly setText: (text: string) => void;
 	readonly setChoices: (choices: SheetChoices) => void;
 	readonly paste: () => Promise<void>;
 	readonly clear: () => void;
@@ -32,12 +31,21 @@ function useReading(
 export function usePastedSheet(): PastedSheet {
 	const { device, notices } = useServices();
 	const untitled = useUntitledName();
-	const [text, setText] = useState('');
+	const field = useSheetText();
+	const { text } = field;
 	const [choices, setChoices] = useState<SheetChoices>({});
 	const { readText, reading } = useReading(text, choices);
 	const { sheet } = reading;
+
+	function setText(typed: string): void {
+		// An Undo that is still on offer would now overwrite this text.
+		notices.dismiss();
+		field.setText(typed);
+		if (typed === '') setChoices({});
+	}
+
 	return {
-		text,
+		...field,
 		readText,
 		reading,
 		choices,
@@ -45,13 +53,9 @@ export function usePastedSheet(): PastedSheet {
 			? { ...sheetDraft(sheet.value, untitled), band: defaultBand(sheet.value.timeSig) }
 			: null,
 		setChoices,
-		setText: (typed) => {
-			setText(typed);
-			if (typed === '') setChoices({});
-		},
+		setText,
 		clear: () => {
 			setText('');
-			setChoices({});
 			notices.show('Sheet cleared', { label: 'Undo', run: () => setText(text) });
 		},
 		paste: async () => {

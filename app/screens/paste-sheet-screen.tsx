@@ -1,7 +1,5 @@
-import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
 import { PasteForm } from '@/components/paste-sheet/paste-form';
-import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { usePastedSheet } from '@/hooks/use-pasted-sheet';
 import { DiscardDialog } from '../navigation/discard-dialog';
@@ -11,15 +9,7 @@ import { useStartSong } from '../navigation/use-start-song';
 export function PasteSheetScreen({ navigation }: ScreenProps<'PasteSheet'>): ReactNode {
 	const pasted = usePastedSheet();
 	return (
-		<Screen
-			title="Paste a chord sheet"
-			onBack={navigation.goBack}
-			actions={
-				pasted.text !== '' && (
-					<IconButton icon={Eraser} label="Clear" onPress={pasted.clear} />
-				)
-			}
-		>
+		<Screen title="Paste a chord sheet" onBack={navigation.goBack}>
 			<PasteForm pasted={pasted} onCreate={useStartSong()} />
 			<DiscardDialog atStake={pasted.text.trim() === '' ? null : 'its text'} />
 		</Screen>

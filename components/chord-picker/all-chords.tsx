@@ -29,7 +29,7 @@ export function AllChords({ root, quality, ...list }: AllChordsProps): ReactNode
 	];
 	const roots = (
 		<>
-			<GroupLine>Any chord at all. Choose its first note, then its kind.</GroupLine>
+			<GroupLine>Any chord: choose a note, then a kind.</GroupLine>
 			<View style={styles.roots}>
 				<Grid columns={6} gap={4}>
 					{chromaticNotes(songKey).map((note) => (

@@ -20,6 +20,6 @@ export function BorrowedChords(list: ChordListProps): ReactNode {
 			.filter((borrowed) => borrowed.kind === kind)
 			.map(({ chord, mood }) => ({ chord, caption: mood })),
 	}));
-	const header = <GroupLine>Guests from other keys, for a surprise now and then.</GroupLine>;
+	const header = <GroupLine>Chords from other keys, for a surprise.</GroupLine>;
 	return <ChordList header={header} groups={groups} {...list} />;
 }

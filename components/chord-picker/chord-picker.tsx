@@ -4,6 +4,7 @@ import { PanelSheet, useIsPanelDrawn, useIsPanelOpen } from '@/components/ui/pan
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { usePickerVisit, type PickerVisit } from '@/hooks/use-chord-picker';
 import { useServices } from '@/hooks/use-services';
+import { useSheetText } from '@/hooks/use-sheet-text';
 import { keyOf } from '@domain/song/song';
 import type { ChordGroup } from '@domain/theory/catalogue/catalogue';
 import { ChordBrowser } from './chord-browser';
@@ -22,8 +23,9 @@ interface ChordPickerProps extends OverlayProps {
 export function ChordPicker({ open, onClose, onReharmonize, onMore }: ChordPickerProps): ReactNode {
 	const { chordPicker } = useServices();
 	const keepingChord = (goOn: () => void) => () => {
-		chordPicker.keep();
+		// Going on dismisses toasts, and keeping the chord may have a word to say.
 		goOn();
+		chordPicker.keep();
 	};
 	return (
 		<PanelSheet open={open} onClose={onClose} label="Chord Picker">
@@ -55,7 +57,7 @@ function Pages({
 	const [group, setGroup] = useState<ChordGroup>('diatonic');
 	const [typing, setTyping] = useState(false);
 	// Typed text outlasts the sheet until it is written, so that a stray swipe loses nothing.
-	const [text, setText] = useState('');
+	const { text, refusal, setText } = useSheetText();
 
 	// In another block the header changes at once, and the rest follows while the sheet rises.
 	const earlier = useDeferredValue(visit);
@@ -81,6 +83,7 @@ function Pages({
 			startBeat={visit.block.startBeat}
 			songKey={songKey}
 			text={text}
+			refusal={refusal}
 			onChangeText={setText}
 			onBack={() => setTyping(false)}
 			onWritten={finishTyping}

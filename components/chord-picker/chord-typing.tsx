@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { StopButton } from '@/components/ui/stop-button';
@@ -10,6 +11,7 @@ import { TypedResult, type TypedResultProps } from './typed-result';
 import { TypingHelp } from './typing-help';
 
 interface ChordTypingProps extends TypedResultProps {
+	readonly refusal: string | null;
 	readonly onBack: () => void;
 }
 
@@ -18,6 +20,7 @@ const ONE_LINE = /^.{0,20}$/;
 export function ChordTyping({
 	text,
 	onChangeText,
+	refusal,
 	onBack,
 	...result
 }: ChordTypingProps): ReactNode {
@@ -51,6 +54,7 @@ export function ChordTyping({
 					</View>
 				)}
 			</View>
+			{refusal ? <Banner message={refusal} style={styles.refusal} /> : null}
 			{readText.trim() === '' ? (
 				<TypingHelp onTry={onChangeText} />
 			) : (
@@ -63,5 +67,6 @@ export function ChordTyping({
 const styles = StyleSheet.create({
 	search: { flexDirection: 'row', paddingLeft: 4, paddingRight: GUTTER, paddingBottom: 4 },
 	beside: { marginTop: 4 },
+	refusal: { marginHorizontal: GUTTER },
 	field: { flex: 1 },
 });

@@ -63,7 +63,7 @@ export function DiatonicChords({
 			style={listStyles.list}
 			contentContainerStyle={listStyles.content}
 		>
-			<GroupLine>The key’s own chords. They always sound right together.</GroupLine>
+			<GroupLine>The key’s own chords. They all go together.</GroupLine>
 			{rows.map((row, index) => (
 				<TileRow
 					key={rows.length - index}

@@ -49,7 +49,7 @@ export function TensionChords({ root, ...list }: TensionChordsProps): ReactNode 
 	const groups = familiesOn([songKey, degree]);
 	return (
 		<>
-			<GroupLine>The key’s chords with extra notes, for more colour.</GroupLine>
+			<GroupLine>The key’s chords with extra notes in them.</GroupLine>
 			<View style={styles.degrees}>
 				<Grid columns={triads.length} gap={3}>
 					{triads.map((triad, index) => (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChartPreview } from '@/components/chord/chart/chart-preview';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Footer } from '@/components/ui/footer';
@@ -19,7 +20,7 @@ interface PasteFormProps {
 
 export function PasteForm({ pasted, onCreate }: PasteFormProps): ReactNode {
 	const { playback } = useServices();
-	const { text, readText, reading, choices, draft, setText, setChoices, paste } = pasted;
+	const { text, refusal, readText, reading, choices, draft, setText, setChoices, paste } = pasted;
 	const sheet = reading.sheet.ok ? reading.sheet.value : null;
 	const capoChip = sheet?.capo && (
 		<Chip
@@ -47,7 +48,13 @@ export function PasteForm({ pasted, onCreate }: PasteFormProps): ReactNode {
 					onHear={playback.auditionAlone}
 				/>
 			)}
-			<Footer>
+			<Footer above={refusal ? <Banner message={refusal} /> : null}>
+				<Button
+					kind="neutral"
+					label="Clear"
+					disabled={text === ''}
+					onPress={pasted.clear}
+				/>
 				<Button
 					grow
 					label="Create song"

@@ -15,11 +15,9 @@ import { readLines } from './lines/read-lines';
 import type { SheetLine } from './lines/sheet-line';
 import { chordsPerBarIn, type SheetChoices } from './sheet-choices';
 import { readForm } from './sheet-form';
+import { refuseLength } from './sheet-length';
 import { fillSections, playedSections, type SheetSection } from './sheet-sections';
 import { groupStanzas } from './stanzas';
-
-/** More than the longest song needs with a long symbol on every eighth note. */
-export const MAX_SHEET_LENGTH = 32_000;
 
 const PORTUGUESE = /^\W*(?:tom ?:|refrão|primeira parte|introdução|capotraste|afinação)/im;
 
@@ -55,18 +53,8 @@ export function readSheet(
 	targetOf: (lines: readonly SheetLine[]) => SheetTarget,
 	choices: SheetChoices,
 ): SheetReading {
-	if (text.length > MAX_SHEET_LENGTH) {
-		const [length, most] = [text.length, MAX_SHEET_LENGTH].map((count) =>
-			count.toLocaleString('en'),
-		);
-		return {
-			lines: [],
-			isLoose: false,
-			sheet: failure(
-				`That text is too long: ${length} characters. There is room for ${most}.`,
-			),
-		};
-	}
+	const tooLong = refuseLength(text);
+	if (tooLong) return { lines: [], isLoose: false, sheet: tooLong };
 	const lines = readLines(text);
 	const refused = (fault: Fault, isLoose = false): SheetReading => {
 		const place = fault.line && lines.length > 1 ? `Line ${fault.line}: ` : '';
