@@ -23,7 +23,7 @@ export function FamousSectionScreen({ navigation }: ScreenProps<'FamousSection'>
 
 	return (
 		<Screen
-			title="Famous progressions"
+			title="Add a section"
 			subtitle={`Tap one to hear it as your ${nameInSentence(name)}`}
 			onBack={navigation.goBack}
 		>
