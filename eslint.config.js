@@ -1,7 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const SUBJECTS = ['theory', 'song', 'accompaniment', 'harmony', 'midi'];
+const SUBJECTS = ['theory', 'song', 'accompaniment', 'harmony', 'form', 'midi'];
 const SHIPPED = ['app', 'components', 'hooks', 'lib', 'src'];
 const UNSHIPPED = ['test', 'e2e', 'scripts', 'dev'];
 const SHARED_COMPONENTS = ['ui', 'chord'];

@@ -45,6 +45,7 @@ test('the same form is chosen by ear, section by section, within 25 taps', async
 	await songFromProgression(page);
 	const heard = new Set(['verse']);
 	for (const name of ['chorus', 'verse', 'chorus', 'bridge', 'chorus', 'ending', 'intro']) {
+		await expect(button(page, 'Add a section')).toBeInViewport();
 		await tap(page, 'Add a section');
 		if (!heard.has(name))
 			await button(sheet(page), /^Play /)
