@@ -49,9 +49,10 @@ export function useFollowing(song: Song, bars: BarScroll, rows: RowScroll): () =
 
 	usePlayheadFrames((beat, playing) => {
 		const bar = playing ? barAt(song, beat) : 'stopped';
+		// Play asks to see the band, whatever was touched before it.
+		if (playingBar.current === 'stopped') touchedAt.current = 0;
 		const isHeld = Date.now() - touchedAt.current < HOLD_MS;
-		const follows = playingBar.current === 'stopped' || !isHeld;
-		if (bar !== 'stopped' && bar !== playingBar.current && follows) showBar(bar);
+		if (bar !== 'stopped' && bar !== playingBar.current && !isHeld) showBar(bar);
 		playingBar.current = bar;
 	});
 
