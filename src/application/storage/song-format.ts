@@ -3,7 +3,7 @@ import type { SongProblem } from '@domain/song/library-entry';
 import type { Song } from '@domain/song/song';
 import { isQuality } from '@domain/theory/quality';
 import { parseObject, type JsonObject } from './json';
-import { isStoredSong, SONG_FORMAT, storedTitle, type StoredSong } from './stored-song';
+import { asStoredSong, SONG_FORMAT, storedTitle, type StoredSong } from './stored-song';
 import { upgraded } from './upgrade';
 
 export type SongReading =
@@ -110,27 +110,38 @@ function unpack({
 
 function validate(value: JsonObject): StoredSong | SongProblem {
 	if (typeof value.format === 'number' && value.format > SONG_FORMAT) return 'newer';
-	if (!isStoredSong(value)) return 'damaged';
+	const stored = asStoredSong(value);
+	if (!stored) return 'damaged';
 	// No quality or pattern is ever removed, so an unknown name comes from a later release.
 	const knowsEveryName =
-		value.chords.every(([, , , , quality]) => isQuality(quality)) &&
-		value.assignments.every(([, , patternId]) => isPatternId(patternId));
+		stored.chords.every(([, , , , quality]) => isQuality(quality)) &&
+		stored.assignments.every(([, , patternId]) => isPatternId(patternId));
 	if (!knowsEveryName) return 'newer';
-	const partsMatch = value.assignments.every(([, part, id]) => patternById(id).part === part);
-	return partsMatch ? value : 'damaged';
+	const partsMatch = stored.assignments.every(([, part, id]) => patternById(id).part === part);
+	return partsMatch ? stored : 'damaged';
+}
+
+/** Looks in the text itself, which may no longer be JSON. */
+function salvageTitle(json: string): string | undefined {
+	const [field = ''] = /"title":\s*"(?:[^"\\]|\\.){1,1000}"/.exec(json) ?? [];
+	return storedTitle.safeParse(parseObject(`{${field}}`).title).data;
 }
 
 /** Null for a song that would not open again, so that a faulty edit cannot replace a good copy. */
 export function encodeSong(song: Song): string | null {
-	const stored = pack(song);
-	return validate(stored) === stored ? JSON.stringify(stored) : null;
+	const stored = validate(pack(song));
+	return typeof stored === 'string' ? null : JSON.stringify(stored);
+}
+
+/** The one reader of stored songs and of those in a file. `value` is what `json` parsed to. */
+export function readSong(value: JsonObject, json: string): SongReading {
+	const stored = validate(upgraded(value));
+	return typeof stored === 'string'
+		? { problem: stored, salvagedTitle: salvageTitle(json) }
+		: { problem: null, song: unpack(stored) };
 }
 
 export function decodeSong(id: string, json: string | null): SongReading {
-	const value = parseObject(json);
 	// The key decides the id, or saving a song found under the wrong key would replace another.
-	const stored = validate({ ...upgraded(value), id });
-	return typeof stored === 'string'
-		? { problem: stored, salvagedTitle: storedTitle.safeParse(value.title).data }
-		: { problem: null, song: unpack(stored) };
+	return readSong({ ...parseObject(json), id }, json ?? '');
 }

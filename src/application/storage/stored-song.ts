@@ -167,10 +167,10 @@ function sectionsTile({ sections, bars }: StoredSong): boolean {
 	);
 }
 
-export function isStoredSong(value: unknown): value is StoredSong {
+const RULES = [loopFits, chordsFit, notesFit, bandFits, sectionsTile];
+
+/** Null unless every check passes. Fields that are no part of a song are left behind. */
+export function asStoredSong(value: unknown): StoredSong | null {
 	const { success, data } = storedSong.safeParse(value);
-	return (
-		success &&
-		[loopFits, chordsFit, notesFit, bandFits, sectionsTile].every((fits) => fits(data))
-	);
+	return success && RULES.every((holds) => holds(data)) ? data : null;
 }
