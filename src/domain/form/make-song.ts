@@ -1,10 +1,11 @@
 import { range } from '../numbers';
 import { inTurn, success, type Result } from '../result';
 import { repeatBars } from '../song/edits/bar-edits';
+import { keyHint, renameKey } from '../song/real-key';
 import { isBlank, sectionsOfKind } from '../song/sections/placing';
 import { addSection, playAgain } from '../song/sections/section-edits';
 import type { SectionKind } from '../song/sections/section-kind';
-import { allBars, type NewId, type Song } from '../song/song';
+import { allBars, keyOf, type NewId, type Song } from '../song/song';
 import { newChoices } from './section-choices';
 import { lengthsOf, SHORT_BARS } from './section-shape';
 import { planFor, type SongPlan } from './song-plan';
@@ -31,7 +32,9 @@ export function makeSong(song: Song, newId: NewId): Result<Song> {
 	}
 	const plan = planFor(song);
 	const kinds = [...plan.body, 'Ending', 'Intro'] as const;
-	const verse = inTurn(range(1, plan.verseRounds), success(song), (grown) =>
+	// Sections written for a key that the loop is not really in would end on the wrong chord.
+	const loop = renameKey(song, keyHint(song) ?? keyOf(song));
+	const verse = inTurn(range(1, plan.verseRounds), success(loop), (grown) =>
 		repeatBars(grown, allBars(song), grown.bars, newId),
 	);
 	return inTurn(kinds, verse, (grown, kind) => withNext(grown, kind, plan, newId));

@@ -81,6 +81,12 @@ it('sings the user’s melody in every verse, and nowhere else', () => {
 	expect(song.notes.map(({ startBeat }) => (startBeat - 1) / 4)).toEqual([4, 8, 20, 24]);
 });
 
+it('writes in the key that the loop sounds in, unless the user has turned that down', () => {
+	const loop = songOf('G D Em C');
+	const lastRoot = (song) => made(song).chords.at(-1).root;
+	expect([loop, { ...loop, keyHintDismissed: true }].map(lastRoot)).toEqual([7, 0]);
+});
+
 it('writes a verse too for a blank song', () => {
 	expectWhole(made(plainSong([])), 'blank');
 });
