@@ -1,31 +1,35 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const SUBJECTS = ['theory', 'song', 'accompaniment', 'harmony', 'form', 'midi'];
+const SUBJECTS = ['theory', 'song', 'accompaniment', 'harmony', 'form', 'fingering', 'midi'];
 const SHIPPED = ['app', 'components', 'hooks', 'lib', 'src'];
 const UNSHIPPED = ['test', 'e2e', 'scripts', 'dev'];
-const SHARED_COMPONENTS = ['ui', 'chord'];
+const SHARED_COMPONENTS = ['ui', 'chord', 'lead-sheet', 'performance'];
 const COMPONENT_FOLDERS = require('node:fs').readdirSync(`${__dirname}/components`);
 
 const forbid = (target, from, except) => ({ target, from, except });
+
+/** Each of these folders may import only those before it. */
+const inOrder = (parent, folders) =>
+	folders.slice(0, -1).map((folder, index) =>
+		forbid(
+			`${parent}/${folder}`,
+			folders.slice(index + 1).map((later) => `${parent}/${later}`),
+		),
+	);
 
 const LAYERS = [
 	forbid(SHIPPED, UNSHIPPED),
 	forbid('src', ['app', 'components', 'hooks', 'lib']),
 	forbid('src/domain', ['src/application', 'src/infrastructure']),
 	forbid('src/domain', 'assets', ['data']),
-	...SUBJECTS.slice(0, -1).map((subject, index) =>
-		forbid(
-			`src/domain/${subject}`,
-			SUBJECTS.slice(index + 1).map((later) => `src/domain/${later}`),
-		),
-	),
+	...inOrder('src/domain', SUBJECTS),
 	forbid('src/application', ['src/infrastructure', 'assets']),
 	forbid('src/infrastructure', 'src/application', ['ports']),
 	forbid('lib', ['app', 'components', 'hooks', 'src/application', 'src/infrastructure']),
 	forbid('hooks', ['app', 'components', 'lib', 'src/infrastructure']),
 	forbid('components', ['app', 'src/application', 'src/infrastructure']),
-	forbid('components/ui', 'components/chord'),
+	...inOrder('components', SHARED_COMPONENTS),
 	...COMPONENT_FOLDERS.map((feature) =>
 		forbid(`components/${feature}`, 'components', [
 			...new Set([feature, ...SHARED_COMPONENTS]),

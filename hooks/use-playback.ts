@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
+import type { Source } from '@application/transport/source';
 import { barAt, type Song } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import { useServices } from './use-services';
@@ -23,11 +24,15 @@ export function usePlayheadBar(song: Song): number {
 }
 
 /** Reports the playhead on every frame of playing, and whenever it is moved, without rendering. */
-export function usePlayheadFrames(onMove: (beat: Beats, playing: boolean) => void): void {
-	const restingBeat = useRestingBeat();
+export function usePlayheadFrames(
+	onMove: (beat: Beats, playing: boolean) => void,
+	followed?: { readonly source: Source; readonly startBeat: Beats },
+): void {
+	const playhead = useRestingBeat();
+	const restingBeat = followed?.startBeat ?? playhead;
 	const report = useLatestCallback(onMove);
 	usePlayFrames(
-		'song',
+		followed?.source ?? 'song',
 		useCallback((beat) => report(beat ?? restingBeat, beat !== null), [report, restingBeat]),
 	);
 }

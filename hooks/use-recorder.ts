@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import type { RecordVisitState } from '@application/record-visit';
 import type { RecorderState } from '@application/recorder';
 import type { Source } from '@application/transport/source';
-import type { RecordVisitState } from '@application/record-visit';
+import { blockAt, type Block } from '@domain/song/blocks';
 import { countedInBeat, countInNumber } from '@domain/song/playhead';
 import { jamBacking } from '@domain/song/recording/take';
 import type { Song } from '@domain/song/song';
@@ -11,7 +12,7 @@ import { useRestingBeat } from './use-playback';
 import { useServices } from './use-services';
 import { useBeatsPlayed, usePlayPosition } from './use-transport';
 
-/** What the Record screen follows: a take, a jam, or the song still playing from the Editor. */
+/** What a player's screen follows: a take, a jam, or the song still playing from the Editor. */
 export interface Performance {
 	readonly activity: 'idle' | 'playing' | 'recording';
 	readonly source: Source;
@@ -55,6 +56,12 @@ export function usePerformedBeat<T>(
 	select: (beat: Beats) => T,
 ): T {
 	return usePlayPosition(source, (beat) => select(beat ?? startBeat));
+}
+
+export function usePerformedBlock(performance: Performance): Block {
+	const { song } = performance;
+	const startBeat = usePerformedBeat(performance, (beat) => blockAt(song, beat).startBeat);
+	return blockAt(song, startBeat);
 }
 
 /** The pulse of the count-in, from 1, or null outside one. */

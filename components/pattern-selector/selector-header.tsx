@@ -6,7 +6,7 @@ import type { BarRangeControlProps } from '@/components/ui/bar-range-control';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';
-import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
+import { bandTitle } from '@domain/accompaniment/patterns/pattern-library';
 import { bandRuns } from '@domain/song/band-runs';
 import { loopChoice, namedRange, rangeChoices } from '@domain/song/range-choices';
 
@@ -16,7 +16,7 @@ interface SelectorHeaderProps extends BarRangeControlProps {
 
 export function SelectorHeader({ onClose, ...range }: SelectorHeaderProps): ReactNode {
 	const { song } = range;
-	const bands = bandRuns(song).map((bars) => namedRange(describeBand(bars.band).title, bars));
+	const bands = bandRuns(song).map((bars) => namedRange(bandTitle([bars.band]), bars));
 	return (
 		<View style={styles.header}>
 			<Text role="heading" aria-level={2} variant="titleLarge" style={styles.title}>

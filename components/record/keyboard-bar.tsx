@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OCTAVES } from '@/components/performance/keyboard-layout';
 import { IconButton } from '@/components/ui/icon-button';
 import { LiveText } from '@/components/ui/live-text';
 import { Segmented } from '@/components/ui/segmented';
@@ -14,7 +15,6 @@ import { HIGHEST_MELODY_PITCH, LOWEST_MELODY_PITCH } from '@domain/song/edits/me
 import { gridSwings } from '@domain/song/recording/quantize';
 import { octaveOf } from '@domain/theory/octave';
 import type { Pitch } from '@domain/units';
-import { OCTAVES } from './keyboard-layout';
 
 interface KeyboardBarProps {
 	readonly performance: Performance;

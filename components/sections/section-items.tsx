@@ -10,7 +10,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { MenuItems, type MenuItem } from '@/components/ui/menu-sheet';
 import { useServices } from '@/hooks/use-services';
-import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
+import { bandTitle } from '@domain/accompaniment/patterns/pattern-library';
 import type { Result } from '@domain/result';
 import { bandAt } from '@domain/song/band';
 import { copyMelody, lackingMelodyOf } from '@domain/song/sections/copy-melody';
@@ -54,7 +54,7 @@ export function SectionItems({ song, section, children, ...on }: SectionItemsPro
 		{
 			icon: Drum,
 			label: 'Pattern',
-			detail: describeBand(bandAt(song, section.fromBar)).title,
+			detail: bandTitle([bandAt(song, section.fromBar)]),
 			leadsOn: true,
 			onPress: on.onPattern,
 		},

@@ -2,6 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pitchRangeOf, type Lane } from '@/components/chord/lane-geometry';
 import { MelodyLane } from '@/components/chord/melody-lane';
+import {
+	MELODY_LANE_HEIGHT,
+	MELODY_TOP,
+	stretchesOf,
+	type Row,
+} from '@/components/lead-sheet/song-layout';
 import { assistedPress } from '@/components/ui/assisted-press';
 import { xOfBeat } from '@/components/ui/stretches';
 import { memoiseWeakly } from '@domain/memoise';
@@ -9,7 +15,6 @@ import { describeBars } from '@domain/song/bar-range';
 import { barBeats, type Song } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import { counted } from '@domain/wording';
-import { MELODY_LANE_HEIGHT, MELODY_TOP, stretchesOf, type Row } from './song-layout';
 
 interface PianoRollProps {
 	readonly song: Song;

@@ -1,17 +1,17 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HEADING_HEIGHT, type Heading } from '@/components/lead-sheet/song-layout';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { FONTS } from '@/lib/theme/typography';
-import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
+import { bandTitle } from '@domain/accompaniment/patterns/pattern-library';
 import { bandAt } from '@domain/song/band';
 import { describeBars } from '@domain/song/bar-range';
 import { sectionLabel } from '@domain/song/sections/sections';
 import type { Section, Song } from '@domain/song/song';
 import { capitalised, counted } from '@domain/wording';
-import { HEADING_HEIGHT, type Heading } from './song-layout';
 
 interface RowHeadingProps extends Heading {
 	readonly song: Song;
@@ -21,7 +21,7 @@ interface RowHeadingProps extends Heading {
 
 /** A section's name, band and words. A song with no sections has its length and band there. */
 export function RowHeading({ song, section, words, top, onPress }: RowHeadingProps): ReactNode {
-	const band = describeBand(bandAt(song, section?.fromBar ?? 0)).title;
+	const band = bandTitle([bandAt(song, section?.fromBar ?? 0)]);
 	const name = section ? sectionLabel(song, section) : counted(song.bars, 'bar');
 	const details = section ? [band, capitalised(section.energy)] : [band];
 	const spoken = section ? describeBars(section) : 'repeat, insert or delete bars';

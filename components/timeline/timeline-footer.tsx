@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
-import type { RowsInView } from './drawn-rows';
+import type { RowsInView } from '@/components/lead-sheet/drawn-rows';
 import type { PinnedFooter } from './use-pinned-footer';
 
 interface TimelineFooterProps extends Omit<PinnedFooter, 'pin'> {

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { chordFace } from '@/components/chord/chord-face';
-import { xOfBeat } from '@/components/ui/stretches';
+import { BarRuler } from '@/components/lead-sheet/bar-ruler';
+import { ChordLane } from '@/components/lead-sheet/chord-lane';
+import type { Row } from '@/components/lead-sheet/song-layout';
 import { useEditorState } from '@/hooks/use-editor';
 import type { TimelineActions } from '@/hooks/use-timeline-actions';
-import { barAt, endOf, keyOf, type Song } from '@domain/song/song';
-import { BarRuler } from './bar-ruler';
-import { ChordBlock } from './chord-block';
+import { endOf, type Song } from '@domain/song/song';
 import { PianoRoll } from './piano-roll';
 import { RowHeading } from './row-heading';
-import { stretchesOf, type Row } from './song-layout';
 
 export interface RowProps {
 	readonly song: Song;
@@ -40,18 +38,12 @@ export function TimelineRow({ song, row, whole, actions }: TimelineRowProps): Re
 			)}
 			<View style={[styles.row, { top: row.rulerTop, height: row.bottom - row.rulerTop }]}>
 				{whole && <BarRuler song={song} row={row} onSeek={actions.onSeek} />}
-				{row.parts.map((part, place) => (
-					<ChordBlock
-						key={place}
-						face={part.block.chord && chordFace(part.block.chord, keyOf(song))}
-						startBeat={part.startBeat}
-						barNumber={barAt(song, part.startBeat) + 1}
-						left={xOfBeat(stretchesOf(row), part.startBeat)}
-						right={xOfBeat(stretchesOf(row), endOf(part))}
-						selected={place === selected}
-						onPress={actions.onPressBlock}
-					/>
-				))}
+				<ChordLane
+					song={song}
+					row={row}
+					selected={selected}
+					onPress={actions.onPressBlock}
+				/>
 				{whole && row.hasMelody && (
 					<PianoRoll song={song} row={row} onOpen={actions.onOpenNotes} />
 				)}

@@ -1,20 +1,20 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useContentWidth } from '@/components/ui/app-size';
-import { MAX_TEXT_SCALE } from '@/components/ui/text';
+import { Playhead } from '@/components/lead-sheet/playhead';
+import { heightOf, layOutSong } from '@/components/lead-sheet/song-layout';
+import { usePage } from '@/components/lead-sheet/use-page';
+import { scrollerProps, useViewport } from '@/components/lead-sheet/use-viewport';
+import { useBarsToShow } from '@/hooks/use-bars-to-show';
+import { useServices } from '@/hooks/use-services';
 import { useTimelineActions, type TimelineOpeners } from '@/hooks/use-timeline-actions';
-import { KEEPS_OWN_PLACE } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
 import { TYPE_SCALE } from '@/lib/theme/typography';
 import type { Song } from '@domain/song/song';
-import { Playhead } from './playhead';
-import { heightOf, layOutSong, type Page } from './song-layout';
 import { TimelineFooter } from './timeline-footer';
 import { TimelineRows } from './timeline-rows';
 import { usePinnedFooter } from './use-pinned-footer';
 import { useTimelineGestures } from './use-timeline-gestures';
-import { useViewport } from './use-viewport';
 
 export interface TimelineHandle {
 	/** Keeps the footer under the finger through the edit that it has just made. */
@@ -29,15 +29,8 @@ interface TimelineProps extends TimelineOpeners {
 	readonly children: ReactNode;
 }
 
-function usePage(barsPerRow: number): Page {
-	const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
-	const { fontSize, lineHeight } = TYPE_SCALE.bodyMedium;
-	return {
-		width: useContentWidth(),
-		barsPerRow,
-		wordsFont: { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
-	};
-}
+/** About what the Editor's header and dock leave out of the window. */
+const CONTROLS_HEIGHT = 230;
 
 /** The song, wrapped into rows like a lead sheet. Only the rows near the view are drawn. */
 export function Timeline({
@@ -48,24 +41,19 @@ export function Timeline({
 	...openers
 }: TimelineProps): ReactNode {
 	const scroller = useRef<ScrollView>(null);
-	const rows = layOutSong(song, usePage(barsPerRow));
-	const viewport = useViewport(scroller, rows);
+	const rows = layOutSong(song, usePage(barsPerRow, 'headings', TYPE_SCALE.bodyMedium));
+	const viewport = useViewport(scroller, useBarsToShow(), {
+		rows,
+		height: useWindowDimensions().height - CONTROLS_HEIGHT,
+		onBarsInView: useServices().inHand.setBarsInView,
+	});
 	const { pin, ...footer } = usePinnedFooter(viewport, heightOf(rows));
 	const actions = useTimelineActions(openers);
 	const { gesture, pressBlock } = useTimelineGestures(song, rows, actions);
 	useImperativeHandle(ref, () => ({ pinFooter: pin }));
 
 	return (
-		<ScrollView
-			ref={scroller}
-			testID="timeline"
-			scrollEventThrottle={16}
-			style={KEEPS_OWN_PLACE}
-			onScroll={({ nativeEvent }) => viewport.scrolled(nativeEvent.contentOffset.y)}
-			onLayout={({ nativeEvent }) => viewport.resized(nativeEvent.layout.height)}
-			onContentSizeChange={viewport.contentResized}
-			onTouchMove={viewport.hold}
-		>
+		<ScrollView ref={scroller} testID="timeline" {...scrollerProps(viewport)}>
 			<GestureDetector gesture={gesture} touchAction="pan-y">
 				<View collapsable={false} style={[styles.rows, { height: heightOf(rows) }]}>
 					<TimelineRows

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { OWN_SCROLL_MS, USER_HOLDS_MS, type Viewport } from './viewport';
+import { OWN_SCROLL_MS, USER_HOLDS_MS, type Viewport } from '@/components/lead-sheet/viewport';
 
 export interface PinnedFooter {
 	/** The height that the footer needs so that the view can scroll far enough. */

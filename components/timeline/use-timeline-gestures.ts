@@ -2,6 +2,13 @@ import { useRef } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 import { nearestNote } from '@/components/chord/lane-geometry';
+import {
+	MELODY_TOP,
+	rowIndexAt,
+	RULER_HEIGHT,
+	stretchesOf,
+	type Row,
+} from '@/components/lead-sheet/song-layout';
 import { useDoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { beatOfX } from '@/components/ui/stretches';
 import { TAP_SLOP } from '@/components/ui/touchable';
@@ -11,7 +18,6 @@ import { barAt, spanOfBar, type Song } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
 import { laneOf } from './piano-roll';
-import { MELODY_TOP, rowIndexAt, RULER_HEIGHT, stretchesOf, type Row } from './song-layout';
 
 interface TimelineGestures {
 	readonly gesture: ComposedGesture;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { progressionNamed } from '@/test/support/progression-named';
-import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
+import { bandTitle } from '@domain/accompaniment/patterns/pattern-library';
 import {
 	previewTreatment,
 	progressionDraft,
@@ -21,7 +21,7 @@ describe('a song from a progression', () => {
 		['Bossa nova opening', 'Bossa nova'],
 	])('gives %s the %s band', (name, band) => {
 		const draft = progressionDraft(treatmentOf(progressionNamed(name)), 'Mine');
-		expect(describeBand(draft.band).title).toBe(band);
+		expect(bandTitle([draft.band])).toBe(band);
 	});
 
 	it('is ready to play, whichever progression it is', () => {
@@ -38,7 +38,7 @@ describe('a song from a progression', () => {
 				loopStartBeat: 0,
 				loopEndBeat: songBeats(song),
 			});
-			expect(describeBand(bandAt(song, song.bars - 1)).title).toBe(treatment.genre.name);
+			expect(bandTitle([bandAt(song, song.bars - 1)])).toBe(treatment.genre.name);
 			expect(song.tempo).toBeGreaterThanOrEqual(MIN_TEMPO);
 			expect(song.tempo).toBeLessThanOrEqual(MAX_TEMPO);
 		}
@@ -49,7 +49,7 @@ describe('a song from a progression', () => {
 		const asBallad = treatmentOf(rhythmChanges, 0, 'ballad');
 		expect(treatmentOf(rhythmChanges).tempo).toBe(168);
 		expect(asBallad.tempo).toBe(asBallad.genre.tempo);
-		expect(describeBand(progressionDraft(asBallad, 'Mine').band).title).toBe('Ballad');
+		expect(bandTitle([progressionDraft(asBallad, 'Mine').band])).toBe('Ballad');
 	});
 
 	it('is previewed in C at 100 BPM', () => {

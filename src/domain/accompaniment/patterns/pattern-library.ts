@@ -12,13 +12,6 @@ export interface Genre {
 	readonly tempo: Bpm;
 }
 
-export interface BandDescription {
-	/** "Bossa nova", or "Mixed band" where the parts come from several genres. */
-	readonly title: string;
-	/** "Rim clave · Root and fifth · Nylon comp" */
-	readonly detail: string;
-}
-
 export const GENRES: readonly Genre[] = library.genres;
 
 export const PATTERNS: readonly Pattern[] = (library.patterns as PackedPattern[]).map(
@@ -80,11 +73,7 @@ export function leadingGenre(band: Band): Genre {
 	return bandPatterns(band).map(genreOf)[0] ?? GENRES[0];
 }
 
-export function describeBand(band: Band): BandDescription {
-	const names = bandPatterns(band).map((pattern) => pattern.name);
-	return { title: bandTitle([band]), detail: names.join(' · ') || 'Every part is off' };
-}
-
+/** "Bossa nova", or "Mixed band" where the parts come from several genres. */
 export function bandTitle(bands: readonly Band[]): string {
 	const plays = bands.some((band) => bandPatterns(band).length > 0);
 	return soleGenre(bands)?.name ?? (plays ? 'Mixed band' : 'No band');

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { answer } from '@/dev/questions/patterns';
 import {
+	bandTitle,
 	defaultBand,
-	describeBand,
 	genreBand,
 	GENRES,
 	genresFor,
@@ -55,22 +55,16 @@ describe('finding patterns', () => {
 	});
 });
 
-describe('describeBand', () => {
+describe('bandTitle', () => {
 	const bossa = genreBand('bossa-nova', '4/4');
 
-	it('names the genre and the patterns that are on', () => {
-		expect(describeBand(bossa)).toEqual({
-			title: 'Bossa nova',
-			detail: 'Rim clave · Root and fifth · Nylon comp',
-		});
-		expect(describeBand({ ...bossa, drums: null })).toEqual({
-			title: 'Bossa nova',
-			detail: 'Root and fifth · Nylon comp',
-		});
+	it('names the genre, also with a part off', () => {
+		expect(bandTitle([bossa])).toBe('Bossa nova');
+		expect(bandTitle([{ ...bossa, drums: null }])).toBe('Bossa nova');
 	});
 
 	it('tells a mixed band and a silent one', () => {
-		expect(describeBand({ ...bossa, drums: 'punk-drums-skate' }).title).toBe('Mixed band');
-		expect(describeBand(NO_BAND).title).toBe('No band');
+		expect(bandTitle([{ ...bossa, drums: 'punk-drums-skate' }])).toBe('Mixed band');
+		expect(bandTitle([NO_BAND])).toBe('No band');
 	});
 });

@@ -2,8 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { chordFace } from '@/components/chord/chord-face';
 import { fittingSize } from '@/components/chord/fit-text';
-import { BLOCK_GAP, BLOCK_PADDING, SMALLEST_SYMBOL_SIZE } from '@/components/timeline/row-spacing';
-import { layOutSong, rowAtBeat, stretchesOf } from '@/components/timeline/song-layout';
+import {
+	BLOCK_GAP,
+	BLOCK_PADDING,
+	SMALLEST_SYMBOL_SIZE,
+} from '@/components/lead-sheet/row-spacing';
+import { layOutSong, rowAtBeat, stretchesOf } from '@/components/lead-sheet/song-layout';
 import { beatOfX, xOfBeat } from '@/components/ui/stretches';
 import { plainSong } from '@/dev/plain-song';
 import { songOf, withTune } from '@/test/support/songs';
@@ -16,6 +20,17 @@ const barsOf = (rows) => rows.map(barNumbers).join(' ');
 const barLines = (row) => [4, 8, 12].map((beat) => Math.round(xOfBeat(stretchesOf(row), beat)));
 
 describe('the layout of a song', () => {
+	it.each([
+		[8, 'a b c d', ['a b', 'c d']],
+		[6, 'a b c', ['a b', 'c']],
+		[12, 'a', ['a', '', '']],
+		[4, 'a b c d e f g h i j', ['a b c d e f g h i j']],
+	])('shares the lines of %i bars, "%s", among their rows', (bars, lines, shared) => {
+		const sections = [{ name: 'Verse', bars, words: lines.replaceAll(' ', '\n\n') }];
+		const rows = rowsOf(songOf('C '.repeat(bars), { sections }), { wordsUnder: 'rows' });
+		expect(rows.map(({ words }) => words.text.replaceAll('\n', ' '))).toEqual(shared);
+	});
+
 	it('starts each section on a new row, under its heading', () => {
 		const sections = [
 			{ name: 'Intro', bars: 2 },

@@ -13,7 +13,7 @@ import type { Beats } from '@domain/units';
 import { BLOCK_GAP, BLOCK_PADDING } from './row-spacing';
 import { CHORD_LANE_HEIGHT, RULER_HEIGHT } from './song-layout';
 
-interface ChordBlockProps {
+export interface ChordBlockProps {
 	/** Null for a rest. */
 	readonly face: ChordFace | null;
 	readonly startBeat: Beats;
@@ -22,6 +22,8 @@ interface ChordBlockProps {
 	readonly left: number;
 	readonly right: number;
 	readonly selected: boolean;
+	/** A rest then offers no chord. */
+	readonly readOnly?: boolean;
 	readonly onPress: (beat: Beats) => void;
 }
 
@@ -35,6 +37,7 @@ export function ChordBlock({
 	left,
 	right,
 	selected,
+	readOnly,
 	onPress,
 }: ChordBlockProps): ReactNode {
 	const styles = useStyles();
@@ -48,7 +51,7 @@ export function ChordBlock({
 			aria-label={
 				face
 					? `${face.spoken}, bar ${barNumber}, ${roleWords(face.role)}`
-					: `No chord, bar ${barNumber}, add one`
+					: `No chord, bar ${barNumber}${readOnly ? '' : ', add one'}`
 			}
 			selected={selected}
 			onPress={() => onPress(startBeat)}
@@ -69,7 +72,7 @@ export function ChordBlock({
 					<ChordNumeral {...face.numeral} color={ink.subtext} width={room} />
 				</>
 			) : (
-				<Icon icon={Plus} size={18} color="onSurfaceVariant" />
+				!readOnly && <Icon icon={Plus} size={18} color="onSurfaceVariant" />
 			)}
 			{selected && <SelectionRing radius={RADIUS.medium} />}
 		</Touchable>

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { drawOneMore } from '@/components/timeline/drawn-rows';
+import { drawOneMore } from '@/components/lead-sheet/drawn-rows';
 
 it('draws the rows in view before the spare ones, and drops those left behind', () => {
 	const steps = [[0, 1, 2]];

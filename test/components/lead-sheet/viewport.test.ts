@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { heightOf, layOutSong } from '@/components/timeline/song-layout';
-import { createViewport, OWN_SCROLL_MS, USER_HOLDS_MS } from '@/components/timeline/viewport';
+import { heightOf, layOutSong } from '@/components/lead-sheet/song-layout';
+import { createViewport, OWN_SCROLL_MS, USER_HOLDS_MS } from '@/components/lead-sheet/viewport';
 import { songOf, withTune } from '@/test/support/songs';
 import { PHONE_PAGE } from '@/test/support/timeline';
 import { barNumbers } from '@domain/song/bar-range';
@@ -69,16 +69,34 @@ describe("the timeline's viewport", () => {
 		expect(heightOf(longer) - viewport.top()).toBe(before);
 	});
 
+	it('holds the playing row at the top for a player, and shows all of one that is too tall', () => {
+		const sections = [{ name: 'Verse', bars: 8, words: 'Kettle on the sill\n'.repeat(20) }];
+		const sung = layOutSong(songOf('C G Am F C G F C', { sections }), {
+			...PHONE_PAGE,
+			wordsUnder: 'rows',
+		});
+		const viewport = createViewport({
+			rows: sung,
+			height: 200,
+			readsAhead: true,
+			scrollTo: (top) => viewport.scrolled(top),
+		});
+		viewport.follow(16);
+		expect(viewport.top()).toBe(sung[1].top);
+		viewport.follow(31);
+		expect(viewport.top() + 200).toBe(sung[1].bottom);
+	});
+
 	it('follows the band, except for a while after the user has scrolled', () => {
 		const { viewport, shown } = openAtRow(0);
-		viewport.follow(rows[8]);
+		viewport.follow(rows[8].startBeat);
 		expect(shown()).toBe('33–48');
 		vi.advanceTimersByTime(OWN_SCROLL_MS);
 		viewport.scrolled(rows[1].top);
-		viewport.follow(rows[9]);
+		viewport.follow(rows[9].startBeat);
 		expect(shown()).toBe('5–20');
 		vi.advanceTimersByTime(USER_HOLDS_MS);
-		viewport.follow(rows[9]);
+		viewport.follow(rows[9].startBeat);
 		expect(shown()).toBe('37–52');
 	});
 });

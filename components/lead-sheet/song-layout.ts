@@ -14,7 +14,7 @@ import {
 import { indexFrom, notesIn, spanBetween } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
 import { blockParts, spaceRow, type BlockPart } from './row-spacing';
-import { shownWords, type ShownWords } from './shown-words';
+import { firstWords, NO_WORDS, sungLines, wordsDuring, type ShownWords } from './shown-words';
 
 const TOP_MARGIN = 6;
 export const HEADING_HEIGHT = TOUCH_TARGET;
@@ -22,11 +22,14 @@ export const RULER_HEIGHT = 24;
 export const CHORD_LANE_HEIGHT = 50;
 export const MELODY_TOP = RULER_HEIGHT + CHORD_LANE_HEIGHT + 4;
 export const MELODY_LANE_HEIGHT = TOUCH_TARGET;
+export const WORDS_GAP = 6;
 
 export interface Page {
 	readonly width: number;
 	/** The most that a row holds: a power of two. */
 	readonly barsPerRow: number;
+	/** A section's first lines of words go under its heading, or all of them under its rows. */
+	readonly wordsUnder: 'headings' | 'rows';
 	readonly wordsFont: { readonly fontSize: number; readonly lineHeight: number };
 }
 
@@ -41,10 +44,11 @@ interface Line extends Span {
 	readonly width: number;
 }
 
-/** Bar numbers over a chord lane, with a heading above if a section starts and a melody lane below if it has notes. */
+/** Bar numbers over a chord lane, with a heading above if a section starts, and any melody and words below. */
 export interface Row extends Line, BarRange, Pick<Song, 'timeSig'> {
 	readonly heading: Heading | null;
 	readonly hasMelody: boolean;
+	readonly words: ShownWords;
 	readonly top: number;
 	readonly rulerTop: number;
 	readonly bottom: number;
@@ -77,27 +81,35 @@ function wrap(song: Song, bars: BarRange, barsPerRow: number, width: number): Li
 }
 
 /** The song wrapped into rows like a lead sheet. Each section starts a row. */
-export function layOutSong(song: Song, { width, barsPerRow, wordsFont }: Page): Row[] {
+export function layOutSong(song: Song, { width, barsPerRow, wordsUnder, wordsFont }: Page): Row[] {
+	const lineEms = width / wordsFont.fontSize;
+	const wordsHeight = ({ lines }: ShownWords): number => Math.ceil(lines * wordsFont.lineHeight);
 	const rows: Row[] = [];
 	for (const section of song.sections.length > 0 ? song.sections : [null]) {
-		const words = shownWords(section?.words ?? '', width / wordsFont.fontSize);
-		const headingHeight = HEADING_HEIGHT + Math.ceil(words.lines * wordsFont.lineHeight);
-		wrap(song, section ?? allBars(song), barsPerRow, width).forEach((line, index) => {
+		const bars = section ?? allBars(song);
+		const sung = sungLines(section?.words ?? '');
+		const opening = wordsUnder === 'headings' ? firstWords(sung, lineEms) : NO_WORDS;
+		wrap(song, bars, barsPerRow, width).forEach((line, index) => {
 			const top = rows.at(-1)?.bottom ?? TOP_MARGIN;
-			const rulerTop = top + (index === 0 ? headingHeight : 0);
+			const rulerTop = top + (index === 0 ? HEADING_HEIGHT + wordsHeight(opening) : 0);
 			const hasMelody = notesIn(song, line).length > 0;
-			const height = hasMelody
+			const words =
+				wordsUnder === 'rows'
+					? wordsDuring(line, spanOfBars(song, bars), sung, lineEms)
+					: NO_WORDS;
+			const lanes = hasMelody
 				? MELODY_TOP + MELODY_LANE_HEIGHT
 				: RULER_HEIGHT + CHORD_LANE_HEIGHT;
 			rows.push({
 				...line,
 				...barsOfSpan(song, line),
 				timeSig: song.timeSig,
-				heading: index === 0 ? { section, words } : null,
+				heading: index === 0 ? { section, words: opening } : null,
 				hasMelody,
+				words,
 				top,
 				rulerTop,
-				bottom: rulerTop + height,
+				bottom: rulerTop + lanes + (words.lines > 0 ? WORDS_GAP + wordsHeight(words) : 0),
 			});
 		});
 	}

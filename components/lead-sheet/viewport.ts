@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { clamp } from '@domain/numbers';
 import { spanOfBars, type BarRange } from '@domain/song/song';
+import type { Beats } from '@domain/units';
 import type { RowsInView } from './drawn-rows';
 import {
 	CHORD_LANE_HEIGHT,
@@ -36,20 +37,30 @@ export interface Viewport {
 	pinFooter(): void;
 	/** Brings these bars into view, unless some of them are. The last section brings the footer. */
 	reveal(bars: BarRange): void;
-	/** Keeps the playing row (null in silence) in view. Cheap enough for every frame. */
-	follow(row: Row | null): void;
+	/** Keeps the playing beat (null in silence) in view. Cheap enough for every frame. */
+	follow(beat: Beats | null): void;
 	/** Stops following for a while, because the user is looking at something else. */
 	hold(): void;
 }
 
-interface ViewportNeeds {
+export interface ViewportNeeds {
 	readonly rows: readonly Row[];
 	/** A guess, for the first paint. */
 	readonly height: number;
 	/** Bars to start at, if they are not on the first screen. */
 	readonly firstBars?: BarRange | null;
 	readonly scrollTo: (top: number, glide: boolean) => void;
-	readonly onBarsInView: (bars: BarRange) => void;
+	/** Holds the playing row at the top, so that a player sees what comes. Otherwise it turns pages. */
+	readonly readsAhead?: boolean;
+	readonly onBarsInView?: (bars: BarRange) => void;
+}
+
+/** A row that is taller than the view moves up in this many steps as it is played. */
+const STEPS_IN_ROW = 4;
+
+function readingTop(row: Row, beat: Beats, height: number): number {
+	const step = Math.floor((STEPS_IN_ROW * (beat - row.startBeat)) / row.lengthBeats);
+	return row.top + (Math.max(0, row.bottom - row.top - height) * step) / (STEPS_IN_ROW - 1);
 }
 
 export function createViewport(needs: ViewportNeeds): Viewport {
@@ -84,7 +95,7 @@ export function createViewport(needs: ViewportNeeds): Viewport {
 
 	function report(): void {
 		inView.setState(rowsInView());
-		needs.onBarsInView(barsInView());
+		needs.onBarsInView?.(barsInView());
 	}
 
 	function scrollTo(y: number, glide: boolean): void {
@@ -147,12 +158,15 @@ export function createViewport(needs: ViewportNeeds): Viewport {
 			if (isLastSection && withFooter > top) moveTo(withFooter);
 			else if (row.fromBar >= shown.toBar || bars.toBar <= shown.fromBar) moveTo(row.top);
 		},
-		follow: (row) => {
+		follow: (beat) => {
 			if (!playing) [heldAt, followedTop] = [0, null];
-			playing = row !== null;
-			if (!row || row.top === followedTop || Date.now() - heldAt < USER_HOLDS_MS) return;
-			followedTop = row.top;
-			if (row.rulerTop < top || row.bottom > top + height) moveTo(row.top);
+			playing = beat !== null;
+			if (beat === null || Date.now() - heldAt < USER_HOLDS_MS) return;
+			const row = rowAtBeat(rows, beat);
+			const wanted = needs.readsAhead ? readingTop(row, beat, height) : row.top;
+			if (wanted === followedTop) return;
+			followedTop = wanted;
+			if (needs.readsAhead || row.rulerTop < top || row.bottom > top + height) moveTo(wanted);
 		},
 	};
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { xOfBeat } from '@/components/ui/stretches';
 import { usePlayheadFrames } from '@/hooks/use-playback';
+import type { Performance } from '@/hooks/use-recorder';
 import { OFTEN_MOVED } from '@/lib/theme/motion';
 import { themedStyles } from '@/lib/theme/theme';
 import { rowAtBeat, stretchesOf, type Row } from './song-layout';
@@ -10,13 +11,15 @@ import type { Viewport } from './viewport';
 interface PlayheadProps {
 	readonly rows: readonly Row[];
 	readonly viewport: Viewport;
+	/** What it follows, if not the Editor's playback. */
+	readonly performance?: Performance;
 }
 
 /** Keeps the line clear of the row above. */
 const INSET = 6;
 
 /** The line that crosses the rows and takes the view with it, moved without rendering. */
-export function Playhead({ rows, viewport }: PlayheadProps): ReactNode {
+export function Playhead({ rows, viewport, performance }: PlayheadProps): ReactNode {
 	const styles = useStyles();
 	const x = useSharedValue(0);
 	const y = useSharedValue(0);
@@ -29,8 +32,8 @@ export function Playhead({ rows, viewport }: PlayheadProps): ReactNode {
 		x.set(seen || !playing ? Math.min(row.width, xOfBeat(stretchesOf(row), beat)) : 0);
 		y.set(row.rulerTop + INSET);
 		height.set(playing || beat > 0 ? row.bottom - row.rulerTop - INSET : 0);
-		viewport.follow(playing ? row : null);
-	});
+		viewport.follow(playing ? beat : null);
+	}, performance);
 
 	const place = useAnimatedStyle(() => ({
 		transform: [{ translateX: x.get() }, { translateY: y.get() }],

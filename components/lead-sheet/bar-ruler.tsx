@@ -4,7 +4,7 @@ import { xOfBeat } from '@/components/ui/stretches';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { themedStyles } from '@/lib/theme/theme';
-import { describeBand } from '@domain/accompaniment/patterns/pattern-library';
+import { bandTitle } from '@domain/accompaniment/patterns/pattern-library';
 import { clamp, range } from '@domain/numbers';
 import { bandsIn, sameBand } from '@domain/song/band';
 import { loopBars, loopsWholeSong } from '@domain/song/loop';
@@ -69,9 +69,7 @@ export function BarRuler({ song, row, onSeek }: BarRulerProps): ReactNode {
 					left={xOf(bar)}
 					right={xOf(bar + 1)}
 					band={
-						sameBand(bands[column], known[column])
-							? null
-							: describeBand(bands[column]).title
+						sameBand(bands[column], known[column]) ? null : bandTitle([bands[column]])
 					}
 					onSeek={onSeek}
 				/>

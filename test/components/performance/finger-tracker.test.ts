@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createFingerTracker } from '@/components/record/finger-tracker';
+import { createFingerTracker } from '@/components/performance/finger-tracker';
 import { range } from '@domain/numbers';
 
 /** White keys are 50 wide. The lower octave lies between 150 and 300 down. */

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { chordFace } from '@/components/chord/chord-face';
+import { xOfBeat } from '@/components/ui/stretches';
+import { barAt, endOf, keyOf, type Song } from '@domain/song/song';
+import { ChordBlock, type ChordBlockProps } from './chord-block';
+import { stretchesOf, type Row } from './song-layout';
+
+interface ChordLaneProps extends Pick<ChordBlockProps, 'readOnly' | 'onPress'> {
+	readonly song: Song;
+	readonly row: Row;
+	/** A place among the row's blocks. */
+	readonly selected?: number;
+}
+
+export function ChordLane({ song, row, selected, ...shared }: ChordLaneProps): ReactNode {
+	return row.parts.map((part, place) => (
+		<ChordBlock
+			key={place}
+			face={part.block.chord && chordFace(part.block.chord, keyOf(song))}
+			startBeat={part.startBeat}
+			barNumber={barAt(song, part.startBeat) + 1}
+			left={xOfBeat(stretchesOf(row), part.startBeat)}
+			right={xOfBeat(stretchesOf(row), endOf(part))}
+			selected={place === selected}
+			{...shared}
+		/>
+	));
+}
