@@ -49,6 +49,11 @@ test('the overview jumps to a section, work starts there, and Undo goes back to 
 	await expect(page.getByText(/in bar 37$/)).toBeVisible();
 	await tap(page, 'Back');
 
+	await tap(page, /change key or scale$/);
+	await tap(page, /^Bars,/);
+	await expect(button(page, 'Delete bars 37–44')).toBeVisible();
+	await tap(sheet(page, 'Bars'), 'Close');
+
 	await tap(page, 'Undo');
 	await expect(button(page, /^G major, bar 2,/)).toBeInViewport();
 

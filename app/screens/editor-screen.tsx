@@ -63,7 +63,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 	const openEarharmony = useLatestCallback(() => open('earharmony'));
 	const openHeading = useLatestCallback((section: Section | null) => {
 		setHeading(section);
-		open(section ? 'section' : 'bars');
+		open(section ? 'section' : 'headingBars');
 	});
 	const pinFooter = useLatestCallback(() => timeline.current?.pinFooter());
 	useOpenSongLifetime(navigation, close);

@@ -31,7 +31,7 @@ export function EditorSectionSheets({
 				<SectionSheet
 					open={shown === 'section' && shared.song.sections.includes(section)}
 					section={section}
-					onBars={() => onOpen('bars')}
+					onBars={() => onOpen('headingBars')}
 					onPattern={() => {
 						patternSelector.openOn({ fromBar: section.fromBar, toBar: section.toBar });
 						onOpen('patterns');

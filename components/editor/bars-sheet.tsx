@@ -13,15 +13,16 @@ import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
 import type { Result } from '@domain/result';
 import { barsOfSpan, describeBars } from '@domain/song/bar-range';
+import { blockAt } from '@domain/song/blocks';
 import { outlineChords } from '@domain/song/describe-song';
 import { deleteBars, insertBars } from '@domain/song/edits/bar-edits';
 import { insertBarsBefore, repeatRange } from '@domain/song/sections/bars-in-sections';
-import { allBars, type BarRange, type NewId, type Song } from '@domain/song/song';
+import type { BarRange, NewId, Song } from '@domain/song/song';
 import { counted } from '@domain/wording';
 import type { SongProps, SongSheetProps } from './destinations';
 
 interface BarsFormProps extends SongProps {
-	readonly firstBars: BarRange;
+	readonly firstBars: () => BarRange;
 	readonly onClose: () => void;
 }
 
@@ -86,19 +87,22 @@ function BarsForm({ song, firstBars, onClose }: BarsFormProps): ReactNode {
 }
 
 interface BarsSheetProps extends SongSheetProps {
-	/** The bars to start on, or null for the selected block's. */
-	readonly bars: BarRange | null;
+	readonly startOn: BarRange | 'selection' | 'hand';
 }
 
-export function BarsSheet({ song, bars, ...sheet }: BarsSheetProps): ReactNode {
+export function BarsSheet({ song, startOn, ...sheet }: BarsSheetProps): ReactNode {
+	const { inHand } = useServices();
 	const block = useSelectedBlock();
+
+	function firstBars(): BarRange {
+		if (typeof startOn === 'object') return startOn;
+		if (startOn === 'selection' && block) return barsOfSpan(song, block);
+		return inHand.section() ?? barsOfSpan(song, blockAt(song, inHand.beat()));
+	}
+
 	return (
 		<Sheet title="Bars" subtitle="Their chords, melody and band go together." flush {...sheet}>
-			<BarsForm
-				song={song}
-				firstBars={bars ?? (block ? barsOfSpan(song, block) : allBars(song))}
-				onClose={sheet.onClose}
-			/>
+			<BarsForm song={song} firstBars={firstBars} onClose={sheet.onClose} />
 		</Sheet>
 	);
 }

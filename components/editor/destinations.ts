@@ -8,6 +8,7 @@ export type Destination =
 	| 'blockMenu'
 	| 'length'
 	| 'bars'
+	| 'headingBars'
 	| 'selectedBars'
 	| 'section'
 	| 'startSection'

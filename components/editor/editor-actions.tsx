@@ -1,13 +1,13 @@
 import Redo from 'lucide-react-native/icons/redo-2';
 import Share from 'lucide-react-native/icons/share';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
 import { useCanRedo, useCanUndo } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import type { OpenProps } from './destinations';
 
-export const EditorActions = memo(function EditorActions({ onOpen }: OpenProps): ReactNode {
+export function EditorActions({ onOpen }: OpenProps): ReactNode {
 	const { editor } = useServices();
 	return (
 		<>
@@ -28,4 +28,4 @@ export const EditorActions = memo(function EditorActions({ onOpen }: OpenProps):
 			<IconButton icon={Share} label="Export" onPress={() => onOpen('export')} />
 		</>
 	);
-});
+}

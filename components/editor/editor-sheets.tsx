@@ -27,8 +27,10 @@ export function EditorSheets({
 			<BlockMenu open={shown === 'blockMenu'} onOpen={onOpen} {...shared} />
 			<LengthSheet open={shown === 'length'} {...shared} />
 			<BarsSheet
-				open={shown === 'bars' || shown === 'selectedBars'}
-				bars={shown === 'bars' ? headingBars : null}
+				open={shown === 'bars' || shown === 'headingBars' || shown === 'selectedBars'}
+				startOn={
+					shown === 'bars' ? 'hand' : shown === 'headingBars' ? headingBars : 'selection'
+				}
 				{...shared}
 			/>
 			<SongSheets shown={shown} onOpen={onOpen} {...shared} />
