@@ -17,6 +17,8 @@ export interface PlaybackState {
 /** Plays the editor's open song and follows its edits. */
 export interface Playback {
 	readonly store: StoreApi<PlaybackState>;
+	/** Loads the open song's instruments ahead of Play. The Editor asks once it has been drawn. */
+	prepare(): void;
 	/** From the playhead, or from a given beat without moving where the playhead rests. */
 	play(fromBeat?: Beats): void;
 	stop(): void;
@@ -87,11 +89,11 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 			transport.stop();
 			store.setState({ restingBeat: 0 });
 		}
-		if (!song) return;
+		if (!song || song.id !== before?.id) return;
 		follow();
-		if (song.bars !== before?.bars) rest(song, store.getState().restingBeat);
+		if (song.bars !== before.bars) rest(song, store.getState().restingBeat);
 		if (
-			song.assignments !== before?.assignments ||
+			song.assignments !== before.assignments ||
 			song.melodyInstrument !== before.melodyInstrument
 		)
 			transport.prepare(song);
@@ -99,6 +101,10 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 
 	return {
 		store,
+		prepare: () => {
+			const { song } = editor.store.getState();
+			if (song) transport.prepare(song);
+		},
 		play,
 		stop,
 		playhead,

@@ -29,6 +29,7 @@ export function createPlayer() {
 export async function openPlayer(song: Song) {
 	const player = createPlayer();
 	player.editor.open(song);
+	player.playback.prepare();
 	await player.engine.activate();
 	await settle();
 	return player;
