@@ -155,7 +155,17 @@ function notesFit(song: StoredSong): boolean {
 }
 
 function bandFits({ assignments, bars }: StoredSong): boolean {
-	return assignments.every(([, , , fromBar, toBar]) => fromBar < toBar && toBar <= bars);
+	const freeFrom = { drums: 0, bass: 0, harmony: 0 };
+	return assignments.every(([, part, , fromBar, toBar]) => {
+		const isFree = fromBar >= freeFrom[part];
+		freeFrom[part] = toBar;
+		return isFree && fromBar < toBar && toBar <= bars;
+	});
+}
+
+function idsDiffer({ chords, notes, takes, assignments, sections }: StoredSong): boolean {
+	const ids = [...chords, ...notes, ...takes, ...assignments, ...sections].map((row) => row[0]);
+	return new Set(ids).size === ids.length;
 }
 
 function sectionsTile({ sections, bars }: StoredSong): boolean {
@@ -167,7 +177,7 @@ function sectionsTile({ sections, bars }: StoredSong): boolean {
 	);
 }
 
-const RULES = [loopFits, chordsFit, notesFit, bandFits, sectionsTile];
+const RULES = [loopFits, chordsFit, notesFit, bandFits, sectionsTile, idsDiffer];
 
 /** Null unless every check passes. Fields that are no part of a song are left behind. */
 export function asStoredSong(value: unknown): StoredSong | null {
