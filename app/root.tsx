@@ -7,6 +7,7 @@ import { createServices, type Services } from '@application/create-services';
 import { createDeviceAudio } from '@infrastructure/audio/device-audio';
 import { createSampledEngine } from '@infrastructure/audio/sampled-engine';
 import { createDevice } from '@infrastructure/device/device';
+import { createFilePicker } from '@infrastructure/files/file-picker';
 import { createFileSharer } from '@infrastructure/files/file-sharer';
 import { createAsyncStorage } from '@infrastructure/storage/async-storage';
 import { Shell } from './shell';
@@ -16,6 +17,7 @@ function createRealServices(): Services {
 		engine: createSampledEngine(createDeviceAudio()),
 		storage: createAsyncStorage(),
 		files: createFileSharer(),
+		filePicker: createFilePicker(),
 		device: createDevice(),
 	});
 }

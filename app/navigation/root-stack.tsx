@@ -1,6 +1,12 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+	DefaultTheme,
+	NavigationContainer,
+	StackActions,
+	useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
+import { OpenFileSheet } from '@/components/backup/open-file-sheet';
 import { useDoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { useTheme } from '@/lib/theme/theme';
 import { AboutScreen } from '../screens/about-screen';
@@ -27,16 +33,15 @@ const NO_SWIPE_BACK = { gestureEnabled: false };
 
 export function RootStack(): ReactNode {
 	const { isDark, colors } = useTheme();
-	const theme = useMemo(
-		() => ({
-			...DefaultTheme,
-			dark: isDark,
-			colors: { ...DefaultTheme.colors, background: colors.background },
-		}),
-		[isDark, colors],
-	);
+	const theme = {
+		...DefaultTheme,
+		dark: isDark,
+		colors: { ...DefaultTheme.colors, background: colors.background },
+	};
+	const navigation = useNavigationContainerRef<Routes>();
 	return (
 		<NavigationContainer
+			ref={navigation}
 			theme={theme}
 			documentTitle={DOCUMENT_TITLE}
 			onStateChange={useDoubleTapGuard().coverLastTap}
@@ -61,6 +66,7 @@ export function RootStack(): ReactNode {
 				<Stack.Screen name="Settings" component={SettingsScreen} />
 				<Stack.Screen name="About" component={AboutScreen} />
 			</Stack.Navigator>
+			<OpenFileSheet onAdded={() => navigation.dispatch(StackActions.popTo('SongList'))} />
 		</NavigationContainer>
 	);
 }

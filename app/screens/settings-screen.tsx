@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { BackupSettings } from '@/components/backup/backup-settings';
 import { AppearanceSettings } from '@/components/settings/appearance-settings';
 import { RecordingSettings } from '@/components/settings/recording-settings';
 import { SoundSettings } from '@/components/settings/sound-settings';
@@ -15,6 +16,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
 			<ScrollView contentContainerStyle={styles.groups}>
 				<SoundSettings />
 				<RecordingSettings />
+				<BackupSettings />
 				<AppearanceSettings />
 				<Group>
 					<GroupRow

@@ -1,5 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import { formatDistance } from 'date-fns/formatDistance';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +11,7 @@ import { themedStyles } from '@/lib/theme/theme';
 import type { LibraryEntry, SongProblem } from '@domain/song/library-entry';
 import { keyOf } from '@domain/song/song';
 import { keyName } from '@domain/theory/key';
+import { timeAgo } from '@domain/time-ago';
 import type { Timestamp } from '@domain/units';
 import { PROBLEM_WORDS } from './problem-words';
 
@@ -44,10 +43,7 @@ function contentOf(entry: LibraryEntry, now: Timestamp): Partial<ListRowProps> {
 	return {
 		leading: <ChordArtwork chords={openingChords} songKey={keyOf(entry)} size={ARTWORK_SIZE} />,
 		subtitle: `${keyName(keyOf(entry))} · ${tempo}\u00a0BPM`,
-		caption:
-			now - updatedAt < millisecondsInMinute
-				? 'just now'
-				: formatDistance(updatedAt, now, { addSuffix: true }),
+		caption: timeAgo(updatedAt, now),
 	};
 }
 

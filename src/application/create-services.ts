@@ -1,4 +1,6 @@
 import { createAudibleEdits, type AudibleEdits } from './audible-edits';
+import { createBackup, type Backup } from './backup/backup';
+import { createFileOpener, type FileOpener } from './backup/file-opener';
 import { createChordPicker, type ChordPicker } from './chord-picker';
 import { createEarharmony, type Earharmony } from './earharmony';
 import { createEditor, type Editor } from './editor';
@@ -12,6 +14,7 @@ import { createPatternSelector, type PatternSelector } from './pattern-selector/
 import { createPlayback, type Playback } from './playback';
 import type { AudioEngine } from './ports/audio-engine';
 import type { Device } from './ports/device';
+import type { FilePicker } from './ports/file-picker';
 import type { FileSharer } from './ports/file-sharer';
 import type { KeyValueStorage } from './ports/key-value-storage';
 import { createProgressionPreview, type ProgressionPreview } from './progression-preview';
@@ -25,6 +28,7 @@ interface Adapters {
 	readonly engine: AudioEngine;
 	readonly storage: KeyValueStorage;
 	readonly files: FileSharer;
+	readonly filePicker: FilePicker;
 	readonly device: Device;
 }
 
@@ -48,6 +52,8 @@ export interface Services {
 	readonly recorder: Recorder;
 	readonly noteEditor: NoteEditor;
 	readonly exporter: Exporter;
+	readonly backup: Backup;
+	readonly fileOpener: FileOpener;
 }
 
 /** Builds the whole app behind the screens, on real adapters or on stand-ins. */
@@ -79,5 +85,7 @@ export function createServices(adapters: Adapters): Services {
 		earharmony: createEarharmony({ ...needs, inHand }),
 		noteEditor: createNoteEditor({ ...needs, ...players, inHand }),
 		exporter: createExporter(needs),
+		backup: createBackup(needs),
+		fileOpener: createFileOpener(needs),
 	};
 }

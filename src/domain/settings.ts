@@ -1,3 +1,5 @@
+import type { Timestamp } from './units';
+
 export const QUANTIZE_GRIDS = ['1/8', '1/16', 'off'] as const;
 export type Quantize = (typeof QUANTIZE_GRIDS)[number];
 
@@ -18,6 +20,7 @@ export interface Settings {
 	readonly recordingDelayMs: number;
 	readonly theme: ThemeChoice;
 	readonly accent: Accent;
+	readonly lastBackupAt: Timestamp | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -27,4 +30,5 @@ export const DEFAULT_SETTINGS: Settings = {
 	recordingDelayMs: 0,
 	theme: 'system',
 	accent: 'blue',
+	lastBackupAt: null,
 };

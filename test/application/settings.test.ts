@@ -16,6 +16,7 @@ const CHOICES: Settings = {
 	recordingDelayMs: 150,
 	theme: 'dark',
 	accent: 'rose',
+	lastBackupAt: 1e12,
 };
 
 const storageHolding = (json: string) => createMemoryStorage([[SETTINGS_KEY, json]]);

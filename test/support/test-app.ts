@@ -1,5 +1,6 @@
 import { createStandInEngine } from '@/test/stand-ins/audio-engine';
 import { createStandInDevice } from '@/test/stand-ins/device';
+import { createStandInPicker } from '@/test/stand-ins/file-picker';
 import { createMemoryFiles } from '@/test/stand-ins/memory-files';
 import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
 import { createServices } from '@application/create-services';
@@ -10,6 +11,7 @@ export function createTestApp(storage = createMemoryStorage()) {
 		storage,
 		engine: createStandInEngine(),
 		files: createMemoryFiles(),
+		filePicker: createStandInPicker(),
 		device: createStandInDevice(),
 	};
 	return { ...createServices(adapters), ...adapters };

@@ -11,10 +11,12 @@ import type { Transport } from '../transport/transport';
 import { startAutosave } from './autosave';
 import { createOtherTabs, type OtherTabs } from './other-tabs';
 import { createShelf, type LibraryState } from './shelf';
+import { createWholeLibrary, type WholeLibrary } from './whole-library';
 
 /** Every song. An action on one that cannot be read does nothing, and its entry then says why. */
 export interface Library extends Pick<OtherTabs, 'onOpenSongReplaced'> {
 	readonly store: StoreApi<LibraryState>;
+	readonly whole: WholeLibrary;
 	load(): Promise<void>;
 	/** Saves a new song and opens it in the editor. */
 	create(draft: SongDraft): void;
@@ -57,6 +59,7 @@ export function createLibrary(needs: LibraryNeeds): Library {
 
 	return {
 		store: shelf.store,
+		whole: createWholeLibrary(storage, shelf),
 		load: shelf.load,
 		save: shelf.save,
 		saveUnfinished: (song) => put({ ...song, updatedAt: device.now() }),

@@ -1,7 +1,7 @@
 import { duplicateSong } from '@domain/song/create-song';
 import type { Song } from '@domain/song/song';
 import { copyName } from '@domain/song/title';
-import { isUndoStep } from '@domain/song/undo-steps';
+import { versionsDiffer } from '@domain/song/undo-steps';
 import type { Editor } from '../editor';
 import type { Notices } from '../notices';
 import type { Device } from '../ports/device';
@@ -26,9 +26,8 @@ interface OtherTabsNeeds {
 	readonly device: Pick<Device, 'newId' | 'now'>;
 }
 
-/** A loop that was moved or turned on is not worth a second song. */
 function differs(song: Song | null, other: Song | null): boolean {
-	return !song || !other || isUndoStep(song, { ...other, updatedAt: song.updatedAt });
+	return !song || !other || versionsDiffer(song, other);
 }
 
 export function createOtherTabs(needs: OtherTabsNeeds): OtherTabs {

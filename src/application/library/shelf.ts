@@ -30,7 +30,12 @@ export interface Shelf {
 	get(id: string): Promise<Song | null>;
 	/** Holds a song in memory until a save has written it. */
 	keep(song: Song): void;
+	/** Writes a song without holding or listing it. */
+	writeOnce(song: Song): Promise<WriteOutcome>;
+	list(entries: readonly LibraryEntry[]): void;
 	discard(id: string): void;
+	/** Deleted by the user, though the storage may still hold it. */
+	isDiscarded(id: string): boolean;
 	/** The version of a song that is waiting to be written. */
 	unsaved(id: string): Song | undefined;
 	/** Gives up that version, and lists what another tab has stored, or nothing. */
@@ -139,8 +144,17 @@ export function createShelf(
 		return song;
 	}
 
+	async function writeOnce(song: Song): Promise<WriteOutcome> {
+		const outcome = await repository.write(song);
+		if (outcome === 'written') discarded.delete(song.id);
+		return outcome;
+	}
+
 	return {
 		store,
+		list,
+		writeOnce: (song) => queue.run(() => writeOnce(song)),
+		isDiscarded: (id) => discarded.has(id),
 		load() {
 			store.setState({ status: 'loading' });
 			return queue.run(load);

@@ -8,6 +8,7 @@ import {
 	type Settings,
 } from '@domain/settings';
 import { parseObject } from './json';
+import { timestamp } from './table';
 
 const SETTINGS_FORMAT = 1;
 
@@ -22,6 +23,7 @@ const storedSettings = z.object({
 		.catch(DEFAULTS.recordingDelayMs),
 	theme: z.enum(THEMES).catch(DEFAULTS.theme),
 	accent: z.enum(ACCENTS).catch(DEFAULTS.accent),
+	lastBackupAt: z.number().refine(timestamp).nullable().catch(DEFAULTS.lastBackupAt),
 });
 
 /** A missing or invalid setting takes its default, and the others stand. */

@@ -21,8 +21,10 @@ const REFUSALS = {
 	foreign: `This is not a Chordlark song or backup file. Their names end in .${SONG_FILE.extension}.`,
 	rewritten: 'Another program has changed this file’s layout or encoding. Open the original.',
 	newer: 'A newer version of Chordlark made this file. Update the app to open it.',
-	unreadable: 'Could not read this file. Choose it again, or copy it to this device first.',
 };
+
+export const UNREADABLE_FILE =
+	'Could not read this file. Choose it again, or copy it to this device first.';
 
 export const FIRST_LINE = `${JSON.stringify({ app: APP, format: SONG_FORMAT })}\n`;
 
@@ -80,5 +82,5 @@ async function visitSongs(file: IncomingFile, visit: SongVisitor): Promise<FileR
 
 /** Hands over the songs of a song file or a backup one at a time, damaged ones too. */
 export function readSongFile(file: IncomingFile, visit: SongVisitor): Promise<FileReading> {
-	return visitSongs(file, visit).catch(() => failure(REFUSALS.unreadable));
+	return visitSongs(file, visit).catch(() => failure(UNREADABLE_FILE));
 }

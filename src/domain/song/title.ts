@@ -39,16 +39,22 @@ export function untitledName(titles: readonly string[]): string {
 	return firstFree(titles, (count) => `Untitled ${count}`);
 }
 
-/** "Night Bus copy", then "Night Bus copy 2"; a long title is shortened to make room. */
+const COPY_SUFFIX = / copy( \d+)?$/;
+
+/** A long title is shortened to make room. */
+function withSuffix(title: string, suffix: string): string {
+	const original = [...title.replace(COPY_SUFFIX, '')].slice(0, MAX_TITLE_LENGTH - suffix.length);
+	return original.join('').trimEnd() + suffix;
+}
+
+/** "Night Bus copy", then "Night Bus copy 2". */
 export function copyName(title: string, titles: readonly string[]): string {
-	const original = [...title.replace(/ copy( \d+)?$/, '')];
-	return firstFree(titles, (count) => {
-		const suffix = count === 1 ? ' copy' : ` copy ${count}`;
-		return (
-			original
-				.slice(0, MAX_TITLE_LENGTH - suffix.length)
-				.join('')
-				.trimEnd() + suffix
-		);
-	});
+	return firstFree(titles, (count) =>
+		withSuffix(title, count === 1 ? ' copy' : ` copy ${count}`),
+	);
+}
+
+export function isCopyName(name: string, title: string): boolean {
+	const suffix = COPY_SUFFIX.exec(name);
+	return suffix !== null && name === withSuffix(title, suffix[0]);
 }

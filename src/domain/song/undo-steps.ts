@@ -14,6 +14,11 @@ export function isUndoStep(before: Song, after: Song): boolean {
 	return !equal({ ...before, ...workingState(after) }, after);
 }
 
+/** Whether both are worth keeping. A loop that was moved or turned on makes no second song. */
+export function versionsDiffer(song: Song, other: Song): boolean {
+	return isUndoStep(song, { ...other, updatedAt: song.updatedAt });
+}
+
 /** Another version of a song under the current loop, which stays on its own bars where it can. */
 export function restoreVersion(current: Song, version: Song): Song {
 	const growth = version.bars - current.bars;

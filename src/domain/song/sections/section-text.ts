@@ -1,4 +1,4 @@
-import { capitalised } from '../../wording';
+import { capitalised, listed } from '../../wording';
 import { describeBars } from '../bar-range';
 import type { Section, Song } from '../song';
 import { SECTION_KINDS, sectionKind } from './section-kind';
@@ -9,8 +9,7 @@ const MOST_NAMED = 3;
 /** "Chorus 2 and Chorus 3", or "5 sections". */
 export function listSections(song: Song, sections: readonly Section[]): string {
 	if (sections.length > MOST_NAMED) return `${sections.length} sections`;
-	const labels = sections.map((section) => sectionLabel(song, section));
-	return [labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(' and ');
+	return listed(sections.map((section) => sectionLabel(song, section)));
 }
 
 /** "Bars 13–20 · played twice, edited together" */

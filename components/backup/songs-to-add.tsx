@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChordArtwork } from '@/components/chord/chord-artwork';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { GUTTER } from '@/lib/theme/shapes';
+import type { SongSummary } from '@domain/song/library-entry';
+import { keyOf } from '@domain/song/song';
+import { keyName } from '@domain/theory/key';
+
+/** With these, the button below stays in view on a small phone. */
+const MOST_SHOWN = 3;
+
+export function SongsToAdd({ songs }: { readonly songs: readonly SongSummary[] }): ReactNode {
+	return (
+		<View style={styles.rows}>
+			{songs.slice(0, MOST_SHOWN).map((song, index) => (
+				<ListRow
+					key={index}
+					title={song.title}
+					subtitle={`${keyName(keyOf(song))} · ${song.tempo}\u00a0BPM`}
+					lines={1}
+					leading={
+						<ChordArtwork chords={song.openingChords} songKey={keyOf(song)} size={44} />
+					}
+				/>
+			))}
+			{songs.length > MOST_SHOWN && (
+				<Text variant="labelLarge" color="onSurfaceVariant" style={styles.more}>
+					{`and ${songs.length - MOST_SHOWN} more`}
+				</Text>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	rows: { marginHorizontal: -GUTTER },
+	more: { paddingHorizontal: GUTTER, paddingTop: 4 },
+});

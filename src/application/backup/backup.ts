@@ -1,0 +1,95 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { backupWarning } from '@domain/song/file-contents';
+import type { Library } from '../library/library';
+import type { Notices } from '../notices';
+import { createPacer } from '../pacer';
+import type { Device } from '../ports/device';
+import type { FileSharer } from '../ports/file-sharer';
+import type { SettingsService } from '../settings';
+import {
+	FIRST_LINE,
+	lastLine,
+	MAX_FILE_BYTES,
+	MAX_FILE_SIZE,
+	SONG_FILE,
+	songLine,
+} from '../storage/song-file';
+import { encodeSong } from '../storage/song-format';
+
+const ERRORS = {
+	unlisted: 'Could not read your songs, so no backup was made.',
+	large: `Your songs take more than the ${MAX_FILE_SIZE} that a backup holds. Export some as song files and delete them first.`,
+	full: 'Backup failed: storage full',
+	failed: 'Could not write file',
+};
+
+export interface BackupState {
+	/** From 0 to 1 while a backup is being made. */
+	readonly progress: number | null;
+	/** Why the last try made no backup, or what that backup lacks. */
+	readonly problem: string | null;
+}
+
+export interface Backup {
+	readonly store: StoreApi<BackupState>;
+	/** Hands over every song in one file. */
+	make(): Promise<void>;
+}
+
+interface BackupNeeds {
+	readonly library: Pick<Library, 'store' | 'whole'>;
+	readonly files: FileSharer;
+	readonly device: Pick<Device, 'now'>;
+	readonly settings: SettingsService;
+	readonly notices: Notices;
+}
+
+export function createBackup({ library, files, device, settings, notices }: BackupNeeds): Backup {
+	const store = createStore<BackupState>(() => ({ progress: null, problem: null }));
+	const titleOf = (id: string): string | undefined =>
+		library.store.getState().entries.find((entry) => entry.id === id)?.title;
+
+	async function handOver(): Promise<string | null> {
+		const ids = await library.whole.ids();
+		if (!ids) return ERRORS.unlisted;
+		const now = device.now();
+		const name = `Chordlark backup ${lightFormat(now, 'yyyy-MM-dd')}.${SONG_FILE.extension}`;
+		const pace = createPacer(device);
+		const unread: string[] = [];
+		const unopened: string[] = [];
+		const lines: string[] = [];
+		let size = FIRST_LINE.length + lastLine(ids.length).length;
+		for (const [index, id] of ids.entries()) {
+			await pace();
+			store.setState({ progress: index / ids.length });
+			const held = await library.whole.latest(id);
+			if (!held) continue;
+			if (!held.song) (held.json === null ? unread : unopened).push(id);
+			// A song that will not open here is carried as it is, for a later release or a repair.
+			const json = held.song ? encodeSong(held.song) : held.json;
+			if (json === null) continue;
+			const line = songLine(json);
+			size += line.length;
+			if (size > MAX_FILE_BYTES) return ERRORS.large;
+			lines.push(line);
+		}
+		const bytes = new TextEncoder().encode(
+			FIRST_LINE + lines.join('') + lastLine(lines.length),
+		);
+		const outcome = await files.share({ name, mimeType: SONG_FILE.mimeType, bytes });
+		if (outcome === 'full' || outcome === 'failed') return ERRORS[outcome];
+		if (outcome === 'downloaded') notices.show(`Downloaded ${name}`);
+		settings.change({ lastBackupAt: now });
+		return backupWarning(unread.map(titleOf), unopened.map(titleOf));
+	}
+
+	return {
+		store,
+		async make() {
+			if (store.getState().progress !== null) return;
+			store.setState({ progress: 0, problem: null });
+			store.setState({ problem: await handOver(), progress: null });
+		},
+	};
+}
