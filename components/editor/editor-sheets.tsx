@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
+import { LoopSheet } from '@/components/ui/loop-sheet';
+import { TempoSheet } from '@/components/ui/tempo-sheet';
 import type { BarRange } from '@domain/song/song';
 import { BarsSheet } from './bars-sheet';
 import { BlockMenu } from './block-menu';
 import type { SheetsProps } from './destinations';
 import { LengthSheet } from './length-sheet';
-import { LoopSheet } from './loop-sheet';
 import { SongSheets } from './song-sheets';
-import { TempoSheet } from './tempo-sheet';
 
 interface EditorSheetsProps extends SheetsProps {
 	/** Those under the heading that was last tapped. */

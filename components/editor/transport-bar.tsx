@@ -1,8 +1,8 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { TempoButton } from '@/components/ui/tempo-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { usePlayheadBar } from '@/hooks/use-playback';
@@ -10,7 +10,6 @@ import { useServices } from '@/hooks/use-services';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { barNumbers, describeBars } from '@domain/song/bar-range';
 import { loopBars, setLoopOn } from '@domain/song/loop';
-import { describeTempo } from '@domain/song/tempo';
 import type { OpenProps, SongProps } from './destinations';
 import { PlayButton } from './play-button';
 
@@ -31,9 +30,8 @@ export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode
 				selected={song.loopOn}
 				onPress={() => editor.apply((current) => setLoopOn(current, !current.loopOn))}
 			/>
-			<Button
-				label={`${song.tempo} BPM`}
-				aria-label={`Tempo, ${describeTempo(song.tempo, song.timeSig)}`}
+			<TempoButton
+				song={song}
 				kind="neutral"
 				style={styles.tempo}
 				onPress={() => onOpen('tempo')}

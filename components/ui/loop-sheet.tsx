@@ -1,15 +1,15 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
-import { BarRangeControl } from '@/components/ui/bar-range-control';
-import { Chip } from '@/components/ui/chip';
-import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/hooks/use-services';
 import { loopBars, loopsWholeSong, setLoop, setLoopOn } from '@domain/song/loop';
 import { defaultBars, rangeChoices } from '@domain/song/range-choices';
-import type { BarRange } from '@domain/song/song';
-import type { SongProps, SongSheetProps } from './destinations';
+import type { BarRange, Song } from '@domain/song/song';
+import { BarRangeControl } from './bar-range-control';
+import { Chip } from './chip';
+import { Sheet } from './sheet';
+import type { OverlayProps } from './sheet-frame';
 
-function LoopForm({ song }: SongProps): ReactNode {
+function LoopForm({ song }: { readonly song: Song }): ReactNode {
 	const { editor, inHand } = useServices();
 	// Until a loop has been chosen, the section in hand is offered.
 	const [offered, setOffered] = useState(() =>
@@ -40,7 +40,7 @@ function LoopForm({ song }: SongProps): ReactNode {
 	);
 }
 
-export function LoopSheet({ song, ...sheet }: SongSheetProps): ReactNode {
+export function LoopSheet({ song, ...sheet }: OverlayProps & { readonly song: Song }): ReactNode {
 	return (
 		<Sheet title="Loop" subtitle="The bars that play round and round." {...sheet}>
 			<LoopForm song={song} />
