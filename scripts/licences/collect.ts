@@ -46,6 +46,7 @@ export function collectLicences(): Record<string, Notice[]> {
 	return {
 		samples: [{ heading: 'MuseScore General HQ', text: samples }],
 		font: [{ heading: 'Google Sans Flex', text: `${FONT_COPYRIGHT}\n\n${font}` }],
+		shapes: [{ heading: 'chords-db', text: licenceOf('@tombatossals/chords-db') }],
 		libraries: libraryLicences(),
 	};
 }

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { answer as catalogue } from '@/dev/questions/catalogue';
 import { answer as parse } from '@/dev/questions/parse';
+import { answer as shapes } from '@/dev/questions/shapes';
 import { answer as sheet } from '@/dev/questions/sheet';
 
 it('parse gives each chord and rest with its beats', () => {
@@ -45,4 +46,18 @@ it('sheet gives the song that pasting would create', () => {
 		],
 		words: ['On the sill', '', ''],
 	});
+});
+
+it('shapes gives each chord its frets, and names a simpler chord that stands in', () => {
+	const asked = (instrument) => shapes({ key: 'C major', text: 'C N.C. G/B', instrument });
+	expect(asked('guitar').value.chords).toMatchObject([
+		{ symbol: 'C', frets: [null, 3, 2, 0, 1, 0], simpler: null },
+		{ symbol: 'N.C.' },
+		{ symbol: 'G/B', frets: [null, 2, 0, 0, 0, 3], simpler: null },
+	]);
+	expect(asked('ukulele').value.chords[2]).toMatchObject({
+		frets: [0, 2, 3, 2],
+		simpler: { symbol: 'G' },
+	});
+	expect(asked('banjo').message).toBe('The instrument must be guitar or ukulele.');
 });

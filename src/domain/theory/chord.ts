@@ -29,6 +29,11 @@ export function withBass({ root, quality }: Chord, bass: PitchClass | null): Cho
 	return { root, quality, bass: bass === root ? null : bass };
 }
 
+export function transposeChord<T extends Chord>(chord: T, by: Semitones): T {
+	const bass = chord.bass === null ? null : modulo(chord.bass + by, 12);
+	return { ...chord, root: modulo(chord.root + by, 12), bass };
+}
+
 /** The same text for the same chord, for use in a Map or as a list key. */
 export function chordId(chord: Chord): string {
 	return `${chord.root} ${chord.quality} ${bassOf(chord)}`;

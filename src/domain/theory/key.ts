@@ -72,6 +72,10 @@ export const scaleNotes = memoise(({ root, scale }: Key): readonly string[] => {
 	return saved > 0 || (saved === 0 && SHARP_ON_A_TIE.includes(scale)) ? sharp : flat;
 }, keyId);
 
+export function transposeKey(key: Key, by: Semitones): Key {
+	return { ...key, root: modulo(key.root + by, 12) };
+}
+
 export function keyId(key: Key): string {
 	return `${key.root} ${key.scale}`;
 }

@@ -1,4 +1,5 @@
 import { modulo } from '../../numbers';
+import { transposeChord } from '../../theory/chord';
 import type { ScaleType } from '../../theory/key';
 import type { Pitch, PitchClass, Semitones } from '../../units';
 import { withNotes } from '../notes';
@@ -23,11 +24,7 @@ export function transposeSong(song: Song, keyRoot: PitchClass): Song {
 	const soFar = song.takes[0]?.transposedBy ?? 0;
 	const shift = shorterWay(soFar + keyRoot - song.keyRoot) - shorterWay(soFar);
 	const takes = song.takes.map((take) => ({ ...take, transposedBy: take.transposedBy + shift }));
-	const chords = song.chords.map((chord) => ({
-		...chord,
-		root: modulo(chord.root + shift, 12),
-		bass: chord.bass === null ? null : modulo(chord.bass + shift, 12),
-	}));
+	const chords = song.chords.map((chord) => transposeChord(chord, shift));
 	const notes = song.notes.map((note) => ({ ...note, pitch: foldIntoMidi(note.pitch + shift) }));
 	return withNotes({ ...song, keyRoot, chords, takes }, notes);
 }

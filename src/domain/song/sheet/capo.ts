@@ -1,6 +1,5 @@
-import { modulo } from '../../numbers';
-import { bassOf, chordOn, withBass, type ChartEntry } from '../../theory/chord';
-import { isMinorKey, type Key } from '../../theory/key';
+import { transposeChord, type ChartEntry } from '../../theory/chord';
+import { isMinorKey, transposeKey, type Key } from '../../theory/key';
 import { chartMusic, guessKey, rankKeys } from '../../theory/key-guess/guess-key';
 import { keySigns } from '../../theory/key-guess/key-signs';
 import type { Semitones } from '../../units';
@@ -14,24 +13,18 @@ export function writtenKey(
 ): Key | null {
 	const music = chartMusic(chart);
 	if (!given || fret === 0) return given ?? guessKey(music);
-	const candidates = [given, raised(given, -fret)];
+	const candidates = [given, transposeKey(given, -fret)];
 	const fitting = rankKeys(keySigns(music)).flatMap(({ key }) =>
 		candidates.filter(({ root }) => root === key.root && isMinorKey(key) === isMinorKey(given)),
 	);
 	return fitting[0];
 }
 
-export function raised(key: Key, by: Semitones): Key {
-	return { ...key, root: modulo(key.root + by, 12) };
-}
-
 export function raisedSection(section: SheetSection, by: Semitones): SheetSection {
 	const bars = section.bars.map((bar) =>
 		bar.map(({ chord, ...entry }) => ({
 			...entry,
-			chord:
-				chord &&
-				withBass(chordOn(chord.root + by, chord.quality), (bassOf(chord) + by) % 12),
+			chord: chord && transposeChord(chord, by),
 		})),
 	);
 	return { ...section, bars };

@@ -1,11 +1,11 @@
 import { clamp } from '../../numbers';
 import { success } from '../../result';
-import { keyName, type Key } from '../../theory/key';
+import { keyName, transposeKey, type Key } from '../../theory/key';
 import { TIME_SIGS } from '../../theory/meter';
 import type { Bpm } from '../../units';
 import type { SongDraft } from '../create-song';
 import { DEFAULT_TEMPO, MAX_BARS, MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from '../song';
-import { raised, raisedSection, writtenKey } from './capo';
+import { raisedSection, writtenKey } from './capo';
 import { looksOf } from './lines/chord-looks';
 import type { SheetLine, SongFacts } from './lines/sheet-line';
 import { chartOf, readSheet, type Sheet, type SheetReading, type SheetTarget } from './read-sheet';
@@ -33,7 +33,7 @@ export function readSongSheet(text: string, choices: SheetChoices = {}): SheetRe
 	const isNumbered = degreesIn(lines).length > 0;
 	const fret = isNumbered || (facts.capo ?? 0) > HIGHEST_FRET ? 0 : (facts.capo ?? 0);
 	const written = (!isNumbered && writtenKey(chartOf(sheet.value), facts.key, fret)) || key;
-	const sounding = raised(written, fret);
+	const sounding = transposeKey(written, fret);
 	const tempo = clamp(facts.tempo ?? DEFAULT_TEMPO, MIN_TEMPO, MAX_TEMPO);
 	if (isNumbered && !facts.key)
 		notices.push(
