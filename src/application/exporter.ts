@@ -24,8 +24,8 @@ export function createExporter({ files, notices }: ExporterNeeds): Exporter {
 	return {
 		async exportMidi(song, tracks, typedName) {
 			const name = midiFileName(typedName);
-			const bytes = songToMidi(song, tracks);
-			const outcome = await files.share({ name, mimeType: 'audio/midi', bytes });
+			const chunks = [songToMidi(song, tracks)];
+			const outcome = await files.share({ name, mimeType: 'audio/midi', chunks });
 			if (outcome === 'full') return failure('Export failed: storage full');
 			if (outcome === 'failed') return failure('Could not write file');
 			if (outcome === 'downloaded') notices.show(`Downloaded ${name}`);

@@ -48,7 +48,7 @@ describe('on a phone', () => {
 
 		await tap('Export');
 		await tap('Export MIDI');
-		const file = new File(Paths.cache, 'Песня.mid');
+		const file = new File(Paths.cache, 'exports', 'Песня.mid');
 		expect(shareAsync).toHaveBeenCalledWith(
 			file.uri,
 			expect.objectContaining({ mimeType: 'audio/midi' }),

@@ -77,7 +77,7 @@ export function createBackup({ library, files, device, settings, notices }: Back
 		const bytes = new TextEncoder().encode(
 			FIRST_LINE + lines.join('') + lastLine(lines.length),
 		);
-		const outcome = await files.share({ name, mimeType: SONG_FILE.mimeType, bytes });
+		const outcome = await files.share({ name, mimeType: SONG_FILE.mimeType, chunks: [bytes] });
 		if (outcome === 'full' || outcome === 'failed') return ERRORS[outcome];
 		if (outcome === 'downloaded') notices.show(`Downloaded ${name}`);
 		settings.change({ lastBackupAt: now });

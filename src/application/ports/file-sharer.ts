@@ -1,13 +1,17 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
 export interface OutgoingFile {
 	readonly name: string;
 	readonly mimeType: string;
-	readonly bytes: Uint8Array<ArrayBuffer>;
+	/** Each is written before the next is asked for, so the file may be too large to hold. */
+	readonly chunks: Iterable<Bytes> | AsyncIterable<Bytes>;
 }
 
 /** A share sheet does not tell whether the user sent the file, only that it was offered. */
-export type ShareOutcome = 'offered' | 'downloaded' | 'full' | 'failed';
+export type ShareOutcome = 'offered' | 'downloaded' | 'cancelled' | 'full' | 'failed';
 
 /** Hands a file to the user's other apps. */
 export interface FileSharer {
-	share(file: OutgoingFile): Promise<ShareOutcome>;
+	/** Leaves no file when the signal aborts, a write fails or the chunks throw. */
+	share(file: OutgoingFile, signal?: AbortSignal): Promise<ShareOutcome>;
 }

@@ -31,6 +31,7 @@ export async function relaunch() {
 async function start() {
 	jest.clearAllTimers();
 	jest.mocked(AppState.addEventListener).mockClear();
+	AppState.currentState = 'active';
 	audio.reset();
 	render(<Root />);
 	await wait(SETTLE_MS);
@@ -73,6 +74,7 @@ export async function tap(name) {
 }
 
 export function moveAppTo(state) {
+	AppState.currentState = state;
 	const { calls } = jest.mocked(AppState.addEventListener).mock;
 	return wait(100, () =>
 		calls.forEach(([event, listener]) => event === 'change' && listener(state)),
