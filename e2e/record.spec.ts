@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { songOf, withTune } from '@/test/support/songs';
 import { card, countIn, key, keyboard } from './support/record';
 import {
+	audioNow,
 	expectSilence,
 	forgetNotes,
 	hearUntil,
@@ -162,7 +163,14 @@ test('going to the background stops recording and stores the take', async ({ pag
 		document.dispatchEvent(new Event('visibilitychange'));
 	});
 	await expect(button(page, 'Record')).toBeVisible();
-	await expectSilence(page);
+	// The audio clock stops at once, before any voice has time to fade and end.
+	await expect
+		.poll(async () => {
+			const before = await audioNow(page);
+			await button(page, 'Record').click({ trial: true });
+			return (await audioNow(page)) - before;
+		})
+		.toBe(0);
 	await touch.up();
 
 	await page.reload();
