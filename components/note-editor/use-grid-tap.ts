@@ -23,13 +23,12 @@ const LONGEST_TAP_MS = 2000;
 
 /** One gesture for all the cells and notes. */
 export function useGridTap(rows: readonly Pitch[]): GridTap {
-	const { noteEditor, transport } = useServices();
+	const { noteEditor } = useServices();
 	const scrolledAt = useRef(0);
 	const wasMoving = useRef(false);
 
 	const land = useLatestCallback(() => {
 		wasMoving.current = Date.now() - scrolledAt.current < STILL_MOVING_MS;
-		transport.topUp();
 	});
 	const lift = useLatestCallback(({ x, y, pointerType }: Touch) => {
 		// Enter and Space arrive as taps too, but the focused note answers those itself.
