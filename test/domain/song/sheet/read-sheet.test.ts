@@ -291,6 +291,7 @@ describe('what a sheet leaves open', () => {
 		['Verse 1 4 5', ['Verse 1: F G', 'Verse: C F G']],
 		['Verse A\nD E', ['Verse A: D E', 'Verse: A D E']],
 		['C F\nand then it goes to G D Em I think', ['C F G D Em', 'Verse: C F']],
+		['C F\nKettle on the sill   C a then slow down', ['C F C Am', 'Verse: C F']],
 		['C F\nB side', ['Verse: C F']],
 	])('%j is refused, and mended by choosing a meaning', (text, meanings) => {
 		const mended = mendingOf(text, readSongSheet(text)).meanings;

@@ -24,7 +24,7 @@ export function sortLine(text: string, styles: ReadonlySet<ChordStyle | null>): 
 	const isBarred =
 		text.includes('|') && 2 * looks.filter(({ style }) => style).length >= looks.length;
 	if (isBarred || areMostlyChords(looks, isChord)) return { chords: text };
-	return findChordsAmongWords(text, looks, isChord) ?? sung(text);
+	return findChordsAmongWords(text, looks) ?? sung(text);
 }
 
 /** Polish and Czech songbooks put a line's chords after its words. */
@@ -39,19 +39,19 @@ function readChordsAfterWords(text: string, isChord: ChordTest): LineContent | n
 }
 
 /** "and then it goes G D Em" would lose its chords as words. */
-function findChordsAmongWords(
-	text: string,
-	looks: readonly Look[],
-	isChord: ChordTest,
-): LineContent | null {
+function findChordsAmongWords(text: string, looks: readonly Look[]): LineContent | null {
 	const isSureAt = (index: number): boolean =>
 		looks[index]?.isSure && looks[index].style !== null;
-	const startsRun = (_: Look, index: number): boolean =>
-		isSureAt(index) &&
-		(isSureAt(index + 1) || (isSureAt(index + 2) && isChordLike(looks[index + 1])));
+	const startsRun = ({ word }: Look, index: number): boolean => {
+		const next = looks[index + 1];
+		if (!isSureAt(index) || !next || !isChordLike(next)) return false;
+		const standsApart = text.includes(`  ${word}`) || text.includes(`\t${word}`);
+		return standsApart || isSureAt(index + 1) || isSureAt(index + 2);
+	};
 	if (!looks.some(startsRun)) return null;
 	const chords = looks.filter(
-		(look, index) => isChord(look) && [index - 1, index, index + 1].some(isSureAt),
+		(look, index) =>
+			isChordLike(look) && look.word !== 'I' && [index - 1, index, index + 1].some(isSureAt),
 	);
 	const only = { label: 'Only its chords', text: chords.map(({ word }) => word).join(' ') };
 	const complaint = 'mixes chords with words. Give the chords a line of their own.';
