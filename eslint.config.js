@@ -1,7 +1,17 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const SUBJECTS = ['theory', 'song', 'accompaniment', 'harmony', 'form', 'fingering', 'midi'];
+const SUBJECTS = [
+	'theory',
+	'song',
+	'accompaniment',
+	'harmony',
+	'form',
+	'fingering',
+	'midi',
+	'audio',
+	'export',
+];
 const SHIPPED = ['app', 'components', 'hooks', 'lib', 'src'];
 const UNSHIPPED = ['test', 'e2e', 'scripts', 'dev'];
 const SHARED_COMPONENTS = ['ui', 'chord', 'lead-sheet', 'performance'];

@@ -1,12 +1,12 @@
 // Builds assets/samples. Needs Debian's `flac` and `musescore-general-soundfont-lossless`.
 import { copyFileSync, mkdirSync, rmSync } from 'node:fs';
 import type { BasicSoundBank } from 'spessasynth_core';
+import { peak, SAMPLE_RATE } from '@domain/audio/waveform';
 import type { Pitch } from '@domain/units';
-import { SAMPLE_RATE, type SoundId } from '@infrastructure/audio/sample';
+import type { SoundId } from '@infrastructure/audio/sample';
 import { loudness, strikeLoudness } from './loudness';
 import { programOf, RECIPES } from './recipes';
 import { shapeSample } from './shape';
-import { peak } from './signal';
 import { readSoundfont, recordNote } from './soundfont';
 import { centsSharp } from './tuning';
 import { writeBank, type BuiltSample } from './write-bank';

@@ -1,7 +1,8 @@
+import { frames, peak } from '@domain/audio/waveform';
 import { clamp } from '@domain/numbers';
 import type { Pitch, Seconds } from '@domain/units';
 import type { Recipe } from './recipes';
-import { between, correlation, frames, onsetFrame, peak } from './signal';
+import { between, correlation, onsetFrame } from './signal';
 
 const CROSSFADE = frames(0.3);
 const LOOP_SEARCH = frames(0.4);

@@ -1,19 +1,8 @@
+import { frames, peak, SAMPLE_RATE } from '@domain/audio/waveform';
 import type { Pitch, Seconds } from '@domain/units';
-import { SAMPLE_RATE } from '@infrastructure/audio/sample';
-
-export function frames(seconds: Seconds): number {
-	return Math.round(seconds * SAMPLE_RATE);
-}
 
 export function between(audio: Float32Array, from: Seconds, to: Seconds): Float32Array {
 	return audio.subarray(frames(from), frames(to));
-}
-
-export function peak(audio: Float32Array): number {
-	let most = 0;
-	for (let index = 0; index < audio.length; index++)
-		most = Math.max(most, Math.abs(audio[index]));
-	return most;
 }
 
 /** The first frame that reaches this share of the peak. */

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { SoundBankLoader, SpessaSynthProcessor, type BasicSoundBank } from 'spessasynth_core';
+import { frames, SAMPLE_RATE } from '@domain/audio/waveform';
 import type { Pitch } from '@domain/units';
-import { SAMPLE_RATE } from '@infrastructure/audio/sample';
-import { correlation, frames } from './signal';
+import { correlation } from './signal';
 
 const BLOCK = 128;
 const DRUM_CHANNEL = 9;

@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { format, resolveConfig } from 'prettier';
-import { SAMPLE_RATE, type Sample, type SoundId } from '@infrastructure/audio/sample';
+import { SAMPLE_RATE } from '@domain/audio/waveform';
+import type { Sample, SoundId } from '@infrastructure/audio/sample';
 
 export interface BuiltSample {
 	readonly sound: SoundId;

@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { GainNode, OfflineAudioContext } from 'node-web-audio-api';
-import { frames } from '@/scripts/samples/signal';
+import { frames, SAMPLE_RATE } from '@domain/audio/waveform';
 import { memoise } from '@domain/memoise';
-import { SAMPLE_RATE } from '@infrastructure/audio/sample';
 
 /** Decodes a file of the bank, once for all the tests of a file. */
 export const decodeSample = memoise((file) => {
@@ -44,6 +43,11 @@ export function createOfflineHost(graph) {
 	let held = false;
 	return {
 		decode: decodeSample,
+		renderOffline(frameCount, build) {
+			const piece = createOfflineGraph(frameCount / SAMPLE_RATE);
+			build(piece.graph);
+			return piece.render();
+		},
 		warmUp: async () => {},
 		take: async () => void (held = true),
 		giveBack: () => void (held = false),

@@ -1,6 +1,6 @@
-import { between, correlation, frames, onsetFrame, peak, spectrum } from '@/scripts/samples/signal';
+import { between, correlation, dot, onsetFrame, spectrum } from '@/scripts/samples/signal';
+import { frames, peak, SAMPLE_RATE } from '@domain/audio/waveform';
 import { range } from '@domain/numbers';
-import { SAMPLE_RATE } from '@infrastructure/audio/sample';
 
 /** The highest sample in dBFS; minus infinity for silence. */
 export function peakDb(...channels) {
@@ -15,6 +15,12 @@ export function mono([left, right]) {
 /** What is left of one stereo render when another is taken from it. */
 export function difference(whole, part) {
 	return whole.map((audio, side) => audio.map((value, frame) => value - part[side][frame]));
+}
+
+/** A stereo render, turned up or down to match another. */
+export function levelledTo([model], channels) {
+	const gain = dot(model, channels[0]) / dot(channels[0], channels[0]);
+	return channels.map((audio) => audio.map((value) => value * gain));
 }
 
 const treble = (audio) => audio.subarray(1).map((value, frame) => value - audio[frame]);

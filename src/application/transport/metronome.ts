@@ -1,14 +1,14 @@
 import { range } from '@domain/numbers';
 import { METERS, type TimeSig } from '@domain/theory/meter';
 import type { Beats } from '@domain/units';
-import { CLICK_PITCH, type AudioEngine } from '../ports/audio-engine';
+import { CLICK_PITCH, type NotePlayer } from '../ports/audio-engine';
 import type { BeatClock } from './beat-clock';
 
 const CLICK_VELOCITY = { downbeat: 120, pulse: 88 } as const;
 
 /** Clicks each pulse of a half-open range, and accents the first of a bar. */
 export function playClicks(
-	engine: AudioEngine,
+	engine: NotePlayer,
 	clock: BeatClock,
 	timeSig: TimeSig,
 	fromBeat: Beats,

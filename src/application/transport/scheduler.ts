@@ -3,9 +3,10 @@ import { endsRinging } from '@domain/accompaniment/form/last-chord';
 import { notesHeldAt, notesStruckAt } from '@domain/accompaniment/held-notes';
 import type { PlayedNote } from '@domain/accompaniment/played-note';
 import { scoreOf } from '@domain/accompaniment/score/score';
+import { setLoopOn } from '@domain/song/loop';
 import { barAt, barBeats, endOf, songBeats, type Levels, type Song } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
-import type { AudioEngine } from '../ports/audio-engine';
+import type { NotePlayer } from '../ports/audio-engine';
 import { createBeatClock } from './beat-clock';
 import { playClicks } from './metronome';
 import { createSentNotes, sameKey } from './sent-notes';
@@ -28,6 +29,10 @@ export interface Passage {
 	readonly toBeat?: Beats;
 	/** A bar of clicks comes first. */
 	readonly countIn?: boolean;
+	/** The loop is turned off once this many beats have been played. */
+	readonly loopsFor?: Beats;
+	/** Without one, it starts as soon as it can. */
+	readonly startTime?: Seconds;
 }
 
 export interface Scheduler {
@@ -44,12 +49,12 @@ export interface Scheduler {
 
 /** Plays one passage by reading the arrangement in half-open windows, so no note comes twice. */
 export function createScheduler(
-	engine: AudioEngine,
+	engine: NotePlayer,
 	passage: Passage,
 	levels: Levels,
 	metronomeOn: () => boolean,
 ): Scheduler {
-	const { fromBeat = 0, toBeat, countIn = false } = passage;
+	const { fromBeat = 0, toBeat, countIn = false, loopsFor = Infinity } = passage;
 	let { song } = passage;
 	/** Everything before this beat has been handed over. */
 	let cursor = countIn ? fromBeat - barBeats(song) : fromBeat;
@@ -58,7 +63,7 @@ export function createScheduler(
 
 	// Scoring a long song takes a while, so it is always done before the clock is read.
 	scoreOf(song);
-	const startTime = engine.now() + (toBeat === undefined ? BAND_LEAD : LEAD);
+	const startTime = passage.startTime ?? engine.now() + (toBeat === undefined ? BAND_LEAD : LEAD);
 	const clock = createBeatClock({ time: startTime, beat: cursor, tempo: song.tempo });
 	const sent = createSentNotes(engine, clock, (note) => ringOutFrom(endOf(note)));
 	engine.setTempo(song.tempo, clock.timeOf(cursor));
@@ -116,6 +121,7 @@ export function createScheduler(
 				clock.changeTempo(cursor, song.tempo);
 				engine.setTempo(song.tempo, clock.timeOf(cursor));
 			}
+			if (clock.unwrap(cursor) - fromBeat >= loopsFor) song = setLoopOn(song, false);
 			const end = endBeat();
 			const untilBeat = Math.min(clock.stepAt(time), Math.floor(cursor) + 1, end);
 			visit(untilBeat);

@@ -1,7 +1,7 @@
 import type { PlayedNote } from '@domain/accompaniment/played-note';
 import { endOf } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
-import type { AudioEngine } from '../ports/audio-engine';
+import type { NotePlayer } from '../ports/audio-engine';
 import type { BeatClock } from './beat-clock';
 
 /** A note that was let go longer ago than this has faded away. */
@@ -39,7 +39,7 @@ export function sameKey(a: PlayedNote, b: PlayedNote): boolean {
 
 /** `fadeOf` gives the time that a note takes to die away, where that is not its instrument's own. */
 export function createSentNotes(
-	engine: AudioEngine,
+	engine: NotePlayer,
 	clock: BeatClock,
 	fadeOf: (note: PlayedNote) => Seconds | undefined,
 ): SentNotes {

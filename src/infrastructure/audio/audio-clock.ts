@@ -1,5 +1,5 @@
 import type * as AudioLibrary from 'react-native-audio-api';
-import { SAMPLE_RATE } from './sample';
+import { SAMPLE_RATE } from '@domain/audio/waveform';
 
 /** The live context, and its starting and stopping. */
 export interface AudioClock {

@@ -1,9 +1,11 @@
 import { Asset } from 'expo-asset';
 import type * as AudioLibrary from 'react-native-audio-api';
+import { SAMPLE_RATE } from '@domain/audio/waveform';
 import { createAudioClock, type AudioClock } from './audio-clock';
 import type { AudioHost } from './audio-host';
 import { loadAudioLibrary } from './audio-library';
 import { createAudioSession, type AudioSession } from './audio-session';
+import { runContext } from './offline/run-context';
 import type { Sample } from './sample';
 
 interface OpenAudio {
@@ -27,6 +29,8 @@ export function createDeviceAudio(): AudioHost {
 	let opening: Promise<OpenAudio> | null = null;
 	let audio: OpenAudio | null = null;
 	let onLost = (): void => {};
+	/** A phone's render thread does not keep its own context from being collected. */
+	const rendering = new Set<AudioLibrary.OfflineAudioContext>();
 
 	async function open(): Promise<OpenAudio> {
 		const library = await loadAudioLibrary();
@@ -49,6 +53,18 @@ export function createDeviceAudio(): AudioHost {
 		async decode(file) {
 			const [{ clock }, local] = await Promise.all([opened(), localFile(file)]);
 			return clock.context().decodeAudioData(local);
+		},
+		async renderOffline(frameCount, build) {
+			const { OfflineAudioContext, GainNode } = (await opened()).library;
+			const context = new OfflineAudioContext(2, frameCount, SAMPLE_RATE);
+			const dropSamples = build({ context, GainNode });
+			rendering.add(context);
+			try {
+				const rendered = await runContext(context, frameCount / SAMPLE_RATE, dropSamples);
+				return [rendered.getChannelData(0), rendered.getChannelData(1)];
+			} finally {
+				rendering.delete(context);
+			}
 		},
 		warmUp: async () => audio?.session.warmUp(),
 		take: async () => (audio ?? (await opened())).session.take(),

@@ -1,5 +1,6 @@
 import type { Channel } from '@application/ports/audio-engine';
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
+import { gainOf } from '@domain/audio/waveform';
 import type { MelodyInstrument } from '@domain/song/song';
 import type { Pitch, Seconds } from '@domain/units';
 import type { Note, SoundId } from './sample';
@@ -66,10 +67,6 @@ const VELOCITY_CURVE = 1.5;
 
 export function isTune(channel: Channel): boolean {
 	return channel === 'melody' || channel === 'live';
-}
-
-export function gainOf(decibels: number): number {
-	return 10 ** (decibels / 20);
 }
 
 export function noteGain({ channel, sound, pitch, velocity }: Note): number {

@@ -1,13 +1,13 @@
 import type { AudioNode, GainNode } from 'react-native-audio-api';
+import { gainOf, SAMPLE_RATE } from '@domain/audio/waveform';
 import { LEVEL_DECIBELS } from '@domain/song/levels';
 import type { Levels } from '@domain/song/song';
 import type { Seconds } from '@domain/units';
 import type { AudioGraph } from './audio-host';
 import { createDirection, createJunction } from './junction';
-import { gainOf } from './mix';
 import { placementOf, PLACEMENTS, type Placement } from './placement';
 import { createRoom } from './room';
-import { SAMPLE_RATE, type Note } from './sample';
+import type { Note } from './sample';
 
 const LEVEL_RAMP: Seconds = 0.02;
 const SILENT_FRAMES = 128;

@@ -1,9 +1,12 @@
 import type { AudioNode } from 'react-native-audio-api';
+import type { Seconds } from '@domain/units';
 import type { AudioGraph } from './audio-host';
 import { createDirection, createJunction } from './junction';
 
 /** Primes, so that no two echoes favour the same pitches. They come from each side in turn. */
 const ECHO_MS = [13, 19, 29, 41, 53, 71, 89, 113, 139, 173];
+/** The room is silent this long after its last note: the last echo, and time for it to settle. */
+export const ROOM_TAIL: Seconds = 0.2;
 const FIRST_ECHO_GAIN = 0.18;
 const DECAY_AN_ECHO = 0.8;
 /** Walls take the treble. */

@@ -2,9 +2,6 @@ import type { Channel } from '@application/ports/audio-engine';
 import type { InstrumentId } from '@domain/accompaniment/instrument';
 import type { Pitch, Seconds } from '@domain/units';
 
-/** A phone does not resample a buffer as it plays, so the files and the context share one rate. */
-export const SAMPLE_RATE = 48_000;
-
 /** A phone plays a sample at most four times as fast, which is 24 semitones. */
 const MAX_STRETCH = 18;
 

@@ -1,17 +1,18 @@
-import type { AudioEngine, Channel } from '@application/ports/audio-engine';
+import type { AudioEngine } from '@application/ports/audio-engine';
 import { NORMAL_LEVELS } from '@domain/song/song';
 import type { AudioHost } from './audio-host';
-import type { SoundId } from './sample';
+import { createNotePlayer } from './note-player';
+import { piecesOf } from './offline/pieces';
+import { rehearse } from './offline/rehearsal';
+import { renderPieces } from './offline/render-pieces';
 import { createSampleCache } from './sample-cache';
 import { createSoundPath, type SoundPath } from './sound-path';
 
 /** Plays the bundled samples on the host's graph. */
 export function createSampledEngine(host: AudioHost): AudioEngine {
 	const cache = createSampleCache(host.decode);
-	const sounds = new Map<Channel, SoundId>([['metronome', 'click']]);
 	const listeners: (() => void)[] = [];
 	const mix = { volume: 1, levels: NORMAL_LEVELS };
-	let tempo = 0;
 	/** Only while the clock runs: nodes made on a stopped one fill a queue that blocks a phone. */
 	let path: SoundPath | null = null;
 
@@ -34,6 +35,7 @@ export function createSampledEngine(host: AudioHost): AudioEngine {
 	});
 
 	return {
+		...createNotePlayer(cache, now, () => path?.sampler),
 		load: (instruments) => cache.load([...instruments, 'click']),
 		// A failure is reported by the `activate` that follows, if one does.
 		warmUp: () => void host.warmUp().then(connect, () => undefined),
@@ -48,21 +50,6 @@ export function createSampledEngine(host: AudioHost): AudioEngine {
 			path !== null &&
 			path.context === host.runningGraph()?.context &&
 			[...instruments, 'click' as const].every(cache.samplesOf),
-		now,
-		setInstrument(channel, instrument) {
-			sounds.set(channel, instrument);
-		},
-		noteOn(channel, pitch, velocity, time) {
-			const sound = sounds.get(channel);
-			const samples = sound && cache.samplesOf(sound);
-			if (samples) path?.sampler.play({ channel, sound, pitch, velocity, time }, samples);
-		},
-		noteOff: (channel, pitch, time, fade) =>
-			path?.sampler.release(channel, pitch, time, tempo, fade),
-		damp: (channel, pitch, time) => path?.sampler.damp(channel, pitch, time),
-		setTempo(next) {
-			tempo = next;
-		},
 		setVolume(volume) {
 			mix.volume = volume;
 			path?.setVolume(volume);
@@ -71,8 +58,11 @@ export function createSampledEngine(host: AudioHost): AudioEngine {
 			mix.levels = levels;
 			path?.setLevels(levels);
 		},
-		withdrawFrom: (time) => path?.sampler.withdrawFrom(time),
 		stopAll: () => path?.sampler.stopAll(),
+		render(performance) {
+			const pieces = piecesOf(rehearse(performance, cache), performance.seconds);
+			return renderPieces(host, pieces, performance.levels);
+		},
 		onInterruption(listener) {
 			listeners.push(listener);
 		},

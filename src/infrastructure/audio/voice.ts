@@ -9,6 +9,8 @@ const A_DAY: Seconds = 86_400;
 export interface Strike extends TunedSample<DecodedSample> {
 	readonly gain: number;
 	readonly time: Seconds;
+	/** How far into its sample it starts. */
+	readonly offset?: Seconds;
 }
 
 export interface VoiceOutlet {
@@ -20,8 +22,6 @@ export interface VoiceOutlet {
 
 export interface Voice {
 	readonly startsAt: Seconds;
-	/** Infinity until a fade is asked for. */
-	fadesAt(): Seconds;
 	endsAt(): Seconds;
 	/** Fades to silence, unless the voice would be silent sooner anyway. */
 	fadeOut(time: Seconds, length: Seconds): void;
@@ -31,15 +31,25 @@ export interface Voice {
 	cancel(): void;
 }
 
+export interface StartedVoice extends Voice {
+	/** Frees a phone's copy of the sample, once the voice has ended. */
+	dropSample(): void;
+}
+
+/** When a strike's sample is over. A looped one never is. */
+export function runsOutAt({ sample, rate, time }: Strike, startsAt = time): Seconds {
+	return sample.loopStart === undefined ? startsAt + sample.buffer.duration / rate : Infinity;
+}
+
 /**
  * Plays one sample through its own gain. Nothing is ever disconnected: on a phone that leaks the
  * voice, while `stop` alone frees it.
  */
-export function startVoice({ context, origin, output }: VoiceOutlet, strike: Strike): Voice {
+export function startVoice({ context, origin, output }: VoiceOutlet, strike: Strike): StartedVoice {
 	const { buffer, loopStart } = strike.sample;
 	const startsAt = Math.max(strike.time, origin + context.currentTime);
-	const runsOutAt = loopStart === undefined ? startsAt + buffer.duration / strike.rate : Infinity;
-	const unfaded = { from: Infinity, level: strike.gain * strike.sample.gain, to: runsOutAt };
+	const fullLevel = strike.gain * strike.sample.gain;
+	const unfaded = { from: Infinity, level: fullLevel, to: runsOutAt(strike, startsAt) };
 	/** The latest of its fades, each of which ends sooner than the last. */
 	let fade = unfaded;
 	let fadesAt = Infinity;
@@ -59,11 +69,10 @@ export function startVoice({ context, origin, output }: VoiceOutlet, strike: Str
 	gain.value = fade.level;
 	source.connect(amplifier);
 	amplifier.connect(output);
-	source.start(Math.max(0, strike.time - origin));
+	source.start(Math.max(0, strike.time - origin), strike.offset);
 
 	return {
 		startsAt,
-		fadesAt: () => fadesAt,
 		endsAt: () => fade.to,
 		fadeOut(time, length) {
 			const from = Math.max(time, startsAt, origin + context.currentTime);
@@ -78,7 +87,8 @@ export function startVoice({ context, origin, output }: VoiceOutlet, strike: Str
 			fade = { from, level, to: from + length };
 			fadesAt = Math.min(fadesAt, from);
 			gain.setValueAtTime(level, from - origin);
-			gain.linearRampToValueAtTime(0, fade.to - origin);
+			// A ramp may be rounded to the frame before, and a cut must be exact.
+			if (length > 0) gain.linearRampToValueAtTime(0, fade.to - origin);
 			source.stop(fade.to - origin);
 		},
 		withdrawFade(time) {
@@ -90,6 +100,9 @@ export function startVoice({ context, origin, output }: VoiceOutlet, strike: Str
 		},
 		cancel() {
 			source.stop();
+		},
+		dropSample() {
+			source.buffer = null;
 		},
 	};
 }

@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { between, dot, frames, peak } from '@/scripts/samples/signal';
+import { between, dot } from '@/scripts/samples/signal';
 import { difference, heardTriad, mono, peakDb } from '@/test/support/audio-measures';
 import { createOfflineEngine, renderSong, secondsAt, solo } from '@/test/support/render-audio';
 import { songOf } from '@/test/support/songs';
 import { CLICK_PITCH } from '@application/ports/audio-engine';
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
+import { frames, peak } from '@domain/audio/waveform';
 import { range } from '@domain/numbers';
 import { endOf } from '@domain/song/song';
 import { TIME_SIGS } from '@domain/theory/meter';

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { loudness } from '@/scripts/samples/loudness';
-import { between, peak, spectrum } from '@/scripts/samples/signal';
+import { between, spectrum } from '@/scripts/samples/signal';
 import { centsSharp } from '@/scripts/samples/tuning';
 import { mono, onsetNear, peakDb } from '@/test/support/audio-measures';
 import { createOfflineEngine, recordingOf } from '@/test/support/render-audio';
 import { CLICK_PITCH } from '@application/ports/audio-engine';
 import { DRUM_NOTES, INSTRUMENTS } from '@domain/accompaniment/instrument';
+import { peak } from '@domain/audio/waveform';
 import { range } from '@domain/numbers';
 import { LEVEL_DECIBELS } from '@domain/song/levels';
 import { NORMAL_LEVELS } from '@domain/song/song';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { loudness } from '@/scripts/samples/loudness';
-import { frames } from '@/scripts/samples/signal';
 import { centsSharp } from '@/scripts/samples/tuning';
+import { frames } from '@domain/audio/waveform';
 
 const sine = (hertz, decibels, seconds) =>
 	new Float32Array(frames(seconds)).map(
