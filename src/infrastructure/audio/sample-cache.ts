@@ -1,5 +1,6 @@
 import type { AudioBuffer } from 'react-native-audio-api';
 import { SAMPLE_BANK } from '@/assets/samples/sample-bank';
+import { sum } from '@domain/numbers';
 import type { AudioHost } from './audio-host';
 import type { Sample, SoundId } from './sample';
 
@@ -17,8 +18,7 @@ export interface SampleCache {
 }
 
 function bytesOf(samples: readonly DecodedSample[] = []): number {
-	const frames = samples.reduce((sum, { buffer }) => sum + buffer.length, 0);
-	return frames * Float32Array.BYTES_PER_ELEMENT;
+	return sum(samples.map(({ buffer }) => buffer.length)) * Float32Array.BYTES_PER_ELEMENT;
 }
 
 export function createSampleCache(decodeFile: AudioHost['decode']): SampleCache {
