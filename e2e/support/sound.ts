@@ -21,6 +21,7 @@ export interface StartedNote {
 interface Listener {
 	notes: StartedNote[];
 	now(): number;
+	isRunning(): boolean;
 	decodedBytes(): number;
 }
 
@@ -86,6 +87,7 @@ function wrapWebAudio() {
 	window.sound = {
 		notes,
 		now: () => [...clocks][0]?.currentTime ?? 0,
+		isRunning: () => [...clocks][0]?.state === 'running',
 		decodedBytes: () => buffers.reduce((sum, each) => sum + 4 * (each.deref()?.length ?? 0), 0),
 	};
 }
@@ -125,10 +127,12 @@ export async function hearUntil(
 	return notes;
 }
 
-/** How many of the notes since `forgetNotes` are sounding or waiting to. */
+/** How many of the notes since `forgetNotes` are sounding or waiting to, on a running clock. */
 export function liveVoices(page: Page) {
-	return page.evaluate(
-		() => window.sound.notes.filter((note) => !note.ended && !note.withdrawn).length,
+	return page.evaluate(() =>
+		window.sound.isRunning()
+			? window.sound.notes.filter((note) => !note.ended && !note.withdrawn).length
+			: 0,
 	);
 }
 
