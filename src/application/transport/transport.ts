@@ -10,6 +10,9 @@ import { createAudioOutput, type AudioOutput } from './audio-output';
 import { createScheduler, type Passage, type Scheduler } from './scheduler';
 import type { Source } from './source';
 
+/** A new screen is drawn in several stalls, spread over about this long. */
+const REDRAW: Seconds = 2;
+
 export type Ending = 'finished' | 'stopped' | 'interrupted';
 
 export interface PlayRequest extends Passage {
@@ -51,7 +54,7 @@ export interface Transport {
 	prepare(song: Song): void;
 	/** Call it as a finger lands, so that a sound can start as it lifts. Other apps play on. */
 	warmUp(): void;
-	/** Schedules further ahead, once. Call it just before a heavy screen change. */
+	/** Schedules further ahead for a while. Call it just before a heavy screen change. */
 	topUp(): void;
 }
 
@@ -70,6 +73,7 @@ interface Run {
 	/** Those of the value that is sounding. */
 	instruments: readonly InstrumentId[];
 	scheduler: Scheduler | null;
+	topUpUntil: Seconds;
 }
 
 function levelsOf(run: Run): Levels {
@@ -108,7 +112,8 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 		run.scheduler = scheduler;
 		run.cleanUps.push(
 			device.startTicking(() => {
-				scheduler.tick();
+				if (engine.now() < run.topUpUntil) scheduler.topUp();
+				else scheduler.tick();
 				if (scheduler.hasFinished()) end('finished');
 			}),
 		);
@@ -158,6 +163,7 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 				levels: request.levels ?? {},
 				instruments: [],
 				scheduler: null,
+				topUpUntil: 0,
 				cleanUps: [output.hold()],
 			};
 			current = run;
@@ -187,6 +193,10 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 			arrange(song, 0, 1);
 		},
 		warmUp: output.warmUp,
-		topUp: () => current?.scheduler?.topUp(),
+		topUp: () => {
+			if (!current?.scheduler) return;
+			current.topUpUntil = engine.now() + REDRAW;
+			current.scheduler.topUp();
+		},
 	};
 }

@@ -64,6 +64,20 @@ describe('the scheduler', () => {
 		expect(furthest).toBeLessThan(0.125);
 	});
 
+	it('misses nothing in the several stalls that follow one press, then looks less far again', async () => {
+		const { engine, transport, play, wait } = createPlayer();
+		await play({ song: countingSong('C G Am F C G', 240), source });
+		transport.topUp();
+		for (const stall of [0.5, 0.4, 0.6]) {
+			engine.advance(stall);
+			wait(0.05);
+		}
+		wait(5);
+		expect(engine.notes.map((note) => note.pitch)).toEqual(range(0, 24));
+		expect(engine.notes.filter((note) => note.sentAt > note.time)).toEqual([]);
+		expect(engine.notes.at(-1).time - engine.notes.at(-1).sentAt).toBeLessThan(0.125);
+	});
+
 	it('sounds a held chord when it starts in its middle', async () => {
 		const { engine, play } = createPlayer();
 		await play({ song: heldChords(songAt120('C G')), source, fromBeat: 6 });
