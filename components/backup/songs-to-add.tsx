@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChordArtwork } from '@/components/chord/chord-artwork';
+import { Cover } from '@/components/ui/cover/cover';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';
@@ -20,9 +20,7 @@ export function SongsToAdd({ songs }: { readonly songs: readonly SongSummary[] }
 					title={song.title}
 					subtitle={`${keyName(keyOf(song))} · ${song.tempo}\u00a0BPM`}
 					lines={1}
-					leading={
-						<ChordArtwork chords={song.openingChords} songKey={keyOf(song)} size={44} />
-					}
+					leading={<Cover id={song.id} chords={song.mainChords} size={44} />}
 				/>
 			))}
 			{songs.length > MOST_SHOWN && (

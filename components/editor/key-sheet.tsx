@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useOneUndoStep } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
-import { summarise } from '@domain/song/library-entry';
+import { mainChords } from '@domain/song/main-chords';
 import { keyOf, spanOfBar } from '@domain/song/song';
 import { keyName } from '@domain/theory/key';
 import type { SongProps, SongSheetProps } from './destinations';
@@ -26,15 +26,15 @@ const EXPLANATIONS = {
 function KeyChoices({ song }: SongProps): ReactNode {
 	const { audibleEdits, playback } = useServices();
 	const [way, setWay] = useState<keyof typeof EXPLANATIONS>('transpose');
-	const { openingChords } = summarise(song);
+	const chords = mainChords(song);
 	return (
 		<>
 			<Segmented label="How the key changes" options={WAYS} value={way} onChange={setWay} />
 			<Text color="onSurfaceVariant">{EXPLANATIONS[way]}</Text>
 			<KeyChooser value={keyOf(song)} onChange={audibleEdits[way]} />
-			{openingChords.length > 0 && (
+			{chords.length > 0 && (
 				<Grid columns={4}>
-					{openingChords.map((chord, place) => (
+					{chords.map((chord, place) => (
 						<ChordTile
 							key={place}
 							chord={chord}
@@ -48,7 +48,7 @@ function KeyChoices({ song }: SongProps): ReactNode {
 	);
 }
 
-/** The song's first chords show what each way does: their names change, or only their colours. */
+/** The song's main chords show what each way does: their names change, or only their colours. */
 export function KeySheet({ song, ...sheet }: SongSheetProps): ReactNode {
 	useOneUndoStep(sheet.open);
 	return (

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ChordArtwork } from '@/components/chord/chord-artwork';
+import { SongCover } from '@/components/ui/cover/cover';
 import { ListRow } from '@/components/ui/list-row';
 import { midiFileName } from '@domain/midi/file-name';
 import { describeSong } from '@domain/song/describe-song';
-import { keyOf, type Song } from '@domain/song/song';
+import type { Song } from '@domain/song/song';
 
 interface FileCardProps {
 	readonly song: Song;
@@ -14,7 +14,7 @@ interface FileCardProps {
 export function FileCard({ song, typedName }: FileCardProps): ReactNode {
 	return (
 		<ListRow
-			leading={<ChordArtwork chords={song.chords} songKey={keyOf(song)} />}
+			leading={<SongCover song={song} size={52} />}
 			title={midiFileName(typedName)}
 			subtitle={describeSong(song)}
 		/>

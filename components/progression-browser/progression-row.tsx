@@ -1,14 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { memo, type ReactNode } from 'react';
-import { ChordArtwork } from '@/components/chord/chord-artwork';
+import { Cover } from '@/components/ui/cover/cover';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
-import {
-	progressionKey,
-	progressionOutline,
-	type Progression,
-} from '@domain/song/progressions/progression';
+import { outlineInC, type Progression } from '@domain/song/progressions/progression';
 import type { ProgressionMatch } from '@domain/song/progressions/progression-search';
 import {
 	describeHeardIn,
@@ -42,12 +38,7 @@ export const ProgressionRow = memo(function ProgressionRow({
 			subtitle={progressionNumerals(progression)}
 			caption={recording ? `${facts}\n${describeHeardIn([recording])}` : facts}
 			lines={recording ? 3 : 2}
-			leading={
-				<ChordArtwork
-					chords={progressionOutline(progression)}
-					songKey={progressionKey(progression)}
-				/>
-			}
+			leading={<Cover id={progression.id} chords={outlineInC(progression)} size={52} />}
 			action={
 				<IconButton
 					icon={playing ? Square : Play}

@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ChordArtwork } from '@/components/chord/chord-artwork';
+import { Cover } from '@/components/ui/cover/cover';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
@@ -39,9 +39,9 @@ function contentOf(entry: LibraryEntry, now: Timestamp): Partial<ListRowProps> {
 			subtitle: PROBLEM_WORDS[entry.problem].summary,
 		};
 	}
-	const { openingChords, tempo, updatedAt } = entry;
+	const { id, mainChords, tempo, updatedAt } = entry;
 	return {
-		leading: <ChordArtwork chords={openingChords} songKey={keyOf(entry)} size={ARTWORK_SIZE} />,
+		leading: <Cover id={id} chords={mainChords} size={ARTWORK_SIZE} />,
 		subtitle: `${keyName(keyOf(entry))} · ${tempo}\u00a0BPM`,
 		caption: timeAgo(updatedAt, now),
 	};

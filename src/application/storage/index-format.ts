@@ -11,8 +11,9 @@ import { isQuality } from '@domain/theory/quality';
 import type { Bpm, PitchClass, Timestamp } from '@domain/units';
 import { parseObject } from './json';
 import { integer, oneOf, orNull, pitchClass, rows, table, text, timestamp } from './table';
+import { upgradeIndex } from './upgrade-index';
 
-const INDEX_FORMAT = 1;
+const INDEX_FORMAT = 2;
 
 type ChordRow = [root: PitchClass, quality: string, bass: PitchClass | null];
 type SummaryRow = [
@@ -22,7 +23,8 @@ type SummaryRow = [
 	keyRoot: PitchClass,
 	scaleType: ScaleType,
 	tempo: Bpm,
-	openingChords: ChordRow[],
+	mainChords: ChordRow[],
+	progressionName: string | null,
 ];
 type ProblemRow = [id: string, title: string, updatedAt: Timestamp, problem: SongProblem];
 
@@ -38,20 +40,32 @@ const storedIndex = z.object({
 		oneOf(SCALE_TYPES),
 		integer(MIN_TEMPO, MAX_TEMPO),
 		rows<ChordRow>(pitchClass, knownQuality, orNull(pitchClass)),
+		orNull(text),
 	),
 	problems: table<ProblemRow>(text, text, timestamp, oneOf(SONG_PROBLEMS)),
 });
 
 function packSummary(summary: SongSummary): SummaryRow {
-	const { id, title, updatedAt, keyRoot, scaleType, tempo, openingChords } = summary;
-	const chords = openingChords.map(({ root, quality, bass }): ChordRow => [root, quality, bass]);
-	return [id, title, updatedAt, keyRoot, scaleType, tempo, chords];
+	const { id, title, updatedAt, keyRoot, scaleType, tempo, mainChords, progressionName } =
+		summary;
+	const chords = mainChords.map(({ root, quality, bass }): ChordRow => [root, quality, bass]);
+	return [id, title, updatedAt, keyRoot, scaleType, tempo, chords, progressionName];
 }
 
 function unpackSummary(row: SummaryRow): SongSummary {
-	const [id, title, updatedAt, keyRoot, scaleType, tempo, chords] = row;
-	const openingChords = chords.map(([root, quality, bass]) => ({ root, quality, bass }));
-	return { id, title, updatedAt, keyRoot, scaleType, tempo, openingChords, problem: null };
+	const [id, title, updatedAt, keyRoot, scaleType, tempo, chords, progressionName] = row;
+	const mainChords = chords.map(([root, quality, bass]) => ({ root, quality, bass }));
+	return {
+		id,
+		title,
+		updatedAt,
+		keyRoot,
+		scaleType,
+		tempo,
+		mainChords,
+		progressionName,
+		problem: null,
+	};
 }
 
 export function encodeIndex(entries: readonly LibraryEntry[]): string {
@@ -65,7 +79,7 @@ export function encodeIndex(entries: readonly LibraryEntry[]): string {
 
 /** A missing or damaged index reads as an empty one, and is then rebuilt from the songs. */
 export function decodeIndex(json: string | null): LibraryEntry[] {
-	const { success, data } = storedIndex.safeParse(parseObject(json));
+	const { success, data } = storedIndex.safeParse(upgradeIndex(parseObject(json)));
 	if (!success) return [];
 	return [
 		...data.songs.map(unpackSummary),

@@ -1,8 +1,10 @@
 import { textMatcher } from '../search-text';
-import { sameChord, type Chord } from '../theory/chord';
-import type { Song } from './song';
-
-const OPENING_CHORDS = 4;
+import type { Chord } from '../theory/chord';
+import { chordSymbol } from '../theory/naming/spelling';
+import { mainChords } from './main-chords';
+import { sourceProgression } from './progressions/source-progression';
+import { keyOf, type Song } from './song';
+import { isUntitled } from './title';
 
 export const SONG_PROBLEMS = ['damaged', 'newer', 'unreadable'] as const;
 export type SongProblem = (typeof SONG_PROBLEMS)[number];
@@ -12,7 +14,9 @@ export interface SongSummary extends Pick<
 	Song,
 	'id' | 'title' | 'updatedAt' | 'keyRoot' | 'scaleType' | 'tempo'
 > {
-	readonly openingChords: readonly Chord[];
+	readonly mainChords: readonly Chord[];
+	/** Only for an untitled song on a famous progression. */
+	readonly progressionName: string | null;
 	readonly problem: null;
 }
 
@@ -23,21 +27,20 @@ export interface ProblemSong extends Pick<Song, 'id' | 'title' | 'updatedAt'> {
 
 export type LibraryEntry = SongSummary | ProblemSong;
 
-function openingChordsOf(song: Song): Chord[] {
-	const opening: Chord[] = [];
-	for (const { root, quality, bass } of song.chords) {
-		const chord = { root, quality, bass };
-		const last = opening.at(-1);
-		if (!last || !sameChord(last, chord)) opening.push(chord);
-		if (opening.length === OPENING_CHORDS) break;
-	}
-	return opening;
-}
-
 export function summarise(song: Song): SongSummary {
 	const { id, title, updatedAt, keyRoot, scaleType, tempo } = song;
-	const openingChords = openingChordsOf(song);
-	return { id, title, updatedAt, keyRoot, scaleType, tempo, openingChords, problem: null };
+	const source = isUntitled(title) ? sourceProgression(song) : null;
+	const music = { mainChords: mainChords(song), progressionName: source?.name ?? null };
+	return { id, title, updatedAt, keyRoot, scaleType, tempo, ...music, problem: null };
+}
+
+/** What tells untitled songs apart: "Doo-wop", or "C G Am F". Empty for a song with a title. */
+export function describeUntitled(entry: LibraryEntry): string {
+	if (entry.problem !== null || !isUntitled(entry.title)) return '';
+	return (
+		entry.progressionName ??
+		entry.mainChords.map((chord) => chordSymbol(chord, keyOf(entry))).join(' ')
+	);
 }
 
 /** Adds or replaces entries, and orders them with the last edited first. */

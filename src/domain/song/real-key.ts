@@ -1,12 +1,9 @@
-import { sameChord } from '../theory/chord';
-import { plainTriad } from '../theory/chord-shape';
 import { inScale, isMinorKey, scaleSteps, type Key } from '../theory/key';
 import { GUESSED_SCALES, rankKeys } from '../theory/key-guess/guess-key';
 import { keySigns } from '../theory/key-guess/key-signs';
 import { chordRole } from '../theory/role';
 import { heardNotes } from './heard-notes';
-import { progressionOutline } from './progressions/progression';
-import { PROGRESSIONS } from './progressions/progression-library';
+import { sourceProgression } from './progressions/source-progression';
 import { keyOf, type Song } from './song';
 
 /** In log odds: another key must be 20 times as likely as the song's own. */
@@ -50,16 +47,6 @@ function mayMoveHome(song: Song, key: Key): boolean {
 	return isRelative || song.notes.length > 0;
 }
 
-/** Some famous progressions never touch their tonic, and their key is known without a guess. */
-function holdsItsProgression({ sourceProgressionId, keyRoot, chords }: Song): boolean {
-	const source = PROGRESSIONS.find(({ id }) => id === sourceProgressionId);
-	if (!source) return false;
-	const triads = chords.map(plainTriad);
-	return progressionOutline(source, keyRoot)
-		.map(plainTriad)
-		.every((chord) => triads.some((triad) => sameChord(triad, chord)));
-}
-
 /** The key that the chords and melody clearly fit better than the song's own, if there is one. */
 export function betterKey(stored: Song): Key | null {
 	const song = { ...stored, notes: heardNotes(stored) };
@@ -79,7 +66,8 @@ export function betterKey(stored: Song): Key | null {
 	const isBrief = song.chords.length < ENOUGH.chords && song.notes.length < ENOUGH.notes;
 	const doubts = Number(takenIn === 0) + Number(isBrief);
 	if (lead < CLEAR_LEAD + doubts * LEAD_FOR_A_DOUBT) return null;
-	return holdsItsProgression(song) ? null : best.key;
+	// Some famous progressions never touch their tonic, and their key is known without a guess.
+	return sourceProgression(song) ? null : best.key;
 }
 
 /** The key that the Editor offers, until the user turns it down. */

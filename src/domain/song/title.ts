@@ -3,6 +3,7 @@ import { MAX_TITLE_LENGTH, type Song } from './song';
 
 /** Not a space, a joiner, a filler, a direction mark or braille's empty cell. */
 const VISIBLE = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+const COPY_SUFFIX = / copy( \d+)?$/;
 
 /** Typed text as one line, with single spaces. It is empty if nothing of it would show. */
 export function tidyLine(text: string): string {
@@ -39,7 +40,10 @@ export function untitledName(titles: readonly string[]): string {
 	return firstFree(titles, (count) => `Untitled ${count}`);
 }
 
-const COPY_SUFFIX = / copy( \d+)?$/;
+/** Whether the app chose the title, also for a copy. */
+export function isUntitled(title: string): boolean {
+	return /^Untitled \d+$/.test(title.replace(COPY_SUFFIX, ''));
+}
 
 /** A long title is shortened to make room. */
 function withSuffix(title: string, suffix: string): string {

@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { randomSong } from '@/dev/random-song';
 import { storedEntries } from '@/dev/stored-entries';
 import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
 import { launch, OLD, RECENT, twoStoredSongs } from '@/test/support/library';
+import { progressionNamed } from '@/test/support/progression-named';
 import { encodeIndex } from '@application/storage/index-format';
-import { INDEX_KEY } from '@application/storage/keys';
+import { INDEX_KEY, songKey } from '@application/storage/keys';
+import { progressionPreview, treatmentOf } from '@domain/accompaniment/progression-song';
 import { range } from '@domain/numbers';
+import { duplicateSong } from '@domain/song/create-song';
 import { summarise } from '@domain/song/library-entry';
 import type { Song } from '@domain/song/song';
 
@@ -31,13 +35,32 @@ describe('the index', () => {
 		['missing', null],
 		['cut short', indexOf(OLD, RECENT).slice(0, 90)],
 		['of the wrong shape', '{"format":1,"songs":[[1,2]],"problems":[]}'],
-		['from a newer release', '{"format":2}'],
+		['from a newer release', '{"format":3}'],
 		['short of a song', indexOf(OLD)],
 		['naming a song that is gone', indexOf(OLD, RECENT, { ...OLD, id: 'gone' })],
 	])('is rebuilt from the songs when it is %s', async (_, json) => {
 		const app = await launchWithIndex(json);
 		expect(app.state().entries).toEqual([RECENT, OLD].map(summarise));
 		expect(app.storage.items.get(INDEX_KEY)).toBe(indexOf(RECENT, OLD));
+	});
+
+	it('of format 1 is lifted, and only its untitled songs are read, once', async () => {
+		const doowop = progressionPreview(treatmentOf(progressionNamed('Doo-wop')));
+		const untitled = duplicateSong(doowop, 'Untitled 1', randomUUID, 2);
+		const damaged = duplicateSong(doowop, 'Untitled 2', randomUUID, 1);
+		const storage = createMemoryStorage(storedEntries([OLD, untitled, damaged]));
+		const songs = JSON.parse(storage.items.get(INDEX_KEY)).songs.map((row) => row.slice(0, 7));
+		storage.items.set(INDEX_KEY, JSON.stringify({ format: 1, songs, problems: [] }));
+		storage.items.set(songKey(damaged.id), '');
+
+		const app = await launch(storage);
+		expect(app.state().entries).toMatchObject([
+			summarise(OLD),
+			{ title: 'Untitled 1', progressionName: 'Doo-wop' },
+			{ title: 'Untitled 2', problem: 'damaged' },
+		]);
+		expect(storage.reads).not.toContain(songKey(OLD.id));
+		expect((await app.relaunch()).storage.reads).not.toContain(songKey(untitled.id));
 	});
 
 	it('is done without when it cannot be read', async () => {
