@@ -4,7 +4,7 @@ import type { RecordVisitState } from '@application/record-visit';
 import type { RecorderState } from '@application/recorder';
 import type { Source } from '@application/transport/source';
 import { blockAt, type Block } from '@domain/song/blocks';
-import { countedInBeat, countInNumber } from '@domain/song/playhead';
+import { countedInBeat, countInNumber, startingBeat } from '@domain/song/playhead';
 import { jamBacking } from '@domain/song/recording/take';
 import type { Song } from '@domain/song/song';
 import type { Beats } from '@domain/units';
@@ -48,6 +48,11 @@ export function usePerformance(song: Song): Performance {
 			startBeat,
 		};
 	}, [backing, song, source, startBeat]);
+}
+
+/** The same, but in silence it rests on the very chord that was touched, not on its bar's first. */
+export function useStandPerformance(song: Song): Performance {
+	return { ...usePerformance(song), startBeat: startingBeat(song, useRestingBeat()) };
 }
 
 /** Like `usePlayPosition`, but in silence it rests where the next take begins. */

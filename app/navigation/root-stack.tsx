@@ -17,6 +17,7 @@ import { ExportScreen } from '../screens/export-screen';
 import { FamousSectionScreen } from '../screens/famous-section-screen';
 import { NewSongScreen } from '../screens/new-song-screen';
 import { PasteSheetScreen } from '../screens/paste-sheet-screen';
+import { PlayAlongScreen } from '../screens/play-along-screen';
 import { ProgressionsScreen } from '../screens/progressions-screen';
 import { RecordScreen } from '../screens/record-screen';
 import { SettingsScreen } from '../screens/settings-screen';
@@ -62,6 +63,11 @@ export function RootStack(): ReactNode {
 				<Stack.Screen name="FamousSection" component={FamousSectionScreen} />
 				<Stack.Screen name="Earharmony" component={EarharmonyScreen} />
 				<Stack.Screen name="Record" component={RecordScreen} options={NO_SWIPE_BACK} />
+				<Stack.Screen
+					name="PlayAlong"
+					component={PlayAlongScreen}
+					options={NO_SWIPE_BACK}
+				/>
 				<Stack.Screen name="Export" component={ExportScreen} />
 				<Stack.Screen name="Settings" component={SettingsScreen} />
 				<Stack.Screen name="About" component={AboutScreen} />

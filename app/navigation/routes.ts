@@ -10,6 +10,7 @@ type RouteName =
 	| 'FamousSection'
 	| 'Earharmony'
 	| 'Record'
+	| 'PlayAlong'
 	| 'Export'
 	| 'Settings'
 	| 'About';

@@ -33,6 +33,7 @@ const SCREENS: Partial<Record<Destination, keyof Routes>> = {
 	earharmony: 'Earharmony',
 	famousSection: 'FamousSection',
 	record: 'Record',
+	playAlong: 'PlayAlong',
 	export: 'Export',
 };
 
@@ -54,7 +55,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 		const screen = SCREENS[destination];
 		// A toast about the last step would hide the controls of the next.
 		notices.dismiss();
-		if (destination === 'record') inHand.bringPlayhead();
+		if (destination === 'record' || destination === 'playAlong') inHand.bringPlayhead();
 		setShown(screen ? null : destination);
 		if (screen) navigation.navigate(screen);
 	});

@@ -23,6 +23,7 @@ export type Destination =
 	| 'scale'
 	| 'earharmony'
 	| 'record'
+	| 'playAlong'
 	| 'export';
 
 export interface OpenProps {

@@ -1,3 +1,4 @@
+import Guitar from 'lucide-react-native/icons/guitar';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,6 +36,12 @@ export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode
 				kind="neutral"
 				style={styles.tempo}
 				onPress={() => onOpen('tempo')}
+			/>
+			<IconButton
+				icon={Guitar}
+				label="Play along"
+				kind="neutral"
+				onPress={() => onOpen('playAlong')}
 			/>
 			<Touchable
 				aria-label={`Loop range, ${describeBars(loop)}`}

@@ -1,4 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Guitar from 'lucide-react-native/icons/guitar';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -25,6 +26,7 @@ import { TakeLane } from './take-lane';
 interface RecordViewProps {
 	readonly song: Song;
 	readonly onBack: () => void;
+	readonly onOpenShapes: () => void;
 }
 
 function describeProgress({ activity, song }: Performance): string {
@@ -34,7 +36,7 @@ function describeProgress({ activity, song }: Performance): string {
 	return `${counted(takes.length, 'take')} · ${counted(heardNotes(song).length, 'note')}`;
 }
 
-export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
+export function RecordView({ song, onBack, onOpenShapes }: RecordViewProps): ReactNode {
 	const { editor, noteEditor, recorder } = useServices();
 	const performance = usePerformance(song);
 	const [lowest, setLowest] = useState(MIDDLE_C);
@@ -56,6 +58,12 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 
 	const actions = (
 		<>
+			<IconButton
+				icon={Guitar}
+				label="Play along on guitar or ukulele"
+				disabled={recording}
+				onPress={onOpenShapes}
+			/>
 			<IconButton
 				icon={Undo2}
 				label="Undo"

@@ -7,6 +7,7 @@ import { firstSong } from './first-song';
 import type { Leg, Stop } from './leg';
 import { library } from './library';
 import { melody } from './melody';
+import { playingAlong } from './playing-along';
 import { sections } from './sections';
 
 /** Every screen and sheet, with its empty, loading and error states. */
@@ -17,6 +18,7 @@ export const TOUR: Record<string, Leg> = {
 	arranging,
 	melody,
 	sections,
+	'playing along': playingAlong,
 	'awkward songs': awkwardSongs,
 	failures,
 };

@@ -8,6 +8,7 @@ import { createExporter, type Exporter } from './exporter';
 import { createInHand, type InHand } from './in-hand';
 import { createLibrary, type Library } from './library/library';
 import { createLiveKeys, type LiveKeys } from './live-keys';
+import { createMusicStand, type MusicStand } from './music-stand';
 import { createNoteEditor, type NoteEditor } from './note-editor/note-editor';
 import { createNotices, type Notices } from './notices';
 import { createPatternSelector, type PatternSelector } from './pattern-selector/pattern-selector';
@@ -50,6 +51,7 @@ export interface Services {
 	readonly earharmony: Earharmony;
 	readonly liveKeys: LiveKeys;
 	readonly recorder: Recorder;
+	readonly musicStand: MusicStand;
 	readonly noteEditor: NoteEditor;
 	readonly exporter: Exporter;
 	readonly backup: Backup;
@@ -83,6 +85,7 @@ export function createServices(adapters: Adapters): Services {
 		sectionAdder: createSectionAdder({ ...needs, ...players, inHand }),
 		sectionPlayer: createSectionPlayer({ ...needs, ...players }),
 		earharmony: createEarharmony({ ...needs, inHand }),
+		musicStand: createMusicStand({ ...needs, ...players, recorder }),
 		noteEditor: createNoteEditor({ ...needs, ...players, inHand }),
 		exporter: createExporter(needs),
 		backup: createBackup(needs),

@@ -1,3 +1,4 @@
+import { FRETTED_INSTRUMENTS } from './fingering/fingering';
 import type { Timestamp } from './units';
 
 export const QUANTIZE_GRIDS = ['1/8', '1/16', 'off'] as const;
@@ -9,6 +10,9 @@ export type ThemeChoice = (typeof THEMES)[number];
 export const ACCENTS = ['blue', 'teal', 'green', 'amber', 'rose', 'violet'] as const;
 export type Accent = (typeof ACCENTS)[number];
 
+export const OWN_INSTRUMENTS = ['keys', ...FRETTED_INSTRUMENTS] as const;
+export type OwnInstrument = (typeof OWN_INSTRUMENTS)[number];
+
 export const MAX_RECORDING_DELAY_MS = 500;
 
 export interface Settings {
@@ -18,6 +22,8 @@ export interface Settings {
 	readonly volume: number;
 	/** How late the player hears the band, as on wireless headphones. Taps move back by this. */
 	readonly recordingDelayMs: number;
+	/** What the user plays along on. Chords are pictured on it. */
+	readonly ownInstrument: OwnInstrument;
 	readonly theme: ThemeChoice;
 	readonly accent: Accent;
 	readonly lastBackupAt: Timestamp | null;
@@ -28,6 +34,7 @@ export const DEFAULT_SETTINGS: Settings = {
 	quantize: '1/16',
 	volume: 0.8,
 	recordingDelayMs: 0,
+	ownInstrument: 'keys',
 	theme: 'system',
 	accent: 'blue',
 	lastBackupAt: null,

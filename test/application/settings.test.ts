@@ -14,6 +14,7 @@ const CHOICES: Settings = {
 	quantize: 'off',
 	volume: 0.35,
 	recordingDelayMs: 150,
+	ownInstrument: 'ukulele',
 	theme: 'dark',
 	accent: 'rose',
 	lastBackupAt: 1e12,

@@ -3,6 +3,7 @@ import {
 	ACCENTS,
 	DEFAULT_SETTINGS as DEFAULTS,
 	MAX_RECORDING_DELAY_MS,
+	OWN_INSTRUMENTS,
 	QUANTIZE_GRIDS,
 	THEMES,
 	type Settings,
@@ -21,6 +22,7 @@ const storedSettings = z.object({
 		.min(0)
 		.max(MAX_RECORDING_DELAY_MS)
 		.catch(DEFAULTS.recordingDelayMs),
+	ownInstrument: z.enum(OWN_INSTRUMENTS).catch(DEFAULTS.ownInstrument),
 	theme: z.enum(THEMES).catch(DEFAULTS.theme),
 	accent: z.enum(ACCENTS).catch(DEFAULTS.accent),
 	lastBackupAt: z.number().refine(timestamp).nullable().catch(DEFAULTS.lastBackupAt),

@@ -13,6 +13,7 @@ export function upgraded(stored: JsonObject): JsonObject {
 		format: 2,
 		levels: NORMAL_LEVELS,
 		melodyInstrument: 'flute',
+		capo: 0,
 		keyHintDismissed: false,
 		sections: [],
 		takes: isFormat1Takes(takes) ? takes.map((take) => [...take, 0]) : takes,

@@ -3,7 +3,7 @@ import { fingerPlaces, type Fingering } from './fingering';
 
 const COST = { finger: 1, barredString: 0.6, fretUpTheNeck: 0.6, stretch: 0.4, dampedString: 2 };
 
-/** How hard a beginner finds a shape: about 3 for the guitar's Em, 5 for C and 9 for F. */
+/** How hard a beginner finds a shape: about 3 for the guitar's Em, 5 for C and 9 for Bm. */
 export function effortOf(fingering: Fingering): number {
 	const places = fingerPlaces(fingering);
 	const lowest = places[0]?.fret ?? 0;

@@ -24,6 +24,7 @@ export interface SongDraft extends Pick<
 	readonly sections?: readonly SectionDraft[];
 	readonly sourceProgressionId?: string | null;
 	readonly loopOn?: boolean;
+	readonly capo?: number;
 }
 
 /** For previews and auditions, which are never stored or edited by id. */
@@ -45,6 +46,7 @@ export function createSong(draft: SongDraft, newId: NewId, now: Timestamp): Song
 		loopOn: draft.loopOn ?? false,
 		levels: NORMAL_LEVELS,
 		melodyInstrument: MELODY_INSTRUMENTS[0],
+		capo: draft.capo ?? 0,
 		keyHintDismissed: false,
 		sourceProgressionId: draft.sourceProgressionId ?? null,
 		createdAt: now,

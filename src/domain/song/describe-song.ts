@@ -1,5 +1,6 @@
 import { keyName } from '../theory/key';
 import { chordSymbol } from '../theory/naming/spelling';
+import { sectionAt, sectionLabel } from './sections/sections';
 import { keyOf, songBeats, spanOfBars, type BarRange, type ChordEvent, type Song } from './song';
 import { chordsIn } from './spans';
 
@@ -14,6 +15,12 @@ export function describeDuration(song: Pick<Song, 'bars' | 'timeSig' | 'tempo'>)
 /** "C major · 4/4 · 1:40" */
 export function describeSong(song: Song): string {
 	return [keyName(keyOf(song)), song.timeSig, describeDuration(song)].join(' · ');
+}
+
+/** "Chorus 2 · bar 16", or "Bar 3" in a song with no sections. */
+export function describePosition(song: Song, bar: number): string {
+	const section = sectionAt(song, bar);
+	return section ? `${sectionLabel(song, section)} · bar ${bar + 1}` : `Bar ${bar + 1}`;
 }
 
 /** The chords of some bars, or the first and last few: "C · G · Am … F · G · C". */

@@ -11,6 +11,7 @@ export const MAX_BARS = 256;
 export const MAX_NOTES = 5000;
 export const MAX_SECTION_NAME_LENGTH = 30;
 export const MAX_WORDS_LENGTH = 2000;
+export const MAX_CAPO = 11;
 export const MIN_CHORD_BEATS = 0.5;
 export const VOICING_OCTAVES = [3, 4, 5] as const;
 export const DEFAULT_VOICING_OCTAVE = 4;
@@ -124,6 +125,8 @@ export interface Song {
 	readonly loopOn: boolean;
 	readonly levels: Levels;
 	readonly melodyInstrument: MelodyInstrument;
+	/** The fret where the user puts a capo, or 0. It changes the shapes shown, never the sound. */
+	readonly capo: number;
 	/** The user has turned down the offer of a key that fits better. */
 	readonly keyHintDismissed: boolean;
 	readonly sourceProgressionId: string | null;

@@ -5,8 +5,8 @@ import type { Song } from './song';
 
 /** These are saved with a song, but say how the user is working on it, so Undo leaves them be. */
 function workingState(song: Song): Partial<Song> {
-	const { loopOn, loopStartBeat, loopEndBeat, keyHintDismissed } = song;
-	return { loopOn, loopStartBeat, loopEndBeat, keyHintDismissed };
+	const { loopOn, loopStartBeat, loopEndBeat, capo, keyHintDismissed } = song;
+	return { loopOn, loopStartBeat, loopEndBeat, capo, keyHintDismissed };
 }
 
 /** Whether two versions differ in anything that Undo would take back. */

@@ -48,9 +48,9 @@ export function takeBacking(song: Song): Song {
 	return takeWraps(song) ? song : setLoopOn(cycleTo(song, MAX_BARS, temporaryId), false);
 }
 
-/** What the band plays under a jam: the loop if it is on, or else the whole song, looped. */
+/** What the band plays under a jam. With the loop off, a song in several sections ends, and any other goes round. */
 export function jamBacking(song: Song): Song {
-	return setLoopOn(setLoop(song, playedBars(song)), true);
+	return song.sections.length > 1 ? song : setLoopOn(setLoop(song, playedBars(song)), true);
 }
 
 /** The note that a tap writes, or null for one that belongs to the count-in. */

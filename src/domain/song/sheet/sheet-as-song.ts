@@ -4,7 +4,7 @@ import { keyName, transposeKey, type Key } from '../../theory/key';
 import { TIME_SIGS } from '../../theory/meter';
 import type { Bpm } from '../../units';
 import type { SongDraft } from '../create-song';
-import { DEFAULT_TEMPO, MAX_BARS, MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from '../song';
+import { DEFAULT_TEMPO, MAX_BARS, MAX_CAPO, MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from '../song';
 import { raisedSection, writtenKey } from './capo';
 import { looksOf } from './lines/chord-looks';
 import type { SheetLine, SongFacts } from './lines/sheet-line';
@@ -14,7 +14,6 @@ import { sectionDrafts, shortened } from './sheet-sections';
 
 const C_MAJOR: Key = { root: 0, scale: 'major' };
 const A_MINOR: Key = { root: 9, scale: 'minor' };
-const HIGHEST_FRET = 11;
 
 export interface SongSheet extends Sheet {
 	readonly title: string | null;
@@ -31,7 +30,7 @@ export function readSongSheet(text: string, choices: SheetChoices = {}): SheetRe
 	const notices = [...sheet.value.notices];
 
 	const isNumbered = degreesIn(lines).length > 0;
-	const fret = isNumbered || (facts.capo ?? 0) > HIGHEST_FRET ? 0 : (facts.capo ?? 0);
+	const fret = isNumbered || (facts.capo ?? 0) > MAX_CAPO ? 0 : (facts.capo ?? 0);
 	const written = (!isNumbered && writtenKey(chartOf(sheet.value), facts.key, fret)) || key;
 	const sounding = transposeKey(written, fret);
 	const tempo = clamp(facts.tempo ?? DEFAULT_TEMPO, MIN_TEMPO, MAX_TEMPO);
@@ -65,13 +64,14 @@ export function readSongSheet(text: string, choices: SheetChoices = {}): SheetRe
 }
 
 export function sheetDraft(sheet: SongSheet, untitled: string): Omit<SongDraft, 'band'> {
-	const { title, key, tempo, timeSig, sections } = sheet;
+	const { title, key, tempo, timeSig, sections, capo } = sheet;
 	return {
 		title: title ?? untitled,
 		keyRoot: key.root,
 		scaleType: key.scale,
 		tempo,
 		timeSig,
+		capo: capo?.sounding.root === key.root ? capo.fret : 0,
 		chart: chartOf(sheet),
 		sections: sectionDrafts(sections),
 	};

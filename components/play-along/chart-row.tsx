@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarRuler } from '@/components/lead-sheet/bar-ruler';
+import { ChordLane } from '@/components/lead-sheet/chord-lane';
+import {
+	CHORD_LANE_HEIGHT,
+	RULER_HEIGHT,
+	WORDS_GAP,
+	type Row,
+} from '@/components/lead-sheet/song-layout';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/hooks/use-services';
+import { FONTS } from '@/lib/theme/typography';
+import { sectionLabel } from '@domain/song/sections/sections';
+import { barBeats, type Song } from '@domain/song/song';
+
+interface ChartRowProps {
+	readonly song: Song;
+	readonly row: Row;
+}
+
+/** Larger than any body text, to be read at arm's length. */
+export const WORDS_FONT = { fontSize: 19, lineHeight: 26 };
+
+export function ChartRow({ song, row }: ChartRowProps): ReactNode {
+	const { goTo } = useServices().musicStand;
+	const { heading, words, top, rulerTop, bottom } = row;
+	return (
+		<>
+			{heading && (
+				<View style={[styles.across, styles.heading, { top, height: rulerTop - top }]}>
+					<Text variant="titleMedium" numberOfLines={1} style={styles.name}>
+						{heading.section ? sectionLabel(song, heading.section) : song.title}
+					</Text>
+				</View>
+			)}
+			<View style={[styles.across, { top: rulerTop, height: bottom - rulerTop }]}>
+				<BarRuler song={song} row={row} onSeek={(bar) => goTo(bar * barBeats(song))} />
+				<ChordLane readOnly song={song} row={row} onPress={goTo} />
+				{words.lines > 0 && <Text style={styles.words}>{words.text}</Text>}
+			</View>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	across: { position: 'absolute', left: 0, right: 0 },
+	heading: { paddingHorizontal: 2, justifyContent: 'flex-end' },
+	name: { fontFamily: FONTS.bold },
+	words: {
+		...WORDS_FONT,
+		marginTop: RULER_HEIGHT + CHORD_LANE_HEIGHT + WORDS_GAP,
+		paddingLeft: 2,
+	},
+});
