@@ -62,6 +62,23 @@ export const CREDITS: readonly Credit[] = [
 		],
 	},
 	{
+		icon: ChartColumn,
+		subject: 'Melody data',
+		source: 'POP909, by Wang and others; OpenEWLD, by Simonetta and others',
+		licence: 'MIT License',
+		notices: [
+			{
+				heading: 'What it is for',
+				text: 'Chordlark finds chords for a tune, and guesses its key, by weights learnt from real melodies and their chords. It holds none of the songs.',
+			},
+			{
+				heading: 'Source',
+				text: 'POP909: Wang and others, ISMIR 2020, whose chords and keys are machine-labelled. OpenEWLD: Simonetta and others, 2018, which gathers public-domain lead sheets written by Wikifonia’s users.',
+			},
+			{ heading: 'Licence', text: 'Both are published under the MIT License.' },
+		],
+	},
+	{
 		icon: CodeXml,
 		subject: 'Open-source libraries',
 		source: 'React Native, Expo, Tonal, Lucide and others',
