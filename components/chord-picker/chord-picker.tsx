@@ -10,6 +10,7 @@ import type { ChordGroup } from '@domain/theory/catalogue/catalogue';
 import { ChordBrowser } from './chord-browser';
 import { ChordTray } from './chord-tray';
 import { ChordTyping } from './chord-typing';
+import { MelodyAbove } from './melody-above';
 import { PickerActions } from './picker-actions';
 import { PickerHeader } from './picker-header';
 
@@ -107,5 +108,11 @@ function Pages({
 			</ChordTray>
 		</>
 	);
-	return <Frozen when={!open}>{page}</Frozen>;
+	return (
+		<Frozen when={!open}>
+			<MelodyAbove song={below.song} block={below.block}>
+				{page}
+			</MelodyAbove>
+		</Frozen>
+	);
 }

@@ -11,11 +11,13 @@ import { Text } from '@/components/ui/text';
 import type { PickerVisit } from '@/hooks/use-chord-picker';
 import { GUTTER, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
+import { exposedInRepeats, rubbingNotes } from '@domain/harmony/melody-fit';
 import { describePlace } from '@domain/song/bar-range';
 import { describeTap } from '@domain/theory/catalogue/tension-tones';
 import type { Key } from '@domain/theory/key';
 import { numeralText } from '@domain/theory/naming/numeral';
 import { roleWords } from '@domain/theory/naming/speech';
+import { noteName } from '@domain/theory/naming/spelling';
 import { qualityOf } from '@domain/theory/quality';
 import { capitalised } from '@domain/wording';
 import { ChordKeyboard } from './chord-keyboard';
@@ -42,6 +44,8 @@ export function PickerHeader({ visit, songKey, onMore, onClose }: PickerHeaderPr
 	const smallPrint = chord ? `${numeralText(chord, songKey)} · ${place}` : place;
 	const sound =
 		chord && (lastChip ? describeTap(lastChip.chip) : qualityOf(chord.quality).description);
+	const [rub] = chord ? rubbingNotes(chord, exposedInRepeats(song, block), songKey) : [];
+	const remark = rub === undefined ? sound : `Rubs the melody’s ${noteName(rub, songKey)}`;
 	return (
 		<View style={styles.header}>
 			<View style={styles.top}>
@@ -77,7 +81,7 @@ export function PickerHeader({ visit, songKey, onMore, onClose }: PickerHeaderPr
 			</View>
 			<LiveText color="onSurfaceVariant" {...ONE_LINE}>
 				{face
-					? `${capitalised(roleWords(face.role))}. ${sound}`
+					? `${capitalised(roleWords(face.role))}. ${remark}`
 					: 'Touch a chord to hear it'}
 			</LiveText>
 		</View>

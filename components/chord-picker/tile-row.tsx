@@ -6,8 +6,10 @@ import { Grid } from '@/components/ui/grid';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';
+import { rubbingNotes } from '@domain/harmony/melody-fit';
 import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
+import { useMelodyAbove } from './melody-above';
 import type { Row } from './tile-rows';
 
 interface TileRowProps {
@@ -23,6 +25,7 @@ const ASIDE_SQUEEZE = 5 / 4;
 
 export function TileRow({ row, songKey, chosen, onPress }: TileRowProps): ReactNode {
 	const isShort = useIsShortScreen();
+	const melody = useMelodyAbove();
 	const tiles = (
 		<Grid columns={row.columns}>
 			{row.tiles.map(({ chord, caption }, place) => (
@@ -32,6 +35,7 @@ export function TileRow({ row, songKey, chosen, onPress }: TileRowProps): ReactN
 					songKey={songKey}
 					caption={caption}
 					columns={row.columns * (row.aside ? ASIDE_SQUEEZE : 1)}
+					rubs={rubbingNotes(chord, melody, songKey).length > 0}
 					selected={place === chosen}
 					onPress={onPress}
 					style={styles.tile}

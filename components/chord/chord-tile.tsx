@@ -1,5 +1,6 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useContentWidth } from '@/components/ui/app-size';
 import { SelectionRing } from '@/components/ui/selection-ring';
 import { Touchable } from '@/components/ui/touchable';
@@ -19,6 +20,8 @@ interface ChordTileProps extends Pick<ViewProps, 'style'> {
 	readonly selected?: boolean;
 	/** A dashed outline, for a chord that is not in the song yet. */
 	readonly suggested?: boolean;
+	/** Marks it as clashing with the melody. */
+	readonly rubs?: boolean;
 	/** How many tiles share the screen's width, so that a long symbol can shrink to fit. */
 	readonly columns?: number;
 	readonly onPress: (chord: Chord) => void;
@@ -32,17 +35,18 @@ export const ChordTile = memo(function ChordTile({
 	caption,
 	selected,
 	suggested,
+	rubs,
 	columns = 4,
 	onPress,
 	style,
 }: ChordTileProps): ReactNode {
 	const role = chordRole(chord, songKey);
-	const { container, solid } = useTheme().roles[role];
+	const { container, solid, text } = useTheme().roles[role];
 	const width = useContentWidth() / columns - GAP;
 	return (
 		<Touchable
 			repeats={!suggested}
-			aria-label={`${spokenChord(chord, songKey)}, ${caption ?? roleWords(role)}`}
+			aria-label={`${spokenChord(chord, songKey)}, ${caption ?? roleWords(role)}${rubs ? ', rubs melody' : ''}`}
 			selected={selected}
 			onPress={() => onPress(chord)}
 			style={[
@@ -54,6 +58,11 @@ export const ChordTile = memo(function ChordTile({
 			]}
 		>
 			<ChordLabel chord={chord} songKey={songKey} width={width} caption={caption} />
+			{rubs && (
+				<View style={styles.rub}>
+					<TriangleAlert size={11} color={text} />
+				</View>
+			)}
 			{selected && <SelectionRing radius={RADIUS.medium} />}
 		</Touchable>
 	);
@@ -67,5 +76,6 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		justifyContent: 'center',
 	},
+	rub: { position: 'absolute', top: 4, right: 5 },
 	suggested: { borderWidth: 1.5, borderStyle: 'dashed' },
 });
