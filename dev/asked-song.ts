@@ -1,13 +1,16 @@
 import { genreBand, GENRES } from '@domain/accompaniment/patterns/pattern-library';
+import { blocksIn } from '@domain/song/blocks';
 import { temporaryId, type SongDraft } from '@domain/song/create-song';
-import type { Band, Song } from '@domain/song/song';
-import type { TimeSig } from '@domain/theory/meter';
+import { keyOf, songSpan, type Band, type Song } from '@domain/song/song';
+import { TIME_SIGS, type TimeSig } from '@domain/theory/meter';
 import { askedMelody } from './asked-melody';
 import { keyFields, plainSong } from './plain-song';
-import { askedKey, askedSheet } from './probe-format';
+import { askedKey, askedSheet, chartAnswer } from './probe-format';
 import { withTake } from './with-take';
 
-export type SongQuestion = Partial<Record<'key' | 'text' | 'genre' | 'melody', unknown>>;
+export type SongQuestion = Partial<
+	Record<'key' | 'text' | 'timeSig' | 'genre' | 'melody', unknown>
+>;
 
 /** The default band of a question's `genre`, which is pop where none is given. */
 export function askedGenreBand(field: unknown, timeSig: TimeSig = '4/4'): Band {
@@ -17,15 +20,32 @@ export function askedGenreBand(field: unknown, timeSig: TimeSig = '4/4'): Band {
 	return genreBand(genre.id, timeSig);
 }
 
+export function askedTimeSig(field: unknown): TimeSig {
+	const timeSig = TIME_SIGS.find((each) => each === (field ?? '4/4'));
+	if (!timeSig) throw new Error(`The time signature must be one of ${TIME_SIGS.join(', ')}.`);
+	return timeSig;
+}
+
 /** The song that a question describes. With no `text` it has no chords. */
 export function askedSong(question: SongQuestion, fields: Partial<SongDraft> = {}): Song {
 	const key = askedKey(question.key);
+	const timeSig = askedTimeSig(question.timeSig);
 	const isEmpty = String(question.text ?? '').trim() === '';
 	const song = plainSong([], {
 		...keyFields(key),
-		...(!isEmpty && askedSheet(question.text, key, fields.timeSig)),
-		band: askedGenreBand(question.genre, fields.timeSig),
+		...(!isEmpty && askedSheet(question.text, key, timeSig)),
+		band: askedGenreBand(question.genre, timeSig),
+		timeSig,
 		...fields,
 	});
 	return withTake(song, askedMelody(question.melody), temporaryId);
+}
+
+/** A song's chords and rests, with their beats. */
+export function laneAnswer(song: Song): object[] {
+	const chart = blocksIn(song, songSpan(song)).map(({ chord, lengthBeats }) => ({
+		chord,
+		beats: lengthBeats,
+	}));
+	return chartAnswer(chart, keyOf(song));
 }

@@ -154,7 +154,7 @@ test('leads to Earharmony and to the block menu', async ({ page }) => {
 
 	await blockInBar(page, 3).tap();
 	await tap(picker, 'Reharmonize');
-	await expect(page.getByText('Instead of Am in bar 3')).toBeVisible();
+	await expect(page.getByText('Am in bar 3')).toBeVisible();
 });
 
 test('a typed chord outside the catalogue is named, and the nearest offered', async ({ page }) => {

@@ -35,8 +35,11 @@ function sampleEachFrame(read: Reading): FrameSampler {
 }
 
 /** True from the touch on Play, also while the instruments load. */
-export function useIsPlaying(source: Source): boolean {
-	return useStore(useServices().transport.store, (state) => state.source === source);
+export function useIsPlaying(source: Source | null): boolean {
+	return useStore(
+		useServices().transport.store,
+		(state) => source !== null && state.source === source,
+	);
 }
 
 /** Anything but a touched chord, which is over before it could be stopped. */
@@ -55,7 +58,11 @@ export function useAudioFailed(): boolean {
 	return useStore(useServices().transport.store, (state) => state.audioFailed);
 }
 
-function useReading<T>(source: Source, read: Reading, select: (beats: Beats | null) => T): T {
+function useReading<T>(
+	source: Source | null,
+	read: Reading,
+	select: (beats: Beats | null) => T,
+): T {
 	const playing = useIsPlaying(source);
 	const sampler = useMemo(() => (playing ? sampleEachFrame(read) : SILENCE), [playing, read]);
 	return useSyncExternalStore(sampler.subscribe, () => select(sampler.latest()));
@@ -65,7 +72,7 @@ function useReading<T>(source: Source, read: Reading, select: (beats: Beats | nu
  * Reads the playing beat on every frame (null while this source is silent) and renders again only
  * when the selected value changes, so `select` must give a primitive or a stable reference.
  */
-export function usePlayPosition<T>(source: Source, select: (beat: Beats | null) => T): T {
+export function usePlayPosition<T>(source: Source | null, select: (beat: Beats | null) => T): T {
 	return useReading(source, useServices().transport.position, select);
 }
 

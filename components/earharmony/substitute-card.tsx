@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChordNumeral } from '@/components/chord/chord-numeral';
 import { ChordSymbol } from '@/components/chord/chord-symbol';
@@ -26,7 +26,7 @@ interface SubstituteCardProps {
 const PADDING = 12;
 const RUBS = 'rubs melody';
 
-export const SubstituteCard = memo(function SubstituteCard({
+export function SubstituteCard({
 	substitute,
 	songKey,
 	width,
@@ -41,7 +41,7 @@ export const SubstituteCard = memo(function SubstituteCard({
 				', ',
 			)}
 			selected={selected}
-			onPress={() => earharmony.tryOut({ substitute })}
+			onPress={() => earharmony.tryOut({ substitute: chord })}
 			style={[styles.card, { backgroundColor: ink.container }]}
 		>
 			<View style={styles.heading}>
@@ -75,7 +75,7 @@ export const SubstituteCard = memo(function SubstituteCard({
 			{selected && <SelectionRing radius={RADIUS.large} />}
 		</Touchable>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	card: {

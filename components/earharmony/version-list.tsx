@@ -1,70 +1,42 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '@/components/ui/chip';
-import { ChipRow } from '@/components/ui/chip-row';
-import { EmptyState } from '@/components/ui/empty-state';
-import { useHearing, useSoundingChord } from '@/hooks/use-earharmony';
-import { useServices } from '@/hooks/use-services';
+import { usePlayingSide, useVersions } from '@/hooks/use-earharmony';
 import { GUTTER } from '@/lib/theme/shapes';
-import { versionSpan, type Trial } from '@domain/harmony/trial';
-import { songVersions } from '@domain/harmony/versions/versions';
-import { describeBars } from '@domain/song/bar-range';
-import { loopBars, loopsWholeSong } from '@domain/song/loop';
-import { chordsIn } from '@domain/song/spans';
+import type { TriedVersion } from '@domain/harmony/trial';
+import type { BarRange, Song } from '@domain/song/song';
+import { KeyOffer } from './key-offer';
 import { VersionCard } from './version-card';
 
-export function VersionList({ trial }: { readonly trial: Trial }): ReactNode {
-	const { earharmony } = useServices();
-	const { song, scope } = trial;
-	const { chords, versions } = useMemo(() => {
-		const span = versionSpan(song, scope);
-		return { chords: chordsIn(song, span), versions: songVersions(song, span) };
-	}, [song, scope]);
-	const playing = useHearing() === 'change' ? trial.version : null;
-	const sounding = useSoundingChord(song);
+interface VersionListProps {
+	readonly song: Song;
+	readonly bars: BarRange;
+	readonly tried: TriedVersion | null;
+}
 
+const FIRST_PAINT_CARDS = 2;
+
+export function VersionList({ song, bars, tried }: VersionListProps): ReactNode {
+	const side = usePlayingSide();
+	const drawn = useDeferredValue(Infinity, FIRST_PAINT_CARDS);
 	return (
-		<>
-			{!loopsWholeSong(song) && (
-				<ChipRow>
-					<Chip
-						label="Every bar"
-						selected={scope === 'song'}
-						onPress={() => earharmony.setScope('song')}
+		<ScrollView contentContainerStyle={styles.cards}>
+			<KeyOffer song={song} />
+			{useVersions()
+				.slice(0, drawn)
+				.map((version) => (
+					<VersionCard
+						key={version.name}
+						song={song}
+						bars={bars}
+						version={version}
+						selected={version.name === tried?.name}
+						side={version.name === tried?.name ? side : null}
 					/>
-					<Chip
-						label={`Loop, ${describeBars(loopBars(song))}`}
-						selected={scope === 'loop'}
-						onPress={() => earharmony.setScope('loop')}
-					/>
-				</ChipRow>
-			)}
-			{versions.length === 0 ? (
-				<EmptyState
-					icon={Sparkles}
-					title="Nothing to restyle"
-					message="No version suits these bars. Try one chord at a time under This chord."
-				/>
-			) : (
-				<ScrollView key={scope} contentContainerStyle={styles.cards}>
-					{versions.map((version) => (
-						<VersionCard
-							key={version.name}
-							song={song}
-							chords={chords}
-							version={version}
-							selected={version === trial.version}
-							playing={version === playing}
-							sounding={version === playing ? sounding : null}
-						/>
-					))}
-				</ScrollView>
-			)}
-		</>
+				))}
+		</ScrollView>
 	);
 }
 
 const styles = StyleSheet.create({
-	cards: { paddingHorizontal: GUTTER, paddingVertical: 8, gap: 10 },
+	cards: { paddingHorizontal: GUTTER, paddingVertical: 8, gap: 8 },
 });

@@ -1,126 +1,82 @@
-import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { ChordLabel } from '@/components/chord/chord-label';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useContentWidth } from '@/components/ui/app-size';
-import { SelectionRing } from '@/components/ui/selection-ring';
-import { Touchable } from '@/components/ui/touchable';
-import { useServices } from '@/hooks/use-services';
-import { RADIUS } from '@/lib/theme/shapes';
-import { useTheme } from '@/lib/theme/theme';
-import type { SongVersion } from '@domain/harmony/versions/versions';
-import { barAt, keyOf, type ChordEvent, type Song } from '@domain/song/song';
-import { indexFrom } from '@domain/song/spans';
-import type { Chord } from '@domain/theory/chord';
-import { spokenChord } from '@domain/theory/naming/speech';
-import { chordSymbol } from '@domain/theory/naming/spelling';
-import { chordRole } from '@domain/theory/role';
+import { usePlayPosition } from '@/hooks/use-transport';
+import { firstChangedPhrase, type Variant } from '@domain/harmony/versions/variant';
+import { barAt, type BarRange, type Song } from '@domain/song/song';
+import type { Beats } from '@domain/units';
+import { StripPageView } from './strip-page-view';
+import { stripPages, TILE_GAP, type StripPage } from './strip-pages';
 
-export interface VersionStripProps {
+interface VersionStripProps {
 	readonly song: Song;
-	readonly chords: readonly ChordEvent[];
-	readonly version: SongVersion;
-	readonly sounding: ChordEvent | null;
+	readonly bars: BarRange;
+	readonly variant: Variant;
+	/** It keeps the chord that sounds in view. */
+	readonly follows: boolean;
+	readonly onPlayFrom: (beat: Beats) => void;
 }
 
-interface TileProps extends Pick<VersionStripProps, 'song' | 'version'> {
-	readonly chord: ChordEvent;
+interface PagerProps extends Pick<VersionStripProps, 'song' | 'follows' | 'onPlayFrom'> {
+	readonly pages: readonly StripPage[];
 	readonly width: number;
-	readonly lit: boolean;
+	readonly opening: Beats;
 }
 
-const INSET = 12;
-const GAP = 6;
+export const STRIP_INSET = 12;
+export const STRIP_HEIGHT = 50;
 
-/** Such as F#m7b5/C, which needs a third of the strip where others take a quarter. */
-function hasLongSymbol({ quality, bass }: Chord): boolean {
-	return quality.length > (bass === null ? 6 : 3);
-}
-
-const Tile = memo(function Tile({ song, version, chord, width, lit }: TileProps): ReactNode {
-	const { earharmony } = useServices();
-	const { colors, roles } = useTheme();
-	const key = keyOf(song);
-	const change = version.changes.get(chord.id);
-	const shown = change ?? chord;
-	const ground = roles[chordRole(shown, key)].container;
-	const fate = change ? `was ${spokenChord(chord, key)}` : 'kept';
-	return (
-		<Touchable
-			aria-label={`${spokenChord(shown, key)}, ${fate}, play from bar ${barAt(song, chord.startBeat) + 1}`}
-			onPress={() => earharmony.tryOut({ version }, chord.startBeat)}
-			style={[
-				styles.tile,
-				{ width },
-				change
-					? { backgroundColor: ground, borderColor: ground }
-					: { borderColor: colors.outlineVariant },
-			]}
-		>
-			<ChordLabel
-				chord={shown}
-				songKey={key}
-				width={width}
-				size={16}
-				caption={change ? `was ${chordSymbol(chord, key)}` : 'kept'}
-			/>
-			{lit && <SelectionRing radius={RADIUS.medium} />}
-		</Touchable>
-	);
-});
-
-/** Every chord of a version, with the changed ones in colour. It opens on a change, and follows the sound. */
-export function VersionStrip({ song, chords, version, sounding }: VersionStripProps): ReactNode {
-	const list = useRef<FlatList<ChordEvent>>(null);
-	const pageSize = [...chords, ...version.changes.values()].some(hasLongSymbol) ? 3 : 4;
-	// Part of a further tile shows that there is more to scroll to.
-	const inView = chords.length > pageSize ? pageSize + 0.25 : pageSize;
-	const stride = (useContentWidth() - 2 * INSET + GAP) / inView;
-	const page = sounding && Math.floor(indexFrom(chords, sounding.startBeat) / pageSize);
-	const firstChange = chords.findIndex(({ id }) => version.changes.has(id));
-	const opening = firstChange < pageSize ? 0 : Math.min(firstChange, chords.length - pageSize);
-
+/** The edge of the next page shows that there is more to scroll to. */
+function Pager({ song, pages, width, opening, follows, onPlayFrom }: PagerProps): ReactNode {
+	const list = useRef<FlatList<StripPage>>(null);
+	const pageAt = (beat: Beats | null): number =>
+		beat === null ? -1 : pages.findIndex(({ toBar }) => barAt(song, beat) < toBar);
+	const sounding = usePlayPosition(follows ? 'earharmony' : null, pageAt);
 	useEffect(() => {
-		if (page !== null)
-			list.current?.scrollToOffset({
-				offset: page * pageSize * stride,
-				animated: false,
-			});
-	}, [page, pageSize, stride]);
+		if (sounding >= 0)
+			list.current?.scrollToOffset({ offset: sounding * width, animated: false });
+	}, [sounding, width]);
 
 	return (
 		<FlatList
 			ref={list}
 			horizontal
-			data={chords}
-			initialScrollIndex={opening}
-			initialNumToRender={pageSize + 1}
-			maxToRenderPerBatch={pageSize}
-			windowSize={3}
+			data={pages}
+			initialScrollIndex={pageAt(opening)}
+			initialNumToRender={2}
+			maxToRenderPerBatch={1}
+			windowSize={2}
+			snapToInterval={width}
+			decelerationRate="fast"
 			showsHorizontalScrollIndicator={false}
-			getItemLayout={(_, index) => ({ index, length: stride, offset: index * stride })}
+			getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
 			contentContainerStyle={styles.strip}
 			renderItem={({ item }) => (
-				<Tile
-					song={song}
-					version={version}
-					chord={item}
-					width={stride - GAP}
-					lit={item === sounding}
-				/>
+				<StripPageView page={item} follows={follows} onPlayFrom={onPlayFrom} />
 			)}
 		/>
 	);
 }
 
+/** Every chord of a version. It opens on the first change. */
+export function VersionStrip({ song, bars, variant, ...sound }: VersionStripProps): ReactNode {
+	const width = useContentWidth() - 2 * STRIP_INSET + TILE_GAP;
+	const pages = stripPages(song, variant, bars, width);
+	return pages.length > 1 ? (
+		<Pager
+			song={song}
+			pages={pages}
+			width={width}
+			opening={firstChangedPhrase(song, bars, variant)}
+			{...sound}
+		/>
+	) : (
+		<View style={styles.strip}>
+			<StripPageView page={pages[0]} {...sound} />
+		</View>
+	);
+}
+
 const styles = StyleSheet.create({
-	strip: { paddingHorizontal: INSET - GAP / 2, paddingTop: 3, paddingBottom: INSET },
-	tile: {
-		minHeight: 48,
-		marginHorizontal: GAP / 2,
-		paddingVertical: 4,
-		borderWidth: 1,
-		borderRadius: RADIUS.medium,
-		alignItems: 'center',
-		justifyContent: 'center',
-	},
+	strip: { height: STRIP_HEIGHT, paddingLeft: STRIP_INSET, paddingRight: STRIP_INSET - TILE_GAP },
 });

@@ -15,6 +15,8 @@ import { Touchable } from './touchable';
 export interface ScreenHeaderProps extends OwnStopProps {
 	readonly title: string;
 	readonly subtitle?: string;
+	/** One line keeps the controls below still while the subtitle changes. */
+	readonly subtitleLines?: 1 | 2;
 	/** The first screen shows an icon where the others show Back. */
 	readonly icon?: LucideIcon;
 	readonly onBack?: () => void;
@@ -29,6 +31,7 @@ const LONG_TITLE = 13;
 export function ScreenHeader({
 	title,
 	subtitle,
+	subtitleLines = 2,
 	icon,
 	onBack,
 	titleAction,
@@ -53,7 +56,7 @@ export function ScreenHeader({
 				{titleAction && <Icon icon={ChevronDown} size={16} color="onSurfaceVariant" />}
 			</View>
 			{subtitle ? (
-				<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
+				<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={subtitleLines}>
 					{subtitle}
 				</Text>
 			) : null}

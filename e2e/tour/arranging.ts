@@ -26,8 +26,9 @@ export const arranging: Leg = async (page, stop) => {
 	await tap(page.getByRole('group', { name: 'Substitutes' }), /^G seven,/);
 	await stop('earharmony');
 	await tap(page, /^E seven, secondary dominant/);
-	await page.getByRole('switch', { name: 'Second half only' }).tap();
+	await tap(page, 'Second half only');
 	await stop('earharmony-second-half');
+	await visitSheet(page, stop, 'earharmony-listen', 'Listen with');
 	await showTab(page, 'Whole song');
 	await tap(page, /^Play Jazzier/);
 	await stop('earharmony-versions');

@@ -1,7 +1,7 @@
 import { seededRandom } from '@/dev/seeded-random';
 
 export interface Fitting<Example> {
-	readonly size: number;
+	readonly start: Float64Array;
 	readonly examples: readonly Example[];
 	/** Adds the slope of one example's log likelihood to `slopes`. */
 	addSlopes(example: Example, weights: Float64Array, slopes: Float64Array): void;
@@ -14,9 +14,10 @@ export interface Fitting<Example> {
 
 /** The weights that make the examples likeliest, by Adam over seeded batches, so a run repeats. */
 export function ascend<Example>(fitting: Fitting<Example>): Float64Array {
-	const { size, examples, addSlopes, steps, batch, stride } = fitting;
+	const { examples, addSlopes, steps, batch, stride } = fitting;
 	const { pick } = seededRandom(1);
-	const [weights, slopes, drift, spread] = [0, 0, 0, 0].map(() => new Float64Array(size));
+	const weights = fitting.start.slice();
+	const [slopes, drift, spread] = [0, 0, 0].map(() => new Float64Array(weights.length));
 	const pulls = weights.map((_, index) => fitting.ridge(index) / examples.length);
 
 	for (let step = 1; step <= steps; step++) {
@@ -24,7 +25,7 @@ export function ascend<Example>(fitting: Fitting<Example>): Float64Array {
 		for (let turn = 0; turn < batch; turn++) addSlopes(pick(examples), weights, slopes);
 		const length =
 			(stride * (1 - step / steps) * Math.sqrt(1 - 0.999 ** step)) / (1 - 0.9 ** step);
-		for (let i = 0; i < size; i++) {
+		for (let i = 0; i < weights.length; i++) {
 			const slope = slopes[i] / batch - pulls[i] * weights[i];
 			drift[i] = 0.9 * drift[i] + 0.1 * slope;
 			spread[i] = 0.999 * spread[i] + 0.001 * slope * slope;

@@ -44,7 +44,7 @@ function addSlopes(choice: StyledChoice, weights: Float64Array, slopes: Float64A
 export function fitStyles(examples: readonly StyledChoice[]): Weights {
 	const { names } = examples[0];
 	const weights = ascend({
-		size: 2 * names.length,
+		start: new Float64Array(2 * names.length),
 		examples,
 		addSlopes,
 		ridge: (index) => (index < names.length ? SHARED_RIDGE : DIFFERENCE_RIDGE),

@@ -1,63 +1,60 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { chordAudition, heldChords, type Audition } from '@domain/accompaniment/auditions/audition';
-import {
-	contextAudition,
-	type ContextAudition,
-} from '@domain/accompaniment/auditions/context-audition';
+import { chordAudition } from '@domain/accompaniment/auditions/audition';
 import {
 	chordBeside,
+	firstTrial,
 	hasChange,
 	nearestChord,
-	trialSpan,
+	substituteSpan,
 	triedSong,
-	type Scope,
 	type Trial,
 } from '@domain/harmony/trial';
-import { temporaryId } from '@domain/song/create-song';
-import { audibleLevel } from '@domain/song/levels';
-import { barAt, barBeats, endOf, type ChordEvent, type Levels, type Song } from '@domain/song/song';
+import { countChanges } from '@domain/harmony/versions/variant';
+import { renameKey } from '@domain/song/real-key';
+import type { ChordEvent } from '@domain/song/song';
+import type { Key } from '@domain/theory/key';
 import type { Beats } from '@domain/units';
 import { counted } from '@domain/wording';
-import type { Editor } from './editor';
+import type { Editor, SongEdit } from './editor';
 import type { InHand } from './in-hand';
+import type { Notice } from './notices';
 import type { Device } from './ports/device';
 import type { Transport } from './transport/transport';
-
-/** What is heard beside the chords. */
-export interface Backing {
-	readonly melody: boolean;
-	readonly band: boolean;
-}
+import { createTrialPlayer, type Backing, type TrialPlayer } from './trial-player';
+import { createVersionFinder, type VersionFinder } from './version-finder';
 
 export interface EarharmonyState {
-	/** Null while the screen is closed, and in a song without chords. */
+	/** Null while the screen is closed. */
 	readonly trial: Trial | null;
-	readonly backing: Backing;
-	/** What was last played: with the change or without, and its three chords if it was one chord. */
-	readonly heard: { readonly original: boolean; readonly context: ContextAudition | null };
 	/** Where each change of this visit was made, so that Undo can show what it restores. */
 	readonly appliedAt: readonly Beats[];
 }
 
-type Choice = Partial<Pick<Trial, 'substitute' | 'secondHalf' | 'version'>>;
-
-/** Tries substitutes and whole-song versions by ear. Only `apply` and `undo` change the song. */
+/** Tries substitutes and versions by ear. Only `apply`, `takeKey` and `undo` change the song. */
 export interface Earharmony {
 	readonly store: StoreApi<EarharmonyState>;
+	readonly sound: TrialPlayer['store'];
+	readonly found: VersionFinder['store'];
 	/** Starts at the chord in hand. */
 	begin(): void;
 	end(): void;
 	step(direction: -1 | 1): void;
-	setScope(scope: Scope): void;
-	/** Chooses and plays. A version starts at `fromBeat`, if that is given. */
-	tryOut(choice: Choice, fromBeat?: Beats): void;
-	/** Plays the same passage again, without the change if `original`. */
+	/** Turns to one chord, or to some bars. */
+	turnTo(place: Partial<Pick<Trial, 'scope' | 'bars'>>): void;
+	/** Chooses and plays. Without `fromBeat`, a version goes on from where the sound has got to. */
+	tryOut(
+		change: Partial<Pick<Trial, 'substitute' | 'secondHalf' | 'version'>>,
+		fromBeat?: Beats,
+	): void;
+	/** Plays the same passage, without the change if `original`. */
 	replay(original: boolean): void;
 	setBacking(change: Partial<Backing>): void;
 	/** Sounds one chord alone. */
 	hear(chord: ChordEvent): void;
 	stop(): void;
 	apply(): void;
+	/** Renames the song's key to the one that its tune lies in. */
+	takeKey(key: Key): void;
 	undo(): void;
 }
 
@@ -65,22 +62,7 @@ interface EarharmonyNeeds {
 	readonly editor: Pick<Editor, 'store' | 'apply' | 'undo' | 'selectBlock'>;
 	readonly transport: Transport;
 	readonly inHand: Pick<InHand, 'beat'>;
-	readonly device: Pick<Device, 'vibrate'>;
-}
-
-const CLOSED: EarharmonyState = {
-	trial: null,
-	backing: { melody: true, band: false },
-	heard: { original: false, context: null },
-	appliedAt: [],
-};
-
-/** The chords are always heard, and the melody when it is asked for, though the song has them off. */
-function trialLevels({ levels }: Song, backing: Backing): Partial<Levels> {
-	return {
-		harmony: audibleLevel(levels.harmony),
-		melody: backing.melody ? audibleLevel(levels.melody) : 'off',
-	};
+	readonly device: Pick<Device, 'vibrate' | 'now' | 'startTicking'>;
 }
 
 export function createEarharmony({
@@ -89,116 +71,125 @@ export function createEarharmony({
 	inHand,
 	device,
 }: EarharmonyNeeds): Earharmony {
-	const store = createStore<EarharmonyState>(() => CLOSED);
-	const isPlaying = (): boolean => transport.isPlaying('earharmony');
-	const stop = (): void => transport.stop('earharmony');
+	const store = createStore<EarharmonyState>(() => ({ trial: null, appliedAt: [] }));
+	const player = createTrialPlayer(transport);
+	const finder = createVersionFinder(device);
+	let isEditing = false;
 
-	function goTo(beat: Beats, scope: Scope): void {
-		const { song } = editor.store.getState();
-		const chord = song && nearestChord(song, beat);
-		if (!chord) return;
-		editor.selectBlock(chord.startBeat);
-		store.setState({
-			trial: { song, scope, chord, substitute: null, secondHalf: false, version: null },
-		});
-	}
-
-	function play(change: Partial<EarharmonyState>, original: boolean, fromBeat?: Beats): void {
-		const { trial, backing } = { ...store.getState(), ...change };
-		if (!trial) return;
-		const span = trialSpan(trial);
-		const chord = (!original && trial.substitute?.chord) || trial.chord;
-		const context = trial.scope === 'chord' ? contextAudition(trial.song, span, chord) : null;
-		const passage: Audition = context ?? {
-			song: { ...(original ? trial.song : triedSong(trial, temporaryId)), loopOn: false },
-			fromBeat: Math.max(span.startBeat, fromBeat ?? 0),
-			toBeat: endOf(span),
+	/** Runs an action only while the screen is open. */
+	const inVisit =
+		<Args extends unknown[]>(action: (trial: Trial, ...args: Args) => void) =>
+		(...args: Args): void => {
+			const { trial } = store.getState();
+			if (trial) action(trial, ...args);
 		};
-		const song = backing.band ? passage.song : heldChords(passage.song);
-		transport.play({
-			...passage,
-			song,
-			levels: trialLevels(song, backing),
-			source: 'earharmony',
+
+	/** Shows the song as it is now, with nothing tried. */
+	function show(from: Trial, beat = from.chord?.startBeat ?? 0): void {
+		const song = editor.store.getState().song ?? from.song;
+		const chord = nearestChord(song, beat);
+		if (chord) editor.selectBlock(chord.startBeat);
+		const scope = chord ? from.scope : 'bars';
+		if (scope === 'bars') finder.find(song, from.bars);
+		else finder.clear();
+		store.setState({
+			trial: {
+				...from,
+				song,
+				scope,
+				chord,
+				secondHalf: false,
+				substitute: null,
+				version: null,
+			},
 		});
-		store.setState({ ...change, heard: { original, context } });
 	}
 
-	/** A version that is playing goes on from its bar, so that two sounds can be compared. */
-	function soundingBar(): Beats | undefined {
-		const song = store.getState().trial?.song;
-		return song && isPlaying()
-			? barAt(song, transport.position() ?? 0) * barBeats(song)
-			: undefined;
+	function begin(): void {
+		const { song } = editor.store.getState();
+		store.setState({ trial: null, appliedAt: [] });
+		if (song) show(firstTrial(song, inHand.beat()));
 	}
 
-	function hear(chord: ChordEvent): void {
-		const song = store.getState().trial?.song;
-		if (song) transport.play({ ...chordAudition(song, chord, chord), source: 'chord' });
+	function edit(change: () => void, appliedAt: (before: readonly Beats[]) => Beats[]): void {
+		isEditing = true;
+		change();
+		isEditing = false;
+		store.setState((state) => ({ appliedAt: appliedAt(state.appliedAt) }));
 	}
+
+	function commit(trial: Trial, songEdit: SongEdit, done?: Notice): void {
+		const { song, chord, secondHalf } = trial;
+		edit(
+			() => editor.apply(songEdit, done),
+			(before) => [...before, chord?.startBeat ?? 0],
+		);
+		device.vibrate('confirm');
+		show(trial, chord ? substituteSpan(song, chord, secondHalf).startBeat : 0);
+	}
+
+	function hear({ song }: Trial, chord: ChordEvent): void {
+		transport.play({ ...chordAudition(song, chord, chord), source: 'chord' });
+	}
+
+	// Another tab may change the song, and a version of the old one would undo that.
+	editor.store.subscribe(({ song }, before) => {
+		if (song === before.song || isEditing || !store.getState().trial) return;
+		player.stop();
+		begin();
+	});
 
 	return {
 		store,
-		hear,
-		stop,
-		begin: () => goTo(inHand.beat(), 'chord'),
+		sound: player.store,
+		found: finder.store,
+		begin,
 		end: () => {
-			stop();
-			store.setState(CLOSED);
+			player.stop();
+			finder.clear();
+			player.store.setState(player.store.getInitialState());
+			store.setState(store.getInitialState());
 		},
-		step: (direction) => {
-			const { trial } = store.getState();
-			const chord = trial && chordBeside(trial.song, trial.chord, direction);
+		hear: inVisit(hear),
+		stop: player.stop,
+		step: inVisit((trial, direction) => {
+			const chord = trial.chord && chordBeside(trial.song, trial.chord, direction);
 			if (!chord) return;
-			hear(chord);
-			goTo(chord.startBeat, 'chord');
-		},
-		setScope: (scope) => {
-			const { trial, backing } = store.getState();
-			if (!trial || scope === trial.scope) return;
-			stop();
-			goTo(trial.chord.startBeat, scope);
-			// One chord is clearest on the piano, and a whole song needs its band.
-			store.setState({ backing: { ...backing, band: scope !== 'chord' } });
-		},
-		tryOut: (choice, fromBeat) => {
-			const { trial } = store.getState();
-			play({ trial: trial && { ...trial, ...choice } }, false, fromBeat);
-		},
-		replay: (original) => play({}, original, soundingBar()),
-		setBacking: (change) => {
-			const { backing, heard } = store.getState();
-			play(
-				{ backing: { ...backing, ...change } },
-				isPlaying() && heard.original,
-				soundingBar(),
-			);
-		},
-		apply: () => {
-			const { trial, heard, appliedAt } = store.getState();
-			if (!trial || !hasChange(trial)) return;
-			// A chord that is applied in mid-audition is heard out.
-			if (trial.version || heard.original) stop();
+			hear(trial, chord);
+			show(trial, chord.startBeat);
+		}),
+		turnTo: inVisit((trial, place) => {
+			if (place.scope === trial.scope) return;
+			player.stop();
+			show({ ...trial, ...place });
+		}),
+		tryOut: inVisit((before, change, fromBeat) => {
+			const trial = { ...before, ...change };
+			player.play(trial, false, fromBeat);
+			store.setState({ trial });
+		}),
+		replay: inVisit((trial, original) => player.play(trial, original)),
+		setBacking: inVisit((trial, change) => {
+			player.store.setState(({ backing }) => ({ backing: { ...backing, ...change } }));
+			player.play(trial, false);
+		}),
+		apply: inVisit((trial) => {
+			if (!hasChange(trial)) return;
+			// A change that is applied while it plays is heard out.
+			if (player.store.getState().original) player.stop();
 			// The list moves on to new versions, so nothing else shows what happened.
-			const { version } = trial;
-			const message =
-				version && `${version.name}: changed ${counted(version.changes.size, 'chord')}.`;
-			editor.apply(
-				(song, newId) => triedSong({ ...trial, song }, newId),
-				message ? { message } : undefined,
-			);
-			device.vibrate('confirm');
-			store.setState({ appliedAt: [...appliedAt, trial.chord.startBeat] });
-			goTo((trial.scope === 'chord' ? trialSpan(trial) : trial.chord).startBeat, trial.scope);
-		},
-		undo: () => {
-			const { trial, appliedAt } = store.getState();
-			const beat = appliedAt.at(-1);
-			if (!trial || beat === undefined) return;
-			stop();
-			editor.undo();
-			store.setState({ appliedAt: appliedAt.slice(0, -1) });
-			goTo(beat, trial.scope);
-		},
+			const { song, version } = trial;
+			const changes = version && counted(countChanges(song, version.variant), 'chord');
+			const done = version ? { message: `${version.name}: changed ${changes}.` } : undefined;
+			commit(trial, (_, newId) => triedSong(trial, newId), done);
+		}),
+		takeKey: inVisit((trial, key) => commit(trial, (song) => renameKey(song, key))),
+		undo: inVisit((trial) => {
+			const beat = store.getState().appliedAt.at(-1);
+			if (beat === undefined) return;
+			player.stop();
+			edit(editor.undo, (before) => before.slice(0, -1));
+			show(trial, beat);
+		}),
 	};
 }

@@ -30,7 +30,7 @@ export function fitKeyWeights(songs: readonly KeyedMusic[]): KeyWeights {
 
 	const fitted = ascend({
 		...SCHEDULE,
-		size: 12 * GUESSED_SCALES.length * names.length,
+		start: new Float64Array(12 * GUESSED_SCALES.length * names.length),
 		examples,
 		ridge: () => RIDGE,
 		addSlopes({ real, signs }, weights, slopes) {

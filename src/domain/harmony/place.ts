@@ -42,13 +42,14 @@ export function leadUpTo(song: Song, span: Span, position: Position): LeadUp {
 	};
 }
 
-export function placeOf(song: Song, chord: ChordEvent): Place {
+/** Only the melody over `part` of the chord counts. */
+export function placeOf(song: Song, chord: ChordEvent, part: Span = chord): Place {
 	const start = indexFrom(song.chords, endOf(chord));
 	return {
 		...leadUpTo(song, chord, positionOf(song, chord)),
 		...neighbours(song, chord),
 		chord,
 		after: withoutRepeats(song.chords.slice(start, start + MEMORY_CHORDS)),
-		melody: exposedInRepeats(song, chord),
+		melody: exposedInRepeats(song, part),
 	};
 }

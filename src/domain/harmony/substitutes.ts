@@ -2,13 +2,14 @@ import { soundsSame, type Chord } from '../theory/chord';
 import { lineScorer } from './followers';
 import { rubbingNotes } from './melody-fit';
 import { modeLean } from './mode';
+import { moodsOf, type Mood } from './moods';
 import type { Place } from './place';
 import { proposalsFor, type Proposal } from './proposals';
 import { sharesIn } from './ranking/counts';
 import { BUNDLED_MODEL, weigh, type Model } from './ranking/model';
 import { bestFirst, sunk, type Scored } from './ranking/order';
 import { substituteClues } from './ranking/substitute-clues';
-import type { Feel, Seat } from './rules/rule';
+import type { Seat } from './rules/rule';
 import { jazzAt } from './style';
 
 const LIST_LENGTH = 12;
@@ -21,8 +22,6 @@ export interface Substitute {
 	readonly words: string;
 	/** It rubs against a long or accented melody note. */
 	readonly clash: boolean;
-	/** It aims at the next chord, so it can take just the second half of the block. */
-	readonly leadsOn: boolean;
 }
 
 export interface Ranked extends Proposal, Scored {
@@ -58,9 +57,11 @@ export function substitutes(place: Place, model: Model = BUNDLED_MODEL): Substit
 	return shortlist(place, ranked, seated(ranked));
 }
 
-/** The list for one feel: all that its classic rules propose, and the best of the others. */
-export function substitutesByFeel(place: Place, feel: Feel): Substitute[] {
-	const proposals = proposalsFor(place).filter(({ rules }) => rules[0].feel === feel);
+/** The list for one mood: all that its classic rules propose, and the best of the others. */
+export function substitutesByMood(place: Place, mood: Mood): Substitute[] {
+	const proposals = proposalsFor(place).filter(({ chord, rules }) =>
+		moodsOf(place, chord, rules[0].mood).includes(mood),
+	);
 	const ranked = rank(place, proposals);
 	const classics = ranked.filter(({ rules }) => rules.some((rule) => rule.isClassic));
 	return shortlist(place, ranked, classics);
@@ -87,6 +88,5 @@ function shortlist(place: Place, ranked: readonly Ranked[], kept: readonly Ranke
 			label: rules[0].label,
 			words: rules[0].describe(place, chord),
 			clash,
-			leadsOn: place.next !== null && rules.some((rule) => rule.leadsOn),
 		}));
 }

@@ -1,7 +1,7 @@
 import { memoise } from '../memoise';
 import type { PitchClass, Semitones } from '../units';
 import { chordOn, chordPitchClasses, withBass, type Chord } from './chord';
-import { diatonicSevenths } from './diatonic';
+import { diatonicSevenths, thirdOf } from './diatonic';
 import { inScale, scaleDegree, type Key } from './key';
 import { hasTones, isDiminished, qualityOf, qualityWith, TONE } from './quality';
 
@@ -18,6 +18,15 @@ export const triadOf = memoise((quality: string): Triad => {
 
 export function plainTriad({ root, quality }: Chord): Chord {
 	return chordOn(root, triadOf(quality));
+}
+
+/** The major or minor triad that a chord without a third, or with an altered fifth, stands for. */
+export function impliedTriad(chord: Chord, key: Key): Chord {
+	const isOpen = isBuiltOn(chord, '5', 'sus2', 'sus4') && !inScale(chord.root, key);
+	const isMajor = isOpen
+		? inScale(chord.root + TONE.majorThird, key)
+		: thirdOf(chord, key) === TONE.majorThird;
+	return chordOn(chord.root, isMajor ? 'maj' : 'm');
 }
 
 export function sameTriad(a: Chord, b: Chord): boolean {

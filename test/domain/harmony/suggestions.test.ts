@@ -94,6 +94,14 @@ describe('what fits between', () => {
 		expect(chords.filter((symbol) => ['C', 'Am'].includes(symbol))).toEqual([]);
 	});
 
+	it.each(['C', 'G'])(
+		'fills a rest in %s by the notes above it, through a passing rub',
+		(key) => {
+			const tune = [71, 71, 72, 74].map((pitch, beat) => [4 + beat, 1, pitch]);
+			expect(fitting(withTune(songIn(key, 'Em N.C.'), tune), 4)).toContain('G');
+		},
+	);
+
 	it('leaves out what rubs against the melody', () => {
 		const song = songIn('C', 'C F Am');
 		expect(fitting(song, 4)).toContain('G');

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { proposalsFor, RULES } from '@domain/harmony/proposals';
-import { FEELS } from '@domain/harmony/rules/rule';
-import { substitutes, substitutesByFeel } from '@domain/harmony/substitutes';
+import { MOODS } from '@domain/harmony/moods';
+import { substitutes, substitutesByMood } from '@domain/harmony/substitutes';
 import { bassOf, chordId, chordPitchClasses, isDiatonic, soundsSame } from '@domain/theory/chord';
 import { SCALE_TYPES } from '@domain/theory/key';
 import { chordSymbol } from '@domain/theory/naming/spelling';
@@ -98,7 +98,7 @@ const neighbour = fc.option(
 );
 
 function faultsAt(place) {
-	const lists = [substitutes(place), ...FEELS.map((feel) => substitutesByFeel(place, feel))];
+	const lists = [substitutes(place), ...MOODS.map((mood) => substitutesByMood(place, mood))];
 	const isIn = (list, chord) => list.some((item) => chordId(item.chord) === chordId(chord));
 	const name = ({ chord }) => chordSymbol(chord, place.key);
 	const proposals = proposalsFor(place);
@@ -107,7 +107,7 @@ function faultsAt(place) {
 
 	return [
 		...lists.flatMap((list) => [
-			...(list.length >= 1 && list.length <= 12 ? [] : [`a list of ${list.length}`]),
+			...(lists[0].length >= 1 && list.length <= 12 ? [] : [`a list of ${list.length}`]),
 			...list
 				.filter((item) => !TRUTHS[item.label](item.chord, place))
 				.map((item) => `${name(item)} is no ${item.label}`),

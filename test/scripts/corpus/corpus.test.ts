@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import bundled from '@/assets/data/chord-counts.json';
 import { countFacts } from '@/scripts/corpus/count-facts';
@@ -109,4 +110,10 @@ describe('the bundled table', () => {
 		const clues = cluesOf(sharesIn(counts, 0), place)(place.next);
 		expect(Object.keys(clues)).toEqual(Object.keys(weights[name]));
 	});
+});
+
+it('ships all counts and weights in 500 kB', () => {
+	const files = ['chord-counts', 'tune-weights', 'key-weights', 'section-progressions'];
+	const sizes = files.map((name) => statSync(`assets/data/${name}.json`).size);
+	expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(500_000);
 });

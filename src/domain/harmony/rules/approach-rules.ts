@@ -38,10 +38,9 @@ function smootherInversions(place: Place): Chord[] {
 export const APPROACH_RULES: readonly Rule[] = [
 	{
 		label: 'tritone sub',
-		feel: 'bolder',
+		mood: 'Jazzier',
 		isClassic: true,
 		seat: 'tritone',
-		leadsOn: true,
 		propose: ({ chord, key }) =>
 			isDominant(chord, key) ? [chordOn(chord.root + TONE.flatFifth, '7')] : [],
 		describe: (place, proposed) =>
@@ -51,24 +50,21 @@ export const APPROACH_RULES: readonly Rule[] = [
 	},
 	{
 		label: 'secondary dominant',
-		feel: 'bolder',
+		mood: 'Jazzier',
 		isClassic: true,
 		seat: 'dominant',
-		leadsOn: true,
 		propose: ({ next }) => aimedAt(next, TONE.fifth, '7'),
 		describe: (place) => `Points straight at ${nextName(place)}`,
 	},
 	{
 		label: 'passing diminished',
-		feel: 'bolder',
-		leadsOn: true,
+		mood: 'Jazzier',
 		propose: ({ next }) => aimedAt(next, -1, 'dim7'),
 		describe: (place) => `Creeps up to ${nextName(place)}`,
 	},
 	{
 		label: 'backdoor dominant',
-		feel: 'bolder',
-		leadsOn: true,
+		mood: 'Jazzier',
 		propose: ({ next, key }) =>
 			next?.root === key.root && isBuiltOn(next, 'maj')
 				? aimedAt(next, -WHOLE_TONE, '7')
@@ -77,7 +73,7 @@ export const APPROACH_RULES: readonly Rule[] = [
 	},
 	{
 		label: 'smooth bass',
-		feel: 'softer',
+		mood: 'Smoother',
 		propose: smootherInversions,
 		describe: () => 'The bass glides along',
 	},
@@ -87,23 +83,21 @@ export const APPROACH_RULES: readonly Rule[] = [
 export const LEAD_IN_RULES: readonly Rule[] = [
 	{
 		label: 'two-five',
-		feel: 'softer',
+		mood: 'Jazzier',
 		propose: ({ next }) =>
 			next && isDominantSeventh(next.quality) ? aimedAt(next, TONE.fifth, 'm7', 'm7b5') : [],
 		describe: (place) => `Eases into ${nextName(place)}`,
 	},
 	{
 		label: 'early arrival',
-		feel: 'softer',
-		leadsOn: true,
+		mood: 'Smoother',
 		propose: ({ next, key }) =>
 			next && isDominant(next, key) ? aimedAt(next, TONE.root, 'sus4', '7sus4') : [],
 		describe: (place) => `Hovers over ${nextName(place)}`,
 	},
 	{
 		label: 'chromatic approach',
-		feel: 'bolder',
-		leadsOn: true,
+		mood: 'Jazzier',
 		propose: ({ next }) => aimedAt(next, 1, '7'),
 		describe: (place) => `Slides down to ${nextName(place)}`,
 	},

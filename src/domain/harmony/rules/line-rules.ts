@@ -17,7 +17,7 @@ function overNextStep({ before, key }: Place): Chord[] {
 export const LINE_RULES: readonly Rule[] = [
 	{
 		label: 'moving line',
-		feel: 'softer',
+		mood: 'Smoother',
 		seat: 'line',
 		propose: (place) => [...lineChords(place.before), ...overNextStep(place)],
 		describe: (_, { bass }) => (bass === null ? 'One note slides on' : 'The bass walks on'),

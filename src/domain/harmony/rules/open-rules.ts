@@ -64,32 +64,29 @@ function homeSixth({ key }: Place): Chord[] {
 export const OPEN_RULES: readonly Rule[] = [
 	{
 		label: 'in the key',
-		feel: 'softer',
 		propose: (place) => between(place, [...diatonicChords(place.key), ...homeSixth(place)]),
 		describe: describeNewRole,
 	},
 	{
 		label: 'borrowed',
-		feel: 'bolder',
 		propose: (place) =>
 			outsiders(place, parallelKeys(place.key).flatMap(diatonicChords).filter(isSteady)),
 		describe: describeBorrowed,
 	},
 	{
 		label: 'outside the key',
-		feel: 'bolder',
+		mood: 'Brighter',
 		propose: brightenedChords,
 		describe: describeNewRole,
 	},
 	{
 		label: 'power chord',
-		feel: 'bolder',
+		mood: 'Simpler',
 		propose: powerChords,
 		describe: () => 'A new turn in the riff',
 	},
 	{
 		label: 'from this song',
-		feel: 'softer',
 		propose: (place) =>
 			between(place, [...place.before, ...place.after]).map((chord) =>
 				withBass(chord, chord.bass),

@@ -1,7 +1,8 @@
 // Rules that keep the root and change what stands on it.
-import { chordOn, isDiatonic, withBass, type Chord } from '../../theory/chord';
+import { isDiatonic, withBass, type Chord } from '../../theory/chord';
 import {
 	hasSeventh,
+	impliedTriad,
 	isBuiltOn,
 	plainTriad,
 	withQuality,
@@ -18,11 +19,6 @@ function asQualities(chord: Chord, ...qualities: string[]): Chord[] {
 	return qualities.map((quality) => withQuality(chord, quality));
 }
 
-/** The major or minor triad that a chord without a third, or with an altered fifth, stands for. */
-function impliedTriad({ chord, key }: Place): Chord {
-	return chordOn(chord.root, thirdOf(chord, key) === TONE.majorThird ? 'maj' : 'm');
-}
-
 function plainerChords(place: Place): Chord[] {
 	const chord = withBass(place.chord, null);
 	if (isDominantSeventh(chord.quality)) return [chord, ...asQualities(chord, 'maj', '7')];
@@ -35,7 +31,10 @@ function resolvedChords(place: Place): Chord[] {
 	if (!isBuiltOn(chord, 'sus4', 'sus2')) return [];
 	const tensions = qualityOf(chord.quality).intervals.filter(isTension);
 	const suspended = [TONE.second, TONE.fourth, ...tensions];
-	return [impliedTriad(place), ...withTones(chord, [thirdOf(chord, key)], suspended)];
+	return [
+		impliedTriad(place.chord, place.key),
+		...withTones(chord, [thirdOf(chord, key)], suspended),
+	];
 }
 
 /** Several tensions at once, or natural ones in place of altered ones. */
@@ -49,7 +48,7 @@ function extendedChords({ chord, key }: Place): Chord[] {
 export const SUSPENSION_RULES: readonly Rule[] = [
 	{
 		label: 'sus4',
-		feel: 'richer',
+		mood: 'Richer',
 		isClassic: true,
 		seat: 'suspension',
 		propose: ({ chord }) =>
@@ -60,7 +59,7 @@ export const SUSPENSION_RULES: readonly Rule[] = [
 	},
 	{
 		label: 'sus2',
-		feel: 'richer',
+		mood: 'Richer',
 		isClassic: true,
 		seat: 'suspension',
 		propose: ({ chord }) => asQualities(chord, 'sus2'),
@@ -71,13 +70,13 @@ export const SUSPENSION_RULES: readonly Rule[] = [
 export const SIMPLER_RULES: readonly Rule[] = [
 	{
 		label: 'resolved sus',
-		feel: 'softer',
+		mood: 'Simpler',
 		propose: resolvedChords,
 		describe: () => 'Lands and settles',
 	},
 	{
 		label: 'plainer',
-		feel: 'softer',
+		mood: 'Simpler',
 		propose: plainerChords,
 		describe: () => 'Simple and direct',
 	},
@@ -85,8 +84,8 @@ export const SIMPLER_RULES: readonly Rule[] = [
 
 export const ADDED_THIRD: Rule = {
 	label: 'added third',
-	feel: 'richer',
-	propose: (place) => (isBuiltOn(place.chord, '5') ? [impliedTriad(place)] : []),
+	mood: 'Richer',
+	propose: (place) => (isBuiltOn(place.chord, '5') ? [impliedTriad(place.chord, place.key)] : []),
 	describe: () => 'Fills the chord in',
 };
 
@@ -94,7 +93,7 @@ export const RESHAPE_RULES: readonly Rule[] = [
 	ADDED_THIRD,
 	{
 		label: 'sixth',
-		feel: 'richer',
+		mood: 'Richer',
 		propose: ({ chord }) =>
 			hasSeventh(chord) && isBuiltOn(chord, 'maj', 'm')
 				? asQualities(chord, isBuiltOn(chord, 'm') ? 'm6' : '6')
@@ -103,7 +102,7 @@ export const RESHAPE_RULES: readonly Rule[] = [
 	},
 	{
 		label: 'seventh for sixth',
-		feel: 'richer',
+		mood: 'Richer',
 		propose: ({ chord, key }) =>
 			hasTones(chord.quality, TONE.sixth) && !hasSeventh(chord)
 				? withSeventh(plainTriad(chord), key)
@@ -112,7 +111,7 @@ export const RESHAPE_RULES: readonly Rule[] = [
 	},
 	{
 		label: '7sus4',
-		feel: 'richer',
+		mood: 'Richer',
 		propose: ({ chord, key }) =>
 			asQualities(chord, '7sus4', '9sus4').filter(
 				(suspended) => isDominant(chord, key) || isDiatonic(suspended, key),
@@ -121,13 +120,12 @@ export const RESHAPE_RULES: readonly Rule[] = [
 	},
 	{
 		label: 'extended',
-		feel: 'richer',
+		mood: 'Richer',
 		propose: extendedChords,
 		describe: () => 'Lush and full',
 	},
 	{
 		label: 'changed fifth',
-		feel: 'bolder',
 		propose: ({ chord }) => {
 			if (isBuiltOn(chord, 'dim')) return asQualities(chord, 'm7');
 			return isBuiltOn(chord, 'm') && hasSeventh(chord) ? asQualities(chord, 'm7b5') : [];
@@ -137,7 +135,6 @@ export const RESHAPE_RULES: readonly Rule[] = [
 	},
 	{
 		label: 'changed third',
-		feel: 'bolder',
 		propose: ({ chord }) => {
 			if (isBuiltOn(chord, 'maj')) return asQualities(chord, 'm', 'm7');
 			return isBuiltOn(chord, 'm', 'dim') ? asQualities(chord, 'maj', '7') : [];
@@ -146,13 +143,13 @@ export const RESHAPE_RULES: readonly Rule[] = [
 	},
 	{
 		label: 'blues seventh',
-		feel: 'bolder',
+		mood: 'Jazzier',
 		propose: ({ chord }) => (isBuiltOn(chord, 'maj', 'aug') ? asQualities(chord, '7') : []),
 		describe: () => 'Gritty and bluesy',
 	},
 	{
 		label: 'altered dominant',
-		feel: 'bolder',
+		mood: 'Jazzier',
 		propose: ({ chord, key }) =>
 			isDominant(chord, key) ? asQualities(chord, '7b9', '7#9', '7#5', '7b13', '7#11') : [],
 		describe: () => 'Tense and smoky',

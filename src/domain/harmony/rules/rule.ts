@@ -1,8 +1,6 @@
 import type { Chord } from '../../theory/chord';
+import type { Mood } from '../moods';
 import type { Place } from '../place';
-
-export const FEELS = ['richer', 'softer', 'bolder'] as const;
-export type Feel = (typeof FEELS)[number];
 
 /** The first list always holds a chord for each seat whose rules propose one. */
 export type Seat =
@@ -11,12 +9,11 @@ export type Seat =
 export interface Rule {
 	/** The musician's name for the change. */
 	readonly label: string;
-	readonly feel: Feel;
-	/** A textbook rule: its feel's list holds all its chords, however rare they are in hits. */
+	/** Without one, a chord's mood comes from how it stands to the one that it replaces. */
+	readonly mood?: Mood;
+	/** A textbook rule: its mood's list holds all its chords, however rare they are in hits. */
 	readonly isClassic?: boolean;
 	readonly seat?: Seat;
-	/** Its chords aim at the next one, so they can take just the second half of a block. */
-	readonly leadsOn?: boolean;
 	/** May repeat the chord itself or another rule's; those are dropped later. */
 	propose(place: Place): readonly Chord[];
 	/** How the change feels, in a few plain words. */

@@ -40,7 +40,6 @@ function parallelChords({ chord, key }: Place): Chord[] {
 export const SWAP_RULES: readonly Rule[] = [
 	{
 		label: 'relative minor',
-		feel: 'softer',
 		isClassic: true,
 		seat: 'relative',
 		propose: ({ chord }) =>
@@ -51,7 +50,6 @@ export const SWAP_RULES: readonly Rule[] = [
 	},
 	{
 		label: 'relative major',
-		feel: 'softer',
 		isClassic: true,
 		seat: 'relative',
 		propose: ({ chord, key }) => {
@@ -66,7 +64,6 @@ export const SWAP_RULES: readonly Rule[] = [
 	},
 	{
 		label: 'same function',
-		feel: 'softer',
 		isClassic: true,
 		seat: 'function',
 		propose: ({ chord, key }) => {
@@ -79,7 +76,6 @@ export const SWAP_RULES: readonly Rule[] = [
 	},
 	{
 		label: 'borrowed',
-		feel: 'bolder',
 		isClassic: true,
 		seat: 'borrowed',
 		propose: parallelChords,

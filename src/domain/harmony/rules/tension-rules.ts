@@ -59,7 +59,7 @@ const TENSIONS: readonly Tension[] = [
 
 export const TENSION_RULES: readonly Rule[] = TENSIONS.map(({ number, words, seat, add }) => ({
 	label: `add ${number}`,
-	feel: 'richer',
+	mood: 'Richer',
 	isClassic: true,
 	seat,
 	propose: (place) =>
@@ -72,7 +72,7 @@ export const TENSION_RULES: readonly Rule[] = TENSIONS.map(({ number, words, sea
 /** The same tensions, where the chord that they make leaves the scale. */
 export const COLOUR_RULES: readonly Rule[] = TENSIONS.map(({ number, seat, add }) => ({
 	label: 'colour',
-	feel: 'richer',
+	mood: 'Richer',
 	isClassic: true,
 	seat,
 	propose: (place) =>

@@ -1,108 +1,99 @@
-import type { ChordEvent, Song, Span } from '../../song/song';
-import { chordsIn } from '../../song/spans';
-import { chordId, type Chord } from '../../theory/chord';
-import { exposedNotes, rubbingNotes } from '../melody-fit';
-import { placeOf, type Place } from '../place';
-import { proposalsFor, type Proposal } from '../proposals';
-import { rank, type Ranked } from '../substitutes';
-import { alikeChords } from './alike-chords';
-import { flows, type Step } from './flow';
-import { RECIPES, type Recipe } from './recipes';
+import { keyOf, spanOfBars, type BarRange, type ChordEvent, type Song } from '../../song/song';
+import { chordsIn, notesIn } from '../../song/spans';
+import { chordAt } from '../../song/blocks';
+import { sameChord } from '../../theory/chord';
+import { finish, type Work } from '../../work';
+import { MOODS, type Mood } from '../moods';
+import { melodyFits } from '../tune/fit-melody';
+import { JAZZIER } from './recipes/jazzier';
+import type { Recipe } from './recipes/recipe';
+import { RICHER } from './recipes/richer';
+import { BRIGHTER, DARKER } from './recipes/shades';
+import { SIMPLER } from './recipes/simpler';
+import { SMOOTHER } from './recipes/smoother';
+import { restyled } from './restyle';
+import { sketchOf } from './sketch';
+import type { Variant } from './variant';
 
-export interface SongVersion {
-	readonly name: string;
-	readonly words: string;
-	/** The new chord for each one that changes, by id. Never empty. */
-	readonly changes: ReadonlyMap<string, Chord>;
+export const FIT_MY_MELODY = 'Fit my melody';
+export type VersionName = Mood | typeof FIT_MY_MELODY;
+
+export interface Version {
+	readonly name: VersionName;
+	/** From gentle to bold. Each sounds different from the song, and from the others. */
+	readonly variants: readonly Variant[];
+	/** Why it has no variant. Null if it has one, or while one may still be found. */
+	readonly excuse: string | null;
 }
 
-/** Chords that change together or not at all. */
-interface Group {
-	readonly chords: ReadonlySet<ChordEvent>;
-	/** That of its first chord, under the melody notes of them all. */
-	readonly place: Place;
-	/** Every step into or out of one of its chords. */
-	readonly steps: readonly Step[];
-	readonly closes: boolean;
+const RECIPES: Readonly<Record<Mood, Recipe>> = {
+	Jazzier: JAZZIER,
+	Richer: RICHER,
+	Smoother: SMOOTHER,
+	Darker: DARKER,
+	Brighter: BRIGHTER,
+	Simpler: SIMPLER,
+};
+
+/** The versions that a song is offered, before any has been worked out. */
+export function emptyVersions(song: Song): Version[] {
+	const names: VersionName[] = [
+		...(song.notes.length > 0 ? ([FIT_MY_MELODY] as const) : []),
+		...MOODS.filter(
+			(mood) => song.chords.length > 0 && (RECIPES[mood].suits?.(keyOf(song)) ?? true),
+		),
+	];
+	return names.map((name) => ({ name, variants: [], excuse: null }));
 }
 
-interface Option {
-	readonly group: Group;
-	readonly proposal: Ranked;
-	readonly merit: number;
+function excuseOf(name: VersionName, song: Song, bars: BarRange): string {
+	const span = spanOfBars(song, bars);
+	if (name === FIT_MY_MELODY)
+		return notesIn(song, span).length > 0
+			? 'Your chords fit it already'
+			: 'No melody in these bars';
+	return chordsIn(song, span).length > 0 ? RECIPES[name].excuse : 'No chords in these bars';
 }
 
-/** The versions of a span's chords that differ from the song and from each other. */
-export function songVersions(song: Song, span: Span): SongVersion[] {
-	const groups = groupsOf(song, chordsIn(song, span));
-	const versions = RECIPES.map((recipe) => ({
-		name: recipe.name,
-		words: recipe.words,
-		changes: choose(groups.flatMap((group) => optionsFor(group, recipe))),
-	})).filter(({ changes }) => changes.size > 0);
-
-	const outlines = versions.map(({ changes }) =>
-		song.chords.map((chord) => chordId(changes.get(chord.id) ?? chord)).join(),
-	);
-	return versions.filter((_, index) => outlines.indexOf(outlines[index]) === index);
+function soundAlike(a: readonly ChordEvent[], b: readonly ChordEvent[]): boolean {
+	const isIn = (chords: readonly ChordEvent[]) => (chord: ChordEvent) => {
+		const other = chordAt({ chords }, chord.startBeat);
+		return other !== null && sameChord(other, chord);
+	};
+	return a.every(isIn(b)) && b.every(isIn(a));
 }
 
-function groupsOf(song: Song, chords: readonly ChordEvent[]): Group[] {
-	const steps = stepsAround(song, chords);
-	return alikeChords(chords).map((members) => ({
-		chords: new Set(members),
-		place: {
-			...placeOf(song, members[0]),
-			melody: [...new Set(members.flatMap((chord) => exposedNotes(song, chord)))],
-		},
-		steps: members.flatMap((chord) => steps.get(chord) ?? []),
-		closes: members.at(-1) === chords.at(-1),
-	}));
-}
-
-/** Each chord's ways in and out: straight through the song, and round from the last to the first. */
-function stepsAround(song: Song, chords: readonly ChordEvent[]): Map<ChordEvent, Step[]> {
-	const steps = song.chords.slice(1).map((to, index): Step => [song.chords[index], to]);
-	if (chords.length > 1) steps.push([chords[chords.length - 1], chords[0]]);
-	const around = new Map(chords.map((chord): [ChordEvent, Step[]] => [chord, []]));
-	for (const step of steps) step.forEach((chord) => around.get(chord)?.push(step));
-	return around;
-}
-
-function optionsFor(group: Group, recipe: Recipe): Option[] {
-	const { place, closes } = group;
-	const rubbedBefore = rubbingNotes(place.chord, place.melody, place.key);
-	const isWanted = (proposal: Proposal): boolean => recipe.merit(place, proposal) > 0;
-	const addsNoClash = ({ chord }: Proposal): boolean =>
-		rubbingNotes(chord, place.melody, place.key).every((note) => rubbedBefore.includes(note));
-	const keepsTheClose = ({ chord, rules }: Proposal): boolean =>
-		!closes || (chord.root === place.chord.root && rules.some(({ leadsOn }) => !leadsOn));
-
-	const proposals = proposalsFor(place, recipe.rules).filter(
-		(proposal) => isWanted(proposal) && addsNoClash(proposal) && keepsTheClose(proposal),
-	);
-	return rank(place, proposals).map((proposal) => ({
-		group,
-		proposal,
-		merit: recipe.merit(place, proposal),
-	}));
-}
-
-/** Takes the most wanted changes first, each only if it flows with those already taken. */
-function choose(options: readonly Option[]): Map<string, Chord> {
-	const chosen = new Map<ChordEvent, Proposal>();
-	const settled = new Set<Group>();
-	const byMerit = [...options].sort(
-		(a, b) => b.merit - a.merit || b.proposal.score - a.proposal.score,
+/** Works out every version's first variant, then the bolder ones, and reports each as it comes. */
+export function* findVersions(
+	song: Song,
+	bars: BarRange,
+	report: (versions: readonly Version[]) => void = () => {},
+): Work<readonly Version[]> {
+	const versions = emptyVersions(song);
+	const sketch = sketchOf(song, bars);
+	const queues = versions.map(({ name }) =>
+		name === FIT_MY_MELODY
+			? melodyFits(sketch)
+			: RECIPES[name].variants.map((stages) => restyled(sketch, stages)),
 	);
 
-	for (const { group, proposal } of byMerit) {
-		if (settled.has(group)) continue;
-		const tried = (chord: ChordEvent): Proposal | undefined =>
-			group.chords.has(chord) ? proposal : chosen.get(chord);
-		if (!group.steps.every((step) => flows(step, tried, group.place.key))) continue;
-		settled.add(group);
-		for (const chord of group.chords) chosen.set(chord, proposal);
+	for (const wanted of [1, Infinity]) {
+		for (const [index, queue] of queues.entries()) {
+			while (queue.length > 0 && versions[index].variants.length < wanted) {
+				yield;
+				const variant = yield* queue.splice(0, 1)[0];
+				const { name, variants } = versions[index];
+				if (![song, ...variants].some(({ chords }) => soundAlike(chords, variant.chords)))
+					versions[index] = { name, variants: [...variants, variant], excuse: null };
+				else if (queue.length + variants.length === 0)
+					versions[index] = { name, variants, excuse: excuseOf(name, song, bars) };
+				report([...versions]);
+			}
+		}
 	}
-	return new Map([...chosen].map(([{ id }, { chord }]) => [id, chord]));
+	return versions;
+}
+
+export function songVersions(song: Song, bars: BarRange): readonly Version[] {
+	return finish(findVersions(song, bars));
 }

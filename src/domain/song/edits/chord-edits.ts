@@ -64,17 +64,6 @@ export function setChord(song: Song, span: Span, chord: ChordChoice, newId: NewI
 	return unchanged ? song : overwrite(song, span, [event], newId);
 }
 
-/** Swaps chords by id, keeping their rhythm and octaves. */
-export function replaceChords(song: Song, replacements: ReadonlyMap<string, Chord>): Song {
-	const chords = song.chords.map((old) => {
-		const chord = replacements.get(old.id);
-		return chord
-			? chordEvent(song, old, { ...chord, voicingOctave: old.voicingOctave }, old.id)
-			: old;
-	});
-	return { ...song, chords };
-}
-
 /** Writes chords and rests one after another from a beat on, adding the bars that they need. */
 export function writeChart(
 	song: Song,

@@ -1,6 +1,13 @@
 import { bandsIn } from '../band';
 import { temporaryId } from '../create-song';
-import { spanOfBars, type ChordEvent, type NewId, type Section, type Song } from '../song';
+import {
+	spanOfBars,
+	type BarRange,
+	type ChordEvent,
+	type NewId,
+	type Section,
+	type Song,
+} from '../song';
 import { chordsIn, notesIn, shifted, within } from '../spans';
 import { ticksOf } from '../ticks';
 
@@ -20,7 +27,7 @@ export function backingText(song: Song, section: Section): string {
 }
 
 /** The same text for sections in which the same notes sound; empty where none does. */
-export function melodyText(song: Song, section: Section): string {
+export function melodyText(song: Song, section: BarRange): string {
 	const span = spanOfBars(song, section);
 	return shifted(within(notesIn(song, span), span, temporaryId), -span.startBeat)
 		.map((note) => `${ticksOf(note.startBeat)} ${ticksOf(note.lengthBeats)} ${note.pitch}`)

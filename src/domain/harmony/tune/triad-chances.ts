@@ -1,0 +1,64 @@
+// A conditional random field: each slot's triad is weighed by the tune, and by the triad before it.
+import { METERS } from '../../theory/meter';
+import { tuneClues, type Tune } from './tune-clues';
+import { hiddenUnits, MOVES, MOVES_AT, slotOdds, TRIADS } from './tune-network';
+
+type Row = Float64Array;
+
+function normalised(row: Row): Row {
+	let total = 0;
+	for (let triad = 0; triad < TRIADS; triad++) total += row[triad];
+	for (let triad = 0; triad < TRIADS; triad++) row[triad] /= total;
+	return row;
+}
+
+/** Each triad's chance given the slots up to it (`ahead`), from it on (`behind`), and all of them. */
+export function sweep(
+	odds: readonly Row[],
+	moveOdds: Row,
+	slotsInBar: number,
+): Record<'ahead' | 'behind' | 'chances', Row[]> {
+	const carried = (known: Row, slot: number, isForward: boolean): Row => {
+		const moves = ((isForward ? slot : slot + 1) % slotsInBar) * TRIADS * TRIADS;
+		const [ownStride, knownStride] = isForward ? [1, TRIADS] : [TRIADS, 1];
+		return normalised(
+			odds[slot].map((own, triad) => {
+				let sum = 0;
+				for (
+					let other = 0, at = moves + triad * ownStride;
+					other < TRIADS;
+					at += knownStride
+				)
+					sum += known[other++] * moveOdds[at];
+				return own * sum;
+			}),
+		);
+	};
+	const [ahead, behind] = [[...odds], [...odds]];
+	for (let slot = 1; slot < odds.length; slot++)
+		ahead[slot] = carried(ahead[slot - 1], slot, true);
+	for (let slot = odds.length - 2; slot >= 0; slot--)
+		behind[slot] = carried(behind[slot + 1], slot, false);
+	const chances = odds.map((row, slot) =>
+		normalised(
+			row.map((own, triad) => own && (ahead[slot][triad] * behind[slot][triad]) / own),
+		),
+	);
+	return { ahead, behind, chances };
+}
+
+export function movesAt({ isFolk }: Tune): number {
+	return MOVES_AT + Number(isFolk) * MOVES;
+}
+
+export function moveOddsOf(tune: Tune, weights: Row): Row {
+	return weights.subarray(movesAt(tune), movesAt(tune) + MOVES).map(Math.exp);
+}
+
+/** For each slot of the tune, the chance of each triad. */
+export function triadChances(tune: Tune, weights: Row): Row[] {
+	const odds = tuneClues(tune).map((clues) =>
+		slotOdds(clues, hiddenUnits(clues, weights), weights),
+	);
+	return sweep(odds, moveOddsOf(tune, weights), METERS[tune.timeSig].strongBeats.length).chances;
+}

@@ -1,0 +1,92 @@
+// A version while it is being made.
+import { range } from '../../numbers';
+import { neighbours } from '../../song/blocks';
+import {
+	barAt,
+	barBeats,
+	endOf,
+	keyOf,
+	MIN_CHORD_BEATS,
+	type BarRange,
+	type Song,
+} from '../../song/song';
+import { chordId, withBass } from '../../theory/chord';
+import type { Beats } from '../../units';
+import { inBars, pieceAt, resolves, type Piece } from './piece';
+import { phrasesIn, twinBars } from './repeats';
+
+export interface Sketch {
+	readonly song: Song;
+	/** The bars that were asked for. */
+	readonly bars: BarRange;
+	/** Its phrases, but for those that only repeat earlier bars. */
+	readonly phrases: readonly BarRange[];
+	readonly twins: readonly (readonly number[])[];
+	/** The chords of each bar of the song. */
+	readonly pieces: (readonly Piece[])[];
+}
+
+export function sketchOf(song: Song, bars: BarRange): Sketch {
+	const pieces = range(0, song.bars).map((): Piece[] => []);
+	song.chords.forEach((chord, index) => {
+		const ways = [
+			song.chords[index + 1],
+			loopsAt(song, endOf(chord)) && neighbours(song, chord).next,
+		];
+		const goal = ways.find((next) => next && resolves(chord, next, keyOf(song)));
+		const whole = pieceAt(chord, withBass(chord, chord.bass), goal ? goal.root : null);
+		for (const piece of inBars(song, whole)) pieces[barAt(song, piece.startBeat)].push(piece);
+	});
+	const twins = twinBars(
+		song,
+		bars,
+		pieces.map((bar) => barText(song, bar)),
+	);
+	const phrases = phrasesIn(song, bars).filter(({ fromBar, toBar }) =>
+		range(fromBar, toBar).some(
+			(bar) => twins[bar].find((twin) => twin >= bars.fromBar) === bar,
+		),
+	);
+	return { song, bars, phrases, twins, pieces };
+}
+
+export function copyOf(sketch: Sketch): Sketch {
+	return { ...sketch, pieces: [...sketch.pieces] };
+}
+
+export function chosenPieces({ pieces, bars }: Sketch): Piece[] {
+	return pieces.slice(bars.fromBar, bars.toBar).flat();
+}
+
+function barText(song: Song, pieces: readonly Piece[]): string {
+	return pieces
+		.map(
+			({ startBeat, lengthBeats, chord }) =>
+				`${startBeat % barBeats(song)} ${lengthBeats} ${chordId(chord)}`,
+		)
+		.join();
+}
+
+export function loopsAt(song: Song, beat: Beats): boolean {
+	return song.loopOn && beat === song.loopEndBeat;
+}
+
+export function soundingAt({ song, pieces }: Sketch, beat: Beats): Piece | null {
+	return (
+		pieces[barAt(song, beat)]?.find(
+			(piece) => piece.startBeat <= beat && beat < endOf(piece),
+		) ?? null
+	);
+}
+
+/** What follows with no rest between: in the song, or else round the loop. */
+export function pieceAfter(sketch: Sketch, piece: Piece): Piece | null {
+	const { song } = sketch;
+	const round = loopsAt(song, endOf(piece)) ? soundingAt(sketch, song.loopStartBeat) : null;
+	return soundingAt(sketch, endOf(piece)) ?? round;
+}
+
+/** What sounds just before a beat. */
+export function endingAt(sketch: Sketch, beat: Beats): Piece | null {
+	return soundingAt(sketch, beat - MIN_CHORD_BEATS / 2);
+}

@@ -1,0 +1,174 @@
+// What every version keeps to, said without the sketch's own code.
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { randomSong } from '@/dev/random-song';
+import { unrulySongs } from '@/test/support/band-rules';
+import { laneOf, symbolsOf } from '@/test/support/song-text';
+import { songIn, withTune } from '@/test/support/songs';
+import { restylings } from '@/test/support/versions';
+import { progressionPreview, treatmentOf } from '@domain/accompaniment/progression-song';
+import { bassLeap } from '@domain/harmony/lines';
+import { exposedNotes, rubbingNotes } from '@domain/harmony/melody-fit';
+import { mean } from '@domain/numbers';
+import { chordAt, neighbours } from '@domain/song/blocks';
+import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
+import { sectionChords } from '@domain/song/sections/likeness';
+import { endOf, keyOf } from '@domain/song/song';
+import { chordsIn } from '@domain/song/spans';
+import { chordPitchClasses, rootInterval, sameChord } from '@domain/theory/chord';
+import { isBuiltOn, notesOutside } from '@domain/theory/chord-shape';
+import { inScale, keyName } from '@domain/theory/key';
+import { isDominantSeventh } from '@domain/theory/quality';
+import { chordRole } from '@domain/theory/role';
+
+const moods = (song) => restylings(song).filter(({ name }) => name !== 'Fit my melody');
+const beatsOf = ({ chords }) => chords.reduce((sum, { lengthBeats }) => sum + lengthBeats, 0);
+
+/** The leaps by which a chord would resolve, if it is one that approaches another. */
+function resolutions(chord, key) {
+	if (chord.quality === 'dim7') return [1, 6];
+	if (isBuiltOn(chord, 'sus4')) return [0];
+	return isDominantSeventh(chord.quality) && chordRole(chord, key) === 'outside' ? [5, 11] : null;
+}
+
+function hangs(song, chord) {
+	const leaps = resolutions(chord, keyOf(song));
+	const later = song.chords.slice(song.chords.indexOf(chord) + 1);
+	const ways = [
+		later[0],
+		later.find(({ root }) => root !== chord.root),
+		neighbours(song, chord).next,
+	];
+	return !!leaps && !ways.some((next) => next && leaps.includes(rootInterval(chord, next)));
+}
+
+function brokenPromises(song, version) {
+	const key = keyOf(song);
+	const rubs = (chord) => rubbingNotes(chord, exposedNotes(song, chord), key);
+	const faults = version.chords.flatMap((chord) => {
+		const olds = chordsIn(song, chord);
+		const isAdded = olds.every(({ root }) => root !== chord.root);
+		const resolved = olds.some(
+			(old) => endOf(old) === endOf(chord) && sameChord(old, chord) && !hangs(song, old),
+		);
+		const isNewSus = isBuiltOn(chord, 'sus4') && !olds.some((old) => isBuiltOn(old, 'sus4'));
+		const added = notesOutside(chord, key).filter(
+			(note) => !olds.flatMap(chordPitchClasses).includes(note),
+		);
+		return [
+			rubs(chord).some((note) => !olds.flatMap(rubs).includes(note)) && 'rubs',
+			(resolved ||
+				(version.name === 'Jazzier' && isAdded) ||
+				(version.name === 'Richer' && isNewSus)) &&
+				hangs(version, chord) &&
+				'hangs',
+			version.name === 'Richer' && added.length > 0 && 'leaves the key',
+			version.name === 'Darker' &&
+				added.some((note) => !inScale(note, { ...key, scale: 'minor' })) &&
+				'brightens',
+			chord.lengthBeats % 0.5 !== 0 && 'is off the grid',
+		].flatMap((fault) => (fault ? `${symbolsOf(song, [chord])} ${fault}` : []));
+	});
+	if (version.chords.at(-1).root !== song.chords.at(-1).root) faults.push('the close is lost');
+	if (
+		beatsOf(version) !== beatsOf(song) ||
+		version.chords.some(({ startBeat }) => !chordAt(song, startBeat))
+	)
+		faults.push('a rest has moved');
+	return faults.map(
+		(fault) => `${keyName(key)}, ${laneOf(song)}, ${version.name} ${laneOf(version)}: ${fault}`,
+	);
+}
+
+describe('over the bundled progressions', () => {
+	const all = PROGRESSIONS.map((progression) => {
+		const song = progressionPreview(treatmentOf(progression));
+		return { song, versions: moods(song) };
+	});
+	const gentlest = (wanted) =>
+		all.flatMap(({ song, versions }) =>
+			versions
+				.filter(({ name }) => name === wanted)
+				.slice(0, 1)
+				.map((version) => [song, version]),
+		);
+
+	it('every version keeps its promises', () => {
+		expect(
+			all.flatMap(({ song, versions }) =>
+				versions.flatMap((each) => brokenPromises(song, each)),
+			),
+		).toEqual([]);
+	});
+
+	it('each has a Jazzier, and in nine of ten even the gentlest adds a chord', () => {
+		const grows = gentlest('Jazzier').map(([song, { chords }]) =>
+			Number(chords.length > song.chords.length),
+		);
+		expect(grows).toHaveLength(all.length);
+		expect(mean(grows)).toBeGreaterThan(0.9);
+	});
+
+	it('nine of ten have six different versions', () => {
+		expect(
+			mean(all.map(({ versions }) => Number(new Set(versions.map(laneOf)).size >= 6))),
+		).toBeGreaterThan(0.9);
+	});
+
+	it('Smoother always leaves the bass less far to leap', () => {
+		const leaping = (song) =>
+			song.chords.reduce(
+				(sum, chord) =>
+					sum + Math.max(0, bassLeap(chord, neighbours(song, chord).next ?? chord) - 1.5),
+				0,
+			);
+		const rougher = all.flatMap(({ song, versions }) =>
+			versions.filter(
+				(version) => version.name === 'Smoother' && leaping(version) > leaping(song),
+			),
+		);
+		expect(rougher.map(laneOf)).toEqual([]);
+	});
+});
+
+describe('in any song', () => {
+	const tonalSongs = fc
+		.noShrink(fc.noBias(fc.nat()))
+		.map((seed) => randomSong({ seed, bars: 6 + (seed % 5), notes: seed % 24 }));
+
+	it('every version keeps its promises', () => {
+		fc.assert(
+			fc.property(fc.oneof(tonalSongs, unrulySongs), (song) => {
+				expect(moods(song).flatMap((version) => brokenPromises(song, version))).toEqual([]);
+			}),
+			{ seed: 4, numRuns: 300 },
+		);
+	});
+
+	it('a repeated passage changes alike, whatever follows it and is sung over it', () => {
+		fc.assert(
+			fc.property(tonalSongs, (source) => {
+				const symbols = symbolsOf(source, source.chords);
+				const [verse, bridge] = [symbols.slice(0, 4), symbols.slice(4)];
+				const text = [...verse, ...verse, ...bridge, ...verse].join(' ');
+				const tune = source.notes.map((note) => [
+					note.startBeat,
+					note.lengthBeats,
+					note.pitch,
+				]);
+				const song = withTune(songIn(keyName(keyOf(source)), text), tune);
+				for (const version of moods(song)) {
+					const verses = [0, 4, song.bars - 4].map((fromBar) =>
+						laneOf({
+							...song,
+							bars: 4,
+							chords: sectionChords(version, { fromBar, toBar: fromBar + 4 }),
+						}),
+					);
+					expect(new Set(verses).size).toBe(1);
+				}
+			}),
+			{ seed: 4, numRuns: 60 },
+		);
+	});
+});
