@@ -45,8 +45,8 @@ const ribbons: Motif = ({ roll }) => {
 };
 
 const rainbow: Motif = ({ roll }) => {
-	const [x, y] = [roll(0, 22), roll(92, 104)];
-	return FOUR.map((at) => disc(x, y, 82 - 17 * at));
+	const [x, y, band] = [roll(0, 40), roll(88, 104), roll(14, 18)];
+	return FOUR.map((at) => disc(x, y, 10 + band * (4 - at)));
 };
 
 const moons: Motif = ({ roll }) => {
