@@ -13,6 +13,9 @@ export type Accent = (typeof ACCENTS)[number];
 export const OWN_INSTRUMENTS = ['keys', ...FRETTED_INSTRUMENTS] as const;
 export type OwnInstrument = (typeof OWN_INSTRUMENTS)[number];
 
+export const EXPORT_FORMATS = ['audio', 'midi', 'sheet', 'song'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
 export const MAX_RECORDING_DELAY_MS = 500;
 
 export interface Settings {
@@ -26,6 +29,8 @@ export interface Settings {
 	readonly ownInstrument: OwnInstrument;
 	readonly theme: ThemeChoice;
 	readonly accent: Accent;
+	/** The last that was chosen. */
+	readonly exportFormat: ExportFormat;
 	readonly lastBackupAt: Timestamp | null;
 }
 
@@ -37,5 +42,6 @@ export const DEFAULT_SETTINGS: Settings = {
 	ownInstrument: 'keys',
 	theme: 'system',
 	accent: 'blue',
+	exportFormat: 'audio',
 	lastBackupAt: null,
 };

@@ -17,6 +17,7 @@ const CHOICES: Settings = {
 	ownInstrument: 'ukulele',
 	theme: 'dark',
 	accent: 'rose',
+	exportFormat: 'sheet',
 	lastBackupAt: 1e12,
 };
 

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import {
 	ACCENTS,
 	DEFAULT_SETTINGS as DEFAULTS,
+	EXPORT_FORMATS,
 	MAX_RECORDING_DELAY_MS,
 	OWN_INSTRUMENTS,
 	QUANTIZE_GRIDS,
@@ -25,6 +26,7 @@ const storedSettings = z.object({
 	ownInstrument: z.enum(OWN_INSTRUMENTS).catch(DEFAULTS.ownInstrument),
 	theme: z.enum(THEMES).catch(DEFAULTS.theme),
 	accent: z.enum(ACCENTS).catch(DEFAULTS.accent),
+	exportFormat: z.enum(EXPORT_FORMATS).catch(DEFAULTS.exportFormat),
 	lastBackupAt: z.number().refine(timestamp).nullable().catch(DEFAULTS.lastBackupAt),
 });
 

@@ -1,14 +1,15 @@
 import { keyName } from '../theory/key';
 import { chordSymbol } from '../theory/naming/spelling';
 import { sectionAt, sectionLabel } from './sections/sections';
-import { keyOf, songBeats, spanOfBars, type BarRange, type ChordEvent, type Song } from './song';
+import { keyOf, spanOfBars, type BarRange, type ChordEvent, type Song } from './song';
 import { chordsIn } from './spans';
+import { songSeconds } from './tempo';
 
 const CHORDS_AT_EACH_END = 3;
 
 /** How long the song plays, as "1:40". */
 export function describeDuration(song: Pick<Song, 'bars' | 'timeSig' | 'tempo'>): string {
-	const seconds = Math.round((songBeats(song) * 60) / song.tempo);
+	const seconds = Math.round(songSeconds(song));
 	return `${Math.floor(seconds / 60)}:${`${seconds % 60}`.padStart(2, '0')}`;
 }
 
