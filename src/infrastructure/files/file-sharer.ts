@@ -55,9 +55,11 @@ async function offer(
 
 /** Writes to the cache folder and opens the share sheet. */
 export function createFileSharer(): FileSharer {
-	setTimeout(() => clearOldExports(), AFTER_LAUNCH_MS);
+	const firstClearing = setTimeout(() => clearOldExports(), AFTER_LAUNCH_MS);
 	return {
 		async share(file, signal) {
+			// It must not come round to a file that is still being written.
+			clearTimeout(firstClearing);
 			clearOldExports();
 			try {
 				return await offer(file, signal);
