@@ -16,7 +16,7 @@ interface ChordDiagramProps {
 
 const DOT = 18;
 /** Drawn smaller than this, the fingers' numbers could not be read. */
-const NUMBERED_SCALE = 0.75;
+const NUMBERED_SCALE = 0.7;
 
 export function ChordDiagram({
 	fingering,

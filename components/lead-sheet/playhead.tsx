@@ -31,7 +31,7 @@ export function Playhead({ rows, viewport, performance }: PlayheadProps): ReactN
 		// Out of sight it moves once a row, which leaves the frames to scrolling.
 		x.set(seen || !playing ? Math.min(row.width, xOfBeat(stretchesOf(row), beat)) : 0);
 		y.set(row.rulerTop + INSET);
-		height.set(playing || beat > 0 ? row.bottom - row.rulerTop - INSET : 0);
+		height.set(playing || beat > 0 ? row.lanesBottom - row.rulerTop - INSET : 0);
 		viewport.follow(playing ? beat : null);
 	}, performance);
 

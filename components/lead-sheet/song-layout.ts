@@ -18,6 +18,8 @@ import { firstWords, NO_WORDS, sungLines, wordsDuring, type ShownWords } from '.
 
 const TOP_MARGIN = 6;
 export const HEADING_HEIGHT = TOUCH_TARGET;
+/** Of a heading that is only a name, with nothing to tap. */
+const NAME_HEIGHT = 30;
 export const RULER_HEIGHT = 24;
 export const CHORD_LANE_HEIGHT = 50;
 export const MELODY_TOP = RULER_HEIGHT + CHORD_LANE_HEIGHT + 4;
@@ -51,6 +53,7 @@ export interface Row extends Line, BarRange, Pick<Song, 'timeSig'> {
 	readonly words: ShownWords;
 	readonly top: number;
 	readonly rulerTop: number;
+	readonly lanesBottom: number;
 	readonly bottom: number;
 }
 
@@ -89,9 +92,11 @@ export function layOutSong(song: Song, { width, barsPerRow, wordsUnder, wordsFon
 		const bars = section ?? allBars(song);
 		const sung = sungLines(section?.words ?? '');
 		const opening = wordsUnder === 'headings' ? firstWords(sung, lineEms) : NO_WORDS;
+		const headingHeight =
+			wordsUnder === 'headings' ? HEADING_HEIGHT + wordsHeight(opening) : NAME_HEIGHT;
 		wrap(song, bars, barsPerRow, width).forEach((line, index) => {
 			const top = rows.at(-1)?.bottom ?? TOP_MARGIN;
-			const rulerTop = top + (index === 0 ? HEADING_HEIGHT + wordsHeight(opening) : 0);
+			const rulerTop = top + (index === 0 ? headingHeight : 0);
 			const hasMelody = notesIn(song, line).length > 0;
 			const words =
 				wordsUnder === 'rows'
@@ -109,6 +114,7 @@ export function layOutSong(song: Song, { width, barsPerRow, wordsUnder, wordsFon
 				words,
 				top,
 				rulerTop,
+				lanesBottom: rulerTop + lanes,
 				bottom: rulerTop + lanes + (words.lines > 0 ? WORDS_GAP + wordsHeight(words) : 0),
 			});
 		});

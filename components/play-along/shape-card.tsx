@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChordDiagram } from '@/components/chord/chord-diagram';
 import { chordFace } from '@/components/chord/chord-face';
+import { scaled } from '@/components/chord/chord-symbol';
 import { blockFace, ChordCard } from '@/components/performance/chord-card';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/lib/theme/theme';
@@ -30,7 +31,7 @@ const SIZES = {
 } as const;
 const CAPTION_HEIGHT = 20;
 /** The card's padding, the caption and the beat dots. */
-const FIXED_HEIGHT = 52;
+const FIXED_HEIGHT = 56;
 
 function captionOf(
 	title: ShapeCardProps['title'],
@@ -62,7 +63,10 @@ export function ShapeCard({
 	const spoken = fingering ? `${face.spoken}, ${spokenFingering(fingering, key)}` : face.spoken;
 	const sizes = SIZES[title];
 	const symbolSize = Math.round(sizes.symbol * height);
-	const room = Math.min(width, sizes.diagram * (height - FIXED_HEIGHT - 1.25 * symbolSize));
+	const room = Math.min(
+		width,
+		sizes.diagram * (height - FIXED_HEIGHT - 1.25 * scaled(symbolSize)),
+	);
 
 	return (
 		<ChordCard

@@ -14,7 +14,7 @@ F#m        D
 Morning is coming
 A          E/G#
 Paper on the garden wall
-D            E13b9
+D            E7
 Somebody is humming
 
 [Chorus]
