@@ -7,15 +7,8 @@ import { createPacer } from '../pacer';
 import type { Device } from '../ports/device';
 import type { FileSharer } from '../ports/file-sharer';
 import type { SettingsService } from '../settings';
-import {
-	FIRST_LINE,
-	lastLine,
-	MAX_FILE_BYTES,
-	MAX_FILE_SIZE,
-	SONG_FILE,
-	songLine,
-} from '../storage/song-file';
-import { encodeSong } from '../storage/song-format';
+import { MAX_FILE_SIZE, SONG_FILE } from '../storage/song-file';
+import { backupFile } from './backup-file';
 
 const ERRORS = {
 	unlisted: 'Could not read your songs, so no backup was made.',
@@ -56,32 +49,17 @@ export function createBackup({ library, files, device, settings, notices }: Back
 		const now = device.now();
 		const name = `Chordlark backup ${lightFormat(now, 'yyyy-MM-dd')}.${SONG_FILE.extension}`;
 		const pace = createPacer(device);
-		const unread: string[] = [];
-		const unopened: string[] = [];
-		const lines: string[] = [];
-		let size = FIRST_LINE.length + lastLine(ids.length).length;
-		for (const [index, id] of ids.entries()) {
+		const file = backupFile(library.whole, ids, async (progress) => {
+			store.setState({ progress });
 			await pace();
-			store.setState({ progress: index / ids.length });
-			const held = await library.whole.latest(id);
-			if (!held) continue;
-			if (!held.song) (held.json === null ? unread : unopened).push(id);
-			// A song that will not open here is carried as it is, for a later release or a repair.
-			const json = held.song ? encodeSong(held.song) : held.json;
-			if (json === null) continue;
-			const line = songLine(json);
-			size += line.length;
-			if (size > MAX_FILE_BYTES) return ERRORS.large;
-			lines.push(line);
-		}
-		const bytes = new TextEncoder().encode(
-			FIRST_LINE + lines.join('') + lastLine(lines.length),
-		);
-		const outcome = await files.share({ name, mimeType: SONG_FILE.mimeType, chunks: [bytes] });
+		});
+		const { mimeType } = SONG_FILE;
+		const outcome = await files.share({ name, mimeType, chunks: file.chunks }, file.tooLarge);
+		if (outcome === 'cancelled') return ERRORS.large;
 		if (outcome === 'full' || outcome === 'failed') return ERRORS[outcome];
 		if (outcome === 'downloaded') notices.show(`Downloaded ${name}`);
 		settings.change({ lastBackupAt: now });
-		return backupWarning(unread.map(titleOf), unopened.map(titleOf));
+		return backupWarning(file.unreadIds.map(titleOf), file.unopenedIds.map(titleOf));
 	}
 
 	return {
