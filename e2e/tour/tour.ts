@@ -3,6 +3,7 @@ import { arranging } from './arranging';
 import { awkwardSongs } from './awkward-songs';
 import { editing } from './editing';
 import { failures } from './failures';
+import { files } from './files';
 import { firstSong } from './first-song';
 import type { Leg, Stop } from './leg';
 import { library } from './library';
@@ -20,6 +21,7 @@ export const TOUR: Record<string, Leg> = {
 	sections,
 	'playing along': playingAlong,
 	'awkward songs': awkwardSongs,
+	files,
 	failures,
 };
 
