@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from './use-services';
 
-/** While active, Android's back button and the Escape key do this instead of leaving the screen. */
+/** While active, Back (Android's or a browser's) and Escape do this instead of leaving the screen. */
 export function useBackPress(active: boolean, onBack: () => void): void {
 	const { device } = useServices();
 	const handleBack = useEffectEvent(onBack);

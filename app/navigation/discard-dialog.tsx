@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { useCloseWarning } from '@/hooks/use-close-warning';
 
 interface DiscardDialogProps {
 	/** What leaving would lose, such as "its title". Null where there is nothing to lose. */
@@ -12,6 +13,7 @@ export function DiscardDialog({ atStake }: DiscardDialogProps): ReactNode {
 	const navigation = useNavigation();
 	const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
+	useCloseWarning(atStake !== null);
 	// Starting the song resets the stack. Any other way out would lose what was typed.
 	usePreventRemove(atStake !== null, ({ data: { action } }) =>
 		action.type === 'RESET' ? navigation.dispatch(action) : setLeaving(action),

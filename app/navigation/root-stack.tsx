@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode } from 'react';
 import { OpenFileSheet } from '@/components/backup/open-file-sheet';
 import { useDoubleTapGuard } from '@/components/ui/double-tap-guard';
+import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/lib/theme/theme';
 import { AboutScreen } from '../screens/about-screen';
 import { BuildSongScreen } from '../screens/build-song-screen';
@@ -22,6 +23,7 @@ import { ProgressionsScreen } from '../screens/progressions-screen';
 import { RecordScreen } from '../screens/record-screen';
 import { SettingsScreen } from '../screens/settings-screen';
 import { SongListScreen } from '../screens/song-list-screen';
+import { withBrowserBack } from './browser-back';
 import { coverOptions } from './covered-screens';
 import type { Routes } from './routes';
 
@@ -29,10 +31,14 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const DOCUMENT_TITLE = { formatter: (): string => 'Chordlark' };
 
+/** Where a reloaded page starts if a song was open. */
+const IN_EDITOR = { routes: [{ name: 'SongList' }, { name: 'Editor' }] };
+
 // A finger that drags a loop handle or slides along the keys must not swipe the screen away.
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
 export function RootStack(): ReactNode {
+	const { editor } = useServices();
 	const { isDark, colors } = useTheme();
 	const theme = {
 		...DefaultTheme,
@@ -43,11 +49,13 @@ export function RootStack(): ReactNode {
 	return (
 		<NavigationContainer
 			ref={navigation}
+			initialState={editor.store.getState().song ? IN_EDITOR : undefined}
 			theme={theme}
 			documentTitle={DOCUMENT_TITLE}
 			onStateChange={useDoubleTapGuard().coverLastTap}
 		>
 			<Stack.Navigator
+				screenLayout={withBrowserBack}
 				screenOptions={({ navigation }) => ({
 					headerShown: false,
 					fullScreenGestureEnabled: false,

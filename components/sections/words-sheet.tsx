@@ -8,6 +8,7 @@ import { PanelSheet } from '@/components/ui/panel-sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { SheetHeader } from '@/components/ui/sheet-header';
 import { TextField } from '@/components/ui/text-field';
+import { useCloseWarning } from '@/hooks/use-close-warning';
 import { useOneUndoStep } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
@@ -35,6 +36,7 @@ export function WordsSheet({ open, onClose, song, section }: WordsSheetProps): R
 	const leave = (): void => (keep() ? onClose() : setAsking(true));
 
 	useOneUndoStep(open);
+	useCloseWarning(open && !(words.ok && words.value === section.words));
 	const keepLatest = useLatestCallback(keep);
 	useEffect(() => {
 		if (!open) return;

@@ -13,8 +13,14 @@ export function createStandInDevice() {
 		keepAwake: (awake: boolean) => void (device.awake = awake),
 		onInactive: (listener: () => void) => void backgroundListeners.push(listener),
 		onBackground: (listener: () => void) => void backgroundListeners.push(listener),
-		readClipboard: async () => '',
+		clipboard: '',
+		readClipboard: async () => device.clipboard,
+		async writeClipboard(text: string) {
+			device.clipboard = text;
+			return true;
+		},
 		takeBackPress: () => () => {},
+		warnBeforeClosing: () => () => {},
 		startTicking(tick: () => void) {
 			tickers.add(tick);
 			return () => void tickers.delete(tick);

@@ -37,7 +37,7 @@ export interface Library extends Pick<OtherTabs, 'onOpenSongReplaced'> {
 
 interface LibraryNeeds {
 	readonly storage: KeyValueStorage;
-	readonly device: Pick<Device, 'newId' | 'now' | 'onInactive'>;
+	readonly device: Pick<Device, 'newId' | 'now' | 'onInactive' | 'warnBeforeClosing'>;
 	readonly notices: Notices;
 	readonly editor: Editor;
 	readonly transport: Pick<Transport, 'stop'>;
@@ -51,6 +51,7 @@ export function createLibrary(needs: LibraryNeeds): Library {
 	const otherTabs: OtherTabs = createOtherTabs({ ...needs, repository, shelf });
 	const verifiedIds = new Set<string>();
 	startAutosave({ editor, device, keep: shelf.keep, save: shelf.save });
+	device.warnBeforeClosing(shelf.hasUnsaved);
 
 	function put(song: Song): Promise<void> {
 		shelf.keep(song);

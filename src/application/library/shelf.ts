@@ -38,6 +38,7 @@ export interface Shelf {
 	isDiscarded(id: string): boolean;
 	/** The version of a song that is waiting to be written. */
 	unsaved(id: string): Song | undefined;
+	hasUnsaved(): boolean;
 	/** Gives up that version, and lists what another tab has stored, or nothing. */
 	replace(id: string, entry: LibraryEntry | null): void;
 	save(): Promise<void>;
@@ -169,6 +170,7 @@ export function createShelf(
 			unlist(id);
 		},
 		unsaved: (id) => kept.get(id),
+		hasUnsaved: () => kept.size > 0,
 		replace(id, entry) {
 			kept.delete(id);
 			if (entry) list([entry]);

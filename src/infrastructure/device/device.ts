@@ -1,8 +1,9 @@
-import { getStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import type { Device } from '@application/ports/device';
-import { newId, takeBackPress, vibrate } from './platform';
+import { createBackButton } from './back-button';
+import { newId, onClosing, vibrate, warnBeforeClosing } from './platform';
 import { startTicking } from './ticker';
 
 function keepAwake(awake: boolean): void {
@@ -17,10 +18,13 @@ export function createDevice(): Device {
 		vibrate,
 		keepAwake,
 		readClipboard: () => getStringAsync().catch(() => ''),
-		takeBackPress,
+		writeClipboard: (text) => setStringAsync(text).catch(() => false),
+		...createBackButton(),
+		warnBeforeClosing,
 		startTicking,
 		onInactive: (listener) => {
 			AppState.addEventListener('change', (state) => state !== 'active' && listener());
+			onClosing(listener);
 		},
 		onBackground: (listener) => {
 			AppState.addEventListener('change', (state) => state === 'background' && listener());

@@ -1,5 +1,4 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { BackHandler } from 'react-native';
 import type { Haptic } from '@application/ports/device';
 
 export { randomUUID as newId } from 'expo-crypto';
@@ -10,10 +9,9 @@ export function vibrate(haptic: Haptic): void {
 	void impactAsync(IMPACTS[haptic]);
 }
 
-export function takeBackPress(listener: () => void): () => void {
-	const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-		listener();
-		return true;
-	});
-	return () => subscription.remove();
+/** A phone gives no word before it closes an app. */
+export function onClosing(_listener: () => void): void {}
+
+export function warnBeforeClosing(_isAtStake: () => boolean): () => void {
+	return () => {};
 }

@@ -9,18 +9,13 @@ export function newId(): string {
 /** A browser's buzz is too coarse for a piano key. */
 export function vibrate(): void {}
 
-export function takeBackPress(listener: () => void): () => void {
-	const claim = (event: KeyboardEvent & { taker?: () => void }): void => {
-		event.taker = listener;
-	};
-	const act = (event: KeyboardEvent & { taker?: () => void }): void => {
-		if (event.key === 'Escape' && event.taker === listener) listener();
-	};
-	// Every taker claims the key on its way down, so the newest holds it on its way back up.
-	document.addEventListener('keyup', claim, true);
-	document.addEventListener('keyup', act);
-	return () => {
-		document.removeEventListener('keyup', claim, true);
-		document.removeEventListener('keyup', act);
-	};
+/** Comes before the warning, and a save that it starts has ended by then. */
+export function onClosing(listener: () => void): void {
+	window.addEventListener('beforeunload', () => listener(), true);
+}
+
+export function warnBeforeClosing(isAtStake: () => boolean): () => void {
+	const warn = (event: Event): void => void (isAtStake() && event.preventDefault());
+	window.addEventListener('beforeunload', warn);
+	return () => window.removeEventListener('beforeunload', warn);
 }
