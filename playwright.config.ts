@@ -19,6 +19,8 @@ export default defineConfig({
 		viewport: { width: 390, height: 844 },
 		hasTouch: true,
 		isMobile: true,
+		// Each test is a first visit, which would cache every sample. `offline.spec.ts` allows that.
+		serviceWorkers: 'block',
 		actionTimeout: 20_000,
 		screenshot: 'only-on-failure',
 		launchOptions: { executablePath: findBrowser() },

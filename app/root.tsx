@@ -11,6 +11,7 @@ import { createFilePicker } from '@infrastructure/files/file-picker';
 import { createFileSharer } from '@infrastructure/files/file-sharer';
 import { createAsyncStorage } from '@infrastructure/storage/async-storage';
 import { Shell } from './shell';
+import { startWebApp } from './web-app';
 
 function createRealServices(): Services {
 	return createServices({
@@ -26,12 +27,13 @@ function createRealServices(): Services {
 export function Root(): ReactNode {
 	const [services] = useState(createRealServices);
 	const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-	const [settingsLoaded, setSettingsLoaded] = useState(false);
-	const ready = settingsLoaded && (fontsLoaded || fontError !== null);
+	const [started, setStarted] = useState(false);
+	const ready = started && (fontsLoaded || fontError !== null);
 
 	useEffect(() => {
-		void services.settings.load().then(() => setSettingsLoaded(true));
+		const settingsLoaded = services.settings.load();
 		void services.library.load();
+		void Promise.all([settingsLoaded, startWebApp(services)]).then(() => setStarted(true));
 	}, [services]);
 
 	useEffect(() => {

@@ -15,11 +15,15 @@ import { themedStyles, useTheme } from '@/lib/theme/theme';
 import { ThemeProvider } from '@/lib/theme/theme-provider';
 import { useMouseScrolling } from './mouse-scrolling';
 import { RootStack } from './navigation/root-stack';
+import { colourBrowserBar } from './web-app';
 
 function Column(): ReactNode {
 	const styles = useStyles();
 	const { isDark, colors } = useTheme();
-	useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
+	useEffect(() => {
+		void setBackgroundColorAsync(colors.background);
+		colourBrowserBar(colors.background);
+	}, [colors]);
 	useMouseScrolling();
 	return (
 		<GestureHandlerRootView>

@@ -17,16 +17,7 @@ import {
 	isMelody,
 	listenToSound,
 } from './support/sound';
-import {
-	blockInBar,
-	button,
-	expectChords,
-	launch,
-	openSong,
-	sheet,
-	tab,
-	tap,
-} from './support/steps';
+import { blockInBar, button, expectChords, launch, sheet, tab, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const BAR_TICKS = 1920;
@@ -98,7 +89,6 @@ test('with no network, a novice writes, plays and exports a first song', async (
 	await expect(button(page, /^First light, /)).toBeVisible();
 	await page.reload();
 
-	await openSong(page, 'First light');
 	await tap(page, 'Export');
 	const { name, tracks } = await download(page);
 	expect(name).toBe('First light.mid');

@@ -47,7 +47,6 @@ test('the core job is done with a mouse in a wide window', async ({ page }) => {
 	await blockInBar(page, 4).click({ delay: 800 });
 	await click(sheet(page, 'G in bar 4'), /^Split/);
 	await page.reload();
-	await page.getByText('Untitled 1', { exact: true }).click();
 	await expectChords(page, 'D Em Bm G G');
 });
 

@@ -11,7 +11,7 @@ import {
 	isMelody,
 	listenToSound,
 } from './support/sound';
-import { button, launchInEditor, openSong, sheet, tap } from './support/steps';
+import { button, launchInEditor, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const [nightBus, , paperLanterns] = demoSongs();
@@ -64,7 +64,6 @@ test('a bossa nova bass and punk drums play together, and are there after a rela
 
 	await expect.poll(() => storedText(page)).toContain('punk-drums-skate');
 	await page.reload();
-	await openSong(page, song.title);
 	await tap(page, 'Play');
 	const notes = await hearUntil(page, (heard) => heard.filter(isBass).length > 4);
 	expect(notes.filter(isBass).slice(0, 4)).toMatchObject(

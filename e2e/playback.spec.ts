@@ -18,7 +18,6 @@ import {
 	expectChords,
 	launch,
 	launchInEditor,
-	openSong,
 	sheet,
 	tap,
 } from './support/steps';
@@ -60,7 +59,6 @@ test('a band plays I–V–vi–IV in D, follows a change while it loops, and th
 	await expectSilence(page);
 
 	await page.reload();
-	await openSong(page, 'Untitled 1');
 	await expectChords(page, 'D A Em G');
 });
 

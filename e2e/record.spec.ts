@@ -12,7 +12,7 @@ import {
 	listenToSound,
 	startedNotes,
 } from './support/sound';
-import { button, launchInEditor, openSong, tap } from './support/steps';
+import { button, launchInEditor, tap } from './support/steps';
 import { expect, test } from './support/test';
 import { centreOf, fingers } from './support/touch';
 
@@ -174,7 +174,6 @@ test('going to the background stops recording and stores the take', async ({ pag
 	await touch.up();
 
 	await page.reload();
-	await openSong(page, song.title);
 	await tap(page, 'Record');
 	await expect(page.getByText('1 take · 2 notes')).toBeVisible();
 });

@@ -8,7 +8,6 @@ import {
 	launch,
 	launchInEditor,
 	listRow,
-	openSong,
 	sheet,
 	tab,
 	tap,
@@ -93,7 +92,6 @@ test('a chorus is marked out, given words, played again, changed and moved', asy
 	await expect(button(sheet(page), 'Chorus 2')).toHaveAttribute('aria-pressed', 'true');
 
 	await page.reload();
-	await openSong(page, 'Test');
 	await expect(heading(page, 'Chorus 1')).toContainText('Paper <b>kites</b>');
 	await expect(heading(page, 'Chorus 2')).toHaveText('Chorus 2Pop · Soft');
 });

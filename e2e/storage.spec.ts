@@ -39,7 +39,6 @@ async function addChord(page: Page) {
 
 async function expectAfterRelaunch(page: Page, chords: string) {
 	await page.reload();
-	await openSong(page, 'Night Bus');
 	await expectChords(page, chords);
 }
 
