@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CodeXml from 'lucide-react-native/icons/code-xml';
+import Guitar from 'lucide-react-native/icons/guitar';
 import Piano from 'lucide-react-native/icons/piano';
 import Type from 'lucide-react-native/icons/type';
 import licences from '@/assets/data/licences.json';
@@ -77,6 +78,13 @@ export const CREDITS: readonly Credit[] = [
 			},
 			{ heading: 'Licence', text: 'Both are published under the MIT License.' },
 		],
+	},
+	{
+		icon: Guitar,
+		subject: 'Guitar and ukulele shapes',
+		source: 'chords-db, by David Rubert',
+		licence: 'MIT License',
+		notices: licences.shapes,
 	},
 	{
 		icon: CodeXml,

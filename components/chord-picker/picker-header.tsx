@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { LiveText } from '@/components/ui/live-text';
 import { Text } from '@/components/ui/text';
 import type { PickerVisit } from '@/hooks/use-chord-picker';
+import { useSetting } from '@/hooks/use-settings';
 import { GUTTER, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import { exposedInRepeats, rubbingNotes } from '@domain/harmony/melody-fit';
@@ -21,6 +22,7 @@ import { noteName } from '@domain/theory/naming/spelling';
 import { qualityOf } from '@domain/theory/quality';
 import { capitalised } from '@domain/wording';
 import { ChordKeyboard } from './chord-keyboard';
+import { ChordOnNeck } from './chord-on-neck';
 
 interface PickerHeaderProps {
 	readonly visit: PickerVisit;
@@ -38,6 +40,8 @@ const SMALL_PRINT_ROOM = 23;
 export function PickerHeader({ visit, songKey, onMore, onClose }: PickerHeaderProps): ReactNode {
 	const { colors } = useTheme();
 	const width = useContentWidth();
+	const pictureWidth = Math.round(width * PICTURE_SHARE);
+	const instrument = useSetting('ownInstrument');
 	const { song, block, chord, lastChip } = visit;
 	const face = chord && chordFace(chord, songKey);
 	const place = describePlace(song, block);
@@ -66,11 +70,18 @@ export function PickerHeader({ visit, songKey, onMore, onClose }: PickerHeaderPr
 						{smallPrint.length > SMALL_PRINT_ROOM ? place : smallPrint}
 					</Text>
 				</View>
-				<ChordKeyboard
-					chord={chord}
-					songKey={songKey}
-					width={Math.round(width * PICTURE_SHARE)}
-				/>
+				{instrument === 'keys' ? (
+					<ChordKeyboard chord={chord} songKey={songKey} width={pictureWidth} />
+				) : (
+					chord && (
+						<ChordOnNeck
+							chord={chord}
+							song={song}
+							instrument={instrument}
+							width={pictureWidth}
+						/>
+					)
+				)}
 				<IconButton
 					icon={EllipsisVertical}
 					label="More: split, length, delete"

@@ -15,6 +15,7 @@ interface ChordDiagramProps {
 }
 
 const DOT = 18;
+const SMALLEST_TEXT = 8.5;
 /** Drawn smaller than this, the fingers' numbers could not be read. */
 const NUMBERED_SCALE = 0.7;
 
@@ -28,6 +29,9 @@ export function ChordDiagram({
 	const { firstFret, firstFretY, left, right, ...paths } = diagramPaths(fingering);
 	const scale = size / DIAGRAM.width;
 	const line = Math.max(1.3, 0.9 / scale);
+	const fretSize = Math.max(15, SMALLEST_TEXT / scale);
+	const fretWidth = 0.6 * fretSize * String(firstFret).length;
+	const fretLeft = left - DOT / 2 - 2 - fretWidth;
 	const overhang = hasCapo ? 7 : 0;
 	const number = (
 		value: number,
@@ -52,7 +56,7 @@ export function ChordDiagram({
 		<Svg
 			width={size}
 			height={DIAGRAM.height * scale}
-			viewBox={`0 0 ${DIAGRAM.width} ${DIAGRAM.height}`}
+			viewBox={`${Math.min(0, fretLeft)} 0 ${DIAGRAM.width} ${DIAGRAM.height}`}
 		>
 			<G stroke={ink} strokeLinecap="round" fill="none">
 				<Path d={paths.grid} strokeWidth={line} opacity={0.72} />
@@ -65,7 +69,8 @@ export function ChordDiagram({
 				<Path d={paths.marks} strokeWidth={line * 1.3} />
 				<Path d={paths.presses} strokeWidth={DOT} />
 			</G>
-			{firstFret > 1 && number(firstFret, left - 17, firstFretY, 14, ink)}
+			{firstFret > 1 &&
+				number(firstFret, fretLeft + fretWidth / 2, firstFretY, fretSize, ink)}
 			{scale >= NUMBERED_SCALE &&
 				paths.fingers.map(({ finger, x, y }) => number(finger, x, y, 12, ground))}
 		</Svg>

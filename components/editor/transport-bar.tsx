@@ -2,6 +2,7 @@ import Guitar from 'lucide-react-native/icons/guitar';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCrowded } from '@/components/ui/app-size';
 import { IconButton } from '@/components/ui/icon-button';
 import { TempoButton } from '@/components/ui/tempo-button';
 import { Text } from '@/components/ui/text';
@@ -33,6 +34,7 @@ export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode
 			/>
 			<TempoButton
 				song={song}
+				brief={useIsCrowded()}
 				kind="neutral"
 				style={styles.tempo}
 				onPress={() => onOpen('tempo')}
@@ -65,11 +67,11 @@ const styles = StyleSheet.create({
 	bar: {
 		flexDirection: 'row',
 		alignItems: 'center',
-		gap: 8,
+		gap: 6,
 		paddingLeft: GUTTER,
 		paddingRight: GUTTER - 6,
 	},
-	tempo: { minHeight: TOUCH_TARGET, paddingHorizontal: 16 },
+	tempo: { minHeight: TOUCH_TARGET, paddingHorizontal: 12 },
 	position: {
 		flex: 1,
 		minHeight: TOUCH_TARGET,

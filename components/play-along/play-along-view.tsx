@@ -52,7 +52,7 @@ export function PlayAlongView({ song, onBack }: PlayAlongViewProps): ReactNode {
 				onOpen={setShown}
 			/>
 			<TempoSheet song={song} open={shown === 'tempo'} onClose={close} />
-			<LoopSheet song={song} open={shown === 'loop'} onClose={close} />
+			<LoopSheet song={song} bar={bar} open={shown === 'loop'} onClose={close} />
 			{instrument !== 'keys' && (
 				<CapoSheet
 					song={song}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ChordDiagram } from '@/components/chord/chord-diagram';
 import { chordFace } from '@/components/chord/chord-face';
 import { scaled } from '@/components/chord/chord-symbol';
@@ -47,7 +47,7 @@ function captionOf(
 	return `Sounds as ${chordFace(transposeChord(chord, song.capo), soundingKey).symbol}`;
 }
 
-/** Every part keeps its room, so that nothing jumps from one chord to the next. */
+/** The caption keeps its room, so that nothing jumps from one chord to the next. */
 export function ShapeCard({
 	title,
 	song,
@@ -85,17 +85,15 @@ export function ShapeCard({
 				</Text>
 			}
 		>
-			<View style={{ height: room }}>
-				{fingering && (
-					<ChordDiagram
-						fingering={fingering}
-						size={room}
-						ink={face.ink}
-						ground={face.ground}
-						hasCapo={song.capo > 0}
-					/>
-				)}
-			</View>
+			{fingering && (
+				<ChordDiagram
+					fingering={fingering}
+					size={room}
+					ink={face.ink}
+					ground={face.ground}
+					hasCapo={song.capo > 0}
+				/>
+			)}
 			{children}
 		</ChordCard>
 	);

@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChordCards } from '@/components/performance/chord-cards';
 import { Keyboard } from '@/components/performance/keyboard';
-import { useIsShortScreen } from '@/components/ui/app-size';
+import { useIsCrowded, useIsShortScreen } from '@/components/ui/app-size';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SongBanners } from '@/components/ui/song-banners';
@@ -42,6 +42,7 @@ export function RecordView({ song, onBack, onOpenShapes }: RecordViewProps): Rea
 	const [lowest, setLowest] = useState(MIDDLE_C);
 	const [optionsOpen, setOptionsOpen] = useState(false);
 	const spacing = useIsShortScreen() ? styles.tight : styles.roomy;
+	const isCrowded = useIsCrowded();
 	const canUndo = useRecordVisit((visit) => visit.canUndo);
 	const offersReplace = useRecordVisit((visit) => visit.offersReplace);
 	const startBar = barAt(song, performance.startBeat);
@@ -58,12 +59,14 @@ export function RecordView({ song, onBack, onOpenShapes }: RecordViewProps): Rea
 
 	const actions = (
 		<>
-			<IconButton
-				icon={Guitar}
-				label="Play along on guitar or ukulele"
-				disabled={recording}
-				onPress={onOpenShapes}
-			/>
+			{!isCrowded && (
+				<IconButton
+					icon={Guitar}
+					label="Play along on guitar or ukulele"
+					disabled={recording}
+					onPress={onOpenShapes}
+				/>
+			)}
 			<IconButton
 				icon={Undo2}
 				label="Undo"

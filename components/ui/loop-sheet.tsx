@@ -9,11 +9,17 @@ import { Chip } from './chip';
 import { Sheet } from './sheet';
 import type { OverlayProps } from './sheet-frame';
 
-function LoopForm({ song }: { readonly song: Song }): ReactNode {
+interface LoopProps {
+	readonly song: Song;
+	/** Where the user is, on a screen that does not show the bar in hand. */
+	readonly bar?: number;
+}
+
+function LoopForm({ song, bar }: LoopProps): ReactNode {
 	const { editor, inHand } = useServices();
 	// Until a loop has been chosen, the section in hand is offered.
 	const [offered, setOffered] = useState(() =>
-		song.loopOn || !loopsWholeSong(song) ? null : defaultBars(song, inHand.bar()),
+		song.loopOn || !loopsWholeSong(song) ? null : defaultBars(song, bar ?? inHand.bar()),
 	);
 	const bars = offered ?? loopBars(song);
 
@@ -40,10 +46,10 @@ function LoopForm({ song }: { readonly song: Song }): ReactNode {
 	);
 }
 
-export function LoopSheet({ song, ...sheet }: OverlayProps & { readonly song: Song }): ReactNode {
+export function LoopSheet({ song, bar, ...sheet }: OverlayProps & LoopProps): ReactNode {
 	return (
 		<Sheet title="Loop" subtitle="The bars that play round and round." {...sheet}>
-			<LoopForm song={song} />
+			<LoopForm song={song} bar={bar} />
 		</Sheet>
 	);
 }

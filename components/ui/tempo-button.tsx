@@ -5,12 +5,18 @@ import { Button } from './button';
 
 interface TempoButtonProps extends Omit<ComponentProps<typeof Button>, 'label'> {
 	readonly song: Song;
+	/** Leaves out the unit, in a row that has no room for it. */
+	readonly brief?: boolean;
 }
 
-export function TempoButton({ song: { tempo, timeSig }, ...props }: TempoButtonProps): ReactNode {
+export function TempoButton({
+	song: { tempo, timeSig },
+	brief,
+	...props
+}: TempoButtonProps): ReactNode {
 	return (
 		<Button
-			label={`${tempo} BPM`}
+			label={brief ? `${tempo}` : `${tempo} BPM`}
 			aria-label={`Tempo, ${describeTempo(tempo, timeSig)}`}
 			{...props}
 		/>
