@@ -1,5 +1,11 @@
 import { failure, success, type Result } from '@domain/result';
-import { asSecondVersion, isSameVersion, originalId, withTrueLikeness } from '@domain/song/arrival';
+import {
+	asSecondVersion,
+	isSameVersion,
+	originalId,
+	versionId,
+	withTrueLikeness,
+} from '@domain/song/arrival';
 import type { FileContents } from '@domain/song/file-contents';
 import { summarise, type SongSummary } from '@domain/song/library-entry';
 import type { Song } from '@domain/song/song';
@@ -11,7 +17,7 @@ import { readSongFile } from '../storage/song-file';
 
 export interface ArrivalNeeds {
 	readonly library: Pick<Library, 'store' | 'whole'>;
-	readonly device: Pick<Device, 'newId' | 'now'>;
+	readonly device: Pick<Device, 'now'>;
 }
 
 interface ArrivalVisitor {
@@ -19,6 +25,12 @@ interface ArrivalVisitor {
 	onProgress(progress: number): boolean;
 	/** Given each song that the library lacks, under an id that is free. */
 	onMissing?(song: Song): Promise<void>;
+}
+
+async function freeId(library: Library['whole'], song: Song): Promise<string> {
+	let attempt = 1;
+	while (await library.latest(versionId(song, attempt))) attempt++;
+	return versionId(song, attempt);
 }
 
 /** Compares each song of a file with the library. The preview and the adding both go through this. */
@@ -53,7 +65,9 @@ export async function sortArrivals(
 				return void contents.alreadyHere++;
 			isIdTaken ||= held !== null && id === arriving.id;
 		}
-		const song = isIdTaken ? asSecondVersion(arriving, titles, device.newId) : arriving;
+		const song = isIdTaken
+			? asSecondVersion(arriving, await freeId(library.whole, arriving), titles)
+			: arriving;
 		if (isIdTaken) contents.differing.push(arriving.title);
 		contents.toAdd.push(summarise(song));
 		titles.push(song.title);
@@ -61,13 +75,12 @@ export async function sortArrivals(
 		await visitor.onMissing?.(song);
 	}
 
-	const read = await readSongFile(file, async (reading, progress) => {
-		await pace();
-		if (!visitor.onProgress(progress)) return false;
-		if (reading.problem === null) await sort(withTrueLikeness(reading.song));
-		else
+	const read = await readSongFile(file, {
+		beforeLine: (progress) => pace().then(() => visitor.onProgress(progress)),
+		async onSong(reading) {
+			if (reading.problem === null) return sort(withTrueLikeness(reading.song));
 			contents[reading.problem === 'newer' ? 'newer' : 'damaged'].push(reading.salvagedTitle);
-		return true;
+		},
 	});
 	return read.ok ? success({ ...contents, ...read.value }) : read;
 }

@@ -1,3 +1,4 @@
+import { clamp } from '@domain/numbers';
 import { failure, success, type Result } from '@domain/result';
 import type { Song } from '@domain/song/song';
 import type { IncomingFile } from '../ports/file-picker';
@@ -57,30 +58,43 @@ async function refusalOf(file: IncomingFile): Promise<string | null> {
 	return wasOurs ? REFUSALS.rewritten : REFUSALS.foreign;
 }
 
-/** Answers whether to go on reading. `progress` runs from 0 to 1. */
-type SongVisitor = (reading: SongReading, progress: number) => Promise<boolean>;
+interface SongVisitor {
+	/** Answers whether to go on reading. `progress` runs from 0 to 1. */
+	beforeLine(progress: number): Promise<boolean>;
+	onSong(reading: SongReading): Promise<void>;
+}
+
 type FileReading = Result<{ readonly isWhole: boolean }>;
 
-async function visitSongs(file: IncomingFile, visit: SongVisitor): Promise<FileReading> {
+async function visitSongs(file: IncomingFile, visitor: SongVisitor): Promise<FileReading> {
 	const refusal = await refusalOf(file);
 	if (refusal) return failure(refusal);
 	let found = 0;
+	let nameless = 0;
 	let promised: number | null = null;
 	for await (const { text, progress } of linesOf(file)) {
+		if (!(await visitor.beforeLine(progress))) break;
 		const value = parseObject(text);
 		if (value.app === APP) {
 			if (Number(value.format) > SONG_FORMAT) return failure(REFUSALS.newer);
 		} else if (typeof value.songs === 'number') {
 			promised = (promised ?? 0) + value.songs;
 		} else {
-			found += 1;
-			if (!(await visit(readSong(value, text), progress))) break;
+			const reading = readSong(value, text);
+			if (reading.problem === 'damaged' && !reading.salvagedTitle) nameless += 1;
+			else {
+				found += 1;
+				await visitor.onSong(reading);
+			}
 		}
 	}
-	return success({ isWhole: promised !== null && found >= promised });
+	// The count tells a song that lost its title from a stray line, such as a mail's signature.
+	const lost = clamp((promised ?? 0) - found, 0, nameless);
+	for (let told = 0; told < lost; told++) await visitor.onSong({ problem: 'damaged' });
+	return success({ isWhole: promised !== null && found + lost >= promised });
 }
 
 /** Hands over the songs of a song file or a backup one at a time, damaged ones too. */
-export function readSongFile(file: IncomingFile, visit: SongVisitor): Promise<FileReading> {
-	return visitSongs(file, visit).catch(() => failure(UNREADABLE_FILE));
+export function readSongFile(file: IncomingFile, visitor: SongVisitor): Promise<FileReading> {
+	return visitSongs(file, visitor).catch(() => failure(UNREADABLE_FILE));
 }

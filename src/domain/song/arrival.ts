@@ -1,5 +1,5 @@
 import { separateUnlike } from './sections/separate';
-import type { NewId, Song } from './song';
+import type { Song } from './song';
 import { copyName, isCopyName } from './title';
 import { versionsDiffer } from './undo-steps';
 
@@ -8,6 +8,11 @@ const VERSION_MARK = '~';
 /** A version that is kept beside a song carries that song's id, so a file finds it again. */
 export function originalId(id: string): string {
 	return id.split(VERSION_MARK)[0];
+}
+
+/** Not random, so that the preview draws the cover which the song will have. */
+export function versionId(song: Song, attempt: number): string {
+	return [originalId(song.id), song.updatedAt, attempt].join(VERSION_MARK);
 }
 
 function withId(song: Song, id: string): Song {
@@ -32,9 +37,9 @@ export function isSameVersion(held: Song, arriving: Song): boolean {
 }
 
 /** A song from a file whose id is taken. It keeps its title unless that is taken too. */
-export function asSecondVersion(song: Song, titles: readonly string[], newId: NewId): Song {
+export function asSecondVersion(song: Song, id: string, titles: readonly string[]): Song {
 	const title = titles.includes(song.title) ? copyName(song.title, titles) : song.title;
-	return { ...withId(song, originalId(song.id) + VERSION_MARK + newId()), title };
+	return { ...withId(song, id), title };
 }
 
 /** A file that was edited outside may call sections alike that are not. They part the same way each time. */

@@ -33,6 +33,7 @@ describe('opening a file', () => {
 		]);
 		expect(tempos(app)).toEqual({ Old: 90, 'Old copy': 140, Recent: 90, New: NEW.tempo });
 		expect(storedSongs(app.storage).flatMap(brokenRules)).toEqual([]);
+		expect(app.state().entries).toEqual(expect.arrayContaining(contents.toAdd));
 		expect(app.notice()).toBe('Added 2 songs');
 		expect(app.filePicker.choice.isReleased).toBe(true);
 	});

@@ -24,9 +24,9 @@ const TEXT = fileWith(LINES);
 
 async function read(file) {
 	const found = [];
-	const result = await readSongFile(file.read ? file : fileOf(file), async (reading) => {
-		found.push(reading.song ?? reading);
-		return true;
+	const result = await readSongFile(file.read ? file : fileOf(file), {
+		beforeLine: async () => true,
+		onSong: async (reading) => void found.push(reading.song ?? reading),
 	});
 	return { found, ...(result.ok ? result.value : { refusal: result.message }) };
 }
@@ -48,6 +48,7 @@ describe('a song file', () => {
 		['Windows line ends', TEXT.replaceAll('\n', '\r\n')],
 		['old Mac line ends', TEXT.replaceAll('\n', '\r')],
 		['blank lines and spaces', `\n${TEXT.replaceAll('\n', ' \n\n\t')}`],
+		['a mail’s words around it', `Here you are:\n${TEXT}\nSent from my phone`],
 		['no last line end', TEXT.trim()],
 		['its letters unescaped', fileWith(SONGS.map((song) => `${encodeSong(song)}\n`))],
 	])('reads the same with %s', async (_, text) => {
@@ -77,7 +78,12 @@ describe('a song file', () => {
 	});
 
 	it('loses no song with its first line', async () => {
-		expect((await read(TEXT.slice(12))).found.slice(1)).toEqual(SONGS);
+		expect((await read(TEXT.slice(12))).found).toEqual(SONGS);
+	});
+
+	it('counts a damaged song that has lost its title', async () => {
+		const { found } = await read(fileWith([LINES[0].slice(200), LINES[1]]));
+		expect(found).toEqual([LONG, { problem: 'damaged' }]);
 	});
 
 	it('tells when it was cut short, even between two songs', async () => {
