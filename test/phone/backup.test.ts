@@ -7,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { backupText } from '@/dev/backup-text';
 import { demoSongs } from '@/dev/demo-songs';
+import { randomSong } from '@/dev/random-song';
 import { songKey } from '@application/storage/keys';
 import { decodeSong } from '@application/storage/song-format';
 import { exportedFiles, failAfterWrites, removeExports } from './support/disk';
@@ -14,8 +15,12 @@ import { button, launch, tap } from './support/phone';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-const [first, ...others] = demoSongs().slice(0, 3);
-const SONGS = [{ ...first, title: 'Песня 🎸' }, ...others];
+const [first, second] = demoSongs();
+const SONGS = [
+	{ ...first, title: 'Песня 🎸' },
+	second,
+	randomSong({ seed: 1, bars: 256, notes: 5000 }),
+];
 const OPEN = /^Open a song or backup file/;
 const STORAGE_FULL = {
 	android: 'database or disk is full (code 13 SQLITE_FULL)',
@@ -39,7 +44,7 @@ describe('on a phone', () => {
 	it('a backup outlasts a full disk, goes to the share sheet and opens on a new phone', async () => {
 		await launch(SONGS);
 		await tap('Settings');
-		failAfterWrites(2);
+		failAfterWrites(1);
 		await tap(/^Back up all songs/);
 		expect(screen.getByText('Backup failed: storage full')).toBeOnTheScreen();
 		expect(button(/No backup made yet/)).toBeOnTheScreen();

@@ -3,6 +3,9 @@ import type { Bytes } from '../ports/file-sharer';
 import { FIRST_LINE, lastLine, MAX_FILE_BYTES, songLine } from '../storage/song-file';
 import { encodeSong } from '../storage/song-format';
 
+/** Each write waits for the system, so short songs go in together. */
+const CHUNK_BYTES = 200_000;
+
 /** The two lists fill as the chunks are taken. */
 interface BackupFile {
 	readonly chunks: AsyncIterable<Bytes>;
@@ -35,18 +38,21 @@ export function backupFile(
 	async function* chunks(): AsyncGenerator<Bytes> {
 		let size = FIRST_LINE.length + lastLine(ids.length).length;
 		let count = 0;
-		yield encoder.encode(FIRST_LINE);
+		let unwritten = FIRST_LINE;
 		for (const [index, id] of ids.entries()) {
 			await beforeSong(index / ids.length);
 			const json = await jsonOf(id);
 			if (json === null) continue;
-			const line = encoder.encode(songLine(json));
+			const line = songLine(json);
 			size += line.length;
 			if (size > MAX_FILE_BYTES) return limit.abort();
 			count += 1;
-			yield line;
+			unwritten += line;
+			if (unwritten.length < CHUNK_BYTES) continue;
+			yield encoder.encode(unwritten);
+			unwritten = '';
 		}
-		yield encoder.encode(lastLine(count));
+		yield encoder.encode(unwritten + lastLine(count));
 	}
 
 	return { chunks: chunks(), tooLarge: limit.signal, unreadIds, unopenedIds };
