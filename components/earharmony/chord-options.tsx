@@ -2,6 +2,7 @@ import Drum from 'lucide-react-native/icons/drum';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Music from 'lucide-react-native/icons/music';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsCrowded } from '@/components/ui/app-size';
 import { Chip } from '@/components/ui/chip';
 import { ToggleRow } from '@/components/ui/group';
@@ -16,11 +17,14 @@ import type { ChordTrialProps } from './chord-stage';
 export function ChordOptions({ trial: { song, secondHalf }, chord }: ChordTrialProps): ReactNode {
 	const { earharmony } = useServices();
 	const backing = useTrialSound((sound) => sound.backing);
+	const isCrowded = useIsCrowded();
 	const [open, setOpen] = useState(false);
 	return (
 		<>
 			<Chip
-				label={useIsCrowded() ? '½' : '2nd half'}
+				label={isCrowded ? '½' : '2nd half'}
+				snug
+				style={!isCrowded && styles.half}
 				aria-label="Second half only"
 				selected={secondHalf}
 				disabled={!halves(song, chord)}
@@ -49,3 +53,5 @@ export function ChordOptions({ trial: { song, secondHalf }, chord }: ChordTrialP
 		</>
 	);
 }
+
+const styles = StyleSheet.create({ half: { width: 70 } });

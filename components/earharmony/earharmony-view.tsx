@@ -70,6 +70,7 @@ export function EarharmonyView({ onBack }: { readonly onBack: () => void }): Rea
 		<ChordOptions trial={trial} chord={chord} />
 	) : (
 		<BarRangeChip
+			brief
 			song={song}
 			bars={trial.bars}
 			subtitle="The bars that a version changes"

@@ -13,7 +13,9 @@ import { keyName } from '@domain/theory/key';
 export function KeyOffer({ song }: { readonly song: Song }): ReactNode {
 	const styles = useStyles();
 	const { earharmony } = useServices();
-	const [key] = useState(() => tuneKey(song));
+	const better = tuneKey(song);
+	const [offered] = useState(better);
+	const key = better ?? offered;
 	if (!key) return null;
 	const name = keyName(key);
 	const isTaken = name === keyName(keyOf(song));

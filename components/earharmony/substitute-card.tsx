@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChordNumeral } from '@/components/chord/chord-numeral';
 import { ChordSymbol } from '@/components/chord/chord-symbol';
+import { useIsShortScreen } from '@/components/ui/app-size';
 import { SelectionRing } from '@/components/ui/selection-ring';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -34,6 +35,7 @@ export function SubstituteCard({
 }: SubstituteCardProps): ReactNode {
 	const { earharmony } = useServices();
 	const { chord, label, words, clash } = substitute;
+	const isShort = useIsShortScreen();
 	const ink = useTheme().roles[chordRole(chord, songKey)];
 	return (
 		<Touchable
@@ -42,7 +44,7 @@ export function SubstituteCard({
 			)}
 			selected={selected}
 			onPress={() => earharmony.tryOut({ substitute: chord })}
-			style={[styles.card, { backgroundColor: ink.container }]}
+			style={[styles.card, isShort && styles.tight, { backgroundColor: ink.container }]}
 		>
 			<View style={styles.heading}>
 				<ChordSymbol
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
 		paddingVertical: 9,
 		borderRadius: RADIUS.large,
 	},
+	tight: { paddingVertical: 5 },
 	heading: {
 		flexDirection: 'row',
 		flexWrap: 'wrap',

@@ -58,7 +58,7 @@ export function SubstituteList({ song, chord, secondHalf, tried }: SubstituteLis
 	return (
 		<>
 			<ChoiceChips
-				labels={FILTERS.map((filter) => filter ?? 'Top picks')}
+				labels={FILTERS.map((filter) => filter ?? 'Best')}
 				chosen={FILTERS.indexOf(mood)}
 				onChoose={(index) => setMood(FILTERS[index])}
 			/>

@@ -1,7 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { sameBars } from '@domain/song/bar-range';
 import { describeRange } from '@domain/song/range-choices';
+import { allBars } from '@domain/song/song';
 import { BarRangeControl, type BarRangeControlProps } from './bar-range-control';
 import { Button } from './button';
 import { Chip } from './chip';
@@ -10,21 +12,23 @@ import { Sheet } from './sheet';
 interface BarRangeChipProps extends BarRangeControlProps {
 	/** Says in the sheet what the bars are chosen for. */
 	readonly subtitle: string;
+	/** For a screen's header, where it must leave the title its room. */
+	readonly brief?: boolean;
 }
 
 /** Names the bars that something applies to, and opens a sheet to choose others. */
-export function BarRangeChip({ subtitle, ...range }: BarRangeChipProps): ReactNode {
+export function BarRangeChip({ subtitle, brief, ...range }: BarRangeChipProps): ReactNode {
 	const [open, setOpen] = useState(false);
 	const close = (): void => setOpen(false);
 	const label = describeRange(range.song, range.bars);
 	return (
 		<>
 			<Chip
-				label={label}
+				label={brief && sameBars(range.bars, allBars(range.song)) ? 'All' : label}
 				aria-label={`${label}, choose bars`}
 				trailingIcon={ChevronDown}
 				onPress={() => setOpen(true)}
-				style={styles.chip}
+				style={[styles.chip, brief && styles.brief]}
 			/>
 			<Sheet open={open} onClose={close} title="Apply to" subtitle={subtitle}>
 				<BarRangeControl {...range} />
@@ -34,4 +38,7 @@ export function BarRangeChip({ subtitle, ...range }: BarRangeChipProps): ReactNo
 	);
 }
 
-const styles = StyleSheet.create({ chip: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+	chip: { flexShrink: 1 },
+	brief: { maxWidth: 112, marginRight: 8 },
+});

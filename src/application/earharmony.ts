@@ -73,7 +73,7 @@ export function createEarharmony({
 }: EarharmonyNeeds): Earharmony {
 	const store = createStore<EarharmonyState>(() => ({ trial: null, appliedAt: [] }));
 	const player = createTrialPlayer(transport);
-	const finder = createVersionFinder(device);
+	const finder = createVersionFinder(device, transport);
 	let isEditing = false;
 
 	/** Runs an action only while the screen is open. */

@@ -1,5 +1,5 @@
 // The corpus's songs, each with the key that its transcriber gave it.
-import { askedChord, askedKey } from '@/dev/probe-format';
+import { askedKey } from '@/dev/probe-format';
 import { memoise } from '@domain/memoise';
 import type { Key } from '@domain/theory/key';
 import type { Music } from '@domain/theory/key-guess/key-signs';
@@ -7,6 +7,7 @@ import { nearestQuality } from '@domain/theory/nearest-quality';
 import { readJsonLines } from '../json-lines';
 import type { JazzChart } from '../lessons';
 import { readCorpus, readCorpusSong } from '../read-corpus';
+import { chordNamed, type LeadSheet } from '../tunes/read-tunes';
 
 export interface KeyedMusic extends Required<Music> {
 	readonly key: Key;
@@ -16,7 +17,6 @@ const qualityNear = memoise(
 	(intervals: readonly number[]) => nearestQuality(intervals).name,
 	String,
 );
-const chordNamed = memoise((symbol: string) => askedChord(symbol, askedKey('C')));
 
 const LATER_TONICS = /# tonic(?<=# tonic[^]+).*/g;
 
@@ -52,8 +52,7 @@ export function readStandards(file: string): KeyedMusic[] {
 }
 
 export function readTunes(file: string): KeyedMusic[] {
-	type Line = { key: string; melody: number[][]; chords: [number, number, string][] };
-	return readJsonLines<Line>(file).map(({ key, melody, chords }) => ({
+	return readJsonLines<LeadSheet>(file).map(({ key, melody, chords }) => ({
 		key: askedKey(key),
 		notes: melody.map(([, lengthBeats, pitch]) => ({ pitch, lengthBeats })),
 		chords: chords.map(([, lengthBeats, symbol]) => ({ ...chordNamed(symbol), lengthBeats })),

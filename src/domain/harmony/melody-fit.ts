@@ -35,12 +35,16 @@ export function exposedInRepeats(song: Song, span: Span): PitchClass[] {
 
 /** Those of the melody's notes that sound wrong over the chord. */
 export function rubbingNotes(chord: Chord, melody: readonly PitchClass[], key: Key): PitchClass[] {
-	return melody.filter((note) => rubs(note, chord, key));
+	const chordNotes = chordPitchClasses(chord);
+	return melody.filter((note) => rubs(note, chord, chordNotes, key));
+}
+
+export function overlapOf(a: Span, b: Span): Beats {
+	return Math.min(endOf(a), endOf(b)) - Math.max(a.startBeat, b.startBeat);
 }
 
 function isLongOver(note: MelodyNote, span: Span): boolean {
-	const overlap = Math.min(endOf(note), endOf(span)) - Math.max(note.startBeat, span.startBeat);
-	return note.lengthBeats >= LONG_NOTE && overlap >= LEAST_OVERLAP;
+	return note.lengthBeats >= LONG_NOTE && overlapOf(note, span) >= LEAST_OVERLAP;
 }
 
 function isAccentedIn(note: MelodyNote, span: Span, meter: Meter): boolean {
@@ -53,8 +57,7 @@ function isAccentedIn(note: MelodyNote, span: Span, meter: Meter): boolean {
 	);
 }
 
-function rubs(note: PitchClass, chord: Chord, key: Key): boolean {
-	const chordNotes = chordPitchClasses(chord);
+function rubs(note: PitchClass, chord: Chord, chordNotes: PitchClass[], key: Key): boolean {
 	if (chordNotes.includes(note)) return false;
 
 	const interval = modulo(note - chord.root, 12);

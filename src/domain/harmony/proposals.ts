@@ -3,8 +3,9 @@ import type { Place } from './place';
 import { APPROACH_RULES, LEAD_IN_RULES } from './rules/approach-rules';
 import { LINE_RULES } from './rules/line-rules';
 import { OPEN_RULES } from './rules/open-rules';
-import { RESHAPE_RULES, SIMPLER_RULES, SUSPENSION_RULES } from './rules/reshape-rules';
+import { RESHAPE_RULES, SUSPENSION_RULES } from './rules/reshape-rules';
 import type { Rule, Seat } from './rules/rule';
+import { SIMPLER_RULES } from './rules/simpler-rules';
 import { SWAP_RULES } from './rules/swap-rules';
 import { COLOUR_RULES, TENSION_RULES } from './rules/tension-rules';
 

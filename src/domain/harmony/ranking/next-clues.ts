@@ -36,8 +36,9 @@ function countedClues(share: Share, { key, position }: LeadUp, history: Placed[]
 		const counted = (value = 1): number =>
 			Math.log(proposed.degree === last?.degree ? STAYING_SHARE : value);
 		const anywhere = moveShare(share, proposed);
-		const move = moveShare(share, proposed, last);
-		const secondMove = moveShare(share, proposed, last, earlier);
+		const move = last ? share(FACTS.move(last, proposed), anywhere) : anywhere;
+		const secondMove =
+			last && earlier ? share(FACTS.secondMove(earlier, last, proposed), move) : move;
 		const leap = leapShare(share, proposed, last);
 		const there = positionOdds(share, proposed, last ? position : 'opening');
 		return {

@@ -1,5 +1,5 @@
 // Rules that keep the root and change what stands on it.
-import { isDiatonic, withBass, type Chord } from '../../theory/chord';
+import { isDiatonic, type Chord } from '../../theory/chord';
 import {
 	hasSeventh,
 	impliedTriad,
@@ -7,34 +7,14 @@ import {
 	plainTriad,
 	withQuality,
 	withSeventh,
-	withTones,
 } from '../../theory/chord-shape';
-import { thirdOf } from '../../theory/diatonic';
-import { hasTones, isDominantSeventh, isTension, qualityOf, TONE } from '../../theory/quality';
+import { hasTones, TONE } from '../../theory/quality';
 import { isDominant } from '../../theory/role';
 import type { Place } from '../place';
 import type { Rule } from './rule';
 
-function asQualities(chord: Chord, ...qualities: string[]): Chord[] {
+export function asQualities(chord: Chord, ...qualities: string[]): Chord[] {
 	return qualities.map((quality) => withQuality(chord, quality));
-}
-
-function plainerChords(place: Place): Chord[] {
-	const chord = withBass(place.chord, null);
-	if (isDominantSeventh(chord.quality)) return [chord, ...asQualities(chord, 'maj', '7')];
-	const tensions = qualityOf(chord.quality).intervals.filter(isTension);
-	return [chord, plainTriad(chord), ...withTones(chord, [], tensions)];
-}
-
-function resolvedChords(place: Place): Chord[] {
-	const { chord, key } = place;
-	if (!isBuiltOn(chord, 'sus4', 'sus2')) return [];
-	const tensions = qualityOf(chord.quality).intervals.filter(isTension);
-	const suspended = [TONE.second, TONE.fourth, ...tensions];
-	return [
-		impliedTriad(place.chord, place.key),
-		...withTones(chord, [thirdOf(chord, key)], suspended),
-	];
 }
 
 /** Several tensions at once, or natural ones in place of altered ones. */
@@ -67,30 +47,14 @@ export const SUSPENSION_RULES: readonly Rule[] = [
 	},
 ];
 
-export const SIMPLER_RULES: readonly Rule[] = [
-	{
-		label: 'resolved sus',
-		mood: 'Simpler',
-		propose: resolvedChords,
-		describe: () => 'Lands and settles',
-	},
-	{
-		label: 'plainer',
-		mood: 'Simpler',
-		propose: plainerChords,
-		describe: () => 'Simple and direct',
-	},
-];
-
-export const ADDED_THIRD: Rule = {
-	label: 'added third',
-	mood: 'Richer',
-	propose: (place) => (isBuiltOn(place.chord, '5') ? [impliedTriad(place.chord, place.key)] : []),
-	describe: () => 'Fills the chord in',
-};
-
 export const RESHAPE_RULES: readonly Rule[] = [
-	ADDED_THIRD,
+	{
+		label: 'added third',
+		mood: 'Richer',
+		propose: (place) =>
+			isBuiltOn(place.chord, '5') ? [impliedTriad(place.chord, place.key)] : [],
+		describe: () => 'Fills the chord in',
+	},
 	{
 		label: 'sixth',
 		mood: 'Richer',

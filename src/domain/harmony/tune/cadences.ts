@@ -1,8 +1,7 @@
 import { memoise } from '../../memoise';
 import { range } from '../../numbers';
-import { chordPitchClasses, rootInterval, type Chord } from '../../theory/chord';
+import { rootInterval, type Chord } from '../../theory/chord';
 import { isBuiltOn } from '../../theory/chord-shape';
-import { diatonicTriads } from '../../theory/diatonic';
 import { METERS } from '../../theory/meter';
 import { TONE } from '../../theory/quality';
 import { chordRole } from '../../theory/role';
@@ -23,7 +22,7 @@ interface Arrival {
 	readonly isLast: boolean;
 }
 
-/** The longest note late in each phrase, and the last of all, if they last half a bar. */
+/** Each phrase's last long note, and the tune's last note if it is long or the tonic. */
 function arrivals(tune: Tune): Arrival[] {
 	const { notes, bars, timeSig } = tune;
 	const { barBeats } = METERS[timeSig];
@@ -57,9 +56,8 @@ function arrivals(tune: Tune): Arrival[] {
 /** What a chord gains in a slot by opening at home, pausing there or on a pull, or closing the tune. */
 export function cadenceGain(tune: Tune): (slot: number, chord: Chord) => number {
 	const { key } = tune;
-	const homeNotes = chordPitchClasses(diatonicTriads(key)[0]);
 	const stops = arrivals(tune);
-	const close = stops.find(({ isLast, note }) => isLast && homeNotes.includes(note));
+	const close = stops.find(({ isLast, note }) => isLast && note === key.root);
 	const firstSlot = pickupBars(tune) * METERS[tune.timeSig].strongBeats.length;
 	const roleOf = memoise((chord: Chord) => chordRole(chord, key));
 	return (slot, chord) => {
@@ -70,6 +68,7 @@ export function cadenceGain(tune: Tune): (slot: number, chord: Chord) => number 
 		if (close && slot === close.slot - 1)
 			return pulls ? WAY_IN : (WAY_IN / 2) * Number(degree === TONE.fourth);
 		if (slot === firstSlot) return isHome ? OPENING : 0;
-		return (isHome || pulls) && stops.some((stop) => stop.slot === slot) ? PAUSE : 0;
+		const stop = (isHome || pulls) && stops.find((each) => each.slot === slot);
+		return stop ? PAUSE * (stop.isLast ? 2 : 1) : 0;
 	};
 }

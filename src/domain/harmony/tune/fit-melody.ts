@@ -30,7 +30,7 @@ const FITS: readonly { readonly words: string; readonly stages: readonly Stage[]
 ];
 
 /** A section is harmonized this many bars at a time, so that no step of the work is long. */
-const STRETCH_BARS = 32;
+const STRETCH_BARS = 16;
 
 /** In the units of a chord's chance. */
 const ADDED_RUB_COST = 5;

@@ -6,7 +6,7 @@ import { inScale, type Key } from '../../theory/key';
 import { METERS } from '../../theory/meter';
 import type { PitchClass } from '../../units';
 import { bestPath } from '../best-path';
-import { rubbingNotes } from '../melody-fit';
+import { overlapOf, rubbingNotes } from '../melody-fit';
 import { isModal, modeLean } from '../mode';
 import { cadenceGain } from './cadences';
 import { signatureRoot, slotBeats, type Tune } from './tune-clues';
@@ -56,7 +56,7 @@ function notesOf(tune: Tune, slot: number): { note: PitchClass; share: number }[
 		.filter((note) => note.startBeat < end && endOf(note) > start)
 		.map((note) => ({
 			note: note.pitch % 12,
-			share: (Math.min(endOf(note), end) - Math.max(note.startBeat, start)) / (end - start),
+			share: overlapOf(note, span) / span.lengthBeats,
 		}));
 }
 

@@ -1,5 +1,6 @@
 import { mean } from '../../numbers';
 import { barsOfSpan } from '../../song/bar-range';
+import { melodyText } from '../../song/sections/likeness';
 import { barBeats, endOf, keyOf, type Song, type Span } from '../../song/song';
 import { notesIn } from '../../song/spans';
 import type { Chord } from '../../theory/chord';
@@ -17,7 +18,8 @@ const LEAST_CHANCE = 0.005;
 export function tuneOdds(song: Song, span: Span): ((chord: Chord) => number) | null {
 	const sung = alikeSpans(song, span).filter((each) => notesIn(song, each).length > 0);
 	if (sung.length === 0) return null;
-	const rows = sung.flatMap((each) => {
+	const different = new Map(sung.map((each) => [melodyText(song, barsOfSpan(song, each)), each]));
+	const rows = [...different.values()].flatMap((each) => {
 		const bars = barsOfSpan(song, each);
 		const fromBar = bars.fromBar - (bars.fromBar % PHRASE_BARS);
 		const tune = tuneIn(song, { fromBar, toBar: Math.max(bars.toBar, fromBar + PHRASE_BARS) });

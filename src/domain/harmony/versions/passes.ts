@@ -31,9 +31,10 @@ export function everywhere(...moves: Move[]): Pass {
 	return function* (sketch) {
 		let changed = false;
 		for (const phrase of sketch.phrases) {
-			for (const spot of spotsIn(sketch, phrase))
+			for (const spot of spotsIn(sketch, phrase)) {
 				changed = moves.some((move) => tryMove(move, spot)) || changed;
-			yield;
+				yield;
+			}
 		}
 		return changed;
 	};
@@ -102,8 +103,8 @@ export function alongALine<T extends Option>(
 					tryMove((spot) => [playedAs(spot, option.chord)], option.spot)
 				)
 					changed = true;
+				yield;
 			}
-			yield;
 		}
 		return changed;
 	};

@@ -35,7 +35,10 @@ export function resolves(from: Chord, to: Chord, key: Key): boolean {
 	const leap = rootInterval(from, to);
 	const falls = leap === DOWN_A_FIFTH || leap === DOWN_A_SEMITONE;
 	const isOutside = !isDiatonic(withBass(from, null), key);
-	if (isBuiltOn(from, 'dim')) return falls || leap === 1 || (isOutside && !sameChord(from, to));
+	if (isBuiltOn(from, 'dim'))
+		return (
+			falls || leap === 1 || ((isOutside || from.quality === 'dim7') && !sameChord(from, to))
+		);
 	if (isBuiltOn(from, 'sus4') && leap === 0) return !isBuiltOn(to, 'sus4');
 	const isTwo = isBuiltOn(from, 'm') && isDominantSeventh(to.quality);
 	return falls && (isDominant(from, key) || isOutside || isTwo);

@@ -6,7 +6,7 @@ import { chordsOf, type Variant } from './variant';
 /** Runs the stages over a copy of the sketch. */
 export function* restyled(original: Sketch, stages: readonly Stage[]): Work<Variant> {
 	const sketch = copyOf(original);
-	let words = 'A little more spice';
+	let words = 'A little more tension';
 	for (const [pass, own = null] of stages) {
 		if (yield* pass(sketch)) words = own ?? words;
 	}

@@ -1,6 +1,6 @@
 // A version while it is being made.
 import { range } from '../../numbers';
-import { neighbours } from '../../song/blocks';
+import { loopBars } from '../../song/loop';
 import {
 	barAt,
 	barBeats,
@@ -10,8 +10,8 @@ import {
 	type BarRange,
 	type Song,
 } from '../../song/song';
-import { chordId, withBass } from '../../theory/chord';
-import type { Beats } from '../../units';
+import { chordId, withBass, type Chord } from '../../theory/chord';
+import type { Beats, PitchClass } from '../../units';
 import { inBars, pieceAt, resolves, type Piece } from './piece';
 import { phrasesIn, twinBars } from './repeats';
 
@@ -28,15 +28,25 @@ export interface Sketch {
 
 export function sketchOf(song: Song, bars: BarRange): Sketch {
 	const pieces = range(0, song.bars).map((): Piece[] => []);
+	const targetOf = (chord: Chord, next?: Chord): PitchClass | null =>
+		next && resolves(chord, next, keyOf(song)) ? next.root : null;
 	song.chords.forEach((chord, index) => {
-		const ways = [
-			song.chords[index + 1],
-			loopsAt(song, endOf(chord)) && neighbours(song, chord).next,
-		];
-		const goal = ways.find((next) => next && resolves(chord, next, keyOf(song)));
-		const whole = pieceAt(chord, withBass(chord, chord.bass), goal ? goal.root : null);
+		const whole = pieceAt(
+			chord,
+			withBass(chord, chord.bass),
+			targetOf(chord, song.chords[index + 1]),
+		);
 		for (const piece of inBars(song, whole)) pieces[barAt(song, piece.startBeat)].push(piece);
 	});
+
+	const loop = song.loopOn ? chosenPieces({ pieces, bars: loopBars(song) }) : [];
+	const last = loop.at(-1);
+	if (last?.target === null)
+		pieces[barAt(song, last.startBeat)].splice(-1, 1, {
+			...last,
+			target: targetOf(last.chord, loop[0].chord),
+		});
+
 	const twins = twinBars(
 		song,
 		bars,
@@ -54,7 +64,7 @@ export function copyOf(sketch: Sketch): Sketch {
 	return { ...sketch, pieces: [...sketch.pieces] };
 }
 
-export function chosenPieces({ pieces, bars }: Sketch): Piece[] {
+export function chosenPieces({ pieces, bars }: Pick<Sketch, 'pieces' | 'bars'>): Piece[] {
 	return pieces.slice(bars.fromBar, bars.toBar).flat();
 }
 
@@ -67,7 +77,7 @@ function barText(song: Song, pieces: readonly Piece[]): string {
 		.join();
 }
 
-export function loopsAt(song: Song, beat: Beats): boolean {
+function loopsAt(song: Song, beat: Beats): boolean {
 	return song.loopOn && beat === song.loopEndBeat;
 }
 

@@ -1,6 +1,6 @@
 import { chordAt } from '../../song/blocks';
 import {
-	barAt,
+	barBeats,
 	DEFAULT_VOICING_OCTAVE,
 	endOf,
 	spanOfBars,
@@ -29,19 +29,21 @@ export function isChanged(song: Song, chord: ChordEvent): boolean {
 	return !old || !sameChord(old, chord) || endOf(chord) > endOf(old);
 }
 
-/** Equal pieces are joined inside a bar, and across bar lines where the song held one chord. */
+/** Equal chords are one where the song held one, or where a change has made them equal inside a bar. */
+function carriesOn(song: Song, last: ChordEvent, { chord, startBeat }: Piece): boolean {
+	if (endOf(last) !== startBeat || !sameChord(last, chord)) return false;
+	const old = chordAt(song, startBeat);
+	if (old && old.startBeat < startBeat) return true;
+	const isNew = !old || !sameChord(old, chord) || isChanged(song, last);
+	return isNew && startBeat % barBeats(song) > 0;
+}
+
 export function chordsOf(song: Song, pieces: readonly Piece[]): ChordEvent[] {
 	const chords: ChordEvent[] = [];
 	for (const piece of pieces) {
 		const old = chordAt(song, piece.startBeat);
 		const last = chords.at(-1);
-		const isHeld = (beat: number): boolean =>
-			(!!old && old.startBeat < beat) || barAt(song, beat) === barAt(song, beat - 0.25);
-		const joins =
-			last &&
-			endOf(last) === piece.startBeat &&
-			sameChord(last, piece.chord) &&
-			isHeld(piece.startBeat);
+		const joins = last !== undefined && carriesOn(song, last, piece);
 		const startBeat = joins ? last.startBeat : piece.startBeat;
 		const chord = {
 			id: `new ${startBeat}`,

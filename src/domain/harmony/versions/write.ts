@@ -3,7 +3,7 @@ import { barAt, barBeats, endOf, type ChordEvent } from '../../song/song';
 import { byStart, indexFrom, spanBetween } from '../../song/spans';
 import { suitsMelody } from './melody-guard';
 import { inBars, pieceAt, reaches, type Piece } from './piece';
-import { endingAt, loopsAt, soundingAt, type Sketch } from './sketch';
+import { endingAt, soundingAt, type Sketch } from './sketch';
 
 function overwritten(bar: readonly Piece[], piece: Piece): Piece[] {
 	const [start, end] = [piece.startBeat, endOf(piece)];
@@ -22,14 +22,14 @@ function leadsOn(sketch: Sketch, bar: number): boolean {
 	const { song, pieces } = sketch;
 	const nearest = (from: number, way: number): readonly Piece[] =>
 		pieces[from]?.length === 0 ? nearest(from + way, way) : (pieces[from] ?? []);
-	const loopEnd = song.loopOn ? pieces[barAt(song, song.loopEndBeat) - 1] : [];
+	const loopEnd = song.loopOn ? nearest(barAt(song, song.loopEndBeat) - 1, -1) : [];
 	return [...nearest(bar - 1, -1).slice(-1), ...pieces[bar], ...loopEnd.slice(-1)].every(
 		(piece) => {
 			if (piece.target === null) return true;
 			const own = barAt(song, piece.startBeat);
 			const next = pieces[own][pieces[own].indexOf(piece) + 1] ?? nearest(own + 1, 1)[0];
 			const round =
-				loopsAt(song, endOf(piece)) && nearest(barAt(song, song.loopStartBeat), 1)[0];
+				piece === loopEnd.at(-1) && nearest(barAt(song, song.loopStartBeat), 1)[0];
 			return [next, round].some((way) => way && reaches(piece, way));
 		},
 	);
@@ -67,7 +67,7 @@ export function suitsEveryTwin(sketch: Sketch, change: readonly Piece[]): boolea
 	const { song } = sketch;
 	return (
 		song.notes.length === 0 ||
-		inEveryTwin(sketch, change).every((piece) => suitsMelody(song, piece, piece.chord))
+		change.every((piece) => inEveryTwin(sketch, [piece]).every(suitsMelody(song, piece.chord)))
 	);
 }
 

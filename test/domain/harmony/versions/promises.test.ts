@@ -13,7 +13,7 @@ import { mean } from '@domain/numbers';
 import { chordAt, neighbours } from '@domain/song/blocks';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 import { sectionChords } from '@domain/song/sections/likeness';
-import { endOf, keyOf } from '@domain/song/song';
+import { endOf, keyOf, spanOfBars } from '@domain/song/song';
 import { chordsIn } from '@domain/song/spans';
 import { chordPitchClasses, rootInterval, sameChord } from '@domain/theory/chord';
 import { isBuiltOn, notesOutside } from '@domain/theory/chord-shape';
@@ -145,11 +145,27 @@ describe('in any song', () => {
 		);
 	});
 
+	it('a version of some bars leaves every chord of the others as it is', () => {
+		fc.assert(
+			fc.property(fc.oneof(tonalSongs, unrulySongs), fc.nat(), fc.nat(), (song, a, b) => {
+				const fromBar = a % song.bars;
+				const bars = { fromBar, toBar: fromBar + 1 + (b % (song.bars - fromBar)) };
+				const inside = chordsIn(song, spanOfBars(song, bars));
+				const outside = song.chords.filter((chord) => !inside.includes(chord));
+				for (const { chords } of restylings(song, bars))
+					expect(outside.filter((chord) => !chords.includes(chord))).toEqual([]);
+			}),
+			{ seed: 4, numRuns: 150 },
+		);
+	});
+
 	it('a repeated passage changes alike, whatever follows it and is sung over it', () => {
 		fc.assert(
 			fc.property(tonalSongs, (source) => {
 				const symbols = symbolsOf(source, source.chords);
 				const [verse, bridge] = [symbols.slice(0, 4), symbols.slice(4)];
+				// One held chord is no passage.
+				fc.pre(new Set(verse).size > 1);
 				const text = [...verse, ...verse, ...bridge, ...verse].join(' ');
 				const tune = source.notes.map((note) => [
 					note.startBeat,
@@ -165,7 +181,7 @@ describe('in any song', () => {
 							chords: sectionChords(version, { fromBar, toBar: fromBar + 4 }),
 						}),
 					);
-					expect(new Set(verses).size).toBe(1);
+					expect(verses).toEqual(verses.map(() => verses[0]));
 				}
 			}),
 			{ seed: 4, numRuns: 60 },

@@ -7,6 +7,7 @@ import {
 	withSeventh,
 	withTones,
 } from '../../../theory/chord-shape';
+import { inScale } from '../../../theory/key';
 import { hasTones, isDominantSeventh, TONE } from '../../../theory/quality';
 import { chordRole } from '../../../theory/role';
 import { exposedNotes } from '../../melody-fit';
@@ -15,17 +16,10 @@ import { DOWN_A_FIFTH } from '../piece';
 import { playedAs, type Spot } from '../spot';
 import { chordsOf } from '../variant';
 import { addedNotes, carriesALine } from './added-notes';
-import {
-	dominantInto,
-	passingDiminished,
-	quickApproach,
-	tritoneSub,
-	turnaround,
-	twoBeforeFive,
-	twoFiveInto,
-} from './approaches';
+import { dominantInto, passingDiminished, quickApproach, tritoneSub } from './approaches';
 import { isBlues, jazzCadence, quickChange, sharpFour } from './blues';
 import type { Recipe, Stage } from './recipe';
+import { turnaround, twoBeforeFive, twoFiveInto } from './two-fives';
 
 function seventhsFor(spot: Spot): Chord[] {
 	const { key, next, sketch } = spot;
@@ -42,7 +36,9 @@ function seventhsFor(spot: Spot): Chord[] {
 
 	const sevenths = withSeventh(chord, key).filter(({ quality }) => quality !== 'maj7sus4');
 	const sixths = withTones(chord, [TONE.sixth]).filter(
-		(sixth) => isBuiltOn(sixth, 'maj', 'm') && (isDiatonic(sixth, key) || degree === TONE.root),
+		(sixth) =>
+			isBuiltOn(sixth, 'maj', 'm') &&
+			(inScale(chord.root + TONE.sixth, key) || degree === TONE.root),
 	);
 	// A major seventh would sit a semitone under a melody that holds the root.
 	const crowdsMelody =
@@ -56,7 +52,8 @@ function seventhsFor(spot: Spot): Chord[] {
 		)
 	)
 		return withTones(chord, [TONE.sixth]);
-	return crowdsMelody || isUneasy ? sixths : [...sevenths, ...sixths];
+	if (isUneasy) return [...sixths, withQuality(chord, 'm7')];
+	return crowdsMelody ? sixths : [...sevenths, ...sixths];
 }
 
 const seventh: Move = (spot) =>
