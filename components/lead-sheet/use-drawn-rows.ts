@@ -1,33 +1,46 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import type { StoreApi } from 'zustand';
 import { range } from '@domain/numbers';
-import { drawOneMore, type RowsInView } from './drawn-rows';
+import { drawOneMore, type DrawnRow, type RowsInView } from './drawn-rows';
+
+/** Rows that pass quicker than this are a blur, and get their chords alone. */
+const BLUR_MS = 100;
 
 /**
- * The rows near the view. They come one a render, in renders that give way to frames and to the
+ * The rows near the view. They come a step a frame, in renders that give way to touches and to the
  * band. A list component draws all that a fling uncovers in one go, which makes notes late.
  */
-export function useDrawnRows(
-	inView: StoreApi<RowsInView>,
-	rowCount: number,
-	drawsMore = true,
-): readonly number[] {
-	const [drawn, setDrawn] = useState<readonly number[]>(() =>
-		range(inView.getState().first, inView.getState().end),
+export function useDrawnRows(inView: StoreApi<RowsInView>, rowCount: number): readonly DrawnRow[] {
+	const [drawn, setDrawn] = useState<readonly DrawnRow[]>(() =>
+		range(inView.getState().first, inView.getState().end).map((index) => ({
+			index,
+			whole: false,
+		})),
 	);
+	const passed = useRef({ first: inView.getState().first, at: 0 });
 
 	useEffect(() => {
-		if (!drawsMore) return;
+		let frame = 0;
 		function step(): void {
-			const next = drawOneMore(drawn, inView.getState(), rowCount);
-			if (next === drawn) return;
+			frame = 0;
+			const { first } = inView.getState();
+			if (first !== passed.current.first) passed.current = { first, at: Date.now() };
+			const isBlur = Date.now() - passed.current.at < BLUR_MS;
+			const next = drawOneMore(drawn, inView.getState(), rowCount, isBlur);
+			if (next === drawn) return isBlur ? stepNextFrame() : undefined;
 			stopWatching();
 			startTransition(() => setDrawn(next));
 		}
-		const stopWatching = inView.subscribe(step);
-		step();
-		return stopWatching;
-	}, [drawn, inView, rowCount, drawsMore]);
+		function stepNextFrame(): void {
+			if (frame === 0) frame = requestAnimationFrame(step);
+		}
+		const stopWatching = inView.subscribe(stepNextFrame);
+		stepNextFrame();
+		return () => {
+			stopWatching();
+			cancelAnimationFrame(frame);
+		};
+	}, [drawn, inView, rowCount]);
 
-	return drawn.filter((index) => index < rowCount);
+	return drawn.filter(({ index }) => index < rowCount);
 }

@@ -33,6 +33,6 @@ export function scrollerProps(viewport: Viewport): ScrollViewProps {
 		onScroll: ({ nativeEvent }) => viewport.scrolled(nativeEvent.contentOffset.y),
 		onLayout: ({ nativeEvent }) => viewport.resized(nativeEvent.layout.height),
 		onContentSizeChange: viewport.contentResized,
-		onTouchMove: viewport.hold,
+		onTouchMove: viewport.dragged,
 	};
 }

@@ -17,6 +17,9 @@ export const USER_HOLDS_MS = 4000;
 /** Scroll events this soon after our own scroll are its echo, not the user. */
 export const OWN_SCROLL_MS = 1000;
 
+/** Scroll events that follow a drag with no longer gap than this are its fling. */
+const FLING_GAP_MS = 100;
+
 /** About what the footer's buttons take. */
 const FOOTER_ROOM = 176;
 
@@ -39,8 +42,10 @@ export interface Viewport {
 	reveal(bars: BarRange): void;
 	/** Keeps the playing beat (null in silence) in view. Cheap enough for every frame. */
 	follow(beat: Beats | null): void;
-	/** Stops following for a while, because the user is looking at something else. */
-	hold(): void;
+	/** A finger is moving the view, so it stops following for a while. */
+	dragged(): void;
+	/** Whether a drag or its fling is still moving the view. A touch then only stops it. */
+	isFlung(): boolean;
 }
 
 export interface ViewportNeeds {
@@ -69,6 +74,7 @@ export function createViewport(needs: ViewportNeeds): Viewport {
 	const firstRow = needs.firstBars ? rowOf(needs.firstBars) : rows[0];
 	let top = firstRow.bottom > height ? firstRow.top : 0;
 	let heldAt = 0;
+	let flungAt = 0;
 	let ownScroll = { y: 0, glide: false, at: 0 };
 	let footerPinned = false;
 	let playing = false;
@@ -104,6 +110,7 @@ export function createViewport(needs: ViewportNeeds): Viewport {
 	}
 
 	const isOwnScroll = (): boolean => Date.now() - ownScroll.at < OWN_SCROLL_MS;
+	const isFlung = (): boolean => Date.now() - flungAt < FLING_GAP_MS;
 	// Gliding a long way would draw every row in between.
 	const moveTo = (y: number): void => scrollTo(y, Math.abs(y - top) < 2 * height);
 
@@ -116,11 +123,16 @@ export function createViewport(needs: ViewportNeeds): Viewport {
 	return {
 		inView,
 		moveTo,
-		hold,
+		isFlung,
+		dragged: () => {
+			flungAt = Date.now();
+			hold();
+		},
 		top: () => top,
 		height: () => height,
 		scrolled: (y) => {
 			if (!isOwnScroll()) hold();
+			if (isFlung()) flungAt = Date.now();
 			top = y;
 			report();
 		},

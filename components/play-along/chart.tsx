@@ -22,7 +22,7 @@ const BARS_PER_ROW = 4;
 const USUAL_SHARE = 0.3;
 
 function ChartRows({ song, rows, viewport }: ChartRowsProps): ReactNode {
-	return useDrawnRows(viewport.inView, rows.length).map((index) => (
+	return useDrawnRows(viewport.inView, rows.length).map(({ index }) => (
 		<ChartRow key={index} song={song} row={rows[index]} />
 	));
 }

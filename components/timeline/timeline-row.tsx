@@ -16,7 +16,7 @@ export interface RowProps {
 
 interface TimelineRowProps extends RowProps {
 	readonly row: Row;
-	/** False for the Editor's first paint, which leaves out the bar numbers and the melody. */
+	/** False leaves out the bar numbers and the melody. */
 	readonly whole: boolean;
 }
 

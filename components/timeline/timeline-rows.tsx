@@ -3,7 +3,6 @@ import type { StoreApi } from 'zustand';
 import type { RowsInView } from '@/components/lead-sheet/drawn-rows';
 import type { Row } from '@/components/lead-sheet/song-layout';
 import { useDrawnRows } from '@/components/lead-sheet/use-drawn-rows';
-import { useIsPastFirstPaint } from '@/hooks/use-is-past-first-paint';
 import { TimelineRow, type RowProps } from './timeline-row';
 
 interface TimelineRowsProps extends RowProps {
@@ -12,8 +11,7 @@ interface TimelineRowsProps extends RowProps {
 }
 
 export function TimelineRows({ rows, inView, ...shared }: TimelineRowsProps): ReactNode {
-	const whole = useIsPastFirstPaint();
-	return useDrawnRows(inView, rows.length, whole).map((index) => (
+	return useDrawnRows(inView, rows.length).map(({ index, whole }) => (
 		<TimelineRow key={index} row={rows[index]} whole={whole} {...shared} />
 	));
 }

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Playhead } from '@/components/lead-sheet/playhead';
@@ -40,22 +40,29 @@ export function Timeline({
 	children,
 	...openers
 }: TimelineProps): ReactNode {
+	const { inHand, transport } = useServices();
 	const scroller = useRef<ScrollView>(null);
 	const rows = layOutSong(song, usePage(barsPerRow, 'headings', TYPE_SCALE.bodyMedium));
 	const viewport = useViewport(scroller, useBarsToShow(), {
 		rows,
 		height: useWindowDimensions().height - CONTROLS_HEIGHT,
-		onBarsInView: useServices().inHand.setBarsInView,
+		onBarsInView: inHand.setBarsInView,
 	});
 	const { pin, ...footer } = usePinnedFooter(viewport, heightOf(rows));
 	const actions = useTimelineActions(openers);
-	const { gesture, pressBlock } = useTimelineGestures(song, rows, actions);
+	const { gesture, pressBlock } = useTimelineGestures(song, rows, actions, viewport.isFlung);
+	// Drawing what a scroll uncovers can outlast the band's look-ahead.
+	useEffect(() => viewport.inView.subscribe(transport.topUp), [viewport, transport]);
 	useImperativeHandle(ref, () => ({ pinFooter: pin }));
 
 	return (
 		<ScrollView ref={scroller} testID="timeline" {...scrollerProps(viewport)}>
 			<GestureDetector gesture={gesture} touchAction="pan-y">
-				<View collapsable={false} style={[styles.rows, { height: heightOf(rows) }]}>
+				<View
+					collapsable={false}
+					onStartShouldSetResponderCapture={viewport.isFlung}
+					style={[styles.rows, { height: heightOf(rows) }]}
+				>
 					<TimelineRows
 						song={song}
 						rows={rows}

@@ -44,11 +44,14 @@ export function useTimelineGestures(
 	song: Song,
 	rows: readonly Row[],
 	actions: TimelineActions,
+	isFlung: () => boolean,
 ): TimelineGestures {
 	const guard = useDoubleTapGuard();
 	// In a browser, the finger that lifts after a long press also presses the block under it.
 	const held = useRef(false);
+	const stopsFling = useRef(false);
 	const begin = useLatestCallback(() => {
+		stopsFling.current = isFlung();
 		held.current = false;
 	});
 	const hold = useLatestCallback((touch: Point) => {
@@ -58,6 +61,7 @@ export function useTimelineGestures(
 		actions.onHoldBlock(blockAt(song, beatOfX(stretchesOf(place.row), touch.x)).startBeat);
 	});
 	const tap = useLatestCallback((touch: Point) => {
+		if (stopsFling.current) return;
 		const place = locate(rows, touch);
 		if (!place || place.depth < MELODY_TOP || notesIn(song, place.row).length === 0) return;
 		const bar = barAt(song, beatOfX(stretchesOf(place.row), touch.x));

@@ -87,6 +87,19 @@ describe("the timeline's viewport", () => {
 		expect(viewport.top() + 200).toBe(sung[1].bottom);
 	});
 
+	it('counts as flung from a drag until its scrolling ends', () => {
+		const { viewport } = openAtRow(0);
+		expect(viewport.isFlung()).toBe(false);
+		viewport.dragged();
+		for (let top = 0; top < 400; top += 20) {
+			vi.advanceTimersByTime(32);
+			viewport.scrolled(top);
+		}
+		expect(viewport.isFlung()).toBe(true);
+		vi.advanceTimersByTime(200);
+		expect(viewport.isFlung()).toBe(false);
+	});
+
 	it('follows the band, except for a while after the user has scrolled', () => {
 		const { viewport, shown } = openAtRow(0);
 		viewport.follow(rows[8].startBeat);
