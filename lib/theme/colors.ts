@@ -24,10 +24,10 @@ interface RoleShades {
 /** The roles differ in tone as well as hue, which is what a colour-blind eye goes by. */
 // prettier-ignore
 const ROLE_SHADES: Readonly<Record<Role, RoleShades>> = {
-	home:    { hue: 180, container: [[22, 93], [24, 37]], solid: [[44, 66], [44, 80]] },
-	away:    { hue:  88, container: [[32, 90], [35, 42]], solid: [[52, 72], [54, 82]] },
-	pull:    { hue:  20, container: [[27, 80], [41, 26]], solid: [[60, 52], [56, 58]] },
-	outside: { hue: 298, container: [[24, 84], [28, 25]], solid: [[46, 50], [50, 64]] },
+	home:    { hue: 184, container: [[23, 94], [24, 37]], solid: [[44, 66], [44, 80]] },
+	away:    { hue:  92, container: [[30, 93], [35, 42]], solid: [[52, 72], [54, 82]] },
+	pull:    { hue:  22, container: [[20, 83], [41, 26]], solid: [[60, 52], [56, 58]] },
+	outside: { hue: 294, container: [[22, 83], [28, 25]], solid: [[46, 50], [50, 64]] },
 };
 
 /** For a view that must have a ground, but must not show. */
