@@ -10,10 +10,11 @@ interface FocusChange {
 export function Layer({ inReach, ...props }: LayerProps): ReactNode {
 	const keyed = useRef<HTMLElement | null>(null);
 	const focused = useRef<HTMLElement | null>(null);
+	const takesFocus = inReach && !props['aria-hidden'];
 	useLayoutEffect(() => {
-		if (inReach) keyed.current?.focus();
+		if (takesFocus) keyed.current?.focus();
 		else focused.current?.blur();
-	}, [inReach]);
+	}, [takesFocus]);
 	const browserProps = {
 		inert: !inReach,
 		onFocus: ({ target }: FocusChange) => void (focused.current = target),

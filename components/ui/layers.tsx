@@ -69,7 +69,7 @@ export function ModalLayer({ open, label, onClose, children }: ModalLayerProps):
 			role="dialog"
 			aria-label={label}
 			aria-modal={open && !covered}
-			aria-hidden={!takesTouches || undefined}
+			aria-hidden={!open || undefined}
 			inReach={takesTouches && !covered}
 			onAccessibilityEscape={onClose}
 			style={[StyleSheet.absoluteFill, styles.modal, !takesTouches && styles.closed]}
