@@ -63,10 +63,8 @@ export function ShapeCard({
 	const spoken = fingering ? `${face.spoken}, ${spokenFingering(fingering, key)}` : face.spoken;
 	const sizes = SIZES[title];
 	const symbolSize = Math.round(sizes.symbol * height);
-	const room = Math.min(
-		width,
-		sizes.diagram * (height - FIXED_HEIGHT - 1.25 * scaled(symbolSize)),
-	);
+	const spare = height - FIXED_HEIGHT - 1.25 * scaled(symbolSize);
+	const room = Math.min(width, sizes.diagram * spare);
 
 	return (
 		<ChordCard
