@@ -5,8 +5,11 @@ import { createInterface } from 'node:readline';
 import type { Result } from '@domain/result';
 
 interface QuestionModule {
-	answer(question: unknown): Result<object>;
+	answer(question: unknown): Result<object> | Promise<Result<object>>;
 }
+
+// The sample bank imports its files as assets, and here an asset is its path.
+require.extensions['.flac'] = (asset, path) => (asset.exports = path);
 
 const QUESTIONS = readdirSync(join(__dirname, 'questions')).map((file) => parse(file).name);
 
@@ -22,7 +25,7 @@ async function reply(line: string): Promise<object> {
 	const question = readQuestion(line);
 	if (!QUESTIONS.includes(question.ask)) return { error: `Ask one of: ${QUESTIONS.join(', ')}.` };
 	const { answer }: QuestionModule = await import(`./questions/${question.ask}.ts`);
-	const result = answer(question);
+	const result = await answer(question);
 	return result.ok ? result.value : { error: result.message };
 }
 

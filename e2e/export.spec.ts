@@ -1,8 +1,14 @@
 import type { Page } from '@playwright/test';
 import { demoSongs } from '@/dev/demo-songs';
-import { download } from './support/export';
+import { loudness } from '@/scripts/samples/loudness';
+import { between } from '@/scripts/samples/signal';
+import { heardTriad, mono, peakDb } from '@/test/support/audio-measures';
+import { readWav } from '@/test/support/read-wav';
+import { songAt120 } from '@/test/support/songs';
+import { range } from '@domain/numbers';
+import { chooseFormat, download, format, savedFile, unfoldOptions } from './support/export';
 import { refuseNextDownload } from './support/faults';
-import { button, launchInEditor, tap } from './support/steps';
+import { button, expectChords, launchInEditor, tab, tap, timelineChords } from './support/steps';
 import { expect, test } from './support/test';
 
 const SONG = { ...demoSongs()[0], tempo: 120 };
@@ -15,10 +21,48 @@ async function openExport(page: Page, song = SONG) {
 	await tap(page, 'Export');
 }
 
+test('exports a loop twice over as audio, with its chords and at a level fit for sharing', async ({
+	page,
+}) => {
+	await openExport(page, songAt120('C | G | Am | F', { title: 'Loop in C#' }));
+	await expect(format(page, 'Audio')).toContainText('2 MB');
+	await tab(page, '2 times').tap();
+	await expect(format(page, 'Audio')).toContainText('3 MB');
+
+	const { name, bytes } = await savedFile(page, 'Export audio');
+	const { channels } = await readWav(bytes);
+	const rootIn = (bar) => heardTriad(between(mono(channels), 2 * bar, 2 * bar + 1.6)).root;
+	expect(name).toBe('Loop in C sharp.wav');
+	expect(range(0, 8).map(rootIn)).toEqual([0, 7, 9, 5, 0, 7, 9, 5]);
+	expect(Math.abs(loudness(...channels) + 16)).toBeLessThan(2);
+	expect(peakDb(...channels)).toBeLessThan(-1);
+});
+
+test('a copied chord sheet pastes back as the song, and Export remembers the choice', async ({
+	page,
+	context,
+}) => {
+	await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+	await launchInEditor(page, SONG);
+	const chords = await timelineChords(page);
+	await tap(page, 'Export');
+	await chooseFormat(page, 'Chord sheet');
+	await tap(page, 'Copy');
+	await expect(page.getByText('Chord sheet copied')).toBeVisible();
+
+	for (const step of ['Back', 'Back', 'New Song', 'Paste a chord sheet', 'Paste', 'Create song'])
+		await tap(page, step);
+	await expectChords(page, chords.join(' '));
+	await tap(page, 'Export');
+	await expect(format(page, 'Chord sheet')).toBeChecked();
+});
+
 test('exports all tracks as a MIDI file with its tempo, a melody and drums on channel 10', async ({
 	page,
 }) => {
 	await openExport(page);
+	await chooseFormat(page, 'MIDI');
+	await unfoldOptions(page);
 	await expect(track(page, 'Chords')).not.toBeChecked();
 	await track(page, 'Chords').tap();
 
@@ -27,7 +71,7 @@ test('exports all tracks as a MIDI file with its tempo, a melody and drums on ch
 	expect(tracks.map((each) => each.name)).toEqual([
 		'Night Bus',
 		'Melody',
-		'Harmony',
+		'Keys/guitar',
 		'Bass',
 		'Drums',
 		'Chords',
@@ -39,12 +83,17 @@ test('exports all tracks as a MIDI file with its tempo, a melody and drums on ch
 	await expect(page.getByText('Downloaded Night Bus.mid')).toBeVisible();
 });
 
-test('exports the ticked tracks under the name that it showed', async ({ page }) => {
+test('exports the ticked tracks under the name that it showed, after a visit to the Editor', async ({
+	page,
+}) => {
 	await openExport(page);
+	await unfoldOptions(page);
 	await page.getByRole('textbox', { name: 'File name' }).fill('../Песня: 2');
-	await expect(page.getByText('Песня 2.mid', { exact: true })).toBeVisible();
+	await expect(page.getByText('All tracks · Песня 2.wav')).toBeVisible();
 	await track(page, 'Drums').tap();
 	await track(page, 'Keys/guitar').tap();
+	await tap(page, 'Back');
+	await tap(page, 'Export');
 
 	const { name, tracks } = await download(page);
 	expect(name).toBe('Песня 2.mid');
@@ -53,13 +102,14 @@ test('exports the ticked tracks under the name that it showed', async ({ page })
 
 test('with no track ticked, the button says why it is off', async ({ page }) => {
 	await openExport(page, { ...SONG, notes: [], takes: [] });
+	await unfoldOptions(page);
 	await expect(page.getByText('No melody yet').filter({ visible: true })).toBeVisible();
 	await expect(track(page, 'Melody')).toHaveCount(0);
 	for (const name of ['Keys/guitar', 'Bass', 'Drums']) await track(page, name).tap();
 	await expect(button(page, 'Tick at least one track')).toBeDisabled();
 
 	await track(page, 'Bass').tap();
-	await expect(button(page, 'Export MIDI')).toBeEnabled();
+	await expect(button(page, 'Export audio')).toBeEnabled();
 });
 
 for (const [fault, message] of [
@@ -68,11 +118,12 @@ for (const [fault, message] of [
 ]) {
 	test(`says "${message}", and Retry exports`, async ({ page }) => {
 		await openExport(page);
+		await chooseFormat(page, 'Song file');
 		await refuseNextDownload(page, fault);
-		await tap(page, 'Export MIDI');
+		await tap(page, 'Export song file');
 		await expect(page.getByRole('alert')).toContainText(message);
 
-		expect((await download(page, 'Retry')).name).toBe('Night Bus.mid');
+		expect((await savedFile(page, 'Retry')).name).toBe('Night Bus.chordlark');
 		await expect(page.getByText(message)).toBeHidden();
 	});
 }

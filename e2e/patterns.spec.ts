@@ -1,6 +1,7 @@
 import { demoSongs } from '@/dev/demo-songs';
 import { pitchClassesOf } from '@/test/support/theory';
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
+import { unfoldOptions } from './support/export';
 import { storedText } from './support/library';
 import {
 	expectSilence,
@@ -136,6 +137,7 @@ test('a part that is Off keeps its pattern and starts unticked, and the melody c
 	await expect(tab(page, 'Bass, With the kick, Pop, off')).toBeVisible();
 	await leaveBy(page, 'Apply');
 	await tap(page, 'Export');
+	await unfoldOptions(page);
 	await expect(page.getByRole('checkbox', { name: /^Bass/ })).not.toBeChecked();
 	await expect(page.getByRole('checkbox', { name: /^Drums/ })).toBeChecked();
 });

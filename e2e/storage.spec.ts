@@ -1,6 +1,7 @@
 import { test as noisyTest, type Page } from '@playwright/test';
 import { demoSongs } from '@/dev/demo-songs';
 import { INDEX_KEY, songKey } from '@application/storage/keys';
+import { download, unfoldOptions } from './support/export';
 import {
 	breakTextFields,
 	breakTheDisk,
@@ -71,9 +72,7 @@ test('on a full disk the song is kept, exports, and is saved once there is room'
 	await expectChords(page, chords);
 
 	await tap(page, 'Export');
-	const download = page.waitForEvent('download');
-	await tap(page, /^Export MIDI/);
-	expect((await download).suggestedFilename()).toBe('Night Bus.mid');
+	expect((await download(page)).name).toBe('Night Bus.mid');
 	await tap(page, 'Back');
 
 	await expect(error).toBeVisible();
@@ -130,6 +129,7 @@ noisyTest('a render error shows the recovery screen and loses no edit', async ({
 	await tap(page, 'Add a bar');
 	await breakTextFields(page);
 	await tap(page, 'Export');
+	await unfoldOptions(page);
 	await expect(page.getByText('All your edits are saved.')).toBeVisible();
 	expect(await stored(page, songKey(NIGHT_BUS.id))).toContain('"bars":9');
 	await mendTextFields(page);

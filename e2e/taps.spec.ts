@@ -1,4 +1,5 @@
 import { songOf } from '@/test/support/songs';
+import { chooseFormat } from './support/export';
 import { expectSilence, listenToSound } from './support/sound';
 import { blockInBar, blocks, button, launchInEditor, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
@@ -31,6 +32,7 @@ test('a double tap acts once, but twice on a stepper and on Undo', async ({ page
 	const downloads = [];
 	page.on('download', (download) => downloads.push(download));
 	await tap(page, 'Export');
+	await chooseFormat(page, 'MIDI');
 	await doubleTap(button(page, 'Export MIDI'));
 	await tap(page, 'Back');
 	expect(downloads).toHaveLength(1);

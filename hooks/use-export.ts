@@ -1,42 +1,18 @@
-import { useState } from 'react';
-import { defaultTracks, type ExportTrack } from '@domain/midi/export-tracks';
-import { trackContents } from '@domain/midi/track-contents';
+import { useStore } from 'zustand';
+import { exportName } from '@application/export/export-file';
+import type { ExporterState } from '@application/exporter';
+import { planExport, type ExportPlan } from '@domain/export/export-plan';
 import type { Song } from '@domain/song/song';
 import { useServices } from './use-services';
+import { useSetting } from './use-settings';
 
-interface ExportControls {
-	readonly name: string;
-	/** The ticked tracks. One that would be empty is never among them. */
-	readonly tracks: readonly ExportTrack[];
-	readonly isExporting: boolean;
-	readonly error: string | null;
-	setName(name: string): void;
-	setTicked(track: ExportTrack, ticked: boolean): void;
-	exportFile(): Promise<void>;
+export function useExporter<T>(select: (state: ExporterState) => T): T {
+	return useStore(useServices().exporter.store, select);
 }
 
-export function useExport(song: Song): ExportControls {
-	const { exporter } = useServices();
-	const [name, setName] = useState(song.title);
-	const [wanted, setWanted] = useState(() => defaultTracks(song));
-	const [isExporting, setExporting] = useState(false);
-	const [error, setError] = useState<string | null>(null);
-	const tracks = wanted.filter((track) => !trackContents(song, track).isEmpty);
-
-	return {
-		name,
-		tracks,
-		isExporting,
-		error,
-		setName,
-		setTicked: (track, ticked) =>
-			setWanted((old) => (ticked ? [...old, track] : old.filter((other) => other !== track))),
-		async exportFile() {
-			setExporting(true);
-			setError(null);
-			const result = await exporter.exportMidi(song, tracks, name);
-			setExporting(false);
-			if (!result.ok) setError(result.message);
-		},
-	};
+/** What Export would hand over now. */
+export function useExportPlan(song: Song): { plan: ExportPlan; fileName: string } {
+	const choices = useExporter((state) => state.choices);
+	const plan = planExport(song, useSetting('exportFormat'), choices);
+	return { plan, fileName: exportName(plan) };
 }

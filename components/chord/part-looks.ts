@@ -3,6 +3,7 @@ import Drum from 'lucide-react-native/icons/drum';
 import Guitar from 'lucide-react-native/icons/guitar';
 import Music from 'lucide-react-native/icons/music';
 import Piano from 'lucide-react-native/icons/piano';
+import { TRACK_NAMES } from '@domain/midi/export-tracks';
 import type { Track } from '@domain/song/song';
 
 interface PartLook {
@@ -13,8 +14,8 @@ interface PartLook {
 }
 
 export const PART_LOOKS: Readonly<Record<Track, PartLook>> = {
-	drums: { title: 'Drums', noun: 'drums', icon: Drum },
-	bass: { title: 'Bass', noun: 'bass', icon: Guitar },
-	harmony: { title: 'Keys/guitar', noun: 'keys or guitar', icon: Piano },
-	melody: { title: 'Melody', noun: 'melody', icon: Music },
+	drums: { title: TRACK_NAMES.drums, noun: 'drums', icon: Drum },
+	bass: { title: TRACK_NAMES.bass, noun: 'bass', icon: Guitar },
+	harmony: { title: TRACK_NAMES.harmony, noun: 'keys or guitar', icon: Piano },
+	melody: { title: TRACK_NAMES.melody, noun: 'melody', icon: Music },
 };

@@ -1,82 +1,83 @@
-import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Footer } from '@/components/ui/footer';
-import { Group } from '@/components/ui/group';
-import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
-import { useExport } from '@/hooks/use-export';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Layer } from '@/components/ui/layer';
+import { Segmented } from '@/components/ui/segmented';
+import { useCloseWarning } from '@/hooks/use-close-warning';
+import { useExporter, useExportPlan } from '@/hooks/use-export';
+import { useServices } from '@/hooks/use-services';
+import { DISABLED_OPACITY } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
-import { EXPORT_TRACKS } from '@domain/midi/export-tracks';
-import { trackContents } from '@domain/midi/track-contents';
+import { isShortLoop } from '@domain/export/export-plan';
 import type { Song } from '@domain/song/song';
-import { FileCard } from './file-card';
-import { TrackList } from './track-list';
+import { ExportFooter } from './export-footer';
+import { FileOptions } from './file-options';
+import { FormatList } from './format-list';
+import { SheetPreview } from './sheet-preview';
+import { SongHeading } from './song-heading';
 
-interface ExportFormProps {
-	readonly song: Song;
-}
+const GAP = 10;
+const TIMES = [
+	{ value: 1, label: 'Once through' },
+	{ value: 2, label: '2 times' },
+	{ value: 4, label: '4 times' },
+];
 
-function whyOff(song: Song): string {
-	const isSilent = EXPORT_TRACKS.every((track) => trackContents(song, track).isEmpty);
-	return isSilent ? 'Add a chord or a melody first' : 'Tick at least one track';
-}
+export function ExportForm({ song }: { readonly song: Song }): ReactNode {
+	const { exporter } = useServices();
+	const { plan, fileName } = useExportPlan(song);
+	const isRendering = useExporter(({ progress }) => progress !== null);
+	useCloseWarning(isRendering);
+	const animated = !useReducedMotion();
+	const scroller = useRef<ScrollView>(null);
+	const choicesTop = useRef(0);
+	/** Where to scroll to once there is room, among the choices. */
+	const unfoldedAt = useRef<number | null>(null);
 
-export function ExportForm({ song }: ExportFormProps): ReactNode {
-	const { name, setName, tracks, setTicked, isExporting, error, exportFile } = useExport(song);
-	const hasTracks = tracks.length > 0;
+	function showUnfolded(): void {
+		if (unfoldedAt.current === null) return;
+		scroller.current?.scrollTo({ y: choicesTop.current + unfoldedAt.current - GAP, animated });
+		unfoldedAt.current = null;
+	}
+
 	return (
 		<>
-			<ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-				<Group>
-					<FileCard song={song} typedName={name} />
-				</Group>
-				<TextField
-					label="File name"
-					value={name}
-					onChangeText={setName}
-					autoCorrect={false}
-				/>
-				<TrackList song={song} ticked={tracks} onChange={setTicked} />
-				<Text variant="bodySmall" color="onSurfaceVariant">
-					A MIDI file holds your song’s notes, not a recording. Other music software can
-					play it, change its sounds or print it as a score.
-				</Text>
-			</ScrollView>
-			<Footer
-				above={
-					error !== null &&
-					hasTracks && (
-						<Banner message={error} action={{ label: 'Retry', onPress: exportFile }} />
-					)
-				}
+			<ScrollView
+				ref={scroller}
+				contentContainerStyle={styles.content}
+				keyboardShouldPersistTaps="handled"
+				onContentSizeChange={showUnfolded}
 			>
-				{hasTracks ? (
-					<Button
-						grow
-						label="Export MIDI"
-						icon={Share}
-						disabled={isExporting}
-						onPress={exportFile}
+				<SongHeading plan={plan} />
+				<Layer
+					inReach={!isRendering}
+					onLayout={({ nativeEvent }) => (choicesTop.current = nativeEvent.layout.y)}
+					style={[styles.choices, isRendering && styles.locked]}
+				>
+					<FormatList plan={plan} />
+					{plan.format === 'audio' && isShortLoop(song) && (
+						<Segmented
+							label="Times that the song is played"
+							options={TIMES}
+							value={plan.times}
+							onChange={(times) => exporter.choose({ times })}
+						/>
+					)}
+					<FileOptions
+						plan={plan}
+						fileName={fileName}
+						onUnfold={(top) => (unfoldedAt.current = top)}
 					/>
-				) : (
-					<Button
-						grow
-						label={whyOff(song)}
-						kind="neutral"
-						disabled
-						onPress={exportFile}
-						style={styles.legible}
-					/>
-				)}
-			</Footer>
+					{plan.format === 'sheet' && <SheetPreview song={song} />}
+				</Layer>
+			</ScrollView>
+			<ExportFooter plan={plan} />
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8, gap: 16 },
-	legible: { opacity: 1 },
+	content: { paddingHorizontal: GUTTER, paddingBottom: GAP, gap: GAP },
+	choices: { gap: GAP },
+	locked: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },
 });

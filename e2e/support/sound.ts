@@ -58,9 +58,9 @@ function wrapWebAudio() {
 	const { start, stop } = AudioBufferSourceNode.prototype;
 	AudioBufferSourceNode.prototype.start = function (time = 0, ...rest) {
 		start.call(this, time, ...rest);
-		// The mixer's loop of silence comes from no file.
+		// The mixer's loop of silence comes from no file, and an export is not heard.
 		const url = urls.get(this.buffer!);
-		if (!url) return;
+		if (!url || this.context instanceof OfflineAudioContext) return;
 		const [, instrument, root] = /([a-z_]+)_(\d+)\.(?:\w+\.)?flac/.exec(url)!;
 		const note: StartedNote = {
 			instrument,

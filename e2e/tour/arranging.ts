@@ -1,6 +1,6 @@
 import { demoSongs } from '@/dev/demo-songs';
-import { refuseNextDownload } from '../support/faults';
 import { launchInEditor, tap } from '../support/steps';
+import { exporting } from './exporting';
 import { showTab, visitSheet, type Leg } from './leg';
 
 export const arranging: Leg = async (page, stop) => {
@@ -41,12 +41,5 @@ export const arranging: Leg = async (page, stop) => {
 	await stop('recording');
 	await tap(page, 'Back');
 
-	await tap(page, 'Export');
-	await stop('export');
-	await refuseNextDownload(page, 'QuotaExceededError');
-	await tap(page, 'Export MIDI');
-	await stop('export-failed');
-	const ticked = page.getByRole('checkbox', { checked: true });
-	while (await ticked.count()) await ticked.first().tap();
-	await stop('export-no-tracks');
+	await exporting(page, stop);
 };

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { demoSongs } from '@/dev/demo-songs';
 import { INDEX_KEY, songKey } from '@application/storage/keys';
+import { unfoldOptions } from '../support/export';
 import {
 	breakTextFields,
 	breakTheDisk,
@@ -42,6 +43,7 @@ export const failures: Leg = async (page, stop) => {
 	// React logs the render error that it catches.
 	await page.evaluate(() => void (console.error = () => {}));
 	await tap(page, 'Export');
+	await unfoldOptions(page);
 	await stop('recovery');
 	await mendTextFields(page);
 	await tap(page, 'Back to my songs');

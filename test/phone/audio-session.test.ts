@@ -185,6 +185,9 @@ describe('the audio session', () => {
 		await tap('Confirm');
 		expect(button(/^B diminished, bar 2,/)).toBeOnTheScreen();
 		await tap('Export');
+		await tap('Export audio');
+		expect(screen.getByText('Export failed: the instruments did not load')).toBeOnTheScreen();
+		await tap(/^MIDI/, 'radio');
 		await tap('Export MIDI');
 		expect(shareAsync).toHaveBeenCalledTimes(1);
 		expect(audio.context).toBeNull();

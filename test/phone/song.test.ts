@@ -47,6 +47,7 @@ describe('on a phone', () => {
 		expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 
 		await tap('Export');
+		await tap(/^MIDI/, 'radio');
 		await tap('Export MIDI');
 		const file = new File(Paths.cache, 'exports', 'Песня.mid');
 		expect(shareAsync).toHaveBeenCalledWith(

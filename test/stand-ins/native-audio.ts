@@ -1,6 +1,9 @@
 const SPEAKER = { id: '1', name: 'Phone', category: 'Built-in Speaker' };
 const HEADPHONES = { id: '2', name: 'Phone', category: 'Wired Headphones' };
 
+const OFFLINE_RENDER_MS = 500;
+const MOST_OFFLINE_VOICES = 255;
+
 const nothing = () => undefined;
 
 const param = () => ({
@@ -56,6 +59,50 @@ export function createNativeAudio(platform) {
 		return { gain: { ...param(), setValueAtTime }, connect: nothing };
 	}
 
+	const effects = {
+		createGain,
+		createStereoPanner: () => nodeWith('pan'),
+		createDelay: () => nodeWith('delayTime'),
+		createBiquadFilter: () => nodeWith('frequency', 'detune', 'Q', 'gain'),
+		createWaveShaper: () => ({ setCurve: nothing, connect: nothing }),
+	};
+
+	/** It takes its time, renders a tone whatever it was given, and hangs where the real one does. */
+	function createOfflineContext(numberOfChannels, length, sampleRate) {
+		const render = { voices: 0, samplesHeld: 0 };
+		const tone = () => new Float32Array(length).map((_, frame) => (frame % 100) / 1e4 - 0.005);
+		let suspension = async () => {};
+		let resume;
+		audio.renders.push(render);
+		return {
+			sampleRate,
+			currentTime: 0,
+			destination: {},
+			...effects,
+			createBufferSource: () => ({
+				...nodeWith('detune', 'playbackRate'),
+				setBuffer(buffer) {
+					if (buffer?.path) render.voices++;
+					if (!buffer || buffer.path) render.samplesHeld += buffer ? 1 : -1;
+				},
+				start: nothing,
+				stop: nothing,
+			}),
+			suspend: () =>
+				new Promise((suspended) => {
+					suspension = () => new Promise((resumed) => suspended((resume = resumed)));
+				}),
+			resume: async () => resume(),
+			async startRendering() {
+				await new Promise((done) => {
+					if (render.voices <= MOST_OFFLINE_VOICES) setTimeout(done, OFFLINE_RENDER_MS);
+				});
+				await suspension();
+				return { numberOfChannels, length, getChannelData: tone };
+			},
+		};
+	}
+
 	function createContext(sampleRate) {
 		let played = 0;
 		let resumedAt = null;
@@ -82,11 +129,7 @@ export function createNativeAudio(platform) {
 				resumedAt = null;
 			},
 			close: () => context.suspend(),
-			createGain,
-			createStereoPanner: () => nodeWith('pan'),
-			createDelay: () => nodeWith('delayTime'),
-			createBiquadFilter: () => nodeWith('frequency', 'detune', 'Q', 'gain'),
-			createWaveShaper: () => ({ setCurve: nothing, connect: nothing }),
+			...effects,
 			createBufferSource: () => createSource(context),
 		};
 		audio.context = context;
@@ -95,6 +138,7 @@ export function createNativeAudio(platform) {
 
 	const globals = {
 		createAudioContext: createContext,
+		createOfflineAudioContext: createOfflineContext,
 		createAudioBuffer: () => ({ getChannelData: nothing }),
 		createAudioDecoder: () => ({
 			decodeWithFilePath: async (path) => ({
@@ -135,6 +179,7 @@ export function createNativeAudio(platform) {
 				failingStarts: 0,
 				outputs: [SPEAKER],
 				voices: [],
+				renders: [],
 				gainEvents: 0,
 			});
 		},

@@ -6,10 +6,10 @@ import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
 import { createServices } from '@application/create-services';
 
 /** The whole app behind the screens, on stand-ins. Pass an earlier app's storage to relaunch. */
-export function createTestApp(storage = createMemoryStorage()) {
+export function createTestApp(storage = createMemoryStorage(), engine = createStandInEngine()) {
 	const adapters = {
 		storage,
-		engine: createStandInEngine(),
+		engine,
 		files: createMemoryFiles(),
 		filePicker: createStandInPicker(),
 		device: createStandInDevice(),

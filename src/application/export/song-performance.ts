@@ -1,20 +1,20 @@
 import { setLoop, setLoopOn } from '@domain/song/loop';
-import { barBeats, songBeats, type Levels, type Song } from '@domain/song/song';
+import { barBeats, songBeats, type Song } from '@domain/song/song';
+import { songSeconds } from '@domain/song/tempo';
 import type { Performance } from '../ports/audio-engine';
 import { createScheduler } from '../transport/scheduler';
 
 /** The whole song, some times over, as the transport would play it with the metronome off. */
-export function songPerformance(song: Song, levels: Levels, times: number): Performance {
-	const beats = times * songBeats(song);
+export function songPerformance(song: Song, times: number): Performance {
 	const passage = {
 		song: setLoopOn(setLoop(song, { fromBar: 0, toBar: song.bars }), times > 1),
 		// The very last bar must not lead back to the first.
-		loopsFor: beats - barBeats(song),
+		loopsFor: times * songBeats(song) - barBeats(song),
 		startTime: 0,
 	};
 	return {
-		seconds: (beats * 60) / song.tempo,
-		levels,
-		begin: (player) => createScheduler(player, passage, levels, () => false).tick,
+		seconds: times * songSeconds(song),
+		levels: song.levels,
+		begin: (player) => createScheduler(player, passage, song.levels, () => false).tick,
 	};
 }

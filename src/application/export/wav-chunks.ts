@@ -10,12 +10,12 @@ import type { Bytes } from '../ports/file-sharer';
 /** What a phone works through in about a frame of its screen. */
 const CHUNK_FRAMES = 80 * SLICE_FRAMES;
 
-interface WavNeeds {
+export interface WavNeeds {
 	readonly engine: Pick<AudioEngine, 'render'>;
 	readonly device: Pick<Device, 'now'>;
 	readonly signal?: AbortSignal;
-	/** From 0 to 1. */
-	readonly onProgress?: (progress: number) => void;
+	/** From 0 to 1, then null. */
+	readonly onProgress?: (progress: number | null) => void;
 }
 
 /**
@@ -52,4 +52,5 @@ export async function* wavChunks(
 
 	yield wavHeader(contour.peaks.length * SLICE_FRAMES);
 	for await (const { audio, slice } of render(1)) yield wavFrames(audio, gains.subarray(slice));
+	onProgress?.(null);
 }

@@ -8,7 +8,7 @@ const TARGET_LUFS = -16;
 const LEAST_LUFS = -17.2;
 const NEAR_ENOUGH_LU = 0.3;
 /** Leaves room under -1 dBFS for the peaks that a player finds between samples. */
-const CEILING = gainOf(-1.5);
+const CEILING = gainOf(-1.7);
 /** The most that the gain falls in a slice before a peak, and rises in one after it. */
 const ATTACK = gainOf(6);
 const RELEASE = gainOf(2);

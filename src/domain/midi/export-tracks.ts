@@ -15,9 +15,10 @@ export function exportLevel({ levels }: Pick<Song, 'levels'>, track: ExportTrack
 	return track === 'chords' ? 'normal' : audibleLevel(levels[track]);
 }
 
+/** On every screen, and in the file. */
 export const TRACK_NAMES: Readonly<Record<ExportTrack, string>> = {
 	melody: 'Melody',
-	harmony: 'Harmony',
+	harmony: 'Keys/guitar',
 	bass: 'Bass',
 	drums: 'Drums',
 	chords: 'Chords',

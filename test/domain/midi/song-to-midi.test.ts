@@ -11,7 +11,7 @@ import { INSTRUMENTS } from '@domain/accompaniment/instrument';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { EXPORT_TRACKS, TRACK_NAMES } from '@domain/midi/export-tracks';
 import { songToMidi } from '@domain/midi/song-to-midi';
-import { trackContents } from '@domain/midi/track-contents';
+import { trackContents } from '@domain/export/track-contents';
 import { setBand } from '@domain/song/band';
 import { temporaryId } from '@domain/song/create-song';
 import { setLoopOn } from '@domain/song/loop';
@@ -39,7 +39,7 @@ describe('the file', () => {
 		).toEqual([
 			['Test'],
 			['Melody', 0],
-			['Harmony', 1],
+			['Keys/guitar', 1],
 			['Bass', 2],
 			['Drums', 9],
 			['Chords', 3],
@@ -48,7 +48,7 @@ describe('the file', () => {
 
 	it('holds only the chosen tracks, which sound as they did with the others', () => {
 		const { tracks } = exported(SONG, ['harmony']);
-		expect(tracks.map(({ name }) => name)).toEqual(['Test', 'Harmony']);
+		expect(tracks.map(({ name }) => name)).toEqual(['Test', 'Keys/guitar']);
 		expect(tracks[1].notes).toEqual(exported(SONG).tracks[2].notes);
 	});
 
@@ -162,7 +162,7 @@ describe('the parts', () => {
 			);
 		expect(volumes()).toEqual([
 			['Melody', 7, 119],
-			['Harmony', 7, 67],
+			['Keys/guitar', 7, 67],
 			['Drums', 7, 100],
 		]);
 		expect(volumes(['bass'])).toEqual([['Bass', 7, 100]]);

@@ -21,7 +21,7 @@ const ALL_QUIET = { melody: 'quiet', harmony: 'quiet', bass: 'quiet', drums: 'qu
 async function dealt(song, times = 1) {
 	const cache = createSampleCache(decodeSample);
 	await cache.load(instrumentsOf(song));
-	const performance = songPerformance(song, song.levels, times);
+	const performance = songPerformance(song, times);
 	return [...piecesOf(rehearse(performance, cache), performance.seconds)];
 }
 

@@ -68,8 +68,8 @@ export function touch(target) {
 	fireEvent(target, 'responderRelease', event);
 }
 
-export async function tap(name) {
-	touch(button(name));
+export async function tap(name, role = 'button') {
+	touch(screen.getByRole(role, { name }));
 	await wait(SETTLE_MS);
 }
 

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { songOf, withTune } from '@/test/support/songs';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { EXPORT_TRACKS } from '@domain/midi/export-tracks';
-import { trackContents } from '@domain/midi/track-contents';
+import { trackContents } from '@domain/export/track-contents';
 import { setBand } from '@domain/song/band';
 import { temporaryId } from '@domain/song/create-song';
 import { setLevel } from '@domain/song/levels';

@@ -3,7 +3,7 @@ import { heardNotes } from '../song/heard-notes';
 import { spanOfBars, type Part, type Song } from '../song/song';
 import { chordsIn } from '../song/spans';
 import { counted } from '../wording';
-import type { ExportTrack } from './export-tracks';
+import type { ExportTrack } from '../midi/export-tracks';
 
 interface TrackContents {
 	readonly isEmpty: boolean;
