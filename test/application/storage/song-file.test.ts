@@ -64,9 +64,9 @@ describe('a song file', () => {
 		const ids = songIdsAmong(Object.keys(storedLibrary));
 		const jsonOf = (id) => storedLibrary[songKey(id)];
 		const { found } = await read(fileWith(ids.map((id) => songLine(jsonOf(id)))));
-		expect(found.filter(({ problem }) => !problem)).toHaveLength(11);
-		const stored = ids.map((id) => decodeSong(id, jsonOf(id)));
-		expect(found).toEqual(stored.map((reading) => reading.song ?? reading));
+		const stored = ids.flatMap((id) => decodeSong(id, jsonOf(id)).song ?? []);
+		expect(stored).toHaveLength(11);
+		expect(found).toEqual([...stored, { problem: 'damaged' }]);
 	});
 
 	it('names a damaged song and reads the rest', async () => {
