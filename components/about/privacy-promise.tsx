@@ -14,7 +14,7 @@ export function PrivacyPromise(): ReactNode {
 			<GroupRow
 				icon={Smartphone}
 				title="Your songs stay on this device"
-				subtitle="They leave it only when you export them. Removing the app removes them too."
+				subtitle="They leave it only in an export or a backup. Removing the app removes them too."
 			/>
 		</Group>
 	);
