@@ -57,7 +57,10 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 		notices.dismiss();
 		if (destination === 'record' || destination === 'playAlong') inHand.bringPlayhead();
 		setShown(screen ? null : destination);
-		if (screen) navigation.navigate(screen);
+		if (!screen) return;
+		// Left open under another screen, it would take Android's back button.
+		noteEditor.close();
+		navigation.navigate(screen);
 	});
 	const openPicker = useLatestCallback(() => open('picker'));
 	const openBlockMenu = useLatestCallback(() => open('blockMenu'));

@@ -19,3 +19,12 @@ it.each([
 	await pressBack();
 	expect(button('New Song')).toBeOnTheScreen();
 });
+
+it("Android's back button leaves a screen that was opened from the note editor", async () => {
+	await launchInEditor(songOf('C | G'));
+	await tap('Record');
+	await tap('Tap notes in');
+	await tap('Export');
+	await pressBack();
+	expect(button('Add a bar')).toBeOnTheScreen();
+});
