@@ -59,7 +59,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 		setShown(screen ? null : destination);
 		if (!screen) return;
 		// Left open under another screen, it would take Android's back button.
-		noteEditor.close();
+		if (isWritingNotes) noteEditor.close();
 		navigation.navigate(screen);
 	});
 	const openPicker = useLatestCallback(() => open('picker'));
