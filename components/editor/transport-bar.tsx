@@ -71,10 +71,11 @@ const styles = StyleSheet.create({
 		paddingLeft: GUTTER,
 		paddingRight: GUTTER - 6,
 	},
-	tempo: { minHeight: TOUCH_TARGET, paddingHorizontal: 12 },
+	tempo: { minHeight: TOUCH_TARGET, paddingHorizontal: 11 },
 	position: {
 		flex: 1,
 		minHeight: TOUCH_TARGET,
+		marginLeft: -6,
 		paddingRight: 6,
 		borderRadius: RADIUS.small,
 		alignItems: 'flex-end',
