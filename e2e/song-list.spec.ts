@@ -3,6 +3,7 @@ import { demoSongs } from '@/dev/demo-songs';
 import { randomSong } from '@/dev/random-song';
 import { range } from '@domain/numbers';
 import { chooseForSong, expectTitles, storedText } from './support/library';
+import { expectSilence, hearUntil, isDrum, listenToSound } from './support/sound';
 import { button, expectChords, launch, listRow, openSong, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -18,10 +19,30 @@ async function scrollDownTo(page: Page, lastTitle: string) {
 }
 
 test('a fresh install shows "No songs yet" and a New Song button', async ({ page }) => {
+	await listenToSound(page);
 	await launch(page);
 	await expect(page.getByText('No songs yet')).toBeVisible();
+	await tap(page, /^A minor/);
+	const notes = await hearUntil(page, (heard) => heard.length >= 3);
+	expect(new Set(notes.map(({ pitch }) => pitch % 12))).toEqual(new Set([9, 0, 4]));
 	await tap(page, 'New Song');
 	await expect(page.getByText('Build my own')).toBeVisible();
+});
+
+test('a cover plays its song, and the player stops or opens it', async ({ page }) => {
+	const player = page.getByRole('region', { name: 'Preview' });
+	await listenToSound(page);
+	await launch(page, threeSongs());
+	await tap(page, 'Play Night Bus');
+	await hearUntil(page, (notes) => notes.some(isDrum));
+	await expect(player).toContainText('0:01 of 0:20');
+	await tap(player, 'Stop preview');
+	await expectSilence(page);
+
+	await tap(page, 'Play Sunday Kitchen');
+	await tap(player, 'Open Sunday Kitchen');
+	await expectChords(page, 'Gm9 C13 Fmaj7 D7b9 Gm7 Bbm6 Am7 Gb7 Fmaj9');
+	await expectSilence(page);
 });
 
 test('a deleted song and all its parts are gone after a relaunch', async ({ page }) => {
@@ -59,6 +80,8 @@ test('search finds a title however it is typed, and says when nothing matches', 
 	page,
 }) => {
 	await launch(page, threeSongs());
+	await tap(page, 'Search');
+	await expect(search(page)).toBeFocused();
 	await search(page).fill('  KITCHEN sún');
 	await expectTitles(page, ['Sunday Kitchen']);
 	await search(page).fill('.*');
@@ -97,6 +120,7 @@ test('500 songs draw only a screenful, keep their place, and can all be found', 
 	await tap(page, 'Back');
 	await expect(listRow(page, 'Song 100')).toBeInViewport();
 	expect(await button(page, /^Options for/).count()).toBeLessThan(50);
+	await tap(page, 'Search');
 	await search(page).fill('song 345');
 	await expectTitles(page, ['Song 345']);
 });

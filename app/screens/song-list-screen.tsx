@@ -1,34 +1,52 @@
 import { useIsFocused } from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SongList } from '@/components/song-list/song-list';
-import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { useSaveError } from '@/hooks/use-library';
+import { SongBanners } from '@/components/ui/song-banners';
+import { useLibrary } from '@/hooks/use-library';
 import { GUTTER } from '@/lib/theme/shapes';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SongListScreen({ navigation }: ScreenProps<'SongList'>): ReactNode {
-	const saveError = useSaveError();
 	const isFocused = useIsFocused();
+	const hasSongs = useLibrary(({ entries }) => entries.length > 0);
+	const [query, setQuery] = useState<string | null>(null);
+	const isSearching = query !== null;
+	if (isSearching && !hasSongs) setQuery(null);
 	return (
 		<Screen
+			hasOwnStop
 			title="Songs"
 			icon={AudioLines}
 			actions={
-				<IconButton
-					icon={Settings}
-					label="Settings"
-					onPress={() => navigation.navigate('Settings')}
-				/>
+				<>
+					{hasSongs && (
+						<IconButton
+							icon={Search}
+							kind={isSearching ? 'accent' : 'plain'}
+							selected={isSearching}
+							label="Search"
+							onPress={() => setQuery(isSearching ? null : '')}
+						/>
+					)}
+					<IconButton
+						icon={Settings}
+						label="Settings"
+						onPress={() => navigation.navigate('Settings')}
+					/>
+				</>
 			}
 		>
-			{saveError && <Banner message={saveError} style={styles.banner} />}
+			<SongBanners style={styles.banner} />
 			<SongList
 				covered={!isFocused}
+				query={query}
+				onQuery={setQuery}
 				onOpened={() => navigation.navigate('Editor')}
 				onNewSong={() => navigation.navigate('NewSong')}
 			/>

@@ -1,56 +1,68 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
-import { searchByTitle, type LibraryEntry } from '@domain/song/library-entry';
+import { searchEntries, type LibraryEntry } from '@domain/song/library-entry';
 import type { Timestamp } from '@domain/units';
-import { NewSongButton } from './new-song-button';
+import { ListDock } from './list-dock';
 import { SongActions } from './song-actions';
 import { SongRows } from './song-rows';
 
 export interface SongBrowserProps {
 	readonly entries: readonly LibraryEntry[];
 	readonly now: Timestamp;
+	/** Null while the search field is closed. */
+	readonly query: string | null;
+	readonly onQuery: (query: string | null) => void;
 	/** Called once a song is open in the editor. */
 	readonly onOpened: () => void;
 	readonly onNewSong: () => void;
 }
 
 /** A library that has songs: the search field, the rows and their menu. */
-export function SongBrowser({ entries, now, onOpened, onNewSong }: SongBrowserProps): ReactNode {
-	const { library } = useServices();
-	const [query, setQuery] = useState('');
+export function SongBrowser({
+	entries,
+	now,
+	query,
+	onQuery,
+	onOpened,
+	onNewSong,
+}: SongBrowserProps): ReactNode {
+	const { library, songPreview } = useServices();
 	const [menu, setMenu] = useState({ id: '', open: false });
-	const found = useMemo(() => searchByTitle(entries, query), [entries, query]);
+	const found = searchEntries(entries, query ?? '');
 	const menuEntry = entries.find(({ id }) => id === menu.id);
 
-	const showMenu = useLatestCallback((id: string) => setMenu({ id, open: true }));
+	const showMenu = (id: string): void => setMenu({ id, open: true });
 
-	const open = useLatestCallback(async (id: string) => {
+	async function open(id: string): Promise<void> {
 		Keyboard.dismiss();
 		// The menu of a song that will not open says why.
 		if (await library.open(id)) onOpened();
 		else showMenu(id);
-	});
+	}
 
 	function startNewSong(): void {
-		setQuery('');
+		songPreview.stop();
+		onQuery(null);
 		onNewSong();
 	}
 
 	return (
 		<>
-			<SearchField
-				label="Search songs"
-				value={query}
-				onChangeText={setQuery}
-				style={styles.search}
-			/>
+			{query !== null && (
+				<SearchField
+					autoFocus
+					label="Search songs"
+					value={query}
+					onChangeText={onQuery}
+					style={styles.search}
+				/>
+			)}
 			{found.length > 0 ? (
 				<SongRows entries={found} now={now} onOpen={open} onMenu={showMenu} />
 			) : (
@@ -59,10 +71,10 @@ export function SongBrowser({ entries, now, onOpened, onNewSong }: SongBrowserPr
 					title="No matching songs"
 					message="No title has those words. Check the spelling, or try fewer."
 				>
-					<Button label="Show all songs" kind="tonal" onPress={() => setQuery('')} />
+					<Button label="Show all songs" kind="tonal" onPress={() => onQuery(null)} />
 				</EmptyState>
 			)}
-			<NewSongButton floating onPress={startNewSong} />
+			<ListDock onNewSong={startNewSong} onOpen={open} />
 			{menuEntry && (
 				<SongActions
 					entry={menuEntry}

@@ -1,5 +1,4 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import Music from 'lucide-react-native/icons/music';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
@@ -9,7 +8,7 @@ import { useLibrary } from '@/hooks/use-library';
 import { useNow } from '@/hooks/use-now';
 import { useServices } from '@/hooks/use-services';
 import { LoadingRows } from './loading-rows';
-import { NewSongButton } from './new-song-button';
+import { NoSongs } from './no-songs';
 import { SongBrowser, type SongBrowserProps } from './song-browser';
 
 function LibraryView(props: SongBrowserProps): ReactNode {
@@ -29,18 +28,10 @@ function LibraryView(props: SongBrowserProps): ReactNode {
 		);
 	}
 	if (props.entries.length > 0) return <SongBrowser {...props} />;
-	return (
-		<EmptyState
-			icon={Music}
-			title="No songs yet"
-			message="Start from a famous progression or build your own, and hear a band play it."
-		>
-			<NewSongButton onPress={props.onNewSong} />
-		</EmptyState>
-	);
+	return <NoSongs onNewSong={props.onNewSong} />;
 }
 
-interface SongListProps extends Pick<SongBrowserProps, 'onOpened' | 'onNewSong'> {
+interface SongListProps extends Omit<SongBrowserProps, 'entries' | 'now'> {
 	/** Under another screen the rows stand still: redrawing them would make the band stumble. */
 	readonly covered: boolean;
 }

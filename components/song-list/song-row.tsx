@@ -1,67 +1,71 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Cover } from '@/components/ui/cover/cover';
+import { coverRadius } from '@/components/ui/cover/cover';
+import { PlayableCover, ROW_COVER_SIZE } from '@/components/ui/cover/playable-cover';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { ListRow } from '@/components/ui/list-row';
 import { useLibrary, useVerifiedSong } from '@/hooks/use-library';
-import { RADIUS } from '@/lib/theme/shapes';
+import { useServices } from '@/hooks/use-services';
 import { themedStyles } from '@/lib/theme/theme';
-import type { LibraryEntry, SongProblem } from '@domain/song/library-entry';
+import { describeUntitled, type LibraryEntry, type SongProblem } from '@domain/song/library-entry';
 import { keyOf } from '@domain/song/song';
 import { keyName } from '@domain/theory/key';
 import { timeAgo } from '@domain/time-ago';
 import type { Timestamp } from '@domain/units';
 import { PROBLEM_WORDS } from './problem-words';
 
-export const ARTWORK_SIZE = 56;
-
 interface SongRowProps {
 	readonly entry: LibraryEntry;
 	readonly now: Timestamp;
+	readonly playing: boolean;
 	readonly onOpen: (id: string) => void;
 	readonly onMenu: (id: string) => void;
 }
 
-function ProblemArtwork({ problem }: { readonly problem: SongProblem }): ReactNode {
+function ProblemCover({ problem }: { readonly problem: SongProblem }): ReactNode {
 	return (
-		<View style={useStyles().artwork}>
+		<View style={useStyles().cover}>
 			<Icon icon={PROBLEM_WORDS[problem].icon} size={24} color="error" />
 		</View>
 	);
 }
 
-function contentOf(entry: LibraryEntry, now: Timestamp): Partial<ListRowProps> {
-	if (entry.problem !== null) {
-		return {
-			leading: <ProblemArtwork problem={entry.problem} />,
-			subtitle: PROBLEM_WORDS[entry.problem].summary,
-		};
-	}
-	const { id, mainChords, tempo, updatedAt } = entry;
-	return {
-		leading: <Cover id={id} chords={mainChords} size={ARTWORK_SIZE} />,
-		subtitle: `${keyName(keyOf(entry))} · ${tempo}\u00a0BPM`,
-		caption: timeAgo(updatedAt, now),
-	};
+function linesOf(entry: LibraryEntry, status: string): [subtitle: string, caption?: string] {
+	if (entry.problem !== null) return [PROBLEM_WORDS[entry.problem].summary];
+	const facts = `${keyName(keyOf(entry))} · ${entry.tempo}\u00a0BPM`;
+	const progression = describeUntitled(entry);
+	return progression ? [progression, `${facts} · ${status}`] : [facts, status];
 }
 
-export const SongRow = memo(function SongRow({
-	entry,
-	now,
-	onOpen,
-	onMenu,
-}: SongRowProps): ReactNode {
+export function SongRow({ entry, now, playing, onOpen, onMenu }: SongRowProps): ReactNode {
 	const { id, title } = entry;
+	const { songPreview } = useServices();
 	const unsaved = useLibrary(({ unsavedIds }) => unsavedIds.includes(id));
 	useVerifiedSong(id);
-	const { caption, ...content } = contentOf(entry, now);
+	const [subtitle, caption] = linesOf(
+		entry,
+		unsaved ? 'Not saved yet' : timeAgo(entry.updatedAt, now),
+	);
 	return (
 		<ListRow
-			{...content}
 			title={title}
-			caption={unsaved ? 'Not saved yet' : caption}
+			titleColor={playing ? 'primary' : 'onSurface'}
+			subtitle={subtitle}
+			caption={caption}
+			leading={entry.problem && <ProblemCover problem={entry.problem} />}
+			leadingAction={
+				entry.problem === null && (
+					<PlayableCover
+						id={id}
+						chords={entry.mainChords}
+						label={`${playing ? 'Stop' : 'Play'} ${title}`}
+						playing={playing}
+						onPress={playing ? songPreview.stop : () => songPreview.play(id)}
+					/>
+				)
+			}
 			onPress={() => onOpen(id)}
 			action={
 				<IconButton
@@ -72,13 +76,14 @@ export const SongRow = memo(function SongRow({
 			}
 		/>
 	);
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
-	artwork: {
-		width: ARTWORK_SIZE,
-		height: ARTWORK_SIZE,
-		borderRadius: RADIUS.medium,
+	cover: {
+		width: ROW_COVER_SIZE,
+		height: ROW_COVER_SIZE,
+		marginRight: 2,
+		borderRadius: coverRadius(ROW_COVER_SIZE),
 		alignItems: 'center',
 		justifyContent: 'center',
 		backgroundColor: colors.surfaceContainerHighest,

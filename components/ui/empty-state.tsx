@@ -1,12 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppMark } from './app-mark';
 import { useIsShortScreen } from './app-size';
 import { IconBadge } from './icon-badge';
 import { Text } from './text';
 
 interface EmptyStateProps {
-	readonly icon: LucideIcon;
+	/** Without one, the app's own mark shows. */
+	readonly icon?: LucideIcon;
 	readonly title: string;
 	/** Says what to do next. */
 	readonly message: string;
@@ -15,9 +17,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+	const size = useIsShortScreen() ? 72 : 96;
 	return (
 		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-			<IconBadge icon={icon} size={useIsShortScreen() ? 72 : 96} />
+			{icon ? <IconBadge icon={icon} size={size} /> : <AppMark size={size} />}
 			<View style={styles.texts}>
 				<Text role="heading" aria-level={2} variant="titleLarge" style={styles.text}>
 					{title}

@@ -14,6 +14,8 @@ export interface ListRowProps
 	/** Cuts each text to this many lines; without it they wrap. */
 	readonly lines?: number;
 	readonly leading?: ReactNode;
+	/** A control of its own before the row, such as a cover that plays. */
+	readonly leadingAction?: ReactNode;
 	/** Drawn at the end, as part of the row's own target. */
 	readonly trailing?: ReactNode;
 	/** A control of its own beside the row, such as a menu button. */
@@ -28,6 +30,7 @@ export function ListRow({
 	caption,
 	lines,
 	leading,
+	leadingAction,
 	trailing,
 	action,
 	onPress,
@@ -59,6 +62,7 @@ export function ListRow({
 
 	return (
 		<View style={[styles.row, Boolean(action) && styles.withAction, style]}>
+			{leadingAction && <View style={styles.leadingAction}>{leadingAction}</View>}
 			{onPress ? (
 				<Touchable
 					aria-label={[title, subtitle, caption].filter(Boolean).join(', ')}
@@ -79,6 +83,7 @@ export function ListRow({
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
 	withAction: { paddingRight: 12 },
+	leadingAction: { paddingLeft: GUTTER, paddingVertical: 9 },
 	body: {
 		flex: 1,
 		minHeight: 56,

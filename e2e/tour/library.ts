@@ -5,6 +5,9 @@ import { closeSheet, visitSheet, type Leg } from './leg';
 export const library: Leg = async (page, stop) => {
 	await launch(page, demoSongs());
 	await stop('songs');
+	await tap(page, 'Play Night Bus');
+	await stop('songs-playing');
+	await tap(page, 'Stop preview');
 	await tap(page, 'Options for Night Bus');
 	await stop('song-options');
 	await visitSheet(page, stop, 'delete-song', 'Delete');
@@ -13,6 +16,7 @@ export const library: Leg = async (page, stop) => {
 	await page.getByRole('textbox', { name: 'Title' }).fill('La '.repeat(30));
 	await stop('rename-too-long');
 	await closeSheet(page);
+	await tap(page, 'Search');
 	await page.getByRole('searchbox').fill('zzzz');
 	await stop('songs-no-match');
 

@@ -23,6 +23,7 @@ import { createRecorder, type Recorder } from './recorder';
 import { createSectionAdder, type SectionAdder } from './section-adder';
 import { createSectionPlayer, type SectionPlayer } from './section-player';
 import { createSettings, type SettingsService } from './settings';
+import { createSongPreview, type SongPreview } from './song-preview';
 import { createTransport, type Transport } from './transport/transport';
 
 interface Adapters {
@@ -43,6 +44,7 @@ export interface Services {
 	readonly playback: Playback;
 	readonly inHand: InHand;
 	readonly audibleEdits: AudibleEdits;
+	readonly songPreview: SongPreview;
 	readonly progressionPreview: ProgressionPreview;
 	readonly chordPicker: ChordPicker;
 	readonly patternSelector: PatternSelector;
@@ -79,6 +81,7 @@ export function createServices(adapters: Adapters): Services {
 		inHand,
 		recorder,
 		audibleEdits: createAudibleEdits({ ...core, ...players }),
+		songPreview: createSongPreview(needs),
 		progressionPreview: createProgressionPreview(transport),
 		chordPicker: createChordPicker({ ...core, ...players }),
 		patternSelector: createPatternSelector({ ...needs, ...players, inHand }),

@@ -17,7 +17,7 @@ export interface PlaybackState {
 /** Plays the editor's open song and follows its edits. */
 export interface Playback {
 	readonly store: StoreApi<PlaybackState>;
-	/** Loads the open song's instruments ahead of Play. The Editor asks once it has been drawn. */
+	/** Loads the open song's instruments, or else the piano. A screen asks once it has been drawn. */
 	prepare(): void;
 	/** From the playhead, or from a given beat without moving where the playhead rests. */
 	play(fromBeat?: Beats): void;
@@ -104,6 +104,7 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 		prepare: () => {
 			const { song } = editor.store.getState();
 			if (song) transport.prepare(song);
+			else void transport.output.keep('open song', []);
 		},
 		play,
 		stop,

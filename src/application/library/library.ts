@@ -18,6 +18,8 @@ export interface Library extends Pick<OtherTabs, 'onOpenSongReplaced'> {
 	readonly store: StoreApi<LibraryState>;
 	readonly whole: WholeLibrary;
 	load(): Promise<void>;
+	/** The latest version of a song, without opening it. */
+	read(id: string): Promise<Song | null>;
 	/** Saves a new song and opens it in the editor. */
 	create(draft: SongDraft): void;
 	/** Whether the song is now open in the editor. */
@@ -62,6 +64,7 @@ export function createLibrary(needs: LibraryNeeds): Library {
 		store: shelf.store,
 		whole: createWholeLibrary(storage, shelf),
 		load: shelf.load,
+		read: shelf.get,
 		save: shelf.save,
 		saveUnfinished: (song) => put({ ...song, updatedAt: device.now() }),
 		onOpenSongReplaced: otherTabs.onOpenSongReplaced,

@@ -5,6 +5,7 @@ export type Source =
 	| 'jam'
 	| 'take'
 	| 'earharmony'
+	| 'song preview'
 	| 'band preview'
 	| 'progression preview'
 	| 'section preview';

@@ -1,16 +1,27 @@
 import { keyName } from '../theory/key';
 import { chordSymbol } from '../theory/naming/spelling';
+import type { Beats } from '../units';
 import { sectionAt, sectionLabel } from './sections/sections';
-import { keyOf, spanOfBars, type BarRange, type ChordEvent, type Song } from './song';
+import { barAt, keyOf, spanOfBars, type BarRange, type ChordEvent, type Song } from './song';
 import { chordsIn } from './spans';
 import { songSeconds } from './tempo';
 
 const CHORDS_AT_EACH_END = 3;
 
+function clockTime(seconds: number): string {
+	return `${Math.floor(seconds / 60)}:${`${seconds % 60}`.padStart(2, '0')}`;
+}
+
 /** How long the song plays, as "1:40". */
 export function describeDuration(song: Pick<Song, 'bars' | 'timeSig' | 'tempo'>): string {
-	const seconds = Math.round(songSeconds(song));
-	return `${Math.floor(seconds / 60)}:${`${seconds % 60}`.padStart(2, '0')}`;
+	return clockTime(Math.round(songSeconds(song)));
+}
+
+/** "Chorus · 0:35 of 1:40" */
+export function describeMoment(song: Song, beat: Beats): string {
+	const time = `${clockTime(Math.floor((beat * 60) / song.tempo))} of ${describeDuration(song)}`;
+	const section = sectionAt(song, barAt(song, beat));
+	return section ? `${sectionLabel(song, section)} · ${time}` : time;
 }
 
 /** "C major · 4/4 · 1:40" */

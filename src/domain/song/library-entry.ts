@@ -39,7 +39,7 @@ export function describeUntitled(entry: LibraryEntry): string {
 	if (entry.problem !== null || !isUntitled(entry.title)) return '';
 	return (
 		entry.progressionName ??
-		entry.mainChords.map((chord) => chordSymbol(chord, keyOf(entry))).join(' ')
+		entry.mainChords.map((chord) => chordSymbol(chord, keyOf(entry))).join(' · ')
 	);
 }
 
@@ -54,11 +54,12 @@ export function withEntries(
 	);
 }
 
-export function searchByTitle(
+/** Finds by title, and an untitled song by its progression too. */
+export function searchEntries(
 	entries: readonly LibraryEntry[],
 	query: string,
 ): readonly LibraryEntry[] {
 	if (query === '') return entries;
 	const matches = textMatcher(query);
-	return entries.filter(({ title }) => matches(title));
+	return entries.filter((entry) => matches(`${entry.title} ${describeUntitled(entry)}`));
 }

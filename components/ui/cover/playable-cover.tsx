@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Touchable } from '../touchable';
+import { Cover, coverRadius, type CoverProps } from './cover';
+
+export const ROW_COVER_SIZE = 68;
+
+interface PlayableCoverProps extends Pick<CoverProps, 'id' | 'chords'> {
+	/** What a screen reader says. */
+	readonly label: string;
+	readonly playing: boolean;
+	readonly onPress: () => void;
+}
+
+const ROUNDED = { borderRadius: coverRadius(ROW_COVER_SIZE) };
+
+/** A row's cover, which plays and stops what the row names. */
+export function PlayableCover({
+	label,
+	playing,
+	onPress,
+	...cover
+}: PlayableCoverProps): ReactNode {
+	return (
+		<Touchable aria-label={label} onPress={onPress} style={ROUNDED}>
+			<Cover {...cover} size={ROW_COVER_SIZE} badge={playing ? 'stop' : 'play'} />
+		</Touchable>
+	);
+}
