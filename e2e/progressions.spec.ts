@@ -38,7 +38,7 @@ test('I–V–vi–IV in D opens as D, A, Bm, G, with the loop on', async ({ pag
 	await expect(button(page, 'Loop')).toHaveAttribute('aria-pressed', 'true');
 
 	await tap(page, 'Back');
-	await expect(button(page, /^Untitled 1, D major/)).toBeVisible();
+	await expect(button(page, /^Untitled 1, Four-chord anthem, D major/)).toBeVisible();
 });
 
 test('a whole band plays five taps after a fresh install', async ({ page }) => {
@@ -67,7 +67,7 @@ test('the genre is preset from the style, and another brings its band and tempo'
 
 test('search finds by chords, name and song, from the top of the list', async ({ page }) => {
 	await browseProgressions(page);
-	await expectFirstRow(page, 'Four-chord anthem, I – V – vi – IV, Pop · 4 bars');
+	await expectFirstRow(page, 'Heard in With Or Without You (U2), Pop · 4 bars · I – V – vi – IV');
 	for (const chords of ['I-V-vi-IV', '1 5 6 4', '1564', 'C G Am F']) {
 		await searchField(page).fill('doo wop');
 		await expectFirstRow(page, 'Doo-wop');
@@ -83,6 +83,23 @@ test('search finds by chords, name and song, from the top of the list', async ({
 	await expect(listRow(page, 'Canon')).toBeHidden();
 	await searchField(page).fill('jazz');
 	await expect(listRow(page, 'Two-five-one')).toBeInViewport();
+});
+
+test('a typed key is kept, until another is chosen', async ({ page }) => {
+	await browseProgressions(page);
+	await searchField(page).fill('blues in E');
+	await listRow(page, 'Twelve-bar blues').tap();
+	await expect(sheet(page)).toContainText('Key · E major');
+	await tap(sheet(page), 'Key of A');
+	await tap(sheet(page), 'Close');
+	await listRow(page, 'Quick-change blues').tap();
+	await expect(sheet(page)).toContainText('Key · A major');
+	await tap(sheet(page), 'Close');
+
+	await tap(page, 'Clear');
+	await listRow(page, 'Doo-wop').tap();
+	await tap(page, 'Create song');
+	await expectChords(page, 'A F#m D E');
 });
 
 test('a chip narrows the list, and an empty result offers a way on', async ({ page }) => {

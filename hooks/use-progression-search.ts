@@ -1,25 +1,21 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
+import type { Style } from '@domain/song/progressions/progression-style';
 import {
 	searchProgressions,
-	type ProgressionMatch,
-} from '@domain/song/progressions/progression-search';
-import type { Style } from '@domain/song/progressions/progression-style';
+	type ProgressionSearch,
+} from '@domain/song/progressions/search/progression-search';
 
-interface ProgressionSearch {
-	readonly matches: readonly ProgressionMatch[];
+interface SearchInStyle extends ProgressionSearch {
 	/** How many the query finds with no style chosen. */
 	readonly inAllStyles: number;
 }
 
 /** The list may lag behind the field, so that typing never waits for it. */
-export function useProgressionSearch(query: string, style: Style | null): ProgressionSearch {
-	const settledQuery = useDeferredValue(query);
+export function useProgressionSearch(query: string, style: Style | null): SearchInStyle {
 	const settledStyle = useDeferredValue(style);
-	const found = useMemo(() => searchProgressions(settledQuery), [settledQuery]);
-	const matches = useMemo(
-		() =>
-			found.filter(({ progression }) => !settledStyle || progression.style === settledStyle),
-		[found, settledStyle],
+	const found = searchProgressions(useDeferredValue(query));
+	const matches = found.matches.filter(
+		({ progression }) => !settledStyle || progression.style === settledStyle,
 	);
-	return { matches, inAllStyles: found.length };
+	return { ...found, matches, inAllStyles: found.matches.length };
 }

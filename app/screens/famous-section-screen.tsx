@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { useSectionAdder } from '@/hooks/use-section-adder';
 import { useServices } from '@/hooks/use-services';
 import { useIsPlaying } from '@/hooks/use-transport';
-import type { Progression } from '@domain/song/progressions/progression';
+import type { ProgressionMatch } from '@domain/song/progressions/search/progression-match';
 import { nameInSentence } from '@domain/song/sections/section-text';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -16,7 +16,7 @@ export function FamousSectionScreen({ navigation }: ScreenProps<'FamousSection'>
 	const playing = useIsPlaying('section preview');
 	useEffect(() => sectionAdder.stop, [sectionAdder]);
 
-	function choose(progression: Progression): void {
+	function choose({ progression }: ProgressionMatch): void {
 		sectionAdder.playFamous(progression);
 		Keyboard.dismiss();
 	}
@@ -30,7 +30,7 @@ export function FamousSectionScreen({ navigation }: ScreenProps<'FamousSection'>
 			<ProgressionFinder
 				playing={playing ? chosen?.famous : undefined}
 				onChoose={choose}
-				onPreview={sectionAdder.playFamous}
+				onPreview={choose}
 				onStop={sectionAdder.stop}
 			/>
 			{chosen?.famous && (

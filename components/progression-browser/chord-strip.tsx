@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ChordTile } from '@/components/chord/chord-tile';
@@ -29,22 +29,18 @@ const RING_ROOM = 4;
 /** A progression's chords in the chosen key. It rings the sounding one and keeps it in view. */
 export function ChordStrip({ treatment, inset = 0, onPlayFrom }: ChordStripProps): ReactNode {
 	const { progression, keyRoot } = treatment;
-	const key = useMemo(() => progressionKey(progression, keyRoot), [progression, keyRoot]);
-	const tiles = useMemo(
-		() =>
-			progressionOutline(progression, keyRoot).map((chord, index) => ({
-				chord,
-				onPress: () => onPlayFrom(changeBeats(progression)[index]),
-			})),
-		[progression, keyRoot, onPlayFrom],
-	);
+	const key = progressionKey(progression, keyRoot);
+	const tiles = progressionOutline(progression, keyRoot).map((chord, index) => ({
+		chord,
+		onPress: () => onPlayFrom(changeBeats(progression)[index]),
+	}));
 	const sounding = usePlayPosition('progression preview', (beat) =>
 		beat === null ? null : outlineIndexAt(progression, beat),
 	);
 
 	const columns = Math.min(tiles.length, MOST_THAT_FIT + PEEK);
 	const stride = (useContentWidth() - 2 * inset + GAP) / columns;
-	const tileStyle = useMemo(() => ({ width: stride - GAP }), [stride]);
+	const tileStyle = { width: stride - GAP };
 	const scroller = useRef<ScrollView>(null);
 	const animated = !useReducedMotion();
 	useEffect(() => {

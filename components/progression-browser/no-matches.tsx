@@ -35,7 +35,7 @@ export function NoMatches({
 		<EmptyState
 			icon={SearchX}
 			title="No progressions found"
-			message="Try a name (doo-wop), a style (blues) or a few chords (C G Am F, or 1 5 6 4). Only some hits from before 1992 can be found by title."
+			message="Try a mood (sad), a style (blues) or a few chords (C G Am F, or 1 5 6 4). Only some hits from before 1992 can be found by title."
 		>
 			<Button label="Show all progressions" kind="tonal" onPress={onShowAll} />
 			{onBuild && <Button label="Build my own" kind="text" onPress={onBuild} />}

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeptKey } from '@/hooks/use-kept-key';
 import { useUntitledName } from '@/hooks/use-library';
 import { useProgressionPreview } from '@/hooks/use-progression-preview';
 import { useServices } from '@/hooks/use-services';
-import { useIsBandLoading } from '@/hooks/use-transport';
 import {
 	previewTreatment,
 	progressionDraft,
@@ -11,7 +11,7 @@ import {
 	type Treatment,
 } from '@domain/accompaniment/progression-song';
 import type { SongDraft } from '@domain/song/create-song';
-import type { Progression } from '@domain/song/progressions/progression';
+import type { ProgressionMatch } from '@domain/song/progressions/search/progression-match';
 import { PreviewPlayer } from './preview-player';
 import { ProgressionFinder } from './progression-finder';
 import { TreatmentSheet } from './treatment-sheet';
@@ -26,16 +26,17 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 	const [choosing, setChoosing] = useState(false);
 	const { play, follow, stop } = useServices().progressionPreview;
 	const playing = useProgressionPreview();
-	const loading = useIsBandLoading();
 	const title = useUntitledName();
+	const keptKey = useKeptKey();
 
 	function treat(treatment: Treatment): void {
 		follow(treatment);
+		keptKey.keep(treatment.keyRoot);
 		setChosen(treatment);
 	}
 
-	function choose(progression: Progression): void {
-		treat(treatmentOf(progression));
+	function choose(match: ProgressionMatch, keyRoot = keptKey.rootFor(match)): void {
+		treat(treatmentOf(match.progression, keyRoot));
 		setChoosing(true);
 	}
 
@@ -44,17 +45,17 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 			<ProgressionFinder
 				playing={playing?.progression}
 				onChoose={choose}
-				onPreview={(progression) => play(previewTreatment(progression))}
+				onPreview={(match) =>
+					play(previewTreatment(match.progression, keptKey.rootFor(match)))
+				}
 				onStop={stop}
 				onBuild={onBuild}
 			/>
 			{playing && !choosing && (
 				<PreviewPlayer
 					treatment={playing}
-					loading={loading}
 					onPlayFrom={(beat) => play(playing, beat)}
-					onStop={stop}
-					onUse={() => choose(playing.progression)}
+					onUse={() => choose(playing, playing.keyRoot)}
 				/>
 			)}
 			{chosen && (

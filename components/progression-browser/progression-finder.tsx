@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsCrowded } from '@/components/ui/app-size';
+import { LiveText } from '@/components/ui/live-text';
 import { SearchField } from '@/components/ui/search-field';
 import { SongBanners } from '@/components/ui/song-banners';
 import { useProgressionSearch } from '@/hooks/use-progression-search';
 import { GUTTER } from '@/lib/theme/shapes';
 import type { Progression } from '@domain/song/progressions/progression';
 import type { Style } from '@domain/song/progressions/progression-style';
+import type { ProgressionMatch } from '@domain/song/progressions/search/progression-match';
 import { NoMatches } from './no-matches';
 import { ProgressionList } from './progression-list';
 import type { RowActions } from './progression-row';
@@ -26,10 +28,10 @@ export function ProgressionFinder({
 }: ProgressionFinderProps): ReactNode {
 	const [query, setQuery] = useState('');
 	const [style, setStyle] = useState<Style | null>(null);
-	const { matches, inAllStyles } = useProgressionSearch(query, style);
+	const { matches, foundOnly, inAllStyles } = useProgressionSearch(query, style);
 
-	function preview(progression: Progression): void {
-		onPreview(progression);
+	function preview(match: ProgressionMatch): void {
+		onPreview(match);
 		Keyboard.dismiss();
 	}
 
@@ -37,13 +39,20 @@ export function ProgressionFinder({
 		<View style={styles.finder}>
 			<SearchField
 				label="Search progressions"
-				placeholder={`Name, song or chords${useIsCrowded() ? '' : ', like 1 5 6 4'}`}
+				placeholder={
+					useIsCrowded() ? 'Mood, song or chords' : 'Mood, style, song or chords'
+				}
 				value={query}
 				onChangeText={setQuery}
 				style={styles.gutters}
 			/>
 			<StyleChips value={style} onChange={setStyle} />
 			<SongBanners style={styles.gutters} />
+			{foundOnly && (
+				<LiveText variant="bodySmall" color="onSurfaceVariant" style={styles.gutters}>
+					{`No exact match. Showing “${foundOnly}”.`}
+				</LiveText>
+			)}
 			{matches.length > 0 ? (
 				<ProgressionList matches={matches} onPreview={preview} {...list} />
 			) : (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { LongList } from '@/components/ui/long-list';
 import type { Progression } from '@domain/song/progressions/progression';
-import type { ProgressionMatch } from '@domain/song/progressions/progression-search';
+import type { ProgressionMatch } from '@domain/song/progressions/search/progression-match';
 import { ProgressionRow, type RowActions } from './progression-row';
 
 interface ProgressionListProps extends RowActions {
@@ -24,11 +24,10 @@ export function ProgressionList({
 		<LongList
 			items={matches}
 			idOf={idOf}
-			renderRow={({ progression, recording }) => (
+			renderRow={(match) => (
 				<ProgressionRow
-					progression={progression}
-					recording={recording}
-					playing={progression === playing}
+					match={match}
+					playing={match.progression === playing}
 					onChoose={onChoose}
 					onPreview={onPreview}
 					onStop={onStop}

@@ -1,53 +1,52 @@
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
-import { memo, type ReactNode } from 'react';
-import { Cover } from '@/components/ui/cover/cover';
-import { IconButton } from '@/components/ui/icon-button';
+import type { ReactNode } from 'react';
+import { PlayableCover } from '@/components/ui/cover/playable-cover';
 import { ListRow } from '@/components/ui/list-row';
-import { outlineInC, type Progression } from '@domain/song/progressions/progression';
-import type { ProgressionMatch } from '@domain/song/progressions/progression-search';
+import { outlineInC } from '@domain/song/progressions/progression';
 import {
 	describeHeardIn,
 	progressionFacts,
 	progressionNumerals,
 } from '@domain/song/progressions/progression-text';
+import type { ProgressionMatch } from '@domain/song/progressions/search/progression-match';
 
 export interface RowActions {
-	readonly onChoose: (progression: Progression) => void;
-	readonly onPreview: (progression: Progression) => void;
+	readonly onChoose: (match: ProgressionMatch) => void;
+	readonly onPreview: (match: ProgressionMatch) => void;
 	readonly onStop: () => void;
 }
 
-interface ProgressionRowProps extends ProgressionMatch, RowActions {
+interface ProgressionRowProps extends RowActions {
+	readonly match: ProgressionMatch;
 	readonly playing: boolean;
 }
 
-export const ProgressionRow = memo(function ProgressionRow({
-	progression,
-	recording,
+/** A song that people know says more than numerals. Without one, plain words do. */
+export function ProgressionRow({
+	match,
 	playing,
 	onChoose,
 	onPreview,
 	onStop,
 }: ProgressionRowProps): ReactNode {
-	const facts = progressionFacts(progression);
+	const { progression } = match;
+	const recording = match.recording ?? progression.heardIn.at(0);
 	return (
 		<ListRow
 			title={progression.name}
 			titleColor={playing ? 'primary' : 'onSurface'}
-			subtitle={progressionNumerals(progression)}
-			caption={recording ? `${facts}\n${describeHeardIn([recording])}` : facts}
-			lines={recording ? 3 : 2}
-			leading={<Cover id={progression.id} chords={outlineInC(progression)} size={52} />}
-			action={
-				<IconButton
-					icon={playing ? Square : Play}
+			subtitle={recording ? describeHeardIn([recording]) : progression.about}
+			caption={`${progressionFacts(progression)} · ${progressionNumerals(progression)}`}
+			lines={2}
+			leadingAction={
+				<PlayableCover
+					id={progression.id}
+					chords={outlineInC(progression)}
 					label={`${playing ? 'Stop' : 'Preview'} ${progression.name}`}
-					kind={playing ? 'accent' : 'neutral'}
-					onPress={playing ? onStop : () => onPreview(progression)}
+					playing={playing}
+					onPress={playing ? onStop : () => onPreview(match)}
 				/>
 			}
-			onPress={() => onChoose(progression)}
+			onPress={() => onChoose(match)}
 		/>
 	);
-});
+}

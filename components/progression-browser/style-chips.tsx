@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { STYLES, type Style } from '@domain/song/progressions/progression-style';
@@ -9,10 +9,7 @@ interface StyleChipsProps {
 	readonly onChange: (style: Style | null) => void;
 }
 
-export const StyleChips = memo(function StyleChips({
-	value,
-	onChange,
-}: StyleChipsProps): ReactNode {
+export function StyleChips({ value, onChange }: StyleChipsProps): ReactNode {
 	return (
 		<ChipRow>
 			<Chip
@@ -31,4 +28,4 @@ export const StyleChips = memo(function StyleChips({
 			))}
 		</ChipRow>
 	);
-});
+}

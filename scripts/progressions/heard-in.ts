@@ -1,10 +1,10 @@
 // The "heard in" table: a line for each progression and song. It is committed, so that the library
 // builds without the corpus.
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Progression } from '@domain/song/progressions/progression';
 import type { CorpusSong } from '../corpus/read-corpus';
 import { creditOf } from './credits';
+import { readLines } from './read-lines';
 import { timesPlayed } from './times-played';
 
 export const HEARD_IN_FILE = join(__dirname, 'heard-in.tsv');
@@ -30,10 +30,12 @@ export function heardInTable(
 	return [...new Set(linesById.sort().flat())].join('');
 }
 
+/** The titles in best-known.txt, a model's choice, come first and in that order. */
 export function withHeardIn(progressions: readonly Progression[]): Progression[] {
-	const rows = readFileSync(HEARD_IN_FILE, 'utf8')
-		.split(/\r?\n/)
-		.map((line) => line.split('\t'));
+	const byFame = readLines('best-known.txt').reverse();
+	const rows = readLines('heard-in.tsv')
+		.map((line) => line.split('\t'))
+		.sort(([, a], [, b]) => byFame.indexOf(b) - byFame.indexOf(a));
 	return progressions.map((progression) => ({
 		...progression,
 		heardIn: rows

@@ -70,6 +70,7 @@ export function readEntry(text: string, style: Style): Entry {
 			degrees: chart.value.map((entry) => toDegree(entry, key.value)),
 			...presets,
 			alsoCalled: also,
+			moods: [],
 			heardIn: [],
 		},
 	};

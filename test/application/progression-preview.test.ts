@@ -3,7 +3,7 @@ import { createPlayer, settle } from '@/test/support/player';
 import { previewTreatment } from '@domain/accompaniment/progression-song';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 
-const [first, second] = PROGRESSIONS.slice(0, 2).map(previewTreatment);
+const [first, second] = PROGRESSIONS.slice(0, 2).map((each) => previewTreatment(each));
 
 async function previewing(treatment) {
 	const app = createPlayer();

@@ -31,8 +31,8 @@ export function treatmentOf(
 }
 
 /** The Browser plays everything in one key and at one tempo, so that the chords can be compared. */
-export function previewTreatment(progression: Progression): Treatment {
-	return { ...treatmentOf(progression), tempo: PREVIEW_TEMPO };
+export function previewTreatment(progression: Progression, keyRoot = PREVIEW_ROOT): Treatment {
+	return { ...treatmentOf(progression, keyRoot), tempo: PREVIEW_TEMPO };
 }
 
 export function progressionDraft(

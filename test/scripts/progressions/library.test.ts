@@ -37,6 +37,7 @@ describe('an entry', () => {
 				timeSig: '3/4',
 				tempo: 80,
 				alsoCalled: ['A', 'B'],
+				moods: [],
 				heardIn: [],
 				degrees: [
 					{ degree: 'i', quality: 'm', beats: 3 },

@@ -6,6 +6,7 @@ import type { TimeSig } from '../../theory/meter';
 import { degreeOffset } from '../../theory/naming/numeral';
 import type { Beats, Bpm, PitchClass } from '../../units';
 import { barBeats } from '../song';
+import type { Mood } from './progression-mood';
 import type { Style } from './progression-style';
 
 /** Progressions are listed, previewed and compared in C. */
@@ -36,6 +37,8 @@ export interface Progression {
 	readonly timeSig: TimeSig;
 	readonly degrees: readonly ProgressionDegree[];
 	readonly alsoCalled: readonly string[];
+	readonly moods: readonly Mood[];
+	/** The best known first. */
 	readonly heardIn: readonly Recording[];
 	/** Set where the style's usual band, or that band's usual tempo, would not suit it. */
 	readonly genre?: string;

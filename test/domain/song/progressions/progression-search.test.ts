@@ -6,11 +6,13 @@ import {
 	type Progression,
 } from '@domain/song/progressions/progression';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
-import { searchProgressions } from '@domain/song/progressions/progression-search';
+import { searchProgressions } from '@domain/song/progressions/search/progression-search';
 import { progressionNumerals } from '@domain/song/progressions/progression-text';
+import { keyName } from '@domain/theory/key';
 import { chordSymbol } from '@domain/theory/naming/spelling';
 
-const found = (query: string) => searchProgressions(query).map(({ progression }) => progression);
+const found = (query: string) =>
+	searchProgressions(query).matches.map(({ progression }) => progression);
 const names = (query: string) => found(query).map(({ name }) => name);
 
 /** The queries that do not put their own progression among the first few. */
@@ -112,10 +114,82 @@ describe('searching by words', { timeout: 60_000 }, () => {
 	});
 
 	it.each(['with or without you', 'U2'])('%j names the song that it matched', (query) => {
-		expect(searchProgressions(query)[0]).toMatchObject({
+		expect(searchProgressions(query).matches[0]).toMatchObject({
 			progression: { name: 'Four-chord anthem' },
 			recording: { title: 'With Or Without You', artist: 'U2' },
 		});
+	});
+});
+
+describe('searching by an ordinary phrase', () => {
+	it.each([
+		['Two-five-one', 'jazz 251; jazz ii-V-I; a 2 5 1; jazzy; cool jazz chords; Miles Davis'],
+		['Twelve-bar blues', 'twelve bar blues; 12bar; twel; bleus; bluesy; blues!!!'],
+		['Eight-bar blues', '8 bar blues; eight bar blues'],
+		['Four-chord anthem', '4 chords; four chord song; feel good; most popular; taylor swift'],
+		['Singer-songwriter', 'sad song; Sad Song.; something emotional; sad C G Am F'],
+		['Rock-and-roll twelve-bar', "rock n roll; rock 'n' roll; rock & roll; rocknroll"],
+		['Doo-wop', 'love song; 1950s doowop; wedding music'],
+		['Roots reggae', 'regae; bob marley; sounds like marley'],
+		['Bossa nova opening', 'bosa nova; bossanova'],
+		['Canon', 'pachabel; cannon'],
+		['Circle of fifths', 'circle of 5ths'],
+		['Just the Two of Us progression', 'r and b; R n B'],
+		['Trap minor', 'dark trap; drake type beat; chords for rap'],
+		['Epic trailer', 'epic movie music'],
+	])('finds %s first', (name, queries) => {
+		for (const query of queries.split('; ')) expect(names(query)[0], query).toBe(name);
+	});
+
+	it.each([
+		['ABBA', 'ABBA'],
+		['songs like the beetles', 'The Beatles'],
+		['bb king', 'B.B. King'],
+		['Elton Jon', 'Elton John'],
+	])('%j finds a song by %s', (query, artist) => {
+		expect(searchProgressions(query).matches[0].recording.artist).toBe(artist);
+	});
+
+	it('finds every twelve-bar, not only the one of that name', () => {
+		expect(names('twelve bar blues')).toContain('Quick-change blues');
+	});
+
+	it('names no song for an artist who only leads to a style', () => {
+		const { matches } = searchProgressions('coldplay');
+		expect(matches.length).toBeGreaterThan(0);
+		expect(matches.filter(({ recording }) => recording)).toEqual([]);
+	});
+
+	it.each([
+		['give me something sad', 'sad'],
+		['sad reggae', 'reggae'],
+		['zydeco 1564', '1 5 6 4'],
+	])('says that %j finds only %j', (query, part) => {
+		expect(searchProgressions(query).foundOnly).toBe(part);
+		expect(names(query)[0]).toBe(names(part)[0]);
+	});
+
+	it.each([
+		['blues in E', 'Twelve-bar blues', 'E major'],
+		['E blues', 'Twelve-bar blues', 'E major'],
+		['12-bar in b flat', 'Twelve-bar blues', 'Bb major'],
+		['blues in the key of F♯ minor', 'Minor blues', 'F# minor'],
+		['blues in Am', 'Minor blues', 'A minor'],
+		['1564 in G', 'Four-chord anthem', 'G major'],
+		['D A Bm G', 'Four-chord anthem', 'D major'],
+		['Em C G D', 'Singer-songwriter', 'G major'],
+		['Am G F E', 'Andalusian cadence', 'A minor'],
+		['D dorian', 'Dorian vamp', 'D dorian'],
+	])('%j is %s in %s', (query, name, key) => {
+		const [{ progression, keyRoot }] = searchProgressions(query).matches;
+		expect([progression.name, keyName(progressionKey(progression, keyRoot))]).toEqual([
+			name,
+			key,
+		]);
+	});
+
+	it.each(['1564', 'a sad song', 'g funk', 'sad in a minor key'])('%j names no key', (query) => {
+		expect(searchProgressions(query).matches[0].keyRoot).toBeUndefined();
 	});
 });
 
@@ -124,15 +198,23 @@ describe('any other search', () => {
 		expect(found('  ')).toEqual(PROGRESSIONS);
 	});
 
-	it.each(['xylophone', '.*', '(', 'constructor', 'C G '.repeat(250_000)])(
-		'finds nothing (%#)',
-		(query) => {
-			expect(found(query)).toEqual([]);
-		},
-	);
+	it.each([
+		'xylophone',
+		'let it be',
+		'stand by me',
+		'.*',
+		'(',
+		'constructor',
+		'C G '.repeat(250_000),
+	])('finds nothing (%#)', (query) => {
+		expect(found(query)).toEqual([]);
+	});
 
 	it('never fails, and lists nothing twice', () => {
-		const piece = fc.constantFrom(...'C bb m 7 1 5 vi IV b # / - | % N.C. ( °'.split(' '), ' ');
+		const piece = fc.constantFrom(
+			...'C bb m 7 1 5 vi IV b # / - | % N.C. ( ° in a minor sad the'.split(' '),
+			' ',
+		);
 		const queries = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: piece }));
 		fc.assert(
 			fc.property(queries, (query) => {
