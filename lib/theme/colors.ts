@@ -26,7 +26,7 @@ interface RoleShades {
 const ROLE_SHADES: Readonly<Record<Role, RoleShades>> = {
 	home:    { hue: 184, container: [[23, 94], [24, 37]], solid: [[44, 66], [44, 80]] },
 	away:    { hue:  92, container: [[30, 93], [35, 42]], solid: [[52, 72], [54, 82]] },
-	pull:    { hue:  22, container: [[20, 83], [41, 26]], solid: [[60, 52], [56, 58]] },
+	pull:    { hue:  22, container: [[20, 82], [41, 26]], solid: [[60, 52], [56, 58]] },
 	outside: { hue: 294, container: [[22, 83], [28, 25]], solid: [[46, 50], [50, 64]] },
 };
 
