@@ -29,13 +29,13 @@ export interface InHand {
 	show(bars: BarRange): void;
 	/** Moves the playhead, and lets go of a selection that would otherwise stay in hand. */
 	moveTo(bar: number): void;
-	/** Unless the playhead is there already, brings it to the start of the section or phrase in hand. */
+	/** Brings a playhead that rests elsewhere to the start of the section or phrase in hand. */
 	bringPlayhead(): void;
 }
 
 interface InHandNeeds {
 	readonly editor: Pick<Editor, 'store' | 'selectBlock'>;
-	readonly playback: Pick<Playback, 'store' | 'playhead' | 'seek'>;
+	readonly playback: Pick<Playback, 'store' | 'playhead' | 'seek' | 'isPlaying'>;
 }
 
 const oneBar = (fromBar: number): BarRange => ({ fromBar, toBar: fromBar + 1 });
@@ -105,7 +105,7 @@ export function createInHand({ editor, playback }: InHandNeeds): InHand {
 		},
 		bringPlayhead: () => {
 			const { song } = editor.store.getState();
-			if (!song) return;
+			if (!song || playback.isPlaying()) return;
 			const fromBar = barAt(song, playback.playhead());
 			const held = section();
 			if (sectionAt(song, fromBar) === held && isInView(oneBar(fromBar))) return;

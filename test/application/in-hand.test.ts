@@ -41,6 +41,15 @@ describe('the bar in hand', () => {
 		expect(inHand.bar()).toBe(2);
 	});
 
+	it('never makes a playing band jump', async () => {
+		const { playback, inHand, wait } = await openPlayer(sectioned);
+		playback.play();
+		wait(1);
+		inHand.setBarsInView({ fromBar: 16, toBar: 24 });
+		inHand.bringPlayhead();
+		expect(playback.playhead()).toBeLessThan(4);
+	});
+
 	it('stays inside a song that has shrunk', async () => {
 		const { editor, inHand } = await openPlayer(plain);
 		inHand.setBarsInView({ fromBar: 16, toBar: 24 });
