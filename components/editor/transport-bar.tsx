@@ -55,7 +55,7 @@ export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode
 					<Text
 						variant="labelMedium"
 						color="primary"
-						style={styles.loop}
+						numberOfLines={1}
 					>{`Loop ${barNumbers(loop)}`}</Text>
 				)}
 			</Touchable>
@@ -81,5 +81,4 @@ const styles = StyleSheet.create({
 		alignItems: 'flex-end',
 		justifyContent: 'center',
 	},
-	loop: { textAlign: 'right' },
 });

@@ -1,15 +1,9 @@
-import {
-	createContext,
-	use,
-	useDeferredValue,
-	useState,
-	type PropsWithChildren,
-	type ReactNode,
-} from 'react';
+import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useElapsed } from '@/hooks/use-elapsed';
+import { useIsPastFirstPaint } from '@/hooks/use-is-past-first-paint';
 import { useLingering } from '@/hooks/use-lingering';
 import { DURATION, SET_ASIDE } from '@/lib/theme/motion';
 import { useIsShortScreen } from './app-size';
@@ -39,7 +33,7 @@ export function useIsPanelOpen(): boolean {
 /** A closed panel's content is first drawn in a render that gives way to touches and to the band. */
 export function useIsPanelDrawn(): boolean {
 	const open = useIsPanelOpen();
-	return useDeferredValue(true, false) || open;
+	return useIsPastFirstPaint() || open;
 }
 
 function Content({ topInset, children }: PropsWithChildren<{ topInset: number }>): ReactNode {
