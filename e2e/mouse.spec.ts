@@ -64,7 +64,8 @@ test('sideways lists follow the wheel and a drag, which presses nothing', async 
 
 	await click(page, 'Reharmonize');
 	await page.getByRole('tab', { name: 'Whole song' }).click();
-	await dragBy(page.getByText('was F', { exact: true }).first(), -600);
-	await expect(page.getByText('was Dm', { exact: true }).first()).toBeInViewport();
+	const jazzier = page.getByRole('group', { name: 'Jazzier' });
+	await dragBy(jazzier.getByLabel(/from bar 1$/), -600);
+	await expect(jazzier.getByLabel(/from bar 5$/)).toBeInViewport({ ratio: 0.9 });
 	expect(await startedNotes(page)).toEqual([]);
 });

@@ -28,6 +28,7 @@ interface ChordTileProps extends Pick<ViewProps, 'style'> {
 }
 
 const GAP = 6;
+const RUB_ROOM = 16;
 
 export const ChordTile = memo(function ChordTile({
 	chord,
@@ -42,7 +43,7 @@ export const ChordTile = memo(function ChordTile({
 }: ChordTileProps): ReactNode {
 	const role = chordRole(chord, songKey);
 	const { container, solid, text } = useTheme().roles[role];
-	const width = useContentWidth() / columns - GAP;
+	const width = useContentWidth() / columns - GAP - (rubs ? RUB_ROOM : 0);
 	return (
 		<Touchable
 			repeats={!suggested}

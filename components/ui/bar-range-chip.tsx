@@ -40,5 +40,5 @@ export function BarRangeChip({ subtitle, brief, ...range }: BarRangeChipProps): 
 
 const styles = StyleSheet.create({
 	chip: { flexShrink: 1 },
-	brief: { maxWidth: 112, marginRight: 8 },
+	brief: { maxWidth: 108, marginRight: 8 },
 });
