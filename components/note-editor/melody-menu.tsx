@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet, type MenuItem } from '@/components/ui/menu-sheet';
 import { useNoteRows } from '@/hooks/use-note-editor';
 import { useServices } from '@/hooks/use-services';
-import { ALL_ROWS } from '@domain/song/note-rows';
+import { allRows } from '@domain/song/note-rows';
 import type { Song } from '@domain/song/song';
 
 /** A button for what concerns the melody as a whole. */
@@ -15,7 +15,7 @@ export function MelodyMenu({ song }: { readonly song: Song }): ReactNode {
 	const { noteEditor } = useServices();
 	const [menuOpen, setMenuOpen] = useState(false);
 	const isEmpty = song.notes.length === 0;
-	const hasAllRows = useNoteRows().length === ALL_ROWS.length;
+	const hasAllRows = useNoteRows().length >= allRows(song).length;
 	const items: MenuItem[] = [
 		{
 			icon: ChevronsUp,

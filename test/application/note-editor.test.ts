@@ -137,6 +137,17 @@ it('has a row for the scale, the chords and the tune, and keeps them until the k
 	expect(octave()).toHaveLength(12);
 });
 
+it('has rows for a tune that a change of key took below the keyboard, and moves it along them', async () => {
+	const { notes, tune } = await openNotes(transposeSong(withTune(empty, [[0, 1, 48]]), 7));
+	expect(notes.store.getState().rows.slice(-4)).toEqual([48, 47, 45, 43]);
+	notes.tap(0, 43);
+	const tunes = ['down', 'up', 'down'].map((step) => {
+		notes.step(step);
+		return tune();
+	});
+	expect(tunes).toEqual(['0,1,43', '0,1,45', '0,1,43']);
+});
+
 it('moves the whole melody by an octave, or not at all', async () => {
 	const { notes, tune, notice } = await openNotes(
 		withTune(empty, [

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { chordAt } from '@domain/song/blocks';
 import { cycleTo } from '@domain/song/edits/bar-edits';
 import { moveMelodyByOctave } from '@domain/song/edits/melody-edits';
-import { ALL_ROWS, noteRows, pitchNear } from '@domain/song/note-rows';
+import { allRows, noteRows, pitchNear } from '@domain/song/note-rows';
 import { PHRASE_BARS } from '@domain/song/recording/take';
 import { barAt, keyOf } from '@domain/song/song';
 import type { Beats, Pitch } from '@domain/units';
@@ -54,8 +54,7 @@ export function createNoteEditor(needs: NoteEditorNeeds): NoteEditor {
 		if (!isOpen || song === before) return;
 		if (!song || song.id !== before?.id) return store.setState(CLOSED);
 		const kept = shallow(keyOf(song), keyOf(before)) ? shown : [];
-		const needed = new Set([...kept, ...noteRows(song)]);
-		const rows = ALL_ROWS.filter((pitch) => needed.has(pitch));
+		const rows = [...new Set([...kept, ...noteRows(song)])].sort((a, b) => b - a);
 		if (!shallow<readonly Pitch[]>(rows, shown)) store.setState({ rows });
 	});
 
@@ -85,7 +84,10 @@ export function createNoteEditor(needs: NoteEditorNeeds): NoteEditor {
 			inHand.moveTo(barAt(song, beat));
 		},
 		deleteNote: writer.remove,
-		showAllRows: () => store.setState({ rows: ALL_ROWS }),
+		showAllRows: () => {
+			const { song } = editor.store.getState();
+			if (song) store.setState({ rows: allRows(song) });
+		},
 		moveByOctave: (direction) => {
 			if (!editor.apply((song) => moveMelodyByOctave(song, direction))) return;
 			const { song } = editor.store.getState();

@@ -8,23 +8,24 @@ import { HIGHEST_MELODY_PITCH, LOWEST_MELODY_PITCH } from './edits/melody-edits'
 import { keyOf, spanOfBars, type BarRange, type ChordEvent, type Song, type Span } from './song';
 import { chordsIn, indexFrom, notesIn } from './spans';
 
-/** Every row that a melody could have, from the top down. */
-export const ALL_ROWS: readonly Pitch[] = range(
-	LOWEST_MELODY_PITCH,
-	HIGHEST_MELODY_PITCH + 1,
-).reverse();
-
 /** A first tune lies in the octave above a tonic from this A3 up. */
 const LOWEST_TONIC: Pitch = 57;
 const FIFTH_DEGREE = 4;
 
 const notesOf = memoiseWeakly((chord: ChordEvent) => chordPitchClasses(chord));
 
+/** From the top down: the keyboard's range, and as far as a change of key has taken the tune past it. */
+export function allRows({ notes }: Pick<Song, 'notes'>): Pitch[] {
+	const pitches = notes.map(({ pitch }) => pitch);
+	const lowest = Math.min(LOWEST_MELODY_PITCH, ...pitches);
+	return range(lowest, Math.max(HIGHEST_MELODY_PITCH, ...pitches) + 1).reverse();
+}
+
 /** The scale's notes and any others that the melody or the chords hold, in every octave. */
 export function noteRows(song: Song): Pitch[] {
 	const used = new Set(song.chords.flatMap(notesOf));
 	for (const { pitch } of song.notes) used.add(pitch % 12);
-	return ALL_ROWS.filter((pitch) => used.has(pitch % 12) || inScale(pitch, keyOf(song)));
+	return allRows(song).filter((pitch) => used.has(pitch % 12) || inScale(pitch, keyOf(song)));
 }
 
 /** Spells a pitch with a chord of the span that holds it, or else as the rest of the song does. */

@@ -11,7 +11,7 @@ import { deleteBars } from './bar-edits';
 /** Glass feels no weight, so every key is struck alike. */
 export const MELODY_VELOCITY = 100;
 
-/** C3 to B7: as far as the keyboard shifts and a note can be nudged. */
+/** C3 to B7: as far as the keyboard shifts. */
 export const LOWEST_MELODY_PITCH: Pitch = 48;
 export const HIGHEST_MELODY_PITCH: Pitch = 107;
 
@@ -41,15 +41,11 @@ export function deleteNote(song: Song, id: string): Song {
 	return without(song, (note) => gone.includes(note));
 }
 
-/** Moves a note, unless that would take it off the song or the keyboard. */
+/** Moves a note, unless that would take it off the song or out of MIDI's range. */
 export function nudgeNote(song: Song, id: string, { semitones = 0, beats = 0 }: Nudge): Song {
 	const note = song.notes.find((candidate) => candidate.id === id);
 	if (!note) return song;
-	const pitch = clamp(
-		note.pitch + semitones,
-		Math.min(note.pitch, LOWEST_MELODY_PITCH),
-		Math.max(note.pitch, HIGHEST_MELODY_PITCH),
-	);
+	const pitch = clamp(note.pitch + semitones, 0, 127);
 	const startBeat = Math.max(0, snapToTick(note.startBeat + beats));
 	const stays = pitch === note.pitch && startBeat === note.startBeat;
 	if (stays || startBeat >= songBeats(song)) return song;

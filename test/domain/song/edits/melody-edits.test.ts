@@ -8,7 +8,7 @@ const song = withTune(songAt120('C'), [
 	[0, 1, 60],
 	[0, 1, 61],
 	[1, 1, 60],
-	[3.75, 0.25, 107],
+	[3.75, 0.25, 127],
 ]);
 const [first, , third, last] = song.notes.map((note) => note.id);
 
@@ -37,7 +37,7 @@ describe('melody edits', () => {
 	it.each([
 		['before the song', first, { beats: -0.25 }],
 		['past its end', last, { beats: 0.25 }],
-		['above the keyboard', last, { semitones: 1 }],
+		['above the highest pitch', last, { semitones: 1 }],
 	])('do not nudge a note %s', (_, id, nudge) => {
 		expect(nudgeNote(song, id, nudge)).toBe(song);
 	});
