@@ -15,10 +15,9 @@ const SLIDER_BARS = 8;
 
 function LengthControl({ song, chord }: SongProps & { readonly chord: ChordEvent }): ReactNode {
 	const { editor } = useServices();
-	// Each length starts from the song as it was, so sliding back returns the chords it had covered.
-	const [first] = useState({ song, chord });
+	const [first] = useState(chord);
 	const change = (beats: Beats): boolean =>
-		editor.apply((_current, newId) => setChordLength(first.song, first.chord, beats, newId));
+		editor.amend((asItWas, newId) => setChordLength(asItWas, first, beats, newId));
 	return (
 		<>
 			<ValueSlider
@@ -26,7 +25,7 @@ function LengthControl({ song, chord }: SongProps & { readonly chord: ChordEvent
 				reading={describeLength(chord.lengthBeats, song.timeSig)}
 				value={chord.lengthBeats}
 				min={MIN_CHORD_BEATS}
-				max={Math.max(first.chord.lengthBeats, SLIDER_BARS * barBeats(song))}
+				max={Math.max(first.lengthBeats, SLIDER_BARS * barBeats(song))}
 				step={MIN_CHORD_BEATS}
 				onChange={change}
 			/>

@@ -21,7 +21,16 @@ export interface EditorState {
 	readonly restoredBars: BarRange | null;
 }
 
-export type History = TemporalState<Pick<EditorState, 'song'>>;
+interface UndoStep {
+	readonly before: Song;
+	readonly after: Song;
+}
+
+interface LastStep {
+	readonly step: UndoStep | null;
+}
+
+export type History = TemporalState<LastStep>;
 
 /** The open song, its selection and its undo history. */
 export interface Editor {
@@ -36,6 +45,8 @@ export interface Editor {
 	apply(edit: SongEdit, done?: Notice): boolean;
 	/** Edits from here until `endGesture` are one undo step, or none if they end where they began. */
 	beginGesture(): void;
+	/** Like `apply`, but in place of the gesture's edits so far, so a slider gives back what it covered. */
+	amend(edit: SongEdit): boolean;
 	endGesture(): void;
 	undo(): void;
 	redo(): void;
@@ -51,47 +62,58 @@ const CLOSED: EditorState = { song: null, selectedBeat: null, restoredBars: null
 
 export function createEditor({ device, notices }: EditorNeeds): Editor {
 	const store = createStore<EditorState>(() => CLOSED);
-	/** The song as each undo step left it. */
-	const steps = createStore<Pick<EditorState, 'song'>>()(
-		temporal(() => ({ song: CLOSED.song }), { limit: UNDO_STEPS }),
+	const steps = createStore<LastStep>()(
+		temporal((): LastStep => ({ step: null }), { limit: UNDO_STEPS }),
 	);
 	const history = steps.temporal.getState();
-	let inGesture = false;
+	const openSong = (): Song | null => store.getState().song;
+	let beforeGesture: Song | null = null;
 
 	// A toast tells of the last edit, and its Undo must never take back a different one.
 	store.subscribe(({ song }, before) => {
 		if (song !== before.song) notices.dismiss();
 	});
 
-	function keepStep(song: Song | null): void {
-		const last = steps.getState().song;
-		if (last && song && isUndoStep(last, song)) steps.setState({ song });
+	function keepStep(before: Song | null, after: Song | null): void {
+		if (before && after && isUndoStep(before, after))
+			steps.setState({ step: { before, after } });
 	}
 
 	function endGesture(): void {
-		inGesture = false;
-		keepStep(store.getState().song);
+		keepStep(beforeGesture, openSong());
+		beforeGesture = null;
 	}
 
 	function reset(song: Song | null): void {
-		inGesture = false;
-		steps.setState({ song });
+		beforeGesture = null;
+		steps.setState({ step: null });
 		history.clear();
 		store.setState({ ...CLOSED, song });
 	}
 
-	function travel(move: () => void): void {
-		endGesture();
-		move();
-		const { song } = store.getState();
-		const version = steps.getState().song;
-		if (!song || !version || !isUndoStep(song, version)) return;
-		const restoredBars = changedBars(song, version);
-		store.setState({ song: restoreVersion(song, version), restoredBars });
+	function restore(from: Song, to: Song): void {
+		store.setState(({ song }) => ({
+			song: song && restoreVersion(song, from, to),
+			restoredBars: changedBars(from, to),
+		}));
 	}
 
-	function apply(edit: SongEdit, done?: Notice): boolean {
-		const { song } = store.getState();
+	function undo(): void {
+		endGesture();
+		const { step } = steps.getState();
+		history.undo();
+		if (step && step !== steps.getState().step) restore(step.after, step.before);
+	}
+
+	function redo(): void {
+		endGesture();
+		const last = steps.getState().step;
+		history.redo();
+		const { step } = steps.getState();
+		if (step && step !== last) restore(step.before, step.after);
+	}
+
+	function applyTo(song: Song | null, edit: SongEdit, done?: Notice): boolean {
 		if (!song) return false;
 		const outcome = edit(song, device.newId);
 		const result = 'ok' in outcome ? outcome : success(outcome);
@@ -100,8 +122,8 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 			return false;
 		}
 		const { song: edited, word } = keepAlike(song, result.value, device.newId);
-		if (edited !== song) {
-			if (!inGesture) keepStep(edited);
+		if (edited !== openSong()) {
+			if (!beforeGesture) keepStep(song, edited);
 			store.setState({ song: edited });
 		}
 		const message = [done?.message, word].filter(Boolean).join('\n');
@@ -114,14 +136,15 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 		history: steps.temporal,
 		open: reset,
 		close: () => reset(null),
-		apply,
+		apply: (edit, done) => applyTo(openSong(), edit, done),
 		beginGesture: () => {
 			endGesture();
-			inGesture = true;
+			beforeGesture = openSong();
 		},
+		amend: (edit) => applyTo(beforeGesture ?? openSong(), edit),
 		endGesture,
-		undo: () => travel(history.undo),
-		redo: () => travel(history.redo),
+		undo,
+		redo,
 		selectBlock: (selectedBeat) => store.setState({ selectedBeat }),
 	};
 }

@@ -60,7 +60,6 @@ export function createSectionAdder(needs: AdderNeeds): SectionAdder {
 	const { editor, transport, playback, inHand, notices, device } = needs;
 	const store = createStore<AdderState>(() => ({ name: 'Verse', choices: [], chosen: null }));
 	const stop = (): void => transport.stop('section preview');
-	let looped: Song | null = null;
 
 	function play(choice: SectionChoice): void {
 		const { song } = editor.store.getState();
@@ -73,19 +72,8 @@ export function createSectionAdder(needs: AdderNeeds): SectionAdder {
 
 	/** A song that gets an ending stops looping, or its last chord would never ring out. */
 	function addEnding(edit: SongEdit, done?: Notice): boolean {
-		const { song } = editor.store.getState();
-		const unlooped: SongEdit = (current, newId) => edit(setLoopOn(current, false), newId);
-		if (!editor.apply(unlooped, done)) return false;
-		looped = song?.loopOn ? song : null;
-		return true;
+		return editor.apply((song, newId) => edit(setLoopOn(song, false), newId), done);
 	}
-
-	// Undo leaves the loop as the user set it, but it was not the user who turned this one off.
-	editor.store.subscribe(({ song }) => {
-		if (!looped || song?.chords !== looped.chords) return;
-		looped = null;
-		editor.apply((current) => setLoopOn(current, true));
-	});
 
 	function add(choose: (song: Song, state: AdderState) => SectionChoice | null): boolean {
 		const { song } = editor.store.getState();

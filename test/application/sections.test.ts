@@ -5,9 +5,11 @@ import { formOf, lettersOf, linesOf } from '@/test/support/song-form';
 import { looping, songAt120 } from '@/test/support/songs';
 import { range } from '@domain/numbers';
 import { deleteBars } from '@domain/song/edits/bar-edits';
+import { setChordLength } from '@domain/song/edits/chord-edits';
 import { loopBars } from '@domain/song/loop';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 import { startSection } from '@domain/song/sections/heading-edits';
+import { deleteSection, moveSection } from '@domain/song/sections/section-edits';
 import { chordOn } from '@domain/theory/chord';
 
 async function open(first) {
@@ -86,6 +88,42 @@ it('makes a song that plays from its intro to its end, and one Undo brings the l
 	expect(song().sections[0].name).toBe('Intro');
 	editor.undo();
 	expect(song()).toEqual(looped);
+	editor.redo();
+	expect(song().loopOn).toBe(false);
+});
+
+it.each([true, false])(
+	'keeps a loop that was set after an Ending when that is undone (on: %s)',
+	async (loopOn) => {
+		const { sectionAdder, editor, song } = await open(looping(loop, 0, 4));
+		sectionAdder.offer('Ending');
+		sectionAdder.addChosen();
+		editor.apply((current) => ({ ...looping(current, 1, 3), loopOn }));
+		editor.undo();
+		expect(song()).toEqual({ ...looping(loop, 1, 3), loopOn });
+	},
+);
+
+it.each([
+	['moved', (song, newId) => moveSection(song, song.sections[0], 1, newId)],
+	['deleted', (song, newId) => deleteSection(song, song.sections[0], newId)],
+])('brings the loop back with a looped section that was %s', async (_, edit) => {
+	const looped = looping(twice, 0, 2);
+	const { editor, song } = await open(looped);
+	editor.apply(edit);
+	editor.undo();
+	expect(song()).toEqual(looped);
+});
+
+it('keeps the choruses alike however many lengths are tried for a chord', async () => {
+	const { editor, song } = await open(twice);
+	editor.beginGesture();
+	for (const beats of [5, 12, 6])
+		editor.amend((first, newId) => setChordLength(first, twice.chords[2], beats, newId));
+	expect(linesOf(song())).toEqual(['Verse: C Am', 'Chorus: F:6 G:2', 'Chorus: F:6 G:2']);
+	expect(lettersOf(song())).toBe('ABB');
+	editor.undo();
+	expect(song()).toEqual(twice);
 });
 
 it('refuses whatever would pass 256 bars, with nothing changed', async () => {
