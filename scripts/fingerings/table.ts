@@ -11,6 +11,7 @@ import { range } from '@domain/numbers';
 import { chordOn, withBass } from '@domain/theory/chord';
 import { QUALITIES } from '@domain/theory/quality';
 import type { Pitch } from '@domain/units';
+import { OPEN_SLASHES } from './open-slashes';
 import { readLibrary, type ListedFingering } from './read-library';
 import { TAUGHT } from './taught';
 
@@ -62,8 +63,10 @@ function ranking(fingering: ListedFingering): { lesson: number; cost: number } {
 
 /** Best first, and only those that some chord shows. */
 function shownFingerings(instrument: FrettedInstrument): string[] {
+	const added = instrument === 'guitar' ? OPEN_SLASHES : [];
 	const ranked = readLibrary(instrument)
 		.flatMap((listed) => waysToStrum(listed, instrument))
+		.concat(added.map((fingering) => ({ ...fingering, isUsual: false })))
 		.map((fingering) => ({ fingering, ...ranking(fingering) }))
 		.sort((a, b) => a.lesson - b.lesson || a.cost - b.cost)
 		.map(({ fingering }) => fingering);
