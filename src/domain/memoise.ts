@@ -11,6 +11,19 @@ export function memoise<Input, Output>(
 	};
 }
 
+/** For inputs without end, such as typed text: it forgets all its answers once it holds `most`. */
+export function memoiseUpTo<Input, Output>(
+	most: number,
+	compute: (input: Input) => Output,
+): (input: Input) => Output {
+	const answers = new Map<Input, Output>();
+	return (input) => {
+		if (answers.size >= most) answers.clear();
+		if (!answers.has(input)) answers.set(input, compute(input));
+		return answers.get(input) as Output;
+	};
+}
+
 /** Keeps each answer for as long as the object that it is about lives. */
 export function memoiseWeakly<Input extends object, Output>(
 	compute: (input: Input) => Output,

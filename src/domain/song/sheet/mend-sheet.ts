@@ -1,6 +1,6 @@
 import type { Meaning } from '../../theory/typing/reading';
 import { plainSymbols, splitLines } from '../../theory/typing/typed-text';
-import { looksOf } from './lines/chord-looks';
+import { isChordLike, looksOf } from './lines/chord-looks';
 import { asWords } from './lines/sheet-line';
 import type { SheetReading } from './read-sheet';
 
@@ -58,7 +58,7 @@ export function mendingOf(text: string, { lines, sheet }: SheetReading): Mending
 			]),
 		);
 	const offered = meanings.map(({ label, text: part }) => ({ label, text: withPart(part) }));
-	const isPlainWord = looksOf(written).some(({ style, isSure }) => !style && !isSure);
+	const isPlainWord = !looksOf(written).every(isChordLike);
 	if (
 		offered.length === 0 &&
 		isPlainWord &&

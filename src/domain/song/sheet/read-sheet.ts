@@ -8,7 +8,6 @@ import { countBars, unfold } from '../../theory/typing/chart-repeats';
 import { notAChord } from '../../theory/typing/chord-reader';
 import type { OpenHabit } from '../../theory/typing/habits';
 import type { Attempt, Fault } from '../../theory/typing/reading';
-import { quoted } from '../../theory/typing/typed-text';
 import type { Beats } from '../../units';
 import { looksOf } from './lines/chord-looks';
 import { readLines } from './lines/read-lines';
@@ -18,6 +17,7 @@ import { readForm } from './sheet-form';
 import { refuseLength } from './sheet-length';
 import { fillSections, playedSections, type SheetSection } from './sheet-sections';
 import { groupStanzas } from './stanzas';
+import { partUnheadedVerses } from './unheaded-verses';
 
 const PORTUGUESE = /^\W*(?:tom ?:|refrão|primeira parte|introdução|capotraste|afinação)/im;
 
@@ -64,7 +64,7 @@ export function readSheet(
 	if (faulty?.fault) return refused({ ...faulty.fault, line: faulty.number });
 
 	const target = targetOf(lines);
-	const form = readForm(groupStanzas(lines), (name) => ({
+	const form = readForm(partUnheadedVerses(groupStanzas(lines)), (name) => ({
 		timeSig: target.timeSig,
 		chordsPerBar: chordsPerBarIn(choices, name),
 	}));
@@ -81,7 +81,10 @@ export function readSheet(
 	);
 	if (!read.ok) return refused(read);
 	const { bars, ...doubts } = read.value;
-	const notices = [...form.value.notices, ...jumpNotices(lines)];
+	const notices = [
+		...form.value.notices,
+		...lines.flatMap(({ number, notice }) => (notice ? `Line ${number}: ${notice}` : [])),
+	];
 	const sections = fillSections(written, bars, lines, notices);
 	return {
 		lines,
@@ -106,13 +109,4 @@ function noChords(lines: readonly SheetLine[]): Fault {
 	return failure(
 		`${lines.length > 1 || lines[0]?.words ? 'No line holds chords. ' : ''}Type some chords, such as C G Am F.`,
 	);
-}
-
-function jumpNotices(lines: readonly SheetLine[]): string[] {
-	return lines
-		.filter(({ skipped }) => skipped === 'jump')
-		.map(
-			({ number, text }) =>
-				`Line ${number}: ${quoted(text)} is not followed. Write a section’s heading to play it again.`,
-		);
 }

@@ -36,7 +36,10 @@ export function readForm(
 		const own = splitChart(chords, layoutOf(name));
 		if (!own.ok) return own;
 		const hasChords = countBars(own.value) > 0;
-		const source = hasChords ? undefined : lastPlayed(sections, heading?.like ?? name);
+		// One stray line, such as "Enjoy!", is no verse.
+		const isStray = !heading && words.length < 2;
+		const source =
+			hasChords || isStray ? undefined : lastPlayed(sections, heading?.like ?? name);
 
 		if (hasChords || source) {
 			const chart = source?.chart ?? own.value;

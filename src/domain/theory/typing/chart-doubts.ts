@@ -5,6 +5,7 @@ import { fault, type Fault } from './reading';
 
 const LONE_BASS = /([A-H][^\s|/]{0,12})(\/[A-H][b#]?)?\s+(\/[A-H][b#]?)(?=$|[\s|])/;
 const SLASH_THEN_NOTE = /([A-H][^\s|/]{0,12})\/\s+([A-H][b#]?)(?=$|[\s|])/;
+const TWO_NAMES = /([A-H][^\s|()]{0,12})\(([A-H](?![A-Z]|.?bass)[^\s|()]{0,12})\)/;
 
 /** Spacing that leaves open where one chord or bar ends and the next begins. */
 export function findDoubtfulSpacing(line: string): Fault | undefined {
@@ -18,6 +19,8 @@ export function findDoubtfulSpacing(line: string): Fault | undefined {
 		const [one, two] = [`${over}/${note}`, `${over} ${note}`];
 		return fault(parted, `could be one chord or two. Write ${one}, or ${two}.`, one, two);
 	}
+	const [both, first, second] = TWO_NAMES.exec(line) ?? [];
+	if (both) return fault(both, `names two chords. Write ${first} or ${second}.`, first, second);
 	return line.includes('|') ? undefined : findLoosePair(line);
 }
 

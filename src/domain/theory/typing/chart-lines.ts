@@ -23,9 +23,9 @@ interface LineItems {
 	readonly isLoose: boolean;
 }
 
-/** "1.", "[2.", "1)", "(1.)", "1,2." or "1.-3.", at the start of a bar. */
+/** "1.", "[2.", "1)", "(1.)", "1,2.", "1 G" or "1.-3.", at the start of a bar. */
 const ENDING =
-	/(^|\|)\s*((?:[[(]?[1-4](?:\.?[,-] ?[2-4])*\.[\])]?|[1-4]\)|\[[1-4]\]?(?= +[A-G]))(?=\s*[^\s|.]))/g;
+	/(^|\|)\s*((?:[[(]?[1-4](?:\.?[,-] ?[2-4])*\.[\])]?|[1-4]\)|\[?[1-4]\]?(?= +[A-G]))(?=\s*[^\s|.]))/g;
 /** Signs are set between braces, which `plainMarks` leaves none of, so that one split finds them. */
 const SIGN = /\{(\|:|:\|(?: +x\d+)?|[[(]?[1-4][^{}]{0,12})\}/;
 const REPEATED_GROUP = /(?:^|\s)[([]([^()[\]|]+)[)\]] +x(\d+)/;

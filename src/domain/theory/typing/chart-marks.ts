@@ -42,7 +42,7 @@ export function plainMarks(line: string): string {
 		.replace(/\bno chord\b|\bn\. c\./gi, 'N.C.')
 		.replace(/\[:|\{/g, '|:')
 		.replace(/:\]|\}/g, ':|')
-		.replace(/(-{2,}|\s\.{2,})(?=\s|$)/g, ' ')
+		.replace(/(-{2,}|\s\.{2,})(?=\s|$)|(-{4,}|\.{3,}|_{2,})(?=[A-H])/g, ' ')
 		.replace(REMARK, ' ')
 		.replace(DECORATION, '$1 ')
 		.trimEnd();

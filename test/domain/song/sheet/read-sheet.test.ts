@@ -54,6 +54,13 @@ describe('what a sheet says about its song', () => {
 		['84 bpm, 6/8', { tempo: 84, timeSig: '6/8', title: null }],
 		['♩. = 60\nTime signature: 6/8', { tempo: 90, timeSig: '6/8' }],
 		['3/4', { timeSig: '3/4' }],
+		['Medium Swing ♩= 132', { tempo: 132 }],
+		['Key: [Em]', { key: key('Em') }],
+		[
+			'Still Air [C, 68 bpm, 6/8]',
+			{ title: 'Still Air', key: key('C'), tempo: 68, timeSig: '6/8' },
+		],
+		['Drop D', { title: null }],
 		['A Day In G\nThe Window Sills', { title: 'A Day In G' }],
 		['Artist: The Sills\nTitle: Am', { title: 'Am' }],
 	])('%j above G D Em C', (top, expected) => {
@@ -73,6 +80,10 @@ describe('what a sheet says about its song', () => {
 			'[Verse]\nC\n[Bridge]\nHum along',
 			'“Bridge” has no chords, so its words join the section before it.',
 		],
+		['| C | G | D.C. al Fine', '“D.C. al Fine” is not followed'],
+		['Flow: V1 C V1 C\nVerse: C G', '“Flow: V1 C V1 C” is not followed'],
+		['Intro, V1, C, B×2, E\nVerse: C G', 'is not followed'],
+		['It is all G D Em C, so be kind\nG D\nKettle on', 'so its chords are not played.'],
 		['| C | G |\nD.S. al Coda', '“D.S. al Coda” is not followed'],
 		[`${'Long '.repeat(20)}\nC`, 'is shortened to 60 characters.'],
 		[`[Verse ${'and more '.repeat(5)}]\nC`, 'is shortened to 30 characters.'],
@@ -138,8 +149,43 @@ describe.each([
 			['Intro (2 bars): G D', 'Intro: G D'],
 			['Verse 1 & 2: G D', 'Verse 1 & 2: G D'],
 			['verse is G D', 'Verse: G D'],
+			['Chorus: F\nRepeat Chorus x2', 'Chorus: F; Chorus: F; Chorus: F'],
+			['Verse 1: C\nVerse 2: G\nREPEAT VERSE 1', 'Verse 1: C; Verse 2: G; Verse 1: C'],
+			['Chorus: F\nVerse: C\n(To Chorus)', 'Chorus: F; Verse: C; Chorus: F'],
+			['Verse: C\nChorus: F\nRepeat chorus\nEnjoy!', 'Verse: C; Chorus: F; Chorus: F'],
+			['[Intro] (0:15) C G', 'Intro: C G'],
 			['Verse: C G\nSolo: same as verse', 'Verse: C G; Solo: C G'],
 			['Chorus: F\nSolo (chorus chords) x2', 'Chorus: F; Solo: F; Solo: F'],
+		],
+	],
+	[
+		'a sheet that heads only its chorus',
+		[
+			[
+				'G D\nOne\nChorus:\nC G\nAll\nG D\nTwo\nChorus',
+				'Verse: G D; Chorus: C G; Verse: G D; Chorus: C G',
+			],
+			[
+				'G D\nOne\nChorus:\nC\nAll\nChorus\nG D\nTwo\nG D\nSix',
+				'Verse: G D; Chorus: C; Chorus: C; Verse: G D; Verse: G D',
+			],
+			['[G]One\n[D]Ten\nChorus:\n[C]All\nTwo\nSix', 'Verse: G D; Chorus: C; Verse: G D'],
+			['G D\nOne\nChorus:\nG D\nAll\nG D\nSing', 'Verse: G D; Chorus: G D G D'],
+		],
+	],
+	[
+		'words to the player beside chords',
+		[
+			['G5 - A5 palm mute', 'G5 A5'],
+			['G let ring', 'G'],
+			['E (Riff 1) A riff', 'E A'],
+			['F G C repeat and fade', 'F G C'],
+			['C G\nA stop', 'Verse: C G'],
+			['Intro: / 1 2 3 4 / [C] / [G7] / [C]', 'Intro: C G7 C'],
+			['C......G-----Am____F', 'C G Am F'],
+			['|: C |1 G :|2 F |', 'C G C F'],
+			['C major 7', 'Cmaj7'],
+			['3/4', 'Em/F'],
 		],
 	],
 	[
@@ -147,6 +193,7 @@ describe.each([
 		[
 			['Chords: C G Am F', 'C G Am F'],
 			['Chords\nG\nC\nStrumming\nD D D D\n[Verse]\nC G C', 'Verse: C G C'],
+			['C G\nD D D D\n1 + 2 + 3 + 4 +', 'C G'],
 			['3/4 | C | G |', 'C G'],
 			['capo 2, G D Em C', 'G D Em C'],
 			['Key: G\n1 4\nKey: A\n1 4', 'G C A D'],
@@ -210,6 +257,10 @@ describe('a line between two lines of chords', () => {
 		'Song for a day',
 		'Down down down',
 		'Part of me',
+		'Music by the river',
+		'Page 4 of my story',
+		'Du du du',
+		'My heart beats at 120 bpm tonight',
 	])('%j is words', (line) => {
 		expect(taken(line)).toMatchObject({ words: line });
 		expect(taken(line).chords).toBeUndefined();
@@ -236,6 +287,9 @@ describe('a line between two lines of chords', () => {
 		['Tuning: D A D G A D', 'note'],
 		['https://example.com/a/b', 'note'],
 		['==========', 'note'],
+		['Author moss [a] 1,204. Last edit in May', 'note'],
+		['| h  Hammer-on', 'note'],
+		['Am = Cm', 'note'],
 	])('%j is skipped as %s', (line, skipped) => expect(taken(line)).toMatchObject({ skipped }));
 });
 
@@ -284,6 +338,7 @@ describe('what a sheet leaves open', () => {
 		['C G Am F (2)', ['C G Am F C G Am F', 'C G Am Fadd9']],
 		['C(2)  G(2)', ['C:2 G:2', 'C:8 G:8', 'Cadd9 Gadd9']],
 		['Do7', ['C7', 'Ddim7']],
+		['A(G) D\nKettle on', ['Verse: A D', 'Verse: G D']],
 		['C /B Am', ['C/B Am', 'C C/B Am']],
 		['D / F# G', ['D/F# G', 'D F# G']],
 		['Dm7 G7, C', ['Dm7:2 G7:2 C', 'Dm7 G7 C']],
@@ -302,7 +357,7 @@ describe('what a sheet leaves open', () => {
 describe('refusing a sheet', () => {
 	it.each([
 		['[Verse]\nG Cmja7 D\nKettle on', 'Cmja7'],
-		['[Verse]\nG riff D\nKettle on', 'riff'],
+		['[Verse]\nG then D\nKettle on', 'then'],
 		['[Verse]\nXm\nKettle on\nC G', 'Xm'],
 		['{soc}\n[G]Kettle [Dsuss]on', 'Dsuss'],
 		['{soc}\n[G]Kettle [Q]on', 'Q'],

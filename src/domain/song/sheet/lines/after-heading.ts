@@ -10,7 +10,8 @@ const LIKE_ANOTHER = new RegExp(
 );
 const LENGTH = /^\(?(\d+) (?:bars|measures)\)?/i;
 const TIMES = /^\s* x(\d+)\b/;
-const REMARK = /^\([^()\d]*\)/;
+/** "(softly)", or where the section starts in a recording. */
+const REMARK = /^(?:\([^()\d]*\)|[([]?\d\d?:\d\d[)\]]?)/;
 const SEPARATOR = /^(?:[\s:.,=)-]|(?:is|goes) (?=[A-G]))+/;
 
 /** Reads what follows a section's name: how often, how long and like what it is, then its own chords or words. */

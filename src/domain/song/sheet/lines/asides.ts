@@ -19,11 +19,14 @@ const FRETS =
 const NOTE_LABEL =
 	/^\W*(?:tuning|afina[cç](?:[aã]o|i[oó]n)|stimmung|accordage|accordatura|artist[ae]?|album|author|composer|composi[cç][aã]o(?: de)?|year|genre|style|feel|difficulty|notes?|source|transpose|key|capo|tempo|作詞|作曲|歌|작사|작곡)\s*:/i;
 const CREDIT =
-	/^\W*(?:(?:words|music|lyrics|chords|written|tabbed|transcribed|arranged|performed)(?: (?:and|&) \w+)? by\b|(?:standard|drop \w) tuning|tuning\b.*[A-G]|tuned? down|(?:half|whole)[ -]step down|standard\W+eadg|copyright|ccli|page \d)|©|https?:\/\/|www\.|\S@\S+\.\w|^```|^[ed]\W*a\W*d\W*g\W*[bh]\W*e$/i;
+	/^\W*(?:(?:words|music|lyrics|chords|written|tabbed|transcribed|arranged|performed)(?: (?:and|&) \w+)? by\b|(?:standard|drop \w) tuning|drop [a-d]$|author\b.*\d|\[.*arrangement\]|tuning\b.*[A-G]|tuned? down|(?:half|whole)[ -]step down|standard\W+eadg|copyright|ccli|page \d)|©|https?:\/\/|www\.|\S@\S+\.\w|^```|^[ed]\W*a\W*d\W*g\W*[bh]\W*e$/i;
+/** "h = hammer-on" explains tablature, and "Am = Cm" a capo. */
+const LEGEND =
+	/^(?:(?:\| ?\S{1,3} |\S{1,2} ?[=:-] ?)(?:hammer|pull|slide|bend|vibrato|release|harmonic|palm|dead|ghost|mute|tap)|[a-h]\S{0,6} ?= ?[a-h]\S{0,6}(?:$|,| \S+ ?=))/i;
 const JUMP =
 	/^\W*(?:d\. ?[cs]\.|da capo|dal segno|to coda|al fine|repeat\b.*(?:\d|above|all|fade|from|last|line|top))/i;
 const RUNNING_ORDER = new RegExp(
-	`^(?:(?:song )?(?:order|structure|form|road ?map|sequence) ?:|(?:(?:${SECTION_WORD})(?: x?\\d)?(?:[ ,>→-]+|$)){3,}$)`,
+	`^(?:(?:song )?(?:order|structure|form|road ?map|sequence|flow|arrangement) ?:|(?=.*\\bV1[ ,])(?:\\w{1,9}(?:, ?|$)){4,}$|(?:(?:${SECTION_WORD})(?: x?\\d)?(?:[ ,>→-]+|$)){3,}$)`,
 	'iu',
 );
 
@@ -32,7 +35,7 @@ export function kindOfAside(line: string): LineContent['skipped'] {
 	const text = plainSymbols(line).replace(/\s+/g, ' ').trim();
 	if (TABLATURE.test(text)) return 'tablature';
 	if (STRUMMING.test(text) || STRUMMING_LABEL.test(text)) return 'strumming';
-	if (NOTE_LABEL.test(text) || CREDIT.test(text)) return 'note';
+	if ([NOTE_LABEL, CREDIT, LEGEND].some((note) => note.test(text))) return 'note';
 	if (JUMP.test(text) || RUNNING_ORDER.test(text)) return 'jump';
 	return isFingering(text) ? 'fingering' : undefined;
 }

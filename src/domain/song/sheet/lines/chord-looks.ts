@@ -1,3 +1,4 @@
+import { memoiseUpTo } from '../../../memoise';
 import { plainMarks } from '../../../theory/typing/chart-marks';
 import { isRestWord, splitWords } from '../../../theory/typing/chart-words';
 import { compactSymbol, MAX_SYMBOL_LENGTH } from '../../../theory/typing/chord-reader';
@@ -26,14 +27,18 @@ const SPELLED_BY_CHANCE =
 const EVERYDAY_WORD =
 	/^(?:a|am|ami|as|e|em|es|ab|des|dis|his|i|im|vi|d[oó]m?|r[eé]m?|mim?|f[aá]m?|sol|l[aá]|sim?|\d+)$/i;
 /** A mistyped chord, such as "Cmja7", "G/X" or "Xm". */
-const MISTYPED_CHORD = /^(?:[A-H](?:\S*[\d#]|b?(?:sus|maj|dim|m?\/))|[J-Z][b#]?(?:m|m?7|maj7)$)/;
+const MISTYPED_CHORD =
+	/^(?:[A-H](?:\S*[\d#]|b?(?:sus|maj|dim|m?\/|m?\([A-H]))|[J-Z][b#]?(?:m|m?7|maj7)$)/;
 /** Most sung words can be told at a glance: no chord without a figure or sign holds these letters. */
 const PLAIN_WORD =
 	/^(?=\p{L}*[kpqtwyz])(?!.{1,3}(?:alt|flat|sharp|nat|may|half|sus|maj|dim|aug|dom))\p{L}{3,}$/iu;
 const MARKS = /[|:_[\]]|-?%-?|\s[-./]+(?=\s)|\/+(?=\s)|\s\/| x\d+\b|\s[1-4][.)](?=\s)/g;
 const LENGTH = /\s?\(\d ?(?:bar|measure|beat)s?\)/gi;
 
-export function looksOf(text: string): Look[] {
+/** A sheet is read again at each keystroke, which changes one line of it. */
+export const REMEMBERED_LINES = 4000;
+
+export const looksOf = memoiseUpTo(REMEMBERED_LINES, (text: string): readonly Look[] => {
 	const bare = ` ${plainMarks(text)} `
 		.replace(LENGTH, '')
 		.replace(/\|/g, ' ')
@@ -42,7 +47,7 @@ export function looksOf(text: string): Look[] {
 		.flatMap((word) => (word.startsWith('(') ? splitWords(word.replace(/^\(|\)$/g, '')) : word))
 		.filter((word) => /[\p{L}\d]/u.test(word))
 		.map(lookOf);
-}
+});
 
 function lookOf(word: string): Look {
 	if (PLAIN_WORD.test(word)) return { word, style: null, isSure: false };

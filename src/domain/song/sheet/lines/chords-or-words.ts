@@ -1,6 +1,7 @@
 import { fault } from '../../../theory/typing/reading';
 import { plainSymbols } from '../../../theory/typing/typed-text';
 import { areAllChords, isChordLike, looksOf, type ChordStyle, type Look } from './chord-looks';
+import { readCuedChords } from './cues';
 import { asWords, readTimes, tidyWords, type LineContent } from './sheet-line';
 
 const CHORDS_AFTER_WORDS = /^([^|]*?[^\s|])(?:\t|\s\s)\s*(\S.*)$/;
@@ -19,7 +20,7 @@ export function sortLine(text: string, styles: ReadonlySet<ChordStyle | null>): 
 		const isChant = !looks.some(({ isSure }) => isSure) && CHANT.test(text);
 		return isChant ? sung(text) : { chords: text };
 	}
-	const beside = readChordsAfterWords(text, isChord);
+	const beside = readCuedChords(text) ?? readChordsAfterWords(text, isChord);
 	if (beside) return beside;
 	const isBarred =
 		text.includes('|') && 2 * looks.filter(({ style }) => style).length >= looks.length;

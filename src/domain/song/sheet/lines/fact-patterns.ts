@@ -14,6 +14,8 @@ const SCALE = `(?:harmonic |melodic )?(?:m[aie][jyign][${LETTERS}]*|moll|dur|m|[
 const KEY_NAME = `((?:${SOLFEGE_NOTE}|${GERMAN_NOTE}|[a-g])(?:[b#]|[ -]flat|[ -]sharp)?(?:[ -]?${SCALE})?)(?![${LETTERS}#'])`;
 const KEY_WORD =
 	'key|tonic|tom|tono|tonalidade?|tonalit[àé]|tonart|toonsoort|tonacja|тональность|キー|키|[調调]';
+/** A key needs no label before a tempo or time signature: "E minor, 90 bpm". */
+const THEN_PACE = '\\W+\\d+(?: ?bpm|/[248])';
 const CAPO_WORD = '[ck]apo(?:traste|tasto|dastre|daster)?|cejilla|каподастр|капо|カポ|카포';
 const FRETS = [...ROMAN_NUMERALS, 'VIII', 'IX', 'X'];
 const FRET_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh'];
@@ -28,7 +30,7 @@ export const FACT_PATTERNS: readonly (readonly [
 ])[] = [
 	[
 		anywhere(
-			`(?:original |orig\\. )?(?:(?:${KEY_WORD}) ?[:=-] ?|(?:in the )?key (?:of |is )?|1 ?= ?|^(?=\\S+ m(?:aj|in)or\\W+\\d))${KEY_NAME}`,
+			`(?:original |orig\\. )?(?:(?:${KEY_WORD}) ?[:=-] ?\\[?|(?:in the )?key (?:of |is )?|1 ?= ?|^(?=\\S+ m(?:aj|in)or${THEN_PACE})|\\[(?=[^\\s\\]]+,${THEN_PACE}))${KEY_NAME}`,
 		),
 		keyFact,
 	],
@@ -59,7 +61,7 @@ export const FACT_PATTERNS: readonly (readonly [
 	],
 	[
 		anywhere(
-			`(?:time(?: sig(?:nature)?)?|meter|metre|takt|comp[aá]s(?:so)?|拍子|박자)${IS}(\\d\\d?/\\d\\d?)|(\\d\\d?/[248])(?: time|(?= *(?:$|[|,;·•)]|[A-H]|-\\s)))`,
+			`(?:time(?: sig(?:nature)?)?|meter|metre|takt|comp[aá]s(?:so)?|拍子|박자)${IS}(\\d\\d?/\\d\\d?)|(\\d\\d?/[248])(?: time|(?= *(?:$|[|,;·•)\\]]|[A-H]|-\\s)))`,
 		),
 		(timeSig) => ({ timeSig }),
 	],

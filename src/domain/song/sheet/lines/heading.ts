@@ -20,7 +20,7 @@ const SHORT_NAME = /^((?:V|PC|Ch|Br|R) ?\d?(?= ?:)|(?:V[1-4]|PC)$)(.*)$/;
 const BRACKETED = /^(?:\[([^[\]]+)\]|【(.+?)】|〔(.+?)〕|<(.+?)>|《(.+?)》|\(([^()]+)\)):?(.*)$/;
 const LABEL = /^([\p{L}][\p{L}\d' -]{0,23}) ?:(?!\|)(.*)$/u;
 const RECALL =
-	/^(?:repeat|repete|repetir|back to)(?: the)? |[ -]+[([]?(?:again|as (?:before|above))[)\]]?$/i;
+	/^(?:repeat|repete|repetir|back to)(?: the)? |^(?:go )?to (?=chorus|verse|refrain)|[ -]+[([]?(?:again|as (?:before|above))[)\]]?$/i;
 const ORNAMENTS = /^[\s#*_=~•■●◆-]+|\s-+$|[=~-]{2,}$|\*+(?!\d)|__|_$/g;
 
 /** A line that starts a section, with whatever follows the name. Null for any other line. */

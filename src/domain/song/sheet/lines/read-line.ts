@@ -1,13 +1,17 @@
+import { memoiseUpTo } from '../../../memoise';
 import { kindOfAside } from './asides';
+import { REMEMBERED_LINES } from './chord-looks';
 import { readDirective } from './chordpro';
 import { readHeading } from './heading';
 import { readInlineChords } from './inline-chords';
-import { readTimes, tidyWords, WORDS_LABEL, type LineContent } from './sheet-line';
+import { notFollowed, readTimes, tidyWords, WORDS_LABEL, type LineContent } from './sheet-line';
 import { readFacts } from './song-facts';
 
 /** What chord sites, mail and chats put round a line. */
 const WRAPPING =
 	/\[\/?(?:ch|tab)\]|^(?:> ?)+|^\[?[\d/., ]*\d:\d\d[\d:/., APM]*(?:\]|-) [^:]{1,30}:/g;
+/** Ukulele clubs count the band in: "/ 1 2 3 4 /". */
+const COUNT_IN = /\/ ?1 2(?: 3(?: 4)?| \/ 1 2) ?\//;
 /** More of one mark says nothing more, and would slow every pattern down. */
 const LONG_RULE = /(([\W_])\2{63})\2+/g;
 /** A name that could be taken for something else stands in quotes, as `["Am"]`. */
@@ -15,7 +19,7 @@ const QUOTED_NAME = /^\["(.+)"\]$/;
 const TITLE = /^(?:title|song|t[ií]tulo|titre|titel|titolo|曲名|제목) ?[:：] ?(.+)$/i;
 
 /** What a line holds, as far as can be told without the lines around it. */
-export function readLine(line: string): LineContent {
+export const readLine = memoiseUpTo(REMEMBERED_LINES, (line: string): LineContent => {
 	const tidy = tidyWords(line);
 	const literal = readLiteral(tidy);
 	if (literal) return literal;
@@ -24,6 +28,7 @@ export function readLine(line: string): LineContent {
 		.replace(LONG_RULE, '$1')
 		.trim()
 		.replace(WRAPPING, '')
+		.replace(COUNT_IN, '')
 		.trim();
 	if (tidyWords(text) === '') return {};
 
@@ -34,8 +39,8 @@ export function readLine(line: string): LineContent {
 		readHeading(text) ?? { unsorted: text };
 	if (read.unsorted === undefined) return read;
 	const rest = (read.heading && readAside(read.unsorted)) || readInlineChords(read.unsorted);
-	return rest ? { ...read, unsorted: undefined, ...rest } : read;
-}
+	return rest ? { ...rest, ...read, unsorted: undefined } : read;
+});
 
 /** Text that is marked as words, a name or a title is taken just as it stands. */
 function readLiteral(tidy: string): LineContent | null {
@@ -48,5 +53,7 @@ function readLiteral(tidy: string): LineContent | null {
 
 function readAside(text: string): LineContent | null {
 	const skipped = kindOfAside(text);
-	return skipped ? { skipped } : null;
+	if (skipped !== 'jump') return skipped ? { skipped } : null;
+	const recall = readHeading(text);
+	return recall?.heading?.isRecall ? recall : { skipped, notice: notFollowed(text) };
 }

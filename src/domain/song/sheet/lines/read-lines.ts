@@ -1,11 +1,11 @@
 import { splitLines } from '../../../theory/typing/typed-text';
 import { looksOf } from './chord-looks';
-import { CLOSES_TABLATURE, OPENS_TABLATURE } from './chordpro';
 import { sortLine } from './chords-or-words';
 import { readLine } from './read-line';
 import { withOwnNames, withRehearsalMarks } from './section-marks';
 import { retaken, type SheetLine } from './sheet-line';
 import { stylesIn } from './sheet-styles';
+import { withoutAdvice, withoutPlayingAids, withSungAsides } from './surroundings';
 
 const CHORD_LIST =
 	/^[\s[#*]*(?:chords?|acordes|accords|accordi|akkorde)(?: used| needed)?\s*(?:\]|:|$)/i;
@@ -23,7 +23,9 @@ export function readLines(text: string): SheetLine[] {
 	const passes = [
 		withoutPlayingAids,
 		sorted,
+		withoutAdvice,
 		withoutChordLists,
+		withSungAsides,
 		withRehearsalMarks,
 		withOwnNames,
 		withTitle,
@@ -31,29 +33,12 @@ export function readLines(text: string): SheetLine[] {
 	return passes.reduce((read, pass) => pass(read), lines);
 }
 
-/** All that ChordPro marks as tablature, and "D D D D" under the word "Strumming". */
-function withoutPlayingAids(lines: readonly SheetLine[]): SheetLine[] {
-	let lastOfTablature = -1;
-	return lines.map((line, index) => {
-		if (line.skipped === 'tablature' && OPENS_TABLATURE.test(line.text)) {
-			lastOfTablature = lines.findIndex(
-				({ text }, later) => later > index && CLOSES_TABLATURE.test(text),
-			);
-		}
-		if (index <= lastOfTablature) return retaken(line, { skipped: 'tablature' });
-		const isStrummed =
-			lines[index - 1]?.skipped === 'strumming' &&
-			/^[\sD-]+$/.test(line.text) &&
-			!/[DU↓]\W*$/.test(lines[index - 1].text);
-		return isStrummed ? retaken(line, { skipped: 'strumming' }) : line;
-	});
-}
-
 function sorted(lines: readonly SheetLine[]): SheetLine[] {
-	// Whoever types one word means a chord, and is told if it is none.
-	if (lines.length === 1 && /^\S+$/.test(lines[0].unsorted ?? ' ')) {
-		return [{ ...lines[0], chords: lines[0].unsorted }];
-	}
+	// Whoever types one word means a chord, even by 3/4, and is told if it is none.
+	const [only] = lines;
+	const typed = lines.length === 1 && (only.facts?.timeSig ? only.text.trim() : only.unsorted);
+	if (typed && !/\s/.test(typed))
+		return [only.unsorted ? { ...only, chords: typed } : retaken(only, { chords: typed })];
 	const styles = stylesIn(
 		lines.flatMap(({ unsorted, chords, words }) => [unsorted ?? chords ?? '', words ?? '']),
 	);

@@ -1,7 +1,7 @@
 import type { Key } from '../../../theory/key';
 import { plainTimes, splitTimes } from '../../../theory/typing/chart-marks';
 import type { Fault, Meaning } from '../../../theory/typing/reading';
-import { plainSymbols } from '../../../theory/typing/typed-text';
+import { plainSymbols, quoted } from '../../../theory/typing/typed-text';
 import type { Bpm } from '../../../units';
 import { tidyLine } from '../../title';
 
@@ -37,6 +37,8 @@ export interface LineContent {
 	readonly times?: number;
 	readonly facts?: SongFacts;
 	readonly skipped?: 'tablature' | 'strumming' | 'fingering' | 'list of chords' | 'note' | 'jump';
+	/** What the user must be told of how it was taken. */
+	readonly notice?: string;
 	readonly fault?: Fault;
 	/** Chords or words: only the rest of the sheet can tell. */
 	readonly unsorted?: string;
@@ -58,6 +60,10 @@ export const WORDS_LABEL = 'Sing:';
 
 export function asWords(line: string): Meaning {
 	return { label: 'This line is words', text: `${WORDS_LABEL} ${line.trim()}` };
+}
+
+export function notFollowed(jump: string): string {
+	return `${quoted(jump)} is not followed. Write a section’s heading to play it again.`;
 }
 
 /** A line that only says "x2". */

@@ -22,7 +22,10 @@ export function readFacts(line: string): LineContent | null {
 	const others = rest.replace(/\([^()]*\)/g, '').replace(EDGES, '');
 	if (/\p{L}/u.test(before)) {
 		const isAside = /^[([]/.test(text.slice(start)) || /\s-\s*$/.test(before);
-		const followsStyle = /^\p{L}+$/u.test(others) && (facts.tempo ?? facts.timeSig);
+		// "Medium swing 132 bpm" or "Waltz 3/4".
+		const followsStyle = facts.tempo
+			? others.split(' ').length <= 3
+			: facts.timeSig && /^\p{L}+$/u.test(others);
 		return (isAside || followsStyle) && !areAllChords(before)
 			? { facts, unsorted: others }
 			: null;
