@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
-import Animated from 'react-native-reanimated';
+import { FadeIn } from './fade-in';
 import { useBackPress } from '@/hooks/use-back-press';
-import { useFadeIn } from '@/lib/theme/motion';
 import { themedStyles } from '@/lib/theme/theme';
 import { Button } from './button';
 import { ModalLayer } from './layers';
@@ -19,13 +18,12 @@ interface DialogProps extends OverlayProps {
 /** A question in the middle of the screen. A stray tap outside does not dismiss it. */
 export function Dialog({ open, onClose, title, children }: DialogProps): ReactNode {
 	const styles = useStyles();
-	const fadeIn = useFadeIn();
 	useBackPress(open, onClose);
 	if (!open) return null;
 	return (
 		<Portal>
 			<ModalLayer open label={title} onClose={onClose}>
-				<Animated.View style={[StyleSheet.absoluteFill, fadeIn]}>
+				<FadeIn style={StyleSheet.absoluteFill}>
 					<KeyboardAvoidingView behavior="padding" style={styles.fill}>
 						<View style={styles.fill}>
 							<PaperDialog
@@ -52,7 +50,7 @@ export function Dialog({ open, onClose, title, children }: DialogProps): ReactNo
 							</PaperDialog>
 						</View>
 					</KeyboardAvoidingView>
-				</Animated.View>
+				</FadeIn>
 			</ModalLayer>
 		</Portal>
 	);

@@ -1,10 +1,9 @@
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { FadeIn } from './fade-in';
 import { useServices } from '@/hooks/use-services';
 import { useIsBandLoading, usePlayPosition } from '@/hooks/use-transport';
-import { useFadeIn } from '@/lib/theme/motion';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import type { Beats } from '@domain/units';
@@ -80,7 +79,7 @@ export function FloatingPlayer({
 	return (
 		<>
 			<View style={styles.ground} />
-			<Animated.View role="region" aria-label="Preview" style={[styles.card, useFadeIn()]}>
+			<FadeIn role="region" aria-label="Preview" style={styles.card}>
 				<ProgressLine {...playing} />
 				<View style={styles.row}>
 					{onOpen ? (
@@ -104,7 +103,7 @@ export function FloatingPlayer({
 					{action}
 				</View>
 				{children}
-			</Animated.View>
+			</FadeIn>
 		</>
 	);
 }

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
-import Animated from 'react-native-reanimated';
-import { useFadeIn } from '@/lib/theme/motion';
+import { FadeIn } from './fade-in';
 import { themedStyles } from '@/lib/theme/theme';
 
 const OUTSET = 3;
 
 /** Rings its parent, whose corners have this radius, without moving anything. */
 export function SelectionRing({ radius }: { readonly radius: number }): ReactNode {
-	return (
-		<Animated.View style={[useStyles().ring, { borderRadius: radius + OUTSET }, useFadeIn()]} />
-	);
+	return <FadeIn style={[useStyles().ring, { borderRadius: radius + OUTSET }]} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

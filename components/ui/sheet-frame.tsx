@@ -6,11 +6,11 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { useBackPress } from '@/hooks/use-back-press';
-import { MOTION, OFTEN_MOVED, SCRIM_OPACITY } from '@/lib/theme/motion';
+import { CURVE, DURATION, OFTEN_MOVED, SCRIM_OPACITY } from '@/lib/theme/motion';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { useSideMargin } from './app-size';
@@ -21,6 +21,10 @@ export const SHEET_HANDLE_HEIGHT = 20;
 export const SHEET_TOP_GAP = 8;
 
 const CLOSED = -1;
+
+// Reanimated skips these when the system asks for reduced motion.
+const ENTER = { duration: DURATION.long, easing: Easing.bezier(...CURVE.enter) };
+const EXIT = { duration: DURATION.medium, easing: Easing.bezier(...CURVE.exit) };
 
 export interface OverlayProps {
 	readonly open: boolean;
@@ -71,7 +75,7 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 
 	useBackPress(open, onClose);
 	useEffect(() => {
-		if (!open) return sheet.current?.close(MOTION.exit);
+		if (!open) return sheet.current?.close(EXIT);
 		let frame = 0;
 		// A sheet ignores this until it has been laid out, so it is asked until it moves.
 		function raise(): void {
@@ -98,7 +102,7 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 				topInset={top + SHEET_TOP_GAP}
 				style={column}
 				animatedIndex={position}
-				animationConfigs={MOTION.enter}
+				animationConfigs={ENTER}
 				enablePanDownToClose
 				enableOverDrag={false}
 				overDragResistanceFactor={0}

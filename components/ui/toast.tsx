@@ -1,10 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FadeIn } from './fade-in';
 import { useNotice } from '@/hooks/use-notice';
 import { useServices } from '@/hooks/use-services';
-import { useFadeIn } from '@/lib/theme/motion';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { useSideMargin } from './app-size';
@@ -27,7 +26,6 @@ export function Toast(): ReactNode {
 	const { notices } = useServices();
 	const notice = useNotice();
 	const { coverLastTap } = useDoubleTapGuard();
-	const fadeIn = useFadeIn();
 
 	useEffect(() => {
 		if (!notice) return;
@@ -42,11 +40,11 @@ export function Toast(): ReactNode {
 	return (
 		<View style={[styles.place, { bottom: bottom + lift, left: side, right: side }]}>
 			<View style={styles.message}>
-				<Animated.View style={fadeIn}>
+				<FadeIn>
 					<Text role="status" color="inverseOnSurface">
 						{message}
 					</Text>
-				</Animated.View>
+				</FadeIn>
 			</View>
 			{action && (
 				<Touchable

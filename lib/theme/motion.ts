@@ -1,24 +1,16 @@
 import type { ViewStyle } from 'react-native';
-import { Easing, useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import type { CSSAnimationProperties } from 'react-native-reanimated';
 
 export const DURATION = { medium: 200, long: 300 } as const;
 
-/** Material 3 timings for Reanimated, which skips them when the system asks for reduced motion. */
-export const MOTION = {
-	enter: { duration: DURATION.long, easing: Easing.bezier(0.05, 0.7, 0.1, 1) },
-	exit: { duration: DURATION.medium, easing: Easing.bezier(0.3, 0, 0.8, 0.15) },
-} as const;
+/** Material 3's easing, as cubic Bézier curves. */
+export const CURVE = { enter: [0.05, 0.7, 0.1, 1], exit: [0.3, 0, 0.8, 0.15] } as const;
 
-const FADE_IN: CSSAnimationProperties = {
+export const FADE_IN: CSSAnimationProperties = {
 	animationName: { from: { opacity: 0 } },
 	animationDuration: DURATION.medium,
 	animationTimingFunction: 'ease-out',
 };
-
-/** A style that fades an `Animated.View` in as it mounts. */
-export function useFadeIn(): CSSAnimationProperties | null {
-	return useReducedMotion() ? null : FADE_IN;
-}
 
 /** A browser then moves the view without redrawing the page. Phones do that anyway. */
 export const OFTEN_MOVED = { willChange: 'transform, opacity' } as ViewStyle;

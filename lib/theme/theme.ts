@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { memoiseWeakly } from '@domain/memoise';
-import { DEFAULT_SETTINGS, type Accent } from '@domain/settings';
+import type { Accent } from '@domain/settings';
 import type { Role } from '@domain/theory/role';
 import { colorsOf, roleColorsOf, type Colors, type RoleColors } from './colors';
 
@@ -30,10 +30,10 @@ export function createTheme(accent: Accent, isDark: boolean): Theme {
 	};
 }
 
-export const ThemeContext = createContext(createTheme(DEFAULT_SETTINGS.accent, false));
+export const ThemeContext = createContext<Theme | null>(null);
 
 export function useTheme(): Theme {
-	return useContext(ThemeContext);
+	return useContext(ThemeContext)!;
 }
 
 /** Makes a hook for a style sheet that is built once for each theme. */
