@@ -65,8 +65,8 @@ export function createPlayback({ editor, transport }: PlaybackNeeds): Playback {
 			fromBeat,
 			source: 'song',
 			metronome: true,
-			onEnd: (ending) => {
-				if (ending === 'interrupted')
+			onEnd: (reason) => {
+				if (reason === 'interrupted')
 					store.setState({ restingBeat: Math.floor(playhead()) });
 			},
 		});

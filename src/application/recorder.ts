@@ -14,7 +14,8 @@ import type { Device } from './ports/device';
 import { createRecordVisit, type RecordVisit } from './record-visit';
 import type { SettingsService } from './settings';
 import { createTakeCapture, type TakeCapture } from './take-capture';
-import type { Ending, Transport } from './transport/transport';
+import type { EndReason } from './transport/play-request';
+import type { Transport } from './transport/transport';
 
 const COUNTED_IN = { countIn: true, metronome: true };
 
@@ -78,8 +79,8 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 		transport.stop('take');
 		const song = openSong();
 		if (!song) return;
-		const passage = { song: jamBacking(song), fromBeat: firstBeat(song) };
-		transport.play({ ...passage, ...COUNTED_IN, levels: levels(), source: 'jam' });
+		const range = { song: jamBacking(song), fromBeat: firstBeat(song) };
+		transport.play({ ...range, ...COUNTED_IN, levels: levels(), source: 'jam' });
 	}
 
 	function refreshBand(): void {
@@ -100,7 +101,7 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 		transport.setLevels(levels());
 	}
 
-	function keepTake(ended: TakeCapture, songId: string, ending: Ending): void {
+	function keepTake(ended: TakeCapture, songId: string, reason: EndReason): void {
 		for (const pitch of liveKeys.store.getState().held) ended.keyUp(pitch, heardNow() ?? 0);
 		capture = null;
 		store.setState({ backing: null, take: [] });
@@ -108,9 +109,9 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 		if (before?.id !== songId) return;
 		editor.apply((song, newId) => addTake(song, ended.notes(), newId, device.now()));
 		// In the background the app may be ended before an autosave comes round.
-		if (ending === 'interrupted') void library.save();
+		if (reason === 'interrupted') void library.save();
 		const bars = openSong()?.bars ?? 0;
-		if (ending === 'finished')
+		if (reason === 'finished')
 			notices.show(`A song holds up to ${MAX_BARS} bars, so recording has stopped.`);
 		else if (bars > before.bars)
 			notices.show(`The song grew to ${bars} bars to hold your melody.`);
@@ -154,10 +155,10 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 			const song = openSong();
 			if (!song || capture) return;
 			const backing = takeBacking(song);
-			const passage = { song: backing, fromBeat: firstBeat(song) };
-			const started = createTakeCapture(backing, passage.fromBeat);
-			const onEnd = (ending: Ending): void => keepTake(started, song.id, ending);
-			transport.play({ ...passage, ...COUNTED_IN, levels: levels(), source: 'take', onEnd });
+			const range = { song: backing, fromBeat: firstBeat(song) };
+			const started = createTakeCapture(backing, range.fromBeat);
+			const onEnd = (reason: EndReason): void => keepTake(started, song.id, reason);
+			transport.play({ ...range, ...COUNTED_IN, levels: levels(), source: 'take', onEnd });
 			capture = started;
 			store.setState({ backing });
 			// An Undo still on offer would change the song under the take.

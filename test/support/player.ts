@@ -1,4 +1,4 @@
-import type { PlayRequest } from '@application/transport/transport';
+import type { PlayRequest } from '@application/transport/play-request';
 import type { Song } from '@domain/song/song';
 import { createTestApp } from './test-app';
 

@@ -6,7 +6,7 @@ import { createScheduler } from '../transport/scheduler';
 
 /** The whole song, some times over, as the transport would play it with the metronome off. */
 export function songPerformance(song: Song, times: number): Performance {
-	const passage = {
+	const range = {
 		song: setLoopOn(setLoop(song, { fromBar: 0, toBar: song.bars }), times > 1),
 		// The very last bar must not lead back to the first.
 		loopsFor: times * songBeats(song) - barBeats(song),
@@ -15,6 +15,6 @@ export function songPerformance(song: Song, times: number): Performance {
 	return {
 		seconds: times * songSeconds(song),
 		levels: song.levels,
-		begin: (player) => createScheduler(player, passage, song.levels, () => false).tick,
+		begin: (player) => createScheduler(player, range, song.levels, () => false).tick,
 	};
 }

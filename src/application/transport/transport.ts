@@ -1,29 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { arrange, instrumentsOf } from '@domain/accompaniment/arrange';
-import type { InstrumentId } from '@domain/accompaniment/instrument';
 import type { Settings } from '@domain/settings';
 import type { Levels, Song } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
 import type { AudioEngine } from '../ports/audio-engine';
 import type { Device } from '../ports/device';
 import { createAudioOutput, type AudioOutput } from './audio-output';
-import { createScheduler, type Passage, type Scheduler } from './scheduler';
+import type { EndReason, PlayRequest } from './play-request';
+import { createRun, type Run } from './run';
 import type { Source } from './source';
-
-/** A new screen is drawn in several stalls, spread over about this long. */
-const REDRAW: Seconds = 2;
-
-export type Ending = 'finished' | 'stopped' | 'interrupted';
-
-export interface PlayRequest extends Passage {
-	readonly source: Source;
-	/** In place of the song's own, for the tracks that are named. */
-	readonly levels?: Partial<Levels>;
-	/** Clicks when the metronome setting is on. Auditions leave it out. */
-	readonly metronome?: boolean;
-	/** Called however it ends, while its position can still be read. It must not play or stop. */
-	readonly onEnd?: (ending: Ending) => void;
-}
 
 export interface TransportState {
 	/** Who is playing, or waiting for instruments to load. */
@@ -64,22 +49,6 @@ interface TransportNeeds {
 	readonly settings: { readonly store: StoreApi<Settings> };
 }
 
-interface Run {
-	readonly request: PlayRequest;
-	readonly cleanUps: (() => void)[];
-	/** The latest value, which may be waiting for its instruments. */
-	song: Song;
-	levels: Partial<Levels>;
-	/** Those of the value that is sounding. */
-	instruments: readonly InstrumentId[];
-	scheduler: Scheduler | null;
-	topUpUntil: Seconds;
-}
-
-function levelsOf(run: Run): Levels {
-	return { ...run.song.levels, ...run.levels };
-}
-
 export function createTransport({ engine, device, settings }: TransportNeeds): Transport {
 	const store = createStore<TransportState>(() => ({
 		source: null,
@@ -89,55 +58,31 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 	const output = createAudioOutput(engine, () => store.setState({ audioFailed: true }));
 	let current: Run | null = null;
 
-	function close(ending: Ending): void {
-		if (!current) return;
-		const run = current;
-		// What finishes by itself is left to ring out.
-		if (ending !== 'finished' && run.scheduler) engine.stopAll();
-		run.request.onEnd?.(ending);
+	function end(reason: EndReason): void {
+		current?.close(reason);
 		current = null;
-		for (const cleanUp of run.cleanUps) cleanUp();
-	}
-
-	function end(ending: Ending): void {
-		close(ending);
 		store.setState({ source: null, loading: false });
 	}
 
-	function begin(run: Run): void {
-		const metronomeOn = (): boolean =>
-			!!run.request.metronome && settings.store.getState().metronome;
-		const passage = { ...run.request, song: run.song };
-		const scheduler = createScheduler(engine, passage, levelsOf(run), metronomeOn);
-		run.scheduler = scheduler;
-		run.cleanUps.push(
-			device.startTicking(() => {
-				if (engine.now() < run.topUpUntil) scheduler.topUp();
-				else scheduler.tick();
-				if (scheduler.hasFinished()) end('finished');
-			}),
-		);
-		store.setState({ source: run.request.source, loading: false, audioFailed: false });
-	}
-
-	/** Sounds the run's latest song as soon as it can. Until then the last one plays on. */
-	function sound(run: Run): void {
-		const { song } = run;
-		const instruments = instrumentsOf(song);
-		void output.keep('playing', [...run.instruments, ...instruments]);
-		output.wake(instruments, (working) => {
-			if (current !== run || run.song !== song) return;
-			if (!working) return end('stopped');
-			engine.setLevels(levelsOf(run));
-			if (run.scheduler) run.scheduler.update(song, levelsOf(run));
-			else begin(run);
-			run.instruments = instruments;
+	function play(request: PlayRequest): void {
+		const { source, metronome = false } = request;
+		current?.close('stopped');
+		const run = createRun(request, {
+			engine,
+			output,
+			device,
+			metronomeOn: () => metronome && settings.store.getState().metronome,
+			onSounding: () => store.setState({ source, loading: false, audioFailed: false }),
+			onOver: end,
 		});
+		current = run;
+		run.start();
+		if (!run.isSounding()) store.setState({ source, loading: true });
 	}
 
 	function interrupt(): void {
-		// Live keys and the tail of a finished passage sound without a run.
-		if (!current?.scheduler) engine.stopAll();
+		// Live keys and the tail of a finished song sound without a run.
+		if (!current?.isSounding()) engine.stopAll();
 		end('interrupted');
 		output.sleep();
 	}
@@ -155,48 +100,21 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 	return {
 		store,
 		output,
-		play: (request) => {
-			close('stopped');
-			const run: Run = {
-				request,
-				song: request.song,
-				levels: request.levels ?? {},
-				instruments: [],
-				scheduler: null,
-				topUpUntil: 0,
-				cleanUps: [output.hold()],
-			};
-			current = run;
-			sound(run);
-			if (!run.scheduler) store.setState({ source: request.source, loading: true });
-		},
-		update: (song) => {
-			if (!current || current.song === song) return;
-			current.song = song;
-			sound(current);
-		},
-		setLevels: (levels) => {
-			if (!current) return;
-			current.levels = levels;
-			sound(current);
-		},
+		play,
+		update: (song) => current?.update(song),
+		setLevels: (levels) => current?.setLevels(levels),
 		isPlaying: (source) => store.getState().source === source,
 		stop: (source) => {
-			if (source === undefined || source === current?.request.source) end('stopped');
+			if (source === undefined || source === current?.source) end('stopped');
 		},
-		position: () =>
-			current && (current.scheduler?.beatAt(engine.now()) ?? current.request.fromBeat ?? 0),
-		elapsed: (ago = 0) => current?.scheduler?.elapsedAt(engine.now() - ago) ?? null,
+		position: () => current?.position() ?? null,
+		elapsed: (ago = 0) => current?.elapsed(ago) ?? null,
 		prepare: async (song) => {
 			await output.keep('open song', [...instrumentsOf(song), song.melodyInstrument]);
 			// Voices the chords now, or the first touch would wait for it.
 			arrange(song, 0, 1);
 		},
 		warmUp: output.warmUp,
-		topUp: () => {
-			if (!current?.scheduler) return;
-			current.topUpUntil = engine.now() + REDRAW;
-			current.scheduler.topUp();
-		},
+		topUp: () => current?.topUp(),
 	};
 }
