@@ -1,6 +1,7 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Drum from 'lucide-react-native/icons/drum';
+import ListMusic from 'lucide-react-native/icons/list-music';
 import Merge from 'lucide-react-native/icons/merge';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Music from 'lucide-react-native/icons/music';
@@ -40,7 +41,7 @@ export interface SectionItemsProps extends SectionProps {
 type SectionEdit = (song: Song, section: Section, newId: NewId) => Song | Result<Song>;
 
 export function SectionItems({ song, section, children, ...on }: SectionItemsProps): ReactNode {
-	const { editor, sectionAdder, sectionPlayer } = useServices();
+	const { editor, noteEditor, sectionAdder, sectionPlayer } = useServices();
 	const applying = (edit: SectionEdit, message?: string) => () =>
 		editor.apply(
 			(current, newId) => edit(current, section, newId),
@@ -64,6 +65,12 @@ export function SectionItems({ song, section, children, ...on }: SectionItemsPro
 			leadsOn: true,
 			onPress: on.onWords,
 		},
+		{
+			icon: Music,
+			label: melodyText(song, section) ? 'Edit melody' : 'Add a melody',
+			leadsOn: true,
+			onPress: () => noteEditor.open(section.fromBar),
+		},
 		{ icon: Repeat, label: 'Loop this section', onPress: () => sectionPlayer.loop(section) },
 		{
 			icon: CopyPlus,
@@ -73,7 +80,7 @@ export function SectionItems({ song, section, children, ...on }: SectionItemsPro
 	];
 	const last: (MenuItem | false)[] = [
 		lacking.length > 0 && {
-			icon: Music,
+			icon: ListMusic,
 			label: `Copy melody to ${describeOthers(song, section)}`,
 			detail: replaced.length > 0 ? 'Replaces the notes that are there' : undefined,
 			onPress: applying(copyMelody, `Copied the melody to ${listSections(song, lacking)}.`),
