@@ -19,6 +19,7 @@ import { Screen } from '@/components/ui/screen';
 import { SongBanners } from '@/components/ui/song-banners';
 import { useElapsed } from '@/hooks/use-elapsed';
 import { useOpenSong } from '@/hooks/use-editor';
+import { useIsPastFirstPaint } from '@/hooks/use-is-past-first-paint';
 import { useIsNoteEditorOpen } from '@/hooks/use-note-editor';
 import { useServices } from '@/hooks/use-services';
 import { DURATION } from '@/lib/theme/motion';
@@ -47,6 +48,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 	const [shown, setShown] = useState<Destination | null>(null);
 	const [heading, setHeading] = useState<Section | null>(null);
 	const [barsPerRow, setBarsPerRow] = useState(USUAL_BARS_PER_ROW);
+	const isDrawn = useIsPastFirstPaint();
 	// The two big sheets open faster if they are mounted, but not at the cost of the first paint.
 	const settled = useElapsed(DURATION.long);
 
@@ -134,8 +136,12 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 				onChange={setBarsPerRow}
 				onClose={close}
 			/>
-			<EditorSheets headingBars={section ?? allBars(song)} {...sheets} />
-			<EditorSectionSheets section={section ?? heading} {...sheets} />
+			{isDrawn && (
+				<>
+					<EditorSheets headingBars={section ?? allBars(song)} {...sheets} />
+					<EditorSectionSheets section={section ?? heading} {...sheets} />
+				</>
+			)}
 		</Screen>
 	);
 }
