@@ -25,7 +25,12 @@ function levelGain({ track }: Placement, levels: Levels): number {
 }
 
 /** All of it is linear, so notes that are rendered apart add up to what they are together. */
-export function createMixer(graph: AudioGraph, output: AudioNode, firstLevels: Levels): Mixer {
+export function createMixer(
+	graph: AudioGraph,
+	output: AudioNode,
+	firstLevels: Levels,
+	placements: Iterable<Placement> = Object.values(PLACEMENTS),
+): Mixer {
 	const { context } = graph;
 	let levels = firstLevels;
 
@@ -36,7 +41,7 @@ export function createMixer(graph: AudioGraph, output: AudioNode, firstLevels: L
 
 	const room = createRoom(graph, output);
 	const faders = new Map<Placement, GainNode>();
-	for (const placement of Object.values(PLACEMENTS)) {
+	for (const placement of placements) {
 		const direct = createDirection(graph, output, placement.pan);
 		const outputs = placement.inRoom ? [direct, room] : [direct];
 		const fader = createJunction(graph, outputs, levelGain(placement, levels));

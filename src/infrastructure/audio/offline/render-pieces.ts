@@ -2,6 +2,7 @@ import { framesOf, SAMPLE_RATE, type Stereo } from '@domain/audio/waveform';
 import type { Levels } from '@domain/song/song';
 import type { AudioHost } from '../audio-host';
 import { createMixer } from '../mixer';
+import { placementOf } from '../placement';
 import { startVoice } from '../voice';
 import type { Piece } from './pieces';
 
@@ -22,7 +23,9 @@ export function renderPiece(host: Host, piece: Piece, levels: Levels): Promise<S
 		const output = context.createGain();
 		output.gain.value = RENDER_GAIN;
 		output.connect(context.destination);
-		const mixer = createMixer(graph, output, levels);
+		// A phone spends as long on a silent track as on one that plays.
+		const placements = new Set(piece.cues.map(({ note }) => placementOf(note)));
+		const mixer = createMixer(graph, output, levels, placements);
 		const origin = piece.from / SAMPLE_RATE;
 		const voices = piece.cues.map(({ note, strike, fades }) => {
 			const voice = startVoice({ context, origin, output: mixer.inputFor(note) }, strike);
