@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { exportName } from '@application/export/export-file';
-import type { ExporterState } from '@application/exporter';
+import type { ExporterState } from '@application/export/exporter';
 import { planExport, type ExportPlan } from '@domain/export/export-plan';
 import type { Song } from '@domain/song/song';
 import { useServices } from './use-services';

@@ -4,7 +4,7 @@ import { createFileOpener, type FileOpener } from './backup/file-opener';
 import { createChordPicker, type ChordPicker } from './chord-picker';
 import { createEarharmony, type Earharmony } from './earharmony';
 import { createEditor, type Editor } from './editor';
-import { createExporter, type Exporter } from './exporter';
+import { createExporter, type Exporter } from './export/exporter';
 import { createInHand, type InHand } from './in-hand';
 import { createLibrary, type Library } from './library/library';
 import { createLiveKeys, type LiveKeys } from './live-keys';

@@ -10,14 +10,14 @@ import {
 } from '@domain/export/export-plan';
 import type { ExportFormat } from '@domain/settings';
 import { writeSheet } from '@domain/song/sheet/write-sheet';
-import type { Editor } from './editor';
-import type { Notices } from './notices';
-import type { AudioEngine } from './ports/audio-engine';
-import type { Device } from './ports/device';
-import type { FileSharer, ShareOutcome } from './ports/file-sharer';
-import type { SettingsService } from './settings';
-import type { Transport } from './transport/transport';
-import { exportFile, exportName } from './export/export-file';
+import type { Editor } from '../editor';
+import type { Notices } from '../notices';
+import type { AudioEngine } from '../ports/audio-engine';
+import type { Device } from '../ports/device';
+import type { FileSharer, ShareOutcome } from '../ports/file-sharer';
+import type { SettingsService } from '../settings';
+import type { Transport } from '../transport/transport';
+import { exportFile, exportName } from './export-file';
 
 type Outcome = ShareOutcome | 'no sound';
 
