@@ -1,22 +1,29 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { dependencies, scripts } from '@/package.json';
 
 const LIBRARY = 'react-native-audio-api';
-const PATCH = `patches/${LIBRARY}+${dependencies[LIBRARY]}.patch`;
-const PROCESSOR = `node_modules/${LIBRARY}/common/cpp/audioapi/core/utils/buffer/SingleBufferProcessor.cpp`;
 
-describe("the patch that keeps a looped instrument's attack on a phone", () => {
-	it('is applied on install, and fails the install if it cannot be', () => {
+const installed = (path) => readFileSync(`node_modules/${LIBRARY}/${path}`, 'utf8');
+
+describe("the patches to the phone's audio engine", () => {
+	it('are applied on install, and fail the install if they cannot be', () => {
 		expect(scripts.postinstall).toBe('patch-package --error-on-fail');
 		expect(dependencies).toHaveProperty('patch-package');
 	});
 
-	it('is for this version of the library, and is in the installed source', () => {
-		expect(existsSync(PATCH), PATCH).toBe(true);
+	it.each(readdirSync('patches'))('are for the installed version: %s', (patch) => {
+		expect(patch).toContain(`${LIBRARY}+${dependencies[LIBRARY]}+`);
+	});
+
+	it("keep a looped instrument's attack", () => {
 		const [atBoundary] = /::atBoundary\(\) const \{[^}]*\}/.exec(
-			readFileSync(PROCESSOR, 'utf8'),
+			installed('common/cpp/audioapi/core/utils/buffer/SingleBufferProcessor.cpp'),
 		);
 		expect(atBoundary).toMatch(/REVERSE &&\s+position_ < static_cast<double>\(startFrame_\)/);
+	});
+
+	it('start no JavaScript runtime for each piece of an export', () => {
+		expect(installed('src/core/OfflineAudioContext.ts')).not.toContain('createAudioRuntime');
 	});
 });
