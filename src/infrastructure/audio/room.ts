@@ -16,7 +16,7 @@ const BRIGHTEST_HZ = 4000;
 export function createRoom(graph: AudioGraph, output: AudioNode): AudioNode {
 	const walls = [1, -1].map((pan) => createDirection(graph, output, pan));
 	const echoes = ECHO_MS.map((milliseconds, index) => {
-		const delay = graph.context.createDelay();
+		const delay = graph.context.createDelay(ROOM_TAIL);
 		delay.delayTime.value = milliseconds / 1000;
 		delay.connect(walls[index % 2]);
 		// Each side's echoes alternate in sign, or the low notes would boom.
