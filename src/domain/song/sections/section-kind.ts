@@ -1,5 +1,5 @@
-import { searchWords } from '../../search-text';
 import type { Energy } from '../song';
+import { LETTERS, SECTION_NAMES } from './section-names';
 
 export const SECTION_KINDS = [
 	'Intro',
@@ -12,16 +12,10 @@ export const SECTION_KINDS = [
 ] as const;
 export type SectionKind = (typeof SECTION_KINDS)[number];
 
-/** Tried in order, since a pre-chorus has "chorus" in its name too. */
-const NAMES: readonly (readonly [SectionKind, RegExp])[] = [
-	['Pre-chorus', /\bpre ?(chorus|refrain)/],
-	['Ending', /\b(ending|end|outro|coda)\d*\b/],
-	['Intro', /\bintro(duction)?\d*\b/],
-	['Verse', /\bverse\d*\b/],
-	['Chorus', /\b(chorus|refrain|hook)\d*\b/],
-	['Bridge', /\b(bridge\d*|middle (8|eight))\b/],
-	['Solo', /\b(solo|instrumental)\d*\b/],
-];
+const KINDS = SECTION_NAMES.map(
+	([kind, names]) =>
+		[kind, new RegExp(`(?:^|[^${LETTERS}])(?:${names})(?![${LETTERS}])`, 'iu')] as const,
+);
 
 const USUAL_ENERGY: Readonly<Record<SectionKind, Energy>> = {
 	Intro: 'soft',
@@ -33,10 +27,10 @@ const USUAL_ENERGY: Readonly<Record<SectionKind, Energy>> = {
 	Ending: 'soft',
 };
 
-/** "Verse 2" is a verse and "Outro" an ending. Null for a name of the user's own. */
+/** "Verse 2" is a verse, "Outro" an ending and "Refrão" a chorus. Null for a name of the user's own. */
 export function sectionKind(name: string): SectionKind | null {
-	const words = searchWords(name).join(' ');
-	return NAMES.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+	const words = name.normalize('NFKC').replace(/[\s_\u2010-\u2015-]+/g, ' ');
+	return KINDS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }
 
 export function usualEnergy(name: string): Energy {

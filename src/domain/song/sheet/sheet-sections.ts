@@ -3,7 +3,6 @@ import { chordId } from '../../theory/chord';
 import type { ChartBar } from '../../theory/typing/bar-timing';
 import { countBars } from '../../theory/typing/chart-repeats';
 import { quoted } from '../../theory/typing/typed-text';
-import { usualEnergy } from '../sections/section-kind';
 import type { SectionDraft } from '../sections/sections';
 import { MAX_SECTION_NAME_LENGTH, MAX_WORDS_LENGTH } from '../song';
 import type { SheetLine } from './lines/sheet-line';
@@ -94,7 +93,6 @@ export function sectionDrafts(sections: readonly SheetSection[]): SectionDraft[]
 			name,
 			bars: bars.length,
 			words,
-			energy: usualEnergy(nameFamily(name)),
 			repeats: first < index ? first : undefined,
 		};
 	});

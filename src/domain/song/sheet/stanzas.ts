@@ -1,7 +1,6 @@
 import { searchWords } from '../../search-text';
 import type { ChartLine } from '../../theory/typing/chart-lines';
 import { sectionKind } from '../sections/section-kind';
-import { kindInAnyLanguage } from './lines/section-words';
 import type { Heading, SheetLine } from './lines/sheet-line';
 
 export interface WordsLine {
@@ -18,12 +17,7 @@ export interface Stanza {
 
 /** "Verse 2", "VERSE" and "Last verse" are of one family. */
 export function nameFamily(name: string): string {
-	return (
-		(sectionKind(name) ??
-			kindInAnyLanguage(name) ??
-			searchWords(name.replace(/\d+/g, '')).join(' ')) ||
-		name
-	);
+	return (sectionKind(name) ?? searchWords(name.replace(/\d+/g, '')).join(' ')) || name;
 }
 
 export function groupStanzas(lines: readonly SheetLine[]): Stanza[] {

@@ -1,6 +1,6 @@
 import { plainTimes } from '../../../theory/typing/chart-marks';
 import { areAllChords } from './chord-looks';
-import { SECTION_WORD } from './section-words';
+import { SECTION_WORD } from '../../sections/section-names';
 import type { Heading, LineContent } from './sheet-line';
 
 /** "same as verse 1", "(over the chorus)", "(verse chords)". */

@@ -1,6 +1,6 @@
 import { plainSymbols } from '../../../theory/typing/typed-text';
 import { areAllChords } from './chord-looks';
-import { SECTION_WORD } from './section-words';
+import { SECTION_WORD } from '../../sections/section-names';
 import type { LineContent } from './sheet-line';
 
 const STRING_NAME = '[a-h][b#]?\\d? ?';

@@ -6,7 +6,7 @@ import {
 	inEnglish,
 	SOLFEGE_NOTE,
 } from '../../../theory/typing/note-names';
-import { LETTERS } from './section-words';
+import { LETTERS } from '../../sections/section-names';
 import type { SongFacts } from './sheet-line';
 
 const IS = ' ?[:=-]? ?';

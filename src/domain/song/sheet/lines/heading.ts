@@ -4,7 +4,7 @@ import { plainSymbols } from '../../../theory/typing/typed-text';
 import { capitalised } from '../../../wording';
 import { readAfterName, startsWithChords } from './after-heading';
 import { areAllChords } from './chord-looks';
-import { LETTERS, SECTION_WORD } from './section-words';
+import { LETTERS, SECTION_WORD } from '../../sections/section-names';
 import { tidyWords, type LineContent } from './sheet-line';
 
 const LEAD =

@@ -1,13 +1,18 @@
-import type { SectionKind } from '../../sections/section-kind';
-
 /** Latin and Cyrillic. Patterns that are built at launch stay small without all of Unicode's letters. */
 export const LETTERS = 'a-zà-ɏа-я';
 
-/** What sheets in several languages call each kind of section. A longer name precedes its start. */
-const NAMES: readonly (readonly [SectionKind | null, string])[] = [
+/**
+ * What each kind of section is called in several languages. The first row that a name has a word of
+ * decides, so "Final chorus" is no ending. A longer word precedes its start.
+ */
+export const SECTION_NAMES = [
 	[
 		'Pre-chorus',
 		'pr[eé][- ]?(?:chorus|refrain|refr[aã]o|coro|estribillo|ritornello|hook)|Bメロ|프리코러스|предприпев',
+	],
+	[
+		'Ending',
+		'outro|ending|coda|schluss|кода|концовка|アウトロ|エンディング|[後尾]奏|후주|아웃트로',
 	],
 	[
 		'Intro',
@@ -23,23 +28,11 @@ const NAMES: readonly (readonly [SectionKind | null, string])[] = [
 	],
 	['Bridge', 'bridge|middle (?:8|eight)|ponte?|puente|brücke|brug|бридж|Cメロ|桥段|브[릿리]지'],
 	['Solo', 'solo|instrumental|assolo|соло|ソロ|솔로'],
-	[
-		'Ending',
-		'outro|ending|end|coda|finale?|schluss|кода|концовка|アウトロ|エンディング|[後尾]奏|후주|아웃트로',
-	],
+	['Ending', 'end|finale?'],
 	[
 		null,
 		'post[- ]?chorus|interl[uú]d(?:e|io)|intermezzo|zwischenspiel|break(?:down)?|riff|tag|turn(?:around)?|vamp|link|проигрыш|[間间]奏|간주|parte?|section|teil',
 	],
-];
+] as const;
 
-export const SECTION_WORD = NAMES.map(([, names]) => names).join('|');
-
-const KINDS = NAMES.map(
-	([kind, names]) => [kind, new RegExp(`^(?:${names})(?![${LETTERS}])`, 'iu')] as const,
-);
-
-/** "Refrão" is a Chorus. Null for a name that starts with no such word. */
-export function kindInAnyLanguage(name: string): SectionKind | null {
-	return KINDS.find(([, names]) => names.test(name))?.[0] ?? null;
-}
+export const SECTION_WORD = SECTION_NAMES.map(([, names]) => names).join('|');
