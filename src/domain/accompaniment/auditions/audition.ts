@@ -30,7 +30,7 @@ export function heldChords(song: Song, parts: readonly Part[] = ['bass', 'harmon
 	};
 	return {
 		...song,
-		levels: { ...song.levels, harmony: 'normal' },
+		levels: { ...song.levels, bass: 'normal', harmony: 'normal' },
 		assignments: parts.map((part) => ({ ...held, part })),
 		sections: [],
 	};

@@ -1,6 +1,5 @@
 import { byStart } from '../../song/spans';
 import { snapToTick } from '../../song/ticks';
-import type { Chord } from '../../theory/chord';
 import { inOctave } from '../../theory/octave';
 import { definingIntervals, TONE } from '../../theory/quality';
 import type { Beats, Pitch } from '../../units';
@@ -41,10 +40,16 @@ function strumGap(hit: Hit, strings: number): Beats {
 	return snapToTick(Math.min(STRUM_GAP, hit.lengthBeats / (2 * strings)));
 }
 
+/** With the bass Off, its own octave is left to whoever plays along. */
+function bottomOf({ chord, isBassOff }: Segment): Pitch {
+	return bassPitch(chord) + (isBassOff ? 12 : 0);
+}
+
 /** A low root would undo a slash bass from below, or growl just above it: C3 over the B2 of C/B. */
-function registerOf({ kind }: PitchedStep, chord: Chord): Register {
-	if (chord.bass === null || (kind !== 'root' && kind !== 'fifth')) return HARMONY_REGISTER;
-	return { ...HARMONY_REGISTER, lowest: bassPitch(chord) + TONE.minorThird };
+function registerOf({ kind }: PitchedStep, segment: Segment): Register {
+	if (segment.chord.bass === null || (kind !== 'root' && kind !== 'fifth'))
+		return HARMONY_REGISTER;
+	return { ...HARMONY_REGISTER, lowest: bottomOf(segment) + TONE.minorThird };
 }
 
 function patternNotes(hits: readonly Hit[], segment: Segment): PlayedNote[] {
@@ -55,7 +60,7 @@ function patternNotes(hits: readonly Hit[], segment: Segment): PlayedNote[] {
 		const isStrummed = step.kind === 'chord' && step.strum !== undefined;
 		const gap = isStrummed ? strumGap(hit, pitches.length) : 0;
 		const shift = 12 * (step.octave ?? 0);
-		const register = registerOf(step, segment.chord);
+		const register = registerOf(step, segment);
 		for (let order = 0; order < pitches.length; order++) {
 			notes.push(noteOf(hit, foldInto(register, pitches[order] + shift), order * gap));
 		}
@@ -79,14 +84,14 @@ function missedNotes(first: Hit, segment: Segment, played: readonly PlayedNote[]
 
 /** The chord's bass note, struck with the first hit in each bar of the chord and held. */
 function standInBass(hits: readonly Hit[], context: SegmentInContext): PlayedNote[] {
-	const { chord, startBeat, barBeats } = context.segment;
+	const { startBeat, barBeats } = context.segment;
 	const barOf = (hit: Hit): number =>
 		Math.floor(Math.max(0, hit.startBeat - startBeat) / barBeats);
 	return hits
 		.filter((hit, index) => index === 0 || barOf(hit) > barOf(hits[index - 1]))
 		.map((hit, index, firsts) => {
 			const end = firsts.at(index + 1)?.startBeat ?? partEnd('harmony', context);
-			return endingAt(noteOf(hit, bassPitch(chord)), end);
+			return endingAt(noteOf(hit, bottomOf(context.segment)), end);
 		});
 }
 
@@ -97,6 +102,6 @@ export function harmonyNotes(context: SegmentInContext): PlayedNote[] {
 	const notes = patternNotes(hits, segment);
 	const isWhole = segment.harmony.power || hits[0].step.kind === 'chord';
 	if (!isWhole) notes.push(...missedNotes(hits[0], segment, notes));
-	if (!segment.bass) notes.push(...standInBass(hits, context));
+	if (!segment.bass || segment.isBassOff) notes.push(...standInBass(hits, context));
 	return withoutOverlaps(notes.sort(byStart));
 }

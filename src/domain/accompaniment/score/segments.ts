@@ -12,6 +12,8 @@ export interface Segment extends Span, Pick<BarPlan, PitchedPart | 'origin' | 'i
 	readonly voicing: Voicing;
 	/** Where the bass plays the chord's root or slash note. */
 	readonly bassNote: Pitch;
+	/** The bass's level is Off, so its notes are not heard. */
+	readonly isBassOff: boolean;
 	readonly barBeats: Beats;
 }
 
@@ -53,6 +55,7 @@ export function segmentsOf(song: Song, plans: readonly BarPlan[]): Segment[] {
 				chord,
 				voicing: voicings[chordIndex],
 				bassNote: bassNotes[chordIndex],
+				isBassOff: song.levels.bass === 'off',
 				barBeats: barBeats(song),
 				bass,
 				harmony,

@@ -77,6 +77,12 @@ describe('heldChords', () => {
 		expect(low).toMatchObject([36, 35, 33].map((pitch) => ({ pitch, instrument: 'piano' })));
 	});
 
+	it('plays both hands of the piano, whatever the levels of the band', () => {
+		const song = songOf('C G/B');
+		const levels = { ...song.levels, bass: 'off', harmony: 'quiet' };
+		expect(heldChords({ ...song, levels }).levels).toEqual(song.levels);
+	});
+
 	it('holds each chord from its start to its end, and keeps the melody', () => {
 		const song = withTune(songOf('C | N.C. | F G'), [[1, 1, 80]]);
 		const short = setChord(
