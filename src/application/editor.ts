@@ -3,10 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { success, type Result } from '@domain/result';
 import { changedBars } from '@domain/song/changed-bars';
 import { keepAlike } from '@domain/song/sections/keep-alike';
+import { describeLostWords } from '@domain/song/sections/lost-words';
 import type { BarRange, NewId, Song } from '@domain/song/song';
 import { isUndoStep, restoreVersion } from '@domain/song/undo-steps';
 import type { Beats } from '@domain/units';
-import type { Notice, Notices } from './notices';
+import type { Notice, NoticeAction, Notices } from './notices';
 import type { Device } from './ports/device';
 
 const UNDO_STEPS = 50;
@@ -40,7 +41,7 @@ export interface Editor {
 	close(): void;
 	/**
 	 * One undo step, unless it changes only the loop. A refused edit shows its reason, changes
-	 * nothing and returns false. Otherwise `done` is shown, with any word about alike sections.
+	 * nothing and returns false. Otherwise `done` is shown, with what it did to alike sections or words.
 	 */
 	apply(edit: SongEdit, done?: Notice): boolean;
 	/** Edits from here until `endGesture` are one undo step, or none if they end where they began. */
@@ -49,6 +50,8 @@ export interface Editor {
 	amend(edit: SongEdit): boolean;
 	endGesture(): void;
 	undo(): void;
+	/** The button for a notice about the last edit. */
+	readonly undoAction: NoticeAction;
 	redo(): void;
 	selectBlock(beat: Beats | null): void;
 }
@@ -67,6 +70,7 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 	);
 	const history = steps.temporal.getState();
 	const openSong = (): Song | null => store.getState().song;
+	const undoAction = { label: 'Undo', run: undo };
 	let beforeGesture: Song | null = null;
 
 	// A toast tells of the last edit, and its Undo must never take back a different one.
@@ -126,8 +130,9 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 			if (!beforeGesture) keepStep(song, edited);
 			store.setState({ song: edited });
 		}
-		const message = [done?.message, word].filter(Boolean).join('\n');
-		if (message) notices.show(message, done?.action);
+		const lostWords = describeLostWords(song, edited);
+		const message = [done?.message, lostWords, word].filter(Boolean).join('\n');
+		if (message) notices.show(message, lostWords ? undoAction : done?.action);
 		return true;
 	}
 
@@ -144,6 +149,7 @@ export function createEditor({ device, notices }: EditorNeeds): Editor {
 		amend: (edit) => applyTo(beforeGesture ?? openSong(), edit),
 		endGesture,
 		undo,
+		undoAction,
 		redo,
 		selectBlock: (selectedBeat) => store.setState({ selectedBeat }),
 	};

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-interface NoticeAction {
+export interface NoticeAction {
 	readonly label: string;
 	run(): void;
 }

@@ -28,7 +28,7 @@ export interface RecordVisit {
 
 interface RecordVisitNeeds {
 	readonly device: Pick<Device, 'newId'>;
-	readonly editor: Pick<Editor, 'store' | 'history' | 'apply' | 'undo' | 'endGesture'>;
+	readonly editor: Pick<Editor, 'store' | 'history' | 'apply' | 'undoAction' | 'endGesture'>;
 }
 
 const NOTHING_DONE: RecordVisitState = { canUndo: false, canRedo: false, offersReplace: false };
@@ -66,10 +66,9 @@ export function createRecordVisit({ device, editor }: RecordVisitNeeds): RecordV
 		const before = openSong();
 		const after = before && edit(before, device.newId);
 		if (!after || after === before) return;
-		const action = { label: 'Undo', run: editor.undo };
 		// That Undo must not also take back a tempo that was set in the same sheet.
 		editor.endGesture();
-		editor.apply(() => after, { message: describe(before, after), action });
+		editor.apply(() => after, { message: describe(before, after), action: editor.undoAction });
 	}
 
 	return {

@@ -48,7 +48,7 @@ export interface SectionAdder {
 }
 
 interface AdderNeeds {
-	readonly editor: Pick<Editor, 'store' | 'apply' | 'undo'>;
+	readonly editor: Pick<Editor, 'store' | 'apply' | 'undoAction'>;
 	readonly transport: Pick<Transport, 'play' | 'stop'>;
 	readonly playback: Pick<Playback, 'play' | 'isPlaying'>;
 	readonly inHand: Pick<InHand, 'moveTo' | 'show'>;
@@ -108,8 +108,7 @@ export function createSectionAdder(needs: AdderNeeds): SectionAdder {
 		addAgain: (section) => add((song) => againChoice(song, section)),
 		addForm: () => {
 			const message = 'Made a song. Tap a heading to change its section.';
-			const action = { label: 'Undo', run: editor.undo };
-			if (!addEnding(makeSong, { message, action })) return;
+			if (!addEnding(makeSong, { message, action: editor.undoAction })) return;
 			device.vibrate('confirm');
 			inHand.moveTo(0);
 			if (!playback.isPlaying()) playback.play();

@@ -8,7 +8,7 @@ import { deleteBars } from '@domain/song/edits/bar-edits';
 import { setChordLength } from '@domain/song/edits/chord-edits';
 import { loopBars } from '@domain/song/loop';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
-import { startSection } from '@domain/song/sections/heading-edits';
+import { joinSection, setWords, startSection } from '@domain/song/sections/heading-edits';
 import { deleteSection, moveSection } from '@domain/song/sections/section-edits';
 import { chordOn } from '@domain/theory/chord';
 
@@ -43,6 +43,24 @@ it('says that a section was separated beside the edit’s own message', async ()
 		message: 'Deleted bar 3.',
 	});
 	expect(said()).toBe('Deleted bar 3.\nChorus 1 is now edited separately.');
+});
+
+describe('a section’s words', () => {
+	const worded = setWords(twice, twice.sections[2], 'Paper kites').value;
+
+	it('never go with its bars unsaid, and one tap brings them back', async () => {
+		const { editor, notices, song, said } = await open(worded);
+		editor.apply((of, newId) => deleteBars(of, { fromBar: 4, toBar: 6 }, newId));
+		expect(said()).toBe('The words of Chorus 2 were removed.');
+		notices.store.getState().current.action.run();
+		expect(song().sections).toEqual(worded.sections);
+	});
+
+	it('are not said to be removed when they move to the section before', async () => {
+		const { editor, said } = await open(worded);
+		editor.apply((of) => joinSection(of, of.sections[2]));
+		expect(said()).toBeUndefined();
+	});
 });
 
 describe('Add a section', () => {

@@ -1,6 +1,14 @@
-import type { NewId, Section, Song } from '../song';
+import { MAX_WORDS_LENGTH, type NewId, type Section, type Song } from '../song';
 import { sectionKind } from './section-kind';
 import { sectioned, withSections, type SectionDraft } from './sections';
+
+/** The words of as many of them as one section can hold. */
+function gatheredWords(sections: readonly Section[]): string {
+	return sections.reduce((gathered, { words }) => {
+		const joined = [gathered, words].filter(Boolean).join('\n\n');
+		return [...joined].length > MAX_WORDS_LENGTH ? gathered : joined;
+	}, '');
+}
 
 /**
  * Lays sections over bars that the song has, from one bar on. Old sections keep the bars on either
@@ -23,10 +31,8 @@ export function laySections(
 		.map((section) => ({ ...section, toBar: Math.min(section.toBar, fromBar) }));
 	const laid = withSections(song, drafts, newId).sections.map((draft): Section => {
 		const bars = { fromBar: draft.fromBar + fromBar, toBar: draft.toBar + fromBar };
-		const under = covered.find(
-			({ fromBar: bar, words }) => words && bar >= bars.fromBar && bar < bars.toBar,
-		);
-		return { ...draft, ...bars, words: draft.words || (under?.words ?? '') };
+		const under = covered.filter(({ fromBar: bar }) => bar >= bars.fromBar && bar < bars.toBar);
+		return { ...draft, ...bars, words: draft.words || gatheredWords(under) };
 	});
 	const tails = old
 		.filter((section) => section.toBar > toBar)

@@ -66,4 +66,7 @@ it('lays sections inside others and over them, keeping their words', () => {
 	const over = laySections(song, 0, [{ name: 'Intro', bars: 4 }], newId);
 	expect(linesOf(over)).toEqual(['Intro: C Am Dm F', 'Chorus: G']);
 	expect(wordsOf(over)).toEqual(['Tin roof', 'Paper kites']);
+
+	const overBoth = laySections(song, 0, [{ name: 'Intro', bars: 5 }], newId);
+	expect(wordsOf(overBoth)).toEqual(['Tin roof\n\nPaper kites']);
 });
