@@ -9,12 +9,15 @@ import {
 	barBeats,
 	DEFAULT_VOICING_OCTAVE,
 	endOf,
+	keyOf,
 	MIN_CHORD_BEATS,
 	type Song,
 } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
+import { chordSymbol } from '@domain/theory/naming/spelling';
 import type { Beats, Semitones } from '@domain/units';
 import type { Editor, SongEdit } from './editor';
+import type { Notice } from './notices';
 import { afterChip, isTrying, withTriedChord, type PickerVisit } from './picker-visit';
 import type { Playback } from './playback';
 import type { Device } from './ports/device';
@@ -39,7 +42,10 @@ export interface ChordPicker {
 	playIntoBlock(): void;
 	/** Writes the tried chord, or a typed one in its place. False if there was none to write. */
 	confirm(typed?: Chord): boolean;
-	/** Writes the tried chord, if it is a new one, for the menu or screen that goes on from it. */
+	/**
+	 * Writes the tried chord, if it is a new one, for the menu or screen that goes on from it. Nobody
+	 * tapped Confirm, so it says so and offers Undo.
+	 */
 	keep(): void;
 	/** Moves to the following block. False after the last bar that a song can have. */
 	advance(): boolean;
@@ -48,7 +54,7 @@ export interface ChordPicker {
 }
 
 interface ChordPickerNeeds {
-	readonly editor: Pick<Editor, 'store' | 'apply' | 'selectBlock'>;
+	readonly editor: Pick<Editor, 'store' | 'apply' | 'selectBlock' | 'undoAction'>;
 	readonly playback: Pick<Playback, 'audition' | 'tryOut' | 'play'>;
 	readonly device: Pick<Device, 'vibrate'>;
 }
@@ -84,8 +90,8 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 		store.setState({ visit });
 	}
 
-	function write({ block }: PickerVisit, edit: SongEdit): boolean {
-		if (!editor.apply(edit)) return false;
+	function write({ block }: PickerVisit, edit: SongEdit, done?: Notice): boolean {
+		if (!editor.apply(edit, done)) return false;
 		editor.selectBlock(block.startBeat);
 		playback.tryOut(null);
 		device.vibrate('confirm');
@@ -126,7 +132,13 @@ export function createChordPicker({ editor, playback, device }: ChordPickerNeeds
 		},
 		keep: () => {
 			const { visit } = store.getState();
-			if (visit && isTrying(visit)) confirm();
+			if (!visit?.chord || !isTrying(visit)) return;
+			const { song, block, chord } = visit;
+			const message = `Kept ${chordSymbol(chord, keyOf(song))} in bar ${barAt(song, block.startBeat) + 1}.`;
+			write(visit, (open, newId) => withTriedChord(open, visit, newId), {
+				message,
+				action: editor.undoAction,
+			});
 		},
 		advance: () => {
 			const { song } = editor.store.getState();

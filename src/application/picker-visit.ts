@@ -4,7 +4,7 @@ import { growTo } from '@domain/song/edits/bar-edits';
 import { setChord } from '@domain/song/edits/chord-edits';
 import { endOf, keyOf, type NewId, type Song } from '@domain/song/song';
 import { tensionChips, type TensionChip } from '@domain/theory/catalogue/tension-chips';
-import type { Chord } from '@domain/theory/chord';
+import { sameChord, type Chord } from '@domain/theory/chord';
 import { thirdOf } from '@domain/theory/diatonic';
 import type { Semitones } from '@domain/units';
 
@@ -29,7 +29,8 @@ export function withTriedChord(song: Song, visit: PickerVisit, newId: NewId): Re
 }
 
 export function isTrying({ block, chord, voicingOctave }: PickerVisit): boolean {
-	return chord !== block.chord || voicingOctave !== block.chord?.voicingOctave;
+	if (!chord || !block.chord) return chord !== null;
+	return !sameChord(chord, block.chord) || voicingOctave !== block.chord.voicingOctave;
 }
 
 /** What a tap on a tension chip changes. Null where that chip means nothing on the chord. */

@@ -126,15 +126,26 @@ describe('trying a chord', () => {
 });
 
 describe('going on to the menu or Earharmony', () => {
-	it('takes the tried chord along, as one undo step', async () => {
+	it('takes the tried chord along, says so and offers to undo it', async () => {
 		const app = await openPicker('C G', 4);
 		app.chordPicker.pick(chord('Em'));
 		app.chordPicker.keep();
 		app.chordPicker.end();
 		app.earharmony.begin();
 		expect(symbols([app.earharmony.store.getState().trial.chord])).toBe('Em');
-		app.editor.undo();
+		const { message, action } = app.notices.store.getState().current;
+		expect(message).toBe('Kept Em in bar 2.');
+		action.run();
 		expect(app.written()).toBe('C G');
+		expect(symbols([app.earharmony.store.getState().trial.chord])).toBe('G');
+	});
+
+	it('says nothing when the user came back to the chord that was there', async () => {
+		const app = await openPicker('C G', 4);
+		app.chordPicker.pick(chord('Em'));
+		app.chordPicker.pick(chord('G'));
+		app.chordPicker.keep();
+		expect(app.notices.store.getState().current).toBeNull();
 	});
 
 	it('changes nothing when no chord was tried', async () => {
