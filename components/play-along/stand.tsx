@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChordCards } from '@/components/performance/chord-cards';
 import { Keyboard } from '@/components/performance/keyboard';
+import { useIsShortScreen } from '@/components/ui/app-size';
 import { Segmented } from '@/components/ui/segmented';
 import { SongBanners } from '@/components/ui/song-banners';
 import type { Performance } from '@/hooks/use-recorder';
@@ -22,16 +23,20 @@ export function Stand({ performance }: { readonly performance: Performance }): R
 	const { song } = performance;
 	const chart = chartUnderCapo(song, instrument === 'keys' ? 0 : song.capo);
 	const asRead = { ...performance, song: chart };
+	// Nobody changes instrument in mid-song, and a small phone needs the room for the coming words.
+	const offersInstruments = !useIsShortScreen() || performance.activity === 'idle';
 	return (
 		<>
 			<View style={styles.top}>
 				<SongBanners />
-				<Segmented
-					label="Your instrument"
-					options={INSTRUMENTS}
-					value={instrument}
-					onChange={setInstrument}
-				/>
+				{offersInstruments && (
+					<Segmented
+						label="Your instrument"
+						options={INSTRUMENTS}
+						value={instrument}
+						onChange={setInstrument}
+					/>
+				)}
 				{instrument === 'keys' ? (
 					<ChordCards performance={asRead} />
 				) : (
