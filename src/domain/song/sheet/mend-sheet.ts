@@ -1,7 +1,7 @@
 import type { Meaning } from '../../theory/typing/reading';
 import { plainSymbols, splitLines } from '../../theory/typing/typed-text';
 import { isChordLike, looksOf } from './lines/chord-looks';
-import { asWords } from './lines/sheet-line';
+import { asWords, onlyChords, type SheetLine } from './lines/sheet-line';
 import type { SheetReading } from './read-sheet';
 
 /** How a refused sheet can be put right where it went wrong. */
@@ -14,15 +14,15 @@ export interface Mending {
 	readonly meanings: readonly Meaning[];
 }
 
+const LONGEST_PART = 200;
+
 /** Finds text as a word of its own, however it was spaced. */
 function finderOf(written: string): RegExp {
-	const marks = [...written.replace(/\s/g, '')].map(
+	const marks = [...written.slice(0, LONGEST_PART).replace(/\s/g, '')].map(
 		(mark) => `\\u{${mark.codePointAt(0)?.toString(16)}}`,
 	);
 	return new RegExp(`(^|[^\\p{L}\\d#])${marks.join('[\\s,;]*')}(?![\\p{L}\\d#])`, 'gu');
 }
-
-const LONGEST_PART = 200;
 
 /** Null where no one line is at fault. */
 export function mendingOf(text: string, { lines, sheet }: SheetReading): Mending | null {
@@ -39,7 +39,7 @@ export function mendingOf(text: string, { lines, sheet }: SheetReading): Mending
 	};
 	const withLine = (line: string): string => rewritten([[faulty.number, line]]);
 
-	const finder = finderOf(written.slice(0, LONGEST_PART));
+	const finder = finderOf(written);
 	const holding = (line: string): string | undefined =>
 		[line, plainSymbols(line)].find((form) => form.search(finder) >= 0);
 	if (!written || written.length > LONGEST_PART || !holding(faulty.text)) {
@@ -58,16 +58,30 @@ export function mendingOf(text: string, { lines, sheet }: SheetReading): Mending
 			]),
 		);
 	const offered = meanings.map(({ label, text: part }) => ({ label, text: withPart(part) }));
-	const isPlainWord = !looksOf(written).every(isChordLike);
-	if (
-		offered.length === 0 &&
-		isPlainWord &&
-		lines.length > 1 &&
-		faulty.unsorted &&
-		!faulty.heading
-	) {
-		const { label, text: sung } = asWords(faulty.text);
-		offered.push({ label, text: withLine(sung) });
-	}
-	return { part: written, withPart, meanings: offered };
+	const wholly =
+		offered.length > 0 || looksOf(written).every(isChordLike)
+			? []
+			: waysToTake(faulty, lines.length > 1);
+	return {
+		part: written,
+		withPart,
+		meanings: [
+			...offered,
+			...wholly.map(({ label, text: line }) => ({ label, text: withLine(line) })),
+		],
+	};
+}
+
+/** A line with plain words among its chords loses those words, or in a longer sheet may be sung. */
+function waysToTake({ text, unsorted, heading }: SheetLine, mayBeSung: boolean): Meaning[] {
+	if (!unsorted || unsorted.length > LONGEST_PART || !looksOf(unsorted).some(isChordLike))
+		return [];
+	const chords = looksOf(unsorted)
+		.filter((look) => !isChordLike(look))
+		.reduce(
+			(left, { word }) => left.replace(finderOf(word), '$1'),
+			unsorted.replaceAll(', ', ' '),
+		);
+	const only = onlyChords(text.replace(unsorted, () => chords));
+	return mayBeSung && !heading ? [only, asWords(text)] : [only];
 }

@@ -13,6 +13,8 @@ const QUALITY_WORD =
 const FOREIGN_QUALITY_WORD = /^(dur|moll?|ma(yor|ior|jeur|ggiore)|m(enor|ineur|inore)|b[eé]mol)$/i;
 /** "C on E", "C (on E)", "C/E bass". */
 const BASS_WORD = /^\(?((on|over) ?([A-G][b#]?)?|([A-G][b#]? ?)?bass)\)?$/;
+/** Not so "Carry on" or "all over". */
+const TAKES_BASS = /^[a-h]b?($|[^a-z]|m|sus|add|dim|aug)/i;
 const AWAITS_BASS = / (on|over)$/;
 const BRACKETED_TONES = /^\(([b#+-]?\d|add|sus|maj|no|omit)/;
 /** After a seventh chord these alter it: "G7 b9" is not G7 and B9. */
@@ -74,7 +76,6 @@ function continues(chord: string, word: string): boolean {
 	if (/^\d/.test(word)) return /^[a-g].* [a-z]+$/i.test(chord);
 	if (ALTERATIONS.test(word)) return TAKES_ALTERATIONS.test(chord);
 	if (AWAITS_BASS.test(chord)) return true;
-	return [QUALITY_WORD, FOREIGN_QUALITY_WORD, BRACKETED_TONES, BASS_WORD].some((kind) =>
-		kind.test(word),
-	);
+	if (BASS_WORD.test(word)) return TAKES_BASS.test(chord);
+	return [QUALITY_WORD, FOREIGN_QUALITY_WORD, BRACKETED_TONES].some((kind) => kind.test(word));
 }

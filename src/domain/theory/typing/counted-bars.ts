@@ -80,6 +80,8 @@ export function bracketedBars(
 				{ label: 'Bars', text: rewritten(' ($2 bars)') },
 			];
 	const [{ input }] = numbered;
+	if (numbered.some(([, , count]) => !'246'.includes(count)))
+		return { ...fault(input, 'does not say what it counts.', ...counts), written: line };
 	const [asCount, asNote] = [isLast ? ' x$2' : ' ($2 bars)', 'add$2'].map((form) =>
 		input.replace(BRACKETED_COUNT, form),
 	);

@@ -153,6 +153,9 @@ describe.each([
 			['Verse 1: C\nVerse 2: G\nREPEAT VERSE 1', 'Verse 1: C; Verse 2: G; Verse 1: C'],
 			['Chorus: F\nVerse: C\n(To Chorus)', 'Chorus: F; Verse: C; Chorus: F'],
 			['Verse: C\nChorus: F\nRepeat chorus\nEnjoy!', 'Verse: C; Chorus: F; Chorus: F'],
+			['Chorus: F\n2x Chorus', 'Chorus: F; Chorus: F; Chorus: F'],
+			['Chorus: F\nChorus (repeat)', 'Chorus: F; Chorus: F'],
+			['[Chorus]\nF\n[/Chorus]', 'Chorus: F'],
 			['[Intro] (0:15) C G', 'Intro: C G'],
 			['Verse: C G\nSolo: same as verse', 'Verse: C G; Solo: C G'],
 			['Chorus: F\nSolo (chorus chords) x2', 'Chorus: F; Solo: F; Solo: F'],
@@ -184,6 +187,7 @@ describe.each([
 			['Intro: / 1 2 3 4 / [C] / [G7] / [C]', 'Intro: C G7 C'],
 			['C......G-----Am____F', 'C G Am F'],
 			['|: C |1 G :|2 F |', 'C G C F'],
+			['G    Kettle on the sill\nD\tCarry on home', 'Verse: G D'],
 			['C major 7', 'Cmaj7'],
 			['3/4', 'Em/F'],
 		],
@@ -260,6 +264,7 @@ describe('a line between two lines of chords', () => {
 		'Music by the river',
 		'Page 4 of my story',
 		'Du du du',
+		'[laughs] Oh dear',
 		'My heart beats at 120 bpm tonight',
 	])('%j is words', (line) => {
 		expect(taken(line)).toMatchObject({ words: line });
@@ -347,7 +352,10 @@ describe('what a sheet leaves open', () => {
 		['Verse A\nD E', ['Verse A: D E', 'Verse: A D E']],
 		['C F\nand then it goes to G D Em I think', ['C F G D Em', 'Verse: C F']],
 		['C F\nKettle on the sill   C a then slow down', ['C F C Am', 'Verse: C F']],
-		['C F\nB side', ['Verse: C F']],
+		['C F\nB side', ['C F B', 'Verse: C F']],
+		['try C, G, A minor and F', ['C G Am F']],
+		['Verse: C G | then F |', ['Verse: C:2 G:2 F']],
+		['C G (3)', ['C G C G C G']],
 	])('%j is refused, and mended by choosing a meaning', (text, meanings) => {
 		const mended = mendingOf(text, readSongSheet(text)).meanings;
 		expect(mended.map((meaning) => pasted(meaning.text))).toEqual(meanings);

@@ -20,6 +20,8 @@ export function readAfterName(heading: Heading, written: string): LineContent {
 	const goOn = (change: Partial<Heading>, rest: string): LineContent =>
 		readAfterName({ ...heading, ...change }, rest);
 
+	// "Chorus (repeat)" is that chorus once more, and not twice.
+	if (/^\(?repeat\)?$/i.test(text)) return { heading };
 	const counted = plainTimes(text);
 	const times = TIMES.exec(counted);
 	if (times) return goOn({ times: Number(times[1]) }, counted.slice(times[0].length));

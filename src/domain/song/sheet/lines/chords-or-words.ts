@@ -2,9 +2,10 @@ import { fault } from '../../../theory/typing/reading';
 import { plainSymbols } from '../../../theory/typing/typed-text';
 import { areAllChords, isChordLike, looksOf, type ChordStyle, type Look } from './chord-looks';
 import { readCuedChords } from './cues';
-import { asWords, readTimes, tidyWords, type LineContent } from './sheet-line';
+import { asWords, onlyChords, readTimes, tidyWords, type LineContent } from './sheet-line';
 
 const CHORDS_AFTER_WORDS = /^([^|]*?[^\s|])(?:\t|\s\s)\s*(\S.*)$/;
+const CHORD_BEFORE_WORDS = /^(\S+)(?:\t|\s{3})\s*(\S+(?: \S+)+)$/;
 const CHANT = /^(?:[FL]a\W+la|Do\W+do|A\W+a)\b/;
 export const ONLY_MARKS = /^(?=.*[|%/])[\s|:%/.,-]*(\(?x ?\d\)?)?$/;
 
@@ -20,7 +21,8 @@ export function sortLine(text: string, styles: ReadonlySet<ChordStyle | null>): 
 		const isChant = !looks.some(({ isSure }) => isSure) && CHANT.test(text);
 		return isChant ? sung(text) : { chords: text };
 	}
-	const beside = readCuedChords(text) ?? readChordsAfterWords(text, isChord);
+	const beside =
+		readCuedChords(text) ?? readChordsAfterWords(text, isChord) ?? readChordBeforeWords(text);
 	if (beside) return beside;
 	const isBarred =
 		text.includes('|') && 2 * looks.filter(({ style }) => style).length >= looks.length;
@@ -39,6 +41,16 @@ function readChordsAfterWords(text: string, isChord: ChordTest): LineContent | n
 	return areChords ? { words: tidyWords(words), chords } : null;
 }
 
+/** "G    Kettle on the sill". */
+function readChordBeforeWords(text: string): LineContent | null {
+	const [, chords = '', words] = CHORD_BEFORE_WORDS.exec(text) ?? [];
+	const hasSureChord = (part: string): boolean =>
+		looksOf(part).some(({ isSure, style }) => isSure && style);
+	return hasSureChord(chords) && !hasSureChord(words)
+		? { words: tidyWords(words), chords }
+		: null;
+}
+
 /** "and then it goes G D Em" would lose its chords as words. */
 function findChordsAmongWords(text: string, looks: readonly Look[]): LineContent | null {
 	const isSureAt = (index: number): boolean =>
@@ -54,9 +66,15 @@ function findChordsAmongWords(text: string, looks: readonly Look[]): LineContent
 		(look, index) =>
 			isChordLike(look) && look.word !== 'I' && [index - 1, index, index + 1].some(isSureAt),
 	);
-	const only = { label: 'Only its chords', text: chords.map(({ word }) => word).join(' ') };
 	const complaint = 'mixes chords with words. Give the chords a line of their own.';
-	return { fault: fault(text, complaint, only, asWords(text)) };
+	return {
+		fault: fault(
+			text,
+			complaint,
+			onlyChords(chords.map(({ word }) => word).join(' ')),
+			asWords(text),
+		),
+	};
 }
 
 /** Such a line is read as chords, so that its odd word is named and the rest are not lost as words. */

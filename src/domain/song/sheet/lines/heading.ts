@@ -21,6 +21,7 @@ const BRACKETED = /^(?:\[([^[\]]+)\]|【(.+?)】|〔(.+?)〕|<(.+?)>|《(.+?)》
 const LABEL = /^([\p{L}][\p{L}\d' -]{0,23}) ?:(?!\|)(.*)$/u;
 const RECALL =
 	/^(?:repeat|repete|repetir|back to)(?: the)? |^(?:go )?to (?=chorus|verse|refrain)|[ -]+[([]?(?:again|as (?:before|above))[)\]]?$/i;
+const TIMES_FIRST = /^(\d ?x) (\S+)$/i;
 const ORNAMENTS = /^[\s#*_=~•■●◆-]+|\s-+$|[=~-]{2,}$|\*+(?!\d)|__|_$/g;
 
 /** A line that starts a section, with whatever follows the name. Null for any other line. */
@@ -47,17 +48,21 @@ function readPlain(text: string): LineContent | null {
 	}
 	// Round brackets also hold backing vocals.
 	const { text: name, times } = splitTimes(plainTimes(inside));
-	const isOwnName = !text.startsWith('(') && /\p{L}/u.test(name) && !areAllChords(inside);
+	const read = readAfterName({ name, times }, rest);
+	// "[laughs] Oh dear" is sung.
+	const isOwnName =
+		!text.startsWith('(') &&
+		/\p{L}/u.test(name) &&
+		!areAllChords(inside) &&
+		!goesOnInWords(read);
 	const standsApart = /^(?:$|[\s(])/.test(rest);
-	return standsApart && (isOwnName || KNOWN_NAME.test(inside))
-		? readAfterName({ name, times }, rest)
-		: null;
+	return standsApart && (isOwnName || KNOWN_NAME.test(inside)) ? read : null;
 }
 
 /** "Verse 2", "Chorus (x2):", "Intro C G", "Repeat chorus". */
 function readKnownName(text: string): LineContent | null {
 	const plain = text.replace(RECALL, '');
-	const [, word, number = '', rest] = KNOWN_NAME.exec(plain) ?? [];
+	const [, word, number = '', rest] = KNOWN_NAME.exec(plain.replace(TIMES_FIRST, '$2 $1')) ?? [];
 	if (word === undefined) return null;
 	const isShouted = word === word.toUpperCase() && /^[A-Z]{2}/.test(word);
 	const name = capitalised(isShouted ? word.toLowerCase() : word) + number;
@@ -72,8 +77,11 @@ function readKnownName(text: string): LineContent | null {
 
 	const read = readAfterName(heading, rest);
 	// Without a colon, a line that only starts with such a word is sung: "Bridge across the bay".
-	const isSung = read.unsorted && !/^[^\p{L}]*:/u.test(rest) && !startsWithChords(read.unsorted);
-	return isSung ? null : read;
+	return goesOnInWords(read) && !/^[^\p{L}]*:/u.test(rest) ? null : read;
+}
+
+function goesOnInWords({ unsorted }: LineContent): boolean {
+	return unsorted !== undefined && !startsWithChords(unsorted);
 }
 
 function nameOrChord(name: string, doubtful: string): LineContent {

@@ -16,6 +16,7 @@ const COUNT_IN = /\/ ?1 2(?: 3(?: 4)?| \/ 1 2) ?\//;
 const LONG_RULE = /(([\W_])\2{63})\2+/g;
 /** A name that could be taken for something else stands in quotes, as `["Am"]`. */
 const QUOTED_NAME = /^\["(.+)"\]$/;
+const CLOSING_TAG = /^\[\/[\w -]{3,}\]$/;
 const TITLE = /^(?:title|song|t[ií]tulo|titre|titel|titolo|曲名|제목) ?[:：] ?(.+)$/i;
 
 /** What a line holds, as far as can be told without the lines around it. */
@@ -31,6 +32,7 @@ export const readLine = memoiseUpTo(REMEMBERED_LINES, (line: string): LineConten
 		.replace(COUNT_IN, '')
 		.trim();
 	if (tidyWords(text) === '') return {};
+	if (CLOSING_TAG.test(text)) return { endsSection: true };
 
 	const read = readTimes(tidy) ??
 		readDirective(text) ??

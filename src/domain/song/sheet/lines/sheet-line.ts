@@ -62,6 +62,10 @@ export function asWords(line: string): Meaning {
 	return { label: 'This line is words', text: `${WORDS_LABEL} ${line.trim()}` };
 }
 
+export function onlyChords(text: string): Meaning {
+	return { label: 'Only its chords', text };
+}
+
 export function notFollowed(jump: string): string {
 	return `${quoted(jump)} is not followed. Write a section’s heading to play it again.`;
 }
