@@ -17,6 +17,7 @@ async function paste(page: Page, text: string) {
 test('a whole sheet from a chord site plays five taps from the Songs screen', async ({ page }) => {
 	await paste(page, sheetNamed('chord-site'));
 	await expect(page.getByText('144 bars in G major')).toBeVisible();
+	await expect(page.getByText('Kettle Song · 4/4 · 92 BPM')).toBeVisible();
 	await tap(page, 'Create song');
 	await tap(page, 'Play');
 	const notes = await hearUntil(page, (heard) => heard.some(isBass));

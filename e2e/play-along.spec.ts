@@ -61,3 +61,13 @@ test('the chart and words of 256 bars scroll with the band, and come back on Sto
 	await tap(page, 'Stop');
 	await expect(button(chart(page), /^F major, bar 4,/)).toBeInViewport({ ratio: 1 });
 });
+
+test('a small phone shows the next row of chords while the band plays', async ({ page }) => {
+	await page.setViewportSize({ width: 360, height: 640 });
+	await launchInEditor(page, kettleSong({ tempo: 40 }), { ownInstrument: 'guitar' });
+	await tap(page, 'Play along');
+	await tap(page, 'Play');
+	await expect(button(chart(page), /^A major, bar 5,/)).toBeInViewport({ ratio: 1 });
+	await tap(page, 'Stop');
+	await expect(tab(page, 'Ukulele')).toBeVisible();
+});

@@ -1,16 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
-import { LiveText } from '@/components/ui/live-text';
-import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';
-import { describeLengthAndKey, describeOtherLines } from '@domain/song/sheet/describe-sheet';
 import { mendingOf } from '@domain/song/sheet/mend-sheet';
 import type { SheetReading } from '@domain/song/sheet/read-sheet';
 import { withChordsPerBar, type SheetChoices } from '@domain/song/sheet/sheet-choices';
 import type { Chord } from '@domain/theory/chord';
 import { ChartNotices } from './chart-notices';
 import { ChartProblem } from './chart-problem';
+import { ChartSummary } from './chart-summary';
 import { PreviewBars } from './preview-bars';
 import { PreviewHeading } from './preview-heading';
 import { PreviewLine } from './preview-line';
@@ -43,24 +41,13 @@ export function ChartPreview({
 	const sections = sheet.ok ? sheet.value.sections : [];
 	const rows = wantsLines && isLong ? lines.map((line) => ({ line })) : sectionRows(sections);
 	const isHalved = choices.chordsPerBar === 2;
-	const otherLines = describeOtherLines(lines);
 
 	const header = (
 		<View style={styles.header}>
 			{sheet.ok ? (
-				<View style={styles.row}>
-					<View style={styles.summary}>
-						<LiveText role="heading" aria-level={2} variant="titleMedium">
-							{describeLengthAndKey(sheet.value)}
-						</LiveText>
-						{otherLines !== '' && (
-							<Text variant="bodySmall" color="onSurfaceVariant">
-								{otherLines}
-							</Text>
-						)}
-					</View>
+				<ChartSummary sheet={sheet.value} lines={lines}>
 					{action}
-				</View>
+				</ChartSummary>
 			) : (
 				<ChartProblem
 					key={sheet.message}
@@ -111,7 +98,7 @@ export function ChartPreview({
 			ListHeaderComponent={header}
 			initialNumToRender={7}
 			maxToRenderPerBatch={4}
-			windowSize={5}
+			windowSize={3}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
 			style={styles.list}
@@ -125,5 +112,4 @@ const styles = StyleSheet.create({
 	content: { paddingHorizontal: GUTTER, paddingBottom: 8 },
 	header: { paddingTop: 8, paddingBottom: 6, gap: 4 },
 	row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-	summary: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { keyName } from '../../theory/key';
 import { capitalised, counted } from '../../wording';
 import type { SheetLine } from './lines/sheet-line';
 import type { Sheet } from './read-sheet';
+import type { SongSheet } from './sheet-as-song';
 
 export function sheetBars({ sections }: Sheet): number {
 	return sum(sections.map(({ bars, times }) => bars.length * times));
@@ -11,6 +12,12 @@ export function sheetBars({ sections }: Sheet): number {
 /** "12 bars in G major" */
 export function describeLengthAndKey(sheet: Sheet): string {
 	return `${counted(sheetBars(sheet), 'bar')} in ${keyName(sheet.key)}`;
+}
+
+/** "Kettle Song · 3/4 · 84 BPM". Empty for a sheet that goes into an existing song. */
+export function describeNewSong(sheet: Sheet | SongSheet): string {
+	if (!('tempo' in sheet)) return '';
+	return [sheet.title, sheet.timeSig, `${sheet.tempo} BPM`].filter(Boolean).join(' · ');
 }
 
 /** "Heading, chords", "Key, capo" or "Skipped: tablature". */
