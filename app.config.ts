@@ -4,7 +4,7 @@ import { description, version } from './package.json';
 const ID = 'app.chordlark';
 const BLUE = '#1F5FD6';
 /** Each upload to a store needs a higher one. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const config: ExpoConfig = {
 	name: 'Chordlark',
