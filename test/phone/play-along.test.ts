@@ -4,7 +4,7 @@ import { songOf } from '../support/songs';
 import { button, launchInEditor, tap, touch, wait } from './support/phone';
 
 it('shows a guitarist each shape as the band reaches it, at a tapped tempo', async () => {
-	await launchInEditor(songOf('C C/B Am F'));
+	await launchInEditor(songOf('C Bb/C Am F'));
 	await tap('Play along');
 	touch(screen.getByRole('tab', { name: 'Guitar' }));
 	await tap(/^Tempo/);
@@ -18,7 +18,7 @@ it('shows a guitarist each shape as the band reaches it, at a tapped tempo', asy
 	await tap('Play');
 	expect(screen.getByLabelText(/count-in/)).toBeOnTheScreen();
 	await wait(4000);
-	expect(screen.getByText('Simpler shape: C')).toBeOnTheScreen();
+	expect(screen.getByText('Simpler shape: Bb')).toBeOnTheScreen();
 	expect(
 		screen.getByLabelText('Next: A minor, frets skip, open, 2, 2, 1, open'),
 	).toBeOnTheScreen();
