@@ -148,9 +148,14 @@ test('Tensions and All each reach a chord in three taps', async ({ page }) => {
 
 test('leads to Earharmony and to the block menu', async ({ page }) => {
 	const picker = await openPicker(page, 2, 'C G Am F');
+	await tile(picker, 'E minor').tap();
 	await tap(picker, 'More: split, length, delete');
+	await button(sheet(page), /^Split/).tap({ trial: true });
+	const toast = await page.getByText('Kept Em in bar 2.').boundingBox();
+	const title = await page.getByRole('heading', { name: 'Em in bar 2' }).boundingBox();
+	expect(toast.y + toast.height).toBeLessThan(title.y);
 	await tap(sheet(page), /^Split/);
-	await expectChords(page, 'C G G Am F');
+	await expectChords(page, 'C Em Em Am F');
 
 	await blockInBar(page, 3).tap();
 	await tap(picker, 'Reharmonize');

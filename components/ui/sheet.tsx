@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLingering } from '@/hooks/use-lingering';
@@ -8,8 +8,9 @@ import { DURATION } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { Frozen } from './frozen';
-import { SheetFrame, type OverlayProps } from './sheet-frame';
+import { SHEET_HANDLE_HEIGHT, SheetFrame, type OverlayProps } from './sheet-frame';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
+import { useKeepClear } from './toast-clearance';
 import { TAP_SLOP } from './touchable';
 
 export interface SheetProps extends OverlayProps, SheetHeaderProps {
@@ -20,11 +21,21 @@ export interface SheetProps extends OverlayProps, SheetHeaderProps {
 
 // A sideways drag belongs to a slider or a row of chips, not to the sheet.
 const SLOP: [number, number] = [-TAP_SLOP, TAP_SLOP];
+/** What a toast of two lines needs above a sheet. With less, it keeps its usual place. */
+const TOAST_ROOM = 80;
 
 /** A titled sheet as tall as its content, which scrolls if it must. Mounted only while open. */
 export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNode {
 	const styles = useStyles();
-	const { bottom } = useSafeAreaInsets();
+	const { top, bottom } = useSafeAreaInsets();
+	const tallestUnderToast = useWindowDimensions().height - top - TOAST_ROOM;
+	const keepClear = useKeepClear(open);
+
+	function keepToastAbove(_width: number, contentHeight: number): void {
+		const height = contentHeight + SHEET_HANDLE_HEIGHT;
+		keepClear(height <= tallestUnderToast ? height - bottom : 0);
+	}
+
 	if (!useLingering(open, DURATION.long)) return null;
 	return (
 		<Portal>
@@ -39,6 +50,7 @@ export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNo
 					<BottomSheetScrollView
 						keyboardShouldPersistTaps="handled"
 						stickyHeaderIndices={[0]}
+						onContentSizeChange={keepToastAbove}
 					>
 						<View style={styles.header}>
 							<SheetHeader {...header} />

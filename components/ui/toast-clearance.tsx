@@ -3,6 +3,7 @@ import {
 	use,
 	useEffect,
 	useId,
+	useRef,
 	useState,
 	type PropsWithChildren,
 	type ReactNode,
@@ -22,15 +23,24 @@ export function useToastClearance(): number {
 	return useStore(use(Heights)!, (heights) => Math.max(0, ...Object.values(heights)));
 }
 
-/** Controls at a screen's foot that are taller than a row of buttons. A toast shows above them. */
-export function ClearOfToast(props: ViewProps): ReactNode {
+/** Gives a way to report the height of controls that a toast must show above while they are there. */
+export function useKeepClear(isThere = true): (height: number) => void {
 	const heights = use(Heights)!;
 	const id = useId();
-	useEffect(() => () => heights.setState({ [id]: 0 }), [heights, id]);
-	return (
-		<View
-			onLayout={({ nativeEvent }) => heights.setState({ [id]: nativeEvent.layout.height })}
-			{...props}
-		/>
-	);
+	const measured = useRef(0);
+	useEffect(() => {
+		if (!isThere) return;
+		heights.setState({ [id]: measured.current });
+		return () => heights.setState({ [id]: 0 });
+	}, [heights, id, isThere]);
+	return (height) => {
+		measured.current = height;
+		if (isThere) heights.setState({ [id]: height });
+	};
+}
+
+/** Controls at a screen's foot that are taller than a row of buttons. */
+export function ClearOfToast(props: ViewProps): ReactNode {
+	const keepClear = useKeepClear();
+	return <View onLayout={({ nativeEvent }) => keepClear(nativeEvent.layout.height)} {...props} />;
 }
