@@ -121,6 +121,7 @@ test('a bar range gets its own band, which outlasts a new bass for the whole son
 	await tap(page, 'Mixed band, bars 3–6');
 	await tap(page, 'Done');
 	await expectBand(page, 'Straight rock', 'Slap octaves', 'Crunch chords');
+	await expect(page.getByText('Level in the whole song')).toBeVisible();
 });
 
 test('a part that is Off keeps its pattern and starts unticked, and the melody changes instrument', async ({

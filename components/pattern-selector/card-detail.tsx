@@ -11,7 +11,8 @@ import { RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { bandTitle } from '@domain/accompaniment/patterns/pattern-library';
 import { bandsIn } from '@domain/song/band';
-import { LEVELS, type Level, type Track } from '@domain/song/song';
+import { sameBars } from '@domain/song/bar-range';
+import { allBars, LEVELS, type Level, type Track } from '@domain/song/song';
 import { capitalised } from '@domain/wording';
 
 interface LevelChoiceProps {
@@ -53,8 +54,20 @@ function LevelChoice({ track, chosen }: LevelChoiceProps): ReactNode {
 
 /** What the whole band is, or how loud one track is. */
 export function CardDetail({ visit }: { readonly visit: PatternVisit }): ReactNode {
+	const styles = useStyles();
 	const { song, bars, card, genre } = visit;
-	if (card !== 'band') return <LevelChoice track={card} chosen={song.levels[card]} />;
+	if (card !== 'band') {
+		return (
+			<>
+				{!sameBars(bars, allBars(song)) && (
+					<Text variant="bodySmall" color="onSurfaceVariant" style={styles.reach}>
+						Level in the whole song
+					</Text>
+				)}
+				<LevelChoice track={card} chosen={song.levels[card]} />
+			</>
+		);
+	}
 	return (
 		<>
 			<Text variant="titleMedium">{bandTitle(bandsIn(song, bars))}</Text>
@@ -66,7 +79,8 @@ export function CardDetail({ visit }: { readonly visit: PatternVisit }): ReactNo
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	levels: { flexDirection: 'row', alignItems: 'center' },
+	reach: { marginTop: 8 },
+	levels: { flexDirection: 'row', alignItems: 'center', marginVertical: 6 },
 	icon: { marginRight: 10 },
 	level: {
 		flexGrow: 1,
