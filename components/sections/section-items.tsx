@@ -45,7 +45,7 @@ export function SectionItems({ song, section, children, ...on }: SectionItemsPro
 	const applying = (edit: SectionEdit, message?: string) => () =>
 		editor.apply(
 			(current, newId) => edit(current, section, newId),
-			message ? { message, action: { label: 'Undo', run: editor.undo } } : undefined,
+			message ? { message, action: editor.undoAction } : undefined,
 		);
 	const lacking = lackingMelodyOf(song, section);
 	const replaced = lacking.filter((other) => melodyText(song, other));

@@ -2,7 +2,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Choice } from '@/components/ui/choice-sheet';
+import type { ChoiceOption } from '@/components/ui/choice-sheet';
 import { Group } from '@/components/ui/group';
 import { colorsOf } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/shapes';
@@ -16,13 +16,13 @@ function Swatch({ accent }: { readonly accent: Accent }): ReactNode {
 	return <View style={[styles.swatch, { backgroundColor: primary }]} />;
 }
 
-const THEME_CHOICES: readonly Choice<ThemeChoice>[] = [
+const THEME_CHOICES: readonly ChoiceOption<ThemeChoice>[] = [
 	{ value: 'system', label: 'System', detail: 'Follows your device' },
 	{ value: 'light', label: 'Light' },
 	{ value: 'dark', label: 'Dark' },
 ];
 
-const ACCENT_CHOICES: readonly Choice<Accent>[] = ACCENTS.map((accent) => ({
+const ACCENT_CHOICES: readonly ChoiceOption<Accent>[] = ACCENTS.map((accent) => ({
 	value: accent,
 	label: capitalised(accent),
 	trailing: <Swatch accent={accent} />,

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { ChoiceSheet, type Choice } from '@/components/ui/choice-sheet';
+import { ChoiceSheet, type ChoiceOption } from '@/components/ui/choice-sheet';
 import { GroupRow } from '@/components/ui/group';
 import { useSettingState } from '@/hooks/use-settings';
 import type { Settings } from '@domain/settings';
@@ -11,7 +11,7 @@ interface ChoiceRowProps<Name extends keyof Settings> {
 	readonly title: string;
 	/** Shown above the choices. */
 	readonly explanation?: string;
-	readonly choices: readonly Choice<Settings[Name]>[];
+	readonly choices: readonly ChoiceOption<Settings[Name]>[];
 }
 
 /** Shows a setting's value, and opens a sheet of the others. */

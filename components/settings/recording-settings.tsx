@@ -3,7 +3,7 @@ import Magnet from 'lucide-react-native/icons/magnet';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
-import type { Choice } from '@/components/ui/choice-sheet';
+import type { ChoiceOption } from '@/components/ui/choice-sheet';
 import { Group, GroupRow } from '@/components/ui/group';
 import { Sheet } from '@/components/ui/sheet';
 import { ValueSlider } from '@/components/ui/value-slider';
@@ -11,7 +11,7 @@ import { useSettingState } from '@/hooks/use-settings';
 import { MAX_RECORDING_DELAY_MS, type Quantize } from '@domain/settings';
 import { ChoiceRow } from './choice-row';
 
-const GRIDS: readonly Choice<Quantize>[] = [
+const GRIDS: readonly ChoiceOption<Quantize>[] = [
 	{ value: '1/8', label: '1/8 notes', detail: 'Most forgiving, for simple tunes' },
 	{ value: '1/16', label: '1/16 notes', detail: 'Keeps quicker rhythms' },
 	{ value: 'off', label: 'Off', detail: 'Exactly as you played' },

@@ -3,7 +3,7 @@ import { ListRow } from './list-row';
 import { Sheet, type SheetProps } from './sheet';
 import { ToggleMark } from './toggle-mark';
 
-export interface Choice<T> {
+export interface ChoiceOption<T> {
 	readonly value: T;
 	readonly label: string;
 	readonly detail?: string;
@@ -11,7 +11,7 @@ export interface Choice<T> {
 }
 
 interface ChoiceSheetProps<T> extends Omit<SheetProps, 'children' | 'flush'> {
-	readonly choices: readonly Choice<T>[];
+	readonly choices: readonly ChoiceOption<T>[];
 	readonly value: T;
 	readonly onChange: (value: T) => void;
 }

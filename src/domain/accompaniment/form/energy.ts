@@ -1,12 +1,12 @@
 import { memoiseWeakly } from '../../memoise';
 import type { Energy, Part } from '../../song/song';
-import type { Pattern, Step } from '../patterns/pattern';
+import type { Pattern, PatternStep } from '../patterns/pattern';
 import { bigDrums, softDrums } from './drum-energy';
 import { scaled, withSteps } from '../patterns/pattern-edits';
 import { bigHarmony, softBass, softHarmony } from './pitched-energy';
 
 /** A part with no rule plays the same notes. */
-type Rules = Partial<Record<Part, (pattern: Pattern) => readonly Step[]>>;
+type Rules = Partial<Record<Part, (pattern: Pattern) => readonly PatternStep[]>>;
 
 /** How hard the band strikes, against the pattern as it is written. */
 export const FORCE: Readonly<Record<Energy, number>> = { soft: 0.84, steady: 1, big: 1.1 };

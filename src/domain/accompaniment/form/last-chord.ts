@@ -1,6 +1,6 @@
 import { sectionKind } from '../../song/sections/section-kind';
 import { barBeats, type Energy, type Section, type Song } from '../../song/song';
-import type { Pattern, PitchedStep, Step } from '../patterns/pattern';
+import type { Pattern, PitchedStep, PatternStep } from '../patterns/pattern';
 import { FORCE } from './energy';
 import { landing } from './fills';
 import { hardestOf, withSteps } from '../patterns/pattern-edits';
@@ -17,7 +17,7 @@ export function endsRinging({ sections }: Pick<Song, 'sections'>): boolean {
 	return sections.slice(-1).some(isEnding);
 }
 
-function lastSteps(pattern: Pattern, energy: Energy): readonly Step[] {
+function lastSteps(pattern: Pattern, energy: Energy): readonly PatternStep[] {
 	if (pattern.part === 'drums') return landing(energy);
 	const velocity = Math.round(STRENGTH * Math.min(1, FORCE[energy]) * hardestOf(pattern.steps));
 	const held = { beatOffset: 0, lengthBeats: barBeats(pattern), velocity };

@@ -1,12 +1,14 @@
-import type { Pattern, Step } from './pattern';
+import type { Pattern, PatternStep } from './pattern';
 
 /** Divides into triplets and swung sixteenths, so the bundle holds only whole numbers. */
 export const GRID_TICKS_A_BEAT = 48;
 
-type Untimed<T> = T extends Step ? Omit<T, 'beatOffset' | 'lengthBeats' | 'velocity'> : never;
+type Untimed<T> = T extends PatternStep
+	? Omit<T, 'beatOffset' | 'lengthBeats' | 'velocity'>
+	: never;
 
 /** What a step plays, apart from when and how hard. */
-export type StepSound = Untimed<Step>;
+export type StepSound = Untimed<PatternStep>;
 
 /** Steps as they are bundled: a quarter of their size written out. */
 export interface PackedSteps {
@@ -20,7 +22,7 @@ export type PackedPattern = PackedSteps & Omit<Pattern, 'steps'>;
 /** One bar for the drums, empty until the fill begins. */
 export type PackedFill = PackedSteps & Pick<Pattern, 'id' | 'genre' | 'timeSig' | 'swing'>;
 
-export function unpackSteps({ sounds, steps }: PackedSteps): Step[] {
+export function unpackSteps({ sounds, steps }: PackedSteps): PatternStep[] {
 	return steps.map(([start, length, velocity, sound]) => ({
 		beatOffset: start / GRID_TICKS_A_BEAT,
 		...sounds[sound],
@@ -31,10 +33,10 @@ export function unpackSteps({ sounds, steps }: PackedSteps): Step[] {
 
 /** The steps are unpacked when they are first read, which keeps the launch quick. */
 export function unpackPattern({ sounds, steps, ...details }: PackedPattern): Pattern {
-	let unpacked: readonly Step[] | undefined;
+	let unpacked: readonly PatternStep[] | undefined;
 	return {
 		...details,
-		get steps(): readonly Step[] {
+		get steps(): readonly PatternStep[] {
 			return (unpacked ??= unpackSteps({ sounds, steps }));
 		},
 	};

@@ -1,18 +1,18 @@
 import { clamp } from '../../numbers';
-import type { Pattern, Step } from '../patterns/pattern';
+import type { Pattern, PatternStep } from '../patterns/pattern';
 
 const MAX_VELOCITY = 127;
 
-export function hardestOf(steps: readonly Step[]): number {
+export function hardestOf(steps: readonly PatternStep[]): number {
 	return Math.max(...steps.map((step) => step.velocity));
 }
 
 /** The same step, struck harder or softer. */
-export function scaled<S extends Step>(step: S, factor: number): S {
+export function scaled<S extends PatternStep>(step: S, factor: number): S {
 	return { ...step, velocity: clamp(Math.round(step.velocity * factor), 1, MAX_VELOCITY) };
 }
 
-function withEveryField(step: Step): Step {
+function withEveryField(step: PatternStep): PatternStep {
 	const { kind, beatOffset, lengthBeats, velocity } = step;
 	const { note, n, octave, push, strum, weight }: Record<string, unknown> = { ...step };
 	return {
@@ -26,13 +26,13 @@ function withEveryField(step: Step): Step {
 		push,
 		strum,
 		weight,
-	} as Step;
+	} as PatternStep;
 }
 
 /** Every result has the same fields in the same order, which JavaScript engines read much faster. */
 export function withSteps(
 	pattern: Pattern,
-	unordered: readonly Step[],
+	unordered: readonly PatternStep[],
 	lengthBeats = pattern.lengthBeats,
 ): Pattern {
 	const { id, name, genre, part, timeSig, instrument, swing, power } = pattern;
@@ -41,6 +41,6 @@ export function withSteps(
 }
 
 /** An accent and a normal stroke are both firm. A soft one beside a normal one is not. */
-export function isFirm(step: Step, among: readonly Step[]): boolean {
+export function isFirm(step: PatternStep, among: readonly PatternStep[]): boolean {
 	return step.velocity >= 0.83 * hardestOf(among);
 }

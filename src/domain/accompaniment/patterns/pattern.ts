@@ -42,7 +42,7 @@ export interface ChordStep extends PitchedTiming {
 }
 
 export type PitchedStep = DegreeStep | ChordToneStep | ChordStep;
-export type Step = DrumStep | PitchedStep;
+export type PatternStep = DrumStep | PitchedStep;
 
 export interface Pattern {
 	readonly id: string;
@@ -57,5 +57,5 @@ export interface Pattern {
 	readonly power?: boolean;
 	readonly lengthBeats: Beats;
 	/** In time order. */
-	readonly steps: readonly Step[];
+	readonly steps: readonly PatternStep[];
 }

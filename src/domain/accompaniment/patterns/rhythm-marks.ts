@@ -2,7 +2,7 @@ import { range } from '../../numbers';
 import type { Pitch } from '../../units';
 import { previewBeats } from '../auditions/band-preview';
 import { DRUM_NOTES } from '../instrument';
-import type { Pattern, Step } from './pattern';
+import type { Pattern, PatternStep } from './pattern';
 
 /** How many heights a picture of a rhythm has. */
 export const RHYTHM_LANES = 3;
@@ -38,7 +38,7 @@ function pitchesOf(...drums: (keyof typeof DRUM_NOTES)[]): Pitch[] {
 	return drums.map((drum) => DRUM_NOTES[drum]);
 }
 
-function laneOf(step: Step): number | null {
+function laneOf(step: PatternStep): number | null {
 	switch (step.kind) {
 		case 'drum':
 			if (LOW_DRUMS.includes(step.note)) return 0;

@@ -1,10 +1,10 @@
 import type { Span } from '../../song/song';
 import type { Beats, Pitch } from '../../units';
-import type { Pattern, Step } from '../patterns/pattern';
+import type { Pattern, PatternStep } from '../patterns/pattern';
 import type { PlayedNote } from '../played-note';
 
 /** A pattern's step at a place in the song. */
-export interface PlacedStep<S extends Step> extends Span {
+export interface PlacedStep<S extends PatternStep> extends Span {
 	readonly step: S;
 	readonly pattern: Pattern;
 }
@@ -13,7 +13,7 @@ export interface PlacedStep<S extends Step> extends Span {
  * The steps that start in a half-open range. Every part repeats its pattern from one origin, so
  * their two-bar figures stay in step wherever each of them joins.
  */
-export function placeSteps<S extends Step>(
+export function placeSteps<S extends PatternStep>(
 	pattern: Pattern,
 	origin: Beats,
 	fromBeat: Beats,
@@ -35,7 +35,11 @@ export function placeSteps<S extends Step>(
 }
 
 /** The note of a step. A delayed note still ends with its step. */
-export function noteOf(placed: PlacedStep<Step>, pitch: Pitch, delay: Beats = 0): PlayedNote {
+export function noteOf(
+	placed: PlacedStep<PatternStep>,
+	pitch: Pitch,
+	delay: Beats = 0,
+): PlayedNote {
 	return {
 		track: placed.pattern.part,
 		instrument: placed.pattern.instrument,
