@@ -81,6 +81,9 @@ test('a chorus is marked out, given words, played again, changed and moved', asy
 	await tap(page, 'Add a section');
 	await tap(sheet(page), 'Bridge');
 	await tap(page, 'A famous progression');
+	await expect(listRow(page, 'Four-chord anthem')).toBeVisible();
+	await tap(page, 'Back');
+	await tap(page, 'A famous progression');
 	await listRow(page, 'Four-chord anthem').tap();
 	await tap(page, 'Add bridge');
 	await expectSections(page, 'Chorus Verse Chorus Bridge');

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { SheetsProps } from '@/components/editor/destinations';
 import { AddSectionSheet } from '@/components/sections/add-section-sheet';
 import { SectionSheet } from '@/components/sections/section-sheet';
 import { StartSectionSheet } from '@/components/sections/start-section-sheet';
 import { useServices } from '@/hooks/use-services';
-import type { Section } from '@domain/song/song';
+import type { Section, Song } from '@domain/song/song';
 
 interface SectionSheetsProps extends SheetsProps {
 	/** The one whose heading was last tapped. Once deleted, it stays for its sheet to close on. */
@@ -18,14 +20,27 @@ export function EditorSectionSheets({
 	onOpen,
 	...shared
 }: SectionSheetsProps): ReactNode {
-	const { patternSelector } = useServices();
+	const { editor, patternSelector, sectionAdder } = useServices();
+	const songBeforeBrowsing = useRef<Song | null>(null);
+
+	function browse(): void {
+		songBeforeBrowsing.current = shared.song;
+		onOpen('famousSection');
+	}
+
+	// Whoever comes back without adding a famous progression is still choosing.
+	const resumeChoosing = useLatestCallback(() => {
+		const before = songBeforeBrowsing.current;
+		songBeforeBrowsing.current = null;
+		if (!before || before !== editor.store.getState().song) return;
+		sectionAdder.offer(sectionAdder.store.getState().name);
+		onOpen('addSection');
+	});
+	useFocusEffect(resumeChoosing);
+
 	return (
 		<>
-			<AddSectionSheet
-				open={shown === 'addSection'}
-				onBrowse={() => onOpen('famousSection')}
-				{...shared}
-			/>
+			<AddSectionSheet open={shown === 'addSection'} onBrowse={browse} {...shared} />
 			<StartSectionSheet open={shown === 'startSection'} {...shared} />
 			{section && (
 				<SectionSheet
