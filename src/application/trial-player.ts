@@ -5,7 +5,9 @@ import {
 	type ContextAudition,
 } from '@domain/accompaniment/auditions/context-audition';
 import { substituteSpan, type Trial } from '@domain/harmony/trial';
+import { sameBars } from '@domain/song/bar-range';
 import { audibleLevel } from '@domain/song/levels';
+import { loopBars } from '@domain/song/loop';
 import { endOf, spanOfBars, type ChordEvent, type Levels, type Song } from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import type { Transport } from './transport/transport';
@@ -63,14 +65,16 @@ export function createTrialPlayer(transport: Transport): TrialPlayer {
 
 	function playBars(trial: Trial, original: boolean, fromBeat?: Beats): void {
 		const { chords } = (!original && trial.version?.variant) || trial.song;
-		const song = { ...trial.song, chords, loopOn: false };
+		// The loop is heard going round, as its last chord may lead back to its first.
+		const loopOn = trial.song.loopOn && sameBars(trial.bars, loopBars(trial.song));
+		const song = { ...trial.song, chords, loopOn };
 		const span = spanOfBars(song, trial.bars);
 		if (fromBeat === undefined && transport.isPlaying('earharmony'))
 			return transport.update(song);
 		transport.play({
 			song,
 			fromBeat: fromBeat ?? span.startBeat,
-			toBeat: endOf(span),
+			toBeat: loopOn ? undefined : endOf(span),
 			levels: trialLevels(song, true),
 			source: 'earharmony',
 		});

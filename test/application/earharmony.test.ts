@@ -154,6 +154,12 @@ describe('a version', () => {
 		expect(pitchClassesOf(notes.filter(({ channel }) => channel === 'harmony'))).toContain(8);
 	});
 
+	it('goes round when its bars are the loop, so that a turnaround lands', async () => {
+		const app = await visit({ ...anthem, loopOn: true }, 0);
+		await app.listen(() => app.tryVersion('Jazzier'));
+		expect(app.transport.position()).toBeCloseTo(4, 0);
+	});
+
 	it('starts on the section in hand, and reaches those that are alike', async () => {
 		const app = await visit(formOf('Verse: C F', 'Chorus: F G', 'Verse'), 0);
 		app.tryVersion('Darker');

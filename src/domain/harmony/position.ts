@@ -1,5 +1,5 @@
+import { isEnding } from '../accompaniment/form/last-chord';
 import { neighbours } from '../song/blocks';
-import { sectionKind } from '../song/sections/section-kind';
 import { alikeSections, sectionAt } from '../song/sections/sections';
 import { barAt, barBeats, endOf, spanOfBars, type Song, type Span } from '../song/song';
 
@@ -13,8 +13,12 @@ export function positionOf(song: Song, span: Span): Position {
 /** A song that is being filled in may yet grow, so only an Ending says that it ends here. */
 export function positionOfRest(song: Song, span: Span): Position {
 	const position = positionInSection(song, span);
-	const name = sectionAt(song, barAt(song, span.startBeat))?.name ?? '';
-	return position === 'closing' && sectionKind(name) === 'Ending' ? 'ending' : position;
+	return position === 'closing' && isInEnding(song, span.startBeat) ? 'ending' : position;
+}
+
+export function isInEnding(song: Song, beat: Beats): boolean {
+	const section = sectionAt(song, barAt(song, beat));
+	return !!section && isEnding(section);
 }
 
 function positionInSection(song: Song, span: Span): Position {

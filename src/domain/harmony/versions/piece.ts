@@ -49,7 +49,8 @@ export function reaches(
 	{ chord, target }: Piece,
 	{ chord: next, target: nextTarget }: Piece,
 ): boolean {
-	if (target === null || target === next.root) return true;
+	const hangsOn = next.root === chord.root && isBuiltOn(next, 'sus4');
+	if (target === null || (target === next.root && !hangsOn)) return true;
 	if (next.root === chord.root) return nextTarget === target;
 	return (
 		isDominantSeventh(next.quality) &&

@@ -10,8 +10,10 @@ import {
 	type BarRange,
 	type Song,
 } from '../../song/song';
-import { chordId, withBass, type Chord } from '../../theory/chord';
+import { chordId, sameChord, withBass, type Chord } from '../../theory/chord';
+import type { Key } from '../../theory/key';
 import type { Beats, PitchClass } from '../../units';
+import { isInEnding } from '../position';
 import { inBars, pieceAt, resolves, type Piece } from './piece';
 import { phrasesIn, twinBars } from './repeats';
 
@@ -26,16 +28,28 @@ export interface Sketch {
 	readonly pieces: (readonly Piece[])[];
 }
 
+function targetOf(chord: Chord, next: Chord | undefined, key: Key): PitchClass | null {
+	return next && resolves(chord, next, key) ? next.root : null;
+}
+
+/** A chord may resolve by way of another on its root, as D7 does in D7 Dm G. Both then lead there. */
+function targetsOf(chords: readonly Chord[], key: Key): (PitchClass | null)[] {
+	const delayed = (index: number): PitchClass | null => {
+		const [chord, next] = [chords[index], chords[index + 1]];
+		const staysOn = chord && next?.root === chord.root && !sameChord(chord, next);
+		return staysOn ? targetOf(chord, chords[index + 2], key) : null;
+	};
+	return chords.map(
+		(chord, index) =>
+			targetOf(chord, chords[index + 1], key) ?? delayed(index) ?? delayed(index - 1),
+	);
+}
+
 export function sketchOf(song: Song, bars: BarRange): Sketch {
 	const pieces = range(0, song.bars).map((): Piece[] => []);
-	const targetOf = (chord: Chord, next?: Chord): PitchClass | null =>
-		next && resolves(chord, next, keyOf(song)) ? next.root : null;
+	const targets = targetsOf(song.chords, keyOf(song));
 	song.chords.forEach((chord, index) => {
-		const whole = pieceAt(
-			chord,
-			withBass(chord, chord.bass),
-			targetOf(chord, song.chords[index + 1]),
-		);
+		const whole = pieceAt(chord, withBass(chord, chord.bass), targets[index]);
 		for (const piece of inBars(song, whole)) pieces[barAt(song, piece.startBeat)].push(piece);
 	});
 
@@ -44,7 +58,7 @@ export function sketchOf(song: Song, bars: BarRange): Sketch {
 	if (last?.target === null)
 		pieces[barAt(song, last.startBeat)].splice(-1, 1, {
 			...last,
-			target: targetOf(last.chord, loop[0].chord),
+			target: targetOf(last.chord, loop[0].chord, keyOf(song)),
 		});
 
 	const twins = twinBars(
@@ -77,8 +91,9 @@ function barText(song: Song, pieces: readonly Piece[]): string {
 		.join();
 }
 
-function loopsAt(song: Song, beat: Beats): boolean {
-	return song.loopOn && beat === song.loopEndBeat;
+/** An Ending is meant to stop, even while the loop is on. */
+export function goesRoundAt(song: Song, beat: Beats): boolean {
+	return song.loopOn && beat === song.loopEndBeat && !isInEnding(song, beat - MIN_CHORD_BEATS);
 }
 
 export function soundingAt({ song, pieces }: Sketch, beat: Beats): Piece | null {
@@ -92,7 +107,7 @@ export function soundingAt({ song, pieces }: Sketch, beat: Beats): Piece | null 
 /** What follows with no rest between: in the song, or else round the loop. */
 export function pieceAfter(sketch: Sketch, piece: Piece): Piece | null {
 	const { song } = sketch;
-	const round = loopsAt(song, endOf(piece)) ? soundingAt(sketch, song.loopStartBeat) : null;
+	const round = goesRoundAt(song, endOf(piece)) ? soundingAt(sketch, song.loopStartBeat) : null;
 	return soundingAt(sketch, endOf(piece)) ?? round;
 }
 

@@ -1,9 +1,11 @@
 // Every change to a sketch goes through here, so no version can break what they all promise.
 import { barAt, barBeats, endOf, type ChordEvent } from '../../song/song';
 import { byStart, indexFrom, spanBetween } from '../../song/spans';
+import { sameChord } from '../../theory/chord';
+import type { Beats } from '../../units';
 import { suitsMelody } from './melody-guard';
 import { inBars, pieceAt, reaches, type Piece } from './piece';
-import { endingAt, soundingAt, type Sketch } from './sketch';
+import { endingAt, goesRoundAt, soundingAt, type Sketch } from './sketch';
 
 function overwritten(bar: readonly Piece[], piece: Piece): Piece[] {
 	const [start, end] = [piece.startBeat, endOf(piece)];
@@ -35,17 +37,18 @@ function leadsOn(sketch: Sketch, bar: number): boolean {
 	);
 }
 
-/** The last chord keeps its root. A turnaround may follow it only where the song goes on. */
-function closes(sketch: Sketch): boolean {
-	const { song, bars } = sketch;
-	const closing = song.chords[indexFrom(song.chords, bars.toBar * barBeats(song)) - 1];
-	const final = song.chords[song.chords.length - 1];
-	const endsOn = (chord: ChordEvent): boolean =>
-		endingAt(sketch, endOf(chord))?.chord.root === chord.root;
-	return (
-		endsOn(final) &&
-		(endsOn(closing) || soundingAt(sketch, closing.startBeat)?.chord.root === closing.root)
-	);
+/** The chord that closes at a beat keeps its root. Where music follows, so may a turnaround. */
+function closesAt(sketch: Sketch, beat: Beats): boolean {
+	const { song } = sketch;
+	const index = indexFrom(song.chords, beat) - 1;
+	const [earlier, closing] = [song.chords[index - 1], song.chords[index]];
+	const last = endingAt(sketch, endOf(closing));
+	if (last?.chord.root === closing.root) return true;
+	const goesOn = index < song.chords.length - 1 || goesRoundAt(song, endOf(closing));
+	const isHeld = earlier && sameChord(earlier, closing) && last?.target !== null;
+	const opensOnRoot = ({ startBeat }: ChordEvent): boolean =>
+		soundingAt(sketch, startBeat)?.chord.root === closing.root;
+	return goesOn && (opensOnRoot(closing) || (isHeld && opensOnRoot(earlier)));
 }
 
 function inEveryTwin({ song, twins }: Sketch, change: readonly Piece[]): Piece[] {
@@ -82,7 +85,10 @@ export function write(sketch: Sketch, change: readonly Piece[]): boolean {
 		if (!old.has(bar)) old.set(bar, pieces[bar]);
 		pieces[bar] = overwritten(pieces[bar], piece);
 	}
-	if (closes(sketch) && [...old.keys()].every((bar) => leadsOn(sketch, bar))) return true;
+	const closes = [sketch.bars.toBar, song.bars].every((bar) =>
+		closesAt(sketch, bar * barBeats(song)),
+	);
+	if (closes && [...old.keys()].every((bar) => leadsOn(sketch, bar))) return true;
 	old.forEach((before, bar) => (pieces[bar] = before));
 	return false;
 }

@@ -42,6 +42,15 @@ function hangs(song, chord) {
 	return !!leaps && !ways.some((next) => next && leaps.includes(rootInterval(chord, next)));
 }
 
+/** Only in a loop may a turnaround follow the closing chord, or take the last of its two bars. */
+function keepsClose(song, version) {
+	const closing = song.chords.at(-1);
+	const held = song.chords.slice(-2).filter((chord) => sameChord(chord, closing));
+	const goesRound = song.loopOn && song.loopEndBeat === endOf(closing);
+	const openings = goesRound ? held.map(({ startBeat }) => chordAt(version, startBeat)) : [];
+	return [version.chords.at(-1), ...openings].some(({ root }) => root === closing.root);
+}
+
 function brokenPromises(song, version) {
 	const key = keyOf(song);
 	const rubs = (chord) => rubbingNotes(chord, exposedNotes(song, chord), key);
@@ -69,7 +78,7 @@ function brokenPromises(song, version) {
 			chord.lengthBeats % 0.5 !== 0 && 'is off the grid',
 		].flatMap((fault) => (fault ? `${symbolsOf(song, [chord])} ${fault}` : []));
 	});
-	if (version.chords.at(-1).root !== song.chords.at(-1).root) faults.push('the close is lost');
+	if (!keepsClose(song, version)) faults.push('the close is lost');
 	if (
 		beatsOf(version) !== beatsOf(song) ||
 		version.chords.some(({ startBeat }) => !chordAt(song, startBeat))

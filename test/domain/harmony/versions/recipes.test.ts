@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { formOf } from '@/test/support/song-form';
-import { songIn, songOf, withTune } from '@/test/support/songs';
+import { looping, songIn, songOf, withTune } from '@/test/support/songs';
 import { lanesOf } from '@/test/support/versions';
 import { songVersions } from '@domain/harmony/versions/versions';
 import { allBars } from '@domain/song/song';
@@ -61,10 +61,35 @@ it('changes only the bars that are asked for', () => {
 	expect(lanesOf(songOf('F G F G'), 'Darker', { fromBar: 2, toBar: 4 })[0]).toBe('F G Fm G');
 });
 
-it('turns a section round into the next, and never the end of the song', () => {
-	const song = formOf('Verse: C Am Dm F', 'Chorus: C Em Dm F');
-	expect(lanesOf(song, 'Jazzier', song.sections[0])[0]).toMatch(/Fmaj7:2 G7:2 C Em Dm F$/);
-	expect(lanesOf({ ...song, loopOn: true }, 'Jazzier')[0]).toMatch(/Fmaj7$/);
+describe('a turnaround', () => {
+	it('leads from a section into the next', () => {
+		const song = formOf('Verse: C Am Dm F', 'Chorus: C Em Dm F');
+		expect(lanesOf(song, 'Jazzier', song.sections[0])[0]).toMatch(/Fmaj7:2 G7:2 C Em Dm F$/);
+	});
+
+	it.each([
+		['C G Am F', /Fmaj7:2 G7:2$/],
+		['C F G C', /Cmaj7:2 G7:2$/],
+		['Dm7 G7 C C', /G7 Cmaj7 Em7b5:2 A7b9:2$/],
+		['C7 C7 C7 C7 F7 F7 C7 C7 G7 F7 C7 C7', /C7:2 C#dim7:2 Dm7:2 G7:2$/],
+	])('takes %s round its loop', (text, end) => {
+		expect(lanesOf(songOf(text, { loopOn: true }), 'Jazzier')[1]).toMatch(end);
+	});
+
+	it('follows neither a song that stops nor an Ending', () => {
+		const ending = { ...formOf('Verse: C Am Dm G', 'Ending: F G C'), loopOn: true };
+		for (const lane of [songOf('C F G C'), ending].flatMap((song) => lanesOf(song, 'Jazzier')))
+			expect(lane).toMatch(/ Cmaj\d$/);
+	});
+});
+
+it('keeps the chord that resolves a suspension which is held over the end of the loop', () => {
+	const song = looping(songOf('| C C C G/B | G/B Am Am Am | F Gsus4 | Gsus4 N.C. |'), 1, 3);
+	for (const lane of lanesOf(song, 'Simpler')) expect(lane).not.toMatch(/^[^G]*Gsus4/);
+});
+
+it('keeps the chord that a dominant reaches by way of another on its root', () => {
+	for (const lane of lanesOf(songOf('F E7 Em Am F'), 'Darker')) expect(lane).toContain('Em Am');
 });
 
 it('keeps a chord in every repeat when the melody needs it in one', () => {

@@ -47,7 +47,7 @@ const withoutPassing: Move = (spot) => {
 		!spot.opens;
 	// A diminished chord, or a whole bar of ii-V, from outside the key goes back to the chord before it.
 	if (leadsIn && (isTwo || ['dim', 'dim7'].includes(chord.quality)) && previous)
-		return [[pieceAt(spot, previous)]];
+		return sameChord(previous, chord) ? [] : [[pieceAt(spot, previous)]];
 	const isLate = spot.startBeat % barBeats(spot.sketch.song) > 0;
 	return (isLate ? leadsIn || movesOn || chord.bass !== null : leadsIn && hasSeventh(chord))
 		? dropped(spot)

@@ -65,12 +65,10 @@ export const twoFiveInto: Move = (spot) => {
 export const turnaround: Move = (spot) => {
 	const { chord, key, next, sketch } = spot;
 	const beats = barBeats(sketch.song);
-	const comesAgain =
-		next?.root === chord.root &&
-		endOf(spot) < endOf(sketch.song.chords[sketch.song.chords.length - 1]);
+	const comesAgain = next?.root === chord.root;
 	const end = comesAgain ? endOf(spot) : endOf(spot) - beats;
 	const room = (end - spot.startBeat) / beats;
-	const isWanted = comesAgain ? room >= 2 : spot.closes && room >= 1;
+	const isWanted = (comesAgain || (!next && spot.closes)) && room >= (spot.closes ? 1 : 2);
 	if (!isWanted || chord.root !== key.root || !isBuiltOn(chord, 'maj', 'm') || end % beats !== 0)
 		return [];
 	const five = chordOn(chord.root + TONE.fifth, '7');
