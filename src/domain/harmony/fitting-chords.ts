@@ -10,7 +10,7 @@ import { proposalsFor } from './proposals';
 import { sharesIn } from './ranking/counts';
 import { moveShare, placed } from './ranking/facts';
 import { BUNDLED_MODEL } from './ranking/model';
-import { bestFirst, sunk } from './ranking/order';
+import { bestFirst, movedLast } from './ranking/order';
 import { jazzAt } from './style';
 import { rank, type Ranked } from './substitutes';
 
@@ -19,14 +19,14 @@ export function fittingChords(song: Song, span: Span): Chord[] {
 	const own = chordAt(song, span.startBeat);
 	if (!own) return bestForRest(song, span, fillers(song, span));
 	const place = placeOf(song, own);
-	return sunk(varied(rank(place, proposalsFor(place))), ({ clash }) => clash)
+	return movedLast(varied(rank(place, proposalsFor(place))), ({ clash }) => clash)
 		.slice(0, SUGGESTION_COUNT)
 		.map(({ chord }) => chord);
 }
 
 /** A short row has no room for two chords over one bass note. */
 function varied(ranked: readonly Ranked[]): Ranked[] {
-	return sunk(
+	return movedLast(
 		ranked,
 		(item) => ranked.find(({ chord }) => bassOf(chord) === bassOf(item.chord)) !== item,
 	);
@@ -49,7 +49,7 @@ function fillers(song: Song, span: Span): Follower[] {
 		previous !== null && sameTriad(chord, previous) && sameTriad(chord, next);
 	const leadsOn = (chord: Chord): number =>
 		runsOn(chord) ? 0 : Math.log(moveShare(share, after, placed(chord, key), before));
-	return sunk(
+	return movedLast(
 		bestFirst(ranked.map((each) => ({ ...each, score: each.score + leadsOn(each.chord) }))),
 		({ chord }) => sameTriad(chord, next) && !runsOn(chord),
 	);

@@ -7,7 +7,7 @@ import { followers, type Follower } from './followers';
 import { exposedInRepeats, rubbingNotes } from './melody-fit';
 import { leadUpTo } from './place';
 import { positionOfRest } from './position';
-import { bestFirst, sunk } from './ranking/order';
+import { bestFirst, movedLast } from './ranking/order';
 import { tuneOdds } from './tune/tune-odds';
 
 export const SUGGESTION_COUNT = 4;
@@ -47,7 +47,7 @@ export function bestForRest(song: Song, span: Span, ranked: readonly Follower[])
 				})),
 			)
 		: ranked;
-	return sunk(suited, ({ chord }) => rubs(chord) > 0 && 2 * rubs(chord) >= melody.length)
+	return movedLast(suited, ({ chord }) => rubs(chord) > 0 && 2 * rubs(chord) >= melody.length)
 		.slice(0, SUGGESTION_COUNT)
-		.map(({ chord, forms }) => sunk(forms(), (form) => rubs(form) > rubs(chord))[0]);
+		.map(({ chord, forms }) => movedLast(forms(), (form) => rubs(form) > rubs(chord))[0]);
 }

@@ -7,9 +7,9 @@ import type { Place } from './place';
 import { proposalsFor, type Proposal } from './proposals';
 import { sharesIn } from './ranking/counts';
 import { BUNDLED_MODEL, weigh, type Model } from './ranking/model';
-import { bestFirst, sunk, type Scored } from './ranking/order';
+import { bestFirst, movedLast, type Scored } from './ranking/order';
 import { substituteClues } from './ranking/substitute-clues';
-import type { Seat } from './rules/rule';
+import type { Rule, Technique } from './rules/rule';
 import { jazzAt } from './style';
 
 const LIST_LENGTH = 12;
@@ -48,13 +48,13 @@ export function rank(
 			modeLean(chord, place.key),
 		clash: rubbingNotes(chord, place.melody, place.key).length > 0,
 	}));
-	return sunk(bestFirst(scored), ({ chord }) => isCopy(chord));
+	return movedLast(bestFirst(scored), ({ chord }) => isCopy(chord));
 }
 
-/** The first list: one chord for each seat, and the best of the others. */
+/** The first list: one chord for each technique, and the best of the others. */
 export function substitutes(place: Place, model: Model = BUNDLED_MODEL): Substitute[] {
 	const ranked = rank(place, proposalsFor(place), model);
-	return shortlist(place, ranked, seated(ranked));
+	return shortlist(place, ranked, oneOfEachTechnique(ranked));
 }
 
 /** The list for one mood: all that its classic rules propose, and the best of the others. */
@@ -67,19 +67,19 @@ export function substitutesByMood(place: Place, mood: Mood): Substitute[] {
 	return shortlist(place, ranked, classics);
 }
 
-/** A seat goes to the best chord that carries its rule's label, else to the best that it proposed. */
-function seated(ranked: readonly Ranked[]): Ranked[] {
-	const seats = new Map<Seat, Ranked>();
-	const offer = (seat: Seat | undefined, candidate: Ranked): void => {
-		if (seat && !seats.has(seat)) seats.set(seat, candidate);
+/** Each is shown by the best chord that carries its rule's label, else by the best that it proposed. */
+function oneOfEachTechnique(ranked: readonly Ranked[]): Ranked[] {
+	const shown = new Map<Technique, Ranked>();
+	const offer = ({ technique }: Rule, candidate: Ranked): void => {
+		if (technique && !shown.has(technique)) shown.set(technique, candidate);
 	};
-	for (const candidate of ranked) offer(candidate.rules[0].seat, candidate);
-	for (const candidate of ranked) candidate.rules.forEach(({ seat }) => offer(seat, candidate));
-	return [...seats.values()];
+	for (const candidate of ranked) offer(candidate.rules[0], candidate);
+	for (const candidate of ranked) candidate.rules.forEach((rule) => offer(rule, candidate));
+	return [...shown.values()];
 }
 
 function shortlist(place: Place, ranked: readonly Ranked[], kept: readonly Ranked[]): Substitute[] {
-	const ordered = sunk(ranked, ({ clash }) => clash);
+	const ordered = movedLast(ranked, ({ clash }) => clash);
 	const chosen = [...new Set([...kept, ...ordered])].slice(0, LIST_LENGTH);
 	return ordered
 		.filter((candidate) => chosen.includes(candidate))

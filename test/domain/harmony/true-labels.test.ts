@@ -102,7 +102,8 @@ function faultsAt(place) {
 	const isIn = (list, chord) => list.some((item) => chordId(item.chord) === chordId(chord));
 	const name = ({ chord }) => chordSymbol(chord, place.key);
 	const proposals = proposalsFor(place);
-	const seatsOf = (some) => some.flatMap(({ rules }) => rules.flatMap(({ seat }) => seat ?? []));
+	const seatsOf = (some) =>
+		some.flatMap(({ rules }) => rules.flatMap(({ technique }) => technique ?? []));
 	const filled = seatsOf(proposals.filter(({ chord }) => isIn(lists[0], chord)));
 
 	return [
@@ -120,8 +121,8 @@ function faultsAt(place) {
 				.map((item) => `${name(item)} is nothing new`),
 		]),
 		...seatsOf(proposals)
-			.filter((seat) => !filled.includes(seat))
-			.map((seat) => `no ${seat} chord is kept`),
+			.filter((technique) => !filled.includes(technique))
+			.map((technique) => `no ${technique} chord is kept`),
 		...proposals
 			.filter(
 				({ chord, rules }) =>

@@ -10,7 +10,7 @@ export function bestFirst<T extends { readonly score: number }>(items: readonly 
 }
 
 /** The same order, but with the matching items moved to the end. */
-export function sunk<T>(items: readonly T[], sinks: (item: T) => boolean): T[] {
-	const low = items.filter(sinks);
+export function movedLast<T>(items: readonly T[], goesLast: (item: T) => boolean): T[] {
+	const low = items.filter(goesLast);
 	return [...items.filter((item) => !low.includes(item)), ...low];
 }

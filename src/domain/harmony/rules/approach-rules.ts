@@ -40,7 +40,7 @@ export const APPROACH_RULES: readonly Rule[] = [
 		label: 'tritone sub',
 		mood: 'Jazzier',
 		isClassic: true,
-		seat: 'tritone',
+		technique: 'tritone',
 		propose: ({ chord, key }) =>
 			isDominant(chord, key) ? [chordOn(chord.root + TONE.flatFifth, '7')] : [],
 		describe: (place, proposed) =>
@@ -52,7 +52,7 @@ export const APPROACH_RULES: readonly Rule[] = [
 		label: 'secondary dominant',
 		mood: 'Jazzier',
 		isClassic: true,
-		seat: 'dominant',
+		technique: 'dominant',
 		propose: ({ next }) => aimedAt(next, TONE.fifth, '7'),
 		describe: (place) => `Points straight at ${nextName(place)}`,
 	},

@@ -18,7 +18,7 @@ export const LINE_RULES: readonly Rule[] = [
 	{
 		label: 'moving line',
 		mood: 'Smoother',
-		seat: 'line',
+		technique: 'line',
 		propose: (place) => [...lineChords(place.before), ...overNextStep(place)],
 		describe: (_, { bass }) => (bass === null ? 'One note slides on' : 'The bass walks on'),
 	},

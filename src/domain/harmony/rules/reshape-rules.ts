@@ -30,7 +30,7 @@ export const SUSPENSION_RULES: readonly Rule[] = [
 		label: 'sus4',
 		mood: 'Richer',
 		isClassic: true,
-		seat: 'suspension',
+		technique: 'suspension',
 		propose: ({ chord }) =>
 			hasTones(chord.quality, TONE.minorSeventh)
 				? asQualities(chord, 'sus4', '7sus4')
@@ -41,7 +41,7 @@ export const SUSPENSION_RULES: readonly Rule[] = [
 		label: 'sus2',
 		mood: 'Richer',
 		isClassic: true,
-		seat: 'suspension',
+		technique: 'suspension',
 		propose: ({ chord }) => asQualities(chord, 'sus2'),
 		describe: () => 'Airy and undecided',
 	},

@@ -2,8 +2,8 @@ import type { Chord } from '../../theory/chord';
 import type { Mood } from '../moods';
 import type { Place } from '../place';
 
-/** The first list always holds a chord for each seat whose rules propose one. */
-export type Seat =
+/** The first list always holds a chord for each technique whose rules propose one. */
+export type Technique =
 	'function' | 'relative' | 'ninth' | 'dominant' | 'tritone' | 'suspension' | 'borrowed' | 'line';
 
 export interface Rule {
@@ -13,7 +13,7 @@ export interface Rule {
 	readonly mood?: Mood;
 	/** A textbook rule: its mood's list holds all its chords, however rare they are in hits. */
 	readonly isClassic?: boolean;
-	readonly seat?: Seat;
+	readonly technique?: Technique;
 	/** May repeat the chord itself or another rule's; those are dropped later. */
 	propose(place: Place): readonly Chord[];
 	/** How the change feels, in a few plain words. */

@@ -41,7 +41,7 @@ export const SWAP_RULES: readonly Rule[] = [
 	{
 		label: 'relative minor',
 		isClassic: true,
-		seat: 'relative',
+		technique: 'relative',
 		propose: ({ chord }) =>
 			isBuiltOn(chord, 'maj')
 				? ['m', 'm7'].map((quality) => chordOn(chord.root - TONE.minorThird, quality))
@@ -51,7 +51,7 @@ export const SWAP_RULES: readonly Rule[] = [
 	{
 		label: 'relative major',
 		isClassic: true,
-		seat: 'relative',
+		technique: 'relative',
 		propose: ({ chord, key }) => {
 			if (!isBuiltOn(chord, 'm')) return [];
 			const relative = chordOn(chord.root + TONE.minorThird, 'maj');
@@ -65,7 +65,7 @@ export const SWAP_RULES: readonly Rule[] = [
 	{
 		label: 'same function',
 		isClassic: true,
-		seat: 'function',
+		technique: 'function',
 		propose: ({ chord, key }) => {
 			const role = chordRole(chord, key);
 			return diatonicChords(key).filter(
@@ -77,7 +77,7 @@ export const SWAP_RULES: readonly Rule[] = [
 	{
 		label: 'borrowed',
 		isClassic: true,
-		seat: 'borrowed',
+		technique: 'borrowed',
 		propose: parallelChords,
 		describe: describeBorrowed,
 	},

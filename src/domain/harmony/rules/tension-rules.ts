@@ -5,12 +5,12 @@ import { inScale, isMinorKey } from '../../theory/key';
 import { hasTones, isDominantSeventh, TONE } from '../../theory/quality';
 import type { Semitones } from '../../units';
 import type { Place } from '../place';
-import type { Rule, Seat } from './rule';
+import type { Rule, Technique } from './rule';
 
 interface Tension {
 	readonly number: number;
 	readonly words: string;
-	readonly seat?: Seat;
+	readonly technique?: Technique;
 	/** The ways to add it, the usual one first. */
 	add(place: Place): Chord[];
 }
@@ -50,18 +50,18 @@ const TENSIONS: readonly Tension[] = [
 	{
 		number: 9,
 		words: 'Open and bright',
-		seat: 'ninth',
+		technique: 'ninth',
 		add: (place) => withTones(place.chord, [keyTension(place, TONE.ninth)]),
 	},
 	{ number: 11, words: 'Wide and hazy', add: addEleventh },
 	{ number: 13, words: 'Sweet and mellow', add: addThirteenth },
 ];
 
-export const TENSION_RULES: readonly Rule[] = TENSIONS.map(({ number, words, seat, add }) => ({
+export const TENSION_RULES: readonly Rule[] = TENSIONS.map(({ number, words, technique, add }) => ({
 	label: `add ${number}`,
 	mood: 'Richer',
 	isClassic: true,
-	seat,
+	technique,
 	propose: (place) =>
 		add(place)
 			.filter((chord) => isDiatonic(chord, place.key))
@@ -70,11 +70,11 @@ export const TENSION_RULES: readonly Rule[] = TENSIONS.map(({ number, words, sea
 }));
 
 /** The same tensions, where the chord that they make leaves the scale. */
-export const COLOUR_RULES: readonly Rule[] = TENSIONS.map(({ number, seat, add }) => ({
+export const COLOUR_RULES: readonly Rule[] = TENSIONS.map(({ number, technique, add }) => ({
 	label: 'colour',
 	mood: 'Richer',
 	isClassic: true,
-	seat,
+	technique,
 	propose: (place) =>
 		add(place)
 			.slice(0, 1)
