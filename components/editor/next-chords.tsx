@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChordTile } from '@/components/chord/chord-tile';
 import { Grid } from '@/components/ui/grid';
@@ -18,8 +18,10 @@ interface NextChordsProps extends SongProps {
 }
 
 /** Four chords that could follow the song's last, and the button that adds an empty bar. */
-export function NextChords({ song, onAdded }: NextChordsProps): ReactNode {
+export function NextChords({ song: latest, onAdded }: NextChordsProps): ReactNode {
 	const { editor, audibleEdits } = useServices();
+	// Ranking can take a whole frame, so an edit is drawn first.
+	const song = useDeferredValue(latest);
 	const { keyRoot, scaleType } = song;
 	const songKey = keyOf({ keyRoot, scaleType });
 
