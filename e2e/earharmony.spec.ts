@@ -14,6 +14,7 @@ import {
 } from './support/sound';
 import { blockInBar, button, expectChords, launchInEditor, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
+import { doubleTap } from './support/touch';
 
 const anthem = songOf('C G Am F');
 const heldB = withTune(anthem, [[4, 4, 71]]);
@@ -140,6 +141,13 @@ test('on a small phone six cards are in view, and the second half has its own ru
 	await tap(page, 'Second half only');
 	await expect(button(page, /secondary dominant/)).not.toContainText('rubs melody');
 	await tap(page, 'Apply');
+
+	await page.getByRole('tab', { name: 'Whole song' }).tap();
+	await expect(page.getByRole('group', { name: 'Simpler' })).toBeInViewport({ ratio: 1 });
+	await tap(page, /^Play Richer/);
+	await expect(button(page, /^new C .*play from bar 1$/)).toBeVisible();
+	await doubleTap(button(page.getByRole('group', { name: 'Richer' }), 'Another'));
+	await expect(button(page, /^Stop Richer, 3 of 3/)).toBeVisible();
 	await tap(page, 'Back');
 	await expectChords(page, 'C E7 Am');
 });

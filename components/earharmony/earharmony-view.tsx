@@ -10,8 +10,9 @@ import { SongBanners } from '@/components/ui/song-banners';
 import { useEarharmonyVisit } from '@/hooks/use-earharmony';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
-import type { Trial } from '@domain/harmony/trial';
-import { barAt, keyOf, spanOfBars } from '@domain/song/song';
+import type { Scope, Trial } from '@domain/harmony/trial';
+import { sameBars } from '@domain/song/bar-range';
+import { allBars, barAt, keyOf, spanOfBars } from '@domain/song/song';
 import { chordsIn } from '@domain/song/spans';
 import { withoutRepeats } from '@domain/theory/chord';
 import { chordSymbol } from '@domain/theory/naming/spelling';
@@ -24,10 +25,15 @@ import { VersionList } from './version-list';
 const TITLE = 'Earharmony';
 const CHORDS_IN_SUBTITLE = 16;
 
-const TABS = [
-	{ value: 'chord', label: 'This chord' },
-	{ value: 'bars', label: 'Whole song' },
-] as const;
+function tabsOf({ song, bars }: Trial): { value: Scope; label: string }[] {
+	const part = song.sections.some((section) => sameBars(section, bars))
+		? 'This section'
+		: 'These bars';
+	return [
+		{ value: 'chord', label: 'This chord' },
+		{ value: 'bars', label: sameBars(bars, allBars(song)) ? 'Whole song' : part },
+	];
+}
 
 function subtitleOf({ song, scope, chord, bars }: Trial): string {
 	const key = keyOf(song);
@@ -90,7 +96,7 @@ export function EarharmonyView({ onBack }: { readonly onBack: () => void }): Rea
 				{trial.chord && (
 					<Segmented
 						label="What to change"
-						options={TABS}
+						options={tabsOf(trial)}
 						value={trial.scope}
 						onChange={(scope) => earharmony.turnTo({ scope })}
 					/>

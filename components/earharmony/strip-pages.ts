@@ -23,7 +23,12 @@ export interface StripPage extends BarRange {
 }
 
 /** Each tile has room for its name, and the rest of the width goes by length. */
-function pagesOf(song: Song, variant: Variant, bars: BarRange, width: number): StripPage[] {
+function pagesOf(
+	song: Song,
+	variant: Pick<Variant, 'chords'>,
+	bars: BarRange,
+	width: number,
+): StripPage[] {
 	const span = spanOfBars(song, bars);
 	const tiles = blocksIn({ chords: variant.chords, timeSig: song.timeSig }, span).map((block) => {
 		const face = block.chord && chordFace(block.chord, keyOf(song));
@@ -60,7 +65,7 @@ function pagesOf(song: Song, variant: Variant, bars: BarRange, width: number): S
 /** A page for each phrase, or for less of it where its chords' names would not fit. */
 export function stripPages(
 	song: Song,
-	variant: Variant,
+	variant: Pick<Variant, 'chords'>,
 	bars: BarRange,
 	width: number,
 ): StripPage[] {

@@ -24,10 +24,18 @@ interface VersionCardProps {
 	readonly selected: boolean;
 	/** What plays, while this card is the one selected. */
 	readonly side: 'original' | 'change' | null;
+	readonly hasStrip: boolean;
 }
 
 /** Its controls are there from the start and it keeps its height, so a tap moves nothing. */
-export function VersionCard({ song, bars, version, selected, side }: VersionCardProps): ReactNode {
+export function VersionCard({
+	song,
+	bars,
+	version,
+	selected,
+	side,
+	hasStrip,
+}: VersionCardProps): ReactNode {
 	const styles = useStyles();
 	const { earharmony } = useServices();
 	const isCrowded = useIsCrowded();
@@ -76,7 +84,7 @@ export function VersionCard({ song, bars, version, selected, side }: VersionCard
 				role="group"
 				aria-label={name}
 				aria-busy={!excuse}
-				style={[styles.card, !excuse && styles.waiting]}
+				style={[styles.card, hasStrip && !excuse && styles.waiting]}
 			>
 				<View style={styles.heading}>{titles}</View>
 			</View>
@@ -109,6 +117,7 @@ export function VersionCard({ song, bars, version, selected, side }: VersionCard
 				</Touchable>
 				<Touchable
 					aria-label="Another"
+					repeats
 					disabled={variants.length < 2}
 					onPress={() => play(variants[(index + 1) % variants.length])}
 					style={styles.another}
@@ -121,14 +130,16 @@ export function VersionCard({ song, bars, version, selected, side }: VersionCard
 					)}
 				</Touchable>
 			</View>
-			<VersionStrip
-				key={index}
-				song={song}
-				bars={bars}
-				variant={variant}
-				follows={side !== null}
-				onPlayFrom={(beat) => play(variant, beat)}
-			/>
+			{hasStrip && (
+				<VersionStrip
+					key={index}
+					song={song}
+					bars={bars}
+					variant={variant}
+					follows={side !== null}
+					onPlayFrom={(beat) => play(variant, beat)}
+				/>
+			)}
 			{selected && <SelectionRing radius={RADIUS.large} />}
 		</View>
 	);
@@ -140,7 +151,7 @@ const useStyles = themedStyles(({ colors }) => {
 		card: { borderRadius: RADIUS.large, backgroundColor: colors.surfaceContainer },
 		waiting: { paddingBottom: STRIP_HEIGHT },
 		top: { flexDirection: 'row' },
-		heading: { ...row, paddingLeft: STRIP_INSET, paddingVertical: 8, gap: 12 },
+		heading: { ...row, paddingLeft: STRIP_INSET, paddingVertical: 6, gap: 12 },
 		titles: { flex: 1 },
 		another: { ...row, minWidth: TOUCH_TARGET, paddingHorizontal: 14, gap: 6 },
 	};

@@ -11,7 +11,7 @@ import { stripPages, TILE_GAP, type StripPage } from './strip-pages';
 interface VersionStripProps {
 	readonly song: Song;
 	readonly bars: BarRange;
-	readonly variant: Variant;
+	readonly variant: Pick<Variant, 'chords'>;
 	/** It keeps the chord that sounds in view. */
 	readonly follows: boolean;
 	readonly onPlayFrom: (beat: Beats) => void;

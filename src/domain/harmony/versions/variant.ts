@@ -75,7 +75,11 @@ export function countChanges(song: Song, { chords }: Variant): number {
 }
 
 /** Where to start listening: the beat on which the first phrase with a change begins. */
-export function firstChangedPhrase(song: Song, bars: BarRange, variant: Variant): Beats {
+export function firstChangedPhrase(
+	song: Song,
+	bars: BarRange,
+	variant: Pick<Variant, 'chords'>,
+): Beats {
 	const phrases = phrasesIn(song, bars).map((phrase) => spanOfBars(song, phrase));
 	const changed = phrases.find((span) =>
 		chordsIn(variant, span).some((chord) => isChanged(song, chord)),
