@@ -14,19 +14,31 @@ import { readTuneLessons, type TuneLesson } from './read-tunes';
 
 const WEIGHTS = join(__dirname, '../../../assets/data/tune-weights.json');
 
+/** What a user is likeliest to record: a song's first two passages that are sung throughout. */
+function openingsOf(passages: readonly TuneLesson[]): TuneLesson[] {
+	return passages.filter(({ silentBars }) => silentBars <= 1).slice(0, 2);
+}
+
+function marksOf(lesson: TuneLesson, weights: Float64Array): number[] {
+	const tune = {
+		...lesson,
+		isFolk: lesson.isFolk || movesLikeFolk(lesson.notes, lesson.timeSig),
+	};
+	return harmonize(tune, triadChances(tune, weights)).map((triad, slot) =>
+		Number(sameTriad(triad, lesson.answers[slot])),
+	);
+}
+
 function crossValidate(songs: readonly TuneLesson[][]): object[] {
-	const marks = { pop: [] as number[], folk: [] as number[] };
+	const marks: Record<string, number[]> = {};
 	for (const { heldOut, others } of foldsOf(songs)) {
 		const weights = fitTunes(others.flat());
-		for (const lesson of heldOut.flat()) {
-			const tune = {
-				...lesson,
-				isFolk: lesson.isFolk || movesLikeFolk(lesson.notes, lesson.timeSig),
-			};
-			const triads = harmonize(tune, triadChances(tune, weights));
-			marks[lesson.isFolk ? 'folk' : 'pop'].push(
-				...triads.map((triad, slot) => Number(sameTriad(triad, lesson.answers[slot]))),
-			);
+		const draws = { openings: heldOut.flatMap(openingsOf), 'all passages': heldOut.flat() };
+		for (const [draw, lessons] of Object.entries(draws)) {
+			for (const lesson of lessons)
+				(marks[`${lesson.isFolk ? 'folk' : 'pop'}, ${draw}`] ??= []).push(
+					...marksOf(lesson, weights),
+				);
 		}
 	}
 	return Object.entries(marks).map(([style, all]) => ({

@@ -1,6 +1,6 @@
-// Cuts melodies with chords into passages of eight bars.
+// Cuts melodies with chords into passages of eight bars, counted from the first phrase.
 import { askedChord, askedKey } from '@/dev/probe-format';
-import { slotBeats, type Tune } from '@domain/harmony/tune/tune-clues';
+import { firstPhraseBar, slotBeats, type Tune } from '@domain/harmony/tune/tune-clues';
 import { memoise } from '@domain/memoise';
 import { range } from '@domain/numbers';
 import type { Chord } from '@domain/theory/chord';
@@ -19,6 +19,8 @@ export interface LeadSheet {
 export interface TuneLesson extends Tune {
 	/** The chord that sounds at the start of each slot. */
 	readonly answers: readonly Chord[];
+	/** How many of its bars no note starts in. */
+	readonly silentBars: number;
 }
 
 const BARS = 8;
@@ -28,7 +30,7 @@ export const chordNamed = memoise((symbol: string) => askedChord(symbol, askedKe
 function lessonsOf({ song, key: keyName, timeSig, melody, chords }: LeadSheet): TuneLesson[] {
 	const [key, { barBeats }] = [askedKey(keyName), METERS[timeSig]];
 	const isFolk = !song.startsWith('pop909');
-	const [first, beats] = [Math.floor(melody[0][0] / barBeats) * barBeats, BARS * barBeats];
+	const [first, beats] = [firstPhraseBar(melody[0][0], timeSig) * barBeats, BARS * barBeats];
 	const count = Math.ceil((melody[melody.length - 1][0] - first) / beats);
 
 	return range(0, count).flatMap((index) => {
@@ -48,8 +50,12 @@ function lessonsOf({ song, key: keyName, timeSig, melody, chords }: LeadSheet): 
 			return chord ? chordNamed(chord[2]) : [];
 		});
 		const barsSung = new Set(notes.map(({ startBeat }) => Math.floor(startBeat / barBeats)));
-		const isWhole = answers.length === slots.length && barsSung.size > BARS / 2;
-		return isWhole ? { isFolk, key, timeSig, bars: BARS, notes, answers } : [];
+		const silentBars = BARS - barsSung.size;
+		const isWhole = answers.length === slots.length && silentBars < BARS / 2;
+		const firstBar = firstPhraseBar(notes[0]?.startBeat ?? 0, timeSig);
+		return isWhole
+			? { isFolk, key, timeSig, bars: BARS, firstBar, notes, answers, silentBars }
+			: [];
 	});
 }
 

@@ -3,15 +3,17 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { randomSong } from '@/dev/random-song';
 import { formOf, lettersOf, linesOf } from '@/test/support/song-form';
+import { symbolsOf } from '@/test/support/song-text';
 import { songIn, songOf, withTune } from '@/test/support/songs';
 import { ODE_TO_JOY, typedTune } from '@/test/support/tunes';
 import { lanesOf, restylings } from '@/test/support/versions';
 import { exposedNotes, rubbingNotes } from '@domain/harmony/melody-fit';
 import { firstTrial, triedSong } from '@domain/harmony/trial';
-import { tuneKey } from '@domain/harmony/tune/song-tune';
+import { tuneIn, tuneKey } from '@domain/harmony/tune/song-tune';
 import { FIT_MY_MELODY, songVersions } from '@domain/harmony/versions/versions';
 import { range } from '@domain/numbers';
 import { keepAlike } from '@domain/song/sections/keep-alike';
+import { sectionChords } from '@domain/song/sections/likeness';
 import { allBars, keyOf, spanOfBar } from '@domain/song/song';
 import { chordsIn } from '@domain/song/spans';
 import { TIME_SIGS } from '@domain/theory/meter';
@@ -28,12 +30,40 @@ describe('"Ode to Joy"', () => {
 		expect(lanes[0]).toMatch(/^G.* D(:2)? G.* D:2 G:2$/);
 		expect(lanes[0]).not.toMatch(/7/);
 		expect(lanes[2]).toMatch(/7/);
-		for (const lane of lanes) expect(lane).toMatch(/ D\S*:2 G\S*:2$/);
+		for (const lane of lanes) expect(lane).toMatch(/ D\S* G\S*$/);
 	});
 
 	it('is heard to lie in G, and harmonized there, in a song that is still in C', () => {
 		expect(tuneKey(inC)).toEqual({ root: 7, scale: 'major' });
 		expect(lanesOf(inC, FIT_MY_MELODY)[0]).toBe(lanes[0]);
+	});
+
+	it('has the same chords where its opening comes again', () => {
+		const [fit] = fitsOf(inC);
+		const pairAt = (fromBar) =>
+			symbolsOf(fit, sectionChords(fit, { fromBar, toBar: fromBar + 2 }));
+		expect(pairAt(4)).toEqual(pairAt(0));
+	});
+
+	it('has the same plain chords when it is tapped short', () => {
+		const tapped = ODE_TO_JOY.map(([start, , pitch]) => [start, 0.25, pitch]);
+		expect(lanesOf(withTune(songIn('G', rests(8)), tapped), FIT_MY_MELODY)[0]).toBe(lanes[0]);
+	});
+});
+
+describe('"Amazing Grace", which starts with a pickup', () => {
+	const line = 'G4:2 B4:0.5 G4:0.5 B4:2 A4 G4:2 E4 D4:2 D4 G4:2 B4:0.5 G4:0.5 B4:2 A4';
+	const tune = typedTune(`D4 ${line} D5:5 B4 ${line} G4:6`, 2);
+	const song = withTune(songIn('G', rests(17), { timeSig: '3/4' }), tune);
+
+	it('opens at home, and changes chord where each phrase comes to rest', () => {
+		const bars = lanesOf(song, FIT_MY_MELODY)[0].split(' ');
+		expect(bars[0]).toBe('G');
+		for (const bar of [4, 7, 12, 15]) expect(bars[bar]).not.toBe(bars[bar - 1]);
+	});
+
+	it('has its phrases counted from the pickup, also further on', () => {
+		expect(tuneIn(song, { fromBar: 12, toBar: 17 }).firstBar).toBe(1);
 	});
 });
 

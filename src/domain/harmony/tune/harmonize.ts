@@ -8,13 +8,18 @@ import type { PitchClass } from '../../units';
 import { bestPath } from '../best-path';
 import { overlapOf, rubbingNotes } from '../melody-fit';
 import { isModal, modeLean } from '../mode';
-import { cadenceGain } from './cadences';
-import { signatureRoot, slotBeats, type Tune } from './tune-clues';
+import { arrivals, cadenceGain } from './cadences';
+import { legatoNotes, signatureRoot, slotBeats, type Tune } from './tune-clues';
 import { TRIADS } from './tune-network';
 
 /** In the units of a chord's chance. A rub costs this if it lasts the whole slot. */
 const RUB_COST = 0.6;
-const MID_BAR_COST = 0.04;
+const MID_BAR_COST = 0.08;
+const HOLDING_COST = 0.04;
+/** Between likely chords, the one that holds the tune's notes sounds right at first hearing. */
+const SUPPORT_GAIN = 0.2;
+/** A phrase that comes to rest with no change of chord has no cadence. */
+const NO_CADENCE_COST = 0.3;
 
 const OPTIONS = 6;
 
@@ -32,7 +37,10 @@ export interface Taste {
 	costOf(from: Chord, to: Chord): number;
 }
 
-export const LIKELIEST: Taste = { gainOf: ({ chance }) => chance, costOf: () => 0 };
+export const LIKELIEST: Taste = {
+	gainOf: ({ chance, support }) => chance + SUPPORT_GAIN * support,
+	costOf: (from, to) => (from === to ? HOLDING_COST : 0),
+};
 
 /** The chords that the model's triads stand for. Locrian's diminished home counts as minor's. */
 export function triadsOf(key: Key): Chord[] {
@@ -49,10 +57,9 @@ export function slotSpan({ timeSig }: Tune, slot: number, fromBar = 0): Span {
 }
 
 /** Each note that sounds in a slot, with its share of the slot. */
-function notesOf(tune: Tune, slot: number): { note: PitchClass; share: number }[] {
-	const span = slotSpan(tune, slot);
+function notesOf(notes: Tune['notes'], span: Span): { note: PitchClass; share: number }[] {
 	const [start, end] = [span.startBeat, endOf(span)];
-	return tune.notes
+	return notes
 		.filter((note) => note.startBeat < end && endOf(note) > start)
 		.map((note) => ({
 			note: note.pitch % 12,
@@ -67,7 +74,7 @@ export function harmonize(
 	taste = LIKELIEST,
 ): Chord[] {
 	const { key } = tune;
-	const cadence = cadenceGain(tune);
+	const [cadence, held] = [cadenceGain(tune), legatoNotes(tune)];
 	const triads = triadsOf(key).map((chord, index) => ({
 		chord,
 		index,
@@ -78,7 +85,7 @@ export function harmonize(
 	}));
 
 	const options = chances.map((row, slot) => {
-		const notes = notesOf(tune, slot);
+		const notes = notesOf(held, slotSpan(tune, slot));
 		const shareOn = (some?: readonly PitchClass[]): number =>
 			notes.reduce(
 				(sum, { note, share }) => (!some || some.includes(note) ? sum + share : sum),
@@ -107,9 +114,16 @@ export function harmonize(
 	});
 
 	const slotsInBar = METERS[tune.timeSig].strongBeats.length;
+	const arrivalSlots = arrivals(tune).map(({ slot }) => slot);
 	return bestPath(options, (from, { chord, slot, gain }) => {
 		const isMidBar = slot % slotsInBar > 0;
 		if (!from || (isMidBar && from.chord === chord)) return -gain;
-		return taste.costOf(from.chord, chord) + (isMidBar ? MID_BAR_COST : 0) - gain;
+		const stalls = from.chord === chord && arrivalSlots.includes(slot);
+		return (
+			taste.costOf(from.chord, chord) +
+			(isMidBar ? MID_BAR_COST : 0) +
+			(stalls ? NO_CADENCE_COST : 0) -
+			gain
+		);
 	}).map(({ chord }) => chord);
 }

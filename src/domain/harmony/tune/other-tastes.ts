@@ -28,8 +28,7 @@ export function tasteAfter(tried: readonly Chord[][], key: Key): Taste {
 			GAINS.chance * Math.sqrt(chance) +
 			GAINS.support * support +
 			GAINS.minor * Number(tried.length === 1 && isBuiltOn(chord, 'm')) +
-			(GAINS.used * tried.filter((triads) => sameChord(triads[slot], chord)).length) /
-				tried.length +
+			GAINS.used * tried.filter((triads) => sameChord(triads[slot], chord)).length +
 			GAINS.outside * Number(isOutside(chord) && !sameChord(tried[0][slot], chord)),
 		costOf: (from, to) => (from === to ? COSTS.holding : COSTS.rarity * rarity([from, to])),
 	};

@@ -1,6 +1,7 @@
 // A conditional random field: each slot's triad is weighed by the tune, and by the triad before it.
+import { modulo } from '../../numbers';
 import { METERS } from '../../theory/meter';
-import { tuneClues, type Tune } from './tune-clues';
+import { slotBeats, tuneClues, type Tune } from './tune-clues';
 import { hiddenUnits, MOVES, MOVES_AT, slotOdds, TRIADS } from './tune-network';
 
 type Row = Float64Array;
@@ -55,10 +56,33 @@ export function moveOddsOf(tune: Tune, weights: Row): Row {
 	return weights.subarray(movesAt(tune), movesAt(tune) + MOVES).map(Math.exp);
 }
 
+/** Two bars that come again note for note pool their chances, and so tend to the same chords. */
+function pooledInRepeats(tune: Tune, chances: readonly Row[]): Row[] {
+	const { barBeats } = METERS[tune.timeSig];
+	const places = chances.map((_, slot) => {
+		const beat = slot * slotBeats(tune.timeSig);
+		const from = beat - modulo(beat - tune.firstBar * barBeats, 2 * barBeats);
+		return tune.notes
+			.filter(({ startBeat }) => startBeat >= from && startBeat < from + 2 * barBeats)
+			.map(({ startBeat, pitch }) => `${startBeat - from} ${pitch} ${beat - from}`)
+			.join();
+	});
+	return chances.map((own, slot) =>
+		places[slot] === ''
+			? own
+			: normalised(
+					chances
+						.filter((_, other) => places[other] === places[slot])
+						.reduce((total, row) => total.map((chance, triad) => chance + row[triad])),
+				),
+	);
+}
+
 /** For each slot of the tune, the chance of each triad. */
 export function triadChances(tune: Tune, weights: Row): Row[] {
 	const odds = tuneClues(tune).map((clues) =>
 		slotOdds(clues, hiddenUnits(clues, weights), weights),
 	);
-	return sweep(odds, moveOddsOf(tune, weights), METERS[tune.timeSig].strongBeats.length).chances;
+	const slotsInBar = METERS[tune.timeSig].strongBeats.length;
+	return pooledInRepeats(tune, sweep(odds, moveOddsOf(tune, weights), slotsInBar).chances);
 }

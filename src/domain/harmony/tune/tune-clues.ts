@@ -13,6 +13,8 @@ export interface Tune {
 	readonly isFolk: boolean;
 	readonly timeSig: TimeSig;
 	readonly bars: number;
+	/** The bar on which its first whole phrase starts. */
+	readonly firstBar: number;
 	/** In time order, and timed from the first bar line. */
 	readonly notes: readonly (Span & { readonly pitch: Pitch })[];
 }
@@ -33,7 +35,6 @@ const NOTE_ROWS = [
 	'restOfBar',
 	'nearby',
 	'overall',
-	'lastBeforeSilence',
 ] as const;
 export const NOTE_CLUES = 12 * NOTE_ROWS.length;
 
@@ -53,10 +54,16 @@ export function slotBeats(timeSig: TimeSig): Beats {
 }
 
 /** A tune that starts late in its first bar leads up to its first phrase, which starts a bar on. */
-export function pickupBars({ notes, timeSig }: Tune): number {
-	const { barBeats } = METERS[timeSig];
-	const start = Math.max(0, notes[0]?.startBeat ?? 0);
-	return Math.floor(start / barBeats) + Number(start % barBeats >= barBeats / 2);
+export function firstPhraseBar(firstNoteBeat: Beats, timeSig: TimeSig): number {
+	return Math.round(firstNoteBeat / METERS[timeSig].barBeats);
+}
+
+/** A note stays in the ear until the next, so a tune that is tapped short gets the same chords. */
+export function legatoNotes({ notes, bars, timeSig }: Tune): Tune['notes'] {
+	return notes.map(({ startBeat, pitch }, index) => {
+		const end = notes[index + 1]?.startBeat ?? bars * METERS[timeSig].barBeats;
+		return { startBeat, pitch, lengthBeats: Math.max(end, endOf(notes[index])) - startBeat };
+	});
 }
 
 function emptyRow(): number[] {
@@ -77,7 +84,7 @@ function noteRows(
 ): Record<'time' | 'first' | 'leapt' | 'last', number[][]> {
 	const beats = slotBeats(tune.timeSig);
 	const [time, first, leapt, last] = [0, 0, 0, 0].map(() => range(0, slots).map(emptyRow));
-	tune.notes.forEach((each, index) => {
+	legatoNotes(tune).forEach((each, index) => {
 		const note = modulo(each.pitch - signatureRoot(tune.key), 12);
 		const leap = Math.abs((tune.notes[index + 1]?.pitch ?? 0) - each.pitch);
 		const end = Math.min(slots, Math.ceil(endOf(each) / beats));
@@ -99,13 +106,13 @@ export function tuneClues(tune: Tune): number[][] {
 	const perBar = METERS[tune.timeSig].strongBeats.length;
 	const slots = tune.bars * perBar;
 	const { time, first, leapt, last } = noteRows(tune, slots);
+	const struck = new Set(
+		tune.notes.map(({ startBeat }) => Math.floor(startBeat / slotBeats(tune.timeSig))),
+	);
 	const [none, overall] = [emptyRow(), meanRow(time)];
-	let lastHeard = none;
 
 	return time.map((own, slot) => {
 		const [bar, half] = [Math.floor(slot / perBar), slot % perBar];
-		const isSilent = own.every((share) => share === 0);
-		if (!isSilent) lastHeard = last[slot];
 		const rows: Record<(typeof NOTE_ROWS)[number], number[]> = {
 			time: own,
 			heard: own.map((share) => Number(share > 0.1)),
@@ -121,13 +128,12 @@ export function tuneClues(tune: Tune): number[][] {
 			restOfBar: time[bar * perBar + perBar - 1 - half],
 			nearby: meanRow(time.slice(Math.max(0, slot - 3), slot + 4)),
 			overall,
-			lastBeforeSilence: isSilent ? lastHeard : none,
 		};
-		const inPhrase = 2 * modulo(bar - pickupBars(tune), PHRASE_BARS) + half;
+		const inPhrase = 2 * modulo(bar - tune.firstBar, PHRASE_BARS) + half;
 		const place = [
 			true,
-			isSilent,
-			bar === pickupBars(tune),
+			!struck.has(slot),
+			bar === tune.firstBar,
 			bar === tune.bars - 1,
 			perBar === 1,
 			half > 0,

@@ -31,8 +31,12 @@ interface Inversion extends Option {
 }
 
 function inversions(spot: Spot, turns: number): Inversion[] {
-	const { chord, key } = spot;
-	const standsFirm = spot.opens || (spot.closes && chord.root === key.root);
+	const { chord, key, previous, next } = spot;
+	// Em/G beside G is hardly a change of chord.
+	const blurs =
+		isBuiltOn(chord, 'm') &&
+		[previous, next].some((other) => other?.root === chordPitchClasses(chord)[1]);
+	const standsFirm = blurs || spot.opens || (spot.closes && chord.root === key.root);
 	const canTurn = chord.bass === null && isBuiltOn(chord, 'maj', 'm') && !standsFirm;
 	// Only a plain major chord keeps its name over its fifth, and none can close there.
 	const most = spot.closes ? 2 : ({ maj: 3, add9: 3, 7: 4 }[chord.quality] ?? 2);
