@@ -29,6 +29,7 @@ function moveFacts(before: readonly Placed[], chord: Placed): Fact[] {
 	return [
 		FACTS.degree(chord),
 		FACTS.thirdMove(before, chord),
+		FACTS.thirdLeap(before, chord),
 		...ofTwo.map((fact) => fact(last, chord)),
 		...(earlier
 			? [

@@ -31,10 +31,18 @@ function substituteRanks(model: Model, questions: readonly Question<Place>[]): R
 		);
 }
 
+function hasNoSlash({ asked, answer }: Question<Place>): boolean {
+	return [...asked.before, asked.chord, ...asked.after, answer].every(
+		({ bass }) => bass === null,
+	);
+}
+
 const MEASURES: Readonly<Record<string, (model: Model, lesson: Lesson) => Rank[]>> = {
 	substitute: (model, lesson) => substituteRanks(model, swapQuestions(lesson)),
 	'substitute, neighbours only': (model, lesson) =>
 		substituteRanks(model, swapQuestions(lesson).map(outOfSong)),
+	'substitute, neighbours only, no slash chords': (model, lesson) =>
+		substituteRanks(model, swapQuestions(lesson).map(outOfSong).filter(hasNoSlash)),
 	ending: (model, lesson) => substituteRanks(model, endingQuestions(lesson)),
 	'next chord': (model, lesson) =>
 		openingQuestions(lesson).map(({ asked, answer }) =>

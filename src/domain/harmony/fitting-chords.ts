@@ -10,26 +10,20 @@ import { proposalsFor } from './proposals';
 import { sharesIn } from './ranking/counts';
 import { moveShare, placed } from './ranking/facts';
 import { BUNDLED_MODEL } from './ranking/model';
-import { bestFirst, movedLast } from './ranking/order';
+import { bestFirst, movedLast, varied } from './ranking/order';
 import { jazzAt } from './style';
-import { rank, type Ranked } from './substitutes';
+import { rank } from './substitutes';
 
 /** "Fits between": chords for a block that suit both its neighbours and the melody. */
 export function fittingChords(song: Song, span: Span): Chord[] {
 	const own = chordAt(song, span.startBeat);
 	if (!own) return bestForRest(song, span, fillers(song, span));
 	const place = placeOf(song, own);
-	return movedLast(varied(rank(place, proposalsFor(place))), ({ clash }) => clash)
+	// A short row has no room for two chords over one bass note.
+	const ranked = varied(rank(place, proposalsFor(place)), ({ chord }) => bassOf(chord));
+	return movedLast(ranked, ({ clash }) => clash)
 		.slice(0, SUGGESTION_COUNT)
 		.map(({ chord }) => chord);
-}
-
-/** A short row has no room for two chords over one bass note. */
-function varied(ranked: readonly Ranked[]): Ranked[] {
-	return movedLast(
-		ranked,
-		(item) => ranked.find(({ chord }) => bassOf(chord) === bassOf(item.chord)) !== item,
-	);
 }
 
 /** For a rest: what follows the chords before it, and leads to a chord straight after it. */

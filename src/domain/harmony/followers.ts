@@ -1,6 +1,9 @@
-import { isDiatonic, type Chord } from '../theory/chord';
+import { sum } from '../numbers';
+import { isDiatonic, sameChord, type Chord } from '../theory/chord';
+import { sameTriad } from '../theory/chord-shape';
 import { inScale, type Key } from '../theory/key';
 import { isDominantSeventh, TONE } from '../theory/quality';
+import { answerTo } from './answers';
 import { modeLean } from './mode';
 import { formsOf, triadsAfter } from './next-candidates';
 import type { LeadUp } from './place';
@@ -30,7 +33,7 @@ export function followers(leadUp: LeadUp, { counts, weights }: Model = BUNDLED_M
 			})),
 		);
 
-	return bestFirst(
+	const ranked = bestFirst(
 		triadsAfter(leadUp).flatMap((chord) => {
 			const score = weigh(ofTriad(chord), weights.next, jazz) + modeLean(chord, leadUp.key);
 			return leadUp.before.length > 0 &&
@@ -40,22 +43,39 @@ export function followers(leadUp: LeadUp, { counts, weights }: Model = BUNDLED_M
 				: { chord, score, forms: () => rankedForms(chord).map((form) => form.chord) };
 		}),
 	);
+	return withAnswer(ranked, leadUp);
 }
 
-/** A seventh from outside the key gives a triad another job, so the two compete on their own. */
-function byJob(triad: Scored, forms: readonly Scored[], key: Key): Follower[] {
-	const pullsAway = ({ chord }: Scored): boolean =>
-		isDominantSeventh(chord.quality) && !inScale(chord.root + TONE.minorSeventh, key);
+/** A song's habits can outweigh what its last chord asks for, so that is at least the runner-up. */
+function withAnswer(ranked: Follower[], { before, key }: LeadUp): Follower[] {
+	const wanted = before.length > 0 && answerTo(before[before.length - 1], key);
+	const answer = ranked.find(
+		({ chord, forms }) =>
+			wanted && sameTriad(chord, wanted) && forms().some((form) => sameChord(form, wanted)),
+	);
+	if (!answer || answer === ranked[0]) return ranked;
+	const [first, ...others] = ranked.filter((each) => each !== answer);
+	return [first, { ...answer, score: ranked[1].score }, ...others];
+}
+
+/**
+ * A seventh from outside the key gives a triad another job, so it competes on its own, unless it is
+ * the usual way to play the triad, as in a blues.
+ */
+function byJob({ chord, score }: Scored, forms: readonly Scored[], key: Key): Follower[] {
 	const oddsOf = (some: readonly Scored[]): number =>
-		some.reduce((sum, { score }) => sum + Math.exp(score), 0);
-	const usual = forms.filter((form) => pullsAway(form) === pullsAway(forms[0]));
-	return [usual, forms.filter((form) => !usual.includes(form))]
-		.filter((job) => job.length > 0)
-		.map((job) => ({
-			chord: triad.chord,
-			score: triad.score + (job === usual ? 0 : Math.log(oddsOf(job) / oddsOf(forms))),
-			forms: () => job.map(({ chord }) => chord),
-		}));
+		sum(some.map((form) => Math.exp(form.score)));
+	const follower = (some: readonly Scored[], share: number): Follower => ({
+		chord,
+		score: score + Math.log(share),
+		forms: () => some.map((form) => form.chord),
+	});
+	const sevenths = inScale(chord.root + TONE.minorSeventh, key)
+		? []
+		: forms.filter((form) => isDominantSeventh(form.chord.quality));
+	if (sevenths.length === 0 || sevenths[0] === forms[0]) return [follower(forms, 1)];
+	const others = forms.filter((form) => !sevenths.includes(form));
+	return [follower(others, 1), follower(sevenths, oddsOf(sevenths) / oddsOf(forms))];
 }
 
 /** What a chord gains by carrying a line on. Too few swaps fall on a line to weigh this apart. */

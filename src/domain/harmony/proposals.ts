@@ -4,7 +4,7 @@ import { APPROACH_RULES, LEAD_IN_RULES } from './rules/approach-rules';
 import { LINE_RULES } from './rules/line-rules';
 import { OPEN_RULES } from './rules/open-rules';
 import { RESHAPE_RULES, SUSPENSION_RULES } from './rules/reshape-rules';
-import type { Rule, Technique } from './rules/rule';
+import type { Rule } from './rules/rule';
 import { SIMPLER_RULES } from './rules/simpler-rules';
 import { SWAP_RULES } from './rules/swap-rules';
 import { COLOUR_RULES, TENSION_RULES } from './rules/tension-rules';
@@ -41,8 +41,4 @@ export function proposalsFor(place: Place, rules: readonly Rule[] = RULES): Prop
 		}
 	}
 	return proposals;
-}
-
-export function usesTechnique({ rules }: Proposal, technique: Technique): boolean {
-	return rules.some((rule) => rule.technique === technique);
 }

@@ -1,4 +1,4 @@
-import { soundsSame, type Chord } from '../theory/chord';
+import { chordId, soundsSame, withBass, type Chord } from '../theory/chord';
 import { lineScorer } from './followers';
 import { rubbingNotes } from './melody-fit';
 import { modeLean } from './mode';
@@ -7,7 +7,7 @@ import type { Place } from './place';
 import { proposalsFor, type Proposal } from './proposals';
 import { sharesIn } from './ranking/counts';
 import { BUNDLED_MODEL, weigh, type Model } from './ranking/model';
-import { bestFirst, movedLast, type Scored } from './ranking/order';
+import { bestFirst, movedLast, varied, type Scored } from './ranking/order';
 import { substituteClues } from './ranking/substitute-clues';
 import type { Rule, Technique } from './rules/rule';
 import { jazzAt } from './style';
@@ -51,9 +51,11 @@ export function rank(
 	return movedLast(bestFirst(scored), ({ chord }) => isCopy(chord));
 }
 
-/** The first list: one chord for each technique, and the best of the others. */
+/** The first list: one chord for each technique, and the best of the others, each over one bass. */
 export function substitutes(place: Place, model: Model = BUNDLED_MODEL): Substitute[] {
-	const ranked = rank(place, proposalsFor(place), model);
+	const ranked = varied(rank(place, proposalsFor(place), model), ({ chord }) =>
+		chordId(withBass(chord, null)),
+	);
 	return shortlist(place, ranked, oneOfEachTechnique(ranked));
 }
 

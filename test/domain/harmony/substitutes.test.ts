@@ -46,6 +46,8 @@ describe('the rules, for the middle chord', () => {
 		['C', 'C G Am', 'secondary dominant', 'E7'],
 		['C', 'C D G', 'secondary dominant', 'D7'],
 		['C', 'C F Bdim', 'secondary dominant', ''],
+		['C', 'Em7 Am7 Dm7', 'dominant into minor', 'A7b9'],
+		['C', 'Em7 A7 Dm7', 'falling diminished', 'D#dim7'],
 		['C', 'C G Am', 'tritone sub', 'Db7'],
 		['C', 'C E7 Am', 'tritone sub', 'Bb7'],
 		['C', 'C F G', 'tritone sub', ''],
@@ -156,4 +158,9 @@ describe('the first list', () => {
 				.sort(),
 		).toEqual(['Gm', 'Gsus4']);
 	});
+});
+
+it('spends one place of the first list on inversions of the chord', () => {
+	const list = firstSymbols(songIn('G', 'G D G D'), 1);
+	expect(list.filter((symbol) => symbol.startsWith('D/'))).toHaveLength(1);
 });

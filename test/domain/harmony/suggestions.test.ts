@@ -44,6 +44,22 @@ describe('what comes next', () => {
 		expect(after(songIn('C', 'C Em7b5'))[0]).toMatch(/^A7/);
 	});
 
+	it.each([
+		['C', 'C Am F G C Gm7', 'C7'],
+		['Eb', 'Eb Bb Cm Ab Eb Bbm7', 'Eb7'],
+		['C', 'C F G C F#m7b5', 'B7'],
+		['C', 'C Am F G C A7', 'Dm'],
+		['C', 'C Am F G C C#dim7', 'Dm'],
+	])("in %s answers %s with %s, whatever the song's habits", (key, text, answer) => {
+		expect(after(songIn(key, text)).slice(0, 2)).toContain(answer);
+	});
+
+	it('offers a blues its fourth once, as a seventh', () => {
+		expect(after(songIn('E', 'E7 A7 E7')).filter((symbol) => /^A/.test(symbol))).toEqual([
+			'A7',
+		]);
+	});
+
 	it("opens in the band's style", () => {
 		const opening = (genre) => after(songIn('C', 'N.C.', { band: genreBand(genre, '4/4') }))[0];
 		expect([opening('rock'), opening('bossa-nova')]).toEqual(['C', 'Cmaj7']);

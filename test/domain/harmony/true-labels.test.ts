@@ -42,6 +42,8 @@ const TRUTHS = {
 			(key.scale === 'locrian' && above(key, chord) === 6)),
 	'secondary dominant': leadsIn(7, '7'),
 	'passing diminished': leadsIn(11, 'dim7'),
+	'dominant into minor': leadsIn(7, '7b9'),
+	'falling diminished': leadsIn(1, 'dim7'),
 	'backdoor dominant': leadsIn(10, '7'),
 	'chromatic approach': leadsIn(1, '7'),
 	'early arrival': leadsIn(0, 'sus4', '7sus4'),

@@ -77,6 +77,10 @@ export const FACTS = {
 		`i${a.kind} ${leap(a, b)}${b.kind}`,
 		leap(b, c) + c.triad,
 	],
+	thirdLeap: (before: readonly Placed[], b: Placed): Fact => {
+		const last = before.at(-1) ?? b;
+		return [`t${before.slice(-3).map((a) => leap(a, last) + a.kind)}`, leap(last, b) + b.triad];
+	},
 	move: (a: Placed, b: Placed): Fact => [`j${a.mode}${a.degree}`, b.degree],
 	exactMove: (a: Placed, b: Placed): Fact => [`k${a.mode}${a.exact}`, b.degree],
 	secondMove: (a: Placed, b: Placed, c: Placed): Fact => [

@@ -1,11 +1,11 @@
 import { bassOf, chordPitchClasses, isDiatonic, sameChord } from '../../theory/chord';
 import { notesOutside, richShare, sameTriad } from '../../theory/chord-shape';
 import { isDominantSeventh } from '../../theory/quality';
+import { fiveAfter } from '../answers';
 import { linesAfter } from '../lines';
 import type { LeadUp } from '../place';
 import type { Share } from './counts';
 import { FACTS, formShare, placed } from './facts';
-import { fiveAfter } from './habit-clues';
 import { together, type Measure } from './model';
 
 /** Measures the ways to play the next triad: plain, with added notes, or over another bass. */

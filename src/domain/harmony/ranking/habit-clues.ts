@@ -6,9 +6,9 @@ import {
 	rootInterval,
 	type Chord,
 } from '../../theory/chord';
-import { hasSeventh, isBuiltOn, sameTriad, triadOf } from '../../theory/chord-shape';
-import { inScale, type Key } from '../../theory/key';
-import { TONE } from '../../theory/quality';
+import { isBuiltOn, sameTriad, triadOf } from '../../theory/chord-shape';
+import { inScale } from '../../theory/key';
+import { fiveAfter, goalOf } from '../answers';
 import type { LeadUp } from '../place';
 import { placed, type Placed } from './facts';
 import type { Measure } from './model';
@@ -47,12 +47,6 @@ function sequels(chords: readonly Chord[], history: readonly Placed[], depth: 1 
 		);
 }
 
-/** The triad that would complete a two-five, as G does after Dm7, or A after Em7b5. */
-export function fiveAfter(chord: Chord, key: Key): Chord | null {
-	const isTwo = chord.root !== key.root && hasSeventh(chord) && isBuiltOn(chord, 'm', 'dim');
-	return isTwo ? chordOn(chord.root + TONE.fourth, 'maj') : null;
-}
-
 /** How a triad that could come next stands to what this song has done so far. */
 export function habitClues({ key }: LeadUp, chords: Chord[], history: Placed[]): Measure {
 	const echoOf = echoes(history);
@@ -63,7 +57,7 @@ export function habitClues({ key }: LeadUp, chords: Chord[], history: Placed[]):
 	const endsPhrase = history.length % PHRASE_CHORDS === 0;
 	const last = chords.at(-1);
 	const isAway = !!last && !isDiatonic(last, key);
-	const five = last && fiveAfter(last, key);
+	const [five, goal] = [fiveAfter, goalOf].map((find) => last && find(last, key));
 
 	return (candidate) => {
 		const { degree } = placed(candidate, key);
@@ -89,6 +83,7 @@ export function habitClues({ key }: LeadUp, chords: Chord[], history: Placed[]):
 				!isBuiltOn(candidate, 'maj', 'm') && triads.has(candidate.quality),
 			),
 			twoFive: Number(!!five && sameTriad(five, candidate)),
+			resolves: Number(!!goal && sameTriad(goal, candidate)),
 			strangeNotes: chordPitchClasses(candidate).filter(
 				(note) => !inScale(note, key) && !heardNotes.has(note),
 			).length,

@@ -40,6 +40,8 @@ function countedClues(share: Share, { key, position }: LeadUp, history: Placed[]
 		const secondMove =
 			last && earlier ? share(FACTS.secondMove(earlier, last, proposed), move) : move;
 		const leap = leapShare(share, proposed, last);
+		const secondLeap =
+			last && earlier ? share(FACTS.secondLeap(earlier, last, proposed), leap) : leap;
 		const there = positionOdds(share, proposed, last ? position : 'opening');
 		return {
 			common: Math.log(anywhere),
@@ -54,7 +56,8 @@ function countedClues(share: Share, { key, position }: LeadUp, history: Placed[]
 			),
 			leap: counted(leap),
 			formLeap: counted(last && share(FACTS.formLeap(last, proposed), leap)),
-			secondLeap: counted(leapShare(share, proposed, last, earlier)),
+			secondLeap: counted(secondLeap),
+			thirdLeap: counted(last && share(FACTS.thirdLeap(history, proposed), secondLeap)),
 			moveToNew: history.some(({ degree }) => degree === proposed.degree)
 				? 0
 				: Math.log(secondMove),

@@ -91,10 +91,15 @@ function playedClues(share: Share, { key, chord, before, after }: Place): Measur
 	const qualities = new Set([...before, chord, ...after].map(({ quality }) => quality));
 	// The longer a song, the more it says that it has never played a chord.
 	const length = Math.log(1 + others.length) / Math.log(2 * MEMORY_CHORDS);
-	return (candidate) => ({
-		played: Number(played.has(chordId(candidate))),
-		playedQuality: length * Number(qualities.has(candidate.quality)),
-		commonInLongSong: length * Math.log(moveShare(share, placed(candidate, key))),
-		keepsRootInLongSong: length * Number(candidate.root === chord.root),
-	});
+	return (candidate) => {
+		const [proposed, isPlayed] = [placed(candidate, key), played.has(chordId(candidate))];
+		return {
+			played: Number(isPlayed),
+			// A form that is rare in other songs is not rare in one that plays it.
+			playedForm: isPlayed ? Math.log(formShare(share, proposed)) : 0,
+			playedQuality: length * Number(qualities.has(candidate.quality)),
+			commonInLongSong: length * Math.log(moveShare(share, proposed)),
+			keepsRootInLongSong: length * Number(candidate.root === chord.root),
+		};
+	};
 }

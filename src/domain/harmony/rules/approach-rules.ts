@@ -75,7 +75,7 @@ export const APPROACH_RULES: readonly Rule[] = [
 		label: 'smooth bass',
 		mood: 'Smoother',
 		propose: smootherInversions,
-		describe: () => 'The bass glides along',
+		describe: () => 'The bass glides',
 	},
 ];
 
@@ -87,6 +87,22 @@ export const LEAD_IN_RULES: readonly Rule[] = [
 		propose: ({ next }) =>
 			next && isDominantSeventh(next.quality) ? aimedAt(next, TONE.fifth, 'm7', 'm7b5') : [],
 		describe: (place) => `Eases into ${nextName(place)}`,
+	},
+	{
+		label: 'dominant into minor',
+		mood: 'Jazzier',
+		propose: ({ next }) =>
+			next && isBuiltOn(next, 'm') ? aimedAt(next, TONE.fifth, '7b9') : [],
+		describe: (place) => `Yearns for ${nextName(place)}`,
+	},
+	{
+		label: 'falling diminished',
+		mood: 'Jazzier',
+		propose: ({ next, key }) =>
+			next && isBuiltOn(next, 'm') && rootInterval(key, next) === WHOLE_TONE
+				? aimedAt(next, 1, 'dim7')
+				: [],
+		describe: (place) => `Sinks to ${nextName(place)}`,
 	},
 	{
 		label: 'early arrival',
