@@ -2,6 +2,7 @@ import { isEnding } from '../accompaniment/form/last-chord';
 import { neighbours } from '../song/blocks';
 import { alikeSections, sectionAt } from '../song/sections/sections';
 import { barAt, barBeats, endOf, spanOfBars, type Song, type Span } from '../song/song';
+import type { Beats } from '../units';
 
 /** Where a chord stands: first, inside or last in its section, or last of all that is heard. */
 export type Position = 'opening' | 'middle' | 'closing' | 'ending';
