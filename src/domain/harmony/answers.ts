@@ -13,7 +13,8 @@ export function fiveAfter(chord: Chord, key: Key): Chord | null {
 
 /** The key's own triad that a chord from outside it points at, as A7 and C#dim7 do at Dm. */
 export function goalOf(chord: Chord, key: Key): Chord | null {
-	if (isDiatonic(withBass(chord, null), key) || !isBuiltOn(chord, 'maj', 'aug', 'dim')) return null;
+	if (isDiatonic(withBass(chord, null), key) || !isBuiltOn(chord, 'maj', 'aug', 'dim'))
+		return null;
 	const goal = triadOn((chord.root + (isBuiltOn(chord, 'dim') ? 1 : TONE.fourth)) % 12, key);
 	return goal && isBuiltOn(goal, 'maj', 'm') ? goal : null;
 }
