@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { LibraryState } from '@application/library/shelf';
+import type { LibraryState } from '@application/library/song-cache';
 import { untitledName } from '@domain/song/title';
 import { useServices } from './use-services';
 

@@ -10,7 +10,7 @@ import { createSongRepository } from '../storage/song-repository';
 import type { Transport } from '../transport/transport';
 import { startAutosave } from './autosave';
 import { createOtherTabs, type OtherTabs } from './other-tabs';
-import { createShelf, type LibraryState } from './shelf';
+import { createSongCache, type LibraryState } from './song-cache';
 import { createWholeLibrary, type WholeLibrary } from './whole-library';
 
 /** Every song. An action on one that cannot be read does nothing, and its entry then says why. */
@@ -49,23 +49,23 @@ export function createLibrary(needs: LibraryNeeds): Library {
 	const { storage, device, notices, editor } = needs;
 	const openId = (): string | undefined => editor.store.getState().song?.id;
 	const repository = createSongRepository(storage, openId);
-	const shelf = createShelf(repository, openId, (id) => otherTabs.takeUp(id));
-	const otherTabs: OtherTabs = createOtherTabs({ ...needs, repository, shelf });
+	const cache = createSongCache(repository, openId, (id) => otherTabs.takeUp(id));
+	const otherTabs: OtherTabs = createOtherTabs({ ...needs, repository, cache });
 	const verifiedIds = new Set<string>();
-	startAutosave({ editor, device, keep: shelf.keep, save: shelf.save });
-	device.warnBeforeClosing(shelf.hasUnsaved);
+	startAutosave({ editor, device, keep: cache.keep, save: cache.save });
+	device.warnBeforeClosing(cache.hasUnsaved);
 
 	function put(song: Song): Promise<void> {
-		shelf.keep(song);
-		return shelf.save();
+		cache.keep(song);
+		return cache.save();
 	}
 
 	return {
-		store: shelf.store,
-		whole: createWholeLibrary(storage, shelf),
-		load: shelf.load,
-		read: shelf.get,
-		save: shelf.save,
+		store: cache.store,
+		whole: createWholeLibrary(storage, cache),
+		load: cache.load,
+		read: cache.get,
+		save: cache.save,
 		saveUnfinished: (song) => put({ ...song, updatedAt: device.now() }),
 		onOpenSongReplaced: otherTabs.onOpenSongReplaced,
 		create(draft) {
@@ -74,20 +74,20 @@ export function createLibrary(needs: LibraryNeeds): Library {
 			void put(song);
 		},
 		async open(id) {
-			const song = await shelf.get(id);
+			const song = await cache.get(id);
 			if (song && id !== openId()) editor.open(song);
 			return id === openId();
 		},
 		close() {
 			editor.close();
-			return shelf.save();
+			return cache.save();
 		},
 		async rename(id, title) {
 			if (id === openId()) {
 				editor.apply((song) => renameSong(song, title));
-				return shelf.save();
+				return cache.save();
 			}
-			const song = await shelf.get(id);
+			const song = await cache.get(id);
 			if (!song) return;
 			const renamed = renameSong(song, title);
 			if (!renamed.ok) notices.show(renamed.message);
@@ -95,22 +95,22 @@ export function createLibrary(needs: LibraryNeeds): Library {
 				await put({ ...renamed.value, updatedAt: device.now() });
 		},
 		async duplicate(id) {
-			const song = await shelf.get(id);
+			const song = await cache.get(id);
 			if (!song) return;
-			const titles = shelf.store.getState().entries.map((entry) => entry.title);
+			const titles = cache.store.getState().entries.map((entry) => entry.title);
 			const title = copyName(song.title, titles);
 			notices.show(`Added “${title}”`);
 			await put(duplicateSong(song, title, device.newId, device.now()));
 		},
 		remove(id) {
-			shelf.discard(id);
+			cache.discard(id);
 			if (id === openId()) editor.close();
-			return shelf.save();
+			return cache.save();
 		},
 		async verify(id) {
 			if (verifiedIds.has(id)) return;
 			verifiedIds.add(id);
-			await shelf.get(id);
+			await cache.get(id);
 		},
 	};
 }

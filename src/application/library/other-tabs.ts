@@ -7,7 +7,7 @@ import type { Notices } from '../notices';
 import type { Device } from '../ports/device';
 import type { SongRepository } from '../storage/song-repository';
 import type { Transport } from '../transport/transport';
-import type { Shelf } from './shelf';
+import type { SongCache } from './song-cache';
 
 /** Browser tabs share one storage. On a phone nothing here ever happens. */
 export interface OtherTabs {
@@ -19,7 +19,7 @@ export interface OtherTabs {
 
 interface OtherTabsNeeds {
 	readonly repository: SongRepository;
-	readonly shelf: Shelf;
+	readonly cache: SongCache;
 	readonly editor: Editor;
 	readonly transport: Pick<Transport, 'stop'>;
 	readonly notices: Notices;
@@ -31,7 +31,7 @@ function differs(song: Song | null, other: Song | null): boolean {
 }
 
 export function createOtherTabs(needs: OtherTabsNeeds): OtherTabs {
-	const { repository, shelf, editor, transport, notices, device } = needs;
+	const { repository, cache, editor, transport, notices, device } = needs;
 	const listeners = new Set<(song: Song | null) => void>();
 	const isOpen = (id: string): boolean => editor.store.getState().song?.id === id;
 
@@ -43,9 +43,9 @@ export function createOtherTabs(needs: OtherTabsNeeds): OtherTabs {
 	}
 
 	function keepAsCopy(mine: Song): void {
-		const titles = shelf.store.getState().entries.map(({ title }) => title);
+		const titles = cache.store.getState().entries.map(({ title }) => title);
 		const copy = duplicateSong(mine, copyName(mine.title, titles), device.newId, device.now());
-		shelf.keep(copy);
+		cache.keep(copy);
 		if (isOpen(mine.id)) replaceOpenSong(copy);
 		notices.show(`Another tab changed this song too, so your version is now “${copy.title}”.`);
 	}
@@ -56,11 +56,11 @@ export function createOtherTabs(needs: OtherTabsNeeds): OtherTabs {
 		// A take in progress becomes this tab's change.
 		if (isOpen(id)) transport.stop();
 		const { before, entry, song: theirs } = change;
-		const mine = shelf.unsaved(id);
+		const mine = cache.unsaved(id);
 		const isWorthKeeping = mine && differs(before, mine) && differs(theirs, mine);
 		if (isWorthKeeping && (!entry || !differs(before, theirs))) return;
 
-		shelf.replace(id, entry);
+		cache.replace(id, entry);
 		if (isWorthKeeping) return keepAsCopy(mine);
 		if (!isOpen(id)) return;
 		replaceOpenSong(theirs);

@@ -3,7 +3,7 @@ import type { Song } from '@domain/song/song';
 import type { KeyValueStorage, WriteOutcome } from '../ports/key-value-storage';
 import { songIdsAmong, songKey } from '../storage/keys';
 import { decodeSong, encodeSong } from '../storage/song-format';
-import type { Shelf } from './shelf';
+import type { SongCache } from './song-cache';
 
 interface HeldSong {
 	/** Null for one that is damaged, from a newer release or unreadable. */
@@ -24,18 +24,18 @@ export interface WholeLibrary {
 	listAdded(): Promise<void>;
 }
 
-export function createWholeLibrary(storage: KeyValueStorage, shelf: Shelf): WholeLibrary {
+export function createWholeLibrary(storage: KeyValueStorage, cache: SongCache): WholeLibrary {
 	const added: LibraryEntry[] = [];
 	return {
 		async ids() {
 			const keys = await storage.getAllKeys().catch(() => null);
 			if (!keys) return null;
-			const listed = shelf.store.getState().entries.map(({ id }) => id);
+			const listed = cache.store.getState().entries.map(({ id }) => id);
 			return [...new Set([...listed, ...songIdsAmong(keys)])];
 		},
 		async latest(id) {
-			if (shelf.isDiscarded(id)) return null;
-			const unsaved = shelf.unsaved(id);
+			if (cache.isDiscarded(id)) return null;
+			const unsaved = cache.unsaved(id);
 			const unsavedJson = unsaved && encodeSong(unsaved);
 			if (unsavedJson) return { song: unsaved, json: unsavedJson };
 
@@ -46,13 +46,13 @@ export function createWholeLibrary(storage: KeyValueStorage, shelf: Shelf): Whol
 			return { song: reading.problem ? null : reading.song, json };
 		},
 		async add(song) {
-			const outcome = await shelf.writeOnce(song);
+			const outcome = await cache.writeOnce(song);
 			if (outcome === 'written') added.push(summarise(song));
 			return outcome;
 		},
 		listAdded() {
-			shelf.list(added.splice(0));
-			return shelf.save();
+			cache.list(added.splice(0));
+			return cache.save();
 		},
 	};
 }

@@ -23,7 +23,7 @@ export interface LibraryState {
 }
 
 /** The stored songs, with the changes that are not yet written laid over them. */
-export interface Shelf {
+export interface SongCache {
 	readonly store: StoreApi<LibraryState>;
 	load(): Promise<void>;
 	/** The latest version, or null for a song that is gone or has a problem. Corrects its entry. */
@@ -44,11 +44,11 @@ export interface Shelf {
 	save(): Promise<void>;
 }
 
-export function createShelf(
+export function createSongCache(
 	repository: SongRepository,
 	openId: () => string | undefined,
 	takeUp: (id: string) => Promise<void>,
-): Shelf {
+): SongCache {
 	const store = createStore<LibraryState>(() => ({
 		status: 'loading',
 		entries: [],
