@@ -21,14 +21,28 @@ test('the second half of a double tap presses nothing that the first one brought
 	await expect(button(page, 'Undo')).toBeDisabled();
 });
 
-test('a sheet that is closed as it opens can be opened again at once', async ({ page }) => {
+test('a sheet stays open, over its backdrop, however soon after closing it is opened', async ({
+	page,
+}) => {
+	await page.clock.install();
 	await launchInEditor(page, songOf('C G Am F'));
-	for (const opener of [/^Tempo/, 'Pattern', /, bar 1,/]) {
-		await tap(page, opener);
-		await page.keyboard.press('Escape');
-		await tap(page, opener);
-		await tap(sheet(page), 'Close');
-		await expect(sheet(page)).toHaveCount(0);
+	await page.clock.runFor(1000);
+	await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+	async function press(name: string, thenMs: number) {
+		if (name === 'Escape') await page.keyboard.press(name);
+		else await page.locator(`button[aria-label^=${name}]`).first().dispatchEvent('click');
+		await page.clock.runFor(thenMs);
+	}
+	for (const name of ['Tempo', 'Pattern']) {
+		await press(name, 50);
+		// As the sheet starts to leave, and in each frame around the one in which it is gone.
+		for (const closedMs of [0, 0, 192, 208, 224]) {
+			await press('Escape', closedMs);
+			await press(name, 500);
+			await expect(button(sheet(page, name), 'Close')).toBeInViewport();
+			await expect(sheet(page, name).getByLabel('Close sheet')).toHaveCSS('opacity', '0.5');
+		}
+		await press('Escape', 500);
 	}
 });
 

@@ -21,6 +21,8 @@ export const SHEET_HANDLE_HEIGHT = 20;
 export const SHEET_TOP_GAP = 8;
 
 const CLOSED = -1;
+/** A sheet that has not sunk for this many frames has no earlier closing still to come. */
+const SURE_FRAMES = 6;
 
 // Reanimated skips these when the system asks for reduced motion.
 const ENTER = { duration: DURATION.long, easing: Easing.bezier(...CURVE.enter) };
@@ -69,21 +71,30 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 	const { top } = useSafeAreaInsets();
 	const marginHorizontal = useSideMargin();
 	const column = useMemo(() => ({ ...OFTEN_MOVED, marginHorizontal }), [marginHorizontal]);
+	const steadyFrames = useRef(0);
 
-	// A sheet reports its closing late, when the same `onClose` may belong to the next sheet.
-	const dismiss = useLatestCallback(() => open && onClose());
+	// A sheet reports its closing late: by then `onClose` may belong to the next sheet, or this one
+	// may have been opened again.
+	const dismiss = useLatestCallback(
+		() => open && steadyFrames.current >= SURE_FRAMES && onClose(),
+	);
 
 	useBackPress(open, onClose);
 	useEffect(() => {
 		if (!open) return sheet.current?.close(EXIT);
 		let frame = 0;
-		// A sheet ignores this until it has been laid out, so it is asked until it moves.
-		function raise(): void {
+		// A sheet ignores this before its layout and as it starts to close, so it is asked until it obeys.
+		function raise(last: number): void {
+			const now = position.get();
+			steadyFrames.current = now > CLOSED && now >= last ? steadyFrames.current + 1 : 0;
 			sheet.current?.snapToIndex(0);
-			if (position.get() <= CLOSED) frame = requestAnimationFrame(raise);
+			if (steadyFrames.current < SURE_FRAMES) frame = requestAnimationFrame(() => raise(now));
 		}
-		raise();
-		return () => cancelAnimationFrame(frame);
+		raise(CLOSED);
+		return () => {
+			cancelAnimationFrame(frame);
+			steadyFrames.current = 0;
+		};
 	}, [open, position]);
 	// A layout effect ends before a dialog that the sheet leads to can take the keyboard.
 	useLayoutEffect(() => {
