@@ -4,7 +4,7 @@ import { BARS_HEADING } from './support/editor';
 import { download } from './support/export';
 import { buildSong, songFromProgression } from './support/new-song';
 import { note } from './support/note-editor';
-import { card, countIn, key } from './support/record';
+import { card, countIn, key, playKeys } from './support/record';
 import {
 	expectSilence,
 	forgetNotes,
@@ -65,7 +65,7 @@ test('with no network, a novice writes, plays and exports a first song', async (
 		['A 4', 'C 5'],
 	]) {
 		await countIn(page, 'Record');
-		for (const name of take) await key(page, name).tap();
+		await playKeys(page, take);
 		await tap(page, 'Stop');
 		await tap(page, 'Start from bar 3');
 	}

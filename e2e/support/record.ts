@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { audioNow } from './sound';
 import { button, tap } from './steps';
 
 export const keyboard = (page: Page) => page.getByRole('group', { name: 'Keyboard' });
@@ -12,4 +13,16 @@ export async function countIn(page: Page, name: 'Record' | 'Play along') {
 	await tap(page, name);
 	await expect(card(page, /count-in/)).toBeVisible();
 	await expect(card(page, /count-in/)).toBeHidden();
+}
+
+/** More than a sixteenth note at 100 BPM. */
+const KEYS_APART_SECONDS = 0.2;
+
+/** One key after another. Playwright's own taps can come so close that quantize makes them a chord. */
+export async function playKeys(page: Page, names: readonly string[]) {
+	for (const name of names) {
+		await key(page, name).tap();
+		const next = (await audioNow(page)) + KEYS_APART_SECONDS;
+		await page.waitForFunction((time) => window.sound.now() >= time, next);
+	}
 }

@@ -38,6 +38,15 @@ describe('song form', () => {
 		expect(laneOf(insertBars(held, 1, 1, newId).value)).toBe('C - C Am F');
 	});
 
+	it.each([
+		['repeated', (held) => repeatBars(held, bars(0, 2), 2, newId), '7,1,67 15,5,67'],
+		['followed by an empty bar', (held) => insertBars(held, 2, 1, newId), '7,1,67 12,4,67'],
+		['deleted', (held) => deleteBars(held, bars(0, 2), newId), '0,4,67'],
+	])('keeps a note held through bar 3 when bars 1–2 are %s', (_, edit, heard) => {
+		const held = withTake(songOf('C G Am F'), [note(7, 5, 67)], newId);
+		expect(tuneOf(edit(held).value).join(' ')).toBe(heard);
+	});
+
 	it('joins what an inserted bar had cut once it is deleted, but not what was struck twice', () => {
 		const held = setChordLength(songOf('C G Am Am'), songOf('C').chords[0], 8, newId).value;
 		const tune = [
