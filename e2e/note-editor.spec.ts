@@ -3,7 +3,8 @@ import { songOf, withTune } from '@/test/support/songs';
 import { BEAT_WIDTH, ROW_HEIGHT } from '@/components/note-editor/grid-size';
 import { TICKS_A_BEAT } from '@domain/song/ticks';
 import { download } from './support/export';
-import { barChord, note, noteGrid, tapCell, tapNotesIn } from './support/note-editor';
+import { barChord, note, noteGrid, tapCell } from './support/note-editor';
+import { chooseForSection } from './support/sections';
 import { forgetNotes, hearUntil, isMelody, listenToSound } from './support/sound';
 import { button, launchInEditor, tap } from './support/steps';
 import { expect, test } from './support/test';
@@ -19,7 +20,7 @@ test('an eight-bar tune is entered by taps alone, heard, and found in the MIDI f
 	const bars = ['E4 G4', 'G#4 B4', 'A4 E4', 'F4 A4', 'G4 E4', 'D4 G#4', 'A4 A4', 'F4 G4'];
 	const tune = bars.flatMap((rows) => rows.split(' '));
 	await launchInEditor(page, songOf('C E7 Am F', { tempo: 240 }));
-	await tapNotesIn(page);
+	await tap(page, 'Add a melody');
 	for (const [index, row] of tune.entries()) {
 		if (index === 8) await tap(page, 'Add 4 bars');
 		if (index % 2 === 0) await barChord(page, index / 2 + 1).tap();
@@ -85,4 +86,11 @@ test('the grid reaches bar 256, draws only the bars near it, and follows the ban
 	expect(await page.getByTestId('note').count()).toBeLessThan(60);
 	await tap(page, 'Play');
 	await expect(barChord(page, 6)).toBeInViewport();
+});
+
+test('a section with no notes leads to its own first bar', async ({ page }) => {
+	await launchInEditor(page, songOf('[Verse]\nC G Am F\n[Chorus]\nF G C C'));
+	await chooseForSection(page, 'Chorus', 'Add a melody');
+	await tap(page, 'Add note');
+	await expect(note(page, 'G 4, bar 5, beat 1')).toBeInViewport();
 });

@@ -16,6 +16,7 @@ const OFFER = 'Sounds like G major. Use it?';
 test('G D Em C is offered its real key, which can be taken, turned down or set by hand', async ({
 	page,
 }) => {
+	await page.clock.install();
 	await launchInEditor(page, songOf('G D Em C', { title: 'Ferry' }));
 	await expect(blockInBar(page, 2)).toHaveAccessibleName(/outside the key/);
 	await tap(page, OFFER);
@@ -27,6 +28,7 @@ test('G D Em C is offered its real key, which can be taken, turned down or set b
 	await tap(page, 'Back');
 	await page.reload();
 	await openSong(page, 'Ferry');
+	await page.clock.runFor(5000);
 	await expect(button(page, OFFER)).toHaveCount(0);
 
 	await tap(page, /^Ferry, C major.*rename/);
@@ -41,4 +43,9 @@ test('G D Em C is offered its real key, which can be taken, turned down or set b
 	await tap(page, 'Undo');
 	await expect(button(page, /^Ferry, C major.*rename/)).toBeVisible();
 	await expectChords(page, 'G D Em C');
+});
+
+test('the offer is in view at the top of a long song', async ({ page }) => {
+	await launchInEditor(page, songOf('G D Em C '.repeat(16)));
+	await expect(button(page, OFFER)).toBeInViewport({ ratio: 1 });
 });

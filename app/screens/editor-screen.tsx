@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ChordPicker } from '@/components/chord-picker/chord-picker';
+import { AddMelodyButton } from '@/components/editor/add-melody-button';
 import { ColourKey } from '@/components/editor/colour-key';
 import type { Destination } from '@/components/editor/destinations';
 import { EditorActions } from '@/components/editor/editor-actions';
@@ -17,6 +18,7 @@ import { AddSectionButtons } from '@/components/sections/add-section-buttons';
 import { Timeline, type TimelineHandle } from '@/components/timeline/timeline';
 import { Screen } from '@/components/ui/screen';
 import { SongBanners } from '@/components/ui/song-banners';
+import { ClearOfToast } from '@/components/ui/toast-clearance';
 import { useElapsed } from '@/hooks/use-elapsed';
 import { useOpenSong } from '@/hooks/use-editor';
 import { useIsPastFirstPaint } from '@/hooks/use-is-past-first-paint';
@@ -76,6 +78,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 
 	if (!song) return null;
 	const section = song.sections.find(({ id }) => id === heading?.id);
+	const isPlainLoop = song.sections.length === 0;
 	const sheets = { song, shown, onOpen: open, onClose: close };
 	return (
 		<Screen
@@ -110,13 +113,16 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 					>
 						<NextChords song={song} onAdded={pinFooter} />
 						<AddSectionButtons
-							isPlainLoop={song.sections.length === 0}
+							isPlainLoop={isPlainLoop}
 							onAdd={() => open('addSection')}
 						/>
-						<KeyHint song={song} />
+						{isPlainLoop && song.notes.length === 0 && <AddMelodyButton />}
 						<ColourKey />
 					</Timeline>
-					<EditorDock onOpen={open} />
+					<ClearOfToast>
+						<KeyHint song={song} />
+						<EditorDock onOpen={open} />
+					</ClearOfToast>
 				</>
 			)}
 			{(settled || shown === 'picker') && (

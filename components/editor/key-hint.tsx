@@ -1,23 +1,28 @@
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useAfterPause } from '@/hooks/use-after-pause';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { dismissKeyHint, keyHint, renameKey } from '@domain/song/real-key';
-import { keyName } from '@domain/theory/key';
+import { keyOf } from '@domain/song/song';
+import { keyId, keyName } from '@domain/theory/key';
 import type { SongProps } from './destinations';
 
-/** Offers the key that the song really is in. It comes and goes, so no control may lie below it. */
+/** The line takes room from the song, so it neither comes nor goes while chords are being tapped in. */
+const PAUSE_MS = 1000;
+
+/** Offers the key that the song really is in. */
 export function KeyHint({ song }: SongProps): ReactNode {
 	const styles = useStyles();
 	const { editor } = useServices();
-	// An edit shows first, since weighing a long song takes a few milliseconds.
-	const key = keyHint(useDeferredValue(song));
-	if (!key) return null;
+	const weighed = useAfterPause(song, PAUSE_MS);
+	const key = weighed && keyHint(weighed);
+	if (!key || song.keyHintDismissed || keyId(keyOf(song)) !== keyId(keyOf(weighed))) return null;
 	const name = keyName(key);
 	const done = { message: `Now in ${name}. Every note stays where it was.` };
 	return (
@@ -42,8 +47,8 @@ const useStyles = themedStyles(({ colors }) => ({
 	line: {
 		flexDirection: 'row',
 		alignItems: 'center',
-		marginHorizontal: GUTTER + 2,
-		marginBottom: 12,
+		marginHorizontal: GUTTER,
+		marginTop: 8,
 		borderRadius: RADIUS.medium,
 		backgroundColor: colors.surfaceContainer,
 	},

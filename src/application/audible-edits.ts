@@ -1,11 +1,10 @@
 import { blockAt } from '@domain/song/blocks';
 import { appendChord, spanAfterLastChord } from '@domain/song/edits/chord-edits';
 import { transposeSong } from '@domain/song/edits/key-edits';
-import { renameKey } from '@domain/song/real-key';
-import { spanOfBar, type Song } from '@domain/song/song';
+import { keyOn, renameKey } from '@domain/song/real-key';
+import { keyOf, spanOfBar, type Song } from '@domain/song/song';
 import type { Chord } from '@domain/theory/chord';
 import { diatonicTriads } from '@domain/theory/diatonic';
-import type { Key } from '@domain/theory/key';
 import type { Beats, PitchClass } from '@domain/units';
 import type { Editor } from './editor';
 import type { Playback } from './playback';
@@ -30,12 +29,12 @@ interface AudibleEditsNeeds {
 }
 
 export function createAudibleEdits({ editor, playback, device }: AudibleEditsNeeds): AudibleEdits {
-	function changeKey(root: PitchClass, change: (song: Song, key: Key) => Song): void {
+	function changeKey(change: (song: Song) => Song): void {
 		const { song } = editor.store.getState();
 		if (!song) return;
-		const key = { root, scale: song.scaleType };
-		playback.audition(spanOfBar(song, 0), diatonicTriads(key)[0]);
-		editor.apply((current) => change(current, key));
+		const changed = change(song);
+		playback.audition(spanOfBar(song, 0), diatonicTriads(keyOf(changed))[0]);
+		editor.apply(() => changed);
 	}
 
 	return {
@@ -56,7 +55,7 @@ export function createAudibleEdits({ editor, playback, device }: AudibleEditsNee
 			device.vibrate('confirm');
 			return true;
 		},
-		transpose: (root) => changeKey(root, (song) => transposeSong(song, root)),
-		renameKey: (root) => changeKey(root, renameKey),
+		transpose: (root) => changeKey((song) => transposeSong(song, root)),
+		renameKey: (root) => changeKey((song) => renameKey(song, keyOn(song, root))),
 	};
 }

@@ -5,8 +5,10 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { seededRandom } from '@/dev/seeded-random';
 import { mean } from '@domain/numbers';
+import { isMinorKey, transposeKey } from '@domain/theory/key';
 import { rankKeys, type KeyWeights } from '@domain/theory/key-guess/guess-key';
 import { keySigns } from '@domain/theory/key-guess/key-signs';
+import { rivalKey } from '@domain/theory/key-guess/rival-key';
 import { foldsOf } from '../folds';
 import { fitKeyWeights } from './fit-key-weights';
 import { readHits, readStandards, readTunes, type KeyedMusic } from './keyed-songs';
@@ -29,6 +31,21 @@ function learn(songs: readonly KeyedMusic[]): KeyWeights {
 	return fitKeyWeights(parts.flatMap((part) => [part, opening(part)]));
 }
 
+/** The commonest tonics of songs that were left in C major: G, D, F and A; Am, Em, Dm and Bm. */
+const LEFT_IN_C = { major: [7, 2, 5, 9], minor: [9, 4, 2, 11] };
+
+function mark(song: KeyedMusic, weights?: KeyWeights): Record<string, number> {
+	const { root } = song.key;
+	const offers = LEFT_IN_C[isMinorKey(song.key) ? 'minor' : 'major'].map((distance) =>
+		rivalKey(song, transposeKey({ root, scale: 'major' }, -distance), weights),
+	);
+	return {
+		'tonic named': Number(rankKeys(keySigns(song), weights)[0].key.root === root),
+		'offered in a wrong key': mean(offers.map((offer) => Number(offer?.key.root === root))),
+		'needless offer': Number(rivalKey(song, song.key, weights) !== null),
+	};
+}
+
 function crossValidate(sets: Record<string, KeyedMusic[]>): object {
 	const weightsWithout = new Map<KeyedMusic, KeyWeights>();
 	for (const { heldOut, others } of foldsOf(Object.values(sets).flat())) {
@@ -39,11 +56,12 @@ function crossValidate(sets: Record<string, KeyedMusic[]>): object {
 		songs: readonly KeyedMusic[],
 		partOf = (song: KeyedMusic): KeyedMusic => song,
 	): object => {
-		const named = songs.map((song) => {
-			const [best] = rankKeys(keySigns(partOf(song)), weightsWithout.get(song));
-			return Number(best.key.root === song.key.root);
-		});
-		return { songs: songs.length, 'tonic named': `${(100 * mean(named)).toFixed(1)}%` };
+		const marks = songs.map((song) => mark(partOf(song), weightsWithout.get(song)));
+		const shares = Object.keys(marks[0]).map((name) => [
+			name,
+			`${(100 * mean(marks.map((each) => each[name]))).toFixed(1)}%`,
+		]);
+		return { songs: songs.length, ...Object.fromEntries(shares) };
 	};
 	return {
 		hits: score(sets.hits),

@@ -1,7 +1,7 @@
 import { range } from '../numbers';
 import { inTurn, success, type Result } from '../result';
 import { repeatBars } from '../song/edits/bar-edits';
-import { keyHint, renameKey } from '../song/real-key';
+import { betterKey, renameKey } from '../song/real-key';
 import { isBlank, sectionsOfKind } from '../song/sections/placing';
 import { addSection, playAgain } from '../song/sections/section-edits';
 import type { SectionKind } from '../song/sections/section-kind';
@@ -33,7 +33,7 @@ export function makeSong(song: Song, newId: NewId): Result<Song> {
 	const plan = planFor(song);
 	const kinds = [...plan.body, 'Ending', 'Intro'] as const;
 	// Sections written for a key that the loop is not really in would end on the wrong chord.
-	const loop = renameKey(song, keyHint(song) ?? keyOf(song));
+	const loop = renameKey(song, betterKey(song) ?? keyOf(song));
 	const verse = inTurn(range(1, plan.verseRounds), success(loop), (grown) =>
 		repeatBars(grown, allBars(song), grown.bars, newId),
 	);

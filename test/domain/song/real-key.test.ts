@@ -4,7 +4,7 @@ import { key } from '@/test/support/theory';
 import { progressionPreview, treatmentOf } from '@domain/accompaniment/progression-song';
 import { range } from '@domain/numbers';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
-import { betterKey, renameKey } from '@domain/song/real-key';
+import { betterKey, keyHint, keyOn, renameKey } from '@domain/song/real-key';
 import { keyOf } from '@domain/song/song';
 import { chordRole } from '@domain/theory/role';
 
@@ -24,22 +24,30 @@ describe('a better key', () => {
 		['Cm Fm G7 Cm', 'C minor'],
 	])('for %s in C major is %s, and then there is none', (text, name) => {
 		const song = songOf(text);
-		expect(betterKey(song)).toEqual(key(name));
-		expect(betterKey(renameKey(song, key(name)))).toBeNull();
+		expect(keyHint(song)).toEqual(key(name));
+		expect(keyHint(renameKey(song, key(name)))).toBeNull();
 	});
 
 	it('is heard in a tune on the white keys', () => {
 		const odeToJoy = [71, 71, 72, 74, 74, 72, 71, 69, 67, 67, 69, 71, 69, 67, 67];
-		expect(betterKey(tuneOf(odeToJoy))).toEqual(key('G major'));
-		expect(betterKey(tuneOf(odeToJoy.map((pitch) => pitch - 7)))).toBeNull();
+		expect(keyHint(tuneOf(odeToJoy))).toEqual(key('G major'));
+		expect(keyHint(tuneOf(odeToJoy.map((pitch) => pitch - 7)))).toBeNull();
+	});
+
+	it('is asked about, but not acted on, for a bare tune that starts and ends on it', () => {
+		const twinkle = [67, 67, 74, 74, 76, 76, 74, 72, 72, 71, 71, 69, 69, 67];
+		expect(keyHint(tuneOf(twinkle))).toEqual(key('G major'));
+		expect(betterKey(tuneOf(twinkle))).toBeNull();
+		for (const count of range(1, twinkle.length + 1))
+			expect(keyHint(tuneOf(twinkle.slice(0, count).map((pitch) => pitch - 7)))).toBeNull();
 	});
 
 	it.each(['C Bb F C', 'C D F C', 'C E Am F', 'C C7 F Fm', 'C Ab Bb C', 'Am F C G', 'F G Em Am'])(
-		'is not offered at any step of entering %s',
+		'is not offered at any step of entering %s six times',
 		(text) => {
-			const chords = text.split(' ');
+			const chords = range(0, 6).flatMap(() => text.split(' '));
 			for (const count of range(1, chords.length + 1))
-				expect(betterKey(songOf(chords.slice(0, count).join(' ')))).toBeNull();
+				expect(keyHint(songOf(chords.slice(0, count).join(' ')))).toBeNull();
 		},
 	);
 
@@ -49,7 +57,7 @@ describe('a better key', () => {
 			(texts) => texts.flatMap((text) => own.map((chord) => `${text} ${chord}`)),
 			[''],
 		);
-		const offers = loops.flatMap((text) => betterKey(songOf(text)) ?? []);
+		const offers = loops.flatMap((text) => keyHint(songOf(text)) ?? []);
 		expect(offers).toEqual(offers.map(() => key('A minor')));
 		expect(offers.length).toBeLessThan(loops.length / 50);
 	});
@@ -58,18 +66,18 @@ describe('a better key', () => {
 		const whiteKeys = [60, 62, 64, 65, 67, 69, 71];
 		for (const song of ['C Am F G', 'Am F C G', 'F G Em Am'].map((text) => songOf(text)))
 			for (const pitch of whiteKeys)
-				expect(betterKey(withTune(song, [[8, 2, pitch]]))).toBeNull();
+				expect(keyHint(withTune(song, [[8, 2, pitch]]))).toBeNull();
 	});
 
 	it('leaves a mode alone while the song keeps to it', () => {
-		expect(betterKey(songIn('D dorian', 'C F G C'))).toBeNull();
-		expect(betterKey(songIn('D dorian', 'E A B7 E'))).toEqual(key('E major'));
+		expect(keyHint(songIn('D dorian', 'C F G C'))).toBeNull();
+		expect(keyHint(songIn('D dorian', 'E A B7 E'))).toEqual(key('E major'));
 	});
 
 	it('is not offered for any famous progression, in any key', () => {
 		const offered = PROGRESSIONS.filter((progression) =>
 			range(0, 12).some((root) =>
-				betterKey(progressionPreview(treatmentOf(progression, root))),
+				keyHint(progressionPreview(treatmentOf(progression, root))),
 			),
 		);
 		expect(offered).toEqual([]);
@@ -77,7 +85,7 @@ describe('a better key', () => {
 
 	it('is offered once a famous progression has been written over', () => {
 		const song = songOf('G D Em C', { sourceProgressionId: PROGRESSIONS[0].id });
-		expect(betterKey(song)).toEqual(key('G major'));
+		expect(keyHint(song)).toEqual(key('G major'));
 	});
 });
 
@@ -88,4 +96,14 @@ it('renaming the key moves no note, and brings the chords inside it', () => {
 	expect(renamed.chords.map((chord) => chordRole(chord, keyOf(renamed)))).not.toContain(
 		'outside',
 	);
+});
+
+it.each([
+	['C major', 'Am G F E', 'A minor'],
+	['A minor', 'G D Em C', 'G major'],
+	['D minor', 'C Ab Bb C', 'C major'],
+	['A minor', 'N.C.', 'E minor'],
+	['D dorian', 'G D Em C', 'A dorian'],
+])('a song in %s that holds %s is renamed to %s by its home note', (own, text, name) => {
+	expect(keyOn(songIn(own, text), key(name).root)).toEqual(key(name));
 });

@@ -74,7 +74,7 @@ function signsFrom(count: (tally: Tally) => void, certainty: number): KeySigns {
 }
 
 /** Fewer chords or notes than a phrase say that much less. */
-const PHRASE = { chords: 3, notes: 14 };
+export const PHRASE = { chords: 3, notes: 14 };
 
 const chordSigns = memoiseWeakly((chords: NonNullable<Music['chords']>) =>
 	signsFrom((tally) => tallyChords(chords, tally), Math.min(1, chords.length / PHRASE.chords)),
