@@ -52,6 +52,7 @@ const HEAVY_ROOTS = [
 	'lucide-react-native',
 	'date-fns',
 	'zod',
+	'tonal',
 	'@expo-google-fonts/google-sans-flex',
 ];
 const NAVIGATION = { group: ['@react-navigation/*'], message: 'Only app/ knows navigation.' };

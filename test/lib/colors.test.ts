@@ -1,6 +1,8 @@
 import { argbFromHex, Contrast, lstarFromArgb } from '@material/material-color-utilities';
 import { describe, expect, it } from 'vitest';
+import bundled from '@/assets/data/colors.json';
 import { colorsOf, roleColorsOf } from '@/lib/theme/colors';
+import { PALETTE } from '@/scripts/colors/palette';
 import { seenDistance, VISIONS } from '@/test/support/colour-vision';
 import { ACCENTS } from '@domain/settings';
 import { ROLES } from '@domain/theory/role';
@@ -62,4 +64,8 @@ describe.each([
 			Math.min(contrast(text, container), contrast(subtext, container)),
 		).toBeGreaterThanOrEqual(4.5);
 	});
+});
+
+it('bundles what `npm run build:colors` writes', () => {
+	expect(bundled).toEqual(PALETTE);
 });

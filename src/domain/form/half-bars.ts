@@ -1,4 +1,4 @@
-import { Note } from 'tonal';
+import * as Note from '@tonaljs/note';
 import { memoiseWeakly } from '../memoise';
 import { mean, range } from '../numbers';
 import { chordAt } from '../song/blocks';

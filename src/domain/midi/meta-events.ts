@@ -1,4 +1,4 @@
-import { Note } from 'tonal';
+import * as Note from '@tonaljs/note';
 import { tonicName, type Key, type ScaleType } from '../theory/key';
 import { METERS, type TimeSig } from '../theory/meter';
 import type { Bpm } from '../units';

@@ -1,4 +1,5 @@
-import { Interval, Note, Scale, ScaleType as ScaleDictionary } from 'tonal';
+import * as Interval from '@tonaljs/interval';
+import * as Note from '@tonaljs/note';
 import { memoise } from '../memoise';
 import { modulo } from '../numbers';
 import type { Pitch, PitchClass, Semitones } from '../units';
@@ -24,6 +25,20 @@ export interface Key {
 	readonly scale: ScaleType;
 }
 
+const INTERVALS: Readonly<Record<ScaleType, string>> = {
+	major: '1P 2M 3M 4P 5P 6M 7M',
+	minor: '1P 2M 3m 4P 5P 6m 7m',
+	ionian: '1P 2M 3M 4P 5P 6M 7M',
+	dorian: '1P 2M 3m 4P 5P 6M 7m',
+	phrygian: '1P 2m 3m 4P 5P 6m 7m',
+	lydian: '1P 2M 3M 4A 5P 6M 7M',
+	mixolydian: '1P 2M 3M 4P 5P 6M 7m',
+	aeolian: '1P 2M 3m 4P 5P 6m 7m',
+	locrian: '1P 2m 3m 4P 5d 6m 7m',
+	'harmonic minor': '1P 2M 3m 4P 5P 6m 7M',
+	'melodic minor': '1P 2M 3m 4P 5P 6M 7M',
+};
+
 const MOODS: Readonly<Record<ScaleType, string>> = {
 	major: 'Bright and happy',
 	minor: 'Sad and serious',
@@ -47,7 +62,7 @@ export function scaleMood(scale: ScaleType): string {
 
 /** The seven notes of a scale, as semitones above its tonic. */
 export const scaleSteps = memoise((scale: ScaleType): readonly Semitones[] =>
-	ScaleDictionary.get(scale).intervals.map(Interval.semitones),
+	INTERVALS[scale].split(' ').map(Interval.semitones),
 );
 
 /** The degree of the scale that a note is, counted from 0, or -1 outside the scale. */
@@ -65,8 +80,8 @@ export function isMinorKey(key: Key): boolean {
 
 /** The scale's notes, spelled from whichever name of its tonic needs fewer accidentals. */
 export const scaleNotes = memoise(({ root, scale }: Key): readonly string[] => {
-	const [flat, sharp] = [Note.fromMidi(root), Note.fromMidiSharps(root)].map(
-		(tonic) => Scale.get([Note.pitchClass(tonic), scale]).notes,
+	const [flat, sharp] = [Note.fromMidi(root), Note.fromMidiSharps(root)].map((tonic) =>
+		INTERVALS[scale].split(' ').map(Note.transposeFrom(Note.pitchClass(tonic))),
 	);
 	const saved = countAccidentals(flat) - countAccidentals(sharp);
 	return saved > 0 || (saved === 0 && SHARP_ON_A_TIE.includes(scale)) ? sharp : flat;

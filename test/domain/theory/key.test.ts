@@ -1,3 +1,4 @@
+import { Scale } from 'tonal';
 import { describe, expect, it } from 'vitest';
 import { ALL_KEYS, key } from '@/test/support/theory';
 import { keyName, scaleNotes } from '@domain/theory/key';
@@ -52,4 +53,8 @@ describe('reading a key', () => {
 	it.each(['H major', 'C blues', 'dorian'])('names %s in its refusal', (typed) => {
 		expect(readKey(typed)).toEqual({ ok: false, message: expect.stringContaining(typed) });
 	});
+});
+
+it('spells every scale as Tonal’s dictionary does', () => {
+	for (const each of ALL_KEYS) expect(scaleNotes(each)).toEqual(Scale.get(keyName(each)).notes);
 });

@@ -1,4 +1,4 @@
-import { Note } from 'tonal';
+import * as Note from '@tonaljs/note';
 import { memoise } from '../../memoise';
 import type { Pitch } from '../../units';
 import type { Chord } from '../chord';

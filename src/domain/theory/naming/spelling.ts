@@ -1,4 +1,4 @@
-import { Note } from 'tonal';
+import * as Note from '@tonaljs/note';
 import { modulo } from '../../numbers';
 import type { PitchClass, Semitones } from '../../units';
 import { bassOf, type Chord } from '../chord';

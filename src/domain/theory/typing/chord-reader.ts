@@ -1,4 +1,4 @@
-import { Note } from 'tonal';
+import * as Note from '@tonaljs/note';
 import { modulo } from '../../numbers';
 import { failure, success, type Failure } from '../../result';
 import type { PitchClass } from '../../units';

@@ -1,4 +1,4 @@
-import { Note } from 'tonal';
+import * as Note from '@tonaljs/note';
 import { failure, success, type Result } from '../../result';
 import { SCALE_TYPES, type Key, type ScaleType } from '../key';
 import { plainSymbols, quoted } from './typed-text';
