@@ -1,4 +1,4 @@
-import { useFonts } from 'expo-font';
+import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ServicesContext } from '@/hooks/use-services';
@@ -23,22 +23,31 @@ function createRealServices(): Services {
 	});
 }
 
-/** Builds the services, and holds the splash screen until the font and the chosen theme are in. */
+interface Launch {
+	readonly services: Services;
+	/** The font and the chosen theme are in. */
+	readonly ready: Promise<unknown>;
+}
+
+function launch(): Launch {
+	// Asked for first, so that it is read while the rest starts. The system's font can stand in.
+	const fonts = loadFonts(FONT_FILES).catch(() => undefined);
+	const services = createRealServices();
+	const settings = services.settings.load();
+	void services.library.load();
+	return { services, ready: Promise.all([fonts, settings, startWebApp(services)]) };
+}
+
+/** Builds the services, and holds the splash screen until the first screen can be drawn. */
 export function Root(): ReactNode {
-	const [services] = useState(createRealServices);
-	const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-	const [started, setStarted] = useState(false);
-	const ready = started && (fontsLoaded || fontError !== null);
+	const [{ services, ready }] = useState(launch);
+	const [isReady, setIsReady] = useState(false);
+
+	useEffect(() => void ready.then(() => setIsReady(true)), [ready]);
 
 	useEffect(() => {
-		const settingsLoaded = services.settings.load();
-		void services.library.load();
-		void Promise.all([settingsLoaded, startWebApp(services)]).then(() => setStarted(true));
-	}, [services]);
+		if (isReady) hideSplash();
+	}, [isReady]);
 
-	useEffect(() => {
-		if (ready) hideSplash();
-	}, [ready]);
-
-	return <ServicesContext value={services}>{ready && <Shell />}</ServicesContext>;
+	return <ServicesContext value={services}>{isReady && <Shell />}</ServicesContext>;
 }

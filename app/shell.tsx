@@ -15,6 +15,7 @@ import { themedStyles, useTheme } from '@/lib/theme/theme';
 import { ThemeProvider } from '@/lib/theme/theme-provider';
 import { useMouseScrolling } from './mouse-scrolling';
 import { RootStack } from './navigation/root-stack';
+import { Preloader } from './preloader';
 import { colourBrowserBar } from './web-app';
 
 function Column(): ReactNode {
@@ -37,6 +38,7 @@ function Column(): ReactNode {
 					</LayerHost>
 				</RecoveryBoundary>
 				<Toast />
+				<Preloader />
 			</DoubleTapGuard>
 		</GestureHandlerRootView>
 	);

@@ -63,22 +63,30 @@ export function RootStack(): ReactNode {
 				})}
 			>
 				<Stack.Screen name="SongList" component={SongListScreen} />
-				<Stack.Screen name="NewSong" component={NewSongScreen} />
-				<Stack.Screen name="BuildSong" component={BuildSongScreen} />
-				<Stack.Screen name="PasteSheet" component={PasteSheetScreen} />
-				<Stack.Screen name="Progressions" component={ProgressionsScreen} />
-				<Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
-				<Stack.Screen name="FamousSection" component={FamousSectionScreen} />
-				<Stack.Screen name="Earharmony" component={EarharmonyScreen} />
-				<Stack.Screen name="Record" component={RecordScreen} options={NO_SWIPE_BACK} />
+				<Stack.Screen name="NewSong" getComponent={() => NewSongScreen} />
+				<Stack.Screen name="BuildSong" getComponent={() => BuildSongScreen} />
+				<Stack.Screen name="PasteSheet" getComponent={() => PasteSheetScreen} />
+				<Stack.Screen name="Progressions" getComponent={() => ProgressionsScreen} />
 				<Stack.Screen
-					name="PlayAlong"
-					component={PlayAlongScreen}
+					name="Editor"
+					getComponent={() => EditorScreen}
 					options={NO_SWIPE_BACK}
 				/>
-				<Stack.Screen name="Export" component={ExportScreen} />
-				<Stack.Screen name="Settings" component={SettingsScreen} />
-				<Stack.Screen name="About" component={AboutScreen} />
+				<Stack.Screen name="FamousSection" getComponent={() => FamousSectionScreen} />
+				<Stack.Screen name="Earharmony" getComponent={() => EarharmonyScreen} />
+				<Stack.Screen
+					name="Record"
+					getComponent={() => RecordScreen}
+					options={NO_SWIPE_BACK}
+				/>
+				<Stack.Screen
+					name="PlayAlong"
+					getComponent={() => PlayAlongScreen}
+					options={NO_SWIPE_BACK}
+				/>
+				<Stack.Screen name="Export" getComponent={() => ExportScreen} />
+				<Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+				<Stack.Screen name="About" getComponent={() => AboutScreen} />
 			</Stack.Navigator>
 			<OpenFileSheet onAdded={() => navigation.dispatch(StackActions.popTo('SongList'))} />
 		</NavigationContainer>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import type { Settings } from '@domain/settings';
 import { SCRIM_OPACITY } from './motion';
 import { createTheme, ThemeContext } from './theme';
@@ -15,9 +15,14 @@ export function ThemeProvider({ mode, accent, children }: ThemeProviderProps): R
 	const systemMode = useColorScheme();
 	const isDark = (mode === 'system' ? systemMode : mode) === 'dark';
 	const theme = createTheme(accent, isDark);
-	const base = isDark ? MD3DarkTheme : MD3LightTheme;
+	// Importing one of Paper's themes by name would bring all of Paper with it.
+	const base = usePaperTheme();
 	const backdrop = `rgba(0, 0, 0, ${SCRIM_OPACITY})`;
-	const paperTheme = { ...base, colors: { ...base.colors, ...theme.colors, backdrop } };
+	const paperTheme = {
+		...base,
+		dark: isDark,
+		colors: { ...base.colors, ...theme.colors, backdrop },
+	};
 
 	return (
 		<ThemeContext value={theme}>
