@@ -8,6 +8,7 @@ import type { Beats } from '@domain/units';
 import type { Editor } from './editor';
 import type { Library } from './library/library';
 import type { LiveKeys } from './live-keys';
+import { tellIfMelodyIsOff } from './melody-off';
 import type { Notices } from './notices';
 import type { Playback } from './playback';
 import type { Device } from './ports/device';
@@ -115,6 +116,7 @@ export function createRecorder(needs: RecorderNeeds): Recorder {
 			notices.show(`A song holds up to ${MAX_BARS} bars, so recording has stopped.`);
 		else if (bars > before.bars)
 			notices.show(`The song grew to ${bars} bars to hold your melody.`);
+		else if (openSong() !== before) tellIfMelodyIsOff(needs);
 	}
 
 	liveKeys.store.subscribe(({ held }, { held: before }) => {

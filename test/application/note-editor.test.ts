@@ -5,6 +5,7 @@ import { laneOf, tuneOf } from '@/test/support/song-text';
 import { songAt120, withTune } from '@/test/support/songs';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { transposeSong } from '@domain/song/edits/key-edits';
+import { setLevel } from '@domain/song/levels';
 import { MAX_NOTES } from '@domain/song/song';
 
 const empty = songAt120('C G Am F');
@@ -105,6 +106,15 @@ describe('moving a note', () => {
 		expect(tune()).toBe('0,4,64 1,1,65 2,1,65');
 	});
 
+	it('leaves the length of a tapped neighbour alone, then and at the next tap', async () => {
+		const { notes, tune } = await openNotes();
+		notes.tap(0, 64);
+		notes.tap(1, 62);
+		notes.step('earlier');
+		notes.tap(8, 60);
+		expect(tune()).toBe('0,1,64 0.75,1,62 8,1,60');
+	});
+
 	it('takes its hidden doubles along, but not a note that it passes', async () => {
 		const doubled = withTune(withTune(empty, [[0, 2, 62]]), [[0, 1, 62]]);
 		const { notes, tune } = await openNotes(withTune(doubled, [[0, 3, 64]]));
@@ -163,4 +173,9 @@ it('adds four bars in which the chords come round again', async () => {
 	const { notes, song } = await openNotes();
 	notes.addPhrase();
 	expect(laneOf(song())).toBe('C G Am F C G Am F');
+});
+
+it('says that the melody is Off as it opens', async () => {
+	const { notice } = await openNotes(setLevel(empty, 'melody', 'off'));
+	expect(notice()).toBe('The melody is Off in Pattern.');
 });

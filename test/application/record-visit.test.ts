@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { fourBars, openRecorder } from '@/test/support/recorder';
 import { tuneOf } from '@/test/support/song-text';
 import { withTune } from '@/test/support/songs';
+import { setLevel } from '@domain/song/levels';
 import { setTempo } from '@domain/song/tempo';
 
 const TUNE = [
@@ -86,4 +87,11 @@ describe('Replace the earlier notes', () => {
 		recordVisit.deleteLastTake();
 		expect(state().offersReplace).toBe(false);
 	});
+});
+
+it('offers to turn the melody on after a take that would not be heard', async () => {
+	const { record, notice, song } = await visit(setLevel(fourBars, 'melody', 'off'));
+	record(TUNE);
+	notice().action.run();
+	expect(song().levels.melody).toBe('normal');
 });

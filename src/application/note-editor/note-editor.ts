@@ -8,6 +8,7 @@ import { PHRASE_BARS } from '@domain/song/recording/take';
 import { barAt, keyOf } from '@domain/song/song';
 import type { Beats, Pitch } from '@domain/units';
 import type { InHand } from '../in-hand';
+import { tellIfMelodyIsOff } from '../melody-off';
 import type { Notices } from '../notices';
 import type { Playback } from '../playback';
 import { createNoteTouches, type NoteTouches, type NoteTouchesNeeds } from './note-touches';
@@ -37,7 +38,7 @@ export interface NoteEditor extends NoteTouches {
 type NoteEditorNeeds = NoteWriterNeeds &
 	NoteTouchesNeeds & {
 		readonly inHand: Pick<InHand, 'bar' | 'moveTo' | 'show'>;
-		readonly notices: Pick<Notices, 'dismiss'>;
+		readonly notices: Pick<Notices, 'show' | 'dismiss'>;
 		readonly playback: Pick<Playback, 'isPlaying' | 'audition'>;
 	};
 
@@ -66,6 +67,7 @@ export function createNoteEditor(needs: NoteEditorNeeds): NoteEditor {
 			const { song } = editor.store.getState();
 			if (!song) return;
 			notices.dismiss();
+			tellIfMelodyIsOff(needs);
 			writer.startTake();
 			if (playback.isPlaying()) show(bar);
 			else inHand.moveTo(bar);

@@ -39,7 +39,7 @@ export interface NoteWriterNeeds {
 export function createNoteWriter({ device, editor }: NoteWriterNeeds): NoteWriter {
 	const store = createStore<NoteSelection>(() => ({ selectedId: null }));
 	let take: Take | null = null;
-	/** This take's notes whose lengths are still our guess, and give way to their neighbours. */
+	/** This take's notes whose lengths are still our guess, and give way to the next tap. */
 	const guessed = new Set<string>();
 	/** The selected note's own doubles. One that it only passes over is not carried off. */
 	let doubles: readonly string[] = [];
@@ -54,7 +54,7 @@ export function createNoteWriter({ device, editor }: NoteWriterNeeds): NoteWrite
 
 	function change(edit: (song: Song, id: string) => Song): void {
 		const { selectedId } = store.getState();
-		if (selectedId) editor.apply((song) => refitTappedNotes(edit(song, selectedId), guessed));
+		if (selectedId) editor.apply((song) => edit(song, selectedId));
 	}
 
 	return {
@@ -74,7 +74,7 @@ export function createNoteWriter({ device, editor }: NoteWriterNeeds): NoteWrite
 			editor.apply((song) => {
 				take ??= emptyTake(song, device.newId(), device.now());
 				const added = addTappedNote(song, take, { id, startBeat, pitch });
-				return added.ok ? refitTappedNotes(added.value, guessed.add(id)) : added;
+				return added.ok ? refitTappedNotes(added.value, guessed.add(id), startBeat) : added;
 			});
 			select(id);
 		},
@@ -90,6 +90,12 @@ export function createNoteWriter({ device, editor }: NoteWriterNeeds): NoteWrite
 				guessed.delete(id);
 				return setNoteEnd(song, id, endBeat);
 			}),
-		remove: () => change(deleteNote),
+		remove: () =>
+			change((song, id) => {
+				const note = noteById(song, id);
+				return note
+					? refitTappedNotes(deleteNote(song, id), guessed, note.startBeat)
+					: song;
+			}),
 	};
 }

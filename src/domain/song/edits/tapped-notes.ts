@@ -8,10 +8,15 @@ import { snapToTick } from '../ticks';
 import { MELODY_VELOCITY, SHORTEST_NOTE } from './melody-edits';
 import { tooManyNotes } from './splice';
 
-/** A tap gives no length, so its note lasts until the next pulse or the next note. */
-function lengthFrom({ notes, timeSig }: Song, startBeat: Beats): Beats {
+function pulseAfter({ timeSig }: Song, beat: Beats): Beats {
 	const { pulseBeats } = METERS[timeSig];
-	const nextPulse = (Math.floor(startBeat / pulseBeats) + 1) * pulseBeats;
+	return (Math.floor(beat / pulseBeats) + 1) * pulseBeats;
+}
+
+/** A tap gives no length, so its note lasts until the next pulse or the next note. */
+function lengthFrom(song: Song, startBeat: Beats): Beats {
+	const { notes } = song;
+	const nextPulse = pulseAfter(song, startBeat);
 	const nextNote = notes[indexFrom(notes, startBeat + SHORTEST_NOTE)];
 	return snapToTick(Math.min(nextPulse, nextNote?.startBeat ?? Infinity) - startBeat);
 }
@@ -36,11 +41,12 @@ export function addTappedNote(
 	return success(withNotes({ ...song, takes }, [...song.notes, note]));
 }
 
-/** Fits tapped notes to their neighbours again, so that taps alone make one unbroken line. */
-export function refitTappedNotes(song: Song, ids: ReadonlySet<string>): Song {
-	const notes = song.notes.map((note) => {
-		const lengthBeats = ids.has(note.id) ? lengthFrom(song, note.startBeat) : note.lengthBeats;
-		return lengthBeats === note.lengthBeats ? note : { ...note, lengthBeats };
-	});
-	return notes.every((note, index) => note === song.notes[index]) ? song : { ...song, notes };
+/** Fits the tapped notes that lead up to a beat where a note came or went, so that taps make one line. */
+export function refitTappedNotes(song: Song, ids: ReadonlySet<string>, beat: Beats): Song {
+	const leadsUp = ({ id, startBeat }: MelodyNote): boolean =>
+		ids.has(id) && startBeat < beat && beat < pulseAfter(song, startBeat);
+	const notes = song.notes.map((note) =>
+		leadsUp(note) ? { ...note, lengthBeats: lengthFrom(song, note.startBeat) } : note,
+	);
+	return { ...song, notes };
 }
