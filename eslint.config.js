@@ -14,7 +14,14 @@ const SUBJECTS = [
 ];
 const SHIPPED = ['app', 'components', 'hooks', 'lib', 'src'];
 const UNSHIPPED = ['test', 'e2e', 'scripts', 'dev'];
-const SHARED_COMPONENTS = ['ui', 'chord', 'lead-sheet', 'performance'];
+const SHARED_COMPONENTS = [
+	'ui',
+	'chord',
+	'song-controls',
+	'chart-preview',
+	'lead-sheet',
+	'performance',
+];
 const COMPONENT_FOLDERS = require('node:fs').readdirSync(`${__dirname}/components`);
 
 const forbid = (target, from, except) => ({ target, from, except });

@@ -1,4 +1,4 @@
-import type { PickerVisit } from '@application/picker-visit';
+import type { PickerVisit } from '@application/chord-picker/picker-visit';
 import { useServices } from './use-services';
 import { useVisit } from './use-visit';
 

@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
-import type { EarharmonyState } from '@application/earharmony';
-import type { TrialSound } from '@application/trial-player';
+import type { EarharmonyState } from '@application/earharmony/earharmony';
+import type { TrialSound } from '@application/earharmony/trial-player';
 import {
 	auditionPartAt,
 	type AuditionPart,

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { EditorState } from '@application/editor';
+import type { EditorState } from '@application/editor/editor';
 import { blockAt, type Block } from '@domain/song/blocks';
 import type { Song } from '@domain/song/song';
 import { useServices } from './use-services';

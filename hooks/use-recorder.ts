@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { RecordVisitState } from '@application/record-visit';
-import type { RecorderState } from '@application/recorder';
+import type { RecordVisitState } from '@application/performance/record-visit';
+import type { RecorderState } from '@application/performance/recorder';
 import type { Source } from '@application/transport/source';
 import { blockAt, type Block } from '@domain/song/blocks';
 import { countedInBeat, countInNumber, startingBeat } from '@domain/song/playhead';

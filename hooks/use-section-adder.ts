@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { AdderState } from '@application/section-adder';
+import type { AdderState } from '@application/sections/section-adder';
 import { useServices } from './use-services';
 
 export function useSectionAdder(): AdderState {

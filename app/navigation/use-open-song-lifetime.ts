@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useIsPastFirstPaint } from '@/hooks/use-is-past-first-paint';
+import { useIsPastFirstPaint } from '@/hooks/timing/use-is-past-first-paint';
 import { useServices } from '@/hooks/use-services';
 import type { ScreenProps } from './routes';
 

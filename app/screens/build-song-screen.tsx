@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SongForm } from '@/components/new-song/song-form';
 import { Screen } from '@/components/ui/screen';
-import { useSongForm } from '@/hooks/use-song-form';
+import { useSongForm } from '@/hooks/forms/use-song-form';
 import { DiscardDialog } from '../navigation/discard-dialog';
 import type { ScreenProps } from '../navigation/routes';
 import { useStartSong } from '../navigation/use-start-song';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PasteForm } from '@/components/paste-sheet/paste-form';
 import { Screen } from '@/components/ui/screen';
-import { usePastedSheet } from '@/hooks/use-pasted-sheet';
+import { usePastedSheet } from '@/hooks/forms/use-pasted-sheet';
 import { DiscardDialog } from '../navigation/discard-dialog';
 import type { ScreenProps } from '../navigation/routes';
 import { useStartSong } from '../navigation/use-start-song';

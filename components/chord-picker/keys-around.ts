@@ -1,4 +1,4 @@
-import { isBlackKey } from '@/components/chord/piano-keys';
+import { isBlackKey } from '@/components/performance/piano-keys';
 import { range } from '@domain/numbers';
 import type { Pitch } from '@domain/units';
 

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChartPreview } from '@/components/chord/chart/chart-preview';
+import { ChartPreview } from '@/components/chart-preview/chart-preview';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
 import { describeBars } from '@domain/song/bar-range';
+import { sheetBars } from '@domain/song/sheet/describe-sheet';
 import { onlyChord, readSheetAt } from '@domain/song/sheet/paste-sheet';
 import type { SheetChoices } from '@domain/song/sheet/sheet-choices';
-import { sheetBars } from '@domain/song/sheet/describe-sheet';
 import { barAt, type Song } from '@domain/song/song';
 import type { Key } from '@domain/theory/key';
 import type { Beats } from '@domain/units';

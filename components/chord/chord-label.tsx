@@ -9,7 +9,7 @@ import { rootName } from '@domain/theory/naming/spelling';
 import { chordFace } from './chord-face';
 import { ChordNumeral } from './chord-numeral';
 import { ChordSymbol } from './chord-symbol';
-import { fittingSize } from './fit-text';
+import { fittingSize } from './symbol-width';
 
 interface ChordLabelProps {
 	readonly chord: Chord;

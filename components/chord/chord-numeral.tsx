@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { FONTS } from '@/lib/theme/typography';
 import type { Numeral } from '@domain/theory/naming/numeral';
 import { scaled } from './chord-symbol';
-import { fittingSize } from './fit-text';
+import { fittingSize } from './symbol-width';
 
 interface ChordNumeralProps extends Numeral {
 	readonly color: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text } from 'react-native';
 import { FONTS } from '@/lib/theme/typography';
-import { fittingSize } from './fit-text';
+import { fittingSize } from './symbol-width';
 
 interface ChordSymbolProps {
 	readonly symbol: string;

@@ -1,7 +1,7 @@
 import Ear from 'lucide-react-native/icons/ear';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarRangeChip } from '@/components/ui/bar-range-chip';
+import { BarRangeChip } from '@/components/song-controls/bar-range-chip';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';

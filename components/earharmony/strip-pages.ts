@@ -1,5 +1,5 @@
 import { chordFace, type ChordFace } from '@/components/chord/chord-face';
-import { emWidth } from '@/components/chord/fit-text';
+import { emWidth } from '@/components/chord/symbol-width';
 import { phrasesIn } from '@domain/harmony/versions/repeats';
 import { isChanged, type Variant } from '@domain/harmony/versions/variant';
 import { barCount } from '@domain/song/bar-range';

@@ -4,7 +4,7 @@ import SquarePlus from 'lucide-react-native/icons/square-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarRangeControl } from '@/components/ui/bar-range-control';
+import { BarRangeControl } from '@/components/song-controls/bar-range-control';
 import { MenuItems, type MenuItem } from '@/components/ui/menu-sheet';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';

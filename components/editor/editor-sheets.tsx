@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { LoopSheet } from '@/components/ui/loop-sheet';
-import { TempoSheet } from '@/components/ui/tempo-sheet';
+import { LoopSheet } from '@/components/song-controls/loop-sheet';
+import { TempoSheet } from '@/components/song-controls/tempo-sheet';
 import type { BarRange } from '@domain/song/song';
 import { BarsSheet } from './bars-sheet';
 import { BlockMenu } from './block-menu';

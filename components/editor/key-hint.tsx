@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useAfterPause } from '@/hooks/use-after-pause';
+import { useAfterPause } from '@/hooks/timing/use-after-pause';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER, RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';

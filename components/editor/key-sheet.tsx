@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ChordTile } from '@/components/chord/chord-tile';
-import { KeyChooser } from '@/components/chord/key-chooser';
+import { KeyChooser } from '@/components/song-controls/key-chooser';
 import { Grid } from '@/components/ui/grid';
 import { Segmented } from '@/components/ui/segmented';
 import { Sheet } from '@/components/ui/sheet';

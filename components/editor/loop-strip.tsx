@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { xOfBeat } from '@/components/lead-sheet/stretches';
 import { useContentWidth } from '@/components/ui/app-size';
-import { xOfBeat } from '@/components/ui/stretches';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';

@@ -1,4 +1,4 @@
-import { leastWidth, shareOut, type Claim, type Stretch } from '@/components/ui/stretches';
+import { leastWidth, shareOut, type Claim, type Stretch } from '@/components/lead-sheet/stretches';
 import { textEms } from '@/components/ui/text-width';
 import { range } from '@domain/numbers';
 import { spanOfBars, type BarRange, type Song } from '@domain/song/song';

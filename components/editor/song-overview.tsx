@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { useIsPastFirstPaint } from '@/hooks/use-is-past-first-paint';
+import { useIsPastFirstPaint } from '@/hooks/timing/use-is-past-first-paint';
 import { usePlayheadBar } from '@/hooks/use-playback';
 import { themedStyles } from '@/lib/theme/theme';
 import type { SongProps } from './destinations';

@@ -4,7 +4,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactNode } from 'react';
-import { ScaleSheet } from '@/components/chord/scale-sheet';
+import { ScaleSheet } from '@/components/song-controls/scale-sheet';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { RenameDialog } from '@/components/ui/rename-dialog';
 import { useServices } from '@/hooks/use-services';

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
-import { beatOfX, xOfBeat, type Stretch } from '@/components/ui/stretches';
+import { beatOfX, xOfBeat, type Stretch } from '@/components/lead-sheet/stretches';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { clamp } from '@domain/numbers';

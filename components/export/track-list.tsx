@@ -1,6 +1,6 @@
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import type { ReactNode } from 'react';
-import { PART_LOOKS } from '@/components/chord/part-looks';
+import { PART_LOOKS } from '@/components/song-controls/part-looks';
 import { GroupRow, ToggleRow } from '@/components/ui/group';
 import { useExporter } from '@/hooks/use-export';
 import { useServices } from '@/hooks/use-services';

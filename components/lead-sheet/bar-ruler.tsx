@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { xOfBeat } from '@/components/ui/stretches';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { themedStyles } from '@/lib/theme/theme';
@@ -10,6 +9,7 @@ import { bandsIn, sameBand } from '@domain/song/band';
 import { loopBars, loopsWholeSong } from '@domain/song/loop';
 import { barBeats, type Song } from '@domain/song/song';
 import { RULER_HEIGHT, stretchesOf, type Row } from './song-layout';
+import { xOfBeat } from './stretches';
 
 interface BarNumberProps {
 	readonly bar: number;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { chordFace } from '@/components/chord/chord-face';
-import { xOfBeat } from '@/components/ui/stretches';
 import { barAt, endOf, keyOf, type Song } from '@domain/song/song';
 import { ChordBlock, type ChordBlockProps } from './chord-block';
 import { stretchesOf, type Row } from './song-layout';
+import { xOfBeat } from './stretches';
 
 interface ChordLaneProps extends Pick<ChordBlockProps, 'readOnly' | 'onPress'> {
 	readonly song: Song;

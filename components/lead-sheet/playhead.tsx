@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { xOfBeat } from '@/components/ui/stretches';
 import { usePlayheadFrames } from '@/hooks/use-playback';
 import type { Performance } from '@/hooks/use-recorder';
 import { OFTEN_MOVED } from '@/lib/theme/motion';
 import { themedStyles } from '@/lib/theme/theme';
 import { rowAtBeat, stretchesOf, type Row } from './song-layout';
+import { xOfBeat } from './stretches';
 import type { Viewport } from './viewport';
 
 interface PlayheadProps {

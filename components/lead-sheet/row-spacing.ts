@@ -1,11 +1,11 @@
 import { chordFace } from '@/components/chord/chord-face';
-import { emWidth } from '@/components/chord/fit-text';
-import { leastWidth, shareOut, type Claim, type Stretch } from '@/components/ui/stretches';
+import { emWidth } from '@/components/chord/symbol-width';
 import { range } from '@domain/numbers';
 import { barsOfSpan } from '@domain/song/bar-range';
 import { blocksIn, type Block } from '@domain/song/blocks';
 import { endOf, keyOf, spanOfBar, type Song, type Span } from '@domain/song/song';
 import { spanBetween } from '@domain/song/spans';
+import { leastWidth, shareOut, type Claim, type Stretch } from './stretches';
 
 export const BLOCK_GAP = 4;
 export const BLOCK_PADDING = 4;

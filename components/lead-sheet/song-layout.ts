@@ -1,4 +1,3 @@
-import { leastWidth, type Stretch } from '@/components/ui/stretches';
 import { TOUCH_TARGET } from '@/lib/theme/shapes';
 import { memoiseWeakly } from '@domain/memoise';
 import { barsOfSpan } from '@domain/song/bar-range';
@@ -15,6 +14,7 @@ import { indexFrom, notesIn, spanBetween } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
 import { blockParts, spaceRow, type BlockPart } from './row-spacing';
 import { firstWords, NO_WORDS, sungLines, wordsDuring, type ShownWords } from './shown-words';
+import { leastWidth, type Stretch } from './stretches';
 
 const TOP_MARGIN = 6;
 export const HEADING_HEIGHT = TOUCH_TARGET;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
-import { inkOfLine } from '@/components/chord/chart/preview-line';
+import { inkOfLine } from '@/components/chart-preview/preview-line';
 import type { TextInputProps } from '@/components/ui/text-input';
 import type { ColorName } from '@/lib/theme/colors';
 import { themedStyles } from '@/lib/theme/theme';

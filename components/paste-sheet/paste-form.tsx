@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChartPreview } from '@/components/chord/chart/chart-preview';
+import { ChartPreview } from '@/components/chart-preview/chart-preview';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Footer } from '@/components/ui/footer';
 import { Text } from '@/components/ui/text';
-import type { PastedSheet } from '@/hooks/use-pasted-sheet';
+import type { PastedSheet } from '@/hooks/forms/use-pasted-sheet';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
 import type { SongDraft } from '@domain/song/create-song';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { PART_LOOKS } from '@/components/chord/part-looks';
+import { PART_LOOKS } from '@/components/song-controls/part-looks';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import type { PatternVisit } from '@/hooks/use-pattern-selector';

@@ -1,7 +1,7 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PART_LOOKS } from '@/components/chord/part-looks';
+import { PART_LOOKS } from '@/components/song-controls/part-looks';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PART_LOOKS } from '@/components/chord/part-looks';
+import { PART_LOOKS } from '@/components/song-controls/part-looks';
 import type { PatternVisit } from '@/hooks/use-pattern-selector';
 import { useServices } from '@/hooks/use-services';
 import { NO_PATTERN } from '@domain/accompaniment/describe-track';

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarRangeChip } from '@/components/ui/bar-range-chip';
-import type { BarRangeControlProps } from '@/components/ui/bar-range-control';
+import { BarRangeChip } from '@/components/song-controls/bar-range-chip';
+import type { BarRangeControlProps } from '@/components/song-controls/bar-range-control';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';

@@ -1,6 +1,6 @@
-import { isBlackKey, WHITE_STEPS } from '@/components/chord/piano-keys';
 import { clamp, range } from '@domain/numbers';
 import type { Semitones } from '@domain/units';
+import { isBlackKey, WHITE_STEPS } from './piano-keys';
 
 /** Two rows of an octave each, the higher on top, keep a key as wide as a thumb on any phone. */
 export const OCTAVES = 2;

@@ -1,8 +1,8 @@
 import Music from 'lucide-react-native/icons/music';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { MetronomeRow } from '@/components/song-controls/metronome-row';
 import { GroupRow, ToggleRow } from '@/components/ui/group';
-import { MetronomeRow } from '@/components/ui/metronome-row';
 import { Sheet } from '@/components/ui/sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { useRecorderState } from '@/hooks/use-recorder';

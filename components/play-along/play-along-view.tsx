@@ -1,9 +1,9 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useEffect, useState, type ReactNode } from 'react';
+import { LoopSheet } from '@/components/song-controls/loop-sheet';
+import { TempoSheet } from '@/components/song-controls/tempo-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { LoopSheet } from '@/components/ui/loop-sheet';
 import { Screen } from '@/components/ui/screen';
-import { TempoSheet } from '@/components/ui/tempo-sheet';
 import { usePerformedBeat, useStandPerformance } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-settings';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeptKey } from '@/hooks/use-kept-key';
+import { useKeptKey } from '@/hooks/forms/use-kept-key';
 import { useUntitledName } from '@/hooks/use-library';
 import { useProgressionPreview } from '@/hooks/use-progression-preview';
 import { useServices } from '@/hooks/use-services';

@@ -4,7 +4,7 @@ import { useIsCrowded } from '@/components/ui/app-size';
 import { LiveText } from '@/components/ui/live-text';
 import { SearchField } from '@/components/ui/search-field';
 import { SongBanners } from '@/components/ui/song-banners';
-import { useProgressionSearch } from '@/hooks/use-progression-search';
+import { useProgressionSearch } from '@/hooks/forms/use-progression-search';
 import { GUTTER } from '@/lib/theme/shapes';
 import type { Progression } from '@domain/song/progressions/progression';
 import type { Style } from '@domain/song/progressions/progression-style';

@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyChooser } from '@/components/chord/key-chooser';
+import { KeyChooser } from '@/components/song-controls/key-chooser';
 import { Button } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Segmented } from '@/components/ui/segmented';

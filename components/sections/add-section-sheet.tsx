@@ -11,7 +11,7 @@ import { PanelSheet } from '@/components/ui/panel-sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { SheetHeader } from '@/components/ui/sheet-header';
 import { SongBanners } from '@/components/ui/song-banners';
-import { useLingering } from '@/hooks/use-lingering';
+import { useLingering } from '@/hooks/timing/use-lingering';
 import { useSectionAdder } from '@/hooks/use-section-adder';
 import { useServices } from '@/hooks/use-services';
 import { DURATION } from '@/lib/theme/motion';

@@ -6,7 +6,7 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { Segmented } from '@/components/ui/segmented';
 import { Sheet } from '@/components/ui/sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
-import { useLingering } from '@/hooks/use-lingering';
+import { useLingering } from '@/hooks/timing/use-lingering';
 import { useServices } from '@/hooks/use-services';
 import { DURATION } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';

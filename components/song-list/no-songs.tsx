@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChordTile } from '@/components/chord/chord-tile';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useIsPastFirstPaint } from '@/hooks/use-is-past-first-paint';
+import { useIsPastFirstPaint } from '@/hooks/timing/use-is-past-first-paint';
 import { useServices } from '@/hooks/use-services';
 import { chordOn, type Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';

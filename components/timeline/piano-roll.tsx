@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { pitchRangeOf, type Lane } from '@/components/chord/lane-geometry';
-import { MelodyLane } from '@/components/chord/melody-lane';
+import { pitchRangeOf, type Lane } from '@/components/lead-sheet/lane-geometry';
+import { MelodyLane } from '@/components/lead-sheet/melody-lane';
 import {
 	MELODY_LANE_HEIGHT,
 	MELODY_TOP,
 	stretchesOf,
 	type Row,
 } from '@/components/lead-sheet/song-layout';
+import { xOfBeat } from '@/components/lead-sheet/stretches';
 import { assistedPress } from '@/components/ui/assisted-press';
-import { xOfBeat } from '@/components/ui/stretches';
 import { memoiseWeakly } from '@domain/memoise';
 import { describeBars } from '@domain/song/bar-range';
 import { barBeats, type Song } from '@domain/song/song';

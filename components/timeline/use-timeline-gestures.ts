@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
-import { nearestNote } from '@/components/chord/lane-geometry';
+import { nearestNote } from '@/components/lead-sheet/lane-geometry';
 import {
 	MELODY_TOP,
 	rowIndexAt,
@@ -9,8 +9,8 @@ import {
 	stretchesOf,
 	type Row,
 } from '@/components/lead-sheet/song-layout';
+import { beatOfX } from '@/components/lead-sheet/stretches';
 import { useDoubleTapGuard } from '@/components/ui/double-tap-guard';
-import { beatOfX } from '@/components/ui/stretches';
 import { TAP_SLOP } from '@/components/ui/touchable';
 import type { TimelineActions } from '@/hooks/use-timeline-actions';
 import { blockAt } from '@domain/song/blocks';

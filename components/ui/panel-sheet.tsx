@@ -2,9 +2,9 @@ import { createContext, use, useState, type PropsWithChildren, type ReactNode } 
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useElapsed } from '@/hooks/use-elapsed';
-import { useIsPastFirstPaint } from '@/hooks/use-is-past-first-paint';
-import { useLingering } from '@/hooks/use-lingering';
+import { useElapsed } from '@/hooks/timing/use-elapsed';
+import { useIsPastFirstPaint } from '@/hooks/timing/use-is-past-first-paint';
+import { useLingering } from '@/hooks/timing/use-lingering';
 import { DURATION, SET_ASIDE } from '@/lib/theme/motion';
 import { useIsShortScreen } from './app-size';
 import { SHEET_HANDLE_HEIGHT, SHEET_TOP_GAP, SheetFrame, type OverlayProps } from './sheet-frame';

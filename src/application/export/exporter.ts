@@ -10,7 +10,7 @@ import {
 } from '@domain/export/export-plan';
 import type { ExportFormat } from '@domain/settings';
 import { writeSheet } from '@domain/song/sheet/write-sheet';
-import type { Editor } from '../editor';
+import type { Editor } from '../editor/editor';
 import type { Notices } from '../notices';
 import type { AudioEngine } from '../ports/audio-engine';
 import type { Device } from '../ports/device';

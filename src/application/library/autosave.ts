@@ -1,5 +1,5 @@
 import type { Song } from '@domain/song/song';
-import type { Editor } from '../editor';
+import type { Editor } from '../editor/editor';
 import type { Device } from '../ports/device';
 
 const PAUSE_MS = 1000;

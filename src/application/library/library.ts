@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { createSong, duplicateSong, type SongDraft } from '@domain/song/create-song';
 import type { Song } from '@domain/song/song';
 import { copyName, renameSong } from '@domain/song/title';
-import type { Editor } from '../editor';
+import type { Editor } from '../editor/editor';
 import type { Notices } from '../notices';
 import type { Device } from '../ports/device';
 import type { KeyValueStorage } from '../ports/key-value-storage';

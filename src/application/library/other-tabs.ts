@@ -2,7 +2,7 @@ import { duplicateSong } from '@domain/song/create-song';
 import type { Song } from '@domain/song/song';
 import { copyName } from '@domain/song/title';
 import { versionsDiffer } from '@domain/song/undo-steps';
-import type { Editor } from '../editor';
+import type { Editor } from '../editor/editor';
 import type { Notices } from '../notices';
 import type { Device } from '../ports/device';
 import type { SongRepository } from '../storage/song-repository';

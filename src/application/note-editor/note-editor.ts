@@ -7,10 +7,10 @@ import { allRows, noteRows, pitchNear } from '@domain/song/note-rows';
 import { PHRASE_BARS } from '@domain/song/recording/take';
 import { barAt, keyOf } from '@domain/song/song';
 import type { Beats, Pitch } from '@domain/units';
-import type { InHand } from '../in-hand';
-import { tellIfMelodyIsOff } from '../melody-off';
+import type { InHand } from '../editor/in-hand';
+import { tellIfMelodyIsOff } from '../editor/melody-off';
+import type { Playback } from '../editor/playback';
 import type { Notices } from '../notices';
-import type { Playback } from '../playback';
 import { createNoteTouches, type NoteTouches, type NoteTouchesNeeds } from './note-touches';
 import { createNoteWriter, type NoteSelection, type NoteWriterNeeds } from './note-writer';
 

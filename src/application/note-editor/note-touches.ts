@@ -8,9 +8,9 @@ import {
 import { pitchNear } from '@domain/song/note-rows';
 import { endOf, songBeats, type MelodyNote, type Song } from '@domain/song/song';
 import type { Beats, Pitch } from '@domain/units';
-import type { Editor } from '../editor';
-import type { InHand } from '../in-hand';
-import type { LiveKeys } from '../live-keys';
+import type { Editor } from '../editor/editor';
+import type { InHand } from '../editor/in-hand';
+import type { LiveKeys } from '../performance/live-keys';
 import type { SettingsService } from '../settings';
 import type { Transport } from '../transport/transport';
 import type { NoteWriter } from './note-writer';

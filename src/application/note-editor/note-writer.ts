@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { addTappedNote, refitTappedNotes } from '@domain/song/edits/tapped-notes';
 import {
 	deleteNote,
 	noteById,
@@ -8,10 +7,11 @@ import {
 	withDoubles,
 	type Nudge,
 } from '@domain/song/edits/melody-edits';
+import { addTappedNote, refitTappedNotes } from '@domain/song/edits/tapped-notes';
 import { emptyTake } from '@domain/song/notes';
 import type { MelodyNote, Song, Take } from '@domain/song/song';
 import type { Beats, Pitch } from '@domain/units';
-import type { Editor } from '../editor';
+import type { Editor } from '../editor/editor';
 import type { Device } from '../ports/device';
 
 export interface NoteSelection {

@@ -1,6 +1,6 @@
 import { bandPreview, melodyPreview } from '@domain/accompaniment/auditions/band-preview';
 import { barAt, barBeats, type BarRange, type Song } from '@domain/song/song';
-import type { Playback } from '../playback';
+import type { Playback } from '../editor/playback';
 import type { Transport } from '../transport/transport';
 import type { PatternVisit } from './pattern-visit';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { seededRandom, type SeededRandom } from '@/dev/seeded-random';
-import type { SongEdit } from '@application/editor';
+import type { SongEdit } from '@application/editor/editor';
 import { genreBand, genresFor } from '@domain/accompaniment/patterns/pattern-library';
 import { range } from '@domain/numbers';
 import { QUANTIZE_GRIDS } from '@domain/settings';

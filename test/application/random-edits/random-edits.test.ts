@@ -6,7 +6,7 @@ import { randomSong } from '@/dev/random-song';
 import { storedEntries } from '@/dev/stored-entries';
 import { createMemoryStorage } from '@/test/stand-ins/memory-storage';
 import { fakeTheClock, launch } from '@/test/support/library';
-import type { Editor } from '@application/editor';
+import type { Editor } from '@application/editor/editor';
 import { decodeSong, encodeSong } from '@application/storage/song-format';
 import { TIME_SIGS } from '@domain/theory/meter';
 import { brokenRules } from './broken-rules';

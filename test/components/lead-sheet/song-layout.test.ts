@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { chordFace } from '@/components/chord/chord-face';
-import { fittingSize } from '@/components/chord/fit-text';
+import { fittingSize } from '@/components/chord/symbol-width';
 import {
 	BLOCK_GAP,
 	BLOCK_PADDING,
 	SMALLEST_SYMBOL_SIZE,
 } from '@/components/lead-sheet/row-spacing';
 import { layOutSong, rowAtBeat, stretchesOf } from '@/components/lead-sheet/song-layout';
-import { beatOfX, xOfBeat } from '@/components/ui/stretches';
+import { beatOfX, xOfBeat } from '@/components/lead-sheet/stretches';
 import { plainSong } from '@/dev/plain-song';
 import { songOf, withTune } from '@/test/support/songs';
 import { PHONE_PAGE } from '@/test/support/timeline';

@@ -1,0 +1,48 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+	previewTreatment,
+	progressionPreview,
+	type Treatment,
+} from '@domain/accompaniment/progression-song';
+import type { Progression } from '@domain/song/progressions/progression';
+import type { Beats } from '@domain/units';
+import type { Transport } from '../transport/transport';
+
+interface PreviewState {
+	/** What plays, or last did. */
+	readonly treatment: Treatment | null;
+}
+
+/** Plays a famous progression before there is a song. */
+export interface ProgressionPreview {
+	readonly store: StoreApi<PreviewState>;
+	/** Loads a progression's band ahead of the first touch. */
+	prepare(progression: Progression): void;
+	play(treatment: Treatment, fromBeat?: Beats): void;
+	/** The progression that is playing takes the new key or band without a break; any other stops. */
+	follow(treatment: Treatment): void;
+	stop(): void;
+}
+
+export function createProgressionPreview(transport: Transport): ProgressionPreview {
+	const store = createStore<PreviewState>(() => ({ treatment: null }));
+	const stop = (): void => transport.stop('progression preview');
+
+	return {
+		store,
+		stop,
+		prepare: (progression) =>
+			transport.prepare(progressionPreview(previewTreatment(progression))),
+		play: (treatment, fromBeat) => {
+			const song = progressionPreview(treatment);
+			transport.play({ song, fromBeat, source: 'progression preview' });
+			store.setState({ treatment });
+		},
+		follow: (treatment) => {
+			if (!transport.isPlaying('progression preview')) return;
+			if (store.getState().treatment?.progression !== treatment.progression) return stop();
+			transport.update(progressionPreview(treatment));
+			store.setState({ treatment });
+		},
+	};
+}
