@@ -3,7 +3,7 @@
 import type { Result } from '@domain/result';
 import type { SectionDraft } from '@domain/song/sections/sections';
 import { readSheetAt } from '@domain/song/sheet/paste-sheet';
-import { chartOf, type Sheet, type SheetReading } from '@domain/song/sheet/read-sheet';
+import { chartOfSheet, type ChordSheet, type SheetReading } from '@domain/song/sheet/read-sheet';
 import { sectionDrafts } from '@domain/song/sheet/sheet-sections';
 import type { ChartEntry, Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
@@ -31,7 +31,7 @@ export function askedSheet(
 ): { chart: ChartEntry[]; sections: SectionDraft[] } {
 	const song = { keyRoot: root, scaleType: scale, timeSig };
 	const sheet = acceptedSheet(readSheetAt(song, 0, askedText(field)));
-	return { chart: chartOf(sheet), sections: sectionDrafts(sheet.sections) };
+	return { chart: chartOfSheet(sheet), sections: sectionDrafts(sheet.sections) };
 }
 
 export function askedChart(field: unknown, key: Key, timeSig?: TimeSig): ChartEntry[] {
@@ -43,7 +43,7 @@ export function askedText(field: unknown): string {
 }
 
 /** A user may agree to the nearest chords, but here there is nobody to ask. */
-export function acceptedSheet<T extends Sheet>(reading: SheetReading<T>): T {
+export function acceptedSheet<T extends ChordSheet>(reading: SheetReading<T>): T {
 	const sheet = accepted(reading.sheet);
 	if (sheet.nearMiss) throw new Error(sheet.nearMiss);
 	return sheet;

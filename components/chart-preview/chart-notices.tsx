@@ -5,12 +5,12 @@ import { Banner } from '@/components/ui/banner';
 import { LinkButton } from '@/components/ui/link-button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import type { Sheet } from '@domain/song/sheet/read-sheet';
+import type { ChordSheet } from '@domain/song/sheet/read-sheet';
 import type { SheetChoices } from '@domain/song/sheet/sheet-choices';
 import { quoted } from '@domain/theory/typing/typed-text';
 
 interface ChartNoticesProps {
-	readonly sheet: Sheet;
+	readonly sheet: ChordSheet;
 	readonly choices: SheetChoices;
 	readonly onChoose: (choices: SheetChoices) => void;
 }

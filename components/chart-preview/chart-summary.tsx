@@ -8,10 +8,10 @@ import {
 	describeOtherLines,
 } from '@domain/song/sheet/describe-sheet';
 import type { SheetLine } from '@domain/song/sheet/lines/sheet-line';
-import type { Sheet } from '@domain/song/sheet/read-sheet';
+import type { ChordSheet } from '@domain/song/sheet/read-sheet';
 
 interface ChartSummaryProps extends PropsWithChildren {
-	readonly sheet: Sheet;
+	readonly sheet: ChordSheet;
 	readonly lines: readonly SheetLine[];
 }
 

@@ -6,7 +6,7 @@ import { RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { range } from '@domain/numbers';
 import { describeLength } from '@domain/song/chord-lengths';
-import type { Sheet } from '@domain/song/sheet/read-sheet';
+import type { ChordSheet } from '@domain/song/sheet/read-sheet';
 import type { Chord } from '@domain/theory/chord';
 import { METERS } from '@domain/theory/meter';
 import type { ChartBar } from '@domain/theory/typing/bar-timing';
@@ -15,7 +15,7 @@ import { MOST_TILES } from './preview-rows';
 interface PreviewBarsProps {
 	readonly bars: readonly ChartBar[];
 	readonly barsAcross: number;
-	readonly sheet: Sheet;
+	readonly sheet: ChordSheet;
 	readonly onHear: (chord: Chord) => void;
 }
 

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { chordId, type Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import { TileRow } from './tile-row';
-import { ringedPlaces, rowsOf, type Row, type TileGroup } from './tile-rows';
+import { ringedPlaces, rowsOf, type RowOfTiles, type TileGroup } from './tile-rows';
 
 export interface ChordListProps {
 	readonly songKey: Key;
@@ -19,7 +19,7 @@ interface GroupsProps extends ChordListProps {
 
 /** Groups of chord tiles. Rows are drawn in slices, so that the band plays on undisturbed. */
 export function ChordList({ groups, header, songKey, chosen, onPress }: GroupsProps): ReactNode {
-	const list = useRef<FlatList<Row>>(null);
+	const list = useRef<FlatList<RowOfTiles>>(null);
 	const rows = useDeferredValue(groups.flatMap(rowsOf));
 	const ringed = ringedPlaces(rows, chosen);
 

@@ -11,7 +11,7 @@ import { chordSymbol } from '@domain/theory/naming/spelling';
 import { listStyles, type ChordListProps } from './chord-list';
 import { GroupLine } from './group-line';
 import { TileRow } from './tile-row';
-import { ringedPlaces, rowsOf, type Row } from './tile-rows';
+import { ringedPlaces, rowsOf, type RowOfTiles } from './tile-rows';
 
 interface DiatonicChordsProps extends ChordListProps {
 	readonly song: Song;
@@ -28,19 +28,19 @@ function fitsTitle(song: Song, block: Span): string {
 	return after ? `Fits before ${after}` : 'Good to start with';
 }
 
-function titledRows(title: string, chords: readonly Chord[]): Row[] {
+function titledRows(title: string, chords: readonly Chord[]): RowOfTiles[] {
 	return rowsOf({ title, columns: 4, tiles: chords.map((chord) => ({ chord })) });
 }
 
 /** They are ranked while the sheet rises, not before it can. */
-function useFittingRows(song: Song, block: Span): Row[] {
+function useFittingRows(song: Song, block: Span): RowOfTiles[] {
 	const rankedSong = useDeferredValue(song);
 	const rankedBlock = useDeferredValue(block);
 	return titledRows(fitsTitle(rankedSong, rankedBlock), fittingChords(rankedSong, rankedBlock));
 }
 
 const rowsOfKey = memoise(
-	(key: Key): Row[] => [
+	(key: Key): RowOfTiles[] => [
 		...titledRows(`The seven chords of ${keyName(key)}`, diatonicTriads(key)),
 		...titledRows('Sevenths: the same, but richer', diatonicSevenths(key)),
 	],

@@ -10,10 +10,10 @@ import { rubbingNotes } from '@domain/harmony/melody-fit';
 import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import { useMelodyAbove } from './melody-above';
-import type { Row } from './tile-rows';
+import type { RowOfTiles } from './tile-rows';
 
 interface TileRowProps {
-	readonly row: Row;
+	readonly row: RowOfTiles;
 	readonly songKey: Key;
 	/** The place of the ringed tile, or -1. */
 	readonly chosen: number;

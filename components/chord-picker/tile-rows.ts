@@ -6,7 +6,7 @@ export interface Tile {
 	readonly caption?: string;
 }
 
-export interface Row {
+export interface RowOfTiles {
 	/** On the first row of a group. */
 	readonly title?: string;
 	/** A few words under a short title, which then stands beside the tiles and not above them. */
@@ -16,11 +16,11 @@ export interface Row {
 }
 
 /** Wraps into as many rows as its tiles need, and with none it is left out. */
-export interface TileGroup extends Row {
+export interface TileGroup extends RowOfTiles {
 	readonly title: string;
 }
 
-export function rowsOf({ title, aside, columns, tiles }: TileGroup): Row[] {
+export function rowsOf({ title, aside, columns, tiles }: TileGroup): RowOfTiles[] {
 	return range(0, Math.ceil(tiles.length / columns)).map((index) => ({
 		title: index === 0 ? title : undefined,
 		aside,
@@ -30,7 +30,10 @@ export function rowsOf({ title, aside, columns, tiles }: TileGroup): Row[] {
 }
 
 /** For each row, the place of the first of the chosen chords that any row holds, or -1. */
-export function ringedPlaces(rows: readonly Row[], chosen: readonly (Chord | null)[]): number[] {
+export function ringedPlaces(
+	rows: readonly RowOfTiles[],
+	chosen: readonly (Chord | null)[],
+): number[] {
 	const placesOf = (wanted: Chord | null): number[] =>
 		rows.map(({ tiles }) => tiles.findIndex(({ chord }) => wanted && sameChord(chord, wanted)));
 	return (

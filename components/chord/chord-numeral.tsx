@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { FONTS } from '@/lib/theme/typography';
 import type { Numeral } from '@domain/theory/naming/numeral';
-import { scaled } from './chord-symbol';
+import { scaledSymbolSize } from './chord-symbol';
 import { fittingSize } from './symbol-width';
 
 interface ChordNumeralProps extends Numeral {
@@ -18,7 +18,7 @@ const BLANK = '\u00a0';
 
 /** The suffix is raised, or "Iadd9" would read as a word. Short of room it shows nothing. */
 export function ChordNumeral({ degree, suffix, color, width }: ChordNumeralProps): ReactNode {
-	const size = fittingSize(degree + suffix, width, scaled(SIZE));
+	const size = fittingSize(degree + suffix, width, scaledSymbolSize(SIZE));
 	const print = (text: string, fontSize: number): ReactNode => (
 		<Text allowFontScaling={false} style={[styles.text, { color, fontSize }]}>
 			{text}

@@ -15,19 +15,19 @@ const MAX_SYMBOL_SCALE = 1.3;
 const MAX_GROWTH = 4;
 
 /** Symbols follow the system's text size only as far as their tiles have room. */
-export function scaled(size: number): number {
+export function scaledSymbolSize(size: number): number {
 	const scale = Math.min(Dimensions.get('window').fontScale, MAX_SYMBOL_SCALE);
 	return Math.min(size * scale, size + MAX_GROWTH);
 }
 
 export function ChordSymbol({ symbol, color, width, size }: ChordSymbolProps): ReactNode {
-	const fontSize = fittingSize(symbol, width, scaled(size));
+	const fontSize = fittingSize(symbol, width, scaledSymbolSize(size));
 	return (
 		<Text
 			allowFontScaling={false}
 			style={[
 				styles.symbol,
-				{ color, fontSize, lineHeight: Math.round(scaled(size) * 1.25) },
+				{ color, fontSize, lineHeight: Math.round(scaledSymbolSize(size) * 1.25) },
 			]}
 		>
 			{symbol}

@@ -10,7 +10,7 @@ import { SongBanners } from '@/components/ui/song-banners';
 import { useEarharmonyVisit } from '@/hooks/use-earharmony';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
-import type { Scope, Trial } from '@domain/harmony/trial';
+import type { TrialScope, Trial } from '@domain/harmony/trial';
 import { sameBars } from '@domain/song/bar-range';
 import { allBars, barAt, keyOf, spanOfBars } from '@domain/song/song';
 import { chordsIn } from '@domain/song/spans';
@@ -25,7 +25,7 @@ import { VersionList } from './version-list';
 const TITLE = 'Earharmony';
 const CHORDS_IN_SUBTITLE = 16;
 
-function tabsOf({ song, bars }: Trial): { value: Scope; label: string }[] {
+function tabsOf({ song, bars }: Trial): { value: TrialScope; label: string }[] {
 	const part = song.sections.some((section) => sameBars(section, bars))
 		? 'This section'
 		: 'These bars';

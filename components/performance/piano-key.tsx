@@ -9,7 +9,7 @@ import type { ColorName } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
 import { spokenNote } from '@domain/theory/naming/speech';
-import { FIT_WORDS, type Fit, type FittedNote } from '@domain/theory/note-fit';
+import { FIT_WORDS, type NoteFit, type FittedNote } from '@domain/theory/note-fit';
 import { octaveOf } from '@domain/theory/octave';
 import type { Pitch } from '@domain/units';
 import { BLACK_KEY_LENGTH, type KeyShape } from './keyboard-layout';
@@ -19,7 +19,7 @@ interface PianoKeyProps extends FittedNote {
 	readonly pitch: Pitch;
 }
 
-const KEY_COLORS: Readonly<Record<'whiteKey' | 'blackKey', Record<Fit, ColorName>>> = {
+const KEY_COLORS: Readonly<Record<'whiteKey' | 'blackKey', Record<NoteFit, ColorName>>> = {
 	whiteKey: { chord: 'whiteKeyFitting', scale: 'whiteKey', outside: 'whiteKeyDimmed' },
 	blackKey: { chord: 'blackKeyFitting', scale: 'blackKey', outside: 'blackKeyDimmed' },
 };

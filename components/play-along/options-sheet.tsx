@@ -22,7 +22,7 @@ const SHAPES_HELP =
 	'In a shape, 1 is your index finger. Let O strings ring, and leave X strings out.';
 const KEYS_HELP = 'Coloured keys fit the chord that is sounding.';
 
-export function OptionsSheet({
+export function PlayAlongOptionsSheet({
 	song,
 	showsShapes,
 	onOpenLoop,

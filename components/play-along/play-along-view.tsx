@@ -10,7 +10,7 @@ import { useSetting } from '@/hooks/use-settings';
 import { describePosition } from '@domain/song/describe-song';
 import { barAt, type Song } from '@domain/song/song';
 import { CapoSheet } from './capo-sheet';
-import { OptionsSheet } from './options-sheet';
+import { PlayAlongOptionsSheet } from './options-sheet';
 import { PlayerButtons } from './player-buttons';
 import { Stand } from './stand';
 
@@ -61,7 +61,7 @@ export function PlayAlongView({ song, onBack }: PlayAlongViewProps): ReactNode {
 					onClose={close}
 				/>
 			)}
-			<OptionsSheet
+			<PlayAlongOptionsSheet
 				song={performance.song}
 				showsShapes={instrument !== 'keys'}
 				open={shown === 'options'}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChordDiagram } from '@/components/chord/chord-diagram';
 import { chordFace } from '@/components/chord/chord-face';
-import { scaled } from '@/components/chord/chord-symbol';
+import { scaledSymbolSize } from '@/components/chord/chord-symbol';
 import { blockFace, ChordCard } from '@/components/performance/chord-card';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/lib/theme/theme';
@@ -63,7 +63,7 @@ export function ShapeCard({
 	const spoken = fingering ? `${face.spoken}, ${spokenFingering(fingering, key)}` : face.spoken;
 	const sizes = SIZES[title];
 	const symbolSize = Math.round(sizes.symbol * height);
-	const spare = height - FIXED_HEIGHT - 1.25 * scaled(symbolSize);
+	const spare = height - FIXED_HEIGHT - 1.25 * scaledSymbolSize(symbolSize);
 	const room = Math.min(width, sizes.diagram * spare);
 
 	return (

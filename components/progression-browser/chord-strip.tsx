@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ChordTile } from '@/components/chord/chord-tile';
 import { useContentWidth } from '@/components/ui/app-size';
 import { usePlayPosition } from '@/hooks/use-transport';
-import type { Treatment } from '@domain/accompaniment/progression-song';
+import type { ProgressionSetup } from '@domain/accompaniment/progression-song';
 import {
 	changeBeats,
 	outlineIndexAt,
@@ -14,7 +14,7 @@ import {
 import type { Beats } from '@domain/units';
 
 interface ChordStripProps {
-	readonly treatment: Treatment;
+	readonly setup: ProgressionSetup;
 	/** How far inside the screen's gutters it lies. */
 	readonly inset?: number;
 	readonly onPlayFrom: (beat: Beats) => void;
@@ -27,8 +27,8 @@ const PEEK = 0.5;
 const RING_ROOM = 4;
 
 /** A progression's chords in the chosen key. It rings the sounding one and keeps it in view. */
-export function ChordStrip({ treatment, inset = 0, onPlayFrom }: ChordStripProps): ReactNode {
-	const { progression, keyRoot } = treatment;
+export function ChordStrip({ setup, inset = 0, onPlayFrom }: ChordStripProps): ReactNode {
+	const { progression, keyRoot } = setup;
 	const key = progressionKey(progression, keyRoot);
 	const tiles = progressionOutline(progression, keyRoot).map((chord, index) => ({
 		chord,

@@ -2,11 +2,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import type { Style } from '@domain/song/progressions/progression-style';
+import type { ProgressionStyle } from '@domain/song/progressions/progression-style';
 import { counted } from '@domain/wording';
 
 interface NoMatchesProps {
-	readonly chosenStyle: Style | null;
+	readonly chosenStyle: ProgressionStyle | null;
 	readonly inAllStyles: number;
 	readonly onAllStyles: () => void;
 	readonly onShowAll: () => void;

@@ -2,22 +2,22 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FloatingPlayer, PLAYER_PADDING } from '@/components/ui/floating-player';
-import type { Treatment } from '@domain/accompaniment/progression-song';
+import type { ProgressionSetup } from '@domain/accompaniment/progression-song';
 import { progressionBeats, progressionKey } from '@domain/song/progressions/progression';
 import { keyName } from '@domain/theory/key';
 import type { Beats } from '@domain/units';
 import { ChordStrip } from './chord-strip';
 
 interface PreviewPlayerProps {
-	readonly treatment: Treatment;
+	readonly setup: ProgressionSetup;
 	readonly onPlayFrom: (beat: Beats) => void;
 	readonly onUse: () => void;
 }
 
 const PLACE = { position: 'absolute', left: 0, right: 0, bottom: 0 } as const;
 
-export function PreviewPlayer({ treatment, onPlayFrom, onUse }: PreviewPlayerProps): ReactNode {
-	const { progression, keyRoot, tempo } = treatment;
+export function PreviewPlayer({ setup, onPlayFrom, onUse }: PreviewPlayerProps): ReactNode {
+	const { progression, keyRoot, tempo } = setup;
 	const setting = `${keyName(progressionKey(progression, keyRoot))} · ${tempo} BPM`;
 	return (
 		<View style={PLACE}>
@@ -28,7 +28,7 @@ export function PreviewPlayer({ treatment, onPlayFrom, onUse }: PreviewPlayerPro
 				describe={() => setting}
 				action={<Button label="Use this" onPress={onUse} />}
 			>
-				<ChordStrip treatment={treatment} inset={PLAYER_PADDING} onPlayFrom={onPlayFrom} />
+				<ChordStrip setup={setup} inset={PLAYER_PADDING} onPlayFrom={onPlayFrom} />
 			</FloatingPlayer>
 		</View>
 	);

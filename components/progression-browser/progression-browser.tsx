@@ -7,14 +7,14 @@ import { useServices } from '@/hooks/use-services';
 import {
 	previewTreatment,
 	progressionDraft,
-	treatmentOf,
-	type Treatment,
+	setupOf,
+	type ProgressionSetup,
 } from '@domain/accompaniment/progression-song';
 import type { SongDraft } from '@domain/song/create-song';
 import type { ProgressionMatch } from '@domain/song/progressions/search/progression-match';
 import { PreviewPlayer } from './preview-player';
 import { ProgressionFinder } from './progression-finder';
-import { TreatmentSheet } from './treatment-sheet';
+import { SetupSheet } from './setup-sheet';
 
 interface ProgressionBrowserProps {
 	readonly onCreate: (draft: SongDraft) => void;
@@ -22,21 +22,21 @@ interface ProgressionBrowserProps {
 }
 
 export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProps): ReactNode {
-	const [chosen, setChosen] = useState<Treatment | null>(null);
+	const [chosen, setChosen] = useState<ProgressionSetup | null>(null);
 	const [choosing, setChoosing] = useState(false);
 	const { play, follow, stop } = useServices().progressionPreview;
 	const playing = useProgressionPreview();
 	const title = useUntitledName();
 	const keptKey = useKeptKey();
 
-	function treat(treatment: Treatment): void {
-		follow(treatment);
-		keptKey.keep(treatment.keyRoot);
-		setChosen(treatment);
+	function changeSetup(setup: ProgressionSetup): void {
+		follow(setup);
+		keptKey.keep(setup.keyRoot);
+		setChosen(setup);
 	}
 
 	function choose(match: ProgressionMatch, keyRoot = keptKey.rootFor(match)): void {
-		treat(treatmentOf(match.progression, keyRoot));
+		changeSetup(setupOf(match.progression, keyRoot));
 		setChoosing(true);
 	}
 
@@ -53,21 +53,21 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 			/>
 			{playing && !choosing && (
 				<PreviewPlayer
-					treatment={playing}
+					setup={playing}
 					onPlayFrom={(beat) => play(playing, beat)}
 					onUse={() => choose(playing, playing.keyRoot)}
 				/>
 			)}
 			{chosen && (
-				<TreatmentSheet
+				<SetupSheet
 					open={choosing}
 					onClose={() => {
 						stop();
 						setChoosing(false);
 					}}
-					treatment={chosen}
+					setup={chosen}
 					playing={playing !== null}
-					onChange={treat}
+					onChange={changeSetup}
 					onPlayFrom={(beat) => play(chosen, beat)}
 					onStop={stop}
 					onCreate={() => onCreate(progressionDraft(chosen, title))}

@@ -7,7 +7,7 @@ import { SongBanners } from '@/components/ui/song-banners';
 import { useProgressionSearch } from '@/hooks/forms/use-progression-search';
 import { GUTTER } from '@/lib/theme/shapes';
 import type { Progression } from '@domain/song/progressions/progression';
-import type { Style } from '@domain/song/progressions/progression-style';
+import type { ProgressionStyle } from '@domain/song/progressions/progression-style';
 import type { ProgressionMatch } from '@domain/song/progressions/search/progression-match';
 import { NoMatches } from './no-matches';
 import { ProgressionList } from './progression-list';
@@ -27,7 +27,7 @@ export function ProgressionFinder({
 	...list
 }: ProgressionFinderProps): ReactNode {
 	const [query, setQuery] = useState('');
-	const [style, setStyle] = useState<Style | null>(null);
+	const [style, setStyle] = useState<ProgressionStyle | null>(null);
 	const { matches, foundOnly, inAllStyles } = useProgressionSearch(query, style);
 
 	function preview(match: ProgressionMatch): void {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
-import { STYLES, type Style } from '@domain/song/progressions/progression-style';
+import { STYLES, type ProgressionStyle } from '@domain/song/progressions/progression-style';
 
 interface StyleChipsProps {
 	/** Null is every style. */
-	readonly value: Style | null;
-	readonly onChange: (style: Style | null) => void;
+	readonly value: ProgressionStyle | null;
+	readonly onChange: (style: ProgressionStyle | null) => void;
 }
 
 export function StyleChips({ value, onChange }: StyleChipsProps): ReactNode {

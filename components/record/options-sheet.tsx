@@ -21,7 +21,7 @@ interface OptionsSheetProps extends OverlayProps {
 	readonly startBar: number;
 }
 
-export function OptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): ReactNode {
+export function RecordOptionsSheet({ song, startBar, ...sheet }: OptionsSheetProps): ReactNode {
 	const { editor, recorder } = useServices();
 	const canRedo = useRecordVisit((visit) => visit.canRedo);
 	useOneUndoStep(sheet.open);

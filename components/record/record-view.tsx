@@ -18,7 +18,7 @@ import { barAt, type Song } from '@domain/song/song';
 import { MIDDLE_C } from '@domain/theory/octave';
 import { counted } from '@domain/wording';
 import { KeyboardBar } from './keyboard-bar';
-import { OptionsSheet } from './options-sheet';
+import { RecordOptionsSheet } from './options-sheet';
 import { ReplaceOffer } from './replace-offer';
 import { TakeButtons } from './take-buttons';
 import { TakeLane } from './take-lane';
@@ -110,7 +110,7 @@ export function RecordView({ song, onBack, onOpenShapes }: RecordViewProps): Rea
 					<Keyboard performance={performance} lowest={lowest} />
 				</ClearOfToast>
 			</View>
-			<OptionsSheet
+			<RecordOptionsSheet
 				song={song}
 				startBar={startBar}
 				open={optionsOpen}

@@ -18,7 +18,7 @@ import { DURATION } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
 import { offeredNames } from '@domain/form/section-choices';
 import { barForSection } from '@domain/song/sections/placing';
-import { describePlace, nameInSentence } from '@domain/song/sections/section-text';
+import { describeSectionPlace, nameInSentence } from '@domain/song/sections/section-text';
 import type { Song } from '@domain/song/song';
 import { ChoiceCard } from './choice-card';
 
@@ -35,7 +35,7 @@ function Choices({ song, onBrowse, onClose }: Omit<AddSectionProps, 'open'>): Re
 	const { sectionAdder } = useServices();
 	const { name, choices, chosen } = useSectionAdder();
 	const names = offeredNames(song);
-	const place = describePlace(song, barForSection(song, name));
+	const place = describeSectionPlace(song, barForSection(song, name));
 	return (
 		<>
 			<SheetHeader title={TITLE} subtitle={`It goes ${place}.`} onClose={onClose} />

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { useServices } from '@/hooks/use-services';
 import { moveSection } from '@domain/song/sections/section-edits';
-import { describePlace } from '@domain/song/sections/section-text';
+import { describeSectionPlace } from '@domain/song/sections/section-text';
 import type { SectionProps } from './section-items';
 
 /** The sheet stays open, so that a section can be moved several places. */
@@ -24,7 +24,7 @@ export function MoveRow({ song, section }: SectionProps): ReactNode {
 	return (
 		<ListRow
 			title="Move"
-			subtitle={`Now ${describePlace(song, section.fromBar)}`}
+			subtitle={`Now ${describeSectionPlace(song, section.fromBar)}`}
 			lines={1}
 			leading={<Icon icon={ArrowUpDown} color="onSurfaceVariant" />}
 			action={

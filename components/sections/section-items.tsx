@@ -19,7 +19,11 @@ import { joinSection } from '@domain/song/sections/heading-edits';
 import { melodyText } from '@domain/song/sections/likeness';
 import { barForSection } from '@domain/song/sections/placing';
 import { deleteSection } from '@domain/song/sections/section-edits';
-import { describeOthers, describePlace, listSections } from '@domain/song/sections/section-text';
+import {
+	describeOthers,
+	describeSectionPlace,
+	listSections,
+} from '@domain/song/sections/section-text';
 import { alikeSections, sectionLabel } from '@domain/song/sections/sections';
 import { editSeparately } from '@domain/song/sections/separate';
 import type { NewId, Section, Song } from '@domain/song/song';
@@ -74,7 +78,7 @@ export function SectionItems({ song, section, children, ...on }: SectionItemsPro
 		{ icon: Repeat, label: 'Loop this section', onPress: () => sectionPlayer.loop(section) },
 		{
 			icon: CopyPlus,
-			label: `Play it again ${describePlace(song, barForSection(song, section.name))}`,
+			label: `Play it again ${describeSectionPlace(song, barForSection(song, section.name))}`,
 			onPress: () => sectionAdder.addAgain(section),
 		},
 	];

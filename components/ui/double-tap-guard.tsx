@@ -11,18 +11,18 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { UNSEEN_GROUND } from '@/lib/theme/colors';
 
 /** A place in the window. */
-export interface Spot {
+export interface TouchPoint {
 	readonly pageX: number;
 	readonly pageY: number;
 }
 
 interface Guard {
-	readonly covered: StoreApi<Spot | null>;
+	readonly covered: StoreApi<TouchPoint | null>;
 	readonly noteTap: (event: GestureResponderEvent) => false;
-	readonly cover: (spot: Spot) => void;
+	readonly cover: (spot: TouchPoint) => void;
 	/** Call it as a screen, a sheet, a dialog or a toast comes or goes, whatever brought that about. */
 	readonly coverLastTap: () => void;
-	readonly isCovered: (spot: Spot) => boolean;
+	readonly isCovered: (spot: TouchPoint) => boolean;
 }
 
 const DOUBLE_TAP_MS = 350;
@@ -33,9 +33,9 @@ const REACH = 24;
 const GuardContext = createContext<Guard | null>(null);
 
 function createGuard(): Guard {
-	const covered = createStore<Spot | null>(() => null);
-	const cover = ({ pageX, pageY }: Spot): void => covered.setState({ pageX, pageY }, true);
-	let last: (Spot & { readonly at: number }) | null = null;
+	const covered = createStore<TouchPoint | null>(() => null);
+	const cover = ({ pageX, pageY }: TouchPoint): void => covered.setState({ pageX, pageY }, true);
+	let last: (TouchPoint & { readonly at: number }) | null = null;
 	return {
 		covered,
 		cover,

@@ -1,7 +1,7 @@
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { Spot } from './double-tap-guard';
+import type { TouchPoint } from './double-tap-guard';
 import { TAP_SLOP, type Press } from './use-press';
 
 /** A button answers however long it was held, and a tap gesture needs a limit. */
@@ -22,7 +22,7 @@ export function useIsMultiTouch(): boolean {
 	return use(IsMultiTouch);
 }
 
-function spotOf(event: { absoluteX: number; absoluteY: number }): Spot {
+function pointOf(event: { absoluteX: number; absoluteY: number }): TouchPoint {
 	return { pageX: event.absoluteX, pageY: event.absoluteY };
 }
 
@@ -32,7 +32,7 @@ export function AnyFingerTap({ press, children }: PropsWithChildren<{ press: Pre
 		.runOnJS(true)
 		.maxDistance(TAP_SLOP)
 		.maxDuration(LONGEST_PRESS_MS)
-		.onBegin((event) => land(spotOf(event)))
-		.onFinalize((event, tapped) => (tapped ? lift(spotOf(event)) : cancel()));
+		.onBegin((event) => land(pointOf(event)))
+		.onFinalize((event, tapped) => (tapped ? lift(pointOf(event)) : cancel()));
 	return <GestureDetector gesture={tap}>{children}</GestureDetector>;
 }

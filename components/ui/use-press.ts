@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useServices } from '@/hooks/use-services';
-import { useDoubleTapGuard, type Spot } from './double-tap-guard';
+import { useDoubleTapGuard, type TouchPoint } from './double-tap-guard';
 
 /** A finger that travels further than this was scrolling. */
 export const TAP_SLOP = 12;
@@ -14,8 +14,8 @@ export interface PressOptions {
 
 export interface Press {
 	readonly isDown: boolean;
-	readonly land: (spot: Spot) => void;
-	readonly lift: (spot: Spot) => void;
+	readonly land: (spot: TouchPoint) => void;
+	readonly lift: (spot: TouchPoint) => void;
 	readonly cancel: () => void;
 	/** Presses without a finger. */
 	readonly fire: () => void;
@@ -29,14 +29,14 @@ export function usePress({ onPress, repeats, disabled }: PressOptions): Press {
 	const { topUp, warmUp } = useServices().transport;
 	const guard = useDoubleTapGuard();
 	const [isDown, setIsDown] = useState(false);
-	const origin = useRef<Spot | null>(null);
+	const origin = useRef<TouchPoint | null>(null);
 
 	function fire(): void {
 		onPress();
 		topUp();
 	}
 
-	function land({ pageX, pageY }: Spot): void {
+	function land({ pageX, pageY }: TouchPoint): void {
 		// A busy phone takes the second tap before the guard has drawn its cover.
 		if (disabled || guard.isCovered({ pageX, pageY })) return;
 		origin.current = { pageX, pageY };
@@ -50,7 +50,7 @@ export function usePress({ onPress, repeats, disabled }: PressOptions): Press {
 		setIsDown(false);
 	}
 
-	function lift({ pageX, pageY }: Spot): void {
+	function lift({ pageX, pageY }: TouchPoint): void {
 		const from = origin.current;
 		cancel();
 		if (!from || disabled) return;

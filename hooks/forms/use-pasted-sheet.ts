@@ -2,7 +2,7 @@ import { useDeferredValue, useState } from 'react';
 import { defaultBand } from '@domain/accompaniment/patterns/pattern-library';
 import type { SongDraft } from '@domain/song/create-song';
 import type { SheetReading } from '@domain/song/sheet/read-sheet';
-import { readSongSheet, sheetDraft, type SongSheet } from '@domain/song/sheet/sheet-as-song';
+import { readSongSheet, sheetDraft, type SongChordSheet } from '@domain/song/sheet/sheet-as-song';
 import type { SheetChoices } from '@domain/song/sheet/sheet-choices';
 import { useUntitledName } from '../use-library';
 import { useServices } from '../use-services';
@@ -11,7 +11,7 @@ import { useSheetText, type SheetText } from './use-sheet-text';
 export interface PastedSheet extends SheetText {
 	/** The text of the reading, which gives way to typing. */
 	readonly readText: string;
-	readonly reading: SheetReading<SongSheet>;
+	readonly reading: SheetReading<SongChordSheet>;
 	readonly choices: SheetChoices;
 	/** Null while the sheet cannot be read. */
 	readonly draft: SongDraft | null;

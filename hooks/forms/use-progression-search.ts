@@ -1,5 +1,5 @@
 import { useDeferredValue } from 'react';
-import type { Style } from '@domain/song/progressions/progression-style';
+import type { ProgressionStyle } from '@domain/song/progressions/progression-style';
 import {
 	searchProgressions,
 	type ProgressionSearch,
@@ -11,7 +11,7 @@ interface SearchInStyle extends ProgressionSearch {
 }
 
 /** The list may lag behind the field, so that typing never waits for it. */
-export function useProgressionSearch(query: string, style: Style | null): SearchInStyle {
+export function useProgressionSearch(query: string, style: ProgressionStyle | null): SearchInStyle {
 	const settledStyle = useDeferredValue(style);
 	const found = searchProgressions(useDeferredValue(query));
 	const matches = found.matches.filter(

@@ -1,6 +1,6 @@
 import type { Position } from '@domain/harmony/position';
 import { TOTAL, type Fact } from '@domain/harmony/ranking/counts';
-import { FACTS, placed, type Placed } from '@domain/harmony/ranking/facts';
+import { FACTS, chordInKey, type ChordInKey } from '@domain/harmony/ranking/facts';
 import { changesOf } from '@domain/harmony/ranking/next-clues';
 import { memoiseWeakly } from '@domain/memoise';
 import type { Lesson } from './lessons';
@@ -11,7 +11,7 @@ const LEAST_COUNT = 7;
 /** The songs of each style: pop, then jazz. */
 type Tally = [number, number];
 
-function formFacts(chord: Placed, position: Position, last?: Placed): Fact[] {
+function formFacts(chord: ChordInKey, position: Position, last?: ChordInKey): Fact[] {
 	const ofTwo = [FACTS.formBefore, FACTS.formAfter, FACTS.formInto];
 	return [
 		FACTS.form(chord),
@@ -22,7 +22,7 @@ function formFacts(chord: Placed, position: Position, last?: Placed): Fact[] {
 	];
 }
 
-function moveFacts(before: readonly Placed[], chord: Placed): Fact[] {
+function moveFacts(before: readonly ChordInKey[], chord: ChordInKey): Fact[] {
 	const [last, earlier] = [before.at(-1), before.at(-2)];
 	if (!last) return [FACTS.degree(chord)];
 	const ofTwo = [FACTS.move, FACTS.exactMove, FACTS.leap, FACTS.formLeap];
@@ -50,16 +50,16 @@ const factsOf = memoiseWeakly(({ key, chords, positions, swaps }: Lesson): Fact[
 	const note = (some: Fact[], way = ''): void =>
 		some.forEach((fact) => facts.set(way + fact, fact));
 
-	const all = chords.map((chord) => placed(chord, key));
+	const all = chords.map((chord) => chordInKey(chord, key));
 	all.forEach((chord, at) => note(formFacts(chord, positions[at], all[at - 1])));
-	const changes = changesOf(chords).map((chord) => placed(chord, key));
+	const changes = changesOf(chords).map((chord) => chordInKey(chord, key));
 	changes.forEach((chord, at) => {
 		const before = changes.slice(Math.max(0, at - 3), at);
 		note(moveFacts(before, chord), String(before.map(({ degree }) => degree)));
 	});
 	for (const { at, substitute } of swaps) {
 		const kinds = [FACTS.formSwap, FACTS.degreeSwap, FACTS.exactSwap];
-		note(kinds.map((fact) => fact(all[at], placed(substitute, key))));
+		note(kinds.map((fact) => fact(all[at], chordInKey(substitute, key))));
 	}
 	return [...facts.values()];
 });

@@ -1,5 +1,5 @@
 // The corpus misprints some titles and artists, and swaps a few. Users see them put right.
-import type { Recording } from '@domain/song/progressions/progression';
+import type { FamousRecording } from '@domain/song/progressions/progression';
 
 const ARTISTS_GIVEN_AS_TITLES = [
 	'Chicago: 25 or 6 to 4',
@@ -33,7 +33,7 @@ function corrected(text: string): string {
 	return MISPRINTS.get(text.trim()) ?? text.trim().replace(/\b(Don|It) ([st])\b/, "$1'$2");
 }
 
-export function creditOf(song: Recording): Recording {
+export function creditOf(song: FamousRecording): FamousRecording {
 	const [title, artist] = [song.title, song.artist].map(corrected);
 	return ARTISTS_GIVEN_AS_TITLES.includes(`${title}: ${artist}`)
 		? { title: artist, artist: title }

@@ -1,15 +1,18 @@
 // moods.txt names the progressions of each mood. The choice is model-labelled.
 import type { Progression } from '@domain/song/progressions/progression';
-import { MOODS, type Mood } from '@domain/song/progressions/progression-mood';
+import {
+	PROGRESSION_MOODS,
+	type ProgressionMood,
+} from '@domain/song/progressions/progression-mood';
 import { readLines } from './read-lines';
 
 export function withMoods(progressions: readonly Progression[]): Progression[] {
 	const lists = readLines('moods.txt').map((line) => {
 		const [mood, ...names] = line.split(/[:;] /);
-		if (!(mood in MOODS)) throw new Error(`"${mood}" is not a mood.`);
+		if (!(mood in PROGRESSION_MOODS)) throw new Error(`"${mood}" is not a mood.`);
 		const stray = names.find((name) => !progressions.some((each) => each.name === name));
 		if (stray) throw new Error(`No progression is called "${stray}".`);
-		return { mood: mood as Mood, names };
+		return { mood: mood as ProgressionMood, names };
 	});
 	return progressions.map((progression) => ({
 		...progression,

@@ -1,7 +1,7 @@
 // Reads one entry of the library's text files. docs/progressions.md describes the form.
 import { modulo } from '@domain/numbers';
 import type { Progression, ProgressionDegree } from '@domain/song/progressions/progression';
-import type { Style } from '@domain/song/progressions/progression-style';
+import type { ProgressionStyle } from '@domain/song/progressions/progression-style';
 import { chordOn, type ChartEntry } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
 import { TIME_SIGS } from '@domain/theory/meter';
@@ -41,7 +41,7 @@ function toDegree({ chord, beats }: ChartEntry, key: Key): ProgressionDegree {
 	return { degree, quality: chord.quality, beats, bass };
 }
 
-export function readEntry(text: string, style: Style): Entry {
+export function readEntry(text: string, style: ProgressionStyle): Entry {
 	const refuse = (reason: string): Error => new Error(`${reason}\n${text}`);
 	const match = ENTRY.exec(text);
 	if (!match) throw refuse('Expected "Name [id]", "Key: chords" and a description.');

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Progression } from '@domain/song/progressions/progression';
-import { STYLES, type Style } from '@domain/song/progressions/progression-style';
+import { STYLES, type ProgressionStyle } from '@domain/song/progressions/progression-style';
 import { readEntry, type Entry } from './read-entry';
 
 const AFTER_EVERY_RANK = 1000;
 
-function readStyle(style: Style): Entry[] {
+function readStyle(style: ProgressionStyle): Entry[] {
 	const file = `${style.toLowerCase().replace('&', 'n')}.txt`;
 	return readFileSync(join(__dirname, 'library', file), 'utf8')
 		.replaceAll('\r', '')

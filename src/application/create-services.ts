@@ -1,6 +1,6 @@
 import { createBackup, type Backup } from './backup/backup';
 import { createFileOpener, type FileOpener } from './backup/file-opener';
-import { createChordPicker, type ChordPicker } from './chord-picker/chord-picker';
+import { createChordPicker, type ChordPickerService } from './chord-picker/chord-picker';
 import { createEarharmony, type Earharmony } from './earharmony/earharmony';
 import { createAudibleEdits, type AudibleEdits } from './editor/audible-edits';
 import { createEditor, type Editor } from './editor/editor';
@@ -8,9 +8,12 @@ import { createInHand, type InHand } from './editor/in-hand';
 import { createPlayback, type Playback } from './editor/playback';
 import { createExporter, type Exporter } from './export/exporter';
 import { createLibrary, type Library } from './library/library';
-import { createNoteEditor, type NoteEditor } from './note-editor/note-editor';
+import { createNoteEditor, type NoteEditorService } from './note-editor/note-editor';
 import { createNotices, type Notices } from './notices';
-import { createPatternSelector, type PatternSelector } from './pattern-selector/pattern-selector';
+import {
+	createPatternSelector,
+	type PatternSelectorService,
+} from './pattern-selector/pattern-selector';
 import { createLiveKeys, type LiveKeys } from './performance/live-keys';
 import { createMusicStand, type MusicStand } from './performance/music-stand';
 import { createRecorder, type Recorder } from './performance/recorder';
@@ -46,15 +49,15 @@ export interface Services {
 	readonly audibleEdits: AudibleEdits;
 	readonly songPreview: SongPreview;
 	readonly progressionPreview: ProgressionPreview;
-	readonly chordPicker: ChordPicker;
-	readonly patternSelector: PatternSelector;
+	readonly chordPicker: ChordPickerService;
+	readonly patternSelector: PatternSelectorService;
 	readonly sectionAdder: SectionAdder;
 	readonly sectionPlayer: SectionPlayer;
 	readonly earharmony: Earharmony;
 	readonly liveKeys: LiveKeys;
 	readonly recorder: Recorder;
 	readonly musicStand: MusicStand;
-	readonly noteEditor: NoteEditor;
+	readonly noteEditor: NoteEditorService;
 	readonly exporter: Exporter;
 	readonly backup: Backup;
 	readonly fileOpener: FileOpener;

@@ -2,7 +2,7 @@
 export type Work<T = void> = Generator<void, T, void>;
 
 /** Runs it through without a break. */
-export function finish<T>(work: Work<T>): T {
+export function runToEnd<T>(work: Work<T>): T {
 	for (;;) {
 		const step = work.next();
 		if (step.done) return step.value;

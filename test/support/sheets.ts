@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { chartOf } from '@domain/song/sheet/read-sheet';
+import { chartOfSheet } from '@domain/song/sheet/read-sheet';
 import { readSongSheet } from '@domain/song/sheet/sheet-as-song';
 import { isPlainLoop, playedSections } from '@domain/song/sheet/sheet-sections';
 import { METERS } from '@domain/theory/meter';
@@ -18,7 +18,7 @@ export function pasted(text, choices = {}) {
 	const isLoop = isPlainLoop(sections);
 	return playedSections(sections)
 		.map((section) => {
-			const chords = chartOf({ sections: [{ ...section, times: 1 }] }).map(name);
+			const chords = chartOfSheet({ sections: [{ ...section, times: 1 }] }).map(name);
 			return (isLoop ? '' : `${section.name}: `) + chords.join(' ');
 		})
 		.join('; ');

@@ -3,13 +3,13 @@ import { withoutRepeats, type Chord } from '@domain/theory/chord';
 import { rolesAmongThemselves } from '@domain/theory/own-roles';
 import { diceFor } from './dice';
 import { MOTIFS } from './motifs';
-import type { Shape } from './shapes';
+import type { CoverShape } from './shapes';
 
 export interface CoverArt {
 	readonly ground: string;
 	readonly isMirrored: boolean;
 	/** From the back to the front. */
-	readonly layers: readonly { readonly shape: Shape; readonly ink: string }[];
+	readonly layers: readonly { readonly shape: CoverShape; readonly ink: string }[];
 }
 
 /**

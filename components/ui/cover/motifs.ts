@@ -4,16 +4,16 @@ import {
 	disc,
 	house,
 	leaf,
-	peak,
+	mountain,
 	polygon,
 	quarter,
 	streak,
 	wave,
-	type Shape,
+	type CoverShape,
 } from './shapes';
 
 /** Draws four shapes, from the back to the front. Each takes the colour of one chord. */
-type Motif = (dice: Dice) => Shape[];
+type Motif = (dice: Dice) => CoverShape[];
 
 const FOUR = [0, 1, 2, 3];
 
@@ -26,9 +26,9 @@ const hills: Motif = ({ roll }) => [
 
 const mountains: Motif = ({ roll }) => [
 	disc(roll(72, 80), roll(20, 26), roll(9, 12)),
-	peak(roll(30, 42), roll(20, 30)),
-	peak(roll(72, 86), roll(48, 56)),
-	peak(roll(8, 24), roll(60, 68)),
+	mountain(roll(30, 42), roll(20, 30)),
+	mountain(roll(72, 86), roll(48, 56)),
+	mountain(roll(8, 24), roll(60, 68)),
 ];
 
 const sea: Motif = ({ roll }) => {

@@ -2,14 +2,14 @@
 import { askedKey } from '@/dev/probe-format';
 import { memoise } from '@domain/memoise';
 import type { Key } from '@domain/theory/key';
-import type { Music } from '@domain/theory/key-guess/key-signs';
+import type { KeyEvidence } from '@domain/theory/key-guess/key-signs';
 import { nearestQuality } from '@domain/theory/nearest-quality';
 import { readJsonLines } from '../json-lines';
 import type { JazzChart } from '../lessons';
 import { readCorpus, readCorpusSong } from '../read-corpus';
 import { chordNamed, type LeadSheet } from '../tunes/read-tunes';
 
-export interface KeyedMusic extends Required<Music> {
+export interface KeyedMusic extends Required<KeyEvidence> {
 	readonly key: Key;
 }
 

@@ -3,7 +3,7 @@ import { blockAt } from '@domain/song/blocks';
 import { temporaryId } from '@domain/song/create-song';
 import { growTo } from '@domain/song/edits/bar-edits';
 import { pasteSheet } from '@domain/song/sheet/paste-sheet';
-import type { Sheet } from '@domain/song/sheet/read-sheet';
+import type { ChordSheet } from '@domain/song/sheet/read-sheet';
 import {
 	barAt,
 	barBeats,
@@ -28,7 +28,7 @@ interface PickerState {
 }
 
 /** Tries chords in the selected block by ear. Only `confirm`, `keep` and `fill` change the song. */
-export interface ChordPicker {
+export interface ChordPickerService {
 	readonly store: StoreApi<PickerState>;
 	begin(): void;
 	end(): void;
@@ -50,7 +50,7 @@ export interface ChordPicker {
 	/** Moves to the following block. False after the last bar that a song can have. */
 	advance(): boolean;
 	/** Writes typed or pasted chords, headings and words from the block on. */
-	fill(sheet: Sheet): boolean;
+	fill(sheet: ChordSheet): boolean;
 }
 
 interface ChordPickerNeeds {
@@ -59,7 +59,11 @@ interface ChordPickerNeeds {
 	readonly device: Pick<Device, 'vibrate'>;
 }
 
-export function createChordPicker({ editor, playback, device }: ChordPickerNeeds): ChordPicker {
+export function createChordPicker({
+	editor,
+	playback,
+	device,
+}: ChordPickerNeeds): ChordPickerService {
 	const store = createStore<PickerState>(() => ({ visit: null }));
 
 	function goTo(song: Song, beat: Beats): void {

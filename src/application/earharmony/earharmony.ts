@@ -20,7 +20,7 @@ import type { InHand } from '../editor/in-hand';
 import type { Notice } from '../notices';
 import type { Device } from '../ports/device';
 import type { Transport } from '../transport/transport';
-import { createTrialPlayer, type Backing, type TrialPlayer } from './trial-player';
+import { createTrialPlayer, type ListenWith, type TrialPlayer } from './trial-player';
 import { createVersionFinder, type VersionFinder } from './version-finder';
 
 export interface EarharmonyState {
@@ -48,7 +48,7 @@ export interface Earharmony {
 	): void;
 	/** Plays the same passage, without the change if `original`. */
 	replay(original: boolean): void;
-	setBacking(change: Partial<Backing>): void;
+	setBacking(change: Partial<ListenWith>): void;
 	/** Sounds one chord alone. */
 	hear(chord: ChordEvent): void;
 	stop(): void;

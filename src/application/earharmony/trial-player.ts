@@ -13,13 +13,13 @@ import type { Beats } from '@domain/units';
 import type { Transport } from '../transport/transport';
 
 /** What is heard beside a tried chord. A version always has both. */
-export interface Backing {
+export interface ListenWith {
 	readonly melody: boolean;
 	readonly band: boolean;
 }
 
 export interface TrialSound {
-	readonly backing: Backing;
+	readonly backing: ListenWith;
 	/** What was last played was without the change. */
 	readonly original: boolean;
 	/** Its three chords, if it was one chord. */

@@ -5,7 +5,7 @@ import type { ExportFormat } from '@domain/settings';
 import { writeSheet } from '@domain/song/sheet/write-sheet';
 import type { Bytes, OutgoingFile } from '../ports/file-sharer';
 import { encodeSongFile, SONG_FILE } from '../storage/song-file';
-import { songPerformance } from './song-performance';
+import { songRenderJob } from './song-render-job';
 import { wavChunks, type WavNeeds } from './wav-chunks';
 
 const FILE_TYPES: Readonly<Record<ExportFormat, typeof SONG_FILE>> = {
@@ -21,7 +21,7 @@ export function exportName({ name, format }: ExportPlan): string {
 
 async function* chunksOf(plan: ExportPlan, needs: WavNeeds): AsyncGenerator<Bytes> {
 	const { song, format } = plan;
-	if (format === 'audio') yield* wavChunks(songPerformance(mixedSong(plan), plan.times), needs);
+	if (format === 'audio') yield* wavChunks(songRenderJob(mixedSong(plan), plan.times), needs);
 	else if (format === 'midi') yield songToMidi(song, plan.tracks);
 	else {
 		const text = format === 'sheet' ? writeSheet(song) : encodeSongFile(song);

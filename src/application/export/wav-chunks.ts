@@ -3,7 +3,7 @@ import { sharingGains, type Gains } from '@domain/audio/sharing-level';
 import { wavFrames, wavHeader } from '@domain/audio/wav';
 import { frames, framesOf, type Stereo } from '@domain/audio/waveform';
 import { createPacer } from '../pacer';
-import type { AudioEngine, Performance } from '../ports/audio-engine';
+import type { AudioEngine, RenderJob } from '../ports/audio-engine';
 import type { Device } from '../ports/device';
 import type { Bytes } from '../ports/file-sharer';
 
@@ -19,16 +19,16 @@ export interface WavNeeds {
 }
 
 /**
- * A performance as a WAV file. Its level depends on all of it, and all of it is too much to hold,
+ * A render job as a WAV file. Its level depends on all of it, and all of it is too much to hold,
  * so it is rendered twice: once to be measured, and once to be written.
  */
 export async function* wavChunks(
-	performance: Performance,
+	job: RenderJob,
 	{ engine, device, signal, onProgress }: WavNeeds,
 ): AsyncGenerator<Bytes> {
 	async function* render(pass: 0 | 1): AsyncGenerator<{ audio: Stereo; slice: number }> {
 		let done = 0;
-		for await (const piece of engine.render(performance)) {
+		for await (const piece of engine.render(job)) {
 			// Waiting for the piece was a pause already, and a hidden browser tab makes timers slow.
 			const pace = createPacer(device);
 			for (let from = 0; from < piece[0].length; from += CHUNK_FRAMES) {
@@ -38,7 +38,7 @@ export async function* wavChunks(
 				yield { audio, slice: (done + from) / SLICE_FRAMES };
 			}
 			done += piece[0].length;
-			onProgress?.((pass + Math.min(1, done / frames(performance.seconds))) / 2);
+			onProgress?.((pass + Math.min(1, done / frames(job.seconds))) / 2);
 		}
 	}
 

@@ -21,7 +21,7 @@ export interface NoteEditorState {
 }
 
 /** Writing the open song's melody by tapping. The notes added in one visit form one take. */
-export interface NoteEditor extends NoteTouches {
+export interface NoteEditorService extends NoteTouches {
 	readonly store: StoreApi<NoteEditorState>;
 	readonly selection: StoreApi<NoteSelection>;
 	open(bar: number): void;
@@ -44,7 +44,7 @@ type NoteEditorNeeds = NoteWriterNeeds &
 
 const CLOSED: NoteEditorState = { isOpen: false, rows: [] };
 
-export function createNoteEditor(needs: NoteEditorNeeds): NoteEditor {
+export function createNoteEditor(needs: NoteEditorNeeds): NoteEditorService {
 	const { editor, inHand, liveKeys, notices, playback } = needs;
 	const store = createStore(() => CLOSED);
 	const writer = createNoteWriter(needs);

@@ -17,7 +17,7 @@ interface SelectorState {
 }
 
 /** Tries patterns, levels and the melody's instrument by ear. Only `apply` changes the song. */
-export interface PatternSelector {
+export interface PatternSelectorService {
 	readonly store: StoreApi<SelectorState>;
 	/** The next visit is to these bars, and not to the section in hand. */
 	openOn(bars: BarRange): void;
@@ -42,7 +42,7 @@ interface SelectorNeeds extends BandTrialNeeds {
 	readonly device: Pick<Device, 'newId'>;
 }
 
-export function createPatternSelector(needs: SelectorNeeds): PatternSelector {
+export function createPatternSelector(needs: SelectorNeeds): PatternSelectorService {
 	const { editor, inHand, device } = needs;
 	const store = createStore<SelectorState>(() => ({ visit: null }));
 	const trial = createBandTrial(needs);

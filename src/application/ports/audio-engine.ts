@@ -27,7 +27,7 @@ export interface NotePlayer {
 }
 
 /** Music to render instead of hearing it. Its instruments must be loaded. */
-export interface Performance {
+export interface RenderJob {
 	/** Every note has been let go by then. */
 	readonly seconds: Seconds;
 	readonly levels: Levels;
@@ -55,7 +55,7 @@ export interface AudioEngine extends NotePlayer {
 	 * Gives what would be heard, a few seconds at a time, until the last note has died away. It is
 	 * far quieter than playback, whatever the volume, and is never clipped.
 	 */
-	render(performance: Performance): AsyncIterable<Stereo>;
+	render(job: RenderJob): AsyncIterable<Stereo>;
 	/** A call or another app took the audio, or the headphones came out. */
 	onInterruption(listener: () => void): void;
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
 	previewTreatment,
 	progressionPreview,
-	type Treatment,
+	type ProgressionSetup,
 } from '@domain/accompaniment/progression-song';
 import type { Progression } from '@domain/song/progressions/progression';
 import type { Beats } from '@domain/units';
@@ -10,7 +10,7 @@ import type { Transport } from '../transport/transport';
 
 interface PreviewState {
 	/** What plays, or last did. */
-	readonly treatment: Treatment | null;
+	readonly setup: ProgressionSetup | null;
 }
 
 /** Plays a famous progression before there is a song. */
@@ -18,14 +18,14 @@ export interface ProgressionPreview {
 	readonly store: StoreApi<PreviewState>;
 	/** Loads a progression's band ahead of the first touch. */
 	prepare(progression: Progression): void;
-	play(treatment: Treatment, fromBeat?: Beats): void;
+	play(setup: ProgressionSetup, fromBeat?: Beats): void;
 	/** The progression that is playing takes the new key or band without a break; any other stops. */
-	follow(treatment: Treatment): void;
+	follow(setup: ProgressionSetup): void;
 	stop(): void;
 }
 
 export function createProgressionPreview(transport: Transport): ProgressionPreview {
-	const store = createStore<PreviewState>(() => ({ treatment: null }));
+	const store = createStore<PreviewState>(() => ({ setup: null }));
 	const stop = (): void => transport.stop('progression preview');
 
 	return {
@@ -33,16 +33,16 @@ export function createProgressionPreview(transport: Transport): ProgressionPrevi
 		stop,
 		prepare: (progression) =>
 			transport.prepare(progressionPreview(previewTreatment(progression))),
-		play: (treatment, fromBeat) => {
-			const song = progressionPreview(treatment);
+		play: (setup, fromBeat) => {
+			const song = progressionPreview(setup);
 			transport.play({ song, fromBeat, source: 'progression preview' });
-			store.setState({ treatment });
+			store.setState({ setup });
 		},
-		follow: (treatment) => {
+		follow: (setup) => {
 			if (!transport.isPlaying('progression preview')) return;
-			if (store.getState().treatment?.progression !== treatment.progression) return stop();
-			transport.update(progressionPreview(treatment));
-			store.setState({ treatment });
+			if (store.getState().setup?.progression !== setup.progression) return stop();
+			transport.update(progressionPreview(setup));
+			store.setState({ setup });
 		},
 	};
 }

@@ -6,7 +6,7 @@ import { endOf, songBeats, type Levels } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
 import type { NotePlayer } from '../ports/audio-engine';
 import type { Cursor } from './cursor';
-import { createSentNotes, sameKey } from './sent-notes';
+import { createSentNotes, sameTrackAndPitch } from './sent-notes';
 
 /** How long after the song's end the last chord of an Ending dies away. */
 const RING_OUT: Seconds = 2.5;
@@ -48,7 +48,10 @@ export function createNoteFeed(engine: NotePlayer, cursor: Cursor, levels: Level
 				notesStruckAt(cursor.song(), old.track, old.startBeat, afterWrap),
 			)
 			.find(
-				(note) => isHeard(note) && sameKey(note, old) && note.instrument === old.instrument,
+				(note) =>
+					isHeard(note) &&
+					sameTrackAndPitch(note, old) &&
+					note.instrument === old.instrument,
 			);
 	}
 

@@ -33,7 +33,7 @@ interface SentNotes {
 	forgetFadedBy(time: Seconds): void;
 }
 
-export function sameKey(a: PlayedNote, b: PlayedNote): boolean {
+export function sameTrackAndPitch(a: PlayedNote, b: PlayedNote): boolean {
 	return a.track === b.track && a.pitch === b.pitch;
 }
 
@@ -68,7 +68,7 @@ export function createSentNotes(
 
 	function start(note: PlayedNote, beat: Beats): void {
 		releaseDue(beat);
-		cut(beat, (other) => sameKey(other, note));
+		cut(beat, (other) => sameTrackAndPitch(other, note));
 		const onTime = clock.timeOf(beat);
 		engine.setInstrument(note.track, note.instrument);
 		engine.noteOn(note.track, note.pitch, note.velocity, onTime);
@@ -93,7 +93,7 @@ export function createSentNotes(
 		join: (notes, beat) => {
 			const sounding = all.filter((sent) => outlasts(sent, clock.timeOf(beat)));
 			for (const note of notes) {
-				if (!sounding.some((sent) => sameKey(sent.note, note))) start(note, beat);
+				if (!sounding.some((sent) => sameTrackAndPitch(sent.note, note))) start(note, beat);
 			}
 		},
 		revise: (beat, edited) => {

@@ -10,7 +10,7 @@ export interface PlayedNote extends Span {
 }
 
 /** One part's notes that start in a half-open range, in time order. */
-export type Player = (fromBeat: Beats, toBeat: Beats, afterWrap: boolean) => PlayedNote[];
+export type PartPlayer = (fromBeat: Beats, toBeat: Beats, afterWrap: boolean) => PlayedNote[];
 
 /** Written out, because a spread copy has another shape, and one shape is read much faster. */
 export function endingAt(note: PlayedNote, endBeat: Beats): PlayedNote {

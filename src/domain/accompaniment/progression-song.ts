@@ -8,7 +8,7 @@ import { genreBand, genresFor, type Genre } from './patterns/pattern-library';
 const PREVIEW_TEMPO: Bpm = 100;
 
 /** A progression, and how it is to be played. */
-export interface Treatment {
+export interface ProgressionSetup {
 	readonly progression: Progression;
 	readonly keyRoot: PitchClass;
 	readonly genre: Genre;
@@ -20,23 +20,26 @@ function presetGenreId({ genre, style }: Progression): string {
 }
 
 /** A progression's own tempo belongs to its preset genre: any other band brings its own. */
-export function treatmentOf(
+export function setupOf(
 	progression: Progression,
 	keyRoot = PREVIEW_ROOT,
 	genreId = presetGenreId(progression),
-): Treatment {
+): ProgressionSetup {
 	const [genre] = genresFor(progression.timeSig).filter(({ id }) => id === genreId);
 	const ownTempo = genreId === presetGenreId(progression) ? progression.tempo : undefined;
 	return { progression, keyRoot, genre, tempo: ownTempo ?? genre.tempo };
 }
 
 /** The Browser plays everything in one key and at one tempo, so that the chords can be compared. */
-export function previewTreatment(progression: Progression, keyRoot = PREVIEW_ROOT): Treatment {
-	return { ...treatmentOf(progression, keyRoot), tempo: PREVIEW_TEMPO };
+export function previewTreatment(
+	progression: Progression,
+	keyRoot = PREVIEW_ROOT,
+): ProgressionSetup {
+	return { ...setupOf(progression, keyRoot), tempo: PREVIEW_TEMPO };
 }
 
 export function progressionDraft(
-	{ progression, keyRoot, genre, tempo }: Treatment,
+	{ progression, keyRoot, genre, tempo }: ProgressionSetup,
 	title: string,
 ): SongDraft {
 	return {
@@ -53,6 +56,6 @@ export function progressionDraft(
 }
 
 /** A song for listening only: it is never stored. */
-export function progressionPreview(treatment: Treatment): Song {
-	return createSong(progressionDraft(treatment, treatment.progression.name), temporaryId, 0);
+export function progressionPreview(setup: ProgressionSetup): Song {
+	return createSong(progressionDraft(setup, setup.progression.name), temporaryId, 0);
 }

@@ -4,7 +4,7 @@ import type { Pitch, PitchClass, Semitones } from '../units';
 import { soundedPitches, type Fingering, type FrettedInstrument } from './fingering';
 
 /** A fingering and what it sounds. */
-export interface Candidate {
+export interface SoundedFingering {
 	readonly fingering: Fingering;
 	/** A bit for each pitch class. */
 	readonly notes: number;
@@ -16,7 +16,7 @@ const HIGHEST_SLASH_FRET = 6;
 const noteBits = (pitches: readonly Pitch[]): number =>
 	pitches.reduce((bits, pitch) => bits | (1 << (pitch % 12)), 0);
 
-export function candidateOf(fingering: Fingering, instrument: FrettedInstrument): Candidate {
+export function candidateOf(fingering: Fingering, instrument: FrettedInstrument): SoundedFingering {
 	const pitches = soundedPitches(fingering, instrument);
 	return { fingering, notes: noteBits(pitches), lowest: Math.min(...pitches) % 12 };
 }
@@ -29,7 +29,7 @@ function neededIntervals(quality: string, instrument: FrettedInstrument): readon
 }
 
 /** A passing bass note is not worth a jump up the neck. */
-function isNearTheNut({ fingering }: Candidate): boolean {
+function isNearTheNut({ fingering }: SoundedFingering): boolean {
 	return fingering.frets.every((fret) => (fret ?? 0) <= HIGHEST_SLASH_FRET);
 }
 
@@ -40,7 +40,7 @@ function isNearTheNut({ fingering }: Candidate): boolean {
 export function firstMatch(
 	chord: Chord,
 	instrument: FrettedInstrument,
-	candidates: readonly Candidate[],
+	candidates: readonly SoundedFingering[],
 ): Fingering | undefined {
 	const allowed = noteBits(chordPitchClasses(chord));
 	const needed = noteBits(

@@ -28,7 +28,7 @@ export function halfBarsIn(song: Song, { fromBar, toBar }: BarRange): Chord[] {
 	return halves;
 }
 
-export function chartOf(halves: HalfBars, beatsInBar: Beats): ChartEntry[] {
+export function chartOfHalfBars(halves: HalfBars, beatsInBar: Beats): ChartEntry[] {
 	return barsOf(halves).flatMap((bar) =>
 		bar.map((chord) => ({ chord, beats: beatsInBar / bar.length })),
 	);

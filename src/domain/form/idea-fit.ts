@@ -10,7 +10,7 @@ import { TONE } from '../theory/quality';
 import { chordRole, isDominant } from '../theory/role';
 import { halfBarsIn, hasSplitBar, likeness, paceOf, type HalfBars } from './half-bars';
 import { hasOwnNotes, soundsOwnNote } from './into-scale';
-import { darknessOf, ownForms, type Habits } from './song-habits';
+import { darknessOf, ownForms, type SongHabits } from './song-habits';
 
 /** How much each kind must differ from the song's others. */
 const CONTRASTS: Readonly<Record<SectionKind, Partial<Record<SectionKind, number>>>> = {
@@ -31,7 +31,11 @@ function sameness(halves: HalfBars, other: HalfBars): number {
 }
 
 /** A dominant wants its own tonic next, the more so if it left the key to get there. */
-function joinFit({ key, manner }: Habits, from: Chord | undefined, to: Chord | undefined): number {
+function joinFit(
+	{ key, manner }: SongHabits,
+	from: Chord | undefined,
+	to: Chord | undefined,
+): number {
 	if (!from || !to) return 0;
 	const leap = rootInterval(from, to);
 	if (leap === 0) return to.root === key.root ? -0.3 : -1.5;
@@ -41,7 +45,7 @@ function joinFit({ key, manner }: Habits, from: Chord | undefined, to: Chord | u
 	return leap <= TONE.second ? -pull / 4 : -pull;
 }
 
-function habitFit(habits: Habits, halves: HalfBars): number {
+function habitFit(habits: SongHabits, halves: HalfBars): number {
 	const { key, pace, darkness, manner } = habits;
 	const chords = [
 		...new Map(halves.map((chord) => [chord.root + chord.quality, chord])).values(),
@@ -62,7 +66,7 @@ function habitFit(habits: Habits, halves: HalfBars): number {
 }
 
 /** From 0 to 1. Near ties are settled by the song's own chords, or most songs would get one bridge. */
-function tieBreak({ key, chords }: Habits, halves: HalfBars): number {
+function tieBreak({ key, chords }: SongHabits, halves: HalfBars): number {
 	const mix = (hash: number, chord: Chord): number =>
 		(hash * 31 + rootInterval(key, chord) + 1) % 1009;
 	return halves.reduce(mix, chords.reduce(mix, 0)) / 1009;
@@ -70,7 +74,7 @@ function tieBreak({ key, chords }: Habits, halves: HalfBars): number {
 
 export function fitAt(
 	song: Song,
-	habits: Habits,
+	habits: SongHabits,
 	kind: SectionKind,
 	atBar: number,
 ): (halves: HalfBars) => number {

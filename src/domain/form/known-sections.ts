@@ -14,7 +14,7 @@ export type PointsList = Record<string, number[]>;
 
 export const POINTS_PER_LOG_ODDS = 10;
 
-export interface Ranked {
+export interface RankedSection {
 	readonly halves: HalfBars;
 	/** In log odds. */
 	readonly score: number;
@@ -27,7 +27,7 @@ export function listId({ style, mode, bars }: ListName): string {
 const halvesOf = memoise(readHalfBars);
 
 /** What real songs play in a kind of section, in C. The file is first read here, not at launch. */
-export function knownSections(name: ListName, kind: SectionKind): Ranked[] {
+export function knownSections(name: ListName, kind: SectionKind): RankedSection[] {
 	const lists: Record<
 		string,
 		PointsList

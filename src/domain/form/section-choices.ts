@@ -18,7 +18,7 @@ import {
 import { notesIn } from '../song/spans';
 import { chartBeats, type ChartEntry } from '../theory/chord';
 import { chartIn } from './charts';
-import { chartOf } from './half-bars';
+import { chartOfHalfBars } from './half-bars';
 import { describeIdeas, type IdeaWords } from './idea-words';
 import { IDEA_COUNT, sectionIdeas, usualBars } from './section-ideas';
 import { SHORT_BARS } from './section-shape';
@@ -89,7 +89,7 @@ export function newChoices(song: Song, name: string, bars?: number): SectionChoi
 	const ideas = sectionIdeas(song, kind, bars).slice(0, IDEA_COUNT - borrowed.length);
 	const fresh = describeIdeas(ideas, keyOf(song), kind === 'Ending').map((words, place) => ({
 		name,
-		chart: chartOf(ideas[place], barBeats(song)),
+		chart: chartOfHalfBars(ideas[place], barBeats(song)),
 		...words,
 	}));
 	return [...borrowed, ...fresh];

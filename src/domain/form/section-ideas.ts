@@ -10,9 +10,9 @@ import { METERS } from '../theory/meter';
 import { hasSplitBar, likeness, type HalfBars } from './half-bars';
 import { fitAt } from './idea-fit';
 import { intoKey, plainKeyOf } from './into-scale';
-import { knownSections, type Ranked } from './known-sections';
+import { knownSections, type RankedSection } from './known-sections';
 import { FULL_BARS, hasShapeOf, lengthsOf, SHORT_BARS, strayChords } from './section-shape';
-import { habitsOf, inManner, ownForms, withOwnThird, type Habits } from './song-habits';
+import { habitsOf, inManner, ownForms, withOwnThird, type SongHabits } from './song-habits';
 
 export const IDEA_COUNT = 3;
 
@@ -23,7 +23,7 @@ export function usualBars(song: Song, kind: SectionKind): number {
 }
 
 /** A chord from outside the key needs the song's own example. */
-function keepsToKey(habits: Habits, halves: HalfBars): boolean {
+function keepsToKey(habits: SongHabits, halves: HalfBars): boolean {
 	const { key, manner } = habits;
 	const isStrict = isModal(key) || manner === 'power';
 	const outside = isStrict
@@ -32,7 +32,12 @@ function keepsToKey(habits: Habits, halves: HalfBars): boolean {
 	return outside.every((chord) => ownForms(habits, chord).length > 0);
 }
 
-function candidates(song: Song, habits: Habits, kind: SectionKind, bars: number): Ranked[] {
+function candidates(
+	song: Song,
+	habits: SongHabits,
+	kind: SectionKind,
+	bars: number,
+): RankedSection[] {
 	const { key, manner } = habits;
 	const style = manner === 'jazz' && !isModal(key) ? 'jazz' : 'pop';
 	const splitsEvenly = METERS[song.timeSig].strongBeats.length > 1;
@@ -46,7 +51,7 @@ function candidates(song: Song, habits: Habits, kind: SectionKind, bars: number)
 }
 
 /** The best, then each time the best of those that are unlike the ones before. */
-function variedBest(ranked: readonly Ranked[], count: number): HalfBars[] {
+function variedBest(ranked: readonly RankedSection[], count: number): HalfBars[] {
 	if (count === 0 || ranked.length === 0) return [];
 	const best = ranked.reduce((a, b) => (b.score > a.score ? b : a)).halves;
 	const rest = ranked.flatMap(({ halves, score }) => {

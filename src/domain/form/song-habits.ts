@@ -10,7 +10,7 @@ import type { Semitones } from '../units';
 import { halfBarsIn, paceOf } from './half-bars';
 
 /** How a song's own chords go, which a new section should carry on. */
-export interface Habits {
+export interface SongHabits {
 	readonly key: Key;
 	/** Each of its chords once, without its bass note, the most heard first. */
 	readonly chords: readonly Chord[];
@@ -20,7 +20,7 @@ export interface Habits {
 	readonly manner: 'triads' | 'sevenths' | 'jazz' | 'blues' | 'power';
 }
 
-function mannerOf(song: Song, heard: readonly Chord[]): Habits['manner'] {
+function mannerOf(song: Song, heard: readonly Chord[]): SongHabits['manner'] {
 	const share = (test: (chord: Chord) => boolean): number =>
 		mean(heard.map((chord) => Number(test(chord))));
 	const hasJazzBand = jazzInBand(song, 0) > 0.5;
@@ -37,7 +37,7 @@ export function darknessOf(chords: readonly Chord[], key: Key): number {
 	return mean(chords.map((chord) => Number(thirdOf(chord, key) === TONE.minorThird)));
 }
 
-export function habitsOf(song: Song): Habits {
+export function habitsOf(song: Song): SongHabits {
 	const key = keyOf(song);
 	const heard = halfBarsIn(song, allBars(song));
 	const tally = new Map<string, { chord: Chord; count: number }>();
@@ -55,7 +55,7 @@ export function habitsOf(song: Song): Habits {
 }
 
 /** The song's ways to play a chord: with its root, third and fifth, and a dominant's seventh. */
-export function ownForms({ chords, key }: Habits, chord: Chord): Chord[] {
+export function ownForms({ chords, key }: SongHabits, chord: Chord): Chord[] {
 	return chords.filter(
 		(own) =>
 			own.root === chord.root &&
@@ -66,7 +66,7 @@ export function ownForms({ chords, key }: Habits, chord: Chord): Chord[] {
 }
 
 /** A song that always plays its tonic with another third, or in minor its IV or V, goes on doing so. */
-export function withOwnThird(habits: Habits, chord: Chord): Chord {
+export function withOwnThird(habits: SongHabits, chord: Chord): Chord {
 	const { key, chords } = habits;
 	const pillars: Semitones[] = isMinorKey(key)
 		? [TONE.root, TONE.fourth, TONE.fifth]
@@ -78,7 +78,7 @@ export function withOwnThird(habits: Habits, chord: Chord): Chord {
 }
 
 /** A chord as the song plays it, or else as it plays the others: with a seventh, or with no third. */
-export function inManner(habits: Habits, chord: Chord): Chord {
+export function inManner(habits: SongHabits, chord: Chord): Chord {
 	const { key, manner } = habits;
 	if (manner === 'power') return chordOn(chord.root, '5');
 	const onFifth = rootInterval(key, chord) === TONE.fifth;

@@ -8,9 +8,9 @@ import { leadUpTo, placeOf } from './place';
 import { positionOfRest } from './position';
 import { proposalsFor } from './proposals';
 import { sharesIn } from './ranking/counts';
-import { moveShare, placed } from './ranking/facts';
+import { moveShare, chordInKey } from './ranking/facts';
 import { BUNDLED_MODEL } from './ranking/model';
-import { bestFirst, movedLast, varied } from './ranking/order';
+import { bestFirst, movedLast, repeatsLast } from './ranking/order';
 import { jazzAt } from './style';
 import { rank } from './substitutes';
 
@@ -20,7 +20,7 @@ export function fittingChords(song: Song, span: Span): Chord[] {
 	if (!own) return bestForRest(song, span, fillers(song, span));
 	const place = placeOf(song, own);
 	// A short row has no room for two chords over one bass note.
-	const ranked = varied(rank(place, proposalsFor(place)), ({ chord }) => bassOf(chord));
+	const ranked = repeatsLast(rank(place, proposalsFor(place)), ({ chord }) => bassOf(chord));
 	return movedLast(ranked, ({ clash }) => clash)
 		.slice(0, SUGGESTION_COUNT)
 		.map(({ chord }) => chord);
@@ -37,12 +37,15 @@ function fillers(song: Song, span: Span): Follower[] {
 
 	const { key } = leadUp;
 	const share = sharesIn(BUNDLED_MODEL.counts, jazzAt(BUNDLED_MODEL.counts, leadUp));
-	const [before, after] = [previous ? placed(previous, key) : undefined, placed(next, key)];
+	const [before, after] = [
+		previous ? chordInKey(previous, key) : undefined,
+		chordInKey(next, key),
+	];
 	// A line may run on through the rest and the next chord, all on one triad.
 	const runsOn = (chord: Chord): boolean =>
 		previous !== null && sameTriad(chord, previous) && sameTriad(chord, next);
 	const leadsOn = (chord: Chord): number =>
-		runsOn(chord) ? 0 : Math.log(moveShare(share, after, placed(chord, key), before));
+		runsOn(chord) ? 0 : Math.log(moveShare(share, after, chordInKey(chord, key), before));
 	return movedLast(
 		bestFirst(ranked.map((each) => ({ ...each, score: each.score + leadsOn(each.chord) }))),
 		({ chord }) => sameTriad(chord, next) && !runsOn(chord),

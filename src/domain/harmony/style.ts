@@ -6,7 +6,7 @@ import { chordId } from '../theory/chord';
 import type { Beats } from '../units';
 import type { LeadUp, Place } from './place';
 import { sharesIn, type Counts } from './ranking/counts';
-import { formShare, placed } from './ranking/facts';
+import { formShare, chordInKey } from './ranking/facts';
 
 /** How near a genre's chords are to jazz standards. Any other genre's are those of pop hits. */
 const JAZZ_IN_GENRE: Readonly<Record<string, number>> = {
@@ -37,7 +37,7 @@ export function jazzAt(counts: Counts, place: LeadUp | Place): number {
 	if (chords.length === 0) return BAND_SAY * inBand;
 	const [pop, jazz] = [sharesIn(counts, 0), sharesIn(counts, 1)];
 	const odds = [...new Map(chords.map((chord) => [chordId(chord), chord])).values()]
-		.map((chord) => placed(chord, key))
+		.map((chord) => chordInKey(chord, key))
 		.map((chord) => Math.log(formShare(jazz, chord) / formShare(pop, chord)));
 	// One song's chords are not independent, so their evidence grows more slowly than their number.
 	const inChords = 1 / (1 + Math.exp(-mean(odds) * Math.sqrt(odds.length)));

@@ -7,7 +7,7 @@ import type { Place } from './place';
 import { proposalsFor, type Proposal } from './proposals';
 import { sharesIn } from './ranking/counts';
 import { BUNDLED_MODEL, weigh, type Model } from './ranking/model';
-import { bestFirst, movedLast, varied, type Scored } from './ranking/order';
+import { bestFirst, movedLast, repeatsLast, type Scored } from './ranking/order';
 import { substituteClues } from './ranking/substitute-clues';
 import type { Rule, Technique } from './rules/rule';
 import { jazzAt } from './style';
@@ -24,7 +24,7 @@ export interface Substitute {
 	readonly clash: boolean;
 }
 
-export interface Ranked extends Proposal, Scored {
+export interface RankedSubstitute extends Proposal, Scored {
 	readonly clash: boolean;
 }
 
@@ -33,7 +33,7 @@ export function rank(
 	place: Place,
 	proposals: readonly Proposal[],
 	model: Model = BUNDLED_MODEL,
-): Ranked[] {
+): RankedSubstitute[] {
 	const jazz = jazzAt(model.counts, place);
 	const cluesOf = substituteClues(sharesIn(model.counts, jazz), place);
 	const lineScore = lineScorer(place, model, jazz);
@@ -53,7 +53,7 @@ export function rank(
 
 /** The first list: one chord for each technique, and the best of the others, each over one bass. */
 export function substitutes(place: Place, model: Model = BUNDLED_MODEL): Substitute[] {
-	const ranked = varied(rank(place, proposalsFor(place), model), ({ chord }) =>
+	const ranked = repeatsLast(rank(place, proposalsFor(place), model), ({ chord }) =>
 		chordId(withBass(chord, null)),
 	);
 	return shortlist(place, ranked, oneOfEachTechnique(ranked));
@@ -70,9 +70,9 @@ export function substitutesByMood(place: Place, mood: Mood): Substitute[] {
 }
 
 /** Each is shown by the best chord that carries its rule's label, else by the best that it proposed. */
-function oneOfEachTechnique(ranked: readonly Ranked[]): Ranked[] {
-	const shown = new Map<Technique, Ranked>();
-	const offer = ({ technique }: Rule, candidate: Ranked): void => {
+function oneOfEachTechnique(ranked: readonly RankedSubstitute[]): RankedSubstitute[] {
+	const shown = new Map<Technique, RankedSubstitute>();
+	const offer = ({ technique }: Rule, candidate: RankedSubstitute): void => {
 		if (technique && !shown.has(technique)) shown.set(technique, candidate);
 	};
 	for (const candidate of ranked) offer(candidate.rules[0], candidate);
@@ -80,7 +80,11 @@ function oneOfEachTechnique(ranked: readonly Ranked[]): Ranked[] {
 	return [...shown.values()];
 }
 
-function shortlist(place: Place, ranked: readonly Ranked[], kept: readonly Ranked[]): Substitute[] {
+function shortlist(
+	place: Place,
+	ranked: readonly RankedSubstitute[],
+	kept: readonly RankedSubstitute[],
+): Substitute[] {
 	const ordered = movedLast(ranked, ({ clash }) => clash);
 	const chosen = [...new Set([...kept, ...ordered])].slice(0, LIST_LENGTH);
 	return ordered

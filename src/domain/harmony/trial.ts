@@ -18,7 +18,7 @@ import { withVariant, type Variant } from './versions/variant';
 import { FIT_MY_MELODY, type VersionName } from './versions/versions';
 
 /** One chord, or all those of some bars. */
-export type Scope = 'chord' | 'bars';
+export type TrialScope = 'chord' | 'bars';
 
 export interface TriedVersion {
 	readonly name: VersionName;
@@ -28,7 +28,7 @@ export interface TriedVersion {
 /** A change that is being tried by ear, and is not in the song yet. */
 export interface Trial {
 	readonly song: Song;
-	readonly scope: Scope;
+	readonly scope: TrialScope;
 	/** Null in a song without chords. */
 	readonly chord: ChordEvent | null;
 	readonly secondHalf: boolean;

@@ -2,11 +2,11 @@ import * as Note from '@tonaljs/note';
 import { tonicName, type Key, type ScaleType } from '../theory/key';
 import { METERS, type TimeSig } from '../theory/meter';
 import type { Bpm } from '../units';
-import { bigEndian, textBytes, type Bytes } from './midi-bytes';
+import { bigEndian, textBytes, type ByteList } from './midi-bytes';
 
 export interface MetaEvent {
 	readonly type: number;
-	readonly data: Bytes;
+	readonly data: ByteList;
 }
 
 const META = {

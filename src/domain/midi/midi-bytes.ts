@@ -1,18 +1,18 @@
 // The Standard MIDI File container, which knows nothing of songs.
 
-export type Bytes = readonly number[];
+export type ByteList = readonly number[];
 export type Ticks = number;
 
 const SIMULTANEOUS_TRACKS_FORMAT = 1;
 const CHUNK_HEADER_BYTES = 8;
 const UTF8 = new TextEncoder();
 
-export function textBytes(text: string): Bytes {
+export function textBytes(text: string): ByteList {
 	return [...UTF8.encode(text)];
 }
 
 /** `bigEndian(480, 2)` is `[0x01, 0xe0]`. */
-export function bigEndian(value: number, length: number): Bytes {
+export function bigEndian(value: number, length: number): ByteList {
 	return Array.from({ length }, (_, index) => (value >> (8 * (length - 1 - index))) & 0xff);
 }
 

@@ -1,6 +1,6 @@
 import type { Key } from '../theory/key';
 import { rankKeys } from '../theory/key-guess/guess-key';
-import { keySigns, type Music } from '../theory/key-guess/key-signs';
+import { keySigns, type KeyEvidence } from '../theory/key-guess/key-signs';
 import { hasVariety, isMajorOrMinor, rivalKey, type RivalKey } from '../theory/key-guess/rival-key';
 import type { PitchClass } from '../units';
 import { heardNotes } from './heard-notes';
@@ -13,7 +13,10 @@ export function renameKey(song: Song, { root, scale }: Key): Song {
 	return isSame ? song : { ...song, keyRoot: root, scaleType: scale };
 }
 
-const musicOf = (song: Song): Required<Music> => ({ chords: song.chords, notes: heardNotes(song) });
+const musicOf = (song: Song): Required<KeyEvidence> => ({
+	chords: song.chords,
+	notes: heardNotes(song),
+});
 
 /** The key of the song's notes with this one as their home: Am F C G on A is minor. A mode stays. */
 export function keyOn(song: Song, root: PitchClass): Key {

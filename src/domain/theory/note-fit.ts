@@ -8,14 +8,14 @@ import { bassName, noteName, rootName, toneName } from './naming/spelling';
 import { qualityOf } from './quality';
 
 /** How safe a melody note is: one of the chord's, one of the scale's, or likely to clash. */
-export type Fit = 'chord' | 'scale' | 'outside';
+export type NoteFit = 'chord' | 'scale' | 'outside';
 
 export interface FittedNote {
 	readonly name: string;
-	readonly fit: Fit;
+	readonly fit: NoteFit;
 }
 
-export const FIT_WORDS: Readonly<Record<Fit, string>> = {
+export const FIT_WORDS: Readonly<Record<NoteFit, string>> = {
 	chord: 'in the chord',
 	scale: 'in the scale',
 	outside: 'may clash',

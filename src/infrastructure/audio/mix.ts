@@ -3,7 +3,7 @@ import { DRUM_NOTES } from '@domain/accompaniment/instrument';
 import { gainOf } from '@domain/audio/waveform';
 import type { MelodyInstrument } from '@domain/song/song';
 import type { Pitch, Seconds } from '@domain/units';
-import type { Note, SoundId } from './sample';
+import type { SampledNote, SoundId } from './sample';
 
 interface MixSetting {
 	/** At 0, a note of velocity 100 measures -23 LUFS. */
@@ -69,7 +69,7 @@ export function isTune(channel: Channel): boolean {
 	return channel === 'melody' || channel === 'live';
 }
 
-export function noteGain({ channel, sound, pitch, velocity }: Note): number {
+export function noteGain({ channel, sound, pitch, velocity }: SampledNote): number {
 	const inBand = MIX[sound].decibels + (DRUM_TRIMS[sound]?.[pitch] ?? 0);
 	const decibels = isTune(channel) ? (TUNE_DECIBELS[sound] ?? inBand) : inBand;
 	return gainOf(decibels) * (velocity / 100) ** VELOCITY_CURVE;

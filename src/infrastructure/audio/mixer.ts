@@ -7,14 +7,14 @@ import type { AudioGraph } from './audio-host';
 import { createDirection, createJunction } from './junction';
 import { placementOf, PLACEMENTS, type Placement } from './placement';
 import { createRoom } from './room';
-import type { Note } from './sample';
+import type { SampledNote } from './sample';
 
 const LEVEL_RAMP: Seconds = 0.02;
 const SILENT_FRAMES = 128;
 
 /** Gives each note its track's level, its place between the speakers and its share of the room. */
 export interface Mixer {
-	inputFor(note: Note): AudioNode;
+	inputFor(note: SampledNote): AudioNode;
 	setLevels(levels: Levels): void;
 	/** Lets its nodes be freed. */
 	close(): void;

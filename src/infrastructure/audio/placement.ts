@@ -1,7 +1,7 @@
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
 import type { Track } from '@domain/song/song';
 import type { Pitch } from '@domain/units';
-import type { Note, SoundId } from './sample';
+import type { SampledNote, SoundId } from './sample';
 
 export interface Placement {
 	/** Whose level it follows. */
@@ -30,7 +30,7 @@ const CENTRE_DRUMS: readonly Pitch[] = [kick, snare, snare2, rim, clap, floorTom
 const CYMBALS: readonly Pitch[] = [hat, pedalHat, openHat, crash, ride, rideBell];
 const PIANOS: readonly SoundId[] = ['piano', 'electric_piano'];
 
-export function placementOf({ channel, sound, pitch }: Note): Placement {
+export function placementOf({ channel, sound, pitch }: SampledNote): Placement {
 	if (channel === 'harmony' && PIANOS.includes(sound)) return PLACEMENTS.pianos;
 	if (channel !== 'drums' || CENTRE_DRUMS.includes(pitch)) return PLACEMENTS[channel];
 	return CYMBALS.includes(pitch) ? PLACEMENTS.cymbals : PLACEMENTS.percussion;

@@ -7,7 +7,7 @@ const MAX_STRETCH = 18;
 
 export type SoundId = InstrumentId | 'click';
 
-export interface Note {
+export interface SampledNote {
 	readonly channel: Channel;
 	readonly sound: SoundId;
 	readonly pitch: Pitch;

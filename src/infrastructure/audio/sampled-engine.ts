@@ -59,9 +59,9 @@ export function createSampledEngine(host: AudioHost): AudioEngine {
 			path?.setLevels(levels);
 		},
 		stopAll: () => path?.sampler.stopAll(),
-		render(performance) {
-			const pieces = piecesOf(rehearse(performance, cache), performance.seconds);
-			return renderPieces(host, pieces, performance.levels);
+		render(job) {
+			const pieces = piecesOf(rehearse(job, cache), job.seconds);
+			return renderPieces(host, pieces, job.levels);
 		},
 		onInterruption(listener) {
 			listeners.push(listener);

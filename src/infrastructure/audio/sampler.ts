@@ -2,7 +2,7 @@ import type { Channel } from '@application/ports/audio-engine';
 import { DRUM_NOTES } from '@domain/accompaniment/instrument';
 import type { Beats, Bpm, Pitch, Seconds } from '@domain/units';
 import { isTune, MIX, noteGain } from './mix';
-import { chooseSample, type Note } from './sample';
+import { chooseSample, type SampledNote } from './sample';
 import type { DecodedSample } from './sample-cache';
 import type { Strike, Voice } from './voice';
 
@@ -14,21 +14,21 @@ const QUICK_FADE: Seconds = 0.03;
 const LONGEST_FADE: Beats = 0.5;
 const HI_HATS: readonly Pitch[] = [DRUM_NOTES.hat, DRUM_NOTES.pedalHat, DRUM_NOTES.openHat];
 
-interface PlayingNote extends Note {
+interface PlayingNote extends SampledNote {
 	readonly voice: Voice;
 	/** Infinity while it is held. */
 	offTime: Seconds;
 }
 
 export interface Sampler {
-	play(note: Note, samples: readonly DecodedSample[]): void;
+	play(note: SampledNote, samples: readonly DecodedSample[]): void;
 	release(channel: Channel, pitch: Pitch, time: Seconds, tempo: Bpm, fade?: Seconds): void;
 	damp(channel: Channel, pitch: Pitch, time: Seconds): void;
 	withdrawFrom(time: Seconds): void;
 	stopAll(): void;
 }
 
-function ringsOut(note: Note): boolean {
+function ringsOut(note: SampledNote): boolean {
 	return MIX[note.sound].release === null;
 }
 
@@ -38,7 +38,7 @@ function ringsOut(note: Note): boolean {
  */
 export function createSampler(
 	now: () => Seconds,
-	startVoice: (note: Note, strike: Strike) => Voice,
+	startVoice: (note: SampledNote, strike: Strike) => Voice,
 ): Sampler {
 	let notes: PlayingNote[] = [];
 	const notesOn = (channel: Channel, pitch: Pitch): PlayingNote[] =>

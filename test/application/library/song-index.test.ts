@@ -7,7 +7,7 @@ import { launch, OLD, RECENT, twoStoredSongs } from '@/test/support/library';
 import { progressionNamed } from '@/test/support/progression-named';
 import { encodeIndex } from '@application/storage/index-format';
 import { INDEX_KEY, songKey } from '@application/storage/keys';
-import { progressionPreview, treatmentOf } from '@domain/accompaniment/progression-song';
+import { progressionPreview, setupOf } from '@domain/accompaniment/progression-song';
 import { range } from '@domain/numbers';
 import { duplicateSong } from '@domain/song/create-song';
 import { summarise } from '@domain/song/library-entry';
@@ -45,7 +45,7 @@ describe('the index', () => {
 	});
 
 	it('of format 1 is lifted, and only its untitled songs are read, once', async () => {
-		const doowop = progressionPreview(treatmentOf(progressionNamed('Doo-wop')));
+		const doowop = progressionPreview(setupOf(progressionNamed('Doo-wop')));
 		const untitled = duplicateSong(doowop, 'Untitled 1', randomUUID, 2);
 		const damaged = duplicateSong(doowop, 'Untitled 2', randomUUID, 1);
 		const storage = createMemoryStorage(storedEntries([OLD, untitled, damaged]));

@@ -5,9 +5,9 @@ import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 
 const [first, second] = PROGRESSIONS.slice(0, 2).map((each) => previewTreatment(each));
 
-async function previewing(treatment) {
+async function previewing(setup) {
 	const app = createPlayer();
-	app.progressionPreview.play(treatment);
+	app.progressionPreview.play(setup);
 	await settle();
 	app.wait(1);
 	return app;
@@ -18,7 +18,7 @@ describe('a progression preview', () => {
 		const { engine, progressionPreview, transport } = await previewing(first);
 		const position = transport.position();
 		progressionPreview.follow({ ...first, keyRoot: 2 });
-		expect(progressionPreview.store.getState().treatment.keyRoot).toBe(2);
+		expect(progressionPreview.store.getState().setup.keyRoot).toBe(2);
 		expect(transport.position()).toBe(position);
 		expect(engine.stopAlls).toBe(0);
 	});

@@ -5,7 +5,7 @@ import {
 	previewTreatment,
 	progressionDraft,
 	progressionPreview,
-	treatmentOf,
+	setupOf,
 } from '@domain/accompaniment/progression-song';
 import { bandAt } from '@domain/song/band';
 import { progressionBars } from '@domain/song/progressions/progression';
@@ -20,14 +20,14 @@ describe('a song from a progression', () => {
 		['Study beat', 'Hip-hop'],
 		['Bossa nova opening', 'Bossa nova'],
 	])('gives %s the %s band', (name, band) => {
-		const draft = progressionDraft(treatmentOf(progressionNamed(name)), 'Mine');
+		const draft = progressionDraft(setupOf(progressionNamed(name)), 'Mine');
 		expect(bandTitle([draft.band])).toBe(band);
 	});
 
 	it('is ready to play, whichever progression it is', () => {
 		for (const progression of PROGRESSIONS) {
-			const treatment = treatmentOf(progression, 2);
-			const song = progressionPreview(treatment);
+			const setup = setupOf(progression, 2);
+			const song = progressionPreview(setup);
 			expect(song).toMatchObject({
 				sourceProgressionId: progression.id,
 				keyRoot: 2,
@@ -38,7 +38,7 @@ describe('a song from a progression', () => {
 				loopStartBeat: 0,
 				loopEndBeat: songBeats(song),
 			});
-			expect(bandTitle([bandAt(song, song.bars - 1)])).toBe(treatment.genre.name);
+			expect(bandTitle([bandAt(song, song.bars - 1)])).toBe(setup.genre.name);
 			expect(song.tempo).toBeGreaterThanOrEqual(MIN_TEMPO);
 			expect(song.tempo).toBeLessThanOrEqual(MAX_TEMPO);
 		}
@@ -46,8 +46,8 @@ describe('a song from a progression', () => {
 
 	it('keeps its own tempo with its own genre, and takes the tempo of any other', () => {
 		const rhythmChanges = progressionNamed('Rhythm changes');
-		const asBallad = treatmentOf(rhythmChanges, 0, 'ballad');
-		expect(treatmentOf(rhythmChanges).tempo).toBe(168);
+		const asBallad = setupOf(rhythmChanges, 0, 'ballad');
+		expect(setupOf(rhythmChanges).tempo).toBe(168);
 		expect(asBallad.tempo).toBe(asBallad.genre.tempo);
 		expect(bandTitle([progressionDraft(asBallad, 'Mine').band])).toBe('Ballad');
 	});

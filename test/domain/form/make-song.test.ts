@@ -7,7 +7,7 @@ import { brokenRules } from '@/test/application/random-edits/broken-rules';
 import { lettersOf, linesOf } from '@/test/support/song-form';
 import { songOf, withTune } from '@/test/support/songs';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
-import { progressionDraft, treatmentOf } from '@domain/accompaniment/progression-song';
+import { progressionDraft, setupOf } from '@domain/accompaniment/progression-song';
 import { makeSong } from '@domain/form/make-song';
 import { newChoices } from '@domain/form/section-choices';
 import { range } from '@domain/numbers';
@@ -36,7 +36,7 @@ function expectWhole(song, said) {
 
 it('makes a whole song of every bundled progression', () => {
 	PROGRESSIONS.forEach((progression, place) => {
-		const draft = progressionDraft(treatmentOf(progression, place % 12), 'Test');
+		const draft = progressionDraft(setupOf(progression, place % 12), 'Test');
 		const song = made(createSong(draft, newId, 0));
 		expectWhole(song, progression.name);
 		expect(keyHint(song), progression.name).toBeNull();

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { songIn, songOf, withTune } from '@/test/support/songs';
 import { key } from '@/test/support/theory';
-import { progressionPreview, treatmentOf } from '@domain/accompaniment/progression-song';
+import { progressionPreview, setupOf } from '@domain/accompaniment/progression-song';
 import { range } from '@domain/numbers';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 import { betterKey, keyHint, keyOn, renameKey } from '@domain/song/real-key';
@@ -76,9 +76,7 @@ describe('a better key', () => {
 
 	it('is not offered for any famous progression, in any key', () => {
 		const offered = PROGRESSIONS.filter((progression) =>
-			range(0, 12).some((root) =>
-				keyHint(progressionPreview(treatmentOf(progression, root))),
-			),
+			range(0, 12).some((root) => keyHint(progressionPreview(setupOf(progression, root)))),
 		);
 		expect(offered).toEqual([]);
 	});

@@ -4,7 +4,7 @@ import { createOfflineHost, decodeSample } from '@/test/stand-ins/offline-audio'
 import { difference, levelledTo, peakDb } from '@/test/support/audio-measures';
 import { renderSong, secondsAt, solo } from '@/test/support/render-audio';
 import { looping, songAt120, songOf, withTune } from '@/test/support/songs';
-import { songPerformance } from '@application/export/song-performance';
+import { songRenderJob } from '@application/export/song-render-job';
 import { arrange, instrumentsOf } from '@domain/accompaniment/arrange';
 import { genreBand, PATTERNS } from '@domain/accompaniment/patterns/pattern-library';
 import { frames, framesOf, SAMPLE_RATE } from '@domain/audio/waveform';
@@ -21,8 +21,8 @@ const ALL_QUIET = { melody: 'quiet', harmony: 'quiet', bass: 'quiet', drums: 'qu
 async function dealt(song, times = 1) {
 	const cache = createSampleCache(decodeSample);
 	await cache.load(instrumentsOf(song));
-	const performance = songPerformance(song, times);
-	return [...piecesOf(rehearse(performance, cache), performance.seconds)];
+	const job = songRenderJob(song, times);
+	return [...piecesOf(rehearse(job, cache), job.seconds)];
 }
 
 async function joined(pieces, levels) {

@@ -9,7 +9,7 @@ import { readCorpusSong } from '@/scripts/corpus/read-corpus';
 import { songOf } from '@/test/support/songs';
 import { placeOf } from '@domain/harmony/place';
 import { readCounts, sharesIn, TOTAL } from '@domain/harmony/ranking/counts';
-import { FACTS, placed } from '@domain/harmony/ranking/facts';
+import { FACTS, chordInKey } from '@domain/harmony/ranking/facts';
 import { formClues } from '@domain/harmony/ranking/form-clues';
 import { BUNDLED_MODEL } from '@domain/harmony/ranking/model';
 import { nextClues } from '@domain/harmony/ranking/next-clues';
@@ -74,7 +74,7 @@ describe('a corpus file', () => {
 		});
 		expect(named(...standard.chords)).toBe('Am7 Cmaj9');
 		const counts = readCounts(countFacts([...Array(6).fill(lesson), standard, standard]));
-		const fact = FACTS.formOnDegree(placed(standard.chords[0], lesson.key));
+		const fact = FACTS.formOnDegree(chordInKey(standard.chords[0], lesson.key));
 		expect([0, 0.5, 1].map((jazz) => counts(fact, jazz))).toEqual([6, 4, 2]);
 	});
 });

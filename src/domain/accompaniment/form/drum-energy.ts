@@ -4,7 +4,7 @@ import { METERS } from '../../theory/meter';
 import type { Beats, Pitch } from '../../units';
 import { DRUM_NOTES } from '../instrument';
 import type { DrumStep, Pattern } from '../patterns/pattern';
-import { hardestOf, isFirm, scaled } from '../patterns/pattern-edits';
+import { hardestOf, isFirm, scaleVelocity } from '../patterns/pattern-edits';
 
 const { kick, rim, snare, clap, floorTom, lowTom, highTom, tambourine, cowbell, maracas } =
 	DRUM_NOTES;
@@ -80,7 +80,7 @@ export function bigDrums(pattern: Pattern): DrumStep[] {
 	const backbeat = accents.every((step) => isOnPulse(pattern, step)) ? accents : [];
 
 	const played = steps.flatMap((step): DrumStep[] => {
-		const on = (note: Pitch): DrumStep => ({ ...scaled(step, STAND_IN), note });
+		const on = (note: Pitch): DrumStep => ({ ...scaleVelocity(step, STAND_IN), note });
 		if (backbeat.includes(step)) return [step.note === rim ? on(snare) : step, on(tambourine)];
 		if (step.note === pedalHat && accents.length === 0) return [step, on(snare)];
 		const isEighth = pattern.swing === 'eighths' || step.beatOffset % 0.5 === 0;

@@ -2,7 +2,7 @@ import { memoiseWeakly } from '../../memoise';
 import type { Energy, Part } from '../../song/song';
 import type { Pattern, PatternStep } from '../patterns/pattern';
 import { bigDrums, softDrums } from './drum-energy';
-import { scaled, withSteps } from '../patterns/pattern-edits';
+import { scaleVelocity, withSteps } from '../patterns/pattern-edits';
 import { bigHarmony, softBass, softHarmony } from './pitched-energy';
 
 /** A part with no rule plays the same notes. */
@@ -16,7 +16,7 @@ function playedBy(rules: Rules, force: number): (pattern: Pattern) => Pattern {
 		const steps = rules[pattern.part]?.(pattern) ?? pattern.steps;
 		return withSteps(
 			pattern,
-			steps.map((step) => scaled(step, force)),
+			steps.map((step) => scaleVelocity(step, force)),
 		);
 	});
 }

@@ -5,7 +5,7 @@ import { DRUM_NOTES } from '../instrument';
 import { unpackSteps, type PackedFill } from '../patterns/packed-pattern';
 import type { DrumStep, Pattern } from '../patterns/pattern';
 import { stroke } from './drum-energy';
-import { hardestOf, scaled, withSteps } from '../patterns/pattern-edits';
+import { hardestOf, scaleVelocity, withSteps } from '../patterns/pattern-edits';
 
 /** The velocity that a fill's accents are written at. A groove that is gentler scales them down. */
 const WRITTEN_ACCENT = 110;
@@ -22,7 +22,7 @@ export const fillsOf = memoiseWeakly((groove: Pattern): readonly Pattern[] => {
 	return (library.fills as PackedFill[])
 		.filter((fill) => shared.every((field) => fill[field] === groove[field]))
 		.map((fill) => {
-			const steps = unpackSteps(fill).map((step) => scaled(step, level));
+			const steps = unpackSteps(fill).map((step) => scaleVelocity(step, level));
 			return withSteps({ ...groove, id: fill.id }, steps, barBeats(groove));
 		});
 });

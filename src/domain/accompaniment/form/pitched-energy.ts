@@ -3,7 +3,7 @@ import { METERS } from '../../theory/meter';
 import type { Beats } from '../../units';
 import { snapToTick } from '../../song/ticks';
 import type { Pattern, PitchedStep } from '../patterns/pattern';
-import { isFirm, scaled } from '../patterns/pattern-edits';
+import { isFirm, scaleVelocity } from '../patterns/pattern-edits';
 
 /** Notes that fill a figure out are struck this much as hard as its own. */
 const SUPPORT = 0.8;
@@ -62,7 +62,7 @@ function chordsUnder(steps: readonly PitchedStep[], { timeSig }: Pattern): Pitch
 	const longestLast = [...steps].sort((a, b) => a.lengthBeats - b.lengthBeats);
 	return [...new Map(longestLast.map((step) => [step.beatOffset, step])).values()]
 		.filter(({ beatOffset }) => strongBeats.includes(beatOffset % barBeats))
-		.map((step) => ({ ...scaled(step, SUPPORT), kind: 'chord', octave: 0 }));
+		.map((step) => ({ ...scaleVelocity(step, SUPPORT), kind: 'chord', octave: 0 }));
 }
 
 /** A fuller chord takes the note above it, so a line up there moves on to the next. */
@@ -75,13 +75,15 @@ function fuller(step: PitchedStep): PitchedStep {
 export function bigHarmony(pattern: Pattern): PitchedStep[] {
 	const steps = pattern.steps as readonly PitchedStep[];
 	if (pattern.power) {
-		const above = steps.filter(isLow).map((step) => ({ ...scaled(step, SUPPORT), octave: 0 }));
+		const above = steps
+			.filter(isLow)
+			.map((step) => ({ ...scaleVelocity(step, SUPPORT), octave: 0 }));
 		return [...above, ...steps];
 	}
 	const chords = steps.filter(isChord);
 	if (chords.length === 0) return [...chordsUnder(steps, pattern), ...steps];
 	const roots = (steps.some(isLow) ? [] : chords)
 		.filter((step) => isFirm(step, chords) && step.lengthBeats >= SHORTEST_ROOTED)
-		.map((step) => ({ ...scaled(step, SUPPORT), kind: 'root' as const, octave: -1 }));
+		.map((step) => ({ ...scaleVelocity(step, SUPPORT), kind: 'root' as const, octave: -1 }));
 	return [...steps.map(fuller), ...roots];
 }

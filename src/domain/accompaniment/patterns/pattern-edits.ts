@@ -8,7 +8,7 @@ export function hardestOf(steps: readonly PatternStep[]): number {
 }
 
 /** The same step, struck harder or softer. */
-export function scaled<S extends PatternStep>(step: S, factor: number): S {
+export function scaleVelocity<S extends PatternStep>(step: S, factor: number): S {
 	return { ...step, velocity: clamp(Math.round(step.velocity * factor), 1, MAX_VELOCITY) };
 }
 

@@ -7,7 +7,7 @@ import { withSteps } from '../patterns/pattern-edits';
 import { turnsOf } from '../form/turns';
 import { DRUM_NOTES } from '../instrument';
 import type { DrumStep, Pattern } from '../patterns/pattern';
-import { withoutOverlaps, type PlayedNote, type Player } from '../played-note';
+import { withoutOverlaps, type PlayedNote, type PartPlayer } from '../played-note';
 import { noteOf, placeSteps } from './placed-steps';
 
 const { kick, hat, openHat, ride, rideBell, crash } = DRUM_NOTES;
@@ -29,7 +29,7 @@ function filled(groove: readonly PlayedNote[], fill: readonly PlayedNote[]): Pla
 }
 
 /** Drums play through chords and rests alike. */
-export function drumPlayer(song: Song, plans: readonly BarPlan[]): Player {
+export function drumPlayer(song: Song, plans: readonly BarPlan[]): PartPlayer {
 	const beats = barBeats(song);
 	const { fills, landings } = turnsOf(song, plans);
 

@@ -11,7 +11,7 @@ import { noteOf } from './placed-steps';
 import { bassPitch, foldInto, HARMONY_REGISTER, type Register } from './registers';
 import type { Segment, SegmentInContext } from './segments';
 import type { Voicing } from './voicing';
-import { weighted } from './voicing-weights';
+import { softAndBigVoicings } from './voicing-weights';
 
 /** From one string to the next: 10 ticks, or 12 ms at 100 BPM. */
 const STRUM_GAP: Beats = 1 / 48;
@@ -27,7 +27,7 @@ function voicingTone(voicing: Voicing, n: number): Pitch {
 /** In the order that they are struck. */
 function unshiftedPitches(step: PitchedStep, { chord, voicing }: Segment): readonly Pitch[] {
 	if (step.kind === 'chord') {
-		const pitches = step.weight ? weighted(voicing, chord)[step.weight] : voicing;
+		const pitches = step.weight ? softAndBigVoicings(voicing, chord)[step.weight] : voicing;
 		return step.strum === 'up' ? [...pitches].reverse() : pitches;
 	}
 	if (step.kind === 'chordTone') return [voicingTone(voicing, step.n)];

@@ -3,7 +3,7 @@ import { endOf, type Part, type Song } from '../../song/song';
 import { indexFrom, shifted } from '../../song/spans';
 import type { Beats } from '../../units';
 import { planBars } from '../form/bar-plans';
-import type { PlayedNote, Player } from '../played-note';
+import type { PlayedNote, PartPlayer } from '../played-note';
 import { bassNotes } from './bass-notes';
 import { drumPlayer } from './drum-notes';
 import { harmonyNotes } from './harmony-notes';
@@ -11,7 +11,7 @@ import { PUSH_REACH } from './hits';
 import { segmentsOf, type Segment, type SegmentInContext } from './segments';
 
 /** What the band plays in one song value. A chord's notes are worked out when first asked for. */
-type Score = Readonly<Record<Part, Player>>;
+type Score = Readonly<Record<Part, PartPlayer>>;
 
 function startingAt(segments: readonly Segment[], beat: Beats): Segment | null {
 	const segment = segments.at(indexFrom(segments, beat));
@@ -27,7 +27,7 @@ function chordPlayer(
 	{ loopOn, loopStartBeat, loopEndBeat }: Song,
 	segments: readonly Segment[],
 	notesOf: (context: SegmentInContext) => PlayedNote[],
-): Player {
+): PartPlayer {
 	const loopFirst = loopOn ? startingAt(segments, loopStartBeat) : null;
 	const loopLast = loopOn ? endingAt(segments, loopEndBeat) : null;
 

@@ -2,7 +2,7 @@ import { definingIntervals, hasTones, soundedIntervals, TONE } from '../../theor
 import type { Semitones } from '../../units';
 
 /** A chord's notes from the bottom up, as semitones from some octave of its root. */
-export type Shape = readonly Semitones[];
+export type VoicingShape = readonly Semitones[];
 
 const MOST_VOICES = 4;
 
@@ -17,7 +17,7 @@ function voicedIntervals(quality: string): Semitones[] {
 	return sounded.filter((interval) => !dropped.includes(interval));
 }
 
-function closeShapes(intervals: readonly Semitones[]): Shape[] {
+function closeShapes(intervals: readonly Semitones[]): VoicingShape[] {
 	const notes = [...new Set(intervals.map((interval) => interval % 12))].sort((a, b) => a - b);
 	return notes.map((_, bottom) => [
 		...notes.slice(bottom),
@@ -26,17 +26,17 @@ function closeShapes(intervals: readonly Semitones[]): Shape[] {
 }
 
 /** "Drop 2": the second note from the top goes to the bottom. */
-function opened(close: Shape): Shape {
+function opened(close: VoicingShape): VoicingShape {
 	const dropped = close[close.length - 2];
 	return [dropped, ...close.filter((note) => note !== dropped).map((note) => note + 12)];
 }
 
-function hasOuterSemitone(shape: Shape): boolean {
+function hasOuterSemitone(shape: VoicingShape): boolean {
 	const top = shape.length - 1;
 	return shape[1] - shape[0] === 1 || shape[top] - shape[top - 1] === 1;
 }
 
-function hasSharpNinthBelowThird(quality: string, shape: Shape): boolean {
+function hasSharpNinthBelowThird(quality: string, shape: VoicingShape): boolean {
 	const place = (tone: Semitones): number => shape.findIndex((note) => note % 12 === tone % 12);
 	return hasTones(quality, TONE.sharpNinth) && place(TONE.sharpNinth) < place(TONE.majorThird);
 }
@@ -45,7 +45,7 @@ function hasSharpNinthBelowThird(quality: string, shape: Shape): boolean {
  * Every close and open way to play a quality. Over a slash bass the root stays in, because nobody
  * else plays it: without its C, Cmaj9/E would be Em7.
  */
-export function shapesOf(quality: string, overSlashBass: boolean): Shape[] {
+export function shapesOf(quality: string, overSlashBass: boolean): VoicingShape[] {
 	const close = closeShapes([...voicedIntervals(quality), ...(overSlashBass ? [TONE.root] : [])]);
 	return [...close, ...close.map(opened)].filter(
 		(shape) => !hasOuterSemitone(shape) && !hasSharpNinthBelowThird(quality, shape),

@@ -39,7 +39,7 @@ function filledOut(voicing: Voicing, { root, quality }: Chord): Voicing {
 const known = new WeakMap<Voicing, Weights[]>();
 
 /** A voicing as a soft and a big band play it. */
-export function weighted(voicing: Voicing, chord: Chord): Weights {
+export function softAndBigVoicings(voicing: Voicing, chord: Chord): Weights {
 	const byBass = known.get(voicing) ?? [];
 	if (byBass.length === 0) known.set(voicing, byBass);
 	return (byBass[bassOf(chord)] ??= {

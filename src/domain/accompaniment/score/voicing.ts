@@ -3,7 +3,7 @@ import { mean } from '../../numbers';
 import type { ChordEvent } from '../../song/song';
 import { inOctave } from '../../theory/octave';
 import type { Pitch, Semitones } from '../../units';
-import { shapesOf, type Shape } from './voicing-shapes';
+import { shapesOf, type VoicingShape } from './voicing-shapes';
 
 /** The notes that the harmony part plays for a chord, from the bottom up. */
 export type Voicing = readonly Pitch[];
@@ -20,7 +20,7 @@ const MUDDY_BELOW: Pitch = 48;
 const COST = { pull: 0.25, open: 3, semitone: 1, minorNinth: 8, mud: 2 };
 
 /** The middle of every voicing lies in the chord's own octave, so none can drift. */
-function place(shape: Shape, { root, voicingOctave }: ChordEvent): Voicing {
+function place(shape: VoicingShape, { root, voicingOctave }: ChordEvent): Voicing {
 	const octave = voicingOctave - Math.floor((root + mean(shape)) / 12);
 	return shape.map((note) => inOctave(root, octave) + note);
 }

@@ -9,7 +9,7 @@ import type { Position } from '../position';
 import type { Fact, Share } from './counts';
 
 /** A chord as it stands in its key, named from coarse to fine, as if the tonic were C. */
-export interface Placed {
+export interface ChordInKey {
 	readonly mode: 'M' | 'm';
 	readonly offset: Semitones;
 	readonly triad: string;
@@ -39,7 +39,7 @@ function suffix(quality: string): string {
 	return quality === 'maj' ? '' : quality;
 }
 
-export function placed(chord: Chord, key: Key): Placed {
+export function chordInKey(chord: Chord, key: Key): ChordInKey {
 	const offset = rootInterval(key, chord);
 	const triad = suffix(countedTriad(chord, key));
 	const slash = chord.bass === null ? '' : `/${LETTERS[modulo(chord.bass - chord.root, 12)]}`;
@@ -56,7 +56,7 @@ export function placed(chord: Chord, key: Key): Placed {
 	};
 }
 
-function leap(from: Placed, to: Placed): string {
+function leap(from: ChordInKey, to: ChordInKey): string {
 	return LETTERS[modulo(to.offset - from.offset, 12)];
 }
 
@@ -65,47 +65,61 @@ function leap(from: Placed, to: Placed): string {
  * they carry over to chords that no counted song has used.
  */
 export const FACTS = {
-	degree: (a: Placed): Fact => [`a${a.mode}`, a.degree],
-	degreeAt: (a: Placed, position: Position): Fact => [`b${a.mode}${position}`, a.degree],
-	form: (a: Placed): Fact => [`c${a.triad}`, a.form],
-	formOnDegree: (a: Placed): Fact => [`d${a.mode}${a.degree}`, a.form],
-	formAt: (a: Placed, position: Position): Fact => [`e${a.mode}${a.degree} ${position}`, a.form],
-	formBefore: (a: Placed, b: Placed): Fact => [`f${a.triad} ${leap(a, b)}${b.kind}`, a.form],
-	formAfter: (a: Placed, b: Placed): Fact => [`g${a.form} ${leap(a, b)}${b.triad}`, b.form],
-	leap: (a: Placed, b: Placed): Fact => [`h${a.kind}`, leap(a, b) + b.triad],
-	secondLeap: (a: Placed, b: Placed, c: Placed): Fact => [
+	degree: (a: ChordInKey): Fact => [`a${a.mode}`, a.degree],
+	degreeAt: (a: ChordInKey, position: Position): Fact => [`b${a.mode}${position}`, a.degree],
+	form: (a: ChordInKey): Fact => [`c${a.triad}`, a.form],
+	formOnDegree: (a: ChordInKey): Fact => [`d${a.mode}${a.degree}`, a.form],
+	formAt: (a: ChordInKey, position: Position): Fact => [
+		`e${a.mode}${a.degree} ${position}`,
+		a.form,
+	],
+	formBefore: (a: ChordInKey, b: ChordInKey): Fact => [
+		`f${a.triad} ${leap(a, b)}${b.kind}`,
+		a.form,
+	],
+	formAfter: (a: ChordInKey, b: ChordInKey): Fact => [
+		`g${a.form} ${leap(a, b)}${b.triad}`,
+		b.form,
+	],
+	leap: (a: ChordInKey, b: ChordInKey): Fact => [`h${a.kind}`, leap(a, b) + b.triad],
+	secondLeap: (a: ChordInKey, b: ChordInKey, c: ChordInKey): Fact => [
 		`i${a.kind} ${leap(a, b)}${b.kind}`,
 		leap(b, c) + c.triad,
 	],
-	thirdLeap: (before: readonly Placed[], b: Placed): Fact => {
+	thirdLeap: (before: readonly ChordInKey[], b: ChordInKey): Fact => {
 		const last = before.at(-1) ?? b;
 		return [`t${before.slice(-3).map((a) => leap(a, last) + a.kind)}`, leap(last, b) + b.triad];
 	},
-	move: (a: Placed, b: Placed): Fact => [`j${a.mode}${a.degree}`, b.degree],
-	exactMove: (a: Placed, b: Placed): Fact => [`k${a.mode}${a.exact}`, b.degree],
-	secondMove: (a: Placed, b: Placed, c: Placed): Fact => [
+	move: (a: ChordInKey, b: ChordInKey): Fact => [`j${a.mode}${a.degree}`, b.degree],
+	exactMove: (a: ChordInKey, b: ChordInKey): Fact => [`k${a.mode}${a.exact}`, b.degree],
+	secondMove: (a: ChordInKey, b: ChordInKey, c: ChordInKey): Fact => [
 		`l${a.mode}${a.degree} ${b.degree}`,
 		c.degree,
 	],
-	thirdMove: (before: readonly Placed[], b: Placed): Fact => [
+	thirdMove: (before: readonly ChordInKey[], b: ChordInKey): Fact => [
 		`p${b.mode}${before.slice(-3).map(({ degree }) => degree)}`,
 		b.degree,
 	],
-	moveAfterNext: (a: Placed, c: Placed): Fact => [`q${a.mode}${a.exact}`, c.degree],
-	formInto: (a: Placed, b: Placed): Fact => [`r${a.mode}${a.degree} ${b.degree}`, a.form],
-	formLeap: (a: Placed, b: Placed): Fact => [`s${a.form}`, leap(a, b) + b.triad],
-	formSwap: (a: Placed, b: Placed): Fact => [`m${a.form}`, leap(a, b) + b.form],
-	degreeSwap: (a: Placed, b: Placed): Fact => [`n${a.mode}${a.degree}`, b.degree],
-	exactSwap: (a: Placed, b: Placed): Fact => [`o${a.mode}${a.exact}`, b.exact],
+	moveAfterNext: (a: ChordInKey, c: ChordInKey): Fact => [`q${a.mode}${a.exact}`, c.degree],
+	formInto: (a: ChordInKey, b: ChordInKey): Fact => [`r${a.mode}${a.degree} ${b.degree}`, a.form],
+	formLeap: (a: ChordInKey, b: ChordInKey): Fact => [`s${a.form}`, leap(a, b) + b.triad],
+	formSwap: (a: ChordInKey, b: ChordInKey): Fact => [`m${a.form}`, leap(a, b) + b.form],
+	degreeSwap: (a: ChordInKey, b: ChordInKey): Fact => [`n${a.mode}${a.degree}`, b.degree],
+	exactSwap: (a: ChordInKey, b: ChordInKey): Fact => [`o${a.mode}${a.exact}`, b.exact],
 };
 
 /** How often a triad on this degree is played in this form. */
-export function formShare(share: Share, chord: Placed): number {
+export function formShare(share: Share, chord: ChordInKey): number {
 	return share(FACTS.formOnDegree(chord), share(FACTS.form(chord)));
 }
 
 /** How often `chord` comes after the one or two chords given, in this key's mode. */
-export function moveShare(share: Share, chord: Placed, last?: Placed, earlier?: Placed): number {
+export function moveShare(
+	share: Share,
+	chord: ChordInKey,
+	last?: ChordInKey,
+	earlier?: ChordInKey,
+): number {
 	const anywhere = share(FACTS.degree(chord));
 	if (!last) return anywhere;
 	const afterLast = share(FACTS.move(last, chord), anywhere);
@@ -113,14 +127,19 @@ export function moveShare(share: Share, chord: Placed, last?: Placed, earlier?: 
 }
 
 /** The same, by the leaps between the roots alone, whatever the key. */
-export function leapShare(share: Share, chord: Placed, last?: Placed, earlier?: Placed): number {
+export function leapShare(
+	share: Share,
+	chord: ChordInKey,
+	last?: ChordInKey,
+	earlier?: ChordInKey,
+): number {
 	if (!last) return 1;
 	const afterLast = share(FACTS.leap(last, chord));
 	return earlier ? share(FACTS.secondLeap(earlier, last, chord), afterLast) : afterLast;
 }
 
 /** How much likelier a degree is at this position than anywhere, in log odds. */
-export function positionOdds(share: Share, chord: Placed, position: Position): number {
+export function positionOdds(share: Share, chord: ChordInKey, position: Position): number {
 	const anywhere = moveShare(share, chord);
 	return Math.log(share(FACTS.degreeAt(chord, position), anywhere) / anywhere);
 }

@@ -5,16 +5,16 @@ import { fiveAfter } from '../answers';
 import { linesAfter } from '../lines';
 import type { LeadUp } from '../place';
 import type { Share } from './counts';
-import { FACTS, formShare, placed } from './facts';
-import { together, type Measure } from './model';
+import { FACTS, formShare, chordInKey } from './facts';
+import { combineClues, type ClueFinder } from './model';
 
 /** Measures the ways to play the next triad: plain, with added notes, or over another bass. */
-export function formClues(share: Share, leadUp: LeadUp): Measure {
-	return together(usageClues(share, leadUp), carryingClues(leadUp));
+export function formClues(share: Share, leadUp: LeadUp): ClueFinder {
+	return combineClues(usageClues(share, leadUp), carryingClues(leadUp));
 }
 
 /** Whether a chord carries on a line that has begun. */
-export function carryingClues({ before }: LeadUp): Measure {
+export function carryingClues({ before }: LeadUp): ClueFinder {
 	const { bassGoals, isWalking, isLed, innerGoal } = linesAfter(before);
 	return (candidate) => {
 		const steps = bassGoals.includes(bassOf(candidate));
@@ -28,9 +28,9 @@ export function carryingClues({ before }: LeadUp): Measure {
 	};
 }
 
-function usageClues(share: Share, { key, before }: LeadUp): Measure {
+function usageClues(share: Share, { key, before }: LeadUp): ClueFinder {
 	const last = before.at(-1);
-	const lastPlaced = last && placed(last, key);
+	const lastPlaced = last && chordInKey(last, key);
 	const richness = richShare(before);
 	const heardNotes = new Set(before.flatMap(chordPitchClasses));
 	const sequels = before.slice(1).filter((_, at) => last && sameChord(before[at], last));
@@ -38,7 +38,7 @@ function usageClues(share: Share, { key, before }: LeadUp): Measure {
 	const hasSlash = before.some(({ bass }) => bass !== null);
 
 	return (candidate) => {
-		const proposed = placed(candidate, key);
+		const proposed = chordInKey(candidate, key);
 		const form = formShare(share, proposed);
 		const played = before.filter((chord) => sameTriad(chord, candidate));
 		const isPlayed = played.some((chord) => sameChord(chord, candidate));

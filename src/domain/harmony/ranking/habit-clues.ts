@@ -10,14 +10,14 @@ import { isBuiltOn, sameTriad, triadOf } from '../../theory/chord-shape';
 import { inScale } from '../../theory/key';
 import { fiveAfter, goalOf } from '../answers';
 import type { LeadUp } from '../place';
-import { placed, type Placed } from './facts';
-import type { Measure } from './model';
+import { chordInKey, type ChordInKey } from './facts';
+import type { ClueFinder } from './model';
 
 const PHRASE_CHORDS = 4;
 const LONGEST_ECHO = 3;
 
 /** For each chord of the song so far: how many of the latest chords have led to it once before. */
-function echoes(history: readonly Placed[]): Map<string, number> {
+function echoes(history: readonly ChordInKey[]): Map<string, number> {
 	const longest = new Map<string, number>();
 	history.forEach(({ degree }, index) => {
 		let length = 0;
@@ -33,7 +33,7 @@ function echoes(history: readonly Placed[]): Map<string, number> {
 }
 
 /** What has followed chords of the last one's kind, moved to follow it. */
-function sequels(chords: readonly Chord[], history: readonly Placed[], depth: 1 | 2): Chord[] {
+function sequels(chords: readonly Chord[], history: readonly ChordInKey[], depth: 1 | 2): Chord[] {
 	const end = chords.length - 1;
 	const wayInto = (at: number): string =>
 		depth === 1 ? '' : history[at - 1].triad + rootInterval(chords[at - 1], chords[at]);
@@ -48,7 +48,7 @@ function sequels(chords: readonly Chord[], history: readonly Placed[], depth: 1 
 }
 
 /** How a triad that could come next stands to what this song has done so far. */
-export function habitClues({ key }: LeadUp, chords: Chord[], history: Placed[]): Measure {
+export function habitClues({ key }: LeadUp, chords: Chord[], history: ChordInKey[]): ClueFinder {
 	const echoOf = echoes(history);
 	const [afterOne, afterTwo] = [sequels(chords, history, 1), sequels(chords, history, 2)];
 	const heardNotes = new Set(chords.flatMap(chordPitchClasses));
@@ -60,7 +60,7 @@ export function habitClues({ key }: LeadUp, chords: Chord[], history: Placed[]):
 	const [five, goal] = [fiveAfter, goalOf].map((find) => last && find(last, key));
 
 	return (candidate) => {
-		const { degree } = placed(candidate, key);
+		const { degree } = chordInKey(candidate, key);
 		const isAt = (index: number): boolean => history.at(index)?.degree === degree;
 		const echo = isAt(-1) ? 0 : (echoOf.get(degree) ?? -1);
 		return {

@@ -5,7 +5,7 @@ import { readCounts, type Counts } from './counts';
 /** Named measures of how well a chord suits a place. */
 export type Clues = Readonly<Record<string, number>>;
 
-export type Measure = (candidate: Chord) => Clues;
+export type ClueFinder = (candidate: Chord) => Clues;
 
 /** What each clue is worth in pop, and in jazz. */
 export type Weights = Readonly<Record<string, readonly number[]>>;
@@ -28,7 +28,7 @@ export function weigh(clues: Clues, weights: Weights, jazz: number): number {
 	return score;
 }
 
-export function together(first: Measure, ...others: Measure[]): Measure {
+export function combineClues(first: ClueFinder, ...others: ClueFinder[]): ClueFinder {
 	return (candidate) =>
 		Object.assign(first(candidate), ...others.map((measure) => measure(candidate)));
 }

@@ -3,9 +3,9 @@ import { sameTriad } from '../../theory/chord-shape';
 import { lineChords, linesAfter } from '../lines';
 import type { LeadUp } from '../place';
 import type { Share } from './counts';
-import { FACTS, leapShare, moveShare, placed, positionOdds, type Placed } from './facts';
+import { FACTS, leapShare, moveShare, chordInKey, positionOdds, type ChordInKey } from './facts';
 import { habitClues } from './habit-clues';
-import { together, type Measure } from './model';
+import { combineClues, type ClueFinder } from './model';
 
 /** Only changes of triad are counted. Any share serves for staying: its own clues make up the rest. */
 const STAYING_SHARE = 0.05;
@@ -18,10 +18,10 @@ export function changesOf(chords: readonly Chord[]): Chord[] {
 }
 
 /** Prepares the chords so far once, and returns what measures each triad that could follow. */
-export function nextClues(share: Share, leadUp: LeadUp): Measure {
+export function nextClues(share: Share, leadUp: LeadUp): ClueFinder {
 	const chords = changesOf(leadUp.before);
-	const history = chords.map((chord) => placed(chord, leadUp.key));
-	return together(
+	const history = chords.map((chord) => chordInKey(chord, leadUp.key));
+	return combineClues(
 		countedClues(share, leadUp, history),
 		habitClues(leadUp, chords, history),
 		lineClues(leadUp),
@@ -29,10 +29,10 @@ export function nextClues(share: Share, leadUp: LeadUp): Measure {
 }
 
 /** How often real songs make this move. */
-function countedClues(share: Share, { key, position }: LeadUp, history: Placed[]): Measure {
+function countedClues(share: Share, { key, position }: LeadUp, history: ChordInKey[]): ClueFinder {
 	const [last, earlier] = [history.at(-1), history.at(-2)];
 	return (candidate) => {
-		const proposed = placed(candidate, key);
+		const proposed = chordInKey(candidate, key);
 		const counted = (value = 1): number =>
 			Math.log(proposed.degree === last?.degree ? STAYING_SHARE : value);
 		const anywhere = moveShare(share, proposed);
@@ -66,7 +66,7 @@ function countedClues(share: Share, { key, position }: LeadUp, history: Placed[]
 }
 
 /** Whether the candidate could carry on a line that has begun. */
-export function lineClues({ before }: LeadUp): Measure {
+export function lineClues({ before }: LeadUp): ClueFinder {
 	const { bassGoals, isWalking, isLed, innerGoal } = linesAfter(before);
 	const last = before.at(-1);
 	const canStay = lineChords(before).length > 0;

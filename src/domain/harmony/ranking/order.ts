@@ -16,7 +16,7 @@ export function movedLast<T>(items: readonly T[], goesLast: (item: T) => boolean
 }
 
 /** The same order, but an item whose kind has come already goes last. */
-export function varied<T>(items: readonly T[], kindOf: (item: T) => unknown): T[] {
+export function repeatsLast<T>(items: readonly T[], kindOf: (item: T) => unknown): T[] {
 	const kinds = items.map(kindOf);
 	return movedLast(items, (item) => items[kinds.indexOf(kindOf(item))] !== item);
 }

@@ -10,21 +10,27 @@ import { isBuiltOn, notesOutside, richShare } from '../../theory/chord-shape';
 import { bassStep } from '../lines';
 import { MEMORY_CHORDS, type Place } from '../place';
 import type { Share } from './counts';
-import { FACTS, formShare, leapShare, moveShare, placed, positionOdds } from './facts';
-import { together, type Measure } from './model';
+import { FACTS, formShare, leapShare, moveShare, chordInKey, positionOdds } from './facts';
+import { combineClues, type ClueFinder } from './model';
 
 /** Prepares a place once, and returns what measures each candidate for it. */
-export function substituteClues(share: Share, place: Place): Measure {
-	return together(countedClues(share, place), comparedClues(place), playedClues(share, place));
+export function substituteClues(share: Share, place: Place): ClueFinder {
+	return combineClues(
+		countedClues(share, place),
+		comparedClues(place),
+		playedClues(share, place),
+	);
 }
 
 /** How often real songs make this swap, use this chord, and move into and out of it. */
-function countedClues(share: Share, { key, chord, previous, next, position }: Place): Measure {
-	const original = placed(chord, key);
-	const [before, after] = [previous, next].map((each) => (each ? placed(each, key) : undefined));
+function countedClues(share: Share, { key, chord, previous, next, position }: Place): ClueFinder {
+	const original = chordInKey(chord, key);
+	const [before, after] = [previous, next].map((each) =>
+		each ? chordInKey(each, key) : undefined,
+	);
 
 	return (candidate) => {
-		const proposed = placed(candidate, key);
+		const proposed = chordInKey(candidate, key);
 		const common = moveShare(share, proposed);
 		const formSwap = share(FACTS.formSwap(original, proposed));
 		const form = formShare(share, proposed);
@@ -51,7 +57,7 @@ function countedClues(share: Share, { key, chord, previous, next, position }: Pl
 }
 
 /** How the candidate stands to the chord and its neighbours. These hold for chords never counted. */
-function comparedClues({ key, chord, previous, next }: Place): Measure {
+function comparedClues({ key, chord, previous, next }: Place): ClueFinder {
 	const beside = [previous, next].filter((neighbour) => neighbour !== null);
 	const richness = richShare([chord, ...beside]);
 	const ownNotes = chordPitchClasses(chord);
@@ -85,14 +91,14 @@ function comparedClues({ key, chord, previous, next }: Place): Measure {
 }
 
 /** Whether the song, beyond the neighbours, plays such a chord already. */
-function playedClues(share: Share, { key, chord, before, after }: Place): Measure {
+function playedClues(share: Share, { key, chord, before, after }: Place): ClueFinder {
 	const others = [...before.slice(0, -1), ...after.slice(1)];
 	const played = new Set(others.map(chordId));
 	const qualities = new Set([...before, chord, ...after].map(({ quality }) => quality));
 	// The longer a song, the more it says that it has never played a chord.
 	const length = Math.log(1 + others.length) / Math.log(2 * MEMORY_CHORDS);
 	return (candidate) => {
-		const [proposed, isPlayed] = [placed(candidate, key), played.has(chordId(candidate))];
+		const [proposed, isPlayed] = [chordInKey(candidate, key), played.has(chordId(candidate))];
 		return {
 			played: Number(isPlayed),
 			// A form that is rare in other songs is not rare in one that plays it.

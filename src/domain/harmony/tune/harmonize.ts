@@ -10,7 +10,7 @@ import { overlapOf, rubbingNotes } from '../melody-fit';
 import { isModal, modeLean } from '../mode';
 import { arrivals, cadenceGain } from './cadences';
 import { legatoNotes, signatureRoot, slotBeats, type Tune } from './tune-clues';
-import { TRIADS } from './tune-network';
+import { TRIAD_COUNT } from './tune-network';
 
 /** In the units of a chord's chance. A rub costs this if it lasts the whole slot. */
 const RUB_COST = 0.6;
@@ -46,7 +46,7 @@ export const LIKELIEST: Taste = {
 export function triadsOf(key: Key): Chord[] {
 	const isLocrianHome = (chord: Chord): boolean =>
 		key.scale === 'locrian' && sameChord(chord, chordOn(key.root, 'm'));
-	return range(0, TRIADS)
+	return range(0, TRIAD_COUNT)
 		.map((triad) => chordOn(signatureRoot(key) + triad, triad < 12 ? 'maj' : 'm'))
 		.map((chord) => (isLocrianHome(chord) ? diatonicTriads(key)[0] : chord));
 }

@@ -4,7 +4,7 @@ import { isBuiltOn } from '../../theory/chord-shape';
 import type { Key } from '../../theory/key';
 import { chordRole } from '../../theory/role';
 import { sharesIn } from '../ranking/counts';
-import { moveShare, placed } from '../ranking/facts';
+import { moveShare, chordInKey } from '../ranking/facts';
 import { BUNDLED_MODEL } from '../ranking/model';
 import type { Taste } from './harmonize';
 
@@ -20,7 +20,8 @@ export function tasteAfter(tried: readonly Chord[][], key: Key): Taste {
 	const share = sharesIn(BUNDLED_MODEL.counts, 0.5);
 	const isOutside = memoise((chord: Chord) => chordRole(chord, key) === 'outside');
 	const rarity = memoise(
-		([from, to]: Chord[]) => -Math.log(moveShare(share, placed(to, key), placed(from, key))),
+		([from, to]: Chord[]) =>
+			-Math.log(moveShare(share, chordInKey(to, key), chordInKey(from, key))),
 		(move) => String(move.map(chordId)),
 	);
 	return {

@@ -2,14 +2,14 @@
 import { modulo } from '../../numbers';
 import { METERS } from '../../theory/meter';
 import { slotBeats, tuneClues, type Tune } from './tune-clues';
-import { hiddenUnits, MOVES, MOVES_AT, slotOdds, TRIADS } from './tune-network';
+import { hiddenUnits, MOVE_COUNT, MOVES_AT, slotOdds, TRIAD_COUNT } from './tune-network';
 
 type Row = Float64Array;
 
 function normalised(row: Row): Row {
 	let total = 0;
-	for (let triad = 0; triad < TRIADS; triad++) total += row[triad];
-	for (let triad = 0; triad < TRIADS; triad++) row[triad] /= total;
+	for (let triad = 0; triad < TRIAD_COUNT; triad++) total += row[triad];
+	for (let triad = 0; triad < TRIAD_COUNT; triad++) row[triad] /= total;
 	return row;
 }
 
@@ -20,14 +20,14 @@ export function sweep(
 	slotsInBar: number,
 ): Record<'ahead' | 'behind' | 'chances', Row[]> {
 	const carried = (known: Row, slot: number, isForward: boolean): Row => {
-		const moves = ((isForward ? slot : slot + 1) % slotsInBar) * TRIADS * TRIADS;
-		const [ownStride, knownStride] = isForward ? [1, TRIADS] : [TRIADS, 1];
+		const moves = ((isForward ? slot : slot + 1) % slotsInBar) * TRIAD_COUNT * TRIAD_COUNT;
+		const [ownStride, knownStride] = isForward ? [1, TRIAD_COUNT] : [TRIAD_COUNT, 1];
 		return normalised(
 			odds[slot].map((own, triad) => {
 				let sum = 0;
 				for (
 					let other = 0, at = moves + triad * ownStride;
-					other < TRIADS;
+					other < TRIAD_COUNT;
 					at += knownStride
 				)
 					sum += known[other++] * moveOdds[at];
@@ -49,11 +49,11 @@ export function sweep(
 }
 
 export function movesAt({ isFolk }: Tune): number {
-	return MOVES_AT + Number(isFolk) * MOVES;
+	return MOVES_AT + Number(isFolk) * MOVE_COUNT;
 }
 
 export function moveOddsOf(tune: Tune, weights: Row): Row {
-	return weights.subarray(movesAt(tune), movesAt(tune) + MOVES).map(Math.exp);
+	return weights.subarray(movesAt(tune), movesAt(tune) + MOVE_COUNT).map(Math.exp);
 }
 
 /** Two bars that come again note for note pool their chances, and so tend to the same chords. */

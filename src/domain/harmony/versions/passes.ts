@@ -5,29 +5,29 @@ import { bestPath } from '../best-path';
 import type { Piece } from './piece';
 import { copyOf, soundingAt, type Sketch } from './sketch';
 import { asItIsNow, playedAs, spotsIn, type Spot } from './spot';
-import { suitsEveryTwin, write } from './write';
+import { suitsEveryTwin, writePieces } from './write';
 
 /** An arranger's device: the ways in which it could rewrite a spot, the best first. */
-export type Move = (spot: Spot) => Piece[][];
+export type Rewrite = (spot: Spot) => Piece[][];
 
 /** One trip through the sketch. It says whether it changed anything. */
 export type Pass = (sketch: Sketch) => Work<boolean>;
 
 /** An earlier change may have altered the spot's neighbours, or reached it through a twin bar. */
-function tryMove(move: Move, spot: Spot): boolean {
+function tryMove(move: Rewrite, spot: Spot): boolean {
 	const now = asItIsNow(spot);
-	return now !== null && move(now).some((change) => write(spot.sketch, change));
+	return now !== null && move(now).some((change) => writePieces(spot.sketch, change));
 }
 
 /** From the end, since a change does most on the way into a cadence. */
-function tryOnce(move: Move, sketch: Sketch, phrase: BarRange): boolean {
+function tryOnce(move: Rewrite, sketch: Sketch, phrase: BarRange): boolean {
 	return spotsIn(sketch, phrase)
 		.reverse()
 		.some((spot) => tryMove(move, spot));
 }
 
 /** At each spot, the first of the moves that can be made. */
-export function everywhere(...moves: Move[]): Pass {
+export function everywhere(...moves: Rewrite[]): Pass {
 	return function* (sketch) {
 		let changed = false;
 		for (const phrase of sketch.phrases) {
@@ -40,7 +40,7 @@ export function everywhere(...moves: Move[]): Pass {
 	};
 }
 
-export function oncePerPhrase(...moves: Move[]): Pass {
+export function oncePerPhrase(...moves: Rewrite[]): Pass {
 	return function* (sketch) {
 		let changed = false;
 		for (const phrase of sketch.phrases) {
@@ -51,7 +51,7 @@ export function oncePerPhrase(...moves: Move[]): Pass {
 	};
 }
 
-export function justOnce(...moves: Move[]): Pass {
+export function justOnce(...moves: Rewrite[]): Pass {
 	return function* (sketch) {
 		for (const move of moves) {
 			for (const phrase of [...sketch.phrases].reverse()) {
@@ -73,17 +73,17 @@ export function onlyIf(pass: Pass, isGood: (after: Sketch, before: Sketch) => bo
 	};
 }
 
-export interface Option {
+export interface SpotOption {
 	readonly spot: Spot;
 	readonly chord: Chord;
 }
 
 /** Chooses a phrase's chords together, for a line that runs through them all. */
-export function alongALine<T extends Option>(
+export function alongALine<T extends SpotOption>(
 	optionsAt: (spot: Spot) => T[],
 	costOf: (from: T | null, to: T) => number,
 ): Pass {
-	const isKept = ({ spot, chord }: Option): boolean => sameChord(spot.chord, chord);
+	const isKept = ({ spot, chord }: SpotOption): boolean => sameChord(spot.chord, chord);
 	return function* (sketch) {
 		const untouched = copyOf(sketch);
 		let changed = false;

@@ -112,6 +112,6 @@ export function pieceAfter(sketch: Sketch, piece: Piece): Piece | null {
 }
 
 /** What sounds just before a beat. */
-export function endingAt(sketch: Sketch, beat: Beats): Piece | null {
+export function soundingBefore(sketch: Sketch, beat: Beats): Piece | null {
 	return soundingAt(sketch, beat - MIN_CHORD_BEATS / 2);
 }

@@ -17,7 +17,7 @@ import { METERS } from '../../theory/meter';
 import { isDominantSeventh } from '../../theory/quality';
 import type { Beats } from '../../units';
 import { pieceAt, resolves, type Piece } from './piece';
-import { endingAt, pieceAfter, soundingAt, type Sketch } from './sketch';
+import { soundingBefore, pieceAfter, soundingAt, type Sketch } from './sketch';
 
 /** A chord for as long as it is held in its phrase, with what a change to it must know. */
 export interface Spot extends Piece {
@@ -65,7 +65,7 @@ export function spotsIn(sketch: Sketch, { fromBar, toBar }: BarRange): Spot[] {
 		target: piece.target,
 		sketch,
 		key: keyOf(song),
-		previous: endingAt(sketch, piece.startBeat)?.chord ?? null,
+		previous: soundingBefore(sketch, piece.startBeat)?.chord ?? null,
 		next: pieceAfter(sketch, piece)?.chord ?? null,
 		bars: piece.lengthBeats / barBeats(song),
 		opens: holdsTwinOf(sketch, piece, start),
@@ -77,9 +77,9 @@ export function spotsIn(sketch: Sketch, { fromBar, toBar }: BarRange): Spot[] {
 /** With its present neighbours; null if the spot itself has been rewritten. */
 export function asItIsNow(spot: Spot): Spot | null {
 	const { sketch, chord } = spot;
-	const ends = [soundingAt(sketch, spot.startBeat), endingAt(sketch, endOf(spot))];
+	const ends = [soundingAt(sketch, spot.startBeat), soundingBefore(sketch, endOf(spot))];
 	if (!ends.every((piece) => piece && sameChord(piece.chord, chord))) return null;
-	const previous = endingAt(sketch, spot.startBeat)?.chord ?? null;
+	const previous = soundingBefore(sketch, spot.startBeat)?.chord ?? null;
 	const next = pieceAfter(sketch, spot)?.chord ?? null;
 	return previous === spot.previous && next === spot.next ? spot : { ...spot, previous, next };
 }

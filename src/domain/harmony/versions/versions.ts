@@ -2,7 +2,7 @@ import { keyOf, spanOfBars, type BarRange, type ChordEvent, type Song } from '..
 import { chordsIn, notesIn } from '../../song/spans';
 import { chordAt } from '../../song/blocks';
 import { sameChord } from '../../theory/chord';
-import { finish, type Work } from '../../work';
+import { runToEnd, type Work } from '../../work';
 import { MOODS, type Mood } from '../moods';
 import { melodyFits } from '../tune/fit-melody';
 import { BRIGHTER } from './recipes/brighter';
@@ -96,5 +96,5 @@ export function* findVersions(
 }
 
 export function songVersions(song: Song, bars: BarRange): readonly Version[] {
-	return finish(findVersions(song, bars));
+	return runToEnd(findVersions(song, bars));
 }

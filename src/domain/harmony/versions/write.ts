@@ -5,7 +5,7 @@ import { sameChord } from '../../theory/chord';
 import type { Beats } from '../../units';
 import { suitsMelody } from './melody-guard';
 import { inBars, pieceAt, reaches, type Piece } from './piece';
-import { endingAt, goesRoundAt, soundingAt, type Sketch } from './sketch';
+import { soundingBefore, goesRoundAt, soundingAt, type Sketch } from './sketch';
 
 function overwritten(bar: readonly Piece[], piece: Piece): Piece[] {
 	const [start, end] = [piece.startBeat, endOf(piece)];
@@ -42,7 +42,7 @@ function closesAt(sketch: Sketch, beat: Beats): boolean {
 	const { song } = sketch;
 	const index = indexFrom(song.chords, beat) - 1;
 	const [earlier, closing] = [song.chords[index - 1], song.chords[index]];
-	const last = endingAt(sketch, endOf(closing));
+	const last = soundingBefore(sketch, endOf(closing));
 	if (last?.chord.root === closing.root) return true;
 	const goesOn = index < song.chords.length - 1 || goesRoundAt(song, endOf(closing));
 	const isHeld = earlier && sameChord(earlier, closing) && last?.target !== null;
@@ -75,7 +75,7 @@ export function suitsEveryTwin(sketch: Sketch, change: readonly Piece[]): boolea
 }
 
 /** Puts the pieces in their bars and in every twin of those, or nowhere. Says which it did. */
-export function write(sketch: Sketch, change: readonly Piece[]): boolean {
+export function writePieces(sketch: Sketch, change: readonly Piece[]): boolean {
 	const { song, pieces } = sketch;
 	if (!suitsEveryTwin(sketch, change)) return false;
 

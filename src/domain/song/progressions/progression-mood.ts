@@ -1,5 +1,5 @@
 /** Each mood or occasion, and what else people type for it. */
-export const MOODS = {
+export const PROGRESSION_MOODS = {
 	sad: 'sadness, saddest, melancholy, melancholic, emotional, heartbreak, heartbroken, breakup, lonely, cry, depressing, depressed, tearful, grief, funeral, gloomy, bittersweet, tragic, unhappy',
 	happy: 'happiest, cheerful, joy, joyful, fun, funny, bright, sunny, summer, feel good, positive, playful, beach',
 	dark: 'moody, serious, brooding, gothic, tense, tension',
@@ -17,4 +17,4 @@ export const MOODS = {
 	christmas: 'xmas, festive, carol, holiday',
 } as const;
 
-export type Mood = keyof typeof MOODS;
+export type ProgressionMood = keyof typeof PROGRESSION_MOODS;

@@ -29,11 +29,11 @@ const FACTS = {
 	Classical: { genre: 'ballad' },
 } satisfies Record<string, StyleFacts>;
 
-export type Style = keyof typeof FACTS;
+export type ProgressionStyle = keyof typeof FACTS;
 
 /** In the order of the Browser's chips. */
-export const STYLES = Object.keys(FACTS) as readonly Style[];
+export const STYLES = Object.keys(FACTS) as readonly ProgressionStyle[];
 
-export function styleFacts(style: Style): StyleFacts {
+export function styleFacts(style: ProgressionStyle): StyleFacts {
 	return FACTS[style];
 }

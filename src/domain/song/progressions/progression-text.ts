@@ -7,7 +7,7 @@ import {
 	progressionKey,
 	progressionOutline,
 	type Progression,
-	type Recording,
+	type FamousRecording,
 } from './progression';
 
 /** A bass is a number ("V/7"), because a numeral there would mean a secondary dominant. */
@@ -40,6 +40,6 @@ export function progressionFacts(progression: Progression): string {
 }
 
 /** "Heard in The Rose (Bette Midler), Hold On (Wilson Phillips)" */
-export function describeHeardIn(recordings: readonly Recording[]): string {
+export function describeHeardIn(recordings: readonly FamousRecording[]): string {
 	return `Heard in ${recordings.map(({ title, artist }) => `${title} (${artist})`).join(', ')}`;
 }

@@ -6,8 +6,8 @@ import type { TimeSig } from '../../theory/meter';
 import { degreeOffset } from '../../theory/naming/numeral';
 import type { Beats, Bpm, PitchClass } from '../../units';
 import { barBeats } from '../song';
-import type { Mood } from './progression-mood';
-import type { Style } from './progression-style';
+import type { ProgressionMood } from './progression-mood';
+import type { ProgressionStyle } from './progression-style';
 
 /** Progressions are listed, previewed and compared in C. */
 export const PREVIEW_ROOT: PitchClass = 0;
@@ -21,7 +21,7 @@ export interface ProgressionDegree {
 	readonly bass?: string;
 }
 
-export interface Recording {
+export interface FamousRecording {
 	readonly title: string;
 	readonly artist: string;
 }
@@ -30,16 +30,16 @@ export interface Progression {
 	/** Songs store it, so it is never renamed or removed. */
 	readonly id: string;
 	readonly name: string;
-	readonly style: Style;
+	readonly style: ProgressionStyle;
 	/** One line on how it sounds or where it is from. */
 	readonly about: string;
 	readonly defaultScaleType: ScaleType;
 	readonly timeSig: TimeSig;
 	readonly degrees: readonly ProgressionDegree[];
 	readonly alsoCalled: readonly string[];
-	readonly moods: readonly Mood[];
+	readonly moods: readonly ProgressionMood[];
 	/** The best known first. */
-	readonly heardIn: readonly Recording[];
+	readonly heardIn: readonly FamousRecording[];
 	/** Set where the style's usual band, or that band's usual tempo, would not suit it. */
 	readonly genre?: string;
 	readonly tempo?: Bpm;

@@ -1,5 +1,5 @@
 import type { Energy } from '../song';
-import { LETTERS, SECTION_NAMES } from './section-names';
+import { NAME_LETTERS, SECTION_NAMES } from './section-names';
 
 export const SECTION_KINDS = [
 	'Intro',
@@ -14,7 +14,10 @@ export type SectionKind = (typeof SECTION_KINDS)[number];
 
 const KINDS = SECTION_NAMES.map(
 	([kind, names]) =>
-		[kind, new RegExp(`(?:^|[^${LETTERS}])(?:${names})(?![${LETTERS}])`, 'iu')] as const,
+		[
+			kind,
+			new RegExp(`(?:^|[^${NAME_LETTERS}])(?:${names})(?![${NAME_LETTERS}])`, 'iu'),
+		] as const,
 );
 
 const USUAL_ENERGY: Readonly<Record<SectionKind, Energy>> = {

@@ -1,5 +1,5 @@
 /** Latin and Cyrillic. Patterns that are built at launch stay small without all of Unicode's letters. */
-export const LETTERS = 'a-zà-ɏа-я';
+export const NAME_LETTERS = 'a-zà-ɏа-я';
 
 /**
  * What each kind of section is called in several languages. The first row that a name has a word of

@@ -33,7 +33,7 @@ export function describeOthers(song: Song, section: Section): string {
 }
 
 /** Where a section that starts at this bar stands: "at the end" or "after Verse 2". */
-export function describePlace(song: Song, bar: number): string {
+export function describeSectionPlace(song: Song, bar: number): string {
 	if (bar === song.bars) return 'at the end';
 	const earlier = sectionAt(song, bar - 1);
 	return earlier ? `after ${sectionLabel(song, earlier)}` : 'at the start';

@@ -2,20 +2,20 @@ import { sum } from '../../numbers';
 import { keyName } from '../../theory/key';
 import { capitalised, counted } from '../../wording';
 import type { SheetLine } from './lines/sheet-line';
-import type { Sheet } from './read-sheet';
-import type { SongSheet } from './sheet-as-song';
+import type { ChordSheet } from './read-sheet';
+import type { SongChordSheet } from './sheet-as-song';
 
-export function sheetBars({ sections }: Sheet): number {
+export function sheetBars({ sections }: ChordSheet): number {
 	return sum(sections.map(({ bars, times }) => bars.length * times));
 }
 
 /** "12 bars in G major" */
-export function describeLengthAndKey(sheet: Sheet): string {
+export function describeLengthAndKey(sheet: ChordSheet): string {
 	return `${counted(sheetBars(sheet), 'bar')} in ${keyName(sheet.key)}`;
 }
 
 /** "Kettle Song · 3/4 · 84 BPM". Empty for a sheet that goes into an existing song. */
-export function describeNewSong(sheet: Sheet | SongSheet): string {
+export function describeNewSong(sheet: ChordSheet | SongChordSheet): string {
 	if (!('tempo' in sheet)) return '';
 	return [sheet.title, sheet.timeSig, `${sheet.tempo} BPM`].filter(Boolean).join(' · ');
 }

@@ -7,7 +7,7 @@ import { laySections } from '../sections/lay-sections';
 import { sectionAt } from '../sections/sections';
 import { separateUnlike } from '../sections/separate';
 import { barAt, barBeats, keyOf, MAX_BARS, type NewId, type Song } from '../song';
-import { chartOf, readSheet, type Sheet, type SheetReading } from './read-sheet';
+import { chartOfSheet, readSheet, type ChordSheet, type SheetReading } from './read-sheet';
 import type { SheetChoices } from './sheet-choices';
 import { sectionDrafts } from './sheet-sections';
 
@@ -34,8 +34,13 @@ export function readSheetAt(
 }
 
 /** Writes a sheet's chords, headings and words over a song from a beat on. */
-export function pasteSheet(song: Song, startBeat: Beats, sheet: Sheet, newId: NewId): Result<Song> {
-	const written = writeChart(song, startBeat, chartOf(sheet), newId);
+export function pasteSheet(
+	song: Song,
+	startBeat: Beats,
+	sheet: ChordSheet,
+	newId: NewId,
+): Result<Song> {
+	const written = writeChart(song, startBeat, chartOfSheet(sheet), newId);
 	if (!written.ok) return written;
 	const bar = barAt(song, startBeat);
 	const [first, ...later] = sheet.sections;
@@ -55,7 +60,7 @@ export function pasteSheet(song: Song, startBeat: Beats, sheet: Sheet, newId: Ne
 }
 
 /** The chord of text that is one chord and no more. It goes into the block, however long that is. */
-export function onlyChord({ sections: [first, ...later] }: Sheet): Chord | null {
+export function onlyChord({ sections: [first, ...later] }: ChordSheet): Chord | null {
 	const [entry, ...others] = first.bars.flat();
 	return later.length + others.length > 0 || first.isHeaded || first.words ? null : entry.chord;
 }

@@ -29,7 +29,7 @@ export interface SheetTarget {
 	readonly firstBarBeats?: Beats;
 }
 
-export interface Sheet {
+export interface ChordSheet {
 	readonly key: Key;
 	readonly timeSig: TimeSig;
 	readonly sections: readonly SheetSection[];
@@ -40,7 +40,7 @@ export interface Sheet {
 	readonly nearMiss: string | null;
 }
 
-export interface SheetReading<T extends Sheet = Sheet> {
+export interface SheetReading<T extends ChordSheet = ChordSheet> {
 	readonly lines: readonly SheetLine[];
 	/** Also true of a sheet that is too long, which two chords a bar may make fit. */
 	readonly isLoose: boolean;
@@ -99,7 +99,7 @@ export function readSheet(
 	};
 }
 
-export function chartOf({ sections }: Pick<Sheet, 'sections'>): ChartEntry[] {
+export function chartOfSheet({ sections }: Pick<ChordSheet, 'sections'>): ChartEntry[] {
 	return joinBars(playedSections(sections).flatMap(({ bars }) => bars));
 }
 

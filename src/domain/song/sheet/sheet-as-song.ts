@@ -8,21 +8,30 @@ import { DEFAULT_TEMPO, MAX_BARS, MAX_CAPO, MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEM
 import { raisedSection, writtenKey } from './capo';
 import { looksOf } from './lines/chord-looks';
 import type { SheetLine, SongFacts } from './lines/sheet-line';
-import { chartOf, readSheet, type Sheet, type SheetReading, type SheetTarget } from './read-sheet';
+import {
+	chartOfSheet,
+	readSheet,
+	type ChordSheet,
+	type SheetReading,
+	type SheetTarget,
+} from './read-sheet';
 import type { SheetChoices } from './sheet-choices';
 import { sectionDrafts, shortened } from './sheet-sections';
 
 const C_MAJOR: Key = { root: 0, scale: 'major' };
 const A_MINOR: Key = { root: 9, scale: 'minor' };
 
-export interface SongSheet extends Sheet {
+export interface SongChordSheet extends ChordSheet {
 	readonly title: string | null;
 	readonly tempo: Bpm;
 	readonly capo: { readonly fret: number; readonly written: Key; readonly sounding: Key } | null;
 }
 
 /** Reads a sheet as a new song, with the title, key, tempo and time signature that it gives. */
-export function readSongSheet(text: string, choices: SheetChoices = {}): SheetReading<SongSheet> {
+export function readSongSheet(
+	text: string,
+	choices: SheetChoices = {},
+): SheetReading<SongChordSheet> {
 	const { lines, isLoose, sheet } = readSheet(text, targetOf, choices);
 	if (!sheet.ok) return { lines, isLoose, sheet };
 	const facts = factsIn(lines);
@@ -31,7 +40,7 @@ export function readSongSheet(text: string, choices: SheetChoices = {}): SheetRe
 
 	const isNumbered = degreesIn(lines).length > 0;
 	const fret = isNumbered || (facts.capo ?? 0) > MAX_CAPO ? 0 : (facts.capo ?? 0);
-	const written = (!isNumbered && writtenKey(chartOf(sheet.value), facts.key, fret)) || key;
+	const written = (!isNumbered && writtenKey(chartOfSheet(sheet.value), facts.key, fret)) || key;
 	const sounding = transposeKey(written, fret);
 	const tempo = clamp(facts.tempo ?? DEFAULT_TEMPO, MIN_TEMPO, MAX_TEMPO);
 	if (isNumbered && !facts.key)
@@ -63,7 +72,7 @@ export function readSongSheet(text: string, choices: SheetChoices = {}): SheetRe
 	};
 }
 
-export function sheetDraft(sheet: SongSheet, untitled: string): Omit<SongDraft, 'band'> {
+export function sheetDraft(sheet: SongChordSheet, untitled: string): Omit<SongDraft, 'band'> {
 	const { title, key, tempo, timeSig, sections, capo } = sheet;
 	return {
 		title: title ?? untitled,
@@ -72,7 +81,7 @@ export function sheetDraft(sheet: SongSheet, untitled: string): Omit<SongDraft, 
 		tempo,
 		timeSig,
 		capo: capo?.sounding.root === key.root ? capo.fret : 0,
-		chart: chartOf(sheet),
+		chart: chartOfSheet(sheet),
 		sections: sectionDrafts(sections),
 	};
 }

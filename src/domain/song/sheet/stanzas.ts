@@ -1,7 +1,7 @@
 import { searchWords } from '../../search-text';
 import type { ChartLine } from '../../theory/typing/chart-lines';
 import { sectionKind } from '../sections/section-kind';
-import type { Heading, SheetLine } from './lines/sheet-line';
+import type { WrittenHeading, SheetLine } from './lines/sheet-line';
 
 export interface WordsLine {
 	readonly number: number;
@@ -10,7 +10,7 @@ export interface WordsLine {
 
 /** The lines under one heading, or those that stand under none. */
 export interface Stanza {
-	heading: Heading | null;
+	heading: WrittenHeading | null;
 	readonly chords: ChartLine[];
 	readonly words: WordsLine[];
 }
@@ -23,7 +23,7 @@ export function nameFamily(name: string): string {
 export function groupStanzas(lines: readonly SheetLine[]): Stanza[] {
 	const stanzas: Stanza[] = [];
 	let open: Stanza | null = null;
-	const start = (heading: Heading | null): Stanza => {
+	const start = (heading: WrittenHeading | null): Stanza => {
 		stanzas.push({ heading, chords: [], words: [] });
 		return stanzas[stanzas.length - 1];
 	};
@@ -61,7 +61,7 @@ export function groupStanzas(lines: readonly SheetLine[]): Stanza[] {
 }
 
 /** "{comment: Chorus}" beside "{start_of_chorus}" is one heading. */
-function namesAgain({ heading: first, chords, words }: Stanza, second: Heading): boolean {
+function namesAgain({ heading: first, chords, words }: Stanza, second: WrittenHeading): boolean {
 	if (!first || chords.length + words.length > 0 || second.isRecall) return false;
 	return (
 		first.isDirective !== second.isDirective &&

@@ -2,7 +2,7 @@ import bundled from '../../../../assets/data/key-weights.json';
 import { modulo, range } from '../../numbers';
 import type { ChartEntry } from '../chord';
 import type { Key } from '../key';
-import { keySigns, type KeySigns, type Music } from './key-signs';
+import { keySigns, type KeySigns, type KeyEvidence } from './key-signs';
 
 export const GUESSED_SCALES = ['major', 'minor'] as const;
 
@@ -38,11 +38,11 @@ export function rankKeys(signs: KeySigns, weights: KeyWeights = bundled): KeyFit
 }
 
 /** G D Em C is in G major. Null where there is neither a chord nor a note. */
-export function guessKey(music: Music): Key | null {
+export function guessKey(music: KeyEvidence): Key | null {
 	return music.chords?.length || music.notes?.length ? rankKeys(keySigns(music))[0].key : null;
 }
 
-export function chartMusic(chart: readonly ChartEntry[]): Music {
+export function chartMusic(chart: readonly ChartEntry[]): KeyEvidence {
 	return {
 		chords: chart.flatMap(({ chord, beats }) =>
 			chord ? { ...chord, lengthBeats: beats } : [],

@@ -10,7 +10,7 @@ interface Lasting {
 }
 
 /** Chords, a melody or both, in time order. A song is one. */
-export interface Music {
+export interface KeyEvidence {
 	readonly chords?: readonly (Chord & Lasting)[];
 	readonly notes?: readonly ({ readonly pitch: Pitch } & Lasting)[];
 }
@@ -27,7 +27,7 @@ function familyOf({ quality }: Chord): string {
 	return triad === 'maj' ? triad : 'sus';
 }
 
-function tallyChords(chords: NonNullable<Music['chords']>, tally: Tally): void {
+function tallyChords(chords: NonNullable<KeyEvidence['chords']>, tally: Tally): void {
 	chords.forEach((chord, index) => {
 		const { root, lengthBeats } = chord;
 		const third = isBuiltOn(chord, 'm', 'dim') ? 'minor' : 'major';
@@ -43,7 +43,7 @@ function tallyChords(chords: NonNullable<Music['chords']>, tally: Tally): void {
 	});
 }
 
-function tallyNotes(notes: NonNullable<Music['notes']>, tally: Tally): void {
+function tallyNotes(notes: NonNullable<KeyEvidence['notes']>, tally: Tally): void {
 	notes.forEach(({ pitch, lengthBeats }, index) => {
 		tally('notes', pitch);
 		tally('long notes', pitch, lengthBeats ** 2);
@@ -74,15 +74,18 @@ function signsFrom(count: (tally: Tally) => void, certainty: number): KeySigns {
 }
 
 /** Fewer chords or notes than a phrase say that much less. */
-export const PHRASE = { chords: 3, notes: 14 };
+export const FULL_PHRASE = { chords: 3, notes: 14 };
 
-const chordSigns = memoiseWeakly((chords: NonNullable<Music['chords']>) =>
-	signsFrom((tally) => tallyChords(chords, tally), Math.min(1, chords.length / PHRASE.chords)),
+const chordSigns = memoiseWeakly((chords: NonNullable<KeyEvidence['chords']>) =>
+	signsFrom(
+		(tally) => tallyChords(chords, tally),
+		Math.min(1, chords.length / FULL_PHRASE.chords),
+	),
 );
-const noteSigns = memoiseWeakly((notes: NonNullable<Music['notes']>) =>
-	signsFrom((tally) => tallyNotes(notes, tally), Math.min(1, notes.length / PHRASE.notes)),
+const noteSigns = memoiseWeakly((notes: NonNullable<KeyEvidence['notes']>) =>
+	signsFrom((tally) => tallyNotes(notes, tally), Math.min(1, notes.length / FULL_PHRASE.notes)),
 );
 
-export function keySigns({ chords = [], notes = [] }: Music): KeySigns {
+export function keySigns({ chords = [], notes = [] }: KeyEvidence): KeySigns {
 	return { ...chordSigns(chords), ...noteSigns(notes) };
 }

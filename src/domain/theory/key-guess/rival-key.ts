@@ -1,7 +1,7 @@
 import { inScale, isMinorKey, scaleSteps, type Key } from '../key';
 import { chordRole } from '../role';
 import { GUESSED_SCALES, rankKeys, type KeyWeights } from './guess-key';
-import { keySigns, PHRASE, type Music } from './key-signs';
+import { keySigns, FULL_PHRASE, type KeyEvidence } from './key-signs';
 
 /** A key that fits some music better than the one that it is said to be in. */
 export interface RivalKey {
@@ -20,18 +20,18 @@ const LEAD_FOR_A_DOUBT = 1;
 const ENOUGH = { roots: 3, pitches: 4, chords: 4, notes: 8 };
 const LONG = { chords: 16, notes: 48 };
 
-export function hasVariety({ chords, notes }: Required<Music>): boolean {
+export function hasVariety({ chords, notes }: Required<KeyEvidence>): boolean {
 	return (
 		new Set(chords.map(({ root }) => root)).size >= ENOUGH.roots ||
 		new Set(notes.map(({ pitch }) => pitch % 12)).size >= ENOUGH.pitches
 	);
 }
 
-function reaches({ chords, notes }: Required<Music>, length: typeof LONG): boolean {
+function reaches({ chords, notes }: Required<KeyEvidence>, length: typeof LONG): boolean {
 	return chords.length >= length.chords || notes.length >= length.notes;
 }
 
-function countOutside({ chords, notes }: Required<Music>, key: Key): number {
+function countOutside({ chords, notes }: Required<KeyEvidence>, key: Key): number {
 	return (
 		chords.filter((chord) => chordRole(chord, key) === 'outside').length +
 		notes.filter(({ pitch }) => !inScale(pitch, key)).length
@@ -46,18 +46,22 @@ export function isMajorOrMinor(key: Key): boolean {
  * Where nothing lies outside the key, a mode was chosen on purpose, and chords picked from the
  * key's own seven can only point to its relative major or minor.
  */
-function mayMoveHome({ notes }: Required<Music>, own: Key, key: Key): boolean {
+function mayMoveHome({ notes }: Required<KeyEvidence>, own: Key, key: Key): boolean {
 	const isRelative = scaleSteps(key.scale).every((step) => inScale(key.root + step, own));
 	return isMajorOrMinor(own) && (isRelative || notes.length > 0);
 }
 
 /** With no chords to say otherwise, a tune is heard to be at home where it starts and ends. */
-function isFramedBy({ chords, notes }: Required<Music>, { root }: Key): boolean {
-	if (chords.length > 0 || notes.length < PHRASE.notes) return false;
+function isFramedBy({ chords, notes }: Required<KeyEvidence>, { root }: Key): boolean {
+	if (chords.length > 0 || notes.length < FULL_PHRASE.notes) return false;
 	return [notes[0], notes[notes.length - 1]].every(({ pitch }) => pitch % 12 === root);
 }
 
-export function rivalKey(music: Required<Music>, own: Key, weights?: KeyWeights): RivalKey | null {
+export function rivalKey(
+	music: Required<KeyEvidence>,
+	own: Key,
+	weights?: KeyWeights,
+): RivalKey | null {
 	if (!hasVariety(music)) return null;
 	const fits = rankKeys(keySigns(music), weights);
 	const [{ key, fit }] = fits;

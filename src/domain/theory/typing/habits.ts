@@ -4,12 +4,12 @@ import { isLetterWord } from './chart-words';
 import { fromSolfege, inEnglish, isGermanWord, isSolfegeWord, mayBeDo } from './note-names';
 
 /** A way of writing that means one thing to some people, and another to the rest. */
-export type Habit = 'B is flat' | 'small is minor' | '7+ is major' | '9 is added';
-export type HabitChoices = Readonly<Partial<Record<Habit, boolean>>>;
+export type WritingHabit = 'B is flat' | 'small is minor' | '7+ is major' | '9 is added';
+export type HabitChoices = Readonly<Partial<Record<WritingHabit, boolean>>>;
 
 /** A habit that the chords leave open, with a word that shows it in the two readings. */
 export interface OpenHabit {
-	readonly habit: Habit;
+	readonly habit: WritingHabit;
 	readonly isTaken: boolean;
 	readonly written: string;
 	readonly readAs: string;
@@ -40,7 +40,7 @@ export function dialectOf(
 	const taken = { ...likelyHabits(words, isSolfege, isPortuguese), ...choices };
 	const translate = memoise((word: string) => translated(word, isSolfege, taken));
 
-	const openHabits = (Object.keys(taken) as Habit[]).flatMap((habit) => {
+	const openHabits = (Object.keys(taken) as WritingHabit[]).flatMap((habit) => {
 		const isTaken = taken[habit] ?? false;
 		const otherwise = (word: string): string =>
 			translated(word, isSolfege, { ...taken, [habit]: !isTaken });

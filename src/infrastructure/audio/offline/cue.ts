@@ -1,6 +1,6 @@
 import { frames, SAMPLE_RATE } from '@domain/audio/waveform';
 import type { Seconds } from '@domain/units';
-import type { Note } from '../sample';
+import type { SampledNote } from '../sample';
 import { runsOutAt, type Strike, type Voice } from '../voice';
 
 /** A note held for longer goes on as another cue, so that no context need be as long as a drone. */
@@ -13,7 +13,7 @@ interface Fade {
 
 /** A voice that is written down, to be started on whichever context it falls to. */
 export interface Cue {
-	readonly note: Note;
+	readonly note: SampledNote;
 	readonly strike: Strike;
 	readonly fades: Set<Fade>;
 }
@@ -23,7 +23,7 @@ function onFrame(time: Seconds): Seconds {
 	return (frames(time) + 0.001) / SAMPLE_RATE;
 }
 
-export function createCue(note: Note, strike: Strike): Cue {
+export function createCue(note: SampledNote, strike: Strike): Cue {
 	return { note, strike: { ...strike, time: onFrame(strike.time) }, fades: new Set() };
 }
 

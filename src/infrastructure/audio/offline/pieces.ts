@@ -9,8 +9,8 @@ const VOICES_A_PIECE = 100;
 const GRID_FRAMES = 1920;
 const LONGEST_FRAMES = 200 * GRID_FRAMES;
 
-/** A stretch of a performance, in frames, with the voices that start in it. */
-export interface Piece {
+/** A stretch of a render job, in frames, with the voices that start in it. */
+export interface AudioPiece {
 	readonly from: number;
 	readonly to: number;
 	/** Where all that has started so far has died away, or `to` if that is later. */
@@ -23,12 +23,12 @@ function onGrid(time: Seconds, round: (value: number) => number): number {
 }
 
 /** Deals time-ordered cues into pieces that follow one another, for `seconds` at least. */
-export function* piecesOf(cues: Iterable<Cue>, seconds: Seconds): Generator<Piece> {
+export function* piecesOf(cues: Iterable<Cue>, seconds: Seconds): Generator<AudioPiece> {
 	let from = 0;
 	let silentFrom = 0;
 	let dealt: Cue[] = [];
 
-	function closeBy(frame: number): Piece {
+	function closeBy(frame: number): AudioPiece {
 		const to = Math.min(frame, from + LONGEST_FRAMES);
 		const piece = { from, to, silentFrom: Math.max(to, silentFrom), cues: dealt };
 		from = to;

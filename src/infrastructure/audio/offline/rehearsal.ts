@@ -1,4 +1,4 @@
-import type { Performance } from '@application/ports/audio-engine';
+import type { RenderJob } from '@application/ports/audio-engine';
 import type { Seconds } from '@domain/units';
 import { createNotePlayer } from '../note-player';
 import type { SampleCache } from '../sample-cache';
@@ -8,10 +8,10 @@ import { createCue, cueEnd, handOver, handoverTime, voiceOf, type Cue } from './
 const TICK: Seconds = 0.1;
 
 /**
- * Plays a performance in silence, on a clock that runs only as far as is needed, and gives its
+ * Plays a render job in silence, on a clock that runs only as far as is needed, and gives its
  * voices in time order. Each is given once it has ended, when no later note can cut it short.
  */
-export function* rehearse(performance: Performance, cache: SampleCache): Generator<Cue> {
+export function* rehearse(job: RenderJob, cache: SampleCache): Generator<Cue> {
 	const waiting: Cue[] = [];
 	let time = 0;
 	const now = (): Seconds => time;
@@ -20,9 +20,9 @@ export function* rehearse(performance: Performance, cache: SampleCache): Generat
 		waiting.push(cue);
 		return voiceOf(cue);
 	});
-	const tick = performance.begin(createNotePlayer(cache, now, () => sampler));
+	const tick = job.begin(createNotePlayer(cache, now, () => sampler));
 
-	while (time < performance.seconds || waiting.length > 0) {
+	while (time < job.seconds || waiting.length > 0) {
 		const [cue] = waiting;
 		if (cue && handoverTime(cue) <= time) {
 			const [before, after] = handOver(cue, handoverTime(cue));

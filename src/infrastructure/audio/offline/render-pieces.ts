@@ -4,7 +4,7 @@ import type { AudioHost } from '../audio-host';
 import { createMixer } from '../mixer';
 import { placementOf } from '../placement';
 import { startVoice } from '../voice';
-import type { Piece } from './pieces';
+import type { AudioPiece } from './pieces';
 
 /** A phone's output rescales any block that passes 1, and the loudest fistful of keys must not. */
 const RENDER_GAIN = 1 / 64;
@@ -12,12 +12,12 @@ const RENDER_GAIN = 1 / 64;
 type Host = Pick<AudioHost, 'renderOffline'>;
 
 interface Rendering {
-	readonly piece: Piece;
+	readonly piece: AudioPiece;
 	readonly audio: Promise<Stereo>;
 }
 
 /** Plays the piece's own voices through the mixer and room that playback uses. */
-export function renderPiece(host: Host, piece: Piece, levels: Levels): Promise<Stereo> {
+export function renderPiece(host: Host, piece: AudioPiece, levels: Levels): Promise<Stereo> {
 	return host.renderOffline(piece.silentFrom - piece.from, (graph) => {
 		const { context } = graph;
 		const output = context.createGain();
@@ -37,7 +37,7 @@ export function renderPiece(host: Host, piece: Piece, levels: Levels): Promise<S
 }
 
 /** Each piece is given once the next has begun, so one renders while the other is being used. */
-function* oneAhead(host: Host, pieces: Iterable<Piece>, levels: Levels): Generator<Rendering> {
+function* oneAhead(host: Host, pieces: Iterable<AudioPiece>, levels: Levels): Generator<Rendering> {
 	let last: Rendering | null = null;
 	for (const piece of pieces) {
 		const audio = renderPiece(host, piece, levels);
@@ -56,7 +56,7 @@ function addTo(audio: Float32Array, tail: Float32Array): void {
 /** What rings on past each piece is added to the next, so together they equal one long render. */
 export async function* renderPieces(
 	host: Host,
-	pieces: Iterable<Piece>,
+	pieces: Iterable<AudioPiece>,
 	levels: Levels,
 ): AsyncGenerator<Stereo> {
 	let tails: readonly Float32Array[] = [];

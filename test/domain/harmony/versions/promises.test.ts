@@ -6,7 +6,7 @@ import { unrulySongs } from '@/test/support/band-rules';
 import { laneOf, symbolsOf } from '@/test/support/song-text';
 import { songIn, withTune } from '@/test/support/songs';
 import { restylings } from '@/test/support/versions';
-import { progressionPreview, treatmentOf } from '@domain/accompaniment/progression-song';
+import { progressionPreview, setupOf } from '@domain/accompaniment/progression-song';
 import { bassLeap } from '@domain/harmony/lines';
 import { exposedNotes, rubbingNotes } from '@domain/harmony/melody-fit';
 import { mean } from '@domain/numbers';
@@ -91,7 +91,7 @@ function brokenPromises(song, version) {
 
 describe('over the bundled progressions', () => {
 	const all = PROGRESSIONS.map((progression) => {
-		const song = progressionPreview(treatmentOf(progression));
+		const song = progressionPreview(setupOf(progression));
 		return { song, versions: moods(song) };
 	});
 	const gentlest = (wanted) =>

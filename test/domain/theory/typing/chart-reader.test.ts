@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { keyFields } from '@/dev/plain-song';
 import { ALL_KEYS, C_MAJOR, key, symbols } from '@/test/support/theory';
 import { readSheetAt } from '@domain/song/sheet/paste-sheet';
-import { chartOf } from '@domain/song/sheet/read-sheet';
+import { chartOfSheet } from '@domain/song/sheet/read-sheet';
 import { catalogue } from '@domain/theory/catalogue/catalogue';
 import { METERS, TIME_SIGS } from '@domain/theory/meter';
 import { isQuality } from '@domain/theory/quality';
@@ -13,7 +13,7 @@ import { readChord } from '@domain/theory/typing/chord-reader';
 /** As the Picker's field reads it. */
 function read(text, timeSig = '4/4', startBeat = 0, inKey = C_MAJOR) {
 	const { sheet } = readSheetAt({ ...keyFields(inKey), timeSig }, startBeat, text);
-	return sheet.ok ? { ...sheet.value, ok: true, value: chartOf(sheet.value) } : sheet;
+	return sheet.ok ? { ...sheet.value, ok: true, value: chartOfSheet(sheet.value) } : sheet;
 }
 const written = (chart) =>
 	chart.map(({ chord, beats }) => `${chord ? symbols([chord]) : 'rest'}:${beats}`).join(' ');

@@ -14,7 +14,7 @@ import { isDominantSeventh, qualityOf, TONE } from '../../../theory/quality';
 import type { PitchClass, Semitones } from '../../../units';
 import { lineChords, motion } from '../../lines';
 import { exposedNotes } from '../../melody-fit';
-import { alongALine, type Option, type Pass } from '../passes';
+import { alongALine, type SpotOption, type Pass } from '../passes';
 import { DOWN_A_FIFTH } from '../piece';
 import type { Spot } from '../spot';
 
@@ -26,7 +26,7 @@ const STRANGENESS: Readonly<Record<string, number>> = {
 	...{ '13sus4': 0, '7b9b13': 4, '13b9': 3, 'maj9#11': 3, '9#11': 3 },
 };
 
-interface Enriched extends Option {
+interface Enriched extends SpotOption {
 	/** The highest added note, which is heard as the top line, and its interval. */
 	readonly top: PitchClass | null;
 	readonly tone: Semitones | null;

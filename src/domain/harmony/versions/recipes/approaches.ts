@@ -5,7 +5,7 @@ import { hasSeventh, isBuiltOn } from '../../../theory/chord-shape';
 import { isDominantSeventh, TONE } from '../../../theory/quality';
 import type { Beats } from '../../../units';
 import { bassLeap, motion, WHOLE_TONE } from '../../lines';
-import type { Move } from '../passes';
+import type { Rewrite } from '../passes';
 import { DOWN_A_FIFTH, isTwoOf, pieceAt } from '../piece';
 import { pieceAfter } from '../sketch';
 import { leadingOut, type Spot } from '../spot';
@@ -36,21 +36,21 @@ function canArrive({ chord }: Spot, next: Chord): boolean {
 	);
 }
 
-export const dominantInto: Move = (spot) => {
+export const dominantInto: Rewrite = (spot) => {
 	const goal = openGoal(spot);
 	if (!goal || isTwoOf(spot.chord, goal)) return [];
 	return leadingOut(spot, [chordOn(goal.root + TONE.fifth, '7')]);
 };
 
 /** Where the bass rises by a tone. */
-export const passingDiminished: Move = (spot) => {
+export const passingDiminished: Rewrite = (spot) => {
 	const goal = openGoal(spot);
 	const rises = goal && motion(bassOf(spot.chord), goal.root) === WHOLE_TONE;
 	return rises ? leadingOut(spot, [chordOn(goal.root - 1, 'dim7')]) : [];
 };
 
 /** For chords too short to halve: on the last beat, a dominant a semitone or a fifth above the next. */
-export const quickApproach: Move = (spot) => {
+export const quickApproach: Rewrite = (spot) => {
 	const { chord, next } = spot;
 	const pullsAlready =
 		spot.target !== null &&
@@ -63,7 +63,7 @@ export const quickApproach: Move = (spot) => {
 };
 
 /** A dominant that falls a fifth slides down a semitone instead: a long one, only at its end. */
-export const tritoneSub: Move = (spot) => {
+export const tritoneSub: Rewrite = (spot) => {
 	const { chord, previous, next, key } = spot;
 	const falls = next && next.bass === null && rootInterval(chord, next) === DOWN_A_FIFTH;
 	if (!falls || !isDominantSeventh(chord.quality) || chord.bass !== null) return [];

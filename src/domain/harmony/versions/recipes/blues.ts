@@ -8,7 +8,7 @@ import { isMinorKey } from '../../../theory/key';
 import { isDominantSeventh, TONE } from '../../../theory/quality';
 import type { Semitones } from '../../../units';
 import { genresAt } from '../../style';
-import type { Move } from '../passes';
+import type { Rewrite } from '../passes';
 import { pieceAt } from '../piece';
 import { PHRASE_BARS } from '../repeats';
 import { pieceAfter, type Sketch } from '../sketch';
@@ -40,7 +40,7 @@ function isOn(degree: Semitones, chord: Chord | null | undefined, { key }: Spot)
 }
 
 /** A phrase at home visits IV in its second bar. */
-export const quickChange: Move = (spot) => {
+export const quickChange: Rewrite = (spot) => {
 	const { chord, sketch, startBeat } = spot;
 	if (spot.bars < PHRASE_BARS - 1 || !isOn(TONE.root, chord, spot) || !isBlues(sketch)) return [];
 	const lengthBeats = barBeats(sketch.song);
@@ -49,7 +49,7 @@ export const quickChange: Move = (spot) => {
 };
 
 /** V IV I becomes ii V I. */
-export const jazzCadence: Move = (spot) => {
+export const jazzCadence: Rewrite = (spot) => {
 	const four = pieceAfter(spot.sketch, spot);
 	const home = four && pieceAfter(spot.sketch, four)?.chord;
 	const falls = isOn(TONE.fifth, spot.chord, spot) && isOn(TONE.fourth, four?.chord, spot);
@@ -64,7 +64,7 @@ export const jazzCadence: Move = (spot) => {
 };
 
 /** Two bars of IV climb home through #IV, to the tonic over its fifth. */
-export const sharpFour: Move = (spot) => {
+export const sharpFour: Rewrite = (spot) => {
 	const { chord, key, sketch } = spot;
 	const home = pieceAfter(sketch, spot);
 	const climbs = spot.bars >= 2 && isOn(TONE.fourth, chord, spot) && isBuiltOn(chord, 'maj');

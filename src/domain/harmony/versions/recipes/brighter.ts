@@ -1,7 +1,7 @@
 import { chordOn, rootInterval } from '../../../theory/chord';
 import { hasSeventh, isBuiltOn } from '../../../theory/chord-shape';
 import type { Semitones } from '../../../units';
-import { everywhere, justOnce, type Move } from '../passes';
+import { everywhere, justOnce, type Rewrite } from '../passes';
 import type { Recipe } from './recipe';
 import { BRIGHT, HALF_BRIGHT } from './shade';
 import { canShade, changedTo, DEGREES, newHome, onDegrees, pulls } from './shade-moves';
@@ -10,7 +10,7 @@ const { I, bII, II, bIII, IV, V, bVI, bVII } = DEGREES;
 
 /** Where major's own chord on a degree is no brighter, a major chord that shares its job stands in. */
 const majorFor =
-	(degree: Semitones, standIn: Semitones): Move =>
+	(degree: Semitones, standIn: Semitones): Rewrite =>
 	(spot) => {
 		const { chord, key } = spot;
 		const isThere =
@@ -20,8 +20,8 @@ const majorFor =
 			: [];
 	};
 
-const brightEnding: Move = (spot) => (spot.closes ? onDegrees(BRIGHT, I)[0](spot) : []);
-const brightWayHome: Move = (spot) =>
+const brightEnding: Rewrite = (spot) => (spot.closes ? onDegrees(BRIGHT, I)[0](spot) : []);
+const brightWayHome: Rewrite = (spot) =>
 	spot.next?.root === spot.key.root ? majorFor(bVII, V)(spot) : [];
 
 const BRIGHT_TOUCHES = [

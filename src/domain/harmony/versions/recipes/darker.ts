@@ -1,6 +1,6 @@
 import { rootInterval } from '../../../theory/chord';
 import { withQuality } from '../../../theory/chord-shape';
-import { everywhere, justOnce, type Move } from '../passes';
+import { everywhere, justOnce, type Rewrite } from '../passes';
 import { playedAs } from '../spot';
 import type { Recipe } from './recipe';
 import { DARK } from './shade';
@@ -9,7 +9,7 @@ import { canShade, DEGREES, newHome, onDegrees, pulls } from './shade-moves';
 const { I, II, III, IV, sharpIV, V, VI, VII } = DEGREES;
 
 /** V keeps its pull, and takes the minor's sixth as its b9. */
-const darkFive: Move = (spot) => {
+const darkFive: Rewrite = (spot) => {
 	const { chord, key } = spot;
 	const isPlainFive =
 		rootInterval(key, chord) === V && ['maj', '7', '9', '13'].includes(chord.quality);

@@ -11,7 +11,7 @@ import { inScale } from '../../../theory/key';
 import { hasTones, isDominantSeventh, TONE } from '../../../theory/quality';
 import { chordRole } from '../../../theory/role';
 import { exposedNotes } from '../../melody-fit';
-import { everywhere, justOnce, oncePerPhrase, type Move, type Pass } from '../passes';
+import { everywhere, justOnce, oncePerPhrase, type Rewrite, type Pass } from '../passes';
 import { DOWN_A_FIFTH } from '../piece';
 import { playedAs, type Spot } from '../spot';
 import { chordsOf } from '../variant';
@@ -56,12 +56,12 @@ function seventhsFor(spot: Spot): Chord[] {
 	return crowdsMelody ? sixths : [...sevenths, ...sixths];
 }
 
-const seventh: Move = (spot) =>
+const seventh: Rewrite = (spot) =>
 	hasSeventh(spot.chord) || hasTones(spot.chord.quality, TONE.sixth) || carriesALine(spot)
 		? []
 		: seventhsFor(spot).map((chord) => playedAs(spot, chord));
 
-const alteredIntoMinor: Move = (spot) => {
+const alteredIntoMinor: Rewrite = (spot) => {
 	const { chord, next } = spot;
 	const falls = next && isBuiltOn(next, 'm') && rootInterval(chord, next) === DOWN_A_FIFTH;
 	const qualities = falls && chord.quality === '7' && spot.bars <= 2 ? ['7b9', '7b13'] : [];

@@ -3,14 +3,14 @@ import { hasSeventh, isBuiltOn, withQuality } from '../../../theory/chord-shape'
 import { inScale } from '../../../theory/key';
 import { isDominantSeventh, TONE } from '../../../theory/quality';
 import { isDominant } from '../../../theory/role';
-import { everywhere, oncePerPhrase, type Move } from '../passes';
+import { everywhere, oncePerPhrase, type Rewrite } from '../passes';
 import { pieceAt } from '../piece';
 import { cutInTwo, type Spot } from '../spot';
 import { addedNotes, carriesALine } from './added-notes';
 import type { Recipe } from './recipe';
 
 /** The first half holds the fourth, which then falls to the third. */
-function suspended(spot: Spot, held: string, resolved?: string): ReturnType<Move> {
+function suspended(spot: Spot, held: string, resolved?: string): ReturnType<Rewrite> {
 	const { chord, previous, key } = spot;
 	const cut = cutInTwo(spot, spot);
 	const isFree = chord.bass === null && previous?.root !== chord.root && !carriesALine(spot);
@@ -24,7 +24,7 @@ function suspended(spot: Spot, held: string, resolved?: string): ReturnType<Move
 }
 
 const suspendedFive =
-	(...qualities: string[]): Move =>
+	(...qualities: string[]): Rewrite =>
 	(spot) => {
 		const { chord, key } = spot;
 		if (!isDominant(chord, key) || rootInterval(key, chord) !== TONE.fifth) return [];
@@ -38,7 +38,7 @@ const suspendedFive =
 	};
 
 /** Any major chord, where the chord before it holds its fourth. */
-const preparedSuspension: Move = (spot) => {
+const preparedSuspension: Rewrite = (spot) => {
 	const { chord, previous } = spot;
 	const fourth = (chord.root + TONE.fourth) % 12;
 	if (!previous || !chordPitchClasses(previous).includes(fourth)) return [];

@@ -5,9 +5,9 @@ import { isBuiltOn, sameTriad } from '../../../theory/chord-shape';
 import { inScale, type Key } from '../../../theory/key';
 import { isDominantSeventh, TONE } from '../../../theory/quality';
 import type { Semitones } from '../../../units';
-import { everywhere, onlyIf, type Move, type Pass } from '../passes';
+import { everywhere, onlyIf, type Rewrite, type Pass } from '../passes';
 import { isTwoOf, type Piece } from '../piece';
-import { chosenPieces, endingAt, pieceAfter } from '../sketch';
+import { chosenPieces, soundingBefore, pieceAfter } from '../sketch';
 import { playedAs, type Spot } from '../spot';
 import { DARK, shaded, type Shade } from './shade';
 
@@ -28,14 +28,14 @@ export const DEGREES = {
 const { I, V } = DEGREES;
 
 /** A chord that became its neighbour would lose a change. */
-export function changedTo(spot: Spot, chord: Chord | null): ReturnType<Move> {
+export function changedTo(spot: Spot, chord: Chord | null): ReturnType<Rewrite> {
 	if (!chord) return [];
 	const { sketch } = spot;
 	const merges = (other: Piece | null): boolean => {
 		const old = other && chordAt(sketch.song, other.startBeat);
 		return !!other && !!old && sameTriad(other.chord, chord) && !sameTriad(old, spot.chord);
 	};
-	return [endingAt(sketch, spot.startBeat), pieceAfter(sketch, spot)].some(merges)
+	return [soundingBefore(sketch, spot.startBeat), pieceAfter(sketch, spot)].some(merges)
 		? []
 		: [playedAs(spot, chord)];
 }
@@ -48,7 +48,7 @@ export function pulls({ chord, key, target, next }: Spot): boolean {
 }
 
 /** A move for each of these degrees, so their order is the order of preference. */
-export function onDegrees(shade: Shade, ...degrees: Semitones[]): Move[] {
+export function onDegrees(shade: Shade, ...degrees: Semitones[]): Rewrite[] {
 	return degrees.map((degree) => (spot) => {
 		const { chord, key } = spot;
 		const other =

@@ -11,19 +11,19 @@ import {
 import { triadOn } from '../../../theory/diatonic';
 import { isDominantSeventh, isTension, qualityOf } from '../../../theory/quality';
 import { chordRole } from '../../../theory/role';
-import { everywhere, type Move } from '../passes';
+import { everywhere, type Rewrite } from '../passes';
 import { pieceAt } from '../piece';
 import { playedAs, type Spot } from '../spot';
 import type { Recipe, Stage } from './recipe';
 
-function asPlainer(spot: Spot, chords: readonly Chord[]): ReturnType<Move> {
+function asPlainer(spot: Spot, chords: readonly Chord[]): ReturnType<Rewrite> {
 	return chords
 		.filter((chord) => !sameChord(chord, spot.chord))
 		.map((chord) => playedAs(spot, chord));
 }
 
 /** A chord that shares its bar gives its time to the one before it, or else to the one after. */
-const dropped: Move = (spot) => {
+const dropped: Rewrite = (spot) => {
 	const beats = barBeats(spot.sketch.song);
 	const sharesWith = [
 		spot.startBeat % beats > 0 && spot.previous,
@@ -35,7 +35,7 @@ const dropped: Move = (spot) => {
 };
 
 /** A short chord that only leads from one to another: from outside the key, or on a moving bass. */
-const withoutPassing: Move = (spot) => {
+const withoutPassing: Rewrite = (spot) => {
 	const { chord, previous, next, key, target } = spot;
 	const leadsIn = target !== null && chordRole(chord, key) === 'outside';
 	const movesOn = previous?.root === chord.root && !isBuiltOn(previous, 'sus4', 'sus2');
@@ -54,7 +54,7 @@ const withoutPassing: Move = (spot) => {
 		: [];
 };
 
-const withoutTensions: Move = (spot) => {
+const withoutTensions: Rewrite = (spot) => {
 	const { chord } = spot;
 	if (isDominantSeventh(chord.quality)) return asPlainer(spot, [withQuality(chord, '7')]);
 	return asPlainer(
@@ -63,21 +63,21 @@ const withoutTensions: Move = (spot) => {
 	);
 };
 
-const asTriad: Move = (spot) => {
+const asTriad: Rewrite = (spot) => {
 	const { chord, key } = spot;
 	return asPlainer(spot, [
 		isBuiltOn(chord, 'dim', '5') ? plainTriad(chord) : impliedTriad(chord, key),
 	]);
 };
 
-const intoTheKey: Move = (spot) => {
+const intoTheKey: Rewrite = (spot) => {
 	const own = triadOn(spot.chord.root, spot.key);
 	const isOutside = chordRole(spot.chord, spot.key) === 'outside';
 	return own && isOutside && isBuiltOn(own, 'maj', 'm') ? [[pieceAt(spot, own)]] : [];
 };
 
 /** The chord that pulls home outlasts the one that prepares it. */
-const oneInABar: Move = (spot) => {
+const oneInABar: Rewrite = (spot) => {
 	const pulls = (chord: Chord | null): boolean =>
 		!!chord && chordRole(chord, spot.key) === 'pull';
 	const isLate = spot.startBeat % barBeats(spot.sketch.song) > 0;

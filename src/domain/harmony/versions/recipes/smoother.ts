@@ -8,8 +8,8 @@ import {
 	everywhere,
 	oncePerPhrase,
 	onlyIf,
-	type Move,
-	type Option,
+	type Rewrite,
+	type SpotOption,
 	type Pass,
 } from '../passes';
 import { chosenPieces, pieceAfter, type Sketch } from '../sketch';
@@ -25,7 +25,7 @@ const INVERSION_COSTS = [0, 1, 1.5, 1.8];
 /** Over its third, a minor chord is easily heard as its relative major. */
 const MINOR_PRICE = 0.6;
 
-interface Inversion extends Option {
+interface Inversion extends SpotOption {
 	/** Which of the chord's notes is in the bass, from 0. */
 	readonly turn: number;
 }
@@ -67,7 +67,7 @@ function inverted(turns: number, price: number): Pass {
 
 /** The chord's end goes over a note that steps to the next bass: one in between, or its own third. */
 const passingBass =
-	(least?: number): Move =>
+	(least?: number): Rewrite =>
 	(spot) => {
 		const { chord, next, key } = spot;
 		if (
@@ -101,7 +101,7 @@ const passingBass =
 	};
 
 /** The tonic stays in the bass under any chord that does not grind against it, up to the close. */
-const pedal: Move = (spot) => {
+const pedal: Rewrite = (spot) => {
 	const { chord, key, previous } = spot;
 	const notes = chordPitchClasses(chord);
 	const isHeld = !!previous && bassOf(previous) === key.root && chord.root !== key.root;

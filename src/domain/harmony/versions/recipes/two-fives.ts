@@ -4,7 +4,7 @@ import { isBuiltOn } from '../../../theory/chord-shape';
 import { inScale, type Key } from '../../../theory/key';
 import { isDominantSeventh, TONE } from '../../../theory/quality';
 import { bassLeap } from '../../lines';
-import type { Move } from '../passes';
+import type { Rewrite } from '../passes';
 import { DOWN_A_FIFTH, isTwoOf, pieceAt } from '../piece';
 import { cutInTwo, lastBar } from '../spot';
 import { openGoal } from './approaches';
@@ -19,7 +19,7 @@ function twoOf(five: Chord, goal: Chord | null, key: Key): Chord {
 }
 
 /** A dominant that lasts a bar or more gives its first half to its ii. */
-export const twoBeforeFive: Move = (spot) => {
+export const twoBeforeFive: Rewrite = (spot) => {
 	const { chord, previous, next, key } = spot;
 	const isFive = rootInterval(key, chord) === TONE.fifth;
 	const falls = !!next && rootInterval(chord, next) === DOWN_A_FIFTH;
@@ -41,7 +41,7 @@ export const twoBeforeFive: Move = (spot) => {
 };
 
 /** The last bar of a held chord, or a bar whose chord the ii can stand for, becomes a ii-V. */
-export const twoFiveInto: Move = (spot) => {
+export const twoFiveInto: Rewrite = (spot) => {
 	const { chord, key } = spot;
 	const goal = openGoal(spot);
 	const cut = cutInTwo(spot, lastBar(spot));
@@ -62,7 +62,7 @@ export const twoFiveInto: Move = (spot) => {
 };
 
 /** A held tonic goes round by ii V, or just V, to the next phrase's tonic or to its own last bar. */
-export const turnaround: Move = (spot) => {
+export const turnaround: Rewrite = (spot) => {
 	const { chord, key, next, sketch } = spot;
 	const beats = barBeats(sketch.song);
 	const comesAgain = next?.root === chord.root;

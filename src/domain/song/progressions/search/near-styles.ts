@@ -1,10 +1,10 @@
-import type { Style } from '../progression-style';
+import type { ProgressionStyle } from '../progression-style';
 
 /**
  * Words that lead to a whole style, after any closer match: its neighbours, and artists known for
  * it. They say nothing of who played which progression.
  */
-export const NEAR_STYLES: Readonly<Record<Style, string>> = {
+export const NEAR_STYLES: Readonly<Record<ProgressionStyle, string>> = {
 	Pop: 'catchy, modern, indie, synthpop, ABBA, Adele, Ariana Grande, Billie Eilish, Bruno Mars, Coldplay, Dua Lipa, Ed Sheeran, Harry Styles, Justin Bieber, Katy Perry, Lady Gaga, Madonna, Olivia Rodrigo, Taylor Swift',
 	Rock: 'rock and roll, classic rock, heavy metal, indie, alternative, guitar, AC/DC, Arctic Monkeys, Fleetwood Mac, Jimi Hendrix, Linkin Park, Metallica, Nirvana, Oasis, Pink Floyd, Queen, Radiohead',
 	Jazz: 'swing, big band, Bill Evans, Duke Ellington, Frank Sinatra, John Coltrane, Louis Armstrong, Miles Davis',

@@ -1,10 +1,10 @@
 import type { PitchClass } from '../../../units';
-import type { Progression, Recording } from '../progression';
+import type { Progression, FamousRecording } from '../progression';
 
 export interface ProgressionMatch {
 	readonly progression: Progression;
 	/** The song that the query named, where that is why the progression matches. */
-	readonly recording?: Recording;
+	readonly recording?: FamousRecording;
 	/** The key that the query named, or in which the progression has the typed chords. */
 	readonly keyRoot?: PitchClass;
 }

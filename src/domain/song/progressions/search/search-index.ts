@@ -1,9 +1,9 @@
 import { memoise } from '../../../memoise';
 import { searchWords } from '../../../search-text';
 import { counted } from '../../../wording';
-import { progressionBars, type Progression, type Recording } from '../progression';
+import { progressionBars, type Progression, type FamousRecording } from '../progression';
 import { PROGRESSIONS } from '../progression-library';
-import { MOODS } from '../progression-mood';
+import { PROGRESSION_MOODS } from '../progression-mood';
 import { styleFacts } from '../progression-style';
 import { NEAR_STYLES } from './near-styles';
 import { phrasesOf, usualSpelling } from './phrases';
@@ -21,7 +21,7 @@ export interface IndexEntry {
 	readonly kinds: Field;
 	/** Its band, scale, chords and length. */
 	readonly facts: Field;
-	readonly recordings: readonly (Field & { readonly recording: Recording })[];
+	readonly recordings: readonly (Field & { readonly recording: FamousRecording })[];
 	readonly about: Field;
 	readonly near: Field;
 }
@@ -62,7 +62,7 @@ function entryOf(progression: Progression): IndexEntry {
 	} = progression;
 	const { alsoCalled: styleNames = [] } = styleFacts(style);
 	const chords = new Set(degrees.map(({ degree, quality }) => degree + quality)).size;
-	const moodNames = moods.flatMap((mood) => [mood, MOODS[mood]]);
+	const moodNames = moods.flatMap((mood) => [mood, PROGRESSION_MOODS[mood]]);
 	return {
 		progression,
 		names: fieldOf([name, ...alsoCalled]),

@@ -1,7 +1,7 @@
 import { plainTimes } from '../../../theory/typing/chart-marks';
 import { areAllChords } from './chord-looks';
 import { SECTION_WORD } from '../../sections/section-names';
-import type { Heading, LineContent } from './sheet-line';
+import type { WrittenHeading, LineContent } from './sheet-line';
 
 /** "same as verse 1", "(over the chorus)", "(verse chords)". */
 const LIKE_ANOTHER = new RegExp(
@@ -15,9 +15,9 @@ const REMARK = /^(?:\([^()\d]*\)|[([]?\d\d?:\d\d[)\]]?)/;
 const SEPARATOR = /^(?:[\s:.,=)-]|(?:is|goes) (?=[A-G]))+/;
 
 /** Reads what follows a section's name: how often, how long and like what it is, then its own chords or words. */
-export function readAfterName(heading: Heading, written: string): LineContent {
+export function readAfterName(heading: WrittenHeading, written: string): LineContent {
 	const text = written.replace(SEPARATOR, '');
-	const goOn = (change: Partial<Heading>, rest: string): LineContent =>
+	const goOn = (change: Partial<WrittenHeading>, rest: string): LineContent =>
 		readAfterName({ ...heading, ...change }, rest);
 
 	// "Chorus (repeat)" is that chorus once more, and not twice.

@@ -8,7 +8,7 @@ export type ChordStyle =
 	'letters' | 'small letters' | 'solfège' | 'small solfège' | 'numbers' | 'numerals';
 
 /** How a word looks, which is all that sorting lines needs, and far quicker than reading it. */
-export interface Look {
+export interface WordLook {
 	readonly word: string;
 	/** Null for a word that does not look like a chord. */
 	readonly style: ChordStyle | null;
@@ -38,7 +38,7 @@ const LENGTH = /\s?\(\d ?(?:bar|measure|beat)s?\)/gi;
 /** A sheet is read again at each keystroke, which changes one line of it. */
 export const REMEMBERED_LINES = 4000;
 
-export const looksOf = memoiseUpTo(REMEMBERED_LINES, (text: string): readonly Look[] => {
+export const looksOf = memoiseUpTo(REMEMBERED_LINES, (text: string): readonly WordLook[] => {
 	const bare = ` ${plainMarks(text)} `
 		.replace(LENGTH, '')
 		.replace(/\|/g, ' ')
@@ -49,7 +49,7 @@ export const looksOf = memoiseUpTo(REMEMBERED_LINES, (text: string): readonly Lo
 		.map(lookOf);
 });
 
-function lookOf(word: string): Look {
+function lookOf(word: string): WordLook {
 	if (PLAIN_WORD.test(word)) return { word, style: null, isSure: false };
 	const isSolfege = isSolfegeWord(word) || /^do$/i.test(word);
 	const symbol = compactSymbol(inEnglish(isSolfege ? fromSolfege(word) : word));
@@ -73,7 +73,7 @@ function styleOf(symbol: string, isSolfege: boolean): ChordStyle | null {
 	return /^[a-g]/.test(symbol) ? `small ${style}` : style;
 }
 
-export function isChordLike({ style, isSure }: Look): boolean {
+export function isChordLike({ style, isSure }: WordLook): boolean {
 	return style !== null || isSure;
 }
 

@@ -1,6 +1,6 @@
 import { fault } from '../../../theory/typing/reading';
 import { plainSymbols } from '../../../theory/typing/typed-text';
-import { areAllChords, isChordLike, looksOf, type ChordStyle, type Look } from './chord-looks';
+import { areAllChords, isChordLike, looksOf, type ChordStyle, type WordLook } from './chord-looks';
 import { readCuedChords } from './cues';
 import { asWords, onlyChords, readTimes, tidyWords, type LineContent } from './sheet-line';
 
@@ -9,7 +9,7 @@ const CHORD_BEFORE_WORDS = /^(\S+)(?:\t|\s{3})\s*(\S+(?: \S+)+)$/;
 const CHANT = /^(?:[FL]a\W+la|Do\W+do|A\W+a)\b/;
 export const ONLY_MARKS = /^(?=.*[|%/])[\s|:%/.,-]*(\(?x ?\d\)?)?$/;
 
-type ChordTest = (look: Look) => boolean;
+type ChordTest = (look: WordLook) => boolean;
 
 /** Decides whether a line is chords or words, given the styles that its sheet writes chords in. */
 export function sortLine(text: string, styles: ReadonlySet<ChordStyle | null>): LineContent {
@@ -52,10 +52,10 @@ function readChordBeforeWords(text: string): LineContent | null {
 }
 
 /** "and then it goes G D Em" would lose its chords as words. */
-function findChordsAmongWords(text: string, looks: readonly Look[]): LineContent | null {
+function findChordsAmongWords(text: string, looks: readonly WordLook[]): LineContent | null {
 	const isSureAt = (index: number): boolean =>
 		looks[index]?.isSure && looks[index].style !== null;
-	const startsRun = ({ word }: Look, index: number): boolean => {
+	const startsRun = ({ word }: WordLook, index: number): boolean => {
 		const next = looks[index + 1];
 		if (!isSureAt(index) || !next || !isChordLike(next)) return false;
 		const standsApart = text.includes(`  ${word}`) || text.includes(`\t${word}`);
@@ -78,7 +78,7 @@ function findChordsAmongWords(text: string, looks: readonly Look[]): LineContent
 }
 
 /** Such a line is read as chords, so that its odd word is named and the rest are not lost as words. */
-function areMostlyChords(looks: readonly Look[], isChord: ChordTest): boolean {
+function areMostlyChords(looks: readonly WordLook[], isChord: ChordTest): boolean {
 	const chords = looks.filter(isChord);
 	const others = looks.length - chords.length;
 	if (chords.length === others) return looks[0]?.isSure && !looks[0].word.includes(' ');

@@ -6,12 +6,12 @@ import {
 	inEnglish,
 	SOLFEGE_NOTE,
 } from '../../../theory/typing/note-names';
-import { LETTERS } from '../../sections/section-names';
+import { NAME_LETTERS } from '../../sections/section-names';
 import type { SongFacts } from './sheet-line';
 
 const IS = ' ?[:=-]? ?';
-const SCALE = `(?:harmonic |melodic )?(?:m[aie][jyign][${LETTERS}]*|moll|dur|m|[a-z]{3,8}ian)`;
-const KEY_NAME = `((?:${SOLFEGE_NOTE}|${GERMAN_NOTE}|[a-g])(?:[b#]|[ -]flat|[ -]sharp)?(?:[ -]?${SCALE})?)(?![${LETTERS}#'])`;
+const SCALE = `(?:harmonic |melodic )?(?:m[aie][jyign][${NAME_LETTERS}]*|moll|dur|m|[a-z]{3,8}ian)`;
+const KEY_NAME = `((?:${SOLFEGE_NOTE}|${GERMAN_NOTE}|[a-g])(?:[b#]|[ -]flat|[ -]sharp)?(?:[ -]?${SCALE})?)(?![${NAME_LETTERS}#'])`;
 const KEY_WORD =
 	'key|tonic|tom|tono|tonalidade?|tonalit[àé]|tonart|toonsoort|tonacja|тональность|キー|키|[調调]';
 /** A key needs no label before a tempo or time signature: "E minor, 90 bpm". */
@@ -21,7 +21,7 @@ const FRETS = [...ROMAN_NUMERALS, 'VIII', 'IX', 'X'];
 const FRET_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh'];
 
 const anywhere = (pattern: string): RegExp =>
-	new RegExp(`(?:^|[^${LETTERS}\\d/])(?:${pattern})`, 'iu');
+	new RegExp(`(?:^|[^${NAME_LETTERS}\\d/])(?:${pattern})`, 'iu');
 
 /** Each way to state a fact, and how to read the value that it finds. */
 export const FACT_PATTERNS: readonly (readonly [

@@ -4,14 +4,14 @@ import { plainSymbols } from '../../../theory/typing/typed-text';
 import { capitalised } from '../../../wording';
 import { readAfterName, startsWithChords } from './after-heading';
 import { areAllChords } from './chord-looks';
-import { LETTERS, SECTION_WORD } from '../../sections/section-names';
+import { NAME_LETTERS, SECTION_WORD } from '../../sections/section-names';
 import { tidyWords, type LineContent } from './sheet-line';
 
 const LEAD =
 	'(?:first|second|third|fourth|last|final|double|half|quiet|main|guitar|piano|bass|sax|drum|organ|instrumental|\\d(?:st|nd|rd|th|er|[.ªºa°])?) ';
-const NUMBER = `(?: ?#?\\d{1,2}[a-c]?(?![${LETTERS}\\d/]|-\\d)| (?:one|two|three|four|five|[IV]{1,3}(?= *(?::|$)))\\b)`;
+const NUMBER = `(?: ?#?\\d{1,2}[a-c]?(?![${NAME_LETTERS}\\d/]|-\\d)| (?:one|two|three|four|five|[IV]{1,3}(?= *(?::|$)))\\b)`;
 const KNOWN_NAME = new RegExp(
-	`^((?:${LEAD})?(?:${SECTION_WORD})(?![${LETTERS}]))(${NUMBER})?(.*)$`,
+	`^((?:${LEAD})?(?:${SECTION_WORD})(?![${NAME_LETTERS}]))(${NUMBER})?(.*)$`,
 	'iu',
 );
 /** The rest of "Verse A:", "Verse 1 & 2:" or "Intro/Verse:". */

@@ -14,7 +14,7 @@ export interface SongFacts {
 	readonly capo?: number;
 }
 
-export interface Heading {
+export interface WrittenHeading {
 	readonly name: string;
 	readonly times: number;
 	/** The length that it claims: "Bridge (8 bars)". */
@@ -29,7 +29,7 @@ export interface Heading {
 
 /** What a line holds. One line may hold a heading, chords and words. */
 export interface LineContent {
-	readonly heading?: Heading;
+	readonly heading?: WrittenHeading;
 	readonly endsSection?: boolean;
 	readonly chords?: string;
 	readonly words?: string;

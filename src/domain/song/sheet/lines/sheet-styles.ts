@@ -1,4 +1,4 @@
-import { isChordLike, looksOf, type ChordStyle, type Look } from './chord-looks';
+import { isChordLike, looksOf, type ChordStyle, type WordLook } from './chord-looks';
 
 /** The ways in which a sheet writes its chords, learnt from the lines that can be nothing else. */
 export function stylesIn(texts: readonly string[]): Set<ChordStyle | null> {
@@ -16,12 +16,12 @@ export function stylesIn(texts: readonly string[]): Set<ChordStyle | null> {
 	return new Set(['letters', ...[...sure, ...likely].flat().flatMap(({ style }) => style ?? [])]);
 }
 
-function countDistinct(looks: readonly Look[]): number {
+function countDistinct(looks: readonly WordLook[]): number {
 	return new Set(looks.map(({ word }) => word.toLowerCase())).size;
 }
 
 /** "Do re mi" is, since a phone gives a line its capital, but "La la la" is not. */
-function isInOneStyle(looks: readonly Look[]): boolean {
+function isInOneStyle(looks: readonly WordLook[]): boolean {
 	const ignoresCase = countDistinct(looks) > 2;
 	return (
 		new Set(looks.map(({ style }) => (ignoresCase ? style?.replace('small ', '') : style)))

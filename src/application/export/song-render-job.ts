@@ -1,11 +1,11 @@
 import { setLoop, setLoopOn } from '@domain/song/loop';
 import { barBeats, songBeats, type Song } from '@domain/song/song';
 import { songSeconds } from '@domain/song/tempo';
-import type { Performance } from '../ports/audio-engine';
+import type { RenderJob } from '../ports/audio-engine';
 import { createScheduler } from '../transport/scheduler';
 
 /** The whole song, some times over, as the transport would play it with the metronome off. */
-export function songPerformance(song: Song, times: number): Performance {
+export function songRenderJob(song: Song, times: number): RenderJob {
 	const range = {
 		song: setLoopOn(setLoop(song, { fromBar: 0, toBar: song.bars }), times > 1),
 		// The very last bar must not lead back to the first.

@@ -11,7 +11,7 @@ import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';
 import { genresFor } from '@domain/accompaniment/patterns/pattern-library';
-import { treatmentOf, type Treatment } from '@domain/accompaniment/progression-song';
+import { setupOf, type ProgressionSetup } from '@domain/accompaniment/progression-song';
 import { progressionKey } from '@domain/song/progressions/progression';
 import { describeHeardIn } from '@domain/song/progressions/progression-text';
 import { describeTempo } from '@domain/song/tempo';
@@ -19,10 +19,10 @@ import { keyName } from '@domain/theory/key';
 import type { Beats } from '@domain/units';
 import { ChordStrip } from './chord-strip';
 
-interface TreatmentSheetProps extends OverlayProps {
-	readonly treatment: Treatment;
+interface SetupSheetProps extends OverlayProps {
+	readonly setup: ProgressionSetup;
 	readonly playing: boolean;
-	readonly onChange: (treatment: Treatment) => void;
+	readonly onChange: (setup: ProgressionSetup) => void;
 	readonly onPlayFrom: (beat: Beats) => void;
 	readonly onStop: () => void;
 	readonly onCreate: () => void;
@@ -31,21 +31,21 @@ interface TreatmentSheetProps extends OverlayProps {
 const SONGS_NAMED = 3;
 
 /** Asks for the key and genre. Both are preset, so one tap is enough. */
-export function TreatmentSheet({
-	treatment,
+export function SetupSheet({
+	setup,
 	playing,
 	onChange,
 	onPlayFrom,
 	onStop,
 	onCreate,
 	...sheet
-}: TreatmentSheetProps): ReactNode {
-	const { progression, keyRoot, genre, tempo } = treatment;
+}: SetupSheetProps): ReactNode {
+	const { progression, keyRoot, genre, tempo } = setup;
 	const { name, about, heardIn, timeSig } = progression;
 	return (
 		<Sheet hasOwnStop title={name} subtitle={about} {...sheet}>
 			<View style={styles.section}>
-				<ChordStrip treatment={treatment} onPlayFrom={onPlayFrom} />
+				<ChordStrip setup={setup} onPlayFrom={onPlayFrom} />
 				{heardIn.length > 0 && (
 					<Text variant="bodySmall" color="onSurfaceVariant">
 						{describeHeardIn(heardIn.slice(0, SONGS_NAMED))}
@@ -56,7 +56,7 @@ export function TreatmentSheet({
 				<SectionTitle>Key · {keyName(progressionKey(progression, keyRoot))}</SectionTitle>
 				<KeyChooser
 					value={progressionKey(progression, keyRoot)}
-					onChange={(root) => onChange({ ...treatment, keyRoot: root })}
+					onChange={(root) => onChange({ ...setup, keyRoot: root })}
 				/>
 			</View>
 			<View style={styles.section}>
@@ -70,7 +70,7 @@ export function TreatmentSheet({
 							label: each.name,
 						}))}
 						value={genre.id}
-						onChange={(genreId) => onChange(treatmentOf(progression, keyRoot, genreId))}
+						onChange={(genreId) => onChange(setupOf(progression, keyRoot, genreId))}
 					/>
 				</View>
 			</View>
