@@ -61,7 +61,16 @@ const HEAVY_ROOTS = [
 	'zod',
 	'tonal',
 	'@expo-google-fonts/google-sans-flex',
-];
+].map((name) => ({
+	name,
+	allowTypeImports: true,
+	message: 'Import the one module that you need.',
+}));
+const MANUAL_MEMO = {
+	name: 'react',
+	importNames: ['useCallback', 'useMemo'],
+	message: 'React Compiler does this.',
+};
 const NAVIGATION = { group: ['@react-navigation/*'], message: 'Only app/ knows navigation.' };
 const BARE_LIST = { group: ['@shopify/flash-list'], message: 'Use LongList.' };
 const PLATFORM = {
@@ -69,15 +78,30 @@ const PLATFORM = {
 	message: 'The domain and the application run without React Native or Expo.',
 };
 
+// React Compiler silently skips a component that it cannot handle. The preset reports most causes.
+const COMPILER_SKIPS = [
+	'capitalized-calls',
+	'hooks',
+	'invariant',
+	'rule-suppression',
+	'syntax',
+	'todo',
+];
+const DOM_GLOBALS = [
+	'document',
+	'history',
+	'localStorage',
+	'location',
+	'navigator',
+	'sessionStorage',
+	'window',
+];
+
 const restrictImports = (...patterns) => ({
 	'@typescript-eslint/no-restricted-imports': [
 		'error',
 		{
-			paths: HEAVY_ROOTS.map((name) => ({
-				name,
-				allowTypeImports: true,
-				message: 'Import the one module that you need.',
-			})),
+			paths: [...HEAVY_ROOTS, MANUAL_MEMO],
 			patterns,
 		},
 	],
@@ -109,6 +133,20 @@ module.exports = defineConfig([
 			'@typescript-eslint/consistent-type-imports': 'error',
 			'@typescript-eslint/no-explicit-any': 'error',
 		},
+	},
+	{
+		files: typeScriptIn(SHIPPED),
+		ignores: ['**/*.web.*'],
+		rules: {
+			'no-restricted-globals': [
+				'error',
+				...DOM_GLOBALS.map((name) => ({ name, message: 'Only a .web file has a DOM.' })),
+			],
+		},
+	},
+	{
+		files: typeScriptIn(SHIPPED),
+		rules: Object.fromEntries(COMPILER_SKIPS.map((name) => [`react-hooks/${name}`, 'error'])),
 	},
 	{ files: typeScriptIn(SHIPPED), rules: restrictImports(NAVIGATION, BARE_LIST) },
 	{ files: ['components/ui/long-list.tsx'], rules: restrictImports(NAVIGATION) },

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import type { Source } from '@application/transport/source';
@@ -31,8 +30,5 @@ export function usePlayheadFrames(
 	const playhead = useRestingBeat();
 	const restingBeat = followed?.startBeat ?? playhead;
 	const report = useLatestCallback(onMove);
-	usePlayFrames(
-		followed?.source ?? 'song',
-		useCallback((beat) => report(beat ?? restingBeat, beat !== null), [report, restingBeat]),
-	);
+	usePlayFrames(followed?.source ?? 'song', (beat) => report(beat ?? restingBeat, beat !== null));
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { RecordVisitState } from '@application/performance/record-visit';
 import type { RecorderState } from '@application/performance/recorder';
@@ -39,15 +38,13 @@ export function usePerformance(song: Song): Performance {
 	);
 	const startBeat = countedInBeat(song, useRestingBeat());
 	const backing = useRecorderState((state) => state.backing);
-	return useMemo(() => {
-		if (backing) return { activity: 'recording', source: 'take', song: backing, startBeat };
-		return {
-			activity: source ? 'playing' : 'idle',
-			source: source ?? 'jam',
-			song: source === 'song' ? song : jamBacking(song),
-			startBeat,
-		};
-	}, [backing, song, source, startBeat]);
+	if (backing) return { activity: 'recording', source: 'take', song: backing, startBeat };
+	return {
+		activity: source ? 'playing' : 'idle',
+		source: source ?? 'jam',
+		song: source === 'song' ? song : jamBacking(song),
+		startBeat,
+	};
 }
 
 /** The same, but in silence it rests on the very chord that was touched, not on its bar's first. */

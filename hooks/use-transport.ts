@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { Source } from '@application/transport/source';
 import type { Beats } from '@domain/units';
@@ -64,7 +64,7 @@ function useReading<T>(
 	select: (beats: Beats | null) => T,
 ): T {
 	const playing = useIsPlaying(source);
-	const sampler = useMemo(() => (playing ? sampleEachFrame(read) : SILENCE), [playing, read]);
+	const sampler = playing ? sampleEachFrame(read) : SILENCE;
 	return useSyncExternalStore(sampler.subscribe, () => select(sampler.latest()));
 }
 

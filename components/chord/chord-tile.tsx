@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useContentWidth } from '@/components/ui/app-size';
 import { SelectionRing } from '@/components/ui/selection-ring';
@@ -8,8 +8,8 @@ import { RADIUS } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import type { Chord } from '@domain/theory/chord';
 import type { Key } from '@domain/theory/key';
-import { roleWords, spokenChord } from '@domain/theory/naming/speech';
-import { chordRole } from '@domain/theory/role';
+import { roleWords } from '@domain/theory/naming/speech';
+import { chordFace } from './chord-face';
 import { ChordLabel } from './chord-label';
 
 interface ChordTileProps extends Pick<ViewProps, 'style'> {
@@ -30,7 +30,7 @@ interface ChordTileProps extends Pick<ViewProps, 'style'> {
 const GAP = 6;
 const RUB_ROOM = 16;
 
-export const ChordTile = memo(function ChordTile({
+export function ChordTile({
 	chord,
 	songKey,
 	caption,
@@ -41,13 +41,13 @@ export const ChordTile = memo(function ChordTile({
 	onPress,
 	style,
 }: ChordTileProps): ReactNode {
-	const role = chordRole(chord, songKey);
+	const { role, spoken } = chordFace(chord, songKey);
 	const { container, solid, text } = useTheme().roles[role];
 	const width = useContentWidth() / columns - GAP - (rubs ? RUB_ROOM : 0);
 	return (
 		<Touchable
 			repeats={!suggested}
-			aria-label={`${spokenChord(chord, songKey)}, ${caption ?? roleWords(role)}${rubs ? ', rubs melody' : ''}`}
+			aria-label={`${spoken}, ${caption ?? roleWords(role)}${rubs ? ', rubs melody' : ''}`}
 			selected={selected}
 			onPress={() => onPress(chord)}
 			style={[
@@ -67,7 +67,7 @@ export const ChordTile = memo(function ChordTile({
 			{selected && <SelectionRing radius={RADIUS.medium} />}
 		</Touchable>
 	);
-});
+}
 
 const styles = StyleSheet.create({
 	tile: {

@@ -12,6 +12,7 @@ import {
 } from '@domain/accompaniment/progression-song';
 import type { SongDraft } from '@domain/song/create-song';
 import type { ProgressionMatch } from '@domain/song/progressions/search/progression-match';
+import type { PitchClass } from '@domain/units';
 import { PreviewPlayer } from './preview-player';
 import { ProgressionFinder } from './progression-finder';
 import { SetupSheet } from './setup-sheet';
@@ -35,7 +36,7 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 		setChosen(setup);
 	}
 
-	function choose(match: ProgressionMatch, keyRoot = keptKey.rootFor(match)): void {
+	function choose(match: ProgressionMatch, keyRoot: PitchClass): void {
 		changeSetup(setupOf(match.progression, keyRoot));
 		setChoosing(true);
 	}
@@ -44,7 +45,7 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 		<View style={styles.browser}>
 			<ProgressionFinder
 				playing={playing?.progression}
-				onChoose={choose}
+				onChoose={(match) => choose(match, keptKey.rootFor(match))}
 				onPreview={(match) =>
 					play(previewTreatment(match.progression, keptKey.rootFor(match)))
 				}

@@ -1,6 +1,6 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { beatX, pitchRangeOf } from '@/components/lead-sheet/lane-geometry';
@@ -85,18 +85,10 @@ function Playhead({ performance, width, startBeat, lengthBeats }: PhraseProps): 
 	const { colors } = useTheme();
 	const x = useSharedValue(0);
 	const restingBeat = performance.startBeat;
-	const follow = useCallback(
-		(beat: Beats | null) =>
-			x.set(
-				clamp(
-					beatX({ span: { startBeat, lengthBeats }, width }, beat ?? restingBeat),
-					0,
-					width,
-				),
-			),
-		[x, startBeat, lengthBeats, width, restingBeat],
+	const lane = { span: { startBeat, lengthBeats }, width };
+	usePlayFrames(performance.source, (beat) =>
+		x.set(clamp(beatX(lane, beat ?? restingBeat), 0, width)),
 	);
-	usePlayFrames(performance.source, follow);
 	const position = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
 	const backgroundColor = performance.activity === 'recording' ? colors.error : colors.primary;
 	return <Animated.View style={[styles.playhead, { backgroundColor }, position]} />;

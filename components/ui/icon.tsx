@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ColorName } from '@/lib/theme/colors';
 import { useTheme } from '@/lib/theme/theme';
 
@@ -12,7 +12,7 @@ interface IconProps {
 
 const KEEP_SIZE = { flexShrink: 0 };
 
-export const Icon = memo(function Icon({
+export function Icon({
 	icon: Glyph,
 	size = 22,
 	color = 'onSurface',
@@ -20,4 +20,4 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactNode {
 	const ink = useTheme().colors[color];
 	return <Glyph size={size} color={ink} fill={filled ? ink : 'none'} style={KEEP_SIZE} />;
-});
+}

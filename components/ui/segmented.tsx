@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { Text } from './text';
@@ -31,10 +32,10 @@ export function Segmented<T extends string | number>({
 	const scroller = useRef<ScrollView>(null);
 	const offsets = useRef(new Map<T, number>());
 
-	const reveal = useCallback((shown: T, animated: boolean): void => {
+	const reveal = useLatestCallback((shown: T, animated: boolean): void => {
 		const x = Math.max(0, (offsets.current.get(shown) ?? 0) - PEEK_AT_EARLIER);
 		scroller.current?.scrollTo({ x, animated });
-	}, []);
+	});
 	const glides = !useReducedMotion();
 	useEffect(() => reveal(value, glides), [reveal, value, glides]);
 

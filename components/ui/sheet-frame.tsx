@@ -4,7 +4,7 @@ import BottomSheet, {
 	type BottomSheetBackgroundProps,
 	type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,7 @@ export const SHEET_HANDLE_HEIGHT = 20;
 export const SHEET_TOP_GAP = 8;
 
 const CLOSED = -1;
-/** A sheet that has not sunk for this many frames has no earlier closing still to come. */
+/** A sheet that has not moved down for this many frames has no earlier closing still to come. */
 const SURE_FRAMES = 6;
 
 // Reanimated skips these when the system asks for reduced motion.
@@ -70,7 +70,6 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 	const position = useSharedValue(CLOSED);
 	const { top } = useSafeAreaInsets();
 	const marginHorizontal = useSideMargin();
-	const column = useMemo(() => ({ ...OFTEN_MOVED, marginHorizontal }), [marginHorizontal]);
 	const steadyFrames = useRef(0);
 
 	// A sheet reports its closing late: by then `onClose` may belong to the next sheet, or this one
@@ -111,7 +110,7 @@ export function SheetFrame({ open, onClose, label, ...props }: SheetFrameProps):
 				accessibilityRole={null}
 				accessibilityLabel={null}
 				topInset={top + SHEET_TOP_GAP}
-				style={column}
+				style={{ ...OFTEN_MOVED, marginHorizontal }}
 				animatedIndex={position}
 				animationConfigs={ENTER}
 				enablePanDownToClose
