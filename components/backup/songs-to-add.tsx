@@ -4,9 +4,9 @@ import { Cover } from '@/components/ui/cover/cover';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/lib/theme/shapes';
+import { describeKeyAndTempo } from '@domain/song/describe-song';
 import type { SongSummary } from '@domain/song/library-entry';
 import { keyOf } from '@domain/song/song';
-import { keyName } from '@domain/theory/key';
 
 /** With these, the button below stays in view on a small phone. */
 const MOST_SHOWN = 3;
@@ -18,7 +18,7 @@ export function SongsToAdd({ songs }: { readonly songs: readonly SongSummary[] }
 				<ListRow
 					key={index}
 					title={song.title}
-					subtitle={`${keyName(keyOf(song))} · ${song.tempo}\u00a0BPM`}
+					subtitle={describeKeyAndTempo(keyOf(song), song.tempo)}
 					lines={1}
 					leading={<Cover id={song.id} chords={song.mainChords} size={44} />}
 				/>

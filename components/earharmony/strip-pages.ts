@@ -2,10 +2,11 @@ import { chordFace, type ChordFace } from '@/components/chord/chord-face';
 import { emWidth } from '@/components/chord/symbol-width';
 import { phrasesIn } from '@domain/harmony/versions/repeats';
 import { isChanged, type Variant } from '@domain/harmony/versions/variant';
+import { sum } from '@domain/numbers';
 import { barCount } from '@domain/song/bar-range';
 import { blocksIn } from '@domain/song/blocks';
-import { endOf, keyOf, spanOfBars, type BarRange, type Song, type Span } from '@domain/song/song';
-import { spanBetween } from '@domain/song/spans';
+import { keyOf, spanOfBars, type BarRange, type Song, type Span } from '@domain/song/song';
+import { overlapOf } from '@domain/song/spans';
 
 export const TILE_GAP = 3;
 export const TILE_PADDING = 4;
@@ -33,16 +34,13 @@ function pagesOf(
 	const tiles = blocksIn({ chords: variant.chords, timeSig: song.timeSig }, span).map((block) => {
 		const face = block.chord && chordFace(block.chord, keyOf(song));
 		return {
-			...spanBetween(
-				Math.max(block.startBeat, span.startBeat),
-				Math.min(endOf(block), endOf(span)),
-			),
+			...overlapOf(block, span),
 			face,
 			isNew: block.chord !== null && isChanged(song, block.chord),
 			width: emWidth(face?.symbol ?? '') * SMALLEST_SYMBOL + TILE_PADDING + TILE_GAP,
 		};
 	});
-	const spare = tiles.reduce((left, tile) => left - tile.width, width);
+	const spare = width - sum(tiles.map((tile) => tile.width));
 	if (spare < 0 && barCount(bars) > 1) {
 		return phrasesIn(song, bars, Math.ceil(barCount(bars) / 2)).flatMap((half) =>
 			pagesOf(song, variant, half, width),
@@ -50,7 +48,7 @@ function pagesOf(
 	}
 	const wanted = (tile: StripTile): number =>
 		Math.max(1, (width * tile.lengthBeats) / span.lengthBeats - tile.width);
-	const total = tiles.reduce((sum, tile) => sum + wanted(tile), 0);
+	const total = sum(tiles.map(wanted));
 	return [
 		{
 			...bars,

@@ -12,7 +12,7 @@ import { useSelectedBlock } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
 import type { Result } from '@domain/result';
-import { barsOfSpan, describeBars } from '@domain/song/bar-range';
+import { barCount, barsOfSpan, describeBars } from '@domain/song/bar-range';
 import { blockAt } from '@domain/song/blocks';
 import { outlineChords } from '@domain/song/describe-song';
 import { deleteBars, insertBars } from '@domain/song/edits/bar-edits';
@@ -30,7 +30,7 @@ function BarsForm({ song, firstBars, onClose }: BarsFormProps): ReactNode {
 	const { editor } = useServices();
 	const [bars, setBars] = useState(firstBars);
 	const named = describeBars(bars);
-	const count = bars.toBar - bars.fromBar;
+	const count = barCount(bars);
 	const isWholeSong = count === song.bars;
 	const emptyBars = counted(count, 'empty bar');
 	const act = (message: string, edit: (newId: NewId) => Result<Song>) => () =>

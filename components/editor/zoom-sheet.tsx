@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ChoiceSheet } from '@/components/ui/choice-sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { useServices } from '@/hooks/use-services';
+import { oneBar } from '@domain/song/song';
 import { counted } from '@domain/wording';
 
 export const USUAL_BARS_PER_ROW = 4;
@@ -22,7 +23,7 @@ export function ZoomSheet({ barsPerRow, onChange, ...sheet }: ZoomSheetProps): R
 	function zoom(value: number): void {
 		const fromBar = inHand.bar();
 		onChange(value);
-		inHand.show({ fromBar, toBar: fromBar + 1 });
+		inHand.show(oneBar(fromBar));
 	}
 
 	return (

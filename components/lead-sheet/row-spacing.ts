@@ -3,8 +3,8 @@ import { emWidth } from '@/components/chord/symbol-width';
 import { range } from '@domain/numbers';
 import { barsOfSpan } from '@domain/song/bar-range';
 import { blocksIn, type Block } from '@domain/song/blocks';
-import { endOf, keyOf, spanOfBar, type Song, type Span } from '@domain/song/song';
-import { spanBetween } from '@domain/song/spans';
+import { keyOf, spanOfBar, type Song, type Span } from '@domain/song/song';
+import { overlapOf } from '@domain/song/spans';
 import { leastWidth, shareOut, type Claim, type Stretch } from './stretches';
 
 export const BLOCK_GAP = 4;
@@ -17,16 +17,12 @@ export interface BlockPart extends Claim {
 	readonly block: Block;
 }
 
-function overlap(a: Span, b: Span): Span {
-	return spanBetween(Math.max(a.startBeat, b.startBeat), Math.min(endOf(a), endOf(b)));
-}
-
 export function blockParts(song: Song, span: Span): BlockPart[] {
 	const key = keyOf(song);
 	return blocksIn(song, span).map((block) => {
 		const ems = block.chord ? emWidth(chordFace(block.chord, key).symbol) : 0;
 		const needed = Math.ceil(ems * SMALLEST_SYMBOL_SIZE) + 2 * BLOCK_PADDING + BLOCK_GAP;
-		return { ...overlap(block, span), block, least: Math.max(NARROWEST_BLOCK, needed) };
+		return { ...overlapOf(block, span), block, least: Math.max(NARROWEST_BLOCK, needed) };
 	});
 }
 
@@ -39,9 +35,9 @@ export function spaceRow(
 ): Stretch[] {
 	const { fromBar, toBar } = barsOfSpan(song, span);
 	const bars = range(fromBar, toBar).map((bar) => {
-		const inBar = overlap(spanOfBar(song, bar), span);
+		const inBar = overlapOf(spanOfBar(song, bar), span);
 		const pieces = parts.flatMap((part) => {
-			const piece = overlap(part, inBar);
+			const piece = overlapOf(part, inBar);
 			const share = piece.lengthBeats / part.lengthBeats;
 			return share > 0 ? { ...piece, least: part.least * share } : [];
 		});

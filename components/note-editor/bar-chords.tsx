@@ -8,7 +8,8 @@ import { useServices } from '@/hooks/use-services';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
 import { blocksIn } from '@domain/song/blocks';
-import { endOf, keyOf, spanOfBar, type Song } from '@domain/song/song';
+import { keyOf, spanOfBar, type Song } from '@domain/song/song';
+import { overlapOf } from '@domain/song/spans';
 import { BAR_NUMBERS_HEIGHT, BEAT_WIDTH } from './grid-size';
 
 interface BarChordsProps extends Pick<Song, 'chords' | 'timeSig' | 'keyRoot' | 'scaleType'> {
@@ -33,15 +34,15 @@ export function BarChords({ chords, timeSig, keyRoot, scaleType, bar }: BarChord
 			{blocksIn({ chords, timeSig }, span).map((block, index) => {
 				const { chord } = block;
 				const face = chord && chordFace(chord, songKey);
-				const from = Math.max(block.startBeat, span.startBeat);
-				const width = (Math.min(endOf(block), endOf(span)) - from) * BEAT_WIDTH - GAP;
+				const inBar = overlapOf(block, span);
+				const width = inBar.lengthBeats * BEAT_WIDTH - GAP;
 				const ground = face && { backgroundColor: roles[face.role].container };
 				return (
 					<Touchable
 						key={index}
 						aria-label={`${face?.spoken ?? 'No chord'}, go to bar ${bar + 1}`}
 						style={[styles.chord, ground, { width }]}
-						onPress={() => noteEditor.goTo(from)}
+						onPress={() => noteEditor.goTo(inBar.startBeat)}
 					>
 						{chord && <ChordLabel chord={chord} songKey={songKey} width={width} />}
 					</Touchable>

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { themedStyles, useTheme } from '@/lib/theme/theme';
 import { range } from '@domain/numbers';
 import { quantizeBeat, type Swing } from '@domain/song/recording/quantize';
-import { endOf, keyOf, spanOfBar, type Song } from '@domain/song/song';
-import { chordsIn } from '@domain/song/spans';
+import { keyOf, spanOfBar, type Song } from '@domain/song/song';
+import { chordsIn, overlapOf } from '@domain/song/spans';
 import { chordPitchClasses } from '@domain/theory/chord';
 import { METERS } from '@domain/theory/meter';
 import { chordRole } from '@domain/theory/role';
@@ -26,10 +26,10 @@ export function GridBar(props: GridBarProps): ReactNode {
 	const span = spanOfBar({ timeSig }, bar);
 
 	const tints = chordsIn({ chords }, span).flatMap((chord) => {
-		const from = Math.max(chord.startBeat, span.startBeat);
+		const inBar = overlapOf(chord, span);
 		const place = {
-			left: (from - span.startBeat) * BEAT_WIDTH,
-			width: (Math.min(endOf(chord), endOf(span)) - from) * BEAT_WIDTH,
+			left: (inBar.startBeat - span.startBeat) * BEAT_WIDTH,
+			width: inBar.lengthBeats * BEAT_WIDTH,
 			backgroundColor: roles[chordRole(chord, keyOf({ keyRoot, scaleType }))].container,
 		};
 		const own = chordPitchClasses(chord);

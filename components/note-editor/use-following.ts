@@ -4,7 +4,7 @@ import { useBarsToShow } from '@/hooks/use-bars-to-show';
 import { useSelectedNote } from '@/hooks/use-note-editor';
 import { usePlayheadFrames } from '@/hooks/use-playback';
 import { pitchesIn } from '@domain/song/note-rows';
-import { barAt, spanOfBar, spanOfBars, type BarRange, type Song } from '@domain/song/song';
+import { barAt, oneBar, spanOfBar, spanOfBars, type BarRange, type Song } from '@domain/song/song';
 import type { BarScroll } from './use-bar-scroll';
 import type { RowScroll } from './use-row-scroll';
 
@@ -24,7 +24,7 @@ export function useFollowing(song: Song, bars: BarScroll, rows: RowScroll): () =
 
 	function showBar(bar: number): void {
 		bars.scrollTo(spanOfBar(song, bar).startBeat);
-		rows.centre(pitchesIn(song, { fromBar: bar, toBar: bar + 1 }));
+		rows.centre(pitchesIn(song, oneBar(bar)));
 	}
 
 	const wanted = useBarsToShow();

@@ -8,7 +8,7 @@ import { scrollerProps, useViewport } from '@/components/lead-sheet/use-viewport
 import type { Viewport } from '@/components/lead-sheet/viewport';
 import type { Performance } from '@/hooks/use-recorder';
 import { GUTTER } from '@/lib/theme/shapes';
-import { barAt, type Song } from '@domain/song/song';
+import { barAt, oneBar, type Song } from '@domain/song/song';
 import { ChartRow, WORDS_FONT } from './chart-row';
 
 interface ChartRowsProps {
@@ -34,7 +34,7 @@ export function Chart({ performance }: { readonly performance: Performance }): R
 	const rows = layOutSong(song, usePage(BARS_PER_ROW, 'rows', WORDS_FONT));
 	const fromBar = barAt(song, startBeat);
 	const height = USUAL_SHARE * useWindowDimensions().height;
-	const resting = activity === 'idle' ? { fromBar, toBar: fromBar + 1 } : null;
+	const resting = activity === 'idle' ? oneBar(fromBar) : null;
 	const viewport = useViewport(scroller, resting, { rows, height, readsAhead: true });
 
 	return (

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FloatingPlayer, PLAYER_PADDING } from '@/components/ui/floating-player';
 import type { ProgressionSetup } from '@domain/accompaniment/progression-song';
+import { describeKeyAndTempo } from '@domain/song/describe-song';
 import { progressionBeats, progressionKey } from '@domain/song/progressions/progression';
-import { keyName } from '@domain/theory/key';
 import type { Beats } from '@domain/units';
 import { ChordStrip } from './chord-strip';
 
@@ -18,7 +18,7 @@ const PLACE = { position: 'absolute', left: 0, right: 0, bottom: 0 } as const;
 
 export function PreviewPlayer({ setup, onPlayFrom, onUse }: PreviewPlayerProps): ReactNode {
 	const { progression, keyRoot, tempo } = setup;
-	const setting = `${keyName(progressionKey(progression, keyRoot))} · ${tempo} BPM`;
+	const setting = describeKeyAndTempo(progressionKey(progression, keyRoot), tempo);
 	return (
 		<View style={PLACE}>
 			<FloatingPlayer

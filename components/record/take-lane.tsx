@@ -16,8 +16,8 @@ import { TOUCH_TARGET } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import { clamp, range } from '@domain/numbers';
 import { playedBars } from '@domain/song/playhead';
-import { capturedIn, PHRASE_BARS } from '@domain/song/recording/take';
-import { barAt, barBeats, spanOfBars, type Span } from '@domain/song/song';
+import { capturedIn } from '@domain/song/recording/take';
+import { barAt, barBeats, PHRASE_BARS, spanOfBars, type Span } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
 

@@ -9,9 +9,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { useLibrary, useVerifiedSong } from '@/hooks/use-library';
 import { useServices } from '@/hooks/use-services';
 import { themedStyles } from '@/lib/theme/theme';
+import { describeKeyAndTempo } from '@domain/song/describe-song';
 import { describeUntitled, type LibraryEntry, type SongProblem } from '@domain/song/library-entry';
 import { keyOf } from '@domain/song/song';
-import { keyName } from '@domain/theory/key';
 import { timeAgo } from '@domain/time-ago';
 import type { Timestamp } from '@domain/units';
 import { PROBLEM_WORDS } from './problem-words';
@@ -34,7 +34,7 @@ function ProblemCover({ problem }: { readonly problem: SongProblem }): ReactNode
 
 function linesOf(entry: LibraryEntry, status: string): [subtitle: string, caption?: string] {
 	if (entry.problem !== null) return [PROBLEM_WORDS[entry.problem].summary];
-	const facts = `${keyName(keyOf(entry))} · ${entry.tempo}\u00a0BPM`;
+	const facts = describeKeyAndTempo(keyOf(entry), entry.tempo);
 	const progression = describeUntitled(entry);
 	return progression ? [progression, `${facts} · ${status}`] : [facts, status];
 }

@@ -1,9 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { barsOfSpan } from '@domain/song/bar-range';
 import { blockAt } from '@domain/song/blocks';
-import { PHRASE_BARS } from '@domain/song/recording/take';
 import { sectionAt } from '@domain/song/sections/sections';
-import { allBars, barAt, barBeats, type BarRange, type Section } from '@domain/song/song';
+import {
+	allBars,
+	barAt,
+	barBeats,
+	oneBar,
+	PHRASE_BARS,
+	type BarRange,
+	type Section,
+} from '@domain/song/song';
 import type { Beats } from '@domain/units';
 import type { Editor } from './editor';
 import type { Playback } from './playback';
@@ -37,8 +44,6 @@ interface InHandNeeds {
 	readonly editor: Pick<Editor, 'store' | 'selectBlock'>;
 	readonly playback: Pick<Playback, 'store' | 'playhead' | 'seek' | 'isPlaying'>;
 }
-
-const oneBar = (fromBar: number): BarRange => ({ fromBar, toBar: fromBar + 1 });
 
 export function createInHand({ editor, playback }: InHandNeeds): InHand {
 	const store = createStore<InHandState>(() => ({ barsToShow: null }));

@@ -1,5 +1,5 @@
 import { setLoop, setLoopOn } from '@domain/song/loop';
-import { barBeats, songBeats, type Song } from '@domain/song/song';
+import { allBars, barBeats, songBeats, type Song } from '@domain/song/song';
 import { songSeconds } from '@domain/song/tempo';
 import type { RenderJob } from '../ports/audio-engine';
 import { createScheduler } from '../transport/scheduler';
@@ -7,7 +7,7 @@ import { createScheduler } from '../transport/scheduler';
 /** The whole song, some times over, as the transport would play it with the metronome off. */
 export function songRenderJob(song: Song, times: number): RenderJob {
 	const range = {
-		song: setLoopOn(setLoop(song, { fromBar: 0, toBar: song.bars }), times > 1),
+		song: setLoopOn(setLoop(song, allBars(song)), times > 1),
 		// The very last bar must not lead back to the first.
 		loopsFor: times * songBeats(song) - barBeats(song),
 		startTime: 0,

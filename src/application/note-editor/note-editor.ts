@@ -4,8 +4,7 @@ import { chordAt } from '@domain/song/blocks';
 import { cycleTo } from '@domain/song/edits/bar-edits';
 import { moveMelodyByOctave } from '@domain/song/edits/melody-edits';
 import { allRows, noteRows, pitchNear } from '@domain/song/note-rows';
-import { PHRASE_BARS } from '@domain/song/recording/take';
-import { barAt, keyOf } from '@domain/song/song';
+import { barAt, keyOf, oneBar, PHRASE_BARS } from '@domain/song/song';
 import type { Beats, Pitch } from '@domain/units';
 import type { InHand } from '../editor/in-hand';
 import { tellIfMelodyIsOff } from '../editor/melody-off';
@@ -48,7 +47,7 @@ export function createNoteEditor(needs: NoteEditorNeeds): NoteEditorService {
 	const { editor, inHand, liveKeys, notices, playback } = needs;
 	const store = createStore(() => CLOSED);
 	const writer = createNoteWriter(needs);
-	const show = (bar: number): void => inHand.show({ fromBar: bar, toBar: bar + 1 });
+	const show = (bar: number): void => inHand.show(oneBar(bar));
 
 	editor.store.subscribe(({ song }, { song: before }) => {
 		const { isOpen, rows: shown } = store.getState();

@@ -4,6 +4,7 @@ import { mean, range } from '../numbers';
 import { chordAt } from '../song/blocks';
 import { barBeats, type BarRange, type Song } from '../song/song';
 import { chordOn, sameChord, withoutRepeats, type ChartEntry, type Chord } from '../theory/chord';
+import { qualitySuffix } from '../theory/naming/spelling';
 import type { Beats } from '../units';
 
 /** A progression in no metre: the chord of each half of each bar. */
@@ -69,7 +70,7 @@ export function likeness(halves: HalfBars, other: HalfBars): number {
 /** "C G Am F-G" */
 export function writeHalfBars(halves: HalfBars): string {
 	const name = ({ root, quality }: Chord): string =>
-		Note.pitchClass(Note.fromMidi(root)) + (quality === 'maj' ? '' : quality);
+		Note.pitchClass(Note.fromMidi(root)) + qualitySuffix(quality);
 	return barsOf(halves)
 		.map((bar) => bar.map(name).join('-'))
 		.join(' ');

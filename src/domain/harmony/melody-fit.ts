@@ -1,6 +1,6 @@
 import { modulo } from '../numbers';
 import { endOf, type MelodyNote, type Song, type Span } from '../song/song';
-import { notesIn } from '../song/spans';
+import { notesIn, overlapOf } from '../song/spans';
 import { chordPitchClasses, type Chord } from '../theory/chord';
 import { isBuiltOn } from '../theory/chord-shape';
 import type { Key } from '../theory/key';
@@ -39,12 +39,8 @@ export function rubbingNotes(chord: Chord, melody: readonly PitchClass[], key: K
 	return melody.filter((note) => rubs(note, chord, chordNotes, key));
 }
 
-export function overlapOf(a: Span, b: Span): Beats {
-	return Math.min(endOf(a), endOf(b)) - Math.max(a.startBeat, b.startBeat);
-}
-
 function isLongOver(note: MelodyNote, span: Span): boolean {
-	return note.lengthBeats >= LONG_NOTE && overlapOf(note, span) >= LEAST_OVERLAP;
+	return note.lengthBeats >= LONG_NOTE && overlapOf(note, span).lengthBeats >= LEAST_OVERLAP;
 }
 
 function isAccentedIn(note: MelodyNote, span: Span, meter: Meter): boolean {

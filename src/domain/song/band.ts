@@ -1,6 +1,7 @@
 import { range } from '../numbers';
 import {
 	allBars,
+	oneBar,
 	PARTS,
 	type Band,
 	type BarRange,
@@ -35,7 +36,7 @@ export function bandsOf(song: Pick<Song, 'bars' | 'assignments'>): Band[] {
 /** Past the song's end, the last band carries on. */
 export function bandAt(song: Song, bar: number): Band {
 	const fromBar = Math.min(bar, song.bars - 1);
-	return bandsIn(song, { fromBar, toBar: fromBar + 1 })[0];
+	return bandsIn(song, oneBar(fromBar))[0];
 }
 
 function assignPart(

@@ -1,6 +1,6 @@
-import { keyName } from '../theory/key';
+import { keyName, type Key } from '../theory/key';
 import { chordSymbol } from '../theory/naming/spelling';
-import type { Beats } from '../units';
+import type { Beats, Bpm } from '../units';
 import { sectionAt, sectionLabel } from './sections/sections';
 import { barAt, keyOf, spanOfBars, type BarRange, type ChordEvent, type Song } from './song';
 import { chordsIn } from './spans';
@@ -27,6 +27,11 @@ export function describeMoment(song: Song, beat: Beats): string {
 /** "C major · 4/4 · 1:40" */
 export function describeSong(song: Song): string {
 	return [keyName(keyOf(song)), song.timeSig, describeDuration(song)].join(' · ');
+}
+
+/** "C major · 100 BPM" */
+export function describeKeyAndTempo(key: Key, tempo: Bpm): string {
+	return `${keyName(key)} · ${tempo}\u00a0BPM`;
 }
 
 /** "Chorus 2 · bar 16", or "Bar 3" in a song with no sections. */

@@ -1,6 +1,7 @@
 import { memoiseWeakly } from '../memoise';
 import { modulo, range } from '../numbers';
 import { chordPitchClasses } from '../theory/chord';
+import { FIFTH_DEGREE } from '../theory/degree';
 import { inScale, scaleSteps } from '../theory/key';
 import { pitchName } from '../theory/naming/pitch-name';
 import type { Beats, Pitch } from '../units';
@@ -10,7 +11,6 @@ import { chordsIn, indexFrom, notesIn } from './spans';
 
 /** A first tune lies in the octave above a tonic from this A3 up. */
 const LOWEST_TONIC: Pitch = 57;
-const FIFTH_DEGREE = 4;
 
 const notesOf = memoiseWeakly((chord: ChordEvent) => chordPitchClasses(chord));
 

@@ -12,6 +12,7 @@ export const MAX_NOTES = 5000;
 export const MAX_SECTION_NAME_LENGTH = 30;
 export const MAX_WORDS_LENGTH = 2000;
 export const MAX_CAPO = 11;
+export const PHRASE_BARS = 4;
 export const MIN_CHORD_BEATS = 0.5;
 export const VOICING_OCTAVES = [3, 4, 5] as const;
 export const DEFAULT_VOICING_OCTAVE = 4;
@@ -170,7 +171,11 @@ export function spanOfBars(song: Pick<Song, 'timeSig'>, { fromBar, toBar }: BarR
 }
 
 export function spanOfBar(song: Pick<Song, 'timeSig'>, bar: number): Span {
-	return spanOfBars(song, { fromBar: bar, toBar: bar + 1 });
+	return spanOfBars(song, oneBar(bar));
+}
+
+export function oneBar(bar: number): BarRange {
+	return { fromBar: bar, toBar: bar + 1 };
 }
 
 export function allBars(song: Pick<Song, 'bars'>): BarRange {

@@ -24,6 +24,11 @@ export function spanBetween(startBeat: Beats, endBeat: Beats): Span {
 	return { startBeat, lengthBeats: endBeat - startBeat };
 }
 
+/** The time that two spans share. Its length is negative if they lie apart. */
+export function overlapOf(a: Span, b: Span): Span {
+	return spanBetween(Math.max(a.startBeat, b.startBeat), Math.min(endOf(a), endOf(b)));
+}
+
 /** The chords that sound during any part of the span. */
 export function chordsIn({ chords }: Pick<Song, 'chords'>, span: Span): ChordEvent[] {
 	const first = indexFrom(chords, span.startBeat);

@@ -1,13 +1,12 @@
 import { memoise } from '../../memoise';
 import { range } from '../../numbers';
-import { endOf } from '../../song/song';
+import { endOf, PHRASE_BARS } from '../../song/song';
 import { rootInterval, type Chord } from '../../theory/chord';
 import { isBuiltOn } from '../../theory/chord-shape';
 import { METERS } from '../../theory/meter';
 import { TONE } from '../../theory/quality';
 import { chordRole } from '../../theory/role';
 import type { PitchClass } from '../../units';
-import { PHRASE_BARS } from '../versions/repeats';
 import { legatoNotes, slotBeats, type Tune } from './tune-clues';
 
 /** In the units of a chord's chance, so 1 outweighs anything that the tune alone suggests. */

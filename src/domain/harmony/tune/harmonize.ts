@@ -1,12 +1,13 @@
 import { range } from '../../numbers';
 import { endOf, type Span } from '../../song/song';
+import { overlapOf } from '../../song/spans';
 import { chordOn, chordPitchClasses, isDiatonic, sameChord, type Chord } from '../../theory/chord';
 import { diatonicTriads } from '../../theory/diatonic';
 import { inScale, type Key } from '../../theory/key';
 import { METERS } from '../../theory/meter';
 import type { PitchClass } from '../../units';
 import { bestPath } from '../best-path';
-import { overlapOf, rubbingNotes } from '../melody-fit';
+import { rubbingNotes } from '../melody-fit';
 import { isModal, modeLean } from '../mode';
 import { arrivals, cadenceGain } from './cadences';
 import { legatoNotes, signatureRoot, slotBeats, type Tune } from './tune-clues';
@@ -63,7 +64,7 @@ function notesOf(notes: Tune['notes'], span: Span): { note: PitchClass; share: n
 		.filter((note) => note.startBeat < end && endOf(note) > start)
 		.map((note) => ({
 			note: note.pitch % 12,
-			share: overlapOf(note, span) / span.lengthBeats,
+			share: overlapOf(note, span).lengthBeats / span.lengthBeats,
 		}));
 }
 

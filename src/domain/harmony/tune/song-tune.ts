@@ -4,12 +4,11 @@ import { modulo } from '../../numbers';
 import { barCount } from '../../song/bar-range';
 import { defaultBars } from '../../song/range-choices';
 import { betterKey } from '../../song/real-key';
-import { keyOf, spanOfBars, type BarRange, type Song } from '../../song/song';
+import { keyOf, PHRASE_BARS, spanOfBars, type BarRange, type Song } from '../../song/song';
 import { notesIn } from '../../song/spans';
 import { inScale, type Key } from '../../theory/key';
 import type { TimeSig } from '../../theory/meter';
 import { genresAt } from '../style';
-import { PHRASE_BARS } from '../versions/repeats';
 import { triadChances } from './triad-chances';
 import { firstPhraseBar, type Tune } from './tune-clues';
 

@@ -1,11 +1,10 @@
 // What a tune says about its chords. A slot is the shortest time that one chord of it can last.
 import { modulo, range } from '../../numbers';
-import { endOf, type Span } from '../../song/song';
+import { endOf, PHRASE_BARS, type Span } from '../../song/song';
 import { isMinorKey, type Key } from '../../theory/key';
 import { METERS, type TimeSig } from '../../theory/meter';
 import type { Beats, Pitch, PitchClass } from '../../units';
 import { WHOLE_TONE } from '../lines';
-import { PHRASE_BARS } from '../versions/repeats';
 
 export interface Tune {
 	readonly key: Key;

@@ -3,7 +3,7 @@ import { CLUE_COUNT, NOTE_CLUES } from './tune-clues';
 
 /** The major triad on each note of the key signature's octave, then the minor ones. */
 export const TRIAD_COUNT = 24;
-export const HIDDEN_COUNT = 64;
+const HIDDEN_COUNT = 64;
 
 /** The list holds: from each clue to each hidden unit; from each of those to each triad; ... */
 export const OUTPUTS_AT = CLUE_COUNT * HIDDEN_COUNT;

@@ -1,12 +1,11 @@
 import { mean } from '../../numbers';
 import { barsOfSpan } from '../../song/bar-range';
 import { melodyText } from '../../song/sections/likeness';
-import { barBeats, endOf, keyOf, type Song, type Span } from '../../song/song';
+import { barBeats, endOf, keyOf, PHRASE_BARS, type Song, type Span } from '../../song/song';
 import { notesIn } from '../../song/spans';
 import type { Chord } from '../../theory/chord';
 import { sameTriad } from '../../theory/chord-shape';
 import { alikeSpans } from '../position';
-import { PHRASE_BARS } from '../versions/repeats';
 import { triadsOf } from './harmonize';
 import { bundledChances, tuneIn } from './song-tune';
 import { slotBeats } from './tune-clues';

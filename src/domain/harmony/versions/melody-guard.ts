@@ -1,12 +1,12 @@
 import { memoise, memoiseWeakly } from '../../memoise';
 import { modulo, range } from '../../numbers';
 import { keyOf, type ChordEvent, type Song, type Span } from '../../song/song';
-import { chordsIn, notesIn } from '../../song/spans';
+import { chordsIn, notesIn, overlapOf } from '../../song/spans';
 import { chordPitchClasses, type Chord } from '../../theory/chord';
 import { notesOutside } from '../../theory/chord-shape';
 import { TONE } from '../../theory/quality';
 import type { Beats, PitchClass } from '../../units';
-import { exposedNotes, overlapOf, rubbingNotes } from '../melody-fit';
+import { exposedNotes, rubbingNotes } from '../melody-fit';
 
 /** Against a note from outside the key, even an unaccented melody note of this length is heard. */
 const HEARD: Beats = 0.5;
@@ -32,7 +32,7 @@ const melodyOver = memoiseWeakly((song: Song) => {
 					old.some((chord) => !rubsOf(chord).includes(note)),
 				),
 				heard: notesIn(song, span)
-					.filter((note) => overlapOf(note, span) >= HEARD)
+					.filter((note) => overlapOf(note, span).lengthBeats >= HEARD)
 					.map(({ pitch }) => pitch % 12),
 				oldNotes: old.flatMap(chordPitchClasses),
 			};

@@ -8,7 +8,7 @@ import { isDominant } from '../../theory/role';
 import type { PitchClass, Semitones } from '../../units';
 
 export const DOWN_A_FIFTH: Semitones = TONE.fourth;
-export const DOWN_A_SEMITONE: Semitones = TONE.majorSeventh;
+const DOWN_A_SEMITONE: Semitones = TONE.majorSeventh;
 
 /** A chord of a version that is being made. */
 export interface Piece extends Span {

@@ -1,8 +1,6 @@
 import { range } from '../../numbers';
 import { alikeSections } from '../../song/sections/sections';
-import { allBars, type BarRange, type Song } from '../../song/song';
-
-export const PHRASE_BARS = 4;
+import { allBars, PHRASE_BARS, type BarRange, type Song } from '../../song/song';
 
 /** These bars in phrases, which count from the start of each section. */
 export function phrasesIn(song: Song, bars: BarRange, length = PHRASE_BARS): BarRange[] {

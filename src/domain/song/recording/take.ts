@@ -7,12 +7,10 @@ import { MELODY_VELOCITY } from '../edits/melody-edits';
 import { loopSpan, loopsWholeSong, setLoop, setLoopOn } from '../loop';
 import { emptyTake, withNotes } from '../notes';
 import { playedBars } from '../playhead';
-import { barAt, endOf, MAX_BARS, type NewId, type Song, type Span } from '../song';
+import { barAt, endOf, MAX_BARS, PHRASE_BARS, type NewId, type Song, type Span } from '../song';
 import { spanBetween } from '../spans';
 import { recordOfBars } from './added-bars';
 import { earliestEnd, quantizeBeat, type Swing } from './quantize';
-
-export const PHRASE_BARS = 4;
 
 /** A key struck this close to the end of the count-in was meant for the first beat. */
 const EARLY_ENTRY: Beats = 0.25;

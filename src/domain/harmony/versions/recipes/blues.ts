@@ -1,7 +1,7 @@
 // What turns a plain blues into a jazz blues.
 import { memoiseWeakly } from '../../../memoise';
 import { chordAt } from '../../../song/blocks';
-import { barBeats, endOf, keyOf } from '../../../song/song';
+import { barBeats, endOf, keyOf, PHRASE_BARS } from '../../../song/song';
 import { chordOn, rootInterval, withBass, type Chord } from '../../../theory/chord';
 import { isBuiltOn } from '../../../theory/chord-shape';
 import { isMinorKey } from '../../../theory/key';
@@ -10,7 +10,6 @@ import type { Semitones } from '../../../units';
 import { genresAt } from '../../style';
 import type { Rewrite } from '../passes';
 import { pieceAt } from '../piece';
-import { PHRASE_BARS } from '../repeats';
 import { pieceAfter, type Sketch } from '../sketch';
 import { lastBar, type Spot } from '../spot';
 
