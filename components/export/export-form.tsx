@@ -8,7 +8,7 @@ import { useExporter, useExportPlan } from '@/hooks/use-export';
 import { useServices } from '@/hooks/use-services';
 import { DISABLED_OPACITY } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
-import { isShortLoop } from '@domain/export/export-plan';
+import { mayRepeat } from '@domain/export/export-plan';
 import type { Song } from '@domain/song/song';
 import { ExportFooter } from './export-footer';
 import { FileOptions } from './file-options';
@@ -55,7 +55,7 @@ export function ExportForm({ song }: { readonly song: Song }): ReactNode {
 					style={[styles.choices, isRendering && styles.locked]}
 				>
 					<FormatList plan={plan} />
-					{plan.format === 'audio' && isShortLoop(song) && (
+					{plan.format === 'audio' && mayRepeat(song) && (
 						<Segmented
 							label="Times that the song is played"
 							options={TIMES}

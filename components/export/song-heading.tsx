@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsShortScreen } from '@/components/ui/app-size';
 import { SongCover } from '@/components/ui/cover/cover';
 import { Text } from '@/components/ui/text';
-import type { ExportPlan } from '@domain/export/export-plan';
+import { loopReminder, type ExportPlan } from '@domain/export/export-plan';
 import { describeDuration } from '@domain/song/describe-song';
 import { keyOf } from '@domain/song/song';
 import { keyName } from '@domain/theory/key';
@@ -18,6 +18,7 @@ export function SongHeading({ plan }: { readonly plan: ExportPlan }): ReactNode 
 	const { song } = plan;
 	const times = plan.format === 'audio' ? plan.times : 1;
 	const duration = describeDuration({ ...song, bars: times * song.bars });
+	const reminder = loopReminder(song);
 	const aligned = !isShort && styles.centred;
 	return (
 		<View style={[styles.heading, isShort && styles.sideways]}>
@@ -32,6 +33,11 @@ export function SongHeading({ plan }: { readonly plan: ExportPlan }): ReactNode 
 				<Text color="onSurfaceVariant" style={aligned}>
 					{`${keyName(keyOf(song))} · ${song.tempo} BPM · ${duration}`}
 				</Text>
+				{reminder && (
+					<Text variant="bodySmall" color="onSurfaceVariant" style={aligned}>
+						{reminder}
+					</Text>
+				)}
 			</View>
 		</View>
 	);

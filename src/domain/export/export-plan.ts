@@ -8,15 +8,17 @@ import {
 	type ExportTrack,
 } from '../midi/export-tracks';
 import type { ExportFormat } from '../settings';
+import { describeBars } from '../song/bar-range';
 import { describeDuration } from '../song/describe-song';
 import { setLevel } from '../song/levels';
+import { loopBars, loopsWholeSong } from '../song/loop';
 import { TRACKS, type Song } from '../song/song';
 import { songSeconds } from '../song/tempo';
 import type { Seconds } from '../units';
 import { trackContents } from './track-contents';
 
-/** A song up to this long is a loop, which its audio may play more than once. */
-const LONGEST_LOOP: Seconds = 75;
+/** Audio may play a song more than once if it is no longer than this. */
+const LONGEST_REPEATED: Seconds = 75;
 const MAX_AUDIO_MINUTES = 15;
 /** About how long the last notes take to die away. */
 const USUAL_TAIL: Seconds = 1;
@@ -49,8 +51,8 @@ export interface ExportPlan {
 	readonly times: number;
 }
 
-export function isShortLoop(song: Song): boolean {
-	return songSeconds(song) <= LONGEST_LOOP;
+export function mayRepeat(song: Song): boolean {
+	return songSeconds(song) <= LONGEST_REPEATED;
 }
 
 function tracksWithNotes(song: Song, format: ExportFormat): ExportTrack[] {
@@ -61,7 +63,7 @@ export function planExport(song: Song, format: ExportFormat, choices: ExportChoi
 	const tracks = tracksWithNotes(song, format).filter(
 		(track) => choices.ticks[track] ?? defaultTracks(song).includes(track),
 	);
-	const times = isShortLoop(song) ? choices.times : 1;
+	const times = mayRepeat(song) ? choices.times : 1;
 	return { song, format, name: choices.name ?? song.title, tracks, times };
 }
 
@@ -79,6 +81,13 @@ export function missingStep({ song, format, tracks }: ExportPlan): string | null
 export function lengthRefusal({ song, format }: ExportPlan): string | null {
 	return format === 'audio' && Math.round(songSeconds(song)) > MAX_AUDIO_MINUTES * 60
 		? `Audio can be up to ${MAX_AUDIO_MINUTES} minutes long, and this song lasts ${describeDuration(song)}. Shorten it, or export MIDI.`
+		: null;
+}
+
+/** For someone who has just heard only some bars go round, and may expect those. */
+export function loopReminder(song: Song): string | null {
+	return song.loopOn && !loopsWholeSong(song)
+		? `The whole song, not just looped ${describeBars(loopBars(song))}`
 		: null;
 }
 

@@ -4,11 +4,13 @@ import {
 	describeAudioSize,
 	describeTracks,
 	lengthRefusal,
+	loopReminder,
 	missingStep,
 	NO_CHOICES,
 	planExport,
 } from '@domain/export/export-plan';
 import { EXPORT_FORMATS } from '@domain/settings';
+import { setLoop, setLoopOn } from '@domain/song/loop';
 
 const NO_BAND = { band: { drums: null, bass: null, harmony: null } };
 
@@ -16,6 +18,16 @@ const plan = (song, format, choices) => planExport(song, format, { ...NO_CHOICES
 const slowBars = (bars) => songOf('C | '.repeat(bars), { tempo: 40 });
 
 describe('the plan of an export', () => {
+	it('says that it holds the whole song while only some bars are looped', () => {
+		const whole = setLoopOn(songOf('C | G | Am | F'), true);
+		const part = setLoop(whole, { fromBar: 2, toBar: 4 });
+		expect([whole, part, setLoopOn(part, false)].map(loopReminder)).toEqual([
+			null,
+			'The whole song, not just looped bars 3–4',
+			null,
+		]);
+	});
+
 	it('says what an empty song lacks for each kind of file', () => {
 		const missing = (song) => EXPORT_FORMATS.map((format) => missingStep(plan(song, format)));
 		const notes = 'Add a chord or a melody first';
