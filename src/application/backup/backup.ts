@@ -43,6 +43,15 @@ export function createBackup({ library, files, device, settings, notices }: Back
 	const titleOf = (id: string): string | undefined =>
 		library.store.getState().entries.find((entry) => entry.id === id)?.title;
 
+	/** A share sheet that was dismissed saved nothing, and only the user knows. */
+	function offerToUnmark(): void {
+		const { lastBackupAt } = settings.store.getState();
+		notices.show('Marked as backed up. Undo if you did not save or send the file.', {
+			label: 'Undo',
+			run: () => settings.change({ lastBackupAt }),
+		});
+	}
+
 	async function handOver(): Promise<string | null> {
 		const ids = await library.whole.ids();
 		if (!ids) return ERRORS.unlisted;
@@ -58,6 +67,7 @@ export function createBackup({ library, files, device, settings, notices }: Back
 		if (outcome === 'cancelled') return ERRORS.large;
 		if (outcome === 'full' || outcome === 'failed') return ERRORS[outcome];
 		if (outcome === 'downloaded') notices.show(`Downloaded ${name}`);
+		else offerToUnmark();
 		settings.change({ lastBackupAt: now });
 		return backupWarning(file.unreadIds.map(titleOf), file.unopenedIds.map(titleOf));
 	}

@@ -57,6 +57,17 @@ describe('a backup', () => {
 		expect(settings.store.getState().lastBackupAt).toBe(Date.now());
 	});
 
+	it('gives back its last time to someone who dismissed the share sheet', async () => {
+		const app = await launchWithFiles(storageOf([OLD]));
+		const savedAt = Date.now();
+		await app.backUp();
+		await wait(60_000);
+		await app.backUp();
+		expect(app.notice()).toMatch(/Undo if you did not save/);
+		app.notices.store.getState().current.action.run();
+		expect(app.settings.store.getState().lastBackupAt).toBe(savedAt);
+	});
+
 	it('holds edits and songs that could not be saved, and none that was deleted', async () => {
 		const app = await launchWithFiles(storageOf([OLD, RECENT]));
 		app.storage.writesLeft = 0;
