@@ -8,7 +8,16 @@ import { songAt120 } from '@/test/support/songs';
 import { range } from '@domain/numbers';
 import { chooseFormat, download, format, savedFile, unfoldOptions } from './support/export';
 import { refuseNextDownload } from './support/faults';
-import { button, expectChords, launchInEditor, tab, tap, timelineChords } from './support/steps';
+import {
+	button,
+	expectChords,
+	launch,
+	launchInEditor,
+	listRow,
+	tab,
+	tap,
+	timelineChords,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 const SONG = { ...demoSongs()[0], tempo: 120 };
@@ -127,3 +136,16 @@ for (const [fault, message] of [
 		await expect(page.getByText(message)).toBeHidden();
 	});
 }
+
+test('a message stays by the buttons, though a covered screen has taller ones', async ({
+	page,
+}) => {
+	await launch(page, [SONG]);
+	await tap(page, 'Play Night Bus');
+	await listRow(page, 'Night Bus').nth(1).tap();
+	await tap(page, 'Export');
+	await download(page);
+	const message = await page.getByText('Downloaded Night Bus.mid').boundingBox();
+	const below = await button(page, 'Export MIDI').boundingBox();
+	expect(below.y - message.y).toBeLessThan(80);
+});

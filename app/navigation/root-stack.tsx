@@ -23,9 +23,9 @@ import { ProgressionsScreen } from '../screens/progressions-screen';
 import { RecordScreen } from '../screens/record-screen';
 import { SettingsScreen } from '../screens/settings-screen';
 import { SongListScreen } from '../screens/song-list-screen';
-import { withBrowserBack } from './browser-back';
 import { coverOptions } from './covered-screens';
 import type { Routes } from './routes';
+import { screenLayout } from './screen-layout';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -55,7 +55,7 @@ export function RootStack(): ReactNode {
 			onStateChange={useDoubleTapGuard().coverLastTap}
 		>
 			<Stack.Navigator
-				screenLayout={withBrowserBack}
+				screenLayout={screenLayout}
 				screenOptions={({ navigation }) => ({
 					headerShown: false,
 					fullScreenGestureEnabled: false,

@@ -14,6 +14,9 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 /** The height of each set of controls that is on screen. */
 const Heights = createContext<StoreApi<Record<string, number>> | null>(null);
 
+/** A covered screen stays mounted, but its controls are no longer in a toast's way. */
+export const IsScreenInFront = createContext(true);
+
 export function ToastClearanceProvider({ children }: PropsWithChildren): ReactNode {
 	const [heights] = useState(() => createStore<Record<string, number>>(() => ({})));
 	return <Heights value={heights}>{children}</Heights>;
@@ -41,6 +44,6 @@ export function useKeepClear(isThere = true): (height: number) => void {
 
 /** Controls at a screen's foot that are taller than a row of buttons. */
 export function ClearOfToast(props: ViewProps): ReactNode {
-	const keepClear = useKeepClear();
+	const keepClear = useKeepClear(use(IsScreenInFront));
 	return <View onLayout={({ nativeEvent }) => keepClear(nativeEvent.layout.height)} {...props} />;
 }
