@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { backupText } from '@/dev/backup-text';
+import { demoSongs } from '@/dev/demo-songs';
 import { randomSong } from '@/dev/random-song';
 import { range } from '@domain/numbers';
 import { chooseFile } from './support/backup';
+import { expectTitles } from './support/library';
 import { button, launch, listRow, sheet, tap } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -47,4 +50,15 @@ test('500 songs come back from a backup, though the storage fills part-way', asy
 	await tap(page, `Add ${500 - added} songs`);
 	await expect(listRow(page, 'Song 499')).toBeVisible();
 	expect(await storedSongs(page)).toEqual(before);
+});
+
+test('a friend’s song opens in the Editor, with the Song List behind it', async ({ page }) => {
+	const [mine, theirs] = demoSongs();
+	await launch(page, [mine]);
+	await tap(page, 'Settings');
+	await chooseFile(page, 'Sunday Kitchen.chordlark', backupText([theirs]));
+	await tap(page, 'Add and open');
+	await expect(button(page, /^Sunday Kitchen, .*rename/)).toBeVisible();
+	await page.goBack();
+	await expectTitles(page, ['Night Bus', 'Sunday Kitchen']);
 });

@@ -88,7 +88,10 @@ export function RootStack(): ReactNode {
 				<Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
 				<Stack.Screen name="About" getComponent={() => AboutScreen} />
 			</Stack.Navigator>
-			<OpenFileSheet onAdded={() => navigation.dispatch(StackActions.popTo('SongList'))} />
+			<OpenFileSheet
+				onAdded={() => navigation.dispatch(StackActions.popTo('SongList'))}
+				onOpened={() => navigation.navigate('Editor')}
+			/>
 		</NavigationContainer>
 	);
 }

@@ -12,6 +12,8 @@ import { SongsToAdd } from './songs-to-add';
 
 interface OpenFileSheetProps {
 	readonly onAdded: () => void;
+	/** Called once a song is open in the editor. */
+	readonly onOpened: () => void;
 }
 
 function Progress({ label }: { readonly label: string }): ReactNode {
@@ -37,16 +39,21 @@ function titleOf(isReading: boolean, count: number | undefined): string {
 }
 
 /** Shows what a chosen file would add, and adds it on request. */
-export function OpenFileSheet({ onAdded }: OpenFileSheetProps): ReactNode {
-	const { fileOpener } = useServices();
+export function OpenFileSheet({ onAdded, onOpened }: OpenFileSheetProps): ReactNode {
+	const { fileOpener, library } = useServices();
 	const step = useFileOpening((state) => state.step);
 	const fileName = useFileOpening((state) => state.fileName);
 	const contents = useFileOpening((state) => state.contents);
 	const error = useFileOpening((state) => state.error);
 	const count = contents?.toAdd.length;
+	const onlySong = count === 1 ? contents?.toAdd[0] : undefined;
+	const addLabel = onlySong ? 'Add and open' : `Add ${count} songs`;
 
 	async function add(): Promise<void> {
-		if (await fileOpener.add()) onAdded();
+		if (!(await fileOpener.add())) return;
+		onAdded();
+		// The list goes by the last edit, so a friend's song could lie anywhere in it.
+		if (onlySong && (await library.open(onlySong.id))) onOpened();
 	}
 
 	return (
@@ -60,7 +67,7 @@ export function OpenFileSheet({ onAdded }: OpenFileSheetProps): ReactNode {
 			{step !== 'waiting' ? (
 				<Progress label={step === 'reading' ? 'Reading' : 'Adding'} />
 			) : count ? (
-				<Button label={error ? 'Retry' : `Add ${counted(count, 'song')}`} onPress={add} />
+				<Button label={error ? 'Retry' : addLabel} onPress={add} />
 			) : (
 				<Button label="Choose another file" kind="outlined" onPress={fileOpener.pick} />
 			)}
