@@ -1,8 +1,18 @@
 import { demoSongs } from '@/dev/demo-songs';
 import { fillTheDisk } from './support/faults';
+import { chooseForSong } from './support/library';
 import { noteGrid, tapNotesIn } from './support/note-editor';
 import { hearUntil, isDrum, listenToSound } from './support/sound';
-import { blockInBar, blocks, button, launch, launchInEditor, sheet, tap } from './support/steps';
+import {
+	blockInBar,
+	blocks,
+	button,
+	launch,
+	launchInEditor,
+	openSong,
+	sheet,
+	tap,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 const [NIGHT_BUS] = demoSongs();
@@ -92,6 +102,24 @@ test('neither Back nor closing drops a half-made song without asking', async ({ 
 	await expect(heading(page, 'New Song')).toBeVisible();
 	await page.goBack();
 	await expect(heading(page, 'Songs')).toBeVisible();
+});
+
+test('Back returns to a search and then closes it, and closing asks about a typed title', async ({
+	page,
+}) => {
+	await launch(page, [NIGHT_BUS]);
+	await tap(page, 'Search');
+	await page.getByRole('searchbox').fill('bus');
+	await openSong(page, 'Night Bus');
+	await page.goBack();
+	await expect(page.getByRole('searchbox')).toHaveValue('bus');
+	await expectDepth(page, 1);
+	await page.goBack();
+	await expect(page.getByRole('searchbox')).toBeHidden();
+
+	await chooseForSong(page, 'Night Bus', 'Rename');
+	await page.getByRole('textbox', { name: 'Title' }).fill('Day Bus');
+	expect(await asksBeforeLeaving(page)).toBe(true);
 });
 
 test('one Back on the Song List leaves the app, wherever the user has been', async ({ page }) => {

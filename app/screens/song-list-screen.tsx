@@ -8,6 +8,7 @@ import { SongList } from '@/components/song-list/song-list';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SongBanners } from '@/components/ui/song-banners';
+import { useBackPress } from '@/hooks/use-back-press';
 import { useLibrary } from '@/hooks/use-library';
 import { GUTTER } from '@/lib/theme/shapes';
 import type { ScreenProps } from '../navigation/routes';
@@ -18,6 +19,7 @@ export function SongListScreen({ navigation }: ScreenProps<'SongList'>): ReactNo
 	const [query, setQuery] = useState<string | null>(null);
 	const isSearching = query !== null;
 	if (isSearching && !hasSongs) setQuery(null);
+	useBackPress(isSearching && isFocused, () => setQuery(null));
 	return (
 		<Screen
 			hasOwnStop

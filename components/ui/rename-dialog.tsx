@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useCloseWarning } from '@/hooks/use-close-warning';
 import type { Result } from '@domain/result';
 import { readTitle } from '@domain/song/title';
 import { Dialog, DialogButtons } from './dialog';
@@ -30,6 +31,7 @@ function NameForm({
 }: Omit<NameDialogProps, 'open' | 'heading'>): ReactNode {
 	const [text, setText] = useState(name);
 	const [submitted, setSubmitted] = useState(false);
+	useCloseWarning(text !== name);
 	const read = readName(text);
 	// Clearing the field is how most renames begin, so that alone is no error yet.
 	const error = !read.ok && (submitted || text !== '') ? read.message : null;
