@@ -10,9 +10,6 @@ import { SheetFrame } from '@/components/ui/sheet-frame';
 import { useLibrary } from '@/hooks/use-library';
 import { EditorScreen } from './screens/editor-screen';
 
-/** Lets a frame or a touch through between two steps. */
-const PAUSE_MS = 30;
-
 /** Naming a component runs its module. Gestures and animation start up as the first one mounts. */
 const STEPS: readonly (() => ReactNode)[] = [
 	() => null,
@@ -37,8 +34,9 @@ export function Preloader(): ReactNode {
 	const [step, setStep] = useState(0);
 	useEffect(() => {
 		if (!isListed || step === STEPS.length) return;
-		const timer = setTimeout(() => setStep(step + 1), PAUSE_MS);
-		return () => clearTimeout(timer);
+		// One step a frame, so that the list is painted first and touches get through.
+		const frame = requestAnimationFrame(() => setStep(step + 1));
+		return () => cancelAnimationFrame(frame);
 	}, [isListed, step]);
 	return STEPS.at(step)?.();
 }
