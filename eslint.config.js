@@ -79,14 +79,7 @@ const PLATFORM = {
 };
 
 // React Compiler silently skips a component that it cannot handle. The preset reports most causes.
-const COMPILER_SKIPS = [
-	'capitalized-calls',
-	'hooks',
-	'invariant',
-	'rule-suppression',
-	'syntax',
-	'todo',
-];
+const COMPILER_SKIPS = ['hooks', 'invariant', 'rule-suppression', 'syntax', 'todo'];
 const DOM_GLOBALS = [
 	'document',
 	'history',
