@@ -101,3 +101,18 @@ test.describe('with reduced motion', () => {
 		expect(await openingHeights(page)).toHaveLength(1);
 	});
 });
+
+test('closed sheets stay out of sight when the window grows', async ({ page }) => {
+	await page.setViewportSize({ width: 390, height: 760 });
+	await page.reload();
+	await tap(page, 'Export');
+	await button(page, 'Export audio').tap({ trial: true });
+	const foot = () => button(page, 'Export audio').screenshot();
+	const uncovered = await foot();
+	await page.setViewportSize({ width: 390, height: 844 });
+	expect((await foot()).equals(uncovered)).toBe(true);
+
+	await tap(page, 'Back');
+	await tap(page, 'Pattern');
+	await expect(button(page, 'Apply')).toBeInViewport({ ratio: 1 });
+});

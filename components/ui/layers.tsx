@@ -11,6 +11,7 @@ import {
 import { StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { useLingering } from '@/hooks/timing/use-lingering';
 import { DURATION } from '@/lib/theme/motion';
 import { useDoubleTapGuard } from './double-tap-guard';
 import { Layer } from './layer';
@@ -47,6 +48,8 @@ export function ModalLayer({ open, label, onClose, children }: ModalLayerProps):
 	const { coverLastTap } = useDoubleTapGuard();
 	// A change of reach restyles a whole layer, so what a closing sheet has done is drawn first.
 	const takesTouches = useDeferredValue(open) || open;
+	// A closed sheet stays where the window's foot was, and would show once the window grows.
+	const isSeen = useLingering(open, DURATION.long);
 
 	useEffect(() => {
 		if (!open) return;
@@ -72,7 +75,12 @@ export function ModalLayer({ open, label, onClose, children }: ModalLayerProps):
 			aria-hidden={!open || undefined}
 			inReach={takesTouches && !covered}
 			onAccessibilityEscape={onClose}
-			style={[StyleSheet.absoluteFill, styles.modal, !takesTouches && styles.closed]}
+			style={[
+				StyleSheet.absoluteFill,
+				styles.modal,
+				!takesTouches && styles.closed,
+				!isSeen && styles.unseen,
+			]}
 		>
 			{children}
 		</Layer>
@@ -83,4 +91,5 @@ const styles = StyleSheet.create({
 	screens: { flex: 1 },
 	modal: { overflow: 'hidden' },
 	closed: { pointerEvents: 'none' },
+	unseen: { opacity: 0 },
 });
