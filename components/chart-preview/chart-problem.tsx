@@ -49,7 +49,7 @@ export function ChartProblem({
 						/>
 					</View>
 					<Button
-						kind="tonal"
+						kind="neutral"
 						label={part === '' ? 'Leave out' : 'Change'}
 						disabled={part === mending.part}
 						onPress={mend}

@@ -27,14 +27,14 @@ export function PickerActions({ hasChord, onReharmonize, onClose }: PickerAction
 	return (
 		<View style={styles.actions}>
 			<IconButton
-				kind="tonal"
+				kind="neutral"
 				icon={playing ? Square : Play}
 				label={playing ? 'Stop the band' : 'Hear it with the band'}
 				onPress={playing ? playback.stop : chordPicker.playIntoBlock}
 				style={styles.round}
 			/>
 			<IconButton
-				kind="tonal"
+				kind="neutral"
 				icon={Ear}
 				label="Reharmonize"
 				disabled={!hasChord}
@@ -43,7 +43,7 @@ export function PickerActions({ hasChord, onReharmonize, onClose }: PickerAction
 			/>
 			<Button grow label="Confirm" disabled={!hasChord} onPress={() => confirm('close')} />
 			<IconButton
-				kind="tonal"
+				kind="neutral"
 				icon={ArrowRightToLine}
 				label="Confirm and next"
 				disabled={!hasChord}

@@ -22,11 +22,8 @@ export function KeyOffer({ song }: { readonly song: Song }): ReactNode {
 	return (
 		<View style={styles.offer}>
 			<View style={styles.words}>
-				<Text
-					variant="titleSmall"
-					color="onSecondaryContainer"
-				>{`Your tune sounds like ${name}`}</Text>
-				<Text variant="bodySmall" color="onSecondaryContainer" numberOfLines={1}>
+				<Text variant="titleSmall">{`Your tune sounds like ${name}`}</Text>
+				<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
 					{isTaken ? 'The song is in it now' : `The song is in ${keyName(keyOf(song))}`}
 				</Text>
 			</View>
@@ -48,7 +45,7 @@ const useStyles = themedStyles(({ colors }) => ({
 		flexDirection: 'row',
 		alignItems: 'center',
 		borderRadius: RADIUS.large,
-		backgroundColor: colors.secondaryContainer,
+		backgroundColor: colors.surfaceContainer,
 	},
 	words: { flex: 1 },
 }));

@@ -26,7 +26,7 @@ export function TrialFooter({ trial }: { readonly trial: Trial }): ReactNode {
 			<Button
 				label={useIsCrowded() ? capitalised(offered) : `Hear ${offered}`}
 				aria-label={`Hear ${offered}`}
-				kind="tonal"
+				kind="neutral"
 				grow
 				onPress={() => earharmony.replay(offered === 'original')}
 				style={styles.half}

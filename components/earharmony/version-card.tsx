@@ -107,12 +107,7 @@ export function VersionCard({
 					onPress={press}
 					style={[styles.heading, styles.titles]}
 				>
-					<Icon
-						icon={side === 'change' ? Square : Play}
-						size={18}
-						color="primary"
-						filled
-					/>
+					<Icon icon={side === 'change' ? Square : Play} size={18} color="primary" />
 					{titles}
 				</Touchable>
 				<Touchable

@@ -19,7 +19,7 @@ export function PlayButton(): ReactNode {
 			onPress={playback.toggle}
 			style={[styles.button, ground]}
 		>
-			<Icon icon={playing ? Square : Play} color={ink} filled />
+			<Icon icon={playing ? Square : Play} color={ink} />
 		</Touchable>
 	);
 }

@@ -50,7 +50,7 @@ export function ExportFooter({ plan }: { readonly plan: ExportPlan }): ReactNode
 	return (
 		<Footer above={problem && <Banner message={problem} action={retry} />}>
 			{plan.format === 'sheet' && (
-				<Button label="Copy" icon={Copy} kind="tonal" onPress={exporter.copySheet} />
+				<Button label="Copy" icon={Copy} kind="neutral" onPress={exporter.copySheet} />
 			)}
 			<Button
 				grow

@@ -45,5 +45,5 @@ export function FormatList({ plan }: { readonly plan: ExportPlan }): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
 	row: { marginHorizontal: 4, borderRadius: RADIUS.medium },
-	chosen: { backgroundColor: colors.secondaryContainer },
+	chosen: { backgroundColor: colors.primaryContainer },
 }));

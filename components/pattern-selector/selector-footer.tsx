@@ -18,7 +18,7 @@ export function SelectorFooter({ onToggleSound, onApply }: SelectorFooterProps):
 	return (
 		<Footer>
 			<Button
-				kind="tonal"
+				kind="neutral"
 				label={label}
 				aria-label={previewing ? 'Stop preview' : label}
 				icon={sounding ? Square : Play}

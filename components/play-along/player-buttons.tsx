@@ -28,13 +28,13 @@ export function PlayerButtons({
 		<Footer>
 			<TempoButton
 				song={song}
-				kind="tonal"
+				kind="neutral"
 				style={styles.button}
 				onPress={() => onOpen('tempo')}
 			/>
 			{offersCapo && (
 				<Button
-					kind="tonal"
+					kind="neutral"
 					label={describeCapo(song.capo)}
 					style={styles.button}
 					onPress={() => onOpen('capo')}

@@ -27,7 +27,7 @@ export function NoMatches({
 				title={`Nothing in ${chosenStyle}`}
 				message={`This search finds ${counted(inAllStyles, 'progression')} in other styles.`}
 			>
-				<Button label="Search all styles" kind="tonal" onPress={onAllStyles} />
+				<Button label="Search all styles" kind="neutral" onPress={onAllStyles} />
 			</EmptyState>
 		);
 	}
@@ -37,7 +37,7 @@ export function NoMatches({
 			title="No progressions found"
 			message="Try a mood (sad), a style (blues) or a few chords (C G Am F, or 1 5 6 4). Only some hits from before 1992 can be found by title."
 		>
-			<Button label="Show all progressions" kind="tonal" onPress={onShowAll} />
+			<Button label="Show all progressions" kind="neutral" onPress={onShowAll} />
 			{onBuild && <Button label="Build my own" kind="text" onPress={onBuild} />}
 		</EmptyState>
 	);

@@ -76,7 +76,7 @@ export function SetupSheet({
 			</View>
 			<View style={styles.buttons}>
 				<Button
-					kind="tonal"
+					kind="neutral"
 					icon={playing ? Square : Play}
 					label={playing ? 'Stop' : 'Preview'}
 					onPress={playing ? onStop : () => onPlayFrom(0)}

@@ -55,7 +55,7 @@ export function RecordOptionsSheet({ song, startBar, ...sheet }: OptionsSheetPro
 			<View style={styles.buttons}>
 				<Button
 					grow
-					kind="tonal"
+					kind="neutral"
 					icon={Redo2}
 					label="Redo"
 					disabled={!canRedo}
@@ -63,7 +63,7 @@ export function RecordOptionsSheet({ song, startBar, ...sheet }: OptionsSheetPro
 				/>
 				<Button
 					grow
-					kind="tonal"
+					kind="neutral"
 					icon={Trash}
 					label="Clear melody"
 					disabled={song.notes.length === 0}

@@ -23,7 +23,7 @@ export function ReplaceOffer(): ReactNode {
 					onPress={visit.keepEarlierNotes}
 				/>
 				<Button
-					kind="tonal"
+					kind="neutral"
 					label="Replace the earlier notes"
 					style={[styles.button, styles.replace]}
 					onPress={visit.replaceEarlierNotes}

@@ -56,7 +56,7 @@ export function ChoiceCard({ song, choice, selected }: ChoiceCardProps): ReactNo
 						{choice.detail}
 					</Text>
 				</View>
-				<Icon icon={playing ? Square : Play} size={18} color="primary" filled />
+				<Icon icon={playing ? Square : Play} size={18} color="primary" />
 			</View>
 			<ChoiceChords
 				bars={bars}

@@ -27,7 +27,7 @@ export function TapTempo({ timeSig, onChange }: TapTempoProps): ReactNode {
 	return (
 		<Button
 			repeats
-			kind="tonal"
+			kind="neutral"
 			icon={Pointer}
 			label="Tap the tempo"
 			style={styles.pad}

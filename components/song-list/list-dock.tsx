@@ -24,13 +24,7 @@ export function ListDock({ onNewSong, onOpen }: ListDockProps): ReactNode {
 	const song = useSongPreview();
 	return (
 		<ClearOfToast style={styles.dock}>
-			<Button
-				label="New Song"
-				icon={Plus}
-				kind="accent"
-				onPress={onNewSong}
-				style={styles.newSong}
-			/>
+			<Button label="New Song" icon={Plus} onPress={onNewSong} style={styles.newSong} />
 			{song && (
 				<FloatingPlayer
 					source="song preview"

@@ -71,7 +71,7 @@ export function SongBrowser({
 					title="No matching songs"
 					message="No title has those words. Check the spelling, or try fewer."
 				>
-					<Button label="Show all songs" kind="tonal" onPress={() => onQuery(null)} />
+					<Button label="Show all songs" kind="neutral" onPress={() => onQuery(null)} />
 				</EmptyState>
 			)}
 			<ListDock onNewSong={startNewSong} onOpen={open} />

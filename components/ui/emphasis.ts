@@ -5,7 +5,6 @@ import { themedStyles } from '@/lib/theme/theme';
 const INKS = {
 	filled: 'onPrimary',
 	accent: 'onPrimaryContainer',
-	tonal: 'onSecondaryContainer',
 	neutral: 'onSurface',
 	outlined: 'onSurface',
 	plain: 'onSurface',
@@ -13,13 +12,12 @@ const INKS = {
 	danger: 'onError',
 } as const satisfies Record<string, ColorName>;
 
-/** How loudly a control speaks. */
+/** How loudly a control speaks. `accent` is the tint of a chosen tab, so a button has it only while on. */
 export type Emphasis = keyof typeof INKS;
 
 const useGrounds = themedStyles(({ colors }) => ({
 	filled: { backgroundColor: colors.primary },
 	accent: { backgroundColor: colors.primaryContainer },
-	tonal: { backgroundColor: colors.secondaryContainer },
 	neutral: { backgroundColor: colors.surfaceContainerHighest },
 	outlined: { borderWidth: 1, borderColor: colors.outlineVariant },
 	plain: {},

@@ -96,8 +96,8 @@ export function FloatingPlayer({
 					<IconButton
 						icon={Square}
 						label="Stop preview"
-						kind="accent"
-						filled
+						kind="neutral"
+						iconSize={16}
 						onPress={playback.silence}
 					/>
 					{action}

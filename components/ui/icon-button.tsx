@@ -11,21 +11,21 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 	/** What a screen reader says. */
 	readonly label: string;
 	readonly kind?: Emphasis;
-	readonly filled?: boolean;
+	readonly iconSize?: number;
 }
 
 export function IconButton({
 	icon,
 	label,
 	kind = 'plain',
-	filled,
+	iconSize,
 	style,
 	...props
 }: IconButtonProps): ReactNode {
 	const { ground, ink } = useEmphasis(kind);
 	return (
 		<Touchable aria-label={label} style={[styles.button, ground, style]} {...props}>
-			<Icon icon={icon} color={ink} filled={filled} size={filled ? 16 : undefined} />
+			<Icon icon={icon} color={ink} size={iconSize} />
 		</Touchable>
 	);
 }

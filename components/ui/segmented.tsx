@@ -46,7 +46,7 @@ export function Segmented<T extends string | number>({
 
 	const segments = (
 		<View role="tablist" aria-label={label} style={styles.frame}>
-			{options.map((option, index) => {
+			{options.map((option) => {
 				const chosen = option.value === value;
 				return (
 					<Touchable
@@ -61,13 +61,12 @@ export function Segmented<T extends string | number>({
 						style={[
 							styles.segment,
 							scrollable && styles.roomy,
-							index > 0 && styles.divided,
 							chosen && styles.chosen,
 						]}
 					>
 						<Text
 							variant="titleSmall"
-							color={chosen ? 'onSecondaryContainer' : 'onSurface'}
+							color={chosen ? 'onPrimaryContainer' : 'onSurface'}
 							numberOfLines={1}
 							maxFontSizeMultiplier={MAX_LABEL_SCALE}
 						>
@@ -96,9 +95,8 @@ const useStyles = themedStyles(({ colors }) => ({
 	frame: {
 		flexDirection: 'row',
 		borderWidth: 1,
-		borderColor: colors.outline,
+		borderColor: colors.outlineVariant,
 		borderRadius: RADIUS.full,
-		overflow: 'hidden',
 	},
 	segment: {
 		flexGrow: 1,
@@ -106,12 +104,12 @@ const useStyles = themedStyles(({ colors }) => ({
 		minWidth: TOUCH_TARGET,
 		minHeight: TOUCH_TARGET,
 		paddingHorizontal: 2,
+		borderRadius: RADIUS.full,
 		alignItems: 'center',
 		justifyContent: 'center',
 	},
-	roomy: { paddingHorizontal: 18 },
-	divided: { borderLeftWidth: 1, borderColor: colors.outline },
-	chosen: { backgroundColor: colors.secondaryContainer },
+	roomy: { paddingHorizontal: 16 },
+	chosen: { backgroundColor: colors.primaryContainer, boxShadow: `0 0 0 1px ${colors.primary}` },
 	scroller: { flexGrow: 0, flexShrink: 0 },
 	gutters: { paddingHorizontal: GUTTER },
 }));

@@ -21,19 +21,19 @@ export function StopButton(): ReactNode {
 	return (
 		<Touchable aria-label="Stop playing" style={styles.place} onPress={playback.silence}>
 			<View style={styles.face}>
-				<Icon icon={Square} size={14} color="onPrimaryContainer" filled />
+				<Icon icon={Square} size={14} />
 			</View>
 		</Touchable>
 	);
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	place: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 4, borderRadius: RADIUS.large },
+	place: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 4, borderRadius: RADIUS.full },
 	face: {
 		flex: 1,
-		borderRadius: RADIUS.medium,
+		borderRadius: RADIUS.full,
 		alignItems: 'center',
 		justifyContent: 'center',
-		backgroundColor: colors.primaryContainer,
+		backgroundColor: colors.surfaceContainerHighest,
 	},
 }));

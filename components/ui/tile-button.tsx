@@ -28,12 +28,7 @@ export function TileButton({
 	const { ground, ink } = useEmphasis(kind);
 	return (
 		<Touchable aria-label={label} style={[styles.button, ground, { flex }]} {...props}>
-			<Icon
-				icon={icon}
-				size={20}
-				color={ink}
-				filled={kind === 'filled' || kind === 'danger'}
-			/>
+			<Icon icon={icon} size={20} color={ink} />
 			<Text variant="labelMedium" color={ink} style={styles.label}>
 				{label}
 			</Text>

@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { RADIUS } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { Icon } from './icon';
 import { Layer } from './layer';
+import { SwitchMark } from './switch-mark';
 
 export type ToggleRole = 'switch' | 'checkbox' | 'radio';
 
@@ -20,7 +20,7 @@ export function ToggleMark({ role, checked }: ToggleMarkProps): ReactNode {
 	if (role === 'switch') {
 		return (
 			<Layer aria-hidden inReach={false} style={styles.untouchable}>
-				<Switch value={checked} />
+				<SwitchMark checked={checked} />
 			</Layer>
 		);
 	}

@@ -45,8 +45,6 @@ const SCHEME = {
 	primaryContainer: ['primary', 90, 30],
 	onPrimaryContainer: ['primary', 10, 90],
 	inversePrimary: ['primary', 80, 40],
-	secondaryContainer: ['secondary', 90, 30],
-	onSecondaryContainer: ['secondary', 10, 90],
 	background: ['neutral', 98, 6],
 	surfaceContainer: ['neutral', 94, 12],
 	surfaceContainerHigh: ['neutral', 92, 17],

@@ -17,7 +17,6 @@ const SURFACES = [
 	'surfaceContainerHighest',
 	'surfaceRaised',
 	'primaryContainer',
-	'secondaryContainer',
 ];
 const GROUNDS = {
 	onSurface: SURFACES,
@@ -26,7 +25,6 @@ const GROUNDS = {
 	error: SURFACES,
 	onPrimary: ['primary'],
 	onPrimaryContainer: ['primaryContainer'],
-	onSecondaryContainer: ['secondaryContainer'],
 	onError: ['error'],
 	onErrorContainer: ['errorContainer'],
 	inverseOnSurface: ['inverseSurface'],
