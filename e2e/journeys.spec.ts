@@ -150,7 +150,7 @@ test('a jammer loops four bars of 6/8, plays along to a click, and records nothi
 	const tempo = parseInt(await button(page, /^Tempo/).innerText());
 
 	await tap(page, 'Record');
-	await countIn(page, 'Play along');
+	await countIn(page, 'Play');
 	for (const name of ['G 4', 'B 4', 'D 5']) await key(page, name).tap();
 	await expect(card(page, 'Now: D seven')).toBeVisible();
 	expect(await hearRoots(page, 5, tempo, 3)).toBe('E C D G E');

@@ -36,9 +36,7 @@ test('a guitarist puts on a capo and plays along, and finds both again after a r
 	await blockInBar(page, 1).tap();
 	await expect(button(page, /^Hear the chord, guitar, Capo 2, frets 3, 2, open/)).toBeVisible();
 	await closeSheet(page);
-	await tap(page, 'Record');
-	await expect(keyboard(page)).toBeVisible();
-	await tap(page, 'Play along on guitar or ukulele');
+	await tap(page, 'Play along');
 	await expect(button(page, 'Capo 2')).toBeVisible();
 });
 

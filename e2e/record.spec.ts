@@ -35,7 +35,7 @@ async function openRecord(page: Page, start = song) {
 
 test('eight taps at 1/16 become eight notes on the grid', async ({ page }) => {
 	await openRecord(page);
-	await expect(page.getByRole('tab', { name: '1/16', selected: true })).toBeVisible();
+	await expect(button(page, 'Quantize 1/16')).toBeVisible();
 	await countIn(page, 'Record');
 	for (const name of ['C 4', 'D 4', 'E 4', 'F 4', 'G 4', 'A 4', 'B 4', 'C 5'])
 		await key(page, name).tap();
@@ -43,7 +43,7 @@ test('eight taps at 1/16 become eight notes on the grid', async ({ page }) => {
 	await expect(page.getByText('1 take · 8 notes')).toBeVisible();
 
 	await forgetNotes(page);
-	await tap(page, 'Play along');
+	await tap(page, 'Play');
 	const heard = await hearUntil(page, (notes) => notes.filter(isMelody).length >= 8);
 	const melody = heard.filter(isMelody).slice(0, 8);
 	expect(heard.filter(isClick)).toHaveLength(4);
@@ -59,7 +59,7 @@ test('Delete last take removes its eight notes and leaves the earlier ones', asy
 	await expect(page.getByText('2 takes · 11 notes')).toBeVisible();
 	await tap(page, 'Delete last take');
 	await expect(page.getByText('1 take · 3 notes')).toBeVisible();
-	await tap(page, 'Play along');
+	await tap(page, 'Play');
 	const heard = await hearUntil(page, (notes) => notes.filter(isMelody).length >= 3);
 	expect(new Set(heard.filter(isMelody).map((note) => note.pitch))).toEqual(new Set([72]));
 });
@@ -99,8 +99,10 @@ test('a jam loops with the melody muted, and the chords and keys follow it', asy
 	await expect(button(page, 'G sharp 4, in the chord')).toBeVisible();
 	await expect(button(page, 'G 4, may clash')).toBeVisible();
 
-	await tap(page, 'Mute melody');
-	await countIn(page, 'Play along');
+	await tap(page, 'More options');
+	await page.getByRole('switch', { name: /^Melody/ }).tap();
+	await tap(page, 'Close');
+	await countIn(page, 'Play');
 	await expect(card(page, 'Now: C major')).toBeVisible();
 	await expect(button(page, 'G 4, in the chord')).toBeVisible();
 	await hearUntil(page, (notes) => notes.some((note) => isBass(note) && note.pitch % 12 === 0));

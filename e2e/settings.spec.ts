@@ -71,7 +71,9 @@ test('the volume is heard as it is set, and metronome and quantize reach a song'
 	await tap(page, 'Play');
 	await hearUntil(page, (notes) => notes.some(isClick));
 	await tap(page, 'Record');
-	await expect(page.getByRole('tab', { name: 'Off', selected: true })).toBeVisible();
+	await tap(page, 'Quantize off');
+	await page.getByRole('radio', { name: /^1\/8/ }).tap();
+	await expect(button(page, 'Quantize 1/8')).toBeVisible();
 });
 
 test('About gives the version, the privacy promise and the full licences', async ({ page }) => {

@@ -1,9 +1,7 @@
-import Guitar from 'lucide-react-native/icons/guitar';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TempoButton } from '@/components/song-controls/tempo-button';
-import { useIsCrowded } from '@/components/ui/app-size';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -32,19 +30,8 @@ export function TransportBar({ song, onOpen }: SongProps & OpenProps): ReactNode
 				selected={song.loopOn}
 				onPress={() => editor.apply((current) => setLoopOn(current, !current.loopOn))}
 			/>
-			<TempoButton
-				song={song}
-				brief={useIsCrowded()}
-				kind="neutral"
-				style={styles.tempo}
-				onPress={() => onOpen('tempo')}
-			/>
-			<IconButton
-				icon={Guitar}
-				label="Play along"
-				kind="neutral"
-				onPress={() => onOpen('playAlong')}
-			/>
+			<TempoButton song={song} style={styles.tempo} onPress={() => onOpen('tempo')} />
+
 			<Touchable
 				aria-label={`Loop range, ${describeBars(loop)}`}
 				style={styles.position}
@@ -67,7 +54,7 @@ const styles = StyleSheet.create({
 	bar: {
 		flexDirection: 'row',
 		alignItems: 'center',
-		gap: 6,
+		gap: 8,
 		paddingLeft: GUTTER,
 		paddingRight: GUTTER - 6,
 	},

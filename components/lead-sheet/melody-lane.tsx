@@ -13,6 +13,8 @@ interface MelodyLaneProps {
 	readonly notes: readonly DrawnNote[];
 	/** Drawn over the others in red: the notes of a take under way. */
 	readonly marked?: readonly DrawnNote[];
+	/** Draws the notes in grey, for a melody that will not be heard. */
+	readonly silent: boolean;
 }
 
 function notesPath(lane: Lane, notes: readonly DrawnNote[]): string {
@@ -23,7 +25,13 @@ function notesPath(lane: Lane, notes: readonly DrawnNote[]): string {
 }
 
 /** A piano roll. All its notes are one path, so a crowded bar costs no more than an empty one. */
-export function MelodyLane({ lane, barBeats, notes, marked = [] }: MelodyLaneProps): ReactNode {
+export function MelodyLane({
+	lane,
+	barBeats,
+	notes,
+	marked = [],
+	silent,
+}: MelodyLaneProps): ReactNode {
 	const { colors } = useTheme();
 	const { span, width, height } = lane;
 	const barLines = range(1, span.lengthBeats / barBeats)
@@ -36,7 +44,7 @@ export function MelodyLane({ lane, barBeats, notes, marked = [] }: MelodyLanePro
 				{notes.length > 0 && (
 					<Path
 						d={notesPath(lane, notes)}
-						stroke={colors.primary}
+						stroke={silent ? colors.outlineVariant : colors.primary}
 						strokeWidth={NOTE_THICKNESS}
 						strokeLinecap="round"
 					/>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsShortScreen } from '@/components/ui/app-size';
+import { useSizeForScreen } from '@/components/ui/app-size';
 import { Text } from '@/components/ui/text';
 import { useCountIn, usePerformedBlock, type Performance } from '@/hooks/use-recorder';
 import { useTheme } from '@/lib/theme/theme';
@@ -15,7 +15,7 @@ const NEXT_SCALE = 0.62;
 export function ChordCards({ performance }: { readonly performance: Performance }): ReactNode {
 	const theme = useTheme();
 	const widths = useCardWidths();
-	const size = useIsShortScreen() ? 42 : 68;
+	const size = useSizeForScreen(42, 68, 128);
 	const { song } = performance;
 
 	const count = useCountIn(performance);

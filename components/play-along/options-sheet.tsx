@@ -1,12 +1,10 @@
-import Music from 'lucide-react-native/icons/music';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { MelodyRow } from '@/components/performance/melody-row';
 import { MetronomeRow } from '@/components/song-controls/metronome-row';
-import { GroupRow, ToggleRow } from '@/components/ui/group';
+import { GroupRow } from '@/components/ui/group';
 import { Sheet } from '@/components/ui/sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
-import { useRecorderState } from '@/hooks/use-recorder';
-import { useServices } from '@/hooks/use-services';
 import { loopBars } from '@domain/song/loop';
 import { describeRange } from '@domain/song/range-choices';
 import type { Song } from '@domain/song/song';
@@ -28,10 +26,13 @@ export function PlayAlongOptionsSheet({
 	onOpenLoop,
 	...sheet
 }: OptionsSheetProps): ReactNode {
-	const { recorder } = useServices();
-	const muted = useRecorderState((state) => state.melodyMuted);
 	return (
-		<Sheet flush title="Options" subtitle={showsShapes ? SHAPES_HELP : KEYS_HELP} {...sheet}>
+		<Sheet
+			flush
+			title="Play along options"
+			subtitle={showsShapes ? SHAPES_HELP : KEYS_HELP}
+			{...sheet}
+		>
 			<GroupRow
 				icon={Repeat}
 				title="Loop"
@@ -41,16 +42,7 @@ export function PlayAlongOptionsSheet({
 				onPress={onOpenLoop}
 			/>
 			<MetronomeRow />
-			{song.notes.length > 0 && song.levels.melody !== 'off' && (
-				<ToggleRow
-					role="switch"
-					icon={Music}
-					title="Melody"
-					subtitle="Turn it off to sing it yourself"
-					checked={!muted}
-					onChange={(heard) => recorder.setMelodyMuted(!heard)}
-				/>
-			)}
+			<MelodyRow song={song} />
 		</Sheet>
 	);
 }

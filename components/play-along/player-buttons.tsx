@@ -26,12 +26,7 @@ export function PlayerButtons({
 	const { playback, recorder } = useServices();
 	return (
 		<Footer>
-			<TempoButton
-				song={song}
-				kind="neutral"
-				style={styles.button}
-				onPress={() => onOpen('tempo')}
-			/>
+			<TempoButton song={song} style={styles.button} onPress={() => onOpen('tempo')} />
 			{offersCapo && (
 				<Button
 					kind="neutral"

@@ -2,6 +2,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MelodyRow } from '@/components/performance/melody-row';
 import { MetronomeRow } from '@/components/song-controls/metronome-row';
 import { TempoControl } from '@/components/song-controls/tempo-control';
 import { Button } from '@/components/ui/button';
@@ -33,7 +34,7 @@ export function RecordOptionsSheet({ song, startBar, ...sheet }: OptionsSheetPro
 	return (
 		<Sheet
 			title="Recording options"
-			subtitle="Coloured keys belong to the chord and always fit; grey keys may clash."
+			subtitle="Coloured keys fit the chord. Grey ones may clash."
 			{...sheet}
 		>
 			<TempoControl
@@ -51,7 +52,10 @@ export function RecordOptionsSheet({ song, startBar, ...sheet }: OptionsSheetPro
 					onChange={(bar) => recorder.moveToBar(bar - 1)}
 				/>
 			)}
-			<MetronomeRow style={styles.metronome} />
+			<View style={styles.switches}>
+				<MetronomeRow />
+				<MelodyRow song={song} />
+			</View>
 			<View style={styles.buttons}>
 				<Button
 					grow
@@ -75,6 +79,6 @@ export function RecordOptionsSheet({ song, startBar, ...sheet }: OptionsSheetPro
 }
 
 const styles = StyleSheet.create({
-	metronome: { marginHorizontal: -GUTTER, marginVertical: -8 },
+	switches: { marginHorizontal: -GUTTER, marginVertical: -8 },
 	buttons: { flexDirection: 'row', gap: 8 },
 });

@@ -1,11 +1,10 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Guitar from 'lucide-react-native/icons/guitar';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChordCards } from '@/components/performance/chord-cards';
 import { Keyboard } from '@/components/performance/keyboard';
-import { useIsCrowded, useIsShortScreen } from '@/components/ui/app-size';
+import { useIsShortScreen } from '@/components/ui/app-size';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SongBanners } from '@/components/ui/song-banners';
@@ -26,7 +25,6 @@ import { TakeLane } from './take-lane';
 interface RecordViewProps {
 	readonly song: Song;
 	readonly onBack: () => void;
-	readonly onOpenShapes: () => void;
 }
 
 function describeProgress({ activity, song }: Performance): string {
@@ -36,13 +34,12 @@ function describeProgress({ activity, song }: Performance): string {
 	return `${counted(takes.length, 'take')} · ${counted(heardNotes(song).length, 'note')}`;
 }
 
-export function RecordView({ song, onBack, onOpenShapes }: RecordViewProps): ReactNode {
+export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 	const { editor, noteEditor, recorder } = useServices();
 	const performance = usePerformance(song);
 	const [lowest, setLowest] = useState(MIDDLE_C);
 	const [optionsOpen, setOptionsOpen] = useState(false);
 	const spacing = useIsShortScreen() ? styles.tight : styles.roomy;
-	const isCrowded = useIsCrowded();
 	const canUndo = useRecordVisit((visit) => visit.canUndo);
 	const offersReplace = useRecordVisit((visit) => visit.offersReplace);
 	const startBar = barAt(song, performance.startBeat);
@@ -59,14 +56,6 @@ export function RecordView({ song, onBack, onOpenShapes }: RecordViewProps): Rea
 
 	const actions = (
 		<>
-			{!isCrowded && (
-				<IconButton
-					icon={Guitar}
-					label="Play along on guitar or ukulele"
-					disabled={recording}
-					onPress={onOpenShapes}
-				/>
-			)}
 			<IconButton
 				icon={Undo2}
 				label="Undo"
@@ -102,10 +91,10 @@ export function RecordView({ song, onBack, onOpenShapes }: RecordViewProps): Rea
 						<ChordCards performance={performance} />
 						{offersReplace && performance.activity === 'idle' && <ReplaceOffer />}
 					</View>
-					<TakeLane performance={performance} />
+					<TakeLane performance={performance} onTapNotes={tapNotesIn} />
 				</ScrollView>
 				<ClearOfToast style={[styles.controls, spacing]}>
-					<TakeButtons performance={performance} onTapNotes={tapNotesIn} />
+					<TakeButtons performance={performance} />
 					<KeyboardBar performance={performance} lowest={lowest} onShift={setLowest} />
 					<Keyboard performance={performance} lowest={lowest} />
 				</ClearOfToast>

@@ -1,18 +1,16 @@
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeX from 'lucide-react-native/icons/volume-x';
+import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { beatX, pitchRangeOf } from '@/components/lead-sheet/lane-geometry';
 import { MelodyLane } from '@/components/lead-sheet/melody-lane';
-import { useContentWidth, useIsShortScreen } from '@/components/ui/app-size';
-import { IconButton } from '@/components/ui/icon-button';
+import { useContentWidth, useSizeForScreen } from '@/components/ui/app-size';
 import { Text } from '@/components/ui/text';
+import { TileButton } from '@/components/ui/tile-button';
 import { Touchable } from '@/components/ui/touchable';
 import { usePerformedBeat, useRecorderState, type Performance } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { usePlayFrames } from '@/hooks/use-transport';
-import { TOUCH_TARGET } from '@/lib/theme/shapes';
 import { useTheme } from '@/lib/theme/theme';
 import { clamp, range } from '@domain/numbers';
 import { playedBars } from '@domain/song/playhead';
@@ -20,6 +18,11 @@ import { capturedIn } from '@domain/song/recording/take';
 import { barAt, barBeats, PHRASE_BARS, spanOfBars, type Span } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
+
+interface TakeLaneProps {
+	readonly performance: Performance;
+	readonly onTapNotes: () => void;
+}
 
 interface PhraseProps extends Span {
 	readonly performance: Performance;
@@ -31,7 +34,8 @@ interface BarButtonProps {
 	readonly bar: number;
 }
 
-const GAP = 4;
+const GAP = 8;
+const TILE_WIDTH = 92;
 /** A held note is drawn longer by this much at a time. */
 const GROWTH_STEP: Beats = 0.25;
 /** A share of the melody's range, left free above it. */
@@ -39,8 +43,9 @@ const ROOM_FOR_NUMBERS = 0.35;
 
 function Notes({ performance, width, ...span }: PhraseProps): ReactNode {
 	const { song } = performance;
-	const height = useIsShortScreen() ? 52 : 76;
+	const height = useSizeForScreen(56, 76, 150);
 	const take = useRecorderState((state) => state.take);
+	const silent = useRecorderState((state) => state.melodyMuted) || song.levels.melody === 'off';
 	const isHolding = take.some((note) => note.held);
 	const heldUntil = usePerformedBeat(performance, (beat) =>
 		isHolding ? beat - (beat % GROWTH_STEP) : 0,
@@ -55,7 +60,15 @@ function Notes({ performance, width, ...span }: PhraseProps): ReactNode {
 		lowest,
 		highest: highest + ROOM_FOR_NUMBERS * (highest - lowest),
 	};
-	return <MelodyLane lane={lane} barBeats={barBeats(song)} notes={notes} marked={landed} />;
+	return (
+		<MelodyLane
+			lane={lane}
+			barBeats={barBeats(song)}
+			notes={notes}
+			marked={landed}
+			silent={silent}
+		/>
+	);
 }
 
 function BarButton({ performance: { song, activity }, bar }: BarButtonProps): ReactNode {
@@ -95,10 +108,8 @@ function Playhead({ performance, width, startBeat, lengthBeats }: PhraseProps): 
 }
 
 /** The melody of the four bars around the playhead. A tap on a bar moves the playhead there. */
-export function TakeLane({ performance }: { readonly performance: Performance }): ReactNode {
-	const { recorder } = useServices();
-	const muted = useRecorderState((state) => state.melodyMuted);
-	const width = useContentWidth() - TOUCH_TARGET - GAP;
+export function TakeLane({ performance, onTapNotes }: TakeLaneProps): ReactNode {
+	const width = useContentWidth() - TILE_WIDTH - GAP;
 	const { song } = performance;
 	const fromBar =
 		PHRASE_BARS *
@@ -115,13 +126,7 @@ export function TakeLane({ performance }: { readonly performance: Performance })
 				))}
 				<Playhead {...phrase} />
 			</View>
-			<IconButton
-				icon={muted ? VolumeX : Volume2}
-				label="Mute melody"
-				kind={muted ? 'accent' : 'plain'}
-				selected={muted}
-				onPress={() => recorder.setMelodyMuted(!muted)}
-			/>
+			<TileButton kind="text" icon={Pointer} label="Tap notes in" onPress={onTapNotes} />
 		</View>
 	);
 }

@@ -2,20 +2,17 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Magnet from 'lucide-react-native/icons/magnet';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import {
+	QUANTIZE_CHOICES,
+	QUANTIZE_EXPLANATION,
+} from '@/components/song-controls/quantize-choices';
 import { Chip } from '@/components/ui/chip';
-import type { ChoiceOption } from '@/components/ui/choice-sheet';
 import { Group, GroupRow } from '@/components/ui/group';
 import { Sheet } from '@/components/ui/sheet';
 import { ValueSlider } from '@/components/ui/value-slider';
 import { useSettingState } from '@/hooks/use-settings';
-import { MAX_RECORDING_DELAY_MS, type Quantize } from '@domain/settings';
+import { MAX_RECORDING_DELAY_MS } from '@domain/settings';
 import { ChoiceRow } from './choice-row';
-
-const GRIDS: readonly ChoiceOption<Quantize>[] = [
-	{ value: '1/8', label: '1/8 notes', detail: 'Most forgiving, for simple tunes' },
-	{ value: '1/16', label: '1/16 notes', detail: 'Keeps quicker rhythms' },
-	{ value: 'off', label: 'Off', detail: 'Exactly as you played' },
-];
 
 const USUAL_DELAYS = [
 	{ label: 'Speaker or cable', delayMs: 0 },
@@ -71,8 +68,8 @@ export function RecordingSettings(): ReactNode {
 				setting="quantize"
 				icon={Magnet}
 				title="Default quantize"
-				explanation="Tidies the timing of the notes you record."
-				choices={GRIDS}
+				explanation={QUANTIZE_EXPLANATION}
+				choices={QUANTIZE_CHOICES}
 			/>
 			<DelaySetting />
 		</Group>

@@ -1,10 +1,9 @@
 import Metronome from 'lucide-react-native/icons/metronome';
 import type { ReactNode } from 'react';
 import { ToggleRow } from '@/components/ui/group';
-import type { ListRowProps } from '@/components/ui/list-row';
 import { useSettingState } from '@/hooks/use-settings';
 
-export function MetronomeRow({ style }: Pick<ListRowProps, 'style'>): ReactNode {
+export function MetronomeRow(): ReactNode {
 	const [metronome, setMetronome] = useSettingState('metronome');
 	return (
 		<ToggleRow
@@ -14,7 +13,6 @@ export function MetronomeRow({ style }: Pick<ListRowProps, 'style'>): ReactNode 
 			subtitle="Clicks along with the band"
 			checked={metronome}
 			onChange={setMetronome}
-			style={style}
 		/>
 	);
 }

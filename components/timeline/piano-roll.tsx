@@ -45,7 +45,12 @@ export function PianoRoll({ song, row, onOpen }: PianoRollProps): ReactNode {
 			style={styles.roll}
 			{...assistedPress(() => onOpen(row.fromBar))}
 		>
-			<MelodyLane lane={laneOf(song, row)} barBeats={barBeats(song)} notes={notes} />
+			<MelodyLane
+				lane={laneOf(song, row)}
+				barBeats={barBeats(song)}
+				notes={notes}
+				silent={song.levels.melody === 'off'}
+			/>
 		</View>
 	);
 }

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { RADIUS } from '@/lib/theme/shapes';
 import { useEmphasis, type Emphasis } from './emphasis';
 import { Icon } from './icon';
@@ -11,25 +11,32 @@ interface TileButtonProps {
 	readonly label: string;
 	readonly icon: LucideIcon;
 	readonly kind?: Emphasis;
-	/** Its share of the row, for a label that is longer or shorter than the others. */
-	readonly flex?: number;
+	readonly style?: ViewStyle;
 	readonly disabled?: boolean;
 	readonly onPress: () => void;
 }
 
-/** An icon over its label. Several share the width of a row. */
+/** Four labels must share a small phone's width. */
+const MAX_LABEL_SCALE = 1.2;
+
+/** An icon over its label. Several share the width of a row, as their labels need. */
 export function TileButton({
 	label,
 	icon,
 	kind = 'neutral',
-	flex = 1,
+	style,
 	...props
 }: TileButtonProps): ReactNode {
 	const { ground, ink } = useEmphasis(kind);
 	return (
-		<Touchable aria-label={label} style={[styles.button, ground, { flex }]} {...props}>
+		<Touchable aria-label={label} style={[styles.button, ground, style]} {...props}>
 			<Icon icon={icon} size={20} color={ink} />
-			<Text variant="labelMedium" color={ink} style={styles.label}>
+			<Text
+				variant="labelMedium"
+				color={ink}
+				maxFontSizeMultiplier={MAX_LABEL_SCALE}
+				style={styles.label}
+			>
 				{label}
 			</Text>
 		</Touchable>
@@ -38,6 +45,8 @@ export function TileButton({
 
 const styles = StyleSheet.create({
 	button: {
+		flexGrow: 1,
+		flexShrink: 1,
 		minHeight: 54,
 		paddingVertical: 3,
 		gap: 2,

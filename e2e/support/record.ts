@@ -9,7 +9,7 @@ export const key = (page: Page, name: string) => button(keyboard(page), new RegE
 
 export const card = (page: Page, name: string | RegExp) => page.getByRole('img', { name });
 
-export async function countIn(page: Page, name: 'Record' | 'Play along') {
+export async function countIn(page: Page, name: 'Record' | 'Play') {
 	await tap(page, name);
 	await expect(card(page, /count-in/)).toBeVisible();
 	await expect(card(page, /count-in/)).toBeHidden();

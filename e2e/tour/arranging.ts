@@ -36,6 +36,7 @@ export const arranging: Leg = async (page, stop) => {
 
 	await tap(page, 'Record');
 	await stop('record');
+	await visitSheet(page, stop, 'record-quantize', /^Quantize/);
 	await visitSheet(page, stop, 'record-options', 'More options');
 	await tap(page, 'Record');
 	await stop('recording');

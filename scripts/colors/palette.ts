@@ -78,7 +78,6 @@ function colorsOf(accent: Accent, isDark: boolean): Record<string, string> {
 	const seed = ACCENT_SEEDS[accent];
 	const palettes = {
 		primary: tonesOf(seed, isDark ? 36 : 50, isDark),
-		secondary: tonesOf(seed, 16, isDark),
 		neutral: tonesOf(seed, 4, isDark),
 		variant: tonesOf(seed, 8, isDark),
 		error: tonesOf('#BA1A1A', isDark ? 40 : 84, isDark),

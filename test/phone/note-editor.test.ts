@@ -40,7 +40,7 @@ it('a visit to the tempo sheet is one undo step, which the Record screen cannot 
 	for (const name of [/^Tempo, /, 'Increase tempo', 'Increase tempo', 'Close', 'Record'])
 		await tap(name);
 	expect(button('Undo')).toBeDisabled();
-	expect(screen.getByText('Quantize: notes swing with the drums')).toBeOnTheScreen();
+	expect(button('Quantize 1/16, swung')).toBeOnTheScreen();
 	await tap('Back');
 	await tap('Undo');
 	expect(button('Tempo, 100 BPM')).toBeOnTheScreen();

@@ -36,7 +36,7 @@ it('runs what React Compiler makes of the source, as a phone does', () => {
 it('a held key sounds until it is let go, while the octave buttons and Stop still work', async () => {
 	await launchInEditor(songOf('C G Am F'));
 	await tap('Record');
-	await tap('Play along');
+	await tap('Play');
 	await lowestKey('down');
 	expect(flutePitches()).toEqual([60]);
 
@@ -49,7 +49,7 @@ it('a held key sounds until it is let go, while the octave buttons and Stop stil
 	await lowestKey('down');
 	expect(flutePitches()).toEqual([72]);
 	await tapWithSecondFinger('Stop');
-	expect(button('Play along')).toBeOnTheScreen();
+	expect(button('Play')).toBeOnTheScreen();
 });
 
 it('a scroll that starts on a chord neither presses it nor takes the audio focus', async () => {
