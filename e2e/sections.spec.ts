@@ -91,7 +91,7 @@ test('a chorus is marked out, given words, played again, changed and moved', asy
 	await blockInBar(page, 5).tap();
 	await tap(sheet(page), 'Close');
 	await tap(page, /^Loop range/);
-	await tap(page, 'Loop is off');
+	await page.getByRole('switch', { name: 'Loop these bars' }).tap();
 	await expect(button(sheet(page), 'Chorus 2')).toHaveAttribute('aria-pressed', 'true');
 
 	await page.reload();

@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ChordPicker } from '@/components/chord-picker/chord-picker';
-import { AddMelodyButton } from '@/components/editor/add-melody-button';
 import { ColourKey } from '@/components/editor/colour-key';
 import type { Destination } from '@/components/editor/destinations';
 import { EditorActions } from '@/components/editor/editor-actions';
@@ -10,11 +9,11 @@ import { EditorSheets } from '@/components/editor/editor-sheets';
 import { KeyHint } from '@/components/editor/key-hint';
 import { LoopStrip } from '@/components/editor/loop-strip';
 import { NextChords } from '@/components/editor/next-chords';
+import { NextSteps } from '@/components/editor/next-steps';
 import { TransportBar } from '@/components/editor/transport-bar';
 import { USUAL_BARS_PER_ROW, ZoomSheet } from '@/components/editor/zoom-sheet';
 import { NoteEditor } from '@/components/note-editor/note-editor';
 import { PatternSelector } from '@/components/pattern-selector/pattern-selector';
-import { AddSectionButtons } from '@/components/sections/add-section-buttons';
 import { Timeline, type TimelineHandle } from '@/components/timeline/timeline';
 import { Screen } from '@/components/ui/screen';
 import { SongBanners } from '@/components/ui/song-banners';
@@ -78,7 +77,6 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 
 	if (!song) return null;
 	const section = song.sections.find(({ id }) => id === heading?.id);
-	const isPlainLoop = song.sections.length === 0;
 	const sheets = { song, shown, onOpen: open, onClose: close };
 	return (
 		<Screen
@@ -112,11 +110,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactNode {
 						onPressHeading={openHeading}
 					>
 						<NextChords song={song} onAdded={pinFooter} />
-						<AddSectionButtons
-							isPlainLoop={isPlainLoop}
-							onAdd={() => open('addSection')}
-						/>
-						{isPlainLoop && song.notes.length === 0 && <AddMelodyButton />}
+						<NextSteps song={song} onOpen={open} />
 						<ColourKey />
 					</Timeline>
 					<ClearOfToast>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { HeadingLine } from '@/components/ui/heading-line';
 import { LinkButton } from '@/components/ui/link-button';
-import { Text } from '@/components/ui/text';
 import { TOUCH_TARGET } from '@/lib/theme/shapes';
 import {
 	chordsPerBarIn,
@@ -22,24 +22,7 @@ export function PreviewHeading({ section, choices, onChoose }: PreviewHeadingPro
 	const other = choices && chordsPerBarIn(choices, name) === 1 ? 2 : 1;
 	const aside = [times === 2 && 'twice', times > 2 && `${times} times`, words.split('\n')[0]];
 	return (
-		<View style={styles.heading}>
-			<Text
-				role="heading"
-				aria-level={3}
-				variant="titleMedium"
-				numberOfLines={1}
-				style={styles.name}
-			>
-				{name}
-			</Text>
-			<Text
-				variant="bodySmall"
-				color="onSurfaceVariant"
-				numberOfLines={1}
-				style={styles.aside}
-			>
-				{aside.filter(Boolean).join(' · ')}
-			</Text>
+		<HeadingLine name={name} detail={aside.filter(Boolean).join(' · ')} style={styles.heading}>
 			{choices && (
 				<LinkButton
 					label={other === 2 ? 'Halve' : 'Double'}
@@ -47,12 +30,8 @@ export function PreviewHeading({ section, choices, onChoose }: PreviewHeadingPro
 					onPress={() => onChoose(withChordsPerBar(choices, other, name))}
 				/>
 			)}
-		</View>
+		</HeadingLine>
 	);
 }
 
-const styles = StyleSheet.create({
-	heading: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET },
-	name: { flexShrink: 1 },
-	aside: { flex: 1, paddingTop: 2 },
-});
+const styles = StyleSheet.create({ heading: { minHeight: TOUCH_TARGET } });

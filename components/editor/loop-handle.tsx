@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TOUCH_TARGET } from '@/lib/theme/shapes';
+import { RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import type { RangeEdge } from '@domain/song/bar-range';
 import { OVERVIEW_HEIGHT } from './song-overview';
@@ -19,10 +19,12 @@ interface LoopHandleProps {
 }
 
 export const GRIP_HEIGHT = OVERVIEW_HEIGHT + 4;
-const GRIP_WIDTH = 7;
+/** No wider than the gap between two sections, so that it hides none of their names. */
+const STEM_WIDTH = 2;
+const KNOB_SIZE = 12;
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** One end of the loop. Its grip and its target lie outside the loop, so the two ends never overlap. */
+/** One end of the loop. As in a text selection, the start has its knob on top and the end below. */
 export function LoopHandle({
 	edge,
 	barLine,
@@ -38,6 +40,7 @@ export function LoopHandle({
 	const barNumber = isStart ? barLine + 1 : barLine;
 	const inside = Math.min(TOUCH_TARGET - STRIP_MARGIN, loopWidth / 2);
 	const line = isStart ? TOUCH_TARGET - inside : inside;
+	const ink = loopOn ? styles.on : styles.off;
 	return (
 		<View
 			accessible
@@ -54,15 +57,9 @@ export function LoopHandle({
 			}
 			style={[styles.target, { left: STRIP_MARGIN + x - line }]}
 		>
-			<View
-				style={[
-					styles.grip,
-					styles[edge],
-					{ left: isStart ? line - GRIP_WIDTH : line },
-					loopOn && styles.on,
-					held && styles.held,
-				]}
-			/>
+			<View style={[styles.stem, ink, { left: line - STEM_WIDTH / 2 }]}>
+				<View style={[styles.knob, ink, styles[edge], held && styles.held]} />
+			</View>
 		</View>
 	);
 }
@@ -75,9 +72,11 @@ const useStyles = themedStyles(({ colors }) => ({
 		justifyContent: 'center',
 		cursor: 'pointer',
 	},
-	grip: { width: GRIP_WIDTH, height: GRIP_HEIGHT, backgroundColor: colors.outline },
-	fromBar: { borderTopLeftRadius: GRIP_WIDTH, borderBottomLeftRadius: GRIP_WIDTH },
-	toBar: { borderTopRightRadius: GRIP_WIDTH, borderBottomRightRadius: GRIP_WIDTH },
+	stem: { width: STEM_WIDTH, height: GRIP_HEIGHT, alignItems: 'center' },
+	knob: { position: 'absolute', width: KNOB_SIZE, height: KNOB_SIZE, borderRadius: RADIUS.full },
+	fromBar: { top: -KNOB_SIZE / 2 },
+	toBar: { bottom: -KNOB_SIZE / 2 },
 	on: { backgroundColor: colors.primary },
-	held: { height: TOUCH_TARGET },
+	off: { backgroundColor: colors.outline },
+	held: { transform: [{ scale: 1.5 }] },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui/text';
+import { StyleSheet } from 'react-native';
+import { HeadingLine } from '@/components/ui/heading-line';
 import { GUTTER } from '@/lib/theme/shapes';
 import { sectionAt, sectionLabel } from '@domain/song/sections/sections';
 import type { Song } from '@domain/song/song';
@@ -15,25 +15,14 @@ interface GridHeadingProps {
 export function GridHeading({ song, bar }: GridHeadingProps): ReactNode {
 	const section = sectionAt(song, bar);
 	return (
-		<View style={styles.heading}>
-			<Text role="heading" variant="titleMedium" numberOfLines={1} style={styles.name}>
-				{section ? sectionLabel(song, section) : 'Melody'}
-			</Text>
-			<Text
-				variant="bodySmall"
-				color="onSurfaceVariant"
-				numberOfLines={2}
-				style={styles.hint}
-			>
-				Coloured rows fit the chord
-			</Text>
+		<HeadingLine
+			name={section ? sectionLabel(song, section) : 'Melody'}
+			detail="Coloured rows fit the chord"
+			style={styles.heading}
+		>
 			<MelodyMenu song={song} />
-		</View>
+		</HeadingLine>
 	);
 }
 
-const styles = StyleSheet.create({
-	heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 8 },
-	name: { maxWidth: '35%', marginRight: 8 },
-	hint: { flex: 1 },
-});
+const styles = StyleSheet.create({ heading: { paddingLeft: GUTTER, paddingRight: 8 } });

@@ -20,7 +20,7 @@ interface LevelChoiceProps {
 	readonly chosen: Level;
 }
 
-/** It has no outline, so that it does not compete with the genre tabs below it. */
+/** It has no outline, so that it does not compete with the genre tabs. */
 function LevelChoice({ track, chosen }: LevelChoiceProps): ReactNode {
 	const styles = useStyles();
 	const { patternSelector } = useServices();

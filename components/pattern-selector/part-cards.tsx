@@ -12,67 +12,54 @@ import { GUTTER, RADIUS, TOUCH_TARGET } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/theme';
 import { describeTrack } from '@domain/accompaniment/describe-track';
 import { PARTS } from '@domain/song/song';
-import { CardDetail } from './card-detail';
 
 const CARDS: readonly PatternCard[] = ['band', ...PARTS, 'melody'];
 const LOOKS = { ...PART_LOOKS, band: { title: 'Whole band', icon: Users } };
 /** Five titles must share a small phone's width. */
 const MAX_TITLE_SCALE = 1.1;
 
-/** The whole band and each track. The chosen card opens out below the row. */
+/** The whole band and each track. The chosen one joins the page below the row. */
 export function PartCards({ visit }: { readonly visit: PatternVisit }): ReactNode {
 	const styles = useStyles();
 	const { patternSelector } = useServices();
 	const { song, bars } = visit;
 	return (
-		<View style={styles.cards}>
-			<View role="tablist" aria-label="Part" style={styles.row}>
-				{CARDS.map((card) => {
-					const { title, icon } = LOOKS[card];
-					const playing = card === 'band' ? null : describeTrack(song, bars, card);
-					const isShown = card === visit.card;
-					const isOff = card !== 'band' && song.levels[card] === 'off';
-					const ink = isShown ? 'primary' : 'onSurfaceVariant';
-					return (
-						<Touchable
-							key={card}
-							role="tab"
-							aria-selected={isShown}
-							aria-label={[title, playing?.name, playing?.genre, playing?.level]
-								.filter(Boolean)
-								.join(', ')}
-							onPress={() => patternSelector.showCard(card)}
-							style={[styles.card, isShown && styles.shown]}
+		<View role="tablist" aria-label="Part" style={styles.row}>
+			{CARDS.map((card) => {
+				const { title, icon } = LOOKS[card];
+				const playing = card === 'band' ? null : describeTrack(song, bars, card);
+				const isShown = card === visit.card;
+				const isOff = card !== 'band' && song.levels[card] === 'off';
+				const ink = isShown ? 'primary' : 'onSurfaceVariant';
+				return (
+					<Touchable
+						key={card}
+						role="tab"
+						aria-selected={isShown}
+						aria-label={[title, playing?.name, playing?.genre, playing?.level]
+							.filter(Boolean)
+							.join(', ')}
+						onPress={() => patternSelector.showCard(card)}
+						style={[styles.card, isShown && styles.shown]}
+					>
+						<Icon icon={isOff ? VolumeOff : icon} size={20} color={ink} />
+						<Text
+							variant="labelMedium"
+							color={ink}
+							numberOfLines={1}
+							maxFontSizeMultiplier={MAX_TITLE_SCALE}
 						>
-							<Icon icon={isOff ? VolumeOff : icon} size={20} color={ink} />
-							<Text
-								variant="labelMedium"
-								color={ink}
-								numberOfLines={1}
-								maxFontSizeMultiplier={MAX_TITLE_SCALE}
-							>
-								{title}
-							</Text>
-						</Touchable>
-					);
-				})}
-			</View>
-			<View
-				style={[
-					styles.detail,
-					visit.card === CARDS[0] && styles.underFirst,
-					visit.card === CARDS.at(-1) && styles.underLast,
-				]}
-			>
-				<CardDetail visit={visit} />
-			</View>
+							{title}
+						</Text>
+					</Touchable>
+				);
+			})}
 		</View>
 	);
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	cards: { marginHorizontal: GUTTER, marginBottom: 10 },
-	row: { flexDirection: 'row' },
+	row: { flexDirection: 'row', marginHorizontal: GUTTER },
 	card: {
 		flexGrow: 1,
 		minWidth: TOUCH_TARGET,
@@ -86,13 +73,4 @@ const useStyles = themedStyles(({ colors }) => ({
 		gap: 3,
 	},
 	shown: { backgroundColor: colors.surfaceRaised },
-	detail: {
-		minHeight: 62,
-		paddingHorizontal: 12,
-		borderRadius: RADIUS.large,
-		backgroundColor: colors.surfaceRaised,
-		justifyContent: 'center',
-	},
-	underFirst: { borderTopLeftRadius: 0 },
-	underLast: { borderTopRightRadius: 0 },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PanelSheet, useIsPanelDrawn, useIsPanelOpen } from '@/components/ui/panel-sheet';
 import { Segmented } from '@/components/ui/segmented';
@@ -8,8 +8,10 @@ import { SongBanners } from '@/components/ui/song-banners';
 import { usePatternVisit, type PatternVisit } from '@/hooks/use-pattern-selector';
 import { useServices } from '@/hooks/use-services';
 import { GUTTER } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/theme';
 import { genresFor } from '@domain/accompaniment/patterns/pattern-library';
 import { BandSummary } from './band-summary';
+import { CardDetail } from './card-detail';
 import { InstrumentList } from './instrument-list';
 import { PartCards } from './part-cards';
 import { PatternList } from './pattern-list';
@@ -28,6 +30,7 @@ function CardList({ visit }: { readonly visit: PatternVisit }): ReactNode {
 
 /** The state lives inside the sheet, so that a tap does not render the sheet itself again. */
 function SelectorPanel({ onClose }: Pick<OverlayProps, 'onClose'>): ReactNode {
+	const styles = useStyles();
 	const { patternSelector } = useServices();
 	const visit = usePatternVisit(useIsPanelOpen());
 	if (!useIsPanelDrawn() || !visit) return null;
@@ -48,19 +51,24 @@ function SelectorPanel({ onClose }: Pick<OverlayProps, 'onClose'>): ReactNode {
 				onClose={onClose}
 			/>
 			<PartCards visit={visit} />
-			{card !== 'melody' && (
-				<Segmented
-					scrollable
-					label="Genre"
-					options={genres.map(({ name }, index) => ({ value: index, label: name }))}
-					value={genres.findIndex((each) => each === genre)}
-					onChange={(index) => patternSelector.showGenre(genres[index])}
-				/>
-			)}
-			<ScrollView key={card} contentContainerStyle={styles.list}>
-				<SongBanners style={styles.banner} />
-				<CardList visit={visit} />
-			</ScrollView>
+			<View style={styles.page}>
+				{card !== 'melody' && (
+					<Segmented
+						scrollable
+						label="Genre"
+						options={genres.map(({ name }, index) => ({ value: index, label: name }))}
+						value={genres.findIndex((each) => each === genre)}
+						onChange={(index) => patternSelector.showGenre(genres[index])}
+					/>
+				)}
+				<ScrollView key={card} contentContainerStyle={styles.list}>
+					<SongBanners style={styles.banner} />
+					<CardList visit={visit} />
+				</ScrollView>
+				<View style={styles.detail}>
+					<CardDetail visit={visit} />
+				</View>
+			</View>
 			<SelectorFooter onToggleSound={patternSelector.toggleSound} onApply={apply} />
 		</>
 	);
@@ -82,7 +90,9 @@ export function PatternSelector({ open, onClose }: OverlayProps): ReactNode {
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
+	page: { flex: 1, paddingTop: 12, backgroundColor: colors.surfaceRaised },
 	list: { paddingHorizontal: GUTTER, paddingTop: 8 },
 	banner: { marginBottom: 8 },
-});
+	detail: { minHeight: 62, paddingHorizontal: GUTTER, justifyContent: 'center' },
+}));

@@ -8,9 +8,9 @@ import {
 	WORDS_GAP,
 	type Row,
 } from '@/components/lead-sheet/song-layout';
+import { HeadingLine } from '@/components/ui/heading-line';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-services';
-import { FONTS } from '@/lib/theme/typography';
 import { sectionLabel } from '@domain/song/sections/sections';
 import { barBeats, type Song } from '@domain/song/song';
 
@@ -29,9 +29,9 @@ export function ChartRow({ song, row }: ChartRowProps): ReactNode {
 		<>
 			{heading && (
 				<View style={[styles.across, styles.heading, { top, height: rulerTop - top }]}>
-					<Text variant="titleMedium" numberOfLines={1} style={styles.name}>
-						{heading.section ? sectionLabel(song, heading.section) : song.title}
-					</Text>
+					<HeadingLine
+						name={heading.section ? sectionLabel(song, heading.section) : song.title}
+					/>
 				</View>
 			)}
 			<View style={[styles.across, { top: rulerTop, height: bottom - rulerTop }]}>
@@ -46,7 +46,6 @@ export function ChartRow({ song, row }: ChartRowProps): ReactNode {
 const styles = StyleSheet.create({
 	across: { position: 'absolute', left: 0, right: 0 },
 	heading: { paddingHorizontal: 2, justifyContent: 'flex-end' },
-	name: { fontFamily: FONTS.bold },
 	words: {
 		...WORDS_FONT,
 		marginTop: RULER_HEIGHT + CHORD_LANE_HEIGHT + WORDS_GAP,

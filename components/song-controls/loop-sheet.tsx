@@ -1,9 +1,10 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
-import { Chip } from '@/components/ui/chip';
+import { ToggleRow } from '@/components/ui/group';
 import { Sheet } from '@/components/ui/sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { useServices } from '@/hooks/use-services';
+import { GUTTER } from '@/lib/theme/shapes';
 import { loopBars, loopsWholeSong, setLoop, setLoopOn } from '@domain/song/loop';
 import { defaultBars, rangeChoices } from '@domain/song/range-choices';
 import type { BarRange, Song } from '@domain/song/song';
@@ -14,6 +15,8 @@ interface LoopProps {
 	/** Where the user is, on a screen that does not show the bar in hand. */
 	readonly bar?: number;
 }
+
+const EDGE_TO_EDGE = { marginHorizontal: -GUTTER, marginVertical: -8 };
 
 function LoopForm({ song, bar }: LoopProps): ReactNode {
 	const { editor, inHand } = useServices();
@@ -36,11 +39,13 @@ function LoopForm({ song, bar }: LoopProps): ReactNode {
 				choices={rangeChoices(song)}
 				onChange={(chosen) => change(chosen, true)}
 			/>
-			<Chip
+			<ToggleRow
+				role="switch"
 				icon={Repeat}
-				label={song.loopOn ? 'Loop is on' : 'Loop is off'}
-				selected={song.loopOn}
-				onPress={() => change(bars, !song.loopOn)}
+				title="Loop these bars"
+				checked={song.loopOn}
+				onChange={(on) => change(bars, on)}
+				style={EDGE_TO_EDGE}
 			/>
 		</>
 	);

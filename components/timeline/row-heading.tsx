@@ -1,11 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { HEADING_HEIGHT, type Heading } from '@/components/lead-sheet/song-layout';
+import { HeadingLine } from '@/components/ui/heading-line';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { FONTS } from '@/lib/theme/typography';
+import { describeTracksOff } from '@domain/accompaniment/describe-track';
 import { bandTitle } from '@domain/accompaniment/patterns/pattern-library';
 import { bandAt } from '@domain/song/band';
 import { describeBars } from '@domain/song/bar-range';
@@ -23,7 +24,9 @@ interface RowHeadingProps extends Heading {
 export function RowHeading({ song, section, words, top, onPress }: RowHeadingProps): ReactNode {
 	const band = bandTitle([bandAt(song, section?.fromBar ?? 0)]);
 	const name = section ? sectionLabel(song, section) : counted(song.bars, 'bar');
-	const details = section ? [band, capitalised(section.energy)] : [band];
+	const details = [band, section && capitalised(section.energy), describeTracksOff(song)].filter(
+		Boolean,
+	);
 	const spoken = section ? describeBars(section) : 'repeat, insert or delete bars';
 	return (
 		<Touchable
@@ -32,20 +35,9 @@ export function RowHeading({ song, section, words, top, onPress }: RowHeadingPro
 			onPress={() => onPress(section)}
 			style={[styles.heading, { top }]}
 		>
-			<View style={styles.line}>
-				<Text variant="titleMedium" numberOfLines={1} style={styles.name}>
-					{name}
-				</Text>
-				<Text
-					variant="bodySmall"
-					color="onSurfaceVariant"
-					numberOfLines={1}
-					style={styles.details}
-				>
-					{details.join(' · ')}
-				</Text>
+			<HeadingLine name={name} detail={details.join(' · ')} style={styles.line}>
 				<Icon icon={Ellipsis} size={20} color="onSurfaceVariant" />
-			</View>
+			</HeadingLine>
 			{words.lines > 0 && (
 				<Text color="onSurfaceVariant" numberOfLines={words.lines}>
 					{words.text}
@@ -57,14 +49,5 @@ export function RowHeading({ song, section, words, top, onPress }: RowHeadingPro
 
 const styles = StyleSheet.create({
 	heading: { position: 'absolute', left: 2, right: 2 },
-	line: {
-		height: HEADING_HEIGHT,
-		paddingTop: 14,
-		paddingRight: 2,
-		flexDirection: 'row',
-		alignItems: 'center',
-		gap: 8,
-	},
-	name: { flexShrink: 1, fontFamily: FONTS.bold },
-	details: { flexGrow: 1, paddingTop: 2 },
+	line: { height: HEADING_HEIGHT, paddingTop: 14, paddingRight: 2 },
 });

@@ -21,8 +21,8 @@ export interface SheetProps extends OverlayProps, SheetHeaderProps {
 
 // A sideways drag belongs to a slider or a row of chips, not to the sheet.
 const SLOP: [number, number] = [-TAP_SLOP, TAP_SLOP];
-/** What a toast of two lines needs above a sheet. With less, it keeps its usual place. */
-const TOAST_ROOM = 80;
+/** What a toast needs above a sheet, given that it may lie over the handle. */
+const TOAST_ROOM = 52;
 
 /** A titled sheet as tall as its content, which scrolls if it must. Mounted only while open. */
 export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNode {
@@ -33,7 +33,8 @@ export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNo
 
 	function keepToastAbove(_width: number, contentHeight: number): void {
 		const height = contentHeight + SHEET_HANDLE_HEIGHT;
-		keepClear(height <= tallestUnderToast ? height - bottom : 0);
+		if (height < tallestUnderToast - SHEET_HANDLE_HEIGHT) keepClear(height - bottom);
+		else keepClear(flush ? tallestUnderToast - SHEET_HANDLE_HEIGHT - bottom : 0);
 	}
 
 	if (!useLingering(open, DURATION.long)) return null;
@@ -43,6 +44,8 @@ export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNo
 				open={open}
 				onClose={header.onClose}
 				label={header.title}
+				// Rows scroll, so a sheet of them leaves room for the toast that one may bring.
+				maxDynamicContentSize={flush ? tallestUnderToast : undefined}
 				activeOffsetY={SLOP}
 				failOffsetX={SLOP}
 			>

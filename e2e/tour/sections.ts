@@ -18,6 +18,7 @@ export const sections: Leg = async (page, stop) => {
 	await listRow(page, 'Twelve-bar blues').tap();
 	await stop('famous-section');
 	await tap(page, 'Back');
+	await tap(sheet(page), 'Close');
 
 	await tap(page, 'Make it a song');
 	await tap(page, 'Stop');
