@@ -119,7 +119,7 @@ test('a failed read is not shown as an empty library', async ({ page }) => {
 	await expect(page.getByText('Could not read your songs')).toBeVisible();
 	await expect(page.getByText('No songs yet')).toHaveCount(0);
 	await mendTheDisk(page);
-	await tap(page, 'Try again');
+	await tap(page, 'Retry');
 	await expectTitles(page, ['Night Bus']);
 });
 

@@ -42,6 +42,6 @@ export function ChartSummary({ sheet, lines, children }: ChartSummaryProps): Rea
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
-	summary: { flex: 1 },
+	row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+	summary: { flexGrow: 1, flexShrink: 1 },
 });

@@ -46,7 +46,7 @@ export function PreviewBars({
 					/>
 				) : (
 					<View key={place} style={[style, styles.rest]}>
-						<Text variant="titleSmall">Rest</Text>
+						<Text variant="titleSmall">No chord</Text>
 						{length && <Text variant="bodySmall">{length}</Text>}
 					</View>
 				);

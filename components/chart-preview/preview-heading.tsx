@@ -20,13 +20,14 @@ interface PreviewHeadingProps {
 export function PreviewHeading({ section, choices, onChoose }: PreviewHeadingProps): ReactNode {
 	const { name, times, words } = section;
 	const other = choices && chordsPerBarIn(choices, name) === 1 ? 2 : 1;
+	const change = other === 2 ? 'Shorter chords' : 'Longer chords';
 	const aside = [times === 2 && 'twice', times > 2 && `${times} times`, words.split('\n')[0]];
 	return (
 		<HeadingLine name={name} detail={aside.filter(Boolean).join(' · ')} style={styles.heading}>
 			{choices && (
 				<LinkButton
-					label={other === 2 ? 'Halve' : 'Double'}
-					aria-label={`${other === 2 ? 'Halve' : 'Double'} the length of the chords in ${name}`}
+					label={change}
+					aria-label={`${change} in ${name}`}
 					onPress={() => onChoose(withChordsPerBar(choices, other, name))}
 				/>
 			)}

@@ -27,7 +27,7 @@ function group(title: string, chords: readonly Chord[]): TileGroup {
 export function groupsLike(chord: Chord, key: Key, isNearest: boolean): TileGroup[] {
 	const tiles = [{ chord, caption: qualityOf(chord.quality).description }];
 	return [
-		{ title: isNearest ? 'The nearest chord' : 'Touch to hear', columns: 1, tiles },
+		{ title: isNearest ? 'The nearest chord' : 'Tap to hear', columns: 1, tiles },
 		group('More like it', completions(chord, key)),
 	];
 }

@@ -93,7 +93,7 @@ export function PickerHeader({ visit, songKey, onMore, onClose }: PickerHeaderPr
 			<LiveText color="onSurfaceVariant" {...ONE_LINE}>
 				{face
 					? `${capitalised(roleWords(face.role))}. ${remark}`
-					: 'Touch a chord to hear it'}
+					: 'Tap a chord to hear it'}
 			</LiveText>
 		</View>
 	);

@@ -8,7 +8,7 @@ const EXAMPLES = [
 	['C G Am F', 'A bar each, from here on'],
 	['Dm7 G7 | C', 'Chords between bar lines share a bar'],
 	['1-5-6-4', 'Numbers or numerals follow the key'],
-	['C | % | N.C.', '% repeats a bar, and N.C. is a rest'],
+	['C | % | N.C.', '% repeats a bar, and N.C. is no chord'],
 ];
 
 export function TypingHelp({ onTry }: { readonly onTry: (text: string) => void }): ReactNode {

@@ -22,7 +22,7 @@ export function KeyOffer({ song }: { readonly song: Song }): ReactNode {
 	return (
 		<View style={styles.offer}>
 			<View style={styles.words}>
-				<Text variant="titleSmall">{`Your tune sounds like ${name}`}</Text>
+				<Text variant="titleSmall">{`Your melody sounds like ${name}`}</Text>
 				<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
 					{isTaken ? 'The song is in it now' : `The song is in ${keyName(keyOf(song))}`}
 				</Text>

@@ -25,7 +25,7 @@ export function BlockMenu({ song, onOpen, ...sheet }: SongSheetProps & OpenProps
 		{
 			icon: Scissors,
 			label: 'Split',
-			detail: halves(song, chord) ? 'Two chords in the same time' : 'Too short to split',
+			detail: halves(song, chord) ? 'Makes room for a second chord' : 'Too short to split',
 			disabled: !halves(song, chord),
 			onPress: () => editor.apply((current, newId) => splitChord(current, chord, newId)),
 		},
@@ -62,7 +62,7 @@ export function BlockMenu({ song, onOpen, ...sheet }: SongSheetProps & OpenProps
 				{
 					icon: CopyPlus,
 					label: 'Bars',
-					detail: 'Repeat, insert or delete',
+					detail: 'Repeat, insert or delete some',
 					onPress: () => onOpen('selectedBars'),
 				},
 				...(canStartSection(song, bars.fromBar) ? [startItem] : []),

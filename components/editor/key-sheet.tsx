@@ -20,7 +20,7 @@ const WAYS = [
 /** Of one length, so that the sheet keeps its height. */
 const EXPLANATIONS = {
 	transpose: 'Chords and melody move together, higher or lower. Good for fitting a voice.',
-	renameKey: 'Only the key is renamed. Pick the note on which the song feels at home.',
+	renameKey: 'Only the key is renamed. Choose the note on which the song feels at home.',
 };
 
 function KeyChoices({ song }: SongProps): ReactNode {

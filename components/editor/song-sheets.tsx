@@ -30,25 +30,25 @@ export function SongSheets({ song, shown, onOpen, onClose }: SheetsProps): React
 					{
 						icon: ArrowUpDown,
 						label: 'Change key',
-						detail: `Now ${tonicName(keyOf(song))}. Move the song, or rename its key.`,
+						detail: `Now ${tonicName(keyOf(song))} · move the song higher or lower`,
 						onPress: () => onOpen('key'),
 					},
 					{
 						icon: Palette,
 						label: 'Change scale',
-						detail: `Now ${song.scaleType}. Get other chords to pick.`,
+						detail: `Now ${song.scaleType} · choose from other chords`,
 						onPress: () => onOpen('scale'),
 					},
 					{
 						icon: CopyPlus,
 						label: 'Bars',
-						detail: 'Repeat, insert or delete some.',
+						detail: 'Repeat, insert or delete some',
 						onPress: () => onOpen('bars'),
 					},
 					{
 						icon: ZoomIn,
 						label: 'Zoom',
-						detail: 'Show fewer bars in a row.',
+						detail: 'Show fewer bars in a row',
 						onPress: () => onOpen('zoom'),
 					},
 				]}

@@ -20,14 +20,14 @@ export function MelodyMenu({ song }: { readonly song: Song }): ReactNode {
 		{
 			icon: ChevronsUp,
 			label: 'Octave up',
-			detail: 'The whole tune, higher',
+			detail: 'The whole melody, higher',
 			disabled: isEmpty,
 			onPress: () => noteEditor.moveByOctave(1),
 		},
 		{
 			icon: ChevronsDown,
 			label: 'Octave down',
-			detail: 'The whole tune, lower',
+			detail: 'The whole melody, lower',
 			disabled: isEmpty,
 			onPress: () => noteEditor.moveByOctave(-1),
 		},

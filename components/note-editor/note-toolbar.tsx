@@ -2,10 +2,10 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Fold from 'lucide-react-native/icons/fold-horizontal';
+import Inward from 'lucide-react-native/icons/chevrons-right-left';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import Unfold from 'lucide-react-native/icons/unfold-horizontal';
+import Outward from 'lucide-react-native/icons/chevrons-left-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,8 +33,8 @@ const STEPS = [
 ] as const;
 
 const LENGTHS = [
-	['Shorter', -1, Fold],
-	['Longer', 1, Unfold],
+	['Shorter', -1, Inward],
+	['Longer', 1, Outward],
 ] as const;
 
 /** Every button keeps its place, and those that need a note wait for one to be selected. */

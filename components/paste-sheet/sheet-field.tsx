@@ -14,11 +14,11 @@ interface SheetFieldProps {
 	readonly onPaste: () => void;
 }
 
-const EXAMPLE = `Paste or type a sheet, such as:
+const EXAMPLE = `Paste or type a sheet:
 
 [Verse]
-G             D
-Kettle on the window sill`;
+G      D
+Kettle on`;
 
 export function SheetField({ text, reading, onChangeText, onPaste }: SheetFieldProps): ReactNode {
 	const styles = useStyles();

@@ -31,7 +31,7 @@ const CURRENT_SHARE = 0.62;
 /** Null is the end of the song. */
 export function blockFace(block: Block | null, key: Key, { colors, roles }: Theme): CardFace {
 	if (!block?.chord) {
-		const word = block ? 'Rest' : 'End';
+		const word = block ? 'No chord' : 'End';
 		return {
 			symbol: word,
 			spoken: word,

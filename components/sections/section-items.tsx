@@ -103,7 +103,7 @@ export function SectionItems({ song, section, children, ...on }: SectionItemsPro
 		{
 			icon: Columns3,
 			label: 'Bars',
-			detail: 'Insert, repeat or delete some',
+			detail: 'Repeat, insert or delete some',
 			leadsOn: true,
 			onPress: on.onBars,
 		},

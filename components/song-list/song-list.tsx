@@ -23,7 +23,7 @@ function LibraryView(props: SongBrowserProps): ReactNode {
 				title="Could not read your songs"
 				message="Nothing has been changed or deleted. Try again, or restart Chordlark."
 			>
-				<Button label="Try again" icon={RotateCw} onPress={library.load} />
+				<Button label="Retry" icon={RotateCw} onPress={library.load} />
 			</EmptyState>
 		);
 	}

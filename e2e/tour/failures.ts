@@ -26,7 +26,7 @@ export const failures: Leg = async (page, stop) => {
 	await expect(page.getByText('Could not read your songs')).toBeVisible();
 	await stop('songs-unreadable');
 	await mendTheDisk(page);
-	await tap(page, 'Try again');
+	await tap(page, 'Retry');
 	await visitSheet(page, stop, 'song-damaged', `Options for ${damaged.title}`);
 
 	await openSong(page, nightBus.title);

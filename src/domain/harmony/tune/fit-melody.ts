@@ -24,7 +24,7 @@ import { bundledChances, tuneIn, tuneKey } from './song-tune';
 import type { Tune } from './tune-clues';
 
 const FITS: readonly { readonly words: string; readonly stages: readonly Stage[] }[] = [
-	{ words: 'Plain chords for your tune', stages: [] },
+	{ words: 'Plain chords for your melody', stages: [] },
 	{ words: 'Warmer, less obvious', stages: SMOOTHER.variants[0] },
 	{ words: 'Full of colour', stages: [[oncePerPhrase(dominantInto)], [addedNotes(4)]] },
 ];

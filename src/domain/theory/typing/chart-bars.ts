@@ -36,7 +36,7 @@ export function splitAtBarLines(text: string): Attempt<SplitBars> {
 	const bars = cells.filter((words) => words.length > 0);
 	const spanned = cells.indexOf(bars[bars.length - 1]) - cells.indexOf(bars[0]);
 	return spanned >= Math.max(1, bars.length)
-		? failure('A bar is empty. Write % to repeat the bar before it, or N.C. for a rest.')
+		? failure('A bar is empty. Write % to repeat the bar before it, or N.C. for no chord.')
 		: success({ bars });
 }
 

@@ -288,13 +288,13 @@ describe('a line between two lines of chords', () => {
 		['Bm = x-2-4-4-3-2', 'fingering'],
 		['Am (2000)', 'fingering'],
 		['x 3 2 0 1 0', 'fingering'],
-		['E A D G B e', 'note'],
-		['Tuning: D A D G A D', 'note'],
-		['https://example.com/a/b', 'note'],
-		['==========', 'note'],
-		['Author moss [a] 1,204. Last edit in May', 'note'],
-		['| h  Hammer-on', 'note'],
-		['Am = Cm', 'note'],
+		['E A D G B e', 'remark'],
+		['Tuning: D A D G A D', 'remark'],
+		['https://example.com/a/b', 'remark'],
+		['==========', 'remark'],
+		['Author moss [a] 1,204. Last edit in May', 'remark'],
+		['| h  Hammer-on', 'remark'],
+		['Am = Cm', 'remark'],
 	])('%j is skipped as %s', (line, skipped) => expect(taken(line)).toMatchObject({ skipped }));
 });
 

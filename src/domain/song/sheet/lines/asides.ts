@@ -35,7 +35,7 @@ export function kindOfAside(line: string): LineContent['skipped'] {
 	const text = plainSymbols(line).replace(/\s+/g, ' ').trim();
 	if (TABLATURE.test(text)) return 'tablature';
 	if (STRUMMING.test(text) || STRUMMING_LABEL.test(text)) return 'strumming';
-	if ([NOTE_LABEL, CREDIT, LEGEND].some((note) => note.test(text))) return 'note';
+	if ([NOTE_LABEL, CREDIT, LEGEND].some((note) => note.test(text))) return 'remark';
 	if (JUMP.test(text) || RUNNING_ORDER.test(text)) return 'jump';
 	return isFingering(text) ? 'fingering' : undefined;
 }

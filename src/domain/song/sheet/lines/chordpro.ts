@@ -35,10 +35,10 @@ export function readDirective(line: string): LineContent | null {
 		};
 
 	if (name === 'title' && value) return { facts: { title: value } };
-	if (FACTS.includes(name)) return readFacts(`${name}: ${value}`) ?? { skipped: 'note' };
+	if (FACTS.includes(name)) return readFacts(`${name}: ${value}`) ?? { skipped: 'remark' };
 	if (OPENS_TABLATURE.test(line) || CLOSES_TABLATURE.test(line)) return { skipped: 'tablature' };
 	if (/^(eo[cvb]$|end_of_(?!grid))/.test(name)) return { endsSection: true };
-	if (name === 'start_of_grid' && !/^\p{L}[^=]*$/u.test(label)) return { skipped: 'note' };
+	if (name === 'start_of_grid' && !/^\p{L}[^=]*$/u.test(label)) return { skipped: 'remark' };
 	const heading =
 		/^(chorus$|start_of_)/.test(name) &&
 		headed(name.replace('start_of_', '').replace('_', '-'));
@@ -55,6 +55,6 @@ export function readDirective(line: string): LineContent | null {
 		readTimes(comment) ??
 		readFacts(comment) ??
 		readHeading(comment) ??
-		played ?? { skipped: 'note' }
+		played ?? { skipped: 'remark' }
 	);
 }

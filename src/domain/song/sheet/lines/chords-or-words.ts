@@ -16,7 +16,7 @@ export function sortLine(text: string, styles: ReadonlySet<ChordStyle | null>): 
 	const isChord: ChordTest = ({ style, isSure }) => isSure || styles.has(style);
 	const looks = looksOf(text);
 	if (looks.length === 0)
-		return ONLY_MARKS.test(plainSymbols(text)) ? { chords: text } : { skipped: 'note' };
+		return ONLY_MARKS.test(plainSymbols(text)) ? { chords: text } : { skipped: 'remark' };
 	if (looks.every(isChord)) {
 		const isChant = !looks.some(({ isSure }) => isSure) && CHANT.test(text);
 		return isChant ? sung(text) : { chords: text };

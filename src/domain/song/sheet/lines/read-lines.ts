@@ -80,7 +80,7 @@ function withTitle(lines: readonly SheetLine[]): SheetLine[] {
 	return lines.map((line, index) => {
 		if (index >= music || !line.words || !line.unsorted) return line;
 		if (hasTitle)
-			return retaken(line, line.facts ? { facts: line.facts } : { skipped: 'note' });
+			return retaken(line, line.facts ? { facts: line.facts } : { skipped: 'remark' });
 		hasTitle = true;
 		return retaken(line, {
 			facts: { ...line.facts, title: line.words.replace(SITE_WORDS, '') },

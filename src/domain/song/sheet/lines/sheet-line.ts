@@ -36,7 +36,8 @@ export interface LineContent {
 	/** An "x2" on a line of its own or after words, for the heading or chords above it. */
 	readonly times?: number;
 	readonly facts?: SongFacts;
-	readonly skipped?: 'tablature' | 'strumming' | 'fingering' | 'list of chords' | 'note' | 'jump';
+	readonly skipped?:
+		'tablature' | 'strumming' | 'fingering' | 'list of chords' | 'remark' | 'jump';
 	/** What the user must be told of how it was taken. */
 	readonly notice?: string;
 	readonly fault?: Fault;

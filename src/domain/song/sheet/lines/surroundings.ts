@@ -31,7 +31,7 @@ export function withoutPlayingAids(lines: readonly SheetLine[]): SheetLine[] {
 /** "Music by the river" looks like a credit, but under its chords it is sung. */
 export function withSungAsides(lines: readonly SheetLine[]): SheetLine[] {
 	return lines.map((line, index) => {
-		if (line.skipped !== 'note' && line.skipped !== 'strumming') return line;
+		if (line.skipped !== 'remark' && line.skipped !== 'strumming') return line;
 		const [above, below] = [lines[index - 1], lines[index + 1]];
 		const words = tidyWords(line.text);
 		const isInVerse = awaitsWords(above) && !above.heading && (below?.chords ?? below?.heading);
@@ -49,6 +49,6 @@ export function withoutAdvice(lines: readonly SheetLine[]): SheetLine[] {
 		if (!isLaidOut || !fault || !unsorted || heading || COLUMN_OF_CHORDS.test(unsorted))
 			return line;
 		const notice = `${quoted(unsorted)} is taken as a note, so its chords are not played.`;
-		return retaken(line, { skipped: 'note', notice });
+		return retaken(line, { skipped: 'remark', notice });
 	});
 }
