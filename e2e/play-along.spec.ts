@@ -2,7 +2,7 @@ import { usualForm } from '@/dev/usual-form';
 import { songOf } from '@/test/support/songs';
 import { storedText } from './support/library';
 import { chart, kettleSong } from './support/play-along';
-import { card, keyboard } from './support/record';
+import { card } from './support/record';
 import { expectSilence, hearUntil, isBass, isClick, listenToSound } from './support/sound';
 import { blockInBar, button, launchInEditor, tab, tap } from './support/steps';
 import { expect, test } from './support/test';

@@ -6,13 +6,13 @@ import { HeadingLine } from '@/components/ui/heading-line';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { describeTracksOff } from '@domain/accompaniment/describe-track';
 import { bandTitle } from '@domain/accompaniment/patterns/pattern-library';
 import { bandAt } from '@domain/song/band';
 import { describeBars } from '@domain/song/bar-range';
 import { sectionLabel } from '@domain/song/sections/sections';
 import type { Section, Song } from '@domain/song/song';
 import { capitalised, counted } from '@domain/wording';
+import { describeTracksOff } from './tracks-off';
 
 interface RowHeadingProps extends Heading {
 	readonly song: Song;

@@ -1,7 +1,5 @@
 import { unchangingParts } from '../song/band-runs';
-import { TRACKS, type BarRange, type Song, type Track } from '../song/song';
-import { capitalised, listed } from '../wording';
-import { TRACK_NAMES } from '../midi/export-tracks';
+import type { BarRange, Song, Track } from '../song/song';
 import { INSTRUMENTS } from './instrument';
 import type { Pattern } from './patterns/pattern';
 import { genreOf, patternById } from './patterns/pattern-library';
@@ -27,13 +25,4 @@ export function describeTrack(song: Song, bars: BarRange, track: Track): TrackDe
 	if (!patternId) return { name: patternId === null ? NO_PATTERN : 'Varies', level };
 	const pattern = patternById(patternId);
 	return { name: pattern.name, level, pattern, genre: genreOf(pattern).name };
-}
-
-/** "Drums and bass off". Empty while every track is heard. */
-export function describeTracksOff({ levels }: Song): string {
-	const names = TRACKS.filter((track) => levels[track] === 'off').map((track) =>
-		TRACK_NAMES[track].toLowerCase(),
-	);
-	if (names.length === 0) return '';
-	return names.length > 2 ? `${names.length} parts off` : capitalised(`${listed(names)} off`);
 }

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { songOf } from '@/test/support/songs';
-import { describeTracksOff } from '@domain/accompaniment/describe-track';
+import { describeTracksOff } from '@/components/timeline/tracks-off';
 import { setLevel } from '@domain/song/levels';
 
 it.each([
