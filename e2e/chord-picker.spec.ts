@@ -165,7 +165,7 @@ test('leads to Earharmony and to the block menu', async ({ page }) => {
 test('a typed chord outside the catalogue is named, and the nearest offered', async ({ page }) => {
 	const picker = await openPicker(page, 2, 'C G Am F');
 	await type(picker, 'g13♭9♯11');
-	await expect(picker.getByRole('alert')).toContainText('Chordlark has no');
+	await expect(picker.getByRole('alert')).toContainText('is not in the catalogue');
 	await tap(picker, 'Confirm G13b9');
 	await expectChords(page, 'C G13b9 Am F');
 });

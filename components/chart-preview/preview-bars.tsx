@@ -46,7 +46,9 @@ export function PreviewBars({
 					/>
 				) : (
 					<View key={place} style={[style, styles.rest]}>
-						<Text variant="titleSmall">No chord</Text>
+						<Text variant="titleSmall" style={styles.centred}>
+							No chord
+						</Text>
 						{length && <Text variant="bodySmall">{length}</Text>}
 					</View>
 				);
@@ -61,6 +63,7 @@ export function PreviewBars({
 const useStyles = themedStyles(({ colors }) => ({
 	row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingBottom: 4 },
 	cell: { flexBasis: 0, minWidth: TOUCH_TARGET + 4 },
+	centred: { textAlign: 'center' },
 	rest: {
 		minHeight: 52,
 		borderRadius: RADIUS.medium,

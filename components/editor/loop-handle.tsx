@@ -21,7 +21,7 @@ interface LoopHandleProps {
 export const GRIP_HEIGHT = OVERVIEW_HEIGHT + 4;
 /** No wider than the gap between two sections, so that it hides none of their names. */
 const STEM_WIDTH = 2;
-const KNOB_SIZE = 12;
+const KNOB_SIZE = 10;
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** One end of the loop. As in a text selection, the start has its knob on top and the end below. */

@@ -94,5 +94,11 @@ const useStyles = themedStyles(({ colors }) => ({
 	page: { flex: 1, paddingTop: 12, backgroundColor: colors.surfaceRaised },
 	list: { paddingHorizontal: GUTTER, paddingTop: 8 },
 	banner: { marginBottom: 8 },
-	detail: { minHeight: 62, paddingHorizontal: GUTTER, justifyContent: 'center' },
+	detail: {
+		minHeight: 62,
+		marginHorizontal: GUTTER,
+		borderTopWidth: 1,
+		borderColor: colors.surfaceContainer,
+		justifyContent: 'center',
+	},
 }));

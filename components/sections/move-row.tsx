@@ -23,6 +23,7 @@ export function MoveRow({ song, section }: SectionProps): ReactNode {
 
 	return (
 		<ListRow
+			dense
 			title="Move"
 			subtitle={`Now ${describeSectionPlace(song, section.fromBar)}`}
 			lines={1}

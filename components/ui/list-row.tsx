@@ -13,6 +13,8 @@ export interface ListRowProps
 	readonly caption?: string;
 	/** Cuts each text to this many lines; without it they wrap. */
 	readonly lines?: number;
+	/** For a menu, where more rows in view matter more than room. */
+	readonly dense?: boolean;
 	readonly leading?: ReactNode;
 	/** A control of its own before the row, such as a cover that plays. */
 	readonly leadingAction?: ReactNode;
@@ -29,6 +31,7 @@ export function ListRow({
 	subtitle,
 	caption,
 	lines,
+	dense,
 	leading,
 	leadingAction,
 	trailing,
@@ -58,7 +61,7 @@ export function ListRow({
 			{trailing}
 		</>
 	);
-	const body = [styles.body, Boolean(action) && styles.besideAction];
+	const body = [styles.body, dense && styles.dense, Boolean(action) && styles.besideAction];
 
 	return (
 		<View style={[styles.row, Boolean(action) && styles.withAction, style]}>
@@ -93,6 +96,7 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		gap: 14,
 	},
+	dense: { minHeight: 48, paddingVertical: 7 },
 	besideAction: { paddingRight: 4 },
 	texts: { flex: 1 },
 });

@@ -29,6 +29,7 @@ export function MenuItems({
 		<>
 			{items.map(({ icon, label, detail, leadsOn, destructive, disabled, onPress }) => (
 				<ListRow
+					dense
 					key={label}
 					title={label}
 					titleColor={destructive ? 'error' : 'onSurface'}

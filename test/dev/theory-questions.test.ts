@@ -13,7 +13,7 @@ it('parse gives each chord and rest with its beats', () => {
 });
 
 it.each([
-	[{ key: 'C major', text: 'C Cdim9' }, 'Chordlark has no “Cdim9”'],
+	[{ key: 'C major', text: 'C Cdim9' }, '“Cdim9” is not in the catalogue'],
 	[{ key: 'H major', text: 'C' }, '“H major” is not a key'],
 	[{ key: 'C major' }, 'The question needs chords'],
 ])('parse refuses %j', (question, message) => {

@@ -53,7 +53,7 @@ export function readChord(text: string, key: Key, amongNumbers = false): Reading
 	const quality = nearestQuality(intervals);
 	const chord = withBass(chordOn(parts.root, quality.name), parts.bass);
 	if (hasSameNotes(intervals, quality)) return success(chord);
-	const message = `Chordlark has no ${quoted(text)}. The nearest is ${chordSymbol(chord, key)}.`;
+	const message = `${quoted(text)} is not in the catalogue. The nearest is ${chordSymbol(chord, key)}.`;
 	return { ...failure(message), nearest: chord };
 }
 

@@ -75,7 +75,7 @@ describe('reading a chord in C', () => {
 	])('names %s as outside the catalogue, and only offers %s', (typed, nearest) => {
 		expect(readChord(typed, C_MAJOR)).toEqual({
 			ok: false,
-			message: `Chordlark has no “${typed}”. The nearest is ${nearest}.`,
+			message: `“${typed}” is not in the catalogue. The nearest is ${nearest}.`,
 			nearest: chord(nearest),
 		});
 	});
