@@ -33,7 +33,10 @@ async function openExport(page: Page, song = SONG) {
 test('exports a loop twice over as audio, with its chords and at a level fit for sharing', async ({
 	page,
 }) => {
-	await openExport(page, songAt120('C | G | Am | F', { title: 'Loop in C#' }));
+	await openExport(page, songAt120('C | G | Am | F', { title: 'Untitled 1' }));
+	await tap(page, 'Rename Untitled 1');
+	await page.getByRole('textbox', { name: 'Title' }).fill('Loop in C#');
+	await tap(page, 'Rename');
 	await expect(format(page, 'Audio')).toContainText('2 MB');
 	await tab(page, '2 times').tap();
 	await expect(format(page, 'Audio')).toContainText('3 MB');

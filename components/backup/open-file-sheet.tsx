@@ -69,7 +69,7 @@ export function OpenFileSheet({ onAdded, onOpened }: OpenFileSheetProps): ReactN
 			) : count ? (
 				<Button label={error ? 'Retry' : addLabel} onPress={add} />
 			) : (
-				<Button label="Choose another file" kind="outlined" onPress={fileOpener.pick} />
+				<Button label="Choose another file" onPress={fileOpener.pick} />
 			)}
 		</Sheet>
 	);

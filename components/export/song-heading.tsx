@@ -7,6 +7,7 @@ import { loopReminder, type ExportPlan } from '@domain/export/export-plan';
 import { describeDuration } from '@domain/song/describe-song';
 import { keyOf } from '@domain/song/song';
 import { keyName } from '@domain/theory/key';
+import { SongTitle } from './song-title';
 
 const SMALL_COVER = 80;
 const COVER_SHARE_OF_HEIGHT = 0.19;
@@ -27,9 +28,7 @@ export function SongHeading({ plan }: { readonly plan: ExportPlan }): ReactNode 
 				size={isShort ? SMALL_COVER : Math.round(height * COVER_SHARE_OF_HEIGHT)}
 			/>
 			<View style={styles.words}>
-				<Text variant="titleLarge" numberOfLines={2} style={aligned}>
-					{song.title}
-				</Text>
+				<SongTitle title={song.title} centred={!isShort} />
 				<Text color="onSurfaceVariant" style={aligned}>
 					{`${keyName(keyOf(song))} · ${song.tempo} BPM · ${duration}`}
 				</Text>
