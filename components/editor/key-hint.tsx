@@ -48,7 +48,7 @@ const useStyles = themedStyles(({ colors }) => ({
 		flexDirection: 'row',
 		alignItems: 'center',
 		marginHorizontal: GUTTER,
-		marginTop: 8,
+		marginVertical: 8,
 		borderRadius: RADIUS.medium,
 		backgroundColor: colors.surfaceContainer,
 	},

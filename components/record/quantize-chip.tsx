@@ -28,7 +28,7 @@ export function QuantizeChip({ performance }: { readonly performance: Performanc
 			<Chip
 				label={swings && isCrowded ? grid : `Quantize ${grid}`}
 				aria-label={`Quantize ${grid}`}
-				trailingIcon={ChevronDown}
+				trailingIcon={swings ? undefined : ChevronDown}
 				repeats={false}
 				disabled={performance.activity === 'recording'}
 				onPress={() => setOpen(true)}
