@@ -1,31 +1,25 @@
-import { copyFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
 import { test } from '../support/test';
+import type { Leg } from '../tour/leg';
 import { TOUR, walk } from '../tour/tour';
 import { imitate, systemBars, type Phone } from './phone';
+import { showcase } from './showcase';
 
-const README_PICTURES = {
-	'phone-light/editor': 'editor',
-	'phone-light/chord-picker': 'chord-picker',
-	'phone-light/earharmony': 'earharmony',
-	'phone-light/pattern': 'pattern',
-	'phone-light/record': 'record',
-	'phone-dark/songs': 'songs-dark',
-};
-
-for (const [name, leg] of Object.entries(TOUR)) {
-	test(name, async ({ page }, { project }) => {
-		const phone = project.metadata as Phone;
-		await imitate(page, phone);
-		await walk(page, leg, async (stop) => {
-			const picture = `${project.name}/${stop}`;
-			const kept = README_PICTURES[picture];
-			const path = `build/screenshots/${picture}.png`;
-			await page.screenshot({
-				path,
-				scale: kept ? 'device' : 'css',
-				style: systemBars(phone),
-			});
-			if (kept) await copyFile(path, `docs/images/${kept}.png`);
-		});
+async function photograph(page: Page, leg: Leg, folder: string, scale: 'css' | 'device') {
+	const phone = test.info().project.metadata as Phone;
+	await imitate(page, phone);
+	await walk(page, leg, async (stop) => {
+		await page.screenshot({ path: `${folder}/${stop}.png`, scale, style: systemBars(phone) });
 	});
 }
+
+for (const [name, leg] of Object.entries(TOUR)) {
+	test(name, ({ page }, { project }) =>
+		photograph(page, leg, `build/screenshots/${project.name}`, 'css'),
+	);
+}
+
+test('README', async ({ page }, { project }) => {
+	test.skip(project.name !== 'phone-light');
+	await photograph(page, showcase, 'docs/images', 'device');
+});
