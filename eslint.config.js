@@ -111,9 +111,13 @@ module.exports = defineConfig([
 			'import/ignore': ['node_modules'],
 		},
 		rules: {
-			'import/no-cycle': ['error', { ignoreExternal: true }],
 			'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYERS }],
 		},
+	},
+	{
+		files: typeScriptIn([...SHIPPED, 'scripts', 'dev']),
+		// The graph that it would build first takes longer than the search that it saves.
+		rules: { 'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }] },
 	},
 	{ files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 	{

@@ -31,4 +31,9 @@ function phone(platform) {
 	};
 }
 
-module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 180_000 };
+module.exports = {
+	projects: [phone('ios'), phone('android')],
+	// On a cold cache every worker compiles the whole app for itself.
+	maxWorkers: 2,
+	testTimeout: 300_000,
+};

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findBrowser } from './scripts/find-browser';
 
@@ -9,7 +10,7 @@ export default defineConfig({
 	tsconfig: 'e2e/tsconfig.json',
 	fullyParallel: true,
 	// Tests listen to a band in real time, and more browsers than this starve its clock.
-	workers: '50%',
+	workers: Math.max(2, Math.floor(availableParallelism() / 2)),
 	timeout: 120_000,
 	expect: { timeout: 15_000 },
 	forbidOnly: Boolean(process.env.CI),

@@ -61,6 +61,7 @@ test('"What comes next?" adds and sounds a chord, and "+" adds a bar', async ({ 
 	const suggestions = page.getByRole('group', { name: 'What comes next?' });
 	await tap(suggestions, /^D minor,/);
 	expect(pitchClassesOf(await hearUntil(page))).toEqual([2, 5, 9]);
+	await expect(button(suggestions, /^D minor,/)).toHaveCount(0);
 	await expect(button(suggestions, /^C major,/)).toBeVisible();
 	await tap(suggestions, /^G major,/);
 	await tap(page, 'Add a bar');

@@ -44,7 +44,10 @@ test('the core job is done with a mouse in a wide window', async ({ page }) => {
 	await click(page, 'Stop');
 	await expectSilence(page);
 
-	await blockInBar(page, 4).click({ delay: 800 });
+	await blockInBar(page, 4).hover();
+	await page.mouse.down();
+	await expect(sheet(page, 'G in bar 4')).toBeVisible();
+	await page.mouse.up();
 	await click(sheet(page, 'G in bar 4'), /^Split/);
 	await page.reload();
 	await expectChords(page, 'D Em Bm G G');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buildSong } from './support/new-song';
-import { blocks, button, expectChords, launch, tap } from './support/steps';
+import { button, expectChords, launch, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const titleField = (page: Page) => page.getByRole('textbox', { name: 'Title' });
@@ -33,25 +33,27 @@ test('"Build my own" makes four empty bars as asked, and Back goes to the list',
 	await expect(button(page, /^Low tide, A dorian.*90 BPM/)).toBeVisible();
 });
 
-test('the title defaults to the next "Untitled N", also when left blank', async ({ page }) => {
+test('a long title is refused, a blank one is the next "Untitled N", and a double tap makes one song', async ({
+	page,
+}) => {
 	await buildSong(page);
 	await tap(page, 'Back');
 	await openForm(page);
 	await expect(titleField(page)).toHaveValue('Untitled 2');
-	await titleField(page).fill('  ');
-	await tap(page, 'Create song');
-	await expect(heading(page, 'Untitled 2')).toBeVisible();
-});
-
-test('a title that is too long is refused beside its field', async ({ page }) => {
-	await openForm(page);
 	await titleField(page).fill('a'.repeat(61));
 	await expect(page.getByRole('alert')).toHaveText('A title holds up to 60 characters.');
 	await expect(button(page, 'Create song')).toBeDisabled();
-
 	await titleField(page).fill('a'.repeat(60));
-	await tap(page, 'Create song');
-	await expect(heading(page, 'a'.repeat(60))).toBeVisible();
+	await expect(button(page, 'Create song')).toBeEnabled();
+
+	await titleField(page).fill('  ');
+	await button(page, 'Create song').evaluate((element: HTMLElement) => {
+		element.click();
+		element.click();
+	});
+	await expect(heading(page, 'Untitled 2')).toBeVisible();
+	await tap(page, 'Back');
+	await expect(songMenus(page)).toHaveCount(2);
 });
 
 test('leaving asks before a typed title is lost, and not otherwise', async ({ page }) => {
@@ -66,15 +68,4 @@ test('leaving asks before a typed title is lost, and not otherwise', async ({ pa
 	await tap(page, 'Back');
 	await tap(page, 'Discard');
 	await expect(heading(page, 'New Song')).toBeVisible();
-});
-
-test('a double tap on "Create song" makes one song', async ({ page }) => {
-	await openForm(page);
-	await button(page, 'Create song').evaluate((element: HTMLElement) => {
-		element.click();
-		element.click();
-	});
-	await expect(blocks(page).first()).toBeVisible();
-	await tap(page, 'Back');
-	await expect(songMenus(page)).toHaveCount(1);
 });

@@ -112,13 +112,12 @@ test('a tap on a bar number plays from there, and the view follows the playhead'
 	expect(await hearRoots(page, 3, 240)).toBe('G A C');
 	await expect(blockInBar(page, 30)).toBeInViewport();
 
-	const timeline = await centreOf(page.getByTestId('timeline'));
-	await page.mouse.move(timeline.x, timeline.y);
-	await page.waitForTimeout(1100);
-	await page.mouse.wheel(0, -2000);
-	await page.waitForTimeout(1000);
-	await expect(blockInBar(page, 1)).toBeInViewport();
-	await expect(blockInBar(page, 1)).not.toBeInViewport();
+	// A drag takes the view away from the band, but only for a while.
+	const { y, height } = await page.getByTestId('timeline').boundingBox();
+	const playhead = page.getByTestId('playhead');
+	await drag(page, { x: 8, y: y + 5 }, { x: 8, y: y + height + 60 });
+	await expect(playhead).not.toBeInViewport();
+	await expect(playhead).toBeInViewport();
 });
 
 test('a chord from "What comes next?" is played at once by a band that is playing', async ({

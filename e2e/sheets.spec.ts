@@ -46,7 +46,9 @@ async function openingHeights(page: Page) {
 
 test.beforeEach(({ page }) => launchInEditor(page, songOf('C G Am F')));
 
-test('a screen reader and the Tab key stay in the front sheet or dialog', async ({ page }) => {
+test('a screen reader and the Tab key stay in the front sheet or dialog, then go back to its opener', async ({
+	page,
+}) => {
 	expect(await spokenNames(page)).toContain('Add a bar');
 	await tap(page, 'Pattern');
 	await expectHeldIn(sheet(page, 'Pattern'), 'Add a bar');
@@ -61,9 +63,7 @@ test('a screen reader and the Tab key stay in the front sheet or dialog', async 
 	await expectHeldIn(sheet(page, 'Rename song'), 'Add a bar');
 	await tap(page, 'Cancel');
 	await expect.poll(() => spokenNames(page)).toContain('Add a bar');
-});
 
-test('the Tab key resumes at the control that opened a sheet', async ({ page }) => {
 	await button(page, /^Tempo/).press('Enter');
 	await expectHeldIn(sheet(page, 'Tempo'), 'Add a bar');
 	await page.keyboard.press('Escape');

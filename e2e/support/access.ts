@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import axe from 'axe-core';
 import { TOUCH_TARGET } from '@/lib/theme/shapes';
 
 const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch', 'slider', 'link']
@@ -14,12 +14,26 @@ const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch', 'slider', 'lin
 const SIZED_BY_MUSIC =
 	'[data-testid=block], [data-testid=bar-number], [data-testid=note-grid] *, [aria-label=Keyboard] *';
 
-export async function seriousViolations(page: Page) {
-	// The app has no frames, so axe needs no second page to gather its results in.
-	const { violations } = await new AxeBuilder({ page })
-		.setLegacyMode()
-		.options({ resultTypes: ['violations'] })
-		.analyze();
+/** All of axe's rules that a theme can affect. */
+export const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
+
+/** Changes the system's theme, and waits until the app has drawn it. */
+export async function switchTheme(page: Page, colorScheme: 'light' | 'dark') {
+	const bar = 'meta[name=theme-color]';
+	const before = await page.locator(bar).getAttribute('content');
+	await page.emulateMedia({ colorScheme });
+	await page.waitForFunction(
+		(old) => !document.querySelector(old),
+		`${bar}[content="${before}"]`,
+	);
+}
+
+export async function seriousViolations(page: Page, runOnly?: string[]) {
+	if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+	const violations = await page.evaluate(
+		async (options) => (await window.axe.run(options)).violations,
+		{ runOnly, resultTypes: ['violations'] },
+	);
 	return violations
 		.filter(({ impact }) => impact === 'serious' || impact === 'critical')
 		.flatMap(({ id, nodes }) =>

@@ -42,10 +42,11 @@ export async function drag(page: Page, from: Point, to: Point, steps = 12) {
 	await touch.up();
 }
 
+/** Holds until the menu has opened. */
 export async function longPress(target: Locator) {
 	const touch = await fingers(target.page());
 	await touch.down(await centreOf(target));
-	await target.page().waitForTimeout(800);
+	await target.page().getByRole('dialog').waitFor();
 	await touch.up();
 }
 

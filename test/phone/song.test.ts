@@ -1,10 +1,12 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { demoSongs } from '@/dev/demo-songs';
+import { sheetNamed } from '@/test/support/sheets';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 import { readMidi } from '../support/read-midi';
 import {
@@ -17,6 +19,8 @@ import {
 	tap,
 	wait,
 } from './support/phone';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 describe('on a phone', () => {
 	it('a song is created, edited, played, exported and kept', async () => {
@@ -84,4 +88,19 @@ describe('on a phone', () => {
 		await tap('Back');
 		expect(button(/^A minor, bar 1,/)).toBeOnTheScreen();
 	});
+});
+
+it('a sheet from the clipboard becomes a song, once the clipboard may be read', async () => {
+	await launch();
+	await tap('New Song');
+	await tap('Paste a chord sheet');
+	jest.mocked(getStringAsync).mockRejectedValueOnce(new Error('Not allowed'));
+	await tap('Paste');
+	expect(screen.getByText(/^Nothing to paste/)).toBeOnTheScreen();
+
+	jest.mocked(getStringAsync).mockResolvedValueOnce(sheetNamed('chordpro'));
+	await tap('Paste');
+	expect(screen.getByLabelText('Chord sheet')).toHaveTextContent(/\[D\]Fold the morning/);
+	await tap('Create song');
+	expect(button(/^Paper Boats,/)).toBeOnTheScreen();
 });

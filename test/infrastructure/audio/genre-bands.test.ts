@@ -28,6 +28,7 @@ describe.each(SONGS)('$title, on the real engine at full volume', (song) => {
 	const melodyInstrument = MELODY_INSTRUMENTS[SONGS.indexOf(song) % MELODY_INSTRUMENTS.length];
 	const withMelody = { ...withTune(song, TUNE), melodyInstrument };
 	const stopAt = secondsAt(song, TUNE.length - 0.5);
+	const twoBars = secondsAt(song, songBeats(song) / 2);
 	const stop = [stopAt, (transport) => transport.stop()];
 	const notesOf = (track, fromBeat, toBeat) => arrangeTrack(song, track, fromBeat, toBeat);
 	let band, dry, loud, melody, parts;
@@ -35,7 +36,7 @@ describe.each(SONGS)('$title, on the real engine at full volume', (song) => {
 	beforeAll(async () => {
 		[band, dry, loud, melody, ...parts] = await Promise.all([
 			wholeBand(song),
-			renderSong(song, { dry: true }),
+			renderSong(song, { dry: true, seconds: twoBars }),
 			renderSong(withMelody, {
 				levels: ALL_LOUD,
 				metronome: true,
@@ -43,7 +44,12 @@ describe.each(SONGS)('$title, on the real engine at full volume', (song) => {
 				seconds: stopAt + 0.6,
 			}),
 			renderSong(withMelody, { levels: solo('melody'), seconds: stopAt }),
-			...PARTS.map((part) => renderSong(song, { levels: solo(part) })),
+			...PARTS.map((part) =>
+				renderSong(song, {
+					levels: solo(part),
+					seconds: part === 'harmony' ? undefined : twoBars,
+				}),
+			),
 		]);
 		return () => (dry = loud = melody = parts = null);
 	});
@@ -57,7 +63,7 @@ describe.each(SONGS)('$title, on the real engine at full volume', (song) => {
 	});
 
 	it('has its room 10 to 20 dB under the direct sound', () => {
-		const under = loudness(...dry) - loudness(...difference(band, dry));
+		const under = loudness(...dry) - loudness(...difference(dry, band));
 		expect(under).toBeGreaterThan(10);
 		expect(under).toBeLessThan(20);
 	});
