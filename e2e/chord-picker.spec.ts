@@ -77,12 +77,20 @@ test('a chip tapped on and off in one spot gives the chord back', async ({ page 
 	expect(await centreOf(button(picker, 'Tension sus four'))).toEqual({ x, y });
 });
 
-test('a word finds chords of that kind', async ({ page }) => {
+test('a word finds chords of that kind, and a chord outside the catalogue finds the nearest', async ({
+	page,
+}) => {
 	const picker = await openPicker(page, 2, 'C G Am F');
 	await type(picker, 'sus');
 	await tile(picker, 'G sus four').tap();
 	await tap(picker, 'Confirm Gsus4');
 	await expectChords(page, 'C Gsus4 Am F');
+
+	await blockInBar(page, 2).tap();
+	await type(picker, 'g13♭9♯11');
+	await expect(picker.getByRole('alert')).toContainText('is not in the catalogue');
+	await tap(picker, 'Confirm G13b9');
+	await expectChords(page, 'C G13b9 Am F');
 });
 
 test('goes on past the last bar, and adds only the bars that were confirmed', async ({ page }) => {
@@ -160,14 +168,6 @@ test('leads to Earharmony and to the block menu', async ({ page }) => {
 	await blockInBar(page, 3).tap();
 	await tap(picker, 'Reharmonize');
 	await expect(page.getByText('Am in bar 3')).toBeVisible();
-});
-
-test('a typed chord outside the catalogue is named, and the nearest offered', async ({ page }) => {
-	const picker = await openPicker(page, 2, 'C G Am F');
-	await type(picker, 'g13♭9♯11');
-	await expect(picker.getByRole('alert')).toContainText('is not in the catalogue');
-	await tap(picker, 'Confirm G13b9');
-	await expectChords(page, 'C G13b9 Am F');
 });
 
 test('pasted lines fill bars after a preview, as one undo step', async ({ page }) => {

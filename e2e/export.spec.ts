@@ -124,21 +124,21 @@ test('with no track ticked, the button says why it is off', async ({ page }) => 
 	await expect(button(page, 'Export audio')).toBeEnabled();
 });
 
-for (const [fault, message] of [
-	['QuotaExceededError', 'Export failed: storage full'],
-	['NotReadableError', 'Could not write file'],
-]) {
-	test(`says "${message}", and Retry exports`, async ({ page }) => {
-		await openExport(page);
-		await chooseFormat(page, 'Song file');
+test('a failed export says why, and Retry exports', async ({ page }) => {
+	await openExport(page);
+	await chooseFormat(page, 'Song file');
+	for (const [fault, message] of [
+		['QuotaExceededError', 'Export failed: storage full'],
+		['NotReadableError', 'Could not write file'],
+	]) {
 		await refuseNextDownload(page, fault);
 		await tap(page, 'Export song file');
 		await expect(page.getByRole('alert')).toContainText(message);
 
 		expect((await savedFile(page, 'Retry')).name).toBe('Night Bus.chordlark');
 		await expect(page.getByText(message)).toBeHidden();
-	});
-}
+	}
+});
 
 test('a message stays by the buttons, though a covered screen has taller ones', async ({
 	page,

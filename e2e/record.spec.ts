@@ -13,7 +13,7 @@ import {
 	startedNotes,
 } from './support/sound';
 import { button, launchInEditor, tap } from './support/steps';
-import { expect, test } from './support/test';
+import { expect } from './support/test';
 import { centreOf, fingers } from './support/touch';
 
 const SIXTEENTH_SECONDS = 0.125;
@@ -129,8 +129,15 @@ test('keys take several fingers, slides and an octave shift', async ({ page }) =
 	await expectSilence(page);
 });
 
-test('no key sticks when a finger slides off or the system takes the touch', async ({ page }) => {
+test('Enter and Space each sound a key once, and none sticks after a slide off or a cancelled touch', async ({
+	page,
+}) => {
 	await openRecord(page);
+	await key(page, 'C 4').press('Enter');
+	await key(page, 'D 4').press('Space');
+	await expectSilence(page);
+	expect(await playedKeys(page)).toEqual([60, 62]);
+
 	const touch = await fingers(page);
 	const point = await centreOf(key(page, 'D 5'));
 	const slideOff = async () => {
@@ -143,14 +150,6 @@ test('no key sticks when a finger slides off or the system takes the touch', asy
 		await expect(heldKeys(page)).toHaveCount(0);
 		await expectSilence(page);
 	}
-});
-
-test('Enter and Space each sound the focused key once', async ({ page }) => {
-	await openRecord(page);
-	await key(page, 'C 4').press('Enter');
-	await key(page, 'D 4').press('Space');
-	await expectSilence(page);
-	expect(await playedKeys(page)).toEqual([60, 62]);
 });
 
 test('going to the background stops recording and stores the take', async ({ page }) => {
