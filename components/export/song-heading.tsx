@@ -4,9 +4,8 @@ import { useIsShortScreen } from '@/components/ui/app-size';
 import { SongCover } from '@/components/ui/cover/cover';
 import { Text } from '@/components/ui/text';
 import { loopReminder, type ExportPlan } from '@domain/export/export-plan';
-import { describeDuration } from '@domain/song/describe-song';
+import { describeDuration, describeKeyAndTempo } from '@domain/song/describe-song';
 import { keyOf } from '@domain/song/song';
-import { keyName } from '@domain/theory/key';
 import { SongTitle } from './song-title';
 
 const SMALL_COVER = 80;
@@ -30,7 +29,7 @@ export function SongHeading({ plan }: { readonly plan: ExportPlan }): ReactNode 
 			<View style={styles.words}>
 				<SongTitle title={song.title} centred={!isShort} />
 				<Text color="onSurfaceVariant" style={aligned}>
-					{`${keyName(keyOf(song))} · ${song.tempo} BPM · ${duration}`}
+					{`${describeKeyAndTempo(keyOf(song), song.tempo)} · ${duration}`}
 				</Text>
 				{reminder && (
 					<Text variant="bodySmall" color="onSurfaceVariant" style={aligned}>
