@@ -9,6 +9,7 @@ import {
 } from '../theory/chord';
 import { plainTriad, sameTriad, triadOf, type Triad } from '../theory/chord-shape';
 import { diatonicTriads } from '../theory/diatonic';
+import { answerTo } from './answers';
 import { lineChords } from './lines';
 import { isModal } from './mode';
 import type { LeadUp } from './place';
@@ -25,15 +26,20 @@ function distinct(chords: readonly Chord[]): Chord[] {
 	return [...new Map(chords.map((chord) => [chordId(chord), chord])).values()];
 }
 
+function askedFor({ key, before }: LeadUp): Chord[] {
+	return before.slice(-1).flatMap((last) => answerTo(last, key) ?? []);
+}
+
 /**
- * A mode is offered its own triads and those that the song has used; major and minor, any. The
- * last triad comes again only to carry a line on.
+ * A mode is offered its own triads, those that the song has used and the one that its last chord
+ * asks for; major and minor, any. The last triad comes again only to carry a line on.
  */
-export function triadsAfter({ key, before }: LeadUp): Chord[] {
+export function triadsAfter(leadUp: LeadUp): Chord[] {
+	const { key, before } = leadUp;
 	const last = before.at(-1);
 	const qualities = ['maj', 'm', 'sus4', last?.quality === '5' ? '5' : 'dim'];
 	const outside = isModal(key)
-		? []
+		? askedFor(leadUp).map(plainTriad)
 		: range(0, 12).flatMap((step) =>
 				qualities.map((quality) => chordOn(key.root + step, quality)),
 			);
@@ -42,7 +48,8 @@ export function triadsAfter({ key, before }: LeadUp): Chord[] {
 	return movesOn ? triads.filter((triad) => !sameTriad(triad, last)) : triads;
 }
 
-export function formsOf(triad: Chord, { key, before }: LeadUp): Chord[] {
+export function formsOf(triad: Chord, leadUp: LeadUp): Chord[] {
+	const { key, before } = leadUp;
 	const last = before.at(-1);
 	if (last && sameTriad(triad, last)) return lineChords(before);
 	const richer = (USUAL_QUALITIES[triadOf(triad.quality)] ?? [])
@@ -51,7 +58,7 @@ export function formsOf(triad: Chord, { key, before }: LeadUp): Chord[] {
 	return distinct([
 		...chordPitchClasses(triad).map((note) => withBass(triad, note)),
 		...richer,
-		...before
+		...[...before, ...askedFor(leadUp)]
 			.filter((chord) => sameTriad(chord, triad))
 			.flatMap((chord) => [withBass(chord, null), withBass(chord, chord.bass)]),
 	]);

@@ -49,6 +49,9 @@ describe('what comes next', () => {
 		['Eb', 'Eb Bb Cm Ab Eb Bbm7', 'Eb7'],
 		['C', 'C F G C F#m7b5', 'B7'],
 		['C', 'C Am F G C A7', 'Dm'],
+		['C ionian', 'C Gm7', 'C7'],
+		['A aeolian', 'Am Bm7b5', 'E7'],
+		['D dorian', 'Dm G Em7b5', 'A7'],
 		['C', 'C Am F G C C#dim7', 'Dm'],
 	])("in %s answers %s with %s, whatever the song's habits", (key, text, answer) => {
 		expect(after(songIn(key, text)).slice(0, 2)).toContain(answer);
