@@ -29,6 +29,7 @@ const ENDING =
 /** Signs are set between braces, which `plainMarks` leaves none of, so that one split finds them. */
 const SIGN = /\{(\|:|:\|(?: +x\d+)?|[[(]?[1-4][^{}]{0,12})\}/;
 const REPEATED_GROUP = /(?:^|\s)[([]([^()[\]|]+)[)\]] +x(\d+)/;
+const COUNTED_CHORDS = /([^()[\]|]+?) (x\d+),?/gy;
 
 /** Cuts lines of chords into bars of words, and follows their repeats. */
 export function splitChart(lines: readonly ChartLine[], layout: BarLayout): Attempt<WrittenChart> {
@@ -48,7 +49,7 @@ function splitLine(
 	{ number: line, chords, times: sung = 1 }: ChartLine,
 	layout: BarLayout,
 ): Attempt<LineItems> {
-	const plain = plainMarks(chords);
+	const plain = withCountedGroups(plainMarks(chords));
 	const doubt = findDoubtfulSpacing(plain);
 	if (doubt) return doubt;
 	const hasBarLines = plain.includes('|');
@@ -60,6 +61,15 @@ function splitLine(
 	if (!split.ok || times === 1) return split;
 	const once = followSigns(split.value.items);
 	return once.ok ? success({ ...split.value, items: [{ ...once.value, times }] }) : once;
+}
+
+/** In "C G x2 F x4" each count belongs to the chords since the last one. */
+function withCountedGroups(text: string): string {
+	const groups = [...text.matchAll(COUNTED_CHORDS)];
+	const isAllCounted = groups.map(([group]) => group).join('') === text.trimEnd();
+	return groups.length > 1 && isAllCounted
+		? groups.map(([, chords, count]) => `(${chords.trim()}) ${count}`).join(' ')
+		: text;
 }
 
 function splitAtSigns(text: string, line: number): Attempt<LineItems> {

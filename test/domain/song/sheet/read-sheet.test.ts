@@ -85,6 +85,9 @@ describe('what a sheet says about its song', () => {
 		['Intro, V1, C, B×2, E\nVerse: C G', 'is not followed'],
 		['It is all G D Em C, so be kind\nG D\nKettle on', 'so its chords are not played.'],
 		['| C | G |\nD.S. al Coda', '“D.S. al Coda” is not followed'],
+		['{transpose: 2}\n[G]Kettle on the [D]sill', 'so the chords sound as written'],
+		['Tuning: half step down\nG D', 'so the chords sound as written'],
+		['G D\nKettle on the sill\nEm C\nPlan (A) is gone', '“(A)” is taken as a chord'],
 		[`${'Long '.repeat(20)}\nC`, 'is shortened to 60 characters.'],
 		[`[Verse ${'and more '.repeat(5)}]\nC`, 'is shortened to 30 characters.'],
 		[
@@ -93,6 +96,20 @@ describe('what a sheet says about its song', () => {
 		],
 	])('says what it left out or changed in %#', (text, notice) => {
 		expect(sheetOf(text).notices).toEqual([expect.stringContaining(notice)]);
+	});
+
+	it('keeps a sung word that is also a heading as words, where headings are marked', () => {
+		const text = '[Verse]\nG D\nKettle at the\nEm C\nEnd\n\n[Chorus]\nC D\nMorning is coming';
+		expect(pasted(text)).toBe('Verse: G D Em C; Chorus: C D');
+		expect(draftOf(text).sections[0].words).toBe('Kettle at the\nEnd');
+		expect(pasted('Intro\nG D\nVerse\nEm C\nKettle on\nChorus\nC D')).toBe(
+			'Intro: G D; Verse: Em C; Chorus: C D',
+		);
+	});
+
+	it('gives each count on a line to the chords before it', () => {
+		expect(pasted('C x2 G x2')).toBe('C C G G');
+		expect(pasted('C G x2, F x3')).toBe('C G C G F F F');
 	});
 });
 

@@ -144,7 +144,7 @@ describe.each([
 });
 
 it.each([
-	['C x2 G x2', '“x2” is not a chord'],
+	['C G x2 F', '“x2” is not a chord'],
 	['C G Am F (2)', '“F (2)” could mean a repeat or an added note. Write F x2 or Fadd2.'],
 	['C(4) G(4) Am(2) F(2)', '“C(4)” could mean a length or an added note'],
 	['C (2) G (2)', '“C (2)” could mean a length or an added note'],

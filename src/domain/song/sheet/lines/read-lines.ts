@@ -1,11 +1,17 @@
 import { splitLines } from '../../../theory/typing/typed-text';
 import { looksOf } from './chord-looks';
 import { sortLine } from './chords-or-words';
+import { withNotices } from './line-notices';
 import { readLine } from './read-line';
 import { withOwnNames, withRehearsalMarks } from './section-marks';
 import { retaken, type SheetLine } from './sheet-line';
 import { stylesIn } from './sheet-styles';
-import { withoutAdvice, withoutPlayingAids, withSungAsides } from './surroundings';
+import {
+	withoutAdvice,
+	withoutPlayingAids,
+	withSungAsides,
+	withSungHeadings,
+} from './surroundings';
 
 const CHORD_LIST =
 	/^[\s[#*]*(?:chords?|acordes|accords|accordi|akkorde)(?: used| needed)?\s*(?:\]|:|$)/i;
@@ -26,9 +32,11 @@ export function readLines(text: string): SheetLine[] {
 		withoutAdvice,
 		withoutChordLists,
 		withSungAsides,
+		withSungHeadings,
 		withRehearsalMarks,
 		withOwnNames,
 		withTitle,
+		withNotices,
 	];
 	return passes.reduce((read, pass) => pass(read), lines);
 }

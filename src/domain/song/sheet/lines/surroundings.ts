@@ -4,6 +4,7 @@ import { retaken, tidyWords, type SheetLine } from './sheet-line';
 
 const ONLY_DOWNSTROKES = /^[\sD-]+$/;
 const PLAIN_SENTENCE = /^\p{L}[\p{L}\d ,'’-]* \p{Ll}{2,}$/u;
+const ONE_WORD = /^\p{L}\p{Ll}+$/u;
 const COLUMN_OF_CHORDS = /(?:\t|\s\s)[A-H]/;
 
 const awaitsWords = (line?: SheetLine): boolean => Boolean(line?.chords && !line.words);
@@ -36,6 +37,34 @@ export function withSungAsides(lines: readonly SheetLine[]): SheetLine[] {
 		const words = tidyWords(line.text);
 		const isInVerse = awaitsWords(above) && !above.heading && (below?.chords ?? below?.heading);
 		return isInVerse && PLAIN_SENTENCE.test(words) ? retaken(line, { words }) : line;
+	});
+}
+
+/** Where every other heading has brackets or a colon, a bare "End" under its chords is sung. */
+export function withSungHeadings(lines: readonly SheetLine[]): SheetLine[] {
+	const isUnderChords = (line: SheetLine, above?: SheetLine): boolean =>
+		awaitsWords(above) && !above?.heading && above?.number === line.number - 1;
+	const headings = lines.filter(({ heading }) => heading);
+	const sung = lines.filter(
+		(line, index) =>
+			line.heading &&
+			ONE_WORD.test(tidyWords(line.text)) &&
+			isUnderChords(line, lines[index - 1]),
+	);
+	const others = headings.filter((line) => !sung.includes(line));
+	if (
+		others.length < 2 ||
+		others.some(({ text }) => !/[[{:]/.test(text)) ||
+		!lines.some(({ words }) => words)
+	)
+		return [...lines];
+	return lines.map((line) => {
+		if (!sung.includes(line)) return line;
+		const words = tidyWords(line.text);
+		return retaken(line, {
+			words,
+			notice: `${quoted(words)} is taken as sung. Write [${words}] for a heading.`,
+		});
 	});
 }
 
