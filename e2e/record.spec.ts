@@ -13,7 +13,7 @@ import {
 	startedNotes,
 } from './support/sound';
 import { button, launchInEditor, tap } from './support/steps';
-import { expect } from './support/test';
+import { expect, test } from './support/test';
 import { centreOf, fingers } from './support/touch';
 
 const SIXTEENTH_SECONDS = 0.125;

@@ -23,7 +23,7 @@ import {
 	tap,
 	timelineChords,
 } from './support/steps';
-import { expect } from './support/test';
+import { expect, test } from './support/test';
 
 const [NIGHT_BUS, KITCHEN, LANTERNS] = demoSongs();
 const CHORDS = 'C G Am F Dm7 G7 F Fm Cadd9';
