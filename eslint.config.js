@@ -119,7 +119,12 @@ module.exports = defineConfig([
 		// The graph that it would build first takes longer than the search that it saves.
 		rules: { 'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }] },
 	},
-	{ files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+	{
+		// These are not type-checked.
+		files: ['**/*.js', ...typeScriptIn(['test', 'e2e'])],
+		languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+		rules: { 'no-undef': 'error' },
+	},
 	{
 		files: typeScriptIn([...SHIPPED, 'scripts', 'dev']),
 		rules: {
