@@ -1,5 +1,5 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { SET_ASIDE } from '@/lib/theme/motion';
+import { SET_ASIDE } from '@/lib/theme/browser-styles';
 
 /**
  * Keeps a covered screen laid out. Under the stack's own `display: none` its rows measure as

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { usePlayheadFrames } from '@/hooks/use-playback';
 import type { Performance } from '@/hooks/use-recorder';
-import { OFTEN_MOVED } from '@/lib/theme/motion';
+import { OFTEN_MOVED } from '@/lib/theme/browser-styles';
 import { themedStyles } from '@/lib/theme/theme';
 import { rowAtBeat, stretchesOf, type Row } from './song-layout';
 import { xOfBeat } from './stretches';

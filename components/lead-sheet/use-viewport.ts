@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
-import { KEEPS_OWN_PLACE } from '@/lib/theme/motion';
+import { KEEPS_OWN_PLACE } from '@/lib/theme/browser-styles';
 import type { BarRange } from '@domain/song/song';
 import { createViewport, type Viewport, type ViewportNeeds } from './viewport';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { usePlayheadFrames } from '@/hooks/use-playback';
-import { OFTEN_MOVED } from '@/lib/theme/motion';
+import { OFTEN_MOVED } from '@/lib/theme/browser-styles';
 import { themedStyles } from '@/lib/theme/theme';
 import { BEAT_WIDTH } from './grid-size';
 

@@ -6,7 +6,7 @@ import Animated, {
 	type AnimatedRef,
 } from 'react-native-reanimated';
 import { Text } from '@/components/ui/text';
-import { OFTEN_MOVED } from '@/lib/theme/motion';
+import { OFTEN_MOVED } from '@/lib/theme/browser-styles';
 import { pitchNameIn } from '@domain/song/note-rows';
 import { spanOfBars, type BarRange, type Song } from '@domain/song/song';
 import type { Pitch } from '@domain/units';

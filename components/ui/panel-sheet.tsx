@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useElapsed } from '@/hooks/timing/use-elapsed';
 import { useIsPastFirstPaint } from '@/hooks/timing/use-is-past-first-paint';
 import { useLingering } from '@/hooks/timing/use-lingering';
-import { DURATION, SET_ASIDE } from '@/lib/theme/motion';
+import { SET_ASIDE } from '@/lib/theme/browser-styles';
+import { DURATION } from '@/lib/theme/motion';
 import { useIsShortScreen } from './app-size';
 import { SHEET_HANDLE_HEIGHT, SHEET_TOP_GAP, SheetFrame, type OverlayProps } from './sheet-frame';
 

@@ -1,4 +1,3 @@
-import type { ViewStyle } from 'react-native';
 import type { CSSAnimationProperties } from 'react-native-reanimated';
 
 export const DURATION = { medium: 200, long: 300 } as const;
@@ -11,15 +10,6 @@ export const FADE_IN: CSSAnimationProperties = {
 	animationDuration: DURATION.medium,
 	animationTimingFunction: 'ease-out',
 };
-
-/** A browser then moves the view without redrawing the page. Phones do that anyway. */
-export const OFTEN_MOVED = { willChange: 'transform, opacity' } as ViewStyle;
-
-/** A browser then skips the view's content but keeps its layout. Phones ignore it. */
-export const SET_ASIDE = { contentVisibility: 'hidden' } as ViewStyle;
-
-/** A browser then leaves a scroll position alone as the content changes, as phones do. */
-export const KEEPS_OWN_PLACE = { overflowAnchor: 'none' } as ViewStyle;
 
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.38;
