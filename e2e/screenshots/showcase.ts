@@ -1,5 +1,5 @@
 import { demoSongs } from '@/dev/demo-songs';
-import { noteGrid } from '../support/note-editor';
+import { tapCell } from '../support/note-editor';
 import { chart } from '../support/play-along';
 import { chooseForSection } from '../support/sections';
 import { blockInBar, launch, openSong, tap } from '../support/steps';
@@ -28,10 +28,7 @@ export const showcase: Leg = async (page, stop) => {
 	await tap(page, 'Stop');
 
 	await chooseForSection(page, 'Verse 1', 'Edit melody');
-	await noteGrid(page)
-		.getByLabel(/^G 4, bar 5, /)
-		.last()
-		.tap();
+	await tapCell(page, 'G4', 18);
 	await stop('note-editor');
 	await tap(page, 'Done');
 

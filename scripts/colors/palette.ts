@@ -48,9 +48,9 @@ const SCHEME = {
 	background: ['neutral', 98, 6],
 	surfaceContainer: ['neutral', 94, 12],
 	surfaceContainerHigh: ['neutral', 92, 17],
-	surfaceContainerHighest: ['neutral', 89, 22],
+	surfaceContainerHighest: ['neutral', 89, 23],
 	/** Cards and trays that stand on a sheet. */
-	surfaceRaised: ['neutral', 100, 20],
+	surfaceRaised: ['neutral', 100, 16],
 	onSurface: ['neutral', 10, 90],
 	inverseSurface: ['neutral', 20, 90],
 	inverseOnSurface: ['neutral', 95, 20],
