@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,9 +30,11 @@ export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNo
 	const { top, bottom } = useSafeAreaInsets();
 	const tallestUnderToast = useWindowDimensions().height - top - TOAST_ROOM;
 	const keepClear = useKeepClear(open);
+	const [hidesRows, setHidesRows] = useState(false);
 
-	function keepToastAbove(_width: number, contentHeight: number): void {
+	function measure(_width: number, contentHeight: number): void {
 		const height = contentHeight + SHEET_HANDLE_HEIGHT;
+		setHidesRows(Boolean(flush) && height - GUTTER > tallestUnderToast);
 		if (height < tallestUnderToast - SHEET_HANDLE_HEIGHT) keepClear(height - bottom);
 		else keepClear(flush ? tallestUnderToast - SHEET_HANDLE_HEIGHT - bottom : 0);
 	}
@@ -53,7 +55,10 @@ export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNo
 					<BottomSheetScrollView
 						keyboardShouldPersistTaps="handled"
 						stickyHeaderIndices={[0]}
-						onContentSizeChange={keepToastAbove}
+						onContentSizeChange={measure}
+						onScroll={({ nativeEvent }) =>
+							nativeEvent.contentOffset.y > 0 && setHidesRows(false)
+						}
 					>
 						<View style={styles.header}>
 							<SheetHeader {...header} />
@@ -62,7 +67,7 @@ export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNo
 							{children}
 						</View>
 					</BottomSheetScrollView>
-					<View style={[styles.homeBar, { height: bottom }]} />
+					<View style={[styles.homeBar, hidesRows && styles.fade, { height: bottom }]} />
 				</Frozen>
 			</SheetFrame>
 		</Portal>
@@ -72,6 +77,8 @@ export function Sheet({ open, flush, children, ...header }: SheetProps): ReactNo
 const useStyles = themedStyles(({ colors }) => ({
 	header: { backgroundColor: colors.surfaceContainer },
 	padded: { paddingHorizontal: GUTTER, paddingTop: 4, gap: 16 },
+	// A sheet that happens to end between two rows would otherwise look complete.
+	fade: { boxShadow: `0 0 28px 28px ${colors.surfaceContainer}` },
 	homeBar: {
 		position: 'absolute',
 		bottom: 0,
