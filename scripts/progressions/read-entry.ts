@@ -1,4 +1,4 @@
-// Reads one entry of the library's text files. docs/progressions.md describes the form.
+// Reads one entry of the library's text files. docs/adding-content.md describes the form.
 import { modulo } from '@domain/numbers';
 import type { Progression, ProgressionDegree } from '@domain/song/progressions/progression';
 import type { ProgressionStyle } from '@domain/song/progressions/progression-style';
