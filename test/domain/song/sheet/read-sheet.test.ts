@@ -306,6 +306,8 @@ describe('a line between two lines of chords', () => {
 		['Am (2000)', 'fingering'],
 		['x 3 2 0 1 0', 'fingering'],
 		['E A D G B e', 'remark'],
+		['D - A - D - G - B - E', 'remark'],
+		['EADGBE', 'remark'],
 		['Tuning: D A D G A D', 'remark'],
 		['https://example.com/a/b', 'remark'],
 		['==========', 'remark'],
@@ -313,6 +315,11 @@ describe('a line between two lines of chords', () => {
 		['| h  Hammer-on', 'remark'],
 		['Am = Cm', 'remark'],
 	])('%j is skipped as %s', (line, skipped) => expect(taken(line)).toMatchObject({ skipped }));
+
+	it.each(['E | A | D | G | B | E', 'E A D G# B E', 'D A/D G/B E'])(
+		'%j is chords, though its letters spell a tuning',
+		(line) => expect(draftOf(line).chart).toHaveLength(line.split(/[ |]+/).length),
+	);
 });
 
 describe('sections of one name', () => {

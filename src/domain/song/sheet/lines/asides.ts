@@ -19,7 +19,9 @@ const FRETS =
 const NOTE_LABEL =
 	/^\W*(?:tuning|afina[cç](?:[aã]o|i[oó]n)|stimmung|accordage|accordatura|artist[ae]?|album|author|composer|composi[cç][aã]o(?: de)?|year|genre|style|feel|difficulty|notes?|source|transpose|key|capo|tempo|作詞|作曲|歌|작사|작곡)\s*:/i;
 const CREDIT =
-	/^\W*(?:(?:words|music|lyrics|chords|written|tabbed|transcribed|arranged|performed)(?: (?:and|&) \w+)? by\b|(?:standard|drop \w) tuning|drop [a-d]$|author\b.*\d|\[.*arrangement\]|tuning\b.*[A-G]|tuned? down|(?:half|whole)[ -]step down|standard\W+eadg|copyright|ccli|page \d)|©|https?:\/\/|www\.|\S@\S+\.\w|^```|^[ed]\W*a\W*d\W*g\W*[bh]\W*e$/i;
+	/^\W*(?:(?:words|music|lyrics|chords|written|tabbed|transcribed|arranged|performed)(?: (?:and|&) \w+)? by\b|(?:standard|drop \w) tuning|drop [a-d]$|author\b.*\d|\[.*arrangement\]|tuning\b.*[A-G]|tuned? down|(?:half|whole)[ -]step down|standard\W+eadg|copyright|ccli|page \d)|©|https?:\/\/|www\.|\S@\S+\.\w|^```/i;
+/** A guitar's open strings. With a sharp, a slash or a spaced bar line among them, they are chords. */
+const TUNING = /^[ed](\||[ ,.-]*)a\1d\1g\1[bh]\1e$/i;
 /** "h = hammer-on" explains tablature, and "Am = Cm" a capo. */
 const LEGEND =
 	/^(?:(?:\| ?\S{1,3} |\S{1,2} ?[=:-] ?)(?:hammer|pull|slide|bend|vibrato|release|harmonic|palm|dead|ghost|mute|tap)|[a-h]\S{0,6} ?= ?[a-h]\S{0,6}(?:$|,| \S+ ?=))/i;
@@ -35,7 +37,7 @@ export function kindOfAside(line: string): LineContent['skipped'] {
 	const text = plainSymbols(line).replace(/\s+/g, ' ').trim();
 	if (TABLATURE.test(text)) return 'tablature';
 	if (STRUMMING.test(text) || STRUMMING_LABEL.test(text)) return 'strumming';
-	if ([NOTE_LABEL, CREDIT, LEGEND].some((note) => note.test(text))) return 'remark';
+	if ([NOTE_LABEL, CREDIT, TUNING, LEGEND].some((note) => note.test(text))) return 'remark';
 	if (JUMP.test(text) || RUNNING_ORDER.test(text)) return 'jump';
 	return isFingering(text) ? 'fingering' : undefined;
 }
