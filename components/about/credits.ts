@@ -90,7 +90,7 @@ export const CREDITS: readonly Credit[] = [
 		icon: CodeXml,
 		subject: 'Open-source libraries',
 		source: 'React Native, Expo, Tonal, Lucide and others',
-		licence: 'MIT, ISC and Apache 2.0 licences',
+		licence: 'MIT and ISC licences',
 		notices: licences.libraries,
 	},
 ];

@@ -7,6 +7,9 @@ const FONT_COPYRIGHT = 'Copyright 2015 Google LLC. All Rights Reserved.';
 /** The end of a line that was wrapped to fit a terminal, unless a new notice follows it. */
 const WRAPPED_LINE = /(?<=.{50})\n(?!\n|Copyright|.*(©|Public Domain))/g;
 
+/** Workbox is a build tool, but it copies its own code into the web app's service worker. */
+const LIBRARIES = [...Object.keys(dependencies), 'workbox-build'];
+
 interface Notice {
 	readonly heading: string;
 	readonly text: string;
@@ -32,7 +35,7 @@ function licenceOf(name: string): string {
 /** Each text once, under the names of the libraries that share it. */
 function libraryLicences(): Notice[] {
 	const namesByText = new Map<string, string[]>();
-	for (const name of Object.keys(dependencies)) {
+	for (const name of LIBRARIES) {
 		const text = licenceOf(name);
 		namesByText.set(text, [...(namesByText.get(text) ?? []), name]);
 	}
