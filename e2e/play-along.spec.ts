@@ -69,3 +69,15 @@ test('a small phone shows the next row of chords while the band plays', async ({
 	await tap(page, 'Stop');
 	await expect(tab(page, 'Ukulele')).toBeVisible();
 });
+
+test('a small phone offers the instruments to a player who arrives in mid-song', async ({
+	page,
+}) => {
+	await page.setViewportSize({ width: 360, height: 640 });
+	await launchInEditor(page, kettleSong({ tempo: 40 }));
+	await tap(page, 'Play');
+	await tap(page, 'Play along');
+	await tab(page, 'Guitar').tap();
+	await expect(button(page, /capo/i)).toBeVisible();
+	await expect(button(page, 'Stop')).toBeVisible();
+});

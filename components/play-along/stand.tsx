@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChordCards } from '@/components/performance/chord-cards';
 import { Keyboard } from '@/components/performance/keyboard';
@@ -17,14 +17,23 @@ import { ShapeCards } from './shape-cards';
 
 const INSTRUMENTS = OWN_INSTRUMENTS.map((value) => ({ value, label: capitalised(value) }));
 
+/**
+ * A small phone needs the tabs' room for the coming words while the band plays. They stay for
+ * someone who arrives in mid-song, and so has had no chance to choose.
+ */
+function useOffersInstruments(playing: boolean): boolean {
+	const [hasRested, setHasRested] = useState(!playing);
+	if (!playing && !hasRested) setHasRested(true);
+	return !useIsShortScreen() || !playing || !hasRested;
+}
+
 /** All that a player reads, for the instrument that they choose. */
 export function Stand({ performance }: { readonly performance: Performance }): ReactNode {
 	const [instrument, setInstrument] = useSettingState('ownInstrument');
 	const { song } = performance;
 	const chart = chartUnderCapo(song, instrument === 'keys' ? 0 : song.capo);
 	const asRead = { ...performance, song: chart };
-	// Nobody changes instrument in mid-song, and a small phone needs the room for the coming words.
-	const offersInstruments = !useIsShortScreen() || performance.activity === 'idle';
+	const offersInstruments = useOffersInstruments(performance.activity !== 'idle');
 	return (
 		<>
 			<View style={styles.top}>
