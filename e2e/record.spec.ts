@@ -76,7 +76,9 @@ test('a take replaces the notes under it with one tap, and nothing covers or mov
 	expect(await keyboard(page).boundingBox()).toEqual(keys);
 	await tap(page, 'Replace the earlier notes');
 	const toast = await page.getByText('Replaced the earlier notes').boundingBox();
-	expect(toast.y + toast.height).toBeLessThan((await button(page, 'Record').boundingBox()).y);
+	const record = await button(page, 'Record').boundingBox();
+	expect(toast.y).toBeGreaterThan(record.y + record.height);
+	expect(toast.y + toast.height).toBeLessThan(keys.y);
 	await button(page, 'Undo').last().tap();
 	await expect(button(page, 'Keep both')).toBeVisible();
 });

@@ -93,9 +93,9 @@ export function RecordView({ song, onBack }: RecordViewProps): ReactNode {
 					</View>
 					<TakeLane performance={performance} onTapNotes={tapNotesIn} />
 				</ScrollView>
-				<ClearOfToast style={[styles.controls, spacing]}>
-					<TakeButtons performance={performance} />
-					<KeyboardBar performance={performance} lowest={lowest} onShift={setLowest} />
+				<TakeButtons performance={performance} />
+				<KeyboardBar performance={performance} lowest={lowest} onShift={setLowest} />
+				<ClearOfToast style={styles.keys}>
 					<Keyboard performance={performance} lowest={lowest} />
 				</ClearOfToast>
 			</View>
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
 	// Scrolls only when a banner would otherwise squeeze the keys.
 	display: { flexGrow: 0 },
 	content: { flex: 1, paddingHorizontal: GUTTER },
-	controls: { flexGrow: 1, paddingBottom: 10 },
+	keys: { flexGrow: 1, paddingBottom: 10 },
 	roomy: { gap: 12 },
 	tight: { gap: 8 },
 });
