@@ -58,10 +58,16 @@ export function ChordTile({
 				style,
 			]}
 		>
-			<ChordLabel chord={chord} songKey={songKey} width={width} caption={caption} />
+			<ChordLabel
+				chord={chord}
+				songKey={songKey}
+				width={width}
+				caption={caption}
+				unfilled={suggested}
+			/>
 			{rubs && (
 				<View style={styles.rub}>
-					<TriangleAlert size={11} color={text} />
+					<TriangleAlert size={11} color={suggested ? solid : text} />
 				</View>
 			)}
 			{selected && <SelectionRing radius={RADIUS.medium} />}

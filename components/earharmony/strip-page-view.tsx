@@ -16,7 +16,7 @@ interface StripPageViewProps {
 }
 
 function spokenTile({ face, isNew }: StripTile): string {
-	return `${isNew ? 'new ' : ''}${face?.spoken ?? 'rest'}`;
+	return `${isNew ? 'new ' : ''}${face?.spoken ?? 'no chord'}`;
 }
 
 /** A few bars of a version. A dot marks each chord that is new. */
@@ -80,5 +80,6 @@ const useStyles = themedStyles(({ colors }) => ({
 		borderRadius: RADIUS.small,
 		borderWidth: 2,
 		borderColor: colors.primary,
+		boxShadow: `inset 0 0 0 2px ${colors.background}`,
 	},
 }));

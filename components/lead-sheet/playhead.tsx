@@ -42,7 +42,7 @@ export function Playhead({ rows, viewport, performance }: PlayheadProps): ReactN
 	return <Animated.View testID="playhead" style={[styles.line, size, place]} />;
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isDark }) => ({
 	line: {
 		...OFTEN_MOVED,
 		position: 'absolute',
@@ -51,6 +51,8 @@ const useStyles = themedStyles(({ colors }) => ({
 		width: 2,
 		borderRadius: 1,
 		backgroundColor: colors.primary,
+		// In the dark theme the line is as light as the tiles that it crosses.
+		boxShadow: isDark ? `0 0 0 1px ${colors.background}` : undefined,
 		pointerEvents: 'none',
 	},
 }));

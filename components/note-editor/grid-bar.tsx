@@ -30,7 +30,7 @@ export function GridBar(props: GridBarProps): ReactNode {
 		const place = {
 			left: (inBar.startBeat - span.startBeat) * BEAT_WIDTH,
 			width: inBar.lengthBeats * BEAT_WIDTH,
-			backgroundColor: roles[chordRole(chord, keyOf({ keyRoot, scaleType }))].container,
+			backgroundColor: roles[chordRole(chord, keyOf({ keyRoot, scaleType }))].wash,
 		};
 		const own = chordPitchClasses(chord);
 		return rows.flatMap((pitch, row) =>

@@ -75,5 +75,5 @@ const useStyles = themedStyles(({ colors, roles }) => ({
 	snug: { paddingHorizontal: 0 },
 	selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
 	outside: { borderStyle: 'dashed', borderColor: roles.outside.solid },
-	outsideSelected: { borderStyle: 'solid', backgroundColor: roles.outside.container },
+	outsideSelected: { borderStyle: 'solid', backgroundColor: roles.outside.wash },
 }));

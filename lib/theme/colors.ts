@@ -12,6 +12,8 @@ export interface RoleColors {
 	readonly text: string;
 	/** Small print on that ground. */
 	readonly subtext: string;
+	/** A ground for what keeps the theme's own colours, such as melody notes. */
+	readonly wash: string;
 	/** Bars, outlines and lit keys. */
 	readonly solid: string;
 }

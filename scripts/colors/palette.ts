@@ -19,16 +19,20 @@ interface RoleShades {
 	readonly hue: number;
 	/** In the light theme, then in the dark. */
 	readonly container: readonly [Shade, Shade];
+	readonly wash: readonly [Shade, Shade];
 	readonly solid: readonly [Shade, Shade];
 }
 
-/** The roles differ in tone as well as hue, which is what a colour-blind eye goes by. */
+/**
+ * The roles differ in tone as well as hue, which is what a colour-blind eye goes by. Tiles stay
+ * light in the dark theme, because a dark amber and a dark coral are both brown.
+ */
 // prettier-ignore
 const ROLE_SHADES: Readonly<Record<Role, RoleShades>> = {
-	home:    { hue: 184, container: [[23, 94], [24, 37]], solid: [[44, 66], [44, 80]] },
-	away:    { hue:  92, container: [[30, 93], [35, 42]], solid: [[52, 72], [54, 82]] },
-	pull:    { hue:  22, container: [[20, 82], [41, 26]], solid: [[60, 52], [56, 58]] },
-	outside: { hue: 294, container: [[22, 83], [28, 25]], solid: [[46, 50], [50, 64]] },
+	home:    { hue: 184, container: [[23, 94], [27, 72]], wash: [[23, 94], [24, 37]], solid: [[44, 66], [44, 80]] },
+	away:    { hue:  92, container: [[30, 93], [35, 75]], wash: [[30, 93], [35, 42]], solid: [[52, 72], [54, 82]] },
+	pull:    { hue:  22, container: [[20, 82], [36, 62]], wash: [[20, 82], [36, 34]], solid: [[60, 52], [56, 58]] },
+	outside: { hue: 294, container: [[22, 83], [34, 61]], wash: [[22, 83], [30, 33]], solid: [[46, 50], [50, 64]] },
 };
 
 /** Picks a hue's tone for the light theme or for the dark one. */
@@ -91,13 +95,14 @@ function colorsOf(accent: Accent, isDark: boolean): Record<string, string> {
 
 /** Colour means harmony, so these never follow the accent. */
 function roleColorsOf(role: Role, isDark: boolean): RoleColors {
-	const { hue, container, solid } = ROLE_SHADES[role];
+	const { hue, container, wash, solid } = ROLE_SHADES[role];
 	const shade = (light: Shade, dark: Shade): string =>
 		hexFromArgb(Hct.from(hue, ...(isDark ? dark : light)).toInt());
 	return {
 		container: shade(...container),
-		text: shade([52, 12], [20, 96]),
-		subtext: shade([52, 28], [30, 91]),
+		text: shade([52, 12], [20, 6]),
+		subtext: shade([52, 28], [24, 14]),
+		wash: shade(...wash),
 		solid: shade(...solid),
 	};
 }

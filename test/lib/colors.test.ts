@@ -56,12 +56,26 @@ describe.each([
 		}
 	});
 
+	it.each(ROLES)('shows text and melody notes on the wash of a %s chord', (role) => {
+		const { wash } = roleColorsOf(role, isDark);
+		const { onSurface, primary } = colorsOf('blue', isDark);
+		expect(contrast(onSurface, wash)).toBeGreaterThanOrEqual(4.5);
+		expect(contrast(primary, wash)).toBeGreaterThanOrEqual(3);
+	});
+
 	it.each(ROLES)('keeps the text of a %s chord at 4.5 to 1', (role) => {
 		const { container, text, subtext } = roleColorsOf(role, isDark);
 		expect(
 			Math.min(contrast(text, container), contrast(subtext, container)),
 		).toBeGreaterThanOrEqual(4.5);
 	});
+});
+
+it.each(ROLES)('keeps a %s chord from looking like an error in the dark theme', (role) => {
+	const { container } = roleColorsOf(role, true);
+	expect(seenDistance(container, colorsOf('blue', true).errorContainer, 'usual')).toBeGreaterThan(
+		12,
+	);
 });
 
 it('bundles what `npm run build:colors` writes', () => {
