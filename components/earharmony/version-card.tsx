@@ -69,7 +69,7 @@ export function VersionCard({
 				{name}
 				{variants.length > 1 && (
 					<Text variant="bodySmall" color="onSurfaceVariant">
-						{count && `  ${count}`}
+						{count && ` · ${count}`}
 					</Text>
 				)}
 			</Text>

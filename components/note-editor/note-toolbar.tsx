@@ -9,7 +9,7 @@ import Outward from 'lucide-react-native/icons/chevrons-left-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsCrowded } from '@/components/ui/app-size';
+import { useIsCrowded, useIsShortScreen } from '@/components/ui/app-size';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -24,6 +24,8 @@ import { pitchNameIn } from '@domain/song/note-rows';
 import type { Song } from '@domain/song/song';
 
 const NO_NOTE = 'Tap a row to add a note';
+/** A short screen has no heading over the grid to say what its colours mean. */
+const NO_NOTE_OR_HEADING = 'Tap to add a note.\nColoured rows fit.';
 
 const STEPS = [
 	['earlier', ArrowLeft],
@@ -43,6 +45,7 @@ export function NoteToolbar({ song }: { readonly song: Song }): ReactNode {
 	const { noteEditor } = useServices();
 	const { bottom } = useSafeAreaInsets();
 	const isCrowded = useIsCrowded();
+	const hint = useIsShortScreen() && !isCrowded ? NO_NOTE_OR_HEADING : NO_NOTE;
 	const note = useSelectedNote(song);
 	useChangeAnnouncement(note ? spokenMelodyNote(song, note) : NO_NOTE);
 	const stepper = { kind: 'neutral', repeats: true, disabled: !note } as const;
@@ -58,7 +61,7 @@ export function NoteToolbar({ song }: { readonly song: Song }): ReactNode {
 						<Text variant="titleMedium">{pitchNameIn(song, note, note.pitch)}</Text>
 					)}
 					<Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={note ? 1 : 2}>
-						{note ? notePlace(song, note) : NO_NOTE}
+						{note ? notePlace(song, note) : hint}
 					</Text>
 				</View>
 				<IconButton repeats icon={Plus} label="Add note" onPress={noteEditor.addNext} />

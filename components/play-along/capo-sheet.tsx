@@ -79,6 +79,7 @@ function CapoForm({ song, instrument }: CapoProps): ReactNode {
 			<Chip
 				label={`Easiest shapes: ${describeCapo(easiest).toLowerCase()}`}
 				selected={song.capo === easiest}
+				style={styles.easiest}
 				onPress={() => place(easiest)}
 			/>
 		</>
@@ -98,6 +99,7 @@ export function CapoSheet({ song, instrument, ...sheet }: CapoProps & OverlayPro
 }
 
 const styles = StyleSheet.create({
+	easiest: { alignSelf: 'flex-start' },
 	tiles: { flexDirection: 'row', justifyContent: 'center', gap: GAP },
 	tile: {
 		paddingTop: 6,

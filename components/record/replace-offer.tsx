@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCrowded } from '@/components/ui/app-size';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-services';
@@ -10,6 +11,7 @@ import { themedStyles } from '@/lib/theme/theme';
 export function ReplaceOffer(): ReactNode {
 	const styles = useStyles();
 	const { visit } = useServices().recorder;
+	const isCrowded = useIsCrowded();
 	return (
 		<View style={styles.card}>
 			<Text role="status" variant="titleSmall" maxFontSizeMultiplier={1.15}>
@@ -24,7 +26,7 @@ export function ReplaceOffer(): ReactNode {
 				/>
 				<Button
 					kind="neutral"
-					label="Replace the earlier notes"
+					label={isCrowded ? 'Replace them' : 'Replace the earlier notes'}
 					style={[styles.button, styles.replace]}
 					onPress={visit.replaceEarlierNotes}
 				/>

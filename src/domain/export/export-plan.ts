@@ -87,7 +87,7 @@ export function lengthRefusal({ song, format }: ExportPlan): string | null {
 /** For someone who has just heard only some bars go round, and may expect those. */
 export function loopReminder(song: Song): string | null {
 	return song.loopOn && !loopsWholeSong(song)
-		? `The whole song, not just looped ${describeBars(loopBars(song))}`
+		? `Whole song, not just looped ${describeBars(loopBars(song))}`
 		: null;
 }
 

@@ -23,7 +23,7 @@ describe('the plan of an export', () => {
 		const part = setLoop(whole, { fromBar: 2, toBar: 4 });
 		expect([whole, part, setLoopOn(part, false)].map(loopReminder)).toEqual([
 			null,
-			'The whole song, not just looped bars 3–4',
+			'Whole song, not just looped bars 3–4',
 			null,
 		]);
 	});
