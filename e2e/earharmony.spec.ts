@@ -191,6 +191,14 @@ test('"Ode to Joy" is in G, harmonized and playing, four taps from the Editor', 
 	await expectSilence(page);
 });
 
+test('on a small phone the offer of a key leaves six versions in view', async ({ page }) => {
+	await page.setViewportSize({ width: 360, height: 640 });
+	await open(page, withTune(songOf('Ab Db Eb Ab '.repeat(2), { keyRoot: 8 }), ODE_TO_JOY));
+	await page.getByRole('tab', { name: 'Whole song' }).tap();
+	await expect(button(page, 'Use G major')).toBeInViewport({ ratio: 1 });
+	await expect(page.getByRole('group', { name: 'Simpler' })).toBeInViewport({ ratio: 1 });
+});
+
 test('without chords it says what to do', async ({ page }) => {
 	await open(page, songOf('N.C. N.C.'));
 	await expect(page.getByRole('heading', { name: 'No chords yet' })).toBeVisible();

@@ -18,7 +18,10 @@ interface VersionListProps {
 
 const FIRST_PAINT_CARDS = 2;
 
-/** On a small phone the cards share one strip, which shows what is heard, so that six are in view. */
+/**
+ * On a small phone the cards share one strip, which shows what is heard, so that six are in view.
+ * The offer of a key has the strip's place until a version needs it.
+ */
 export function VersionList({ song, bars, tried }: VersionListProps): ReactNode {
 	const { earharmony } = useServices();
 	const side = usePlayingSide();
@@ -37,10 +40,11 @@ export function VersionList({ song, bars, tried }: VersionListProps): ReactNode 
 						follows={side !== null}
 						onPlayFrom={(beat) => earharmony.tryOut({}, beat)}
 					/>
+					{!tried && <KeyOffer song={song} style={styles.overStrip} />}
 				</View>
 			)}
 			<ScrollView contentContainerStyle={[styles.cards, sharesStrip && styles.tight]}>
-				<KeyOffer song={song} />
+				{!sharesStrip && <KeyOffer song={song} />}
 				{versions.slice(0, drawn).map((version) => (
 					<VersionCard
 						key={version.name}
@@ -52,6 +56,7 @@ export function VersionList({ song, bars, tried }: VersionListProps): ReactNode 
 						hasStrip={!sharesStrip}
 					/>
 				))}
+				{sharesStrip && tried && <KeyOffer song={song} />}
 			</ScrollView>
 		</>
 	);
@@ -59,6 +64,14 @@ export function VersionList({ song, bars, tried }: VersionListProps): ReactNode 
 
 const styles = StyleSheet.create({
 	stage: { paddingHorizontal: GUTTER, paddingTop: 6 },
+	overStrip: {
+		position: 'absolute',
+		top: 2,
+		bottom: 2,
+		left: GUTTER,
+		right: GUTTER,
+		paddingVertical: 0,
+	},
 	cards: { paddingHorizontal: GUTTER, paddingVertical: 8, gap: 8 },
 	tight: { paddingVertical: 4 },
 });
