@@ -14,7 +14,11 @@ export function RecoveryBoundary({ children }: { readonly children: ReactNode })
 	}
 
 	return (
-		<ErrorBoundary FallbackComponent={RecoveryScreen} onError={rescue}>
+		<ErrorBoundary
+			// Named inside a function, the screen is not loaded at launch.
+			fallbackRender={(failure) => <RecoveryScreen {...failure} />}
+			onError={rescue}
+		>
 			{children}
 		</ErrorBoundary>
 	);

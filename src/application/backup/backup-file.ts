@@ -1,6 +1,6 @@
 import type { WholeLibrary } from '../library/whole-library';
 import type { Bytes } from '../ports/file-sharer';
-import { FIRST_LINE, lastLine, MAX_FILE_BYTES, songLine } from '../storage/song-file';
+import { firstLine, lastLine, MAX_FILE_BYTES, songLine } from '../storage/song-file';
 import { encodeSong } from '../storage/song-format';
 
 /** Each write waits for the system, so short songs go in together. */
@@ -36,9 +36,9 @@ export function backupFile(
 	}
 
 	async function* chunks(): AsyncGenerator<Bytes> {
-		let size = FIRST_LINE.length + lastLine(ids.length).length;
+		let size = firstLine().length + lastLine(ids.length).length;
 		let count = 0;
-		let unwritten = FIRST_LINE;
+		let unwritten = firstLine();
 		for (const [index, id] of ids.entries()) {
 			await beforeSong(index / ids.length);
 			const json = await jsonOf(id);

@@ -27,7 +27,9 @@ const REFUSALS = {
 export const UNREADABLE_FILE =
 	'Could not read this file. Choose it again, or copy it to this device first.';
 
-export const FIRST_LINE = `${JSON.stringify({ app: APP, format: SONG_FORMAT })}\n`;
+export function firstLine(): string {
+	return `${JSON.stringify({ app: APP, format: SONG_FORMAT })}\n`;
+}
 
 /** Shows that the file was not cut short. */
 export function lastLine(songs: number): string {
@@ -45,7 +47,7 @@ export function songLine(json: string): string {
 /** A file of one song. Null for a song that would not open again. */
 export function encodeSongFile(song: Song): string | null {
 	const json = encodeSong(song);
-	return json && FIRST_LINE + songLine(json) + lastLine(1);
+	return json && firstLine() + songLine(json) + lastLine(1);
 }
 
 /** Judges by the first bytes alone, so that a film is turned down as quickly as a letter. */

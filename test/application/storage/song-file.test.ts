@@ -6,7 +6,7 @@ import { fileOf } from '@/test/stand-ins/file-picker';
 import { songIdsAmong, songKey } from '@application/storage/keys';
 import {
 	encodeSongFile,
-	FIRST_LINE,
+	firstLine,
 	lastLine,
 	MAX_FILE_BYTES,
 	readSongFile,
@@ -19,7 +19,7 @@ const CAFE = randomSong({ seed: 1, bars: 4, notes: 8, title: 'Café "Ночь" �
 const LONG = randomSong({ seed: 2, bars: 256, notes: 5000, title: 'Long' });
 const SONGS = [CAFE, LONG, ...demoSongs(1e12)];
 const LINES = SONGS.map((song) => songLine(encodeSong(song)));
-const fileWith = (lines) => FIRST_LINE + lines.join('') + lastLine(lines.length);
+const fileWith = (lines) => firstLine() + lines.join('') + lastLine(lines.length);
 const TEXT = fileWith(LINES);
 
 async function read(file) {
@@ -87,7 +87,7 @@ describe('a song file', () => {
 	});
 
 	it('tells when it was cut short, even between two songs', async () => {
-		expect(await read(FIRST_LINE + LINES[0])).toEqual({ found: [CAFE], isWhole: false });
+		expect(await read(firstLine() + LINES[0])).toEqual({ found: [CAFE], isWhole: false });
 		expect(await read(TEXT.slice(0, 9000))).toEqual({
 			found: [CAFE, { problem: 'damaged', salvagedTitle: 'Long' }],
 			isWhole: false,
