@@ -13,6 +13,7 @@ export function useExporter<T>(select: (state: ExporterState) => T): T {
 /** What Export would hand over now. */
 export function useExportPlan(song: Song): { plan: ExportPlan; fileName: string } {
 	const choices = useExporter((state) => state.choices);
-	const plan = planExport(song, useSetting('exportFormat'), choices);
+	const format = useSetting('exportFormat');
+	const plan = planExport(song, format, choices);
 	return { plan, fileName: exportName(plan) };
 }

@@ -9,23 +9,26 @@ import { themedStyles } from '@/lib/theme/theme';
 import { TYPE_SCALE } from '@/lib/theme/typography';
 import type { RangeEdge } from '@domain/song/bar-range';
 import { loopBars, loopsWholeSong, moveLoopEdge, setLoopOn } from '@domain/song/loop';
-import { barBeats } from '@domain/song/song';
+import { barBeats, type Song } from '@domain/song/song';
 import type { SongProps } from './destinations';
 import { GRIP_HEIGHT, LoopHandle } from './loop-handle';
-import { overviewParts } from './overview-parts';
+import { overviewParts, type OverviewPart } from './overview-parts';
 import { SongOverview } from './song-overview';
 import { STRIP_MARGIN, useLoopDrag } from './use-loop-drag';
 
 const EDGES = ['fromBar', 'toBar'] as const;
+
+function useOverviewParts({ sections, bars, timeSig }: Song): readonly OverviewPart[] {
+	const width = useContentWidth() - 2 * (STRIP_MARGIN - GUTTER);
+	return overviewParts({ sections, bars, timeSig }, width, TYPE_SCALE.labelSmall.fontSize);
+}
 
 /** The song in miniature, with the loop's two handles. Moving one turns the loop on. */
 export function LoopStrip({ song }: SongProps): ReactNode {
 	const styles = useStyles();
 	const { editor } = useServices();
 	const [held, setHeld] = useState<RangeEdge | null>(null);
-	const { sections, bars, timeSig } = song;
-	const width = useContentWidth() - 2 * (STRIP_MARGIN - GUTTER);
-	const parts = overviewParts({ sections, bars, timeSig }, width, TYPE_SCALE.labelSmall.fontSize);
+	const parts = useOverviewParts(song);
 	const xOf = (barLine: number): number => xOfBeat(parts, barLine * barBeats(song));
 	const loop = loopBars(song);
 	const loopWidth = xOf(loop.toBar) - xOf(loop.fromBar);

@@ -6,7 +6,7 @@ import { themedStyles } from '@/lib/theme/theme';
 import { bandTitle } from '@domain/accompaniment/patterns/pattern-library';
 import { clamp, range } from '@domain/numbers';
 import { bandsIn, sameBand } from '@domain/song/band';
-import { loopBars, loopsWholeSong } from '@domain/song/loop';
+import { loopBars, loopsWholeSong, type Loop } from '@domain/song/loop';
 import { barBeats, type Song } from '@domain/song/song';
 import { RULER_HEIGHT, stretchesOf, type Row } from './song-layout';
 import { xOfBeat } from './stretches';
@@ -41,7 +41,7 @@ function BarNumber({ bar, left, right, band, onSeek }: BarNumberProps): ReactNod
 }
 
 interface BarRulerProps extends Pick<BarNumberProps, 'onSeek'> {
-	readonly song: Song;
+	readonly song: Loop & Pick<Song, 'assignments'>;
 	readonly row: Row;
 }
 

@@ -10,7 +10,7 @@ import {
 	type Song,
 	type Span,
 } from '@domain/song/song';
-import { indexFrom, notesIn, spanBetween } from '@domain/song/spans';
+import { hasNotesIn, indexFrom, spanBetween } from '@domain/song/spans';
 import type { Beats } from '@domain/units';
 import { blockParts, spaceRow, type BlockPart } from './row-spacing';
 import { firstWords, NO_WORDS, sungLines, wordsDuring, type ShownWords } from './shown-words';
@@ -97,7 +97,7 @@ export function layOutSong(song: Song, { width, barsPerRow, wordsUnder, wordsFon
 		wrap(song, bars, barsPerRow, width).forEach((line, index) => {
 			const top = rows.at(-1)?.bottom ?? TOP_MARGIN;
 			const rulerTop = top + (index === 0 ? headingHeight : 0);
-			const hasMelody = notesIn(song, line).length > 0;
+			const hasMelody = hasNotesIn(song, line);
 			const words =
 				wordsUnder === 'rows'
 					? wordsDuring(line, spanOfBars(song, bars), sung, lineEms)

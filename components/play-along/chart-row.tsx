@@ -12,7 +12,7 @@ import { HeadingLine } from '@/components/ui/heading-line';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-services';
 import { sectionLabel } from '@domain/song/sections/sections';
-import { barBeats, type Song } from '@domain/song/song';
+import { barBeats, keyOf, type Song } from '@domain/song/song';
 
 interface ChartRowProps {
 	readonly song: Song;
@@ -36,7 +36,7 @@ export function ChartRow({ song, row }: ChartRowProps): ReactNode {
 			)}
 			<View style={[styles.across, { top: rulerTop, height: bottom - rulerTop }]}>
 				<BarRuler song={song} row={row} onSeek={(bar) => goTo(bar * barBeats(song))} />
-				<ChordLane readOnly song={song} row={row} onPress={goTo} />
+				<ChordLane readOnly songKey={keyOf(song)} row={row} onPress={goTo} />
 				{words.lines > 0 && <Text style={styles.words}>{words.text}</Text>}
 			</View>
 		</>

@@ -1,9 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Playhead } from '@/components/lead-sheet/playhead';
-import { heightOf, layOutSong, type Row } from '@/components/lead-sheet/song-layout';
+import { heightOf, type Row } from '@/components/lead-sheet/song-layout';
 import { useDrawnRows } from '@/components/lead-sheet/use-drawn-rows';
-import { usePage } from '@/components/lead-sheet/use-page';
+import { useSongRows } from '@/components/lead-sheet/use-song-rows';
 import { scrollerProps, useViewport } from '@/components/lead-sheet/use-viewport';
 import type { Viewport } from '@/components/lead-sheet/viewport';
 import type { Performance } from '@/hooks/use-recorder';
@@ -31,7 +31,7 @@ function ChartRows({ song, rows, viewport }: ChartRowsProps): ReactNode {
 export function Chart({ performance }: { readonly performance: Performance }): ReactNode {
 	const { song, activity, startBeat } = performance;
 	const scroller = useRef<ScrollView>(null);
-	const rows = layOutSong(song, usePage(BARS_PER_ROW, 'rows', WORDS_FONT));
+	const rows = useSongRows(song, BARS_PER_ROW, 'rows', WORDS_FONT);
 	const fromBar = barAt(song, startBeat);
 	const height = USUAL_SHARE * useWindowDimensions().height;
 	const resting = activity === 'idle' ? oneBar(fromBar) : null;

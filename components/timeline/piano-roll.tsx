@@ -12,19 +12,20 @@ import { xOfBeat } from '@/components/lead-sheet/stretches';
 import { assistedPress } from '@/components/ui/assisted-press';
 import { memoiseWeakly } from '@domain/memoise';
 import { describeBars } from '@domain/song/bar-range';
+import type { Melody } from '@domain/song/heard-notes';
 import { barBeats, type Song } from '@domain/song/song';
 import { notesIn } from '@domain/song/spans';
 import { counted } from '@domain/wording';
 
 interface PianoRollProps {
-	readonly song: Song;
+	readonly song: Melody & Pick<Song, 'levels'>;
 	readonly row: Row;
 	readonly onOpen: (bar: number) => void;
 }
 
 const rangeOfMelody = memoiseWeakly(pitchRangeOf);
 
-export function laneOf(song: Song, row: Row): Lane {
+export function laneOf(song: Melody, row: Row): Lane {
 	return {
 		...rangeOfMelody(song.notes),
 		span: row,

@@ -4,8 +4,9 @@ import { BarRuler } from '@/components/lead-sheet/bar-ruler';
 import { ChordLane } from '@/components/lead-sheet/chord-lane';
 import type { Row } from '@/components/lead-sheet/song-layout';
 import { useEditorState } from '@/hooks/use-editor';
+import { useSameWhileEqual } from '@/hooks/use-same-while-equal';
 import type { TimelineActions } from '@/hooks/use-timeline-actions';
-import { endOf, type Song } from '@domain/song/song';
+import { endOf, keyOf, type Song } from '@domain/song/song';
 import { PianoRoll } from './piano-roll';
 import { RowHeading } from './row-heading';
 
@@ -20,7 +21,11 @@ interface TimelineRowProps extends RowProps {
 	readonly whole: boolean;
 }
 
-export function TimelineRow({ song, row, whole, actions }: TimelineRowProps): ReactNode {
+export function TimelineRow({ song, row: laidOut, whole, actions }: TimelineRowProps): ReactNode {
+	const row = useSameWhileEqual(laidOut);
+	// Each lane is given only what it shows, so an edit redraws only the lanes that it changed.
+	const { timeSig, bars, notes, levels, assignments, keyRoot, scaleType } = song;
+	const { loopOn, loopStartBeat, loopEndBeat } = song;
 	const selected = useEditorState(({ selectedBeat: beat }) =>
 		row.parts.findIndex(
 			({ block }) => beat !== null && beat >= block.startBeat && beat < endOf(block),
@@ -37,15 +42,25 @@ export function TimelineRow({ song, row, whole, actions }: TimelineRowProps): Re
 				/>
 			)}
 			<View style={[styles.row, { top: row.rulerTop, height: row.bottom - row.rulerTop }]}>
-				{whole && <BarRuler song={song} row={row} onSeek={actions.onSeek} />}
+				{whole && (
+					<BarRuler
+						song={{ timeSig, bars, assignments, loopOn, loopStartBeat, loopEndBeat }}
+						row={row}
+						onSeek={actions.onSeek}
+					/>
+				)}
 				<ChordLane
-					song={song}
+					songKey={keyOf({ keyRoot, scaleType })}
 					row={row}
 					selected={selected}
 					onPress={actions.onPressBlock}
 				/>
 				{whole && row.hasMelody && (
-					<PianoRoll song={song} row={row} onOpen={actions.onOpenNotes} />
+					<PianoRoll
+						song={{ timeSig, bars, notes, levels }}
+						row={row}
+						onOpen={actions.onOpenNotes}
+					/>
 				)}
 			</View>
 		</>

@@ -2,8 +2,8 @@ import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Playhead } from '@/components/lead-sheet/playhead';
-import { heightOf, layOutSong } from '@/components/lead-sheet/song-layout';
-import { usePage } from '@/components/lead-sheet/use-page';
+import { heightOf } from '@/components/lead-sheet/song-layout';
+import { useSongRows } from '@/components/lead-sheet/use-song-rows';
 import { scrollerProps, useViewport } from '@/components/lead-sheet/use-viewport';
 import { useBarsToShow } from '@/hooks/use-bars-to-show';
 import { useServices } from '@/hooks/use-services';
@@ -42,7 +42,7 @@ export function Timeline({
 }: TimelineProps): ReactNode {
 	const { inHand, transport } = useServices();
 	const scroller = useRef<ScrollView>(null);
-	const rows = layOutSong(song, usePage(barsPerRow, 'headings', TYPE_SCALE.bodyMedium));
+	const rows = useSongRows(song, barsPerRow, 'headings', TYPE_SCALE.bodyMedium);
 	const viewport = useViewport(scroller, useBarsToShow(), {
 		rows,
 		height: useWindowDimensions().height - CONTROLS_HEIGHT,

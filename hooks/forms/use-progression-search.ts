@@ -13,7 +13,8 @@ interface SearchInStyle extends ProgressionSearch {
 /** The list may lag behind the field, so that typing never waits for it. */
 export function useProgressionSearch(query: string, style: ProgressionStyle | null): SearchInStyle {
 	const settledStyle = useDeferredValue(style);
-	const found = searchProgressions(useDeferredValue(query));
+	const settledQuery = useDeferredValue(query);
+	const found = searchProgressions(settledQuery);
 	const matches = found.matches.filter(
 		({ progression }) => !settledStyle || progression.style === settledStyle,
 	);

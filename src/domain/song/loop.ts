@@ -6,11 +6,13 @@ export function loopSpan(song: Song): Span {
 	return spanBetween(song.loopStartBeat, song.loopEndBeat);
 }
 
-export function loopBars(song: Song): BarRange {
+export type Loop = Pick<Song, 'loopOn' | 'loopStartBeat' | 'loopEndBeat' | 'timeSig' | 'bars'>;
+
+export function loopBars(song: Loop): BarRange {
 	return { fromBar: barAt(song, song.loopStartBeat), toBar: barAt(song, song.loopEndBeat) };
 }
 
-export function loopsWholeSong(song: Song): boolean {
+export function loopsWholeSong(song: Loop): boolean {
 	return song.loopStartBeat === 0 && song.loopEndBeat === songBeats(song);
 }
 

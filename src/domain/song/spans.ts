@@ -48,6 +48,13 @@ export function notesIn(song: Melody, span: Span): MelodyNote[] {
 		.filter((note) => snapToTick(endOf(note)) > span.startBeat);
 }
 
+/** The same as asking whether `notesIn` finds any, but quick enough for every row of a song. */
+export function hasNotesIn(song: Melody, span: Span): boolean {
+	const notes = heardNotes(song);
+	const startsOne = indexFrom(notes, span.startBeat) < indexFrom(notes, endOf(span));
+	return startsOne || notesIn(song, span).length > 0;
+}
+
 export function startingIn<T extends Span>(spans: readonly T[], span: Span): T[] {
 	return spans.slice(indexFrom(spans, span.startBeat), indexFrom(spans, endOf(span)));
 }
