@@ -10,7 +10,7 @@ export function songRenderJob(song: Song, times: number): RenderJob {
 		song: setLoopOn(setLoop(song, allBars(song)), times > 1),
 		// The very last bar must not lead back to the first.
 		loopsFor: times * songBeats(song) - barBeats(song),
-		startTime: 0,
+		lead: 0,
 	};
 	return {
 		seconds: times * songSeconds(song),

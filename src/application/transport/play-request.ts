@@ -12,8 +12,8 @@ export interface PlayRange {
 	readonly countIn?: boolean;
 	/** The loop is turned off once this many beats have been played. */
 	readonly loopsFor?: Beats;
-	/** Without one, it starts as soon as it can. */
-	readonly startTime?: Seconds;
+	/** How long after it is ready its first beat sounds. */
+	readonly lead?: Seconds;
 }
 
 export type EndReason = 'finished' | 'stopped' | 'interrupted';

@@ -8,6 +8,7 @@ import type { AudioOutput } from './audio-output';
 import type { EndReason, PlayRequest } from './play-request';
 import { createScheduler, type Scheduler } from './scheduler';
 import type { Source } from './source';
+import type { StartLead } from './start-lead';
 
 /** A new screen is drawn in several stalls, spread over about this long. */
 const REDRAW: Seconds = 2;
@@ -30,13 +31,14 @@ interface RunNeeds {
 	readonly output: AudioOutput;
 	readonly device: Pick<Device, 'startTicking'>;
 	readonly metronomeOn: () => boolean;
+	readonly startLead: StartLead;
 	readonly onSounding: () => void;
 	/** It has finished, or audio has failed, and it must be closed. */
 	readonly onOver: (reason: EndReason) => void;
 }
 
 export function createRun(request: PlayRequest, needs: RunNeeds): Run {
-	const { engine, output, device, metronomeOn, onSounding, onOver } = needs;
+	const { engine, output, device, metronomeOn, startLead, onSounding, onOver } = needs;
 	const cleanUps = [output.hold()];
 	/** The latest value, which may be waiting for its instruments. */
 	let latest = request.song;
@@ -47,7 +49,8 @@ export function createRun(request: PlayRequest, needs: RunNeeds): Run {
 	let isClosed = false;
 
 	function begin(song: Song, levels: Levels): void {
-		const begun = createScheduler(engine, { ...request, song }, levels, metronomeOn);
+		const range = { ...request, song, lead: startLead({ ...request, song }) };
+		const begun = createScheduler(engine, range, levels, metronomeOn);
 		scheduler = begun;
 		cleanUps.push(
 			device.startTicking(() => {

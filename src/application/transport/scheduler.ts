@@ -1,3 +1,5 @@
+import { arrange } from '@domain/accompaniment/arrange';
+import { notesHeldAt } from '@domain/accompaniment/held-notes';
 import { scoreOf } from '@domain/accompaniment/score/score';
 import type { Levels, Song } from '@domain/song/song';
 import type { Beats, Seconds } from '@domain/units';
@@ -6,13 +8,10 @@ import { createCursor } from './cursor';
 import { playClicks } from './metronome';
 import { createNoteFeed } from './note-feed';
 import type { PlayRange } from './play-request';
+import { LEAD } from './start-lead';
 
 const LOOK_AHEAD: Seconds = 0.12;
 const TOP_UP: Seconds = 0.7;
-/** Time to hand a note to the engine before it is due. */
-const LEAD: Seconds = 0.012;
-/** A whole band's first beat takes longer to hand over than a tried chord. */
-const BAND_LEAD: Seconds = 0.035;
 /** A note later than this would sound out of time, and is dropped. */
 const TOO_LATE: Seconds = 0.03;
 
@@ -35,10 +34,11 @@ export function createScheduler(
 	firstLevels: Levels,
 	metronomeOn: () => boolean,
 ): Scheduler {
-	const { fromBeat = 0, toBeat } = range;
-	// Scoring a long song takes a while, so it is always done before the clock is read.
-	scoreOf(range.song);
-	const startTime = range.startTime ?? engine.now() + (toBeat === undefined ? BAND_LEAD : LEAD);
+	const { fromBeat = 0, lead = LEAD } = range;
+	// Scoring a long song and its first chord takes a while, so it is done before the clock is read.
+	notesHeldAt(range.song, fromBeat, false);
+	arrange(range.song, fromBeat, fromBeat + 1);
+	const startTime = engine.now() + lead;
 	const cursor = createCursor(engine, range, startTime, () => feed.reachEnd());
 	const feed = createNoteFeed(engine, cursor, firstLevels);
 	const { clock } = cursor;

@@ -9,6 +9,7 @@ import { createAudioOutput, type AudioOutput } from './audio-output';
 import type { EndReason, PlayRequest } from './play-request';
 import { createRun, type Run } from './run';
 import type { Source } from './source';
+import { createStartLead } from './start-lead';
 
 export interface TransportState {
 	/** Who is playing, or waiting for instruments to load. */
@@ -56,6 +57,7 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 		audioFailed: false,
 	}));
 	const output = createAudioOutput(engine, () => store.setState({ audioFailed: true }));
+	const startLead = createStartLead();
 	let current: Run | null = null;
 
 	function end(reason: EndReason): void {
@@ -71,6 +73,7 @@ export function createTransport({ engine, device, settings }: TransportNeeds): T
 			engine,
 			output,
 			device,
+			startLead,
 			metronomeOn: () => metronome && settings.store.getState().metronome,
 			onSounding: () => store.setState({ source, loading: false, audioFailed: false }),
 			onOver: end,

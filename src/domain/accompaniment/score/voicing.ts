@@ -68,16 +68,19 @@ function nearestVoicing(candidates: readonly Candidate[], last: Voicing | undefi
 }
 
 /** Songs make the same few changes over and over, so each is worked out once. */
-const voicerOf = memoise(
-	(chord: ChordEvent) => {
-		const candidates = candidatesFor(chord);
-		return memoise((last: Voicing | undefined) => nearestVoicing(candidates, last));
-	},
-	(chord) => `${chord.root} ${chord.quality} ${chord.voicingOctave} ${chord.bass !== null}`,
+const voicersOf = memoise((_quality: ChordEvent['quality']) =>
+	memoise(
+		(chord: ChordEvent) => {
+			const candidates = candidatesFor(chord);
+			return memoise((last: Voicing | undefined) => nearestVoicing(candidates, last));
+		},
+		({ root, voicingOctave, bass }) =>
+			2 * inOctave(root, voicingOctave) + Number(bass !== null),
+	),
 );
 
 /** A voicing for each chord, led from the song's first, so that playback can start anywhere. */
 export function voiceChords(chords: readonly ChordEvent[]): Voicing[] {
 	let last: Voicing | undefined;
-	return chords.map((chord) => (last = voicerOf(chord)(last)));
+	return chords.map((chord) => (last = voicersOf(chord.quality)(chord)(last)));
 }
