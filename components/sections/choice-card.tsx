@@ -47,6 +47,7 @@ export function ChoiceCard({ song, choice, selected }: ChoiceCardProps): ReactNo
 			].join(', ')}
 			selected={selected}
 			onPress={playing ? sectionAdder.stop : () => sectionAdder.play(choice)}
+			onLand={() => sectionAdder.prepare(choice)}
 			style={styles.card}
 		>
 			<View style={styles.heading}>

@@ -41,9 +41,10 @@ function linesOf(entry: LibraryEntry, status: string): [subtitle: string, captio
 
 export function SongRow({ entry, now, playing, onOpen, onMenu }: SongRowProps): ReactNode {
 	const { id, title } = entry;
-	const { songPreview } = useServices();
+	const { library, songPreview } = useServices();
 	const unsaved = useLibrary(({ unsavedIds }) => unsavedIds.includes(id));
 	useVerifiedSong(id);
+	const readAhead = (): void => void library.read(id);
 	const [subtitle, caption] = linesOf(
 		entry,
 		unsaved ? 'Not saved yet' : timeAgo(entry.updatedAt, now),
@@ -63,10 +64,12 @@ export function SongRow({ entry, now, playing, onOpen, onMenu }: SongRowProps): 
 						label={`${playing ? 'Stop' : 'Play'} ${title}`}
 						playing={playing}
 						onPress={playing ? songPreview.stop : () => songPreview.play(id)}
+						onLand={readAhead}
 					/>
 				)
 			}
 			onPress={() => onOpen(id)}
+			onLand={readAhead}
 			action={
 				<IconButton
 					icon={EllipsisVertical}

@@ -6,7 +6,7 @@ import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
 export interface ListRowProps
-	extends AccessibilityProps, Pick<TouchableProps, 'disabled' | 'selected' | 'style'> {
+	extends AccessibilityProps, Pick<TouchableProps, 'disabled' | 'selected' | 'style' | 'onLand'> {
 	readonly title: string;
 	readonly titleColor?: ColorName;
 	readonly subtitle?: string;

@@ -33,6 +33,7 @@ function responder({ land, lift, cancel }: Press): ViewProps {
  */
 export function Touchable({
 	onPress,
+	onLand,
 	repeats,
 	selected,
 	disabled,
@@ -40,7 +41,7 @@ export function Touchable({
 	...props
 }: TouchableProps): ReactNode {
 	const styles = useStyles();
-	const press = usePress({ onPress, repeats, disabled });
+	const press = usePress({ onPress, onLand, repeats, disabled });
 	const isMultiTouch = useIsMultiTouch();
 	const view = (
 		<View

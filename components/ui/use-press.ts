@@ -7,6 +7,8 @@ export const TAP_SLOP = 12;
 
 export interface PressOptions {
 	readonly onPress: () => void;
+	/** As the finger lands: the time to get ready for a press that may follow. */
+	readonly onLand?: () => void;
 	/** Every one of several quick taps counts, as on a stepper. Otherwise a double tap acts once. */
 	readonly repeats?: boolean;
 	readonly disabled?: boolean;
@@ -25,7 +27,7 @@ export interface Press {
  * Follows one finger on one control. What a press redraws can outlast the band's look-ahead, so the
  * band is topped up first. Most of that is done as the finger lands, where it delays nothing.
  */
-export function usePress({ onPress, repeats, disabled }: PressOptions): Press {
+export function usePress({ onPress, onLand, repeats, disabled }: PressOptions): Press {
 	const { topUp, warmUp } = useServices().transport;
 	const guard = useDoubleTapGuard();
 	const [isDown, setIsDown] = useState(false);
@@ -42,6 +44,7 @@ export function usePress({ onPress, repeats, disabled }: PressOptions): Press {
 		origin.current = { pageX, pageY };
 		warmUp();
 		topUp();
+		onLand?.();
 		setIsDown(true);
 	}
 

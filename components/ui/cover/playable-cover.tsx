@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { Touchable } from '../touchable';
+import { Touchable, type TouchableProps } from '../touchable';
 import { Cover, coverRadius, type CoverProps } from './cover';
 
 export const ROW_COVER_SIZE = 68;
 
-interface PlayableCoverProps extends Pick<CoverProps, 'id' | 'chords'> {
+interface PlayableCoverProps
+	extends Pick<CoverProps, 'id' | 'chords'>, Pick<TouchableProps, 'onPress' | 'onLand'> {
 	/** What a screen reader says. */
 	readonly label: string;
 	readonly playing: boolean;
-	readonly onPress: () => void;
 }
 
 const ROUNDED = { borderRadius: coverRadius(ROW_COVER_SIZE) };
@@ -18,10 +18,11 @@ export function PlayableCover({
 	label,
 	playing,
 	onPress,
+	onLand,
 	...cover
 }: PlayableCoverProps): ReactNode {
 	return (
-		<Touchable aria-label={label} onPress={onPress} style={ROUNDED}>
+		<Touchable aria-label={label} onPress={onPress} onLand={onLand} style={ROUNDED}>
 			<Cover {...cover} size={ROW_COVER_SIZE} badge={playing ? 'stop' : 'play'} />
 		</Touchable>
 	);

@@ -1,4 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { scoreOf } from '@domain/accompaniment/score/score';
+import { memoiseWeakly } from '@domain/memoise';
 import { famousChoice } from '@domain/form/famous-choice';
 import { makeSong } from '@domain/form/make-song';
 import { sectionAudition } from '@domain/form/section-audition';
@@ -35,6 +37,8 @@ export interface SectionAdder {
 	readonly store: StoreApi<AdderState>;
 	/** Lists the choices for a name, or for the kind of section that the song most likely wants. */
 	offer(name?: string): void;
+	/** Works out its sound ahead of `play`, which takes a while in a long song. */
+	prepare(choice: SectionChoice): void;
 	/** Chooses it, and plays it where it would go. */
 	play(choice: SectionChoice): void;
 	playFamous(progression: Progression): void;
@@ -56,6 +60,10 @@ interface AdderNeeds {
 	readonly device: Pick<Device, 'vibrate'>;
 }
 
+const auditionsIn = memoiseWeakly((song: Song) =>
+	memoiseWeakly((choice: SectionChoice) => sectionAudition(song, choice)),
+);
+
 export function createSectionAdder(needs: AdderNeeds): SectionAdder {
 	const { editor, transport, playback, inHand, notices, device } = needs;
 	const store = createStore<AdderState>(() => ({ name: 'Verse', choices: [], chosen: null }));
@@ -64,7 +72,7 @@ export function createSectionAdder(needs: AdderNeeds): SectionAdder {
 	function play(choice: SectionChoice): void {
 		const { song } = editor.store.getState();
 		if (!song) return;
-		const audition = sectionAudition(song, choice);
+		const audition = auditionsIn(song)(choice);
 		if (audition.ok) transport.play({ ...audition.value, source: 'section preview' });
 		else notices.show(audition.message);
 		store.setState({ chosen: choice });
@@ -98,6 +106,11 @@ export function createSectionAdder(needs: AdderNeeds): SectionAdder {
 			const name = wanted ?? likelyNextKind(song);
 			const choices = sectionChoices(song, name);
 			store.setState({ name, choices, chosen: choices[0] });
+		},
+		prepare: (choice) => {
+			const { song } = editor.store.getState();
+			const audition = song && auditionsIn(song)(choice);
+			if (audition?.ok) scoreOf(audition.value.song);
 		},
 		playFamous: (progression) => {
 			const { song } = editor.store.getState();

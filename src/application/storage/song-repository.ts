@@ -55,6 +55,14 @@ export function createSongRepository(
 	const known = storage.onOutsideChange && new Map<string, string | null>();
 	let indexed = new Map<string, LibraryEntry>();
 	let isIndexOurs = true;
+	let lastRead: { id: string; json: string | null; reading: SongReading } | undefined;
+
+	/** A song is read as a finger lands on it and again as the finger lifts, and decoded only once. */
+	function decodeOnce(id: string, json: string | null): SongReading {
+		if (lastRead?.id !== id || lastRead.json !== json)
+			lastRead = { id, json, reading: decodeSong(id, json) };
+		return lastRead.reading;
+	}
 
 	function noteIndexed(entries: readonly LibraryEntry[]): void {
 		indexed = new Map(entries.map((entry) => [entry.id, entry]));
@@ -66,7 +74,7 @@ export function createSongRepository(
 			(json) => {
 				// The editor goes on with the version that it opened, whatever is read meanwhile.
 				if (id !== openId()) known?.set(id, json);
-				return decodeSong(id, json);
+				return decodeOnce(id, json);
 			},
 			(): SongReading => ({ problem: 'unreadable' }),
 		);

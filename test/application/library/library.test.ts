@@ -21,6 +21,17 @@ describe('the library', () => {
 		expect(await (await app.relaunch()).read(app.song().id)).toEqual(app.song());
 	});
 
+	it('opens the very song that was read ahead, unless the stored one has changed since', async () => {
+		const app = await launch();
+		const readAhead = await app.library.read(OLD.id);
+		await app.library.open(OLD.id);
+		expect(app.song()).toBe(readAhead);
+		await app.library.close();
+		await app.library.rename(OLD.id, 'Older');
+		await app.library.open(OLD.id);
+		expect(app.song().title).toBe('Older');
+	});
+
 	it('does not count looking at a song as editing it', async () => {
 		const app = await launch();
 		await app.library.open(OLD.id);
