@@ -41,8 +41,8 @@ export function RhythmPicture({ pattern }: { readonly pattern: Pattern }): React
 	const firm = marks.filter((mark) => !mark.isFaint);
 	return (
 		<Svg aria-hidden width={PICTURE_WIDTH} height={HEIGHT}>
-			<Path d={marks.map(tailOf).join('')} opacity={TAIL_OPACITY} {...pen} />
-			<Path d={faint.map(strikeOf).join('')} opacity={FAINT_OPACITY} {...pen} />
+			<Path d={marks.map(tailOf).join('')} strokeOpacity={TAIL_OPACITY} {...pen} />
+			<Path d={faint.map(strikeOf).join('')} strokeOpacity={FAINT_OPACITY} {...pen} />
 			<Path d={firm.map(strikeOf).join('')} {...pen} />
 		</Svg>
 	);

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { bandInGenre, type Genre } from '@domain/accompaniment/patterns/pattern-library';
 import { bandAt } from '@domain/song/band';
@@ -80,9 +81,9 @@ export function createPatternSelector(needs: SelectorNeeds): PatternSelectorServ
 		begin: () => {
 			const { song } = editor.store.getState();
 			if (!song) return;
-			store.setState({
-				visit: firstVisit(song, askedBars ?? defaultBars(song, inHand.bar())),
-			});
+			const visit = firstVisit(song, askedBars ?? defaultBars(song, inHand.bar()));
+			// The closed sheet may show this already, and then it opens without being drawn again.
+			if (!equal(visit, store.getState().visit)) store.setState({ visit });
 		},
 		end: () => {
 			choices = [];
