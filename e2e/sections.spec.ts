@@ -1,3 +1,4 @@
+import { formOf } from '@/test/support/song-form';
 import { songOf, withTune } from '@/test/support/songs';
 import { songFromProgression } from './support/new-song';
 import { chooseForSection, expectSections, heading } from './support/sections';
@@ -97,4 +98,29 @@ test('a chorus is marked out, given words, played again, changed and moved', asy
 	await page.reload();
 	await expect(heading(page, 'Chorus 1')).toContainText('Paper <b>kites</b>');
 	await expect(heading(page, 'Chorus 2')).toHaveText('Chorus 2Pop · Soft');
+});
+
+test('all that is tried in one visit to a section undoes together', async ({ page }) => {
+	await launchInEditor(page, formOf('Verse: C Am', 'Chorus: F G'));
+	const verse = heading(page, 'Verse');
+	const untouched = await verse.textContent();
+
+	await verse.tap();
+	const own = await sheet(page).getByRole('tab', { selected: true }).textContent();
+	for (const energy of ['Big', 'Soft', own]) await tab(page, energy).tap();
+	await tap(sheet(page), 'Close');
+	await expect(button(page, 'Undo')).toBeDisabled();
+
+	await verse.tap();
+	for (const energy of ['Soft', 'Big']) await tab(page, energy).tap();
+	await tap(page, 'Move later');
+	await tap(sheet(page), /^Play it again/);
+	await expectChords(page, 'F G C Am C Am');
+	await button(page, 'Undo').first().tap();
+	await expectSections(page, 'Chorus Verse');
+	await expect(verse).toContainText('Big');
+	await button(page, 'Undo').first().tap();
+	await expectSections(page, 'Verse Chorus');
+	await expect(verse).toHaveText(untouched);
+	await expect(button(page, 'Undo')).toBeDisabled();
 });

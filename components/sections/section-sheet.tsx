@@ -7,6 +7,7 @@ import { Segmented } from '@/components/ui/segmented';
 import { Sheet } from '@/components/ui/sheet';
 import type { OverlayProps } from '@/components/ui/sheet-frame';
 import { useLingering } from '@/hooks/timing/use-lingering';
+import { useOneUndoStep } from '@/hooks/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { DURATION } from '@/lib/theme/motion';
 import { GUTTER } from '@/lib/theme/shapes';
@@ -37,8 +38,11 @@ export function SectionSheet({
 	const [editing, setEditing] = useState<'name' | 'words' | null>(null);
 	const wordsShown = useLingering(editing === 'words', DURATION.long);
 	const stopEditing = (): void => setEditing(null);
+	useOneUndoStep(open);
 
 	function close(): void {
+		// A row such as Delete acts right after this, and its toast's Undo must take back only that.
+		editor.endGesture();
 		sectionPlayer.stop();
 		onClose();
 	}
