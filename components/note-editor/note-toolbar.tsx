@@ -27,7 +27,7 @@ const NO_NOTE = 'Tap a row to add a note';
 /** A short screen has no heading over the grid to say what its colours mean. */
 const NO_NOTE_OR_HEADING = 'Tap to add a note.\nColoured rows fit.';
 
-const STEPS = [
+const DIRECTIONS = [
 	['earlier', ArrowLeft],
 	['later', ArrowRight],
 	['down', ArrowDown],
@@ -74,12 +74,12 @@ export function NoteToolbar({ song }: { readonly song: Song }): ReactNode {
 				<Button label="Done" style={styles.done} onPress={noteEditor.close} />
 			</View>
 			<View style={styles.row}>
-				{STEPS.map(([step, icon]) => (
+				{DIRECTIONS.map(([direction, icon]) => (
 					<IconButton
-						key={step}
+						key={direction}
 						icon={icon}
-						label={`Move note ${step}`}
-						onPress={() => noteEditor.step(step)}
+						label={`Move note ${direction}`}
+						onPress={() => noteEditor.nudge(direction)}
 						{...stepper}
 					/>
 				))}

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 import { useServices } from '@/hooks/use-services';
-import { nearestEdge, noteUnder } from '@domain/accompaniment/note-steps';
+import { nearestEdge, noteUnder } from '@domain/accompaniment/note-cells';
 import { endOf, type MelodyNote, type Song } from '@domain/song/song';
 import type { Pitch } from '@domain/units';
 import { BEAT_WIDTH, pitchAt } from './grid-size';

@@ -5,7 +5,7 @@ import { useUntitledName } from '@/hooks/use-library';
 import { useProgressionPreview } from '@/hooks/use-progression-preview';
 import { useServices } from '@/hooks/use-services';
 import {
-	previewTreatment,
+	previewSetup,
 	progressionDraft,
 	setupOf,
 	type ProgressionSetup,
@@ -46,9 +46,7 @@ export function ProgressionBrowser({ onCreate, onBuild }: ProgressionBrowserProp
 			<ProgressionFinder
 				playing={playing?.progression}
 				onChoose={(match) => choose(match, keptKey.rootFor(match))}
-				onPreview={(match) =>
-					play(previewTreatment(match.progression, keptKey.rootFor(match)))
-				}
+				onPreview={(match) => play(previewSetup(match.progression, keptKey.rootFor(match)))}
 				onStop={stop}
 				onBuild={onBuild}
 			/>

@@ -80,11 +80,11 @@ it("makes one take of a visit's notes, also after the first was undone", async (
 it('writes a tune with the buttons alone, from the bar in hand', async () => {
 	const { notes, tune } = await openNotes(empty, 1);
 	notes.addNext();
-	notes.step('up');
+	notes.nudge('up');
 	notes.lengthen(-1);
 	notes.addNext();
-	notes.step('up');
-	notes.step('up');
+	notes.nudge('up');
+	notes.nudge('up');
 	[1, 1].forEach(notes.lengthen);
 	notes.goTo(12);
 	notes.addNext();
@@ -102,7 +102,7 @@ describe('moving a note', () => {
 			]),
 		);
 		notes.tap(1, 62);
-		['up', 'up', 'later', 'earlier'].forEach(notes.step);
+		['up', 'up', 'later', 'earlier'].forEach(notes.nudge);
 		expect(tune()).toBe('0,4,64 1,1,65 2,1,65');
 	});
 
@@ -110,7 +110,7 @@ describe('moving a note', () => {
 		const { notes, tune } = await openNotes();
 		notes.tap(0, 64);
 		notes.tap(1, 62);
-		notes.step('earlier');
+		notes.nudge('earlier');
 		notes.tap(8, 60);
 		expect(tune()).toBe('0,1,64 0.75,1,62 8,1,60');
 	});
@@ -119,7 +119,7 @@ describe('moving a note', () => {
 		const doubled = withTune(withTune(empty, [[0, 2, 62]]), [[0, 1, 62]]);
 		const { notes, tune } = await openNotes(withTune(doubled, [[0, 3, 64]]));
 		notes.tap(0, 62);
-		['up', 'up'].forEach(notes.step);
+		['up', 'up'].forEach(notes.nudge);
 		expect(tune()).toBe('0,1,65 0,3,64');
 		notes.deleteNote();
 		expect(tune()).toBe('0,3,64');
@@ -151,8 +151,8 @@ it('has rows for a tune that a change of key took below the keyboard, and moves 
 	const { notes, tune } = await openNotes(transposeSong(withTune(empty, [[0, 1, 48]]), 7));
 	expect(notes.store.getState().rows.slice(-4)).toEqual([48, 47, 45, 43]);
 	notes.tap(0, 43);
-	const tunes = ['down', 'up', 'down'].map((step) => {
-		notes.step(step);
+	const tunes = ['down', 'up', 'down'].map((direction) => {
+		notes.nudge(direction);
 		return tune();
 	});
 	expect(tunes).toEqual(['0,1,43', '0,1,45', '0,1,43']);

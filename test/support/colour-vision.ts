@@ -24,7 +24,7 @@ export const VISIONS = {
 	],
 };
 
-export function seenAs(hex, vision) {
+function seenAs(hex, vision) {
 	const argb = argbFromHex(hex);
 	const [r, g, b] = [16, 8, 0].map((shift) => linearized((argb >> shift) & 255));
 	const seen = VISIONS[vision].map((row) => Math.max(0, row[0] * r + row[1] * g + row[2] * b));

@@ -2,9 +2,9 @@ import {
 	adjacentEdge,
 	cellAt,
 	noteUnder,
-	nudgeOfStep,
-	type NoteStep,
-} from '@domain/accompaniment/note-steps';
+	nudgeToward,
+	type NoteDirection,
+} from '@domain/accompaniment/note-cells';
 import { pitchNear } from '@domain/song/note-rows';
 import { endOf, songBeats, type MelodyNote, type Song } from '@domain/song/song';
 import type { Beats, Pitch } from '@domain/units';
@@ -22,7 +22,7 @@ export interface NoteTouches {
 	select(note: MelodyNote): void;
 	/** Adds a note without aiming: after the selected one, or else in the bar in hand. */
 	addNext(): void;
-	step(step: NoteStep): void;
+	nudge(direction: NoteDirection): void;
 	lengthen(direction: 1 | -1): void;
 	moveTo(startBeat: Beats, pitch: Pitch): void;
 	stretchTo(endBeat: Beats): void;
@@ -76,10 +76,10 @@ export function createNoteTouches(
 			if (last) tap(adjacentEdge(song, adjacentEdge(song, endOf(last), -1), 1), last.pitch);
 			else tap(inHand.beat(), pitchNear(song, inHand.beat()));
 		},
-		step: (step) =>
+		nudge: (direction) =>
 			withSelected((song, note) => {
 				const grid = settings.store.getState().quantize;
-				const nudge = nudgeOfStep(song, note, step, { grid, rows: rows() });
+				const nudge = nudgeToward(song, note, direction, { grid, rows: rows() });
 				sound(note.pitch + (nudge.semitones ?? 0));
 				writer.move(nudge);
 			}),

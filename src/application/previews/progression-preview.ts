@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
-	previewTreatment,
+	previewSetup,
 	progressionPreview,
 	type ProgressionSetup,
 } from '@domain/accompaniment/progression-song';
@@ -31,8 +31,7 @@ export function createProgressionPreview(transport: Transport): ProgressionPrevi
 	return {
 		store,
 		stop,
-		prepare: (progression) =>
-			transport.prepare(progressionPreview(previewTreatment(progression))),
+		prepare: (progression) => transport.prepare(progressionPreview(previewSetup(progression))),
 		play: (setup, fromBeat) => {
 			const song = progressionPreview(setup);
 			transport.play({ song, fromBeat, source: 'progression preview' });

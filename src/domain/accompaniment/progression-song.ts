@@ -31,10 +31,7 @@ export function setupOf(
 }
 
 /** The Browser plays everything in one key and at one tempo, so that the chords can be compared. */
-export function previewTreatment(
-	progression: Progression,
-	keyRoot = PREVIEW_ROOT,
-): ProgressionSetup {
+export function previewSetup(progression: Progression, keyRoot = PREVIEW_ROOT): ProgressionSetup {
 	return { ...setupOf(progression, keyRoot), tempo: PREVIEW_TEMPO };
 }
 

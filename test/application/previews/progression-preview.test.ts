@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createPlayer, settle } from '@/test/support/player';
-import { previewTreatment } from '@domain/accompaniment/progression-song';
+import { previewSetup } from '@domain/accompaniment/progression-song';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 
-const [first, second] = PROGRESSIONS.slice(0, 2).map((each) => previewTreatment(each));
+const [first, second] = PROGRESSIONS.slice(0, 2).map((each) => previewSetup(each));
 
 async function previewing(setup) {
 	const app = createPlayer();

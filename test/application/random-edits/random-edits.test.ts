@@ -14,9 +14,9 @@ import { chosenEdit, editChoice, type EditChoice } from './edits';
 
 fakeTheClock();
 
-type Step = 'undo' | 'redo' | EditChoice | { readonly gesture: EditChoice[] };
+type UserAction = 'undo' | 'redo' | EditChoice | { readonly gesture: EditChoice[] };
 
-const step: fc.Arbitrary<Step> = fc.oneof(
+const userAction: fc.Arbitrary<UserAction> = fc.oneof(
 	{ weight: 12, arbitrary: editChoice },
 	{ weight: 5, arbitrary: fc.constantFrom('undo', 'undo', 'redo') },
 	{ weight: 1, arbitrary: fc.record({ gesture: fc.array(editChoice, { maxLength: 4 }) }) },
@@ -37,7 +37,7 @@ function follow(editor: Editor) {
 	const versions = [current()];
 	let position = 0;
 
-	return function take(next: Step): void {
+	return function take(next: UserAction): void {
 		if (next === 'undo') {
 			editor.undo();
 			position = Math.max(0, position - 1);
@@ -57,9 +57,9 @@ function follow(editor: Editor) {
 }
 
 it('random edits, undos and redos keep a song sound, and it is stored exactly', async () => {
-	const steps = fc.array(step, { maxLength: 50, size: 'max' });
+	const actions = fc.array(userAction, { maxLength: 50, size: 'max' });
 	await fc.assert(
-		fc.asyncProperty(firstSong, steps, async (options, sequence) => {
+		fc.asyncProperty(firstSong, actions, async (options, sequence) => {
 			const first = randomSong(options);
 			const app = await launch(createMemoryStorage(storedEntries([first])));
 			await app.library.open(first.id);

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { progressionNamed } from '@/test/support/progression-named';
 import { bandTitle } from '@domain/accompaniment/patterns/pattern-library';
 import {
-	previewTreatment,
+	previewSetup,
 	progressionDraft,
 	progressionPreview,
 	setupOf,
@@ -53,7 +53,7 @@ describe('a song from a progression', () => {
 	});
 
 	it('is previewed in C at 100 BPM', () => {
-		const song = progressionPreview(previewTreatment(progressionNamed('Rhythm changes')));
+		const song = progressionPreview(previewSetup(progressionNamed('Rhythm changes')));
 		expect(song).toMatchObject({ keyRoot: 0, tempo: 100 });
 	});
 });

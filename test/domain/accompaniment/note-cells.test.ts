@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { songOf, withTune } from '@/test/support/songs';
-import { nudgeOfStep } from '@domain/accompaniment/note-steps';
+import { nudgeToward } from '@domain/accompaniment/note-cells';
 import { genreBand } from '@domain/accompaniment/patterns/pattern-library';
 import { nudgeNote } from '@domain/song/edits/melody-edits';
 
@@ -13,9 +13,9 @@ it.each([
 	['swing', '1/8', 1, 'later', 5 / 3],
 	['swing', '1/8', 5 / 3, 'later', 2],
 	['swing', '1/8', 5 / 3, 'earlier', 1],
-])('over %s at %s, a note on %d steps %s to %d', (genre, grid, startBeat, step, expected) => {
+])('over %s at %s, a note on %d moves %s to %d', (genre, grid, startBeat, direction, expected) => {
 	const song = withTune(songOf('C', { band: genreBand(genre, '4/4') }), [[startBeat, 0.5, 60]]);
 	const [note] = song.notes;
-	const moved = nudgeNote(song, note.id, nudgeOfStep(song, note, step, { grid, rows: [] }));
+	const moved = nudgeNote(song, note.id, nudgeToward(song, note, direction, { grid, rows: [] }));
 	expect(moved.notes[0].startBeat).toBeCloseTo(expected, 9);
 });

@@ -7,7 +7,7 @@ import { snapToTick } from '../song/ticks';
 import type { Beats, Pitch } from '../units';
 import { swingAt } from './swing';
 
-export type NoteStep = 'up' | 'down' | 'earlier' | 'later';
+export type NoteDirection = 'up' | 'down' | 'earlier' | 'later';
 
 /** A finger cannot aim at less than an eighth note. */
 const CELLS: Quantize = '1/8';
@@ -37,14 +37,14 @@ export function noteUnder(song: Song, beat: Beats, pitch: Pitch): MelodyNote | u
 }
 
 /** The way to the next row (they run from the top down), or to the next line of the grid. */
-export function nudgeOfStep(
+export function nudgeToward(
 	song: Song,
 	{ startBeat, pitch }: MelodyNote,
-	step: NoteStep,
+	direction: NoteDirection,
 	{ grid, rows }: { readonly grid: Quantize; readonly rows: readonly Pitch[] },
 ): Nudge {
-	const direction = step === 'up' || step === 'later' ? 1 : -1;
-	return step === 'up' || step === 'down'
-		? { semitones: (rows[rows.indexOf(pitch) - direction] ?? pitch) - pitch }
-		: { beats: adjacentLine(startBeat, direction, grid, swingAt(song, startBeat)) - startBeat };
+	const sign = direction === 'up' || direction === 'later' ? 1 : -1;
+	return direction === 'up' || direction === 'down'
+		? { semitones: (rows[rows.indexOf(pitch) - sign] ?? pitch) - pitch }
+		: { beats: adjacentLine(startBeat, sign, grid, swingAt(song, startBeat)) - startBeat };
 }
