@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { randomSong } from '@/dev/random-song';
 import { unrulySongs } from '@/test/support/band-rules';
 import { laneOf, symbolsOf } from '@/test/support/song-text';
-import { songIn, withTune } from '@/test/support/songs';
+import { looping, songIn, withTune } from '@/test/support/songs';
 import { restylings } from '@/test/support/versions';
 import { progressionPreview, setupOf } from '@domain/accompaniment/progression-song';
 import { bassLeap } from '@domain/harmony/lines';
@@ -13,7 +13,7 @@ import { mean } from '@domain/numbers';
 import { chordAt, neighbours } from '@domain/song/blocks';
 import { PROGRESSIONS } from '@domain/song/progressions/progression-library';
 import { sectionChords } from '@domain/song/sections/likeness';
-import { endOf, keyOf, spanOfBars } from '@domain/song/song';
+import { endOf, keyOf, MIN_CHORD_BEATS, spanOfBars } from '@domain/song/song';
 import { chordsIn } from '@domain/song/spans';
 import { chordPitchClasses, rootInterval, sameChord } from '@domain/theory/chord';
 import { isBuiltOn, notesOutside } from '@domain/theory/chord-shape';
@@ -42,6 +42,12 @@ function hangs(song, chord) {
 	return !!leaps && !ways.some((next) => next && leaps.includes(rootInterval(chord, next)));
 }
 
+/** Where a chord gives way to its target. One that only the loop resolves does so at the loop's end. */
+function resolvingBeat(song, chord) {
+	const needsLoop = hangs({ ...song, loopOn: false }, chord);
+	return needsLoop ? Math.min(endOf(chord), song.loopEndBeat) : endOf(chord);
+}
+
 /** Only in a loop may a turnaround follow the closing chord, or take the last of its two bars. */
 function keepsClose(song, version) {
 	const closing = song.chords.at(-1);
@@ -58,7 +64,11 @@ function brokenPromises(song, version) {
 		const olds = chordsIn(song, chord);
 		const isAdded = olds.every(({ root }) => root !== chord.root);
 		const resolved = olds.some(
-			(old) => endOf(old) === endOf(chord) && sameChord(old, chord) && !hangs(song, old),
+			(old) =>
+				sameChord(old, chord) &&
+				!hangs(song, old) &&
+				endOf(chord) <= endOf(old) &&
+				chordAt(version, resolvingBeat(song, old) - MIN_CHORD_BEATS) === chord,
 		);
 		const isNewSus = isBuiltOn(chord, 'sus4') && !olds.some((old) => isBuiltOn(old, 'sus4'));
 		const added = notesOutside(chord, key).filter(
@@ -152,6 +162,16 @@ describe('in any song', () => {
 			}),
 			{ seed: 4, numRuns: 300 },
 		);
+	});
+
+	it('an approach chord that is held past the end of the loop still leads round it', () => {
+		const typed = songIn('C major', 'Am F G E7 N.C.');
+		const chords = typed.chords.with(-1, { ...typed.chords.at(-1), lengthBeats: 8 });
+		const song = looping({ ...typed, chords }, 0, 4);
+		const versions = moods(song);
+		const cutAtLoopEnd = versions.filter((version) => chordAt(version, 16).startBeat === 16);
+		expect(cutAtLoopEnd).not.toEqual([]);
+		expect(versions.flatMap((version) => brokenPromises(song, version))).toEqual([]);
 	});
 
 	it('a version of some bars leaves every chord of the others as it is', () => {
