@@ -36,8 +36,10 @@ function targetOf(chord: Chord, next: Chord | undefined, key: Key): PitchClass |
 function targetsOf(chords: readonly Chord[], key: Key): (PitchClass | null)[] {
 	const delayed = (index: number): PitchClass | null => {
 		const [chord, next] = [chords[index], chords[index + 1]];
-		const staysOn = chord && next?.root === chord.root && !sameChord(chord, next);
-		return staysOn ? targetOf(chord, chords[index + 2], key) : null;
+		if (!chord || next?.root !== chord.root) return null;
+		// A repeated seventh may make room for its own ii. A diminished chord cannot stand alone.
+		const leads = !sameChord(chord, next) || chord.quality === 'dim7';
+		return leads ? targetOf(chord, chords[index + 2], key) : null;
 	};
 	return chords.map(
 		(chord, index) =>

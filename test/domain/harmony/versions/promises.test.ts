@@ -48,6 +48,21 @@ function resolvingBeat(song, chord) {
 	return needsLoop ? Math.min(endOf(chord), song.loopEndBeat) : endOf(chord);
 }
 
+/** One sus chord does not resolve another, so a version need not keep the second. */
+function staysSuspended(song, chord) {
+	const { next } = neighbours(song, chord);
+	return !!next && isBuiltOn(chord, 'sus4') && isBuiltOn(next, 'sus4');
+}
+
+/** The IV7 that a blues visits from its tonic is a colour, and approaches nothing. */
+function isQuickChange(song, chord) {
+	const { previous, next } = neighbours({ ...song, loopOn: false }, chord);
+	return (
+		rootInterval(keyOf(song), chord) === 5 &&
+		[previous, next].every((each) => each?.root === song.keyRoot)
+	);
+}
+
 /** Only in a loop may a turnaround follow the closing chord, or take the last of its two bars. */
 function keepsClose(song, version) {
 	const closing = song.chords.at(-1);
@@ -67,6 +82,7 @@ function brokenPromises(song, version) {
 			(old) =>
 				sameChord(old, chord) &&
 				!hangs(song, old) &&
+				!staysSuspended(song, old) &&
 				endOf(chord) <= endOf(old) &&
 				chordAt(version, resolvingBeat(song, old) - MIN_CHORD_BEATS) === chord,
 		);
@@ -77,7 +93,7 @@ function brokenPromises(song, version) {
 		return [
 			rubs(chord).some((note) => !olds.flatMap(rubs).includes(note)) && 'rubs',
 			(resolved ||
-				(version.name === 'Jazzier' && isAdded) ||
+				(version.name === 'Jazzier' && isAdded && !isQuickChange(version, chord)) ||
 				(version.name === 'Richer' && isNewSus)) &&
 				hangs(version, chord) &&
 				'hangs',
@@ -98,6 +114,8 @@ function brokenPromises(song, version) {
 		(fault) => `${keyName(key)}, ${laneOf(song)}, ${version.name} ${laneOf(version)}: ${fault}`,
 	);
 }
+
+const faultsIn = (song) => moods(song).flatMap((version) => brokenPromises(song, version));
 
 describe('over the bundled progressions', () => {
 	const all = PROGRESSIONS.map((progression) => {
@@ -158,7 +176,7 @@ describe('in any song', () => {
 	it('every version keeps its promises', () => {
 		fc.assert(
 			fc.property(fc.oneof(tonalSongs, unrulySongs), (song) => {
-				expect(moods(song).flatMap((version) => brokenPromises(song, version))).toEqual([]);
+				expect(faultsIn(song)).toEqual([]);
 			}),
 			{ seed: 4, numRuns: 300 },
 		);
@@ -168,10 +186,29 @@ describe('in any song', () => {
 		const typed = songIn('C major', 'Am F G E7 N.C.');
 		const chords = typed.chords.with(-1, { ...typed.chords.at(-1), lengthBeats: 8 });
 		const song = looping({ ...typed, chords }, 0, 4);
-		const versions = moods(song);
-		const cutAtLoopEnd = versions.filter((version) => chordAt(version, 16).startBeat === 16);
+		const cutAtLoopEnd = moods(song).filter((version) => chordAt(version, 16).startBeat === 16);
 		expect(cutAtLoopEnd).not.toEqual([]);
-		expect(versions.flatMap((version) => brokenPromises(song, version))).toEqual([]);
+		expect(faultsIn(song)).toEqual([]);
+	});
+
+	it('a diminished chord that is played twice keeps its target both times', () => {
+		const text = 'D7 | D | Gm | Cm7 F#dim7 | F#dim7 | GmMaj7 Bbmaj7#5';
+		expect(faultsIn(songIn('G harmonic minor', text))).toEqual([]);
+	});
+
+	it('an approach chord keeps its target when it takes the time of the chord before', () => {
+		const typed = songIn('C# harmonic minor', 'C#mb6 B13#9 A#7b9#11 B#7b9b5', {
+			timeSig: '6/8',
+			loopOn: false,
+		});
+		const spans = [
+			{ startBeat: 0.5, lengthBeats: 1.5 },
+			{ startBeat: 2, lengthBeats: 0.5 },
+			{ startBeat: 5.5, lengthBeats: 1.5 },
+			{ startBeat: 7, lengthBeats: 4 },
+		];
+		const chords = typed.chords.map((chord, index) => ({ ...chord, ...spans[index] }));
+		expect(faultsIn(withTune({ ...typed, chords }, [[1.5, 2.5, 74]]))).toEqual([]);
 	});
 
 	it('a version of some bars leaves every chord of the others as it is', () => {

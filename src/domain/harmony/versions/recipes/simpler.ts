@@ -29,8 +29,11 @@ const dropped: Rewrite = (spot) => {
 		spot.startBeat % beats > 0 && spot.previous,
 		endOf(spot) % beats > 0 && spot.next,
 	];
+	// Where the neighbour has already become this chord, it stays, and must still lead on.
+	const targetAs = (chord: Chord): Spot['target'] =>
+		sameChord(chord, spot.chord) ? spot.target : null;
 	return spot.bars < 1
-		? sharesWith.flatMap((chord) => (chord ? [[pieceAt(spot, chord)]] : []))
+		? sharesWith.flatMap((chord) => (chord ? [[pieceAt(spot, chord, targetAs(chord))]] : []))
 		: [];
 };
 
