@@ -4,6 +4,7 @@ import { Asset } from 'expo-asset';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { songOf } from '@/test/support/songs';
+import { AUDIO_IDLE_MS } from '@application/transport/audio-output';
 import {
 	audio,
 	button,
@@ -74,7 +75,7 @@ describe('the audio session', () => {
 		expect(audio).toMatchObject({ hasFocus: false, sessionActive: false, voices: [] });
 		expect(audio.context.state).toBe(Platform.OS === 'android' ? 'running' : 'suspended');
 
-		await wait(31_000);
+		await wait(AUDIO_IDLE_MS + 1000);
 		expect(audio.context.state).toBe('suspended');
 	});
 
@@ -128,7 +129,7 @@ describe('the audio session', () => {
 		await tap('Stop');
 		expect(audio.hasFocus).toBe(true);
 
-		await wait(31_000);
+		await wait(AUDIO_IDLE_MS + 1000);
 		expectPaused();
 		expect(audio.sessionActive).toBe(false);
 	});
@@ -166,7 +167,7 @@ describe('the audio session', () => {
 		await launchInEditor(SONG);
 		await tap('Back');
 		await tap('Settings');
-		await wait(31_000);
+		await wait(AUDIO_IDLE_MS + 1000);
 		const queued = audio.gainEvents;
 		const slider = screen.getByLabelText('Master volume');
 		fireEvent(slider, 'slidingStart');

@@ -2,9 +2,9 @@ import type { Song } from '@domain/song/song';
 import type { Editor } from '../editor/editor';
 import type { Device } from '../ports/device';
 
-const PAUSE_MS = 1000;
+export const SAVE_PAUSE_MS = 1000;
 /** Edits that follow one another without a pause would otherwise never be saved. */
-const LONGEST_WAIT_MS = 10_000;
+export const LONGEST_WAIT_MS = 10_000;
 
 interface AutosaveNeeds {
 	readonly editor: Pick<Editor, 'store'>;
@@ -31,7 +31,7 @@ export function startAutosave({ editor, device, keep, save }: AutosaveNeeds): vo
 		if (song?.id !== previous.id) return saveNow();
 		keep({ ...song, updatedAt: device.now() });
 		clearTimeout(pause);
-		pause = setTimeout(saveNow, PAUSE_MS);
+		pause = setTimeout(saveNow, SAVE_PAUSE_MS);
 		deadline ??= setTimeout(saveNow, LONGEST_WAIT_MS);
 	});
 	device.onInactive(saveNow);

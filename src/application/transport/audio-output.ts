@@ -2,7 +2,7 @@ import type { InstrumentId } from '@domain/accompaniment/instrument';
 import type { AudioEngine } from '../ports/audio-engine';
 
 /** Long enough that the focus is kept while someone listens, thinks and tries the next chord. */
-const IDLE_MS = 30_000;
+export const AUDIO_IDLE_MS = 30_000;
 
 /** A touch on a chord can come at any moment. */
 const ALWAYS_LOADED: readonly InstrumentId[] = ['piano'];
@@ -52,7 +52,7 @@ export function createAudioOutput(engine: AudioEngine, onFailure: () => void): A
 
 	function sleepWhenIdle(): void {
 		clearTimeout(idleTimer);
-		if (holds === 0) idleTimer = setTimeout(sleep, IDLE_MS);
+		if (holds === 0) idleTimer = setTimeout(sleep, AUDIO_IDLE_MS);
 	}
 
 	return {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { fakeTheClock, launch, OLD, RECENT, wait } from '@/test/support/library';
+import { LONGEST_WAIT_MS, SAVE_PAUSE_MS } from '@application/library/autosave';
 import { songKey } from '@application/storage/keys';
 
 fakeTheClock();
@@ -30,20 +31,20 @@ describe('autosave', () => {
 		});
 	});
 
-	it('saves within ten seconds when the edits never pause', async () => {
+	it('saves in the end when the edits never pause', async () => {
 		const app = await editOldSong();
 		for (let tempo = 121; tempo <= 140; tempo++) {
 			app.changeTempo(tempo);
-			await wait(500);
+			await wait(LONGEST_WAIT_MS / 20);
 		}
 		expect(await app.storedTempo()).toBe(140);
 	});
 
 	it('saves an undo', async () => {
 		const app = await editOldSong();
-		await wait(1000);
+		await wait(SAVE_PAUSE_MS);
 		app.editor.undo();
-		await wait(1000);
+		await wait(SAVE_PAUSE_MS);
 		expect(await app.storedTempo()).toBe(90);
 	});
 
@@ -70,10 +71,10 @@ describe('autosave', () => {
 
 	it('is a single write after the first', async () => {
 		const app = await editOldSong();
-		await wait(1000);
+		await wait(SAVE_PAUSE_MS);
 		app.storage.writes.length = 0;
 		app.changeTempo(130);
-		await wait(1000);
+		await wait(SAVE_PAUSE_MS);
 		expect(app.storage.writes).toEqual([songKey(OLD.id)]);
 	});
 
@@ -81,14 +82,14 @@ describe('autosave', () => {
 		const app = await editOldSong();
 		const delays = [5000, 0];
 		app.storage.beforeWrite = (key) => key === songKey(OLD.id) && sleep(delays.shift()!);
-		await wait(1000);
+		await wait(SAVE_PAUSE_MS);
 		app.changeTempo(130);
 		await wait(20_000);
 		expect(delays).toEqual([]);
 		expect(await app.storedTempo()).toBe(130);
 	});
 
-	it.each([0, 1000, 1150, 1250])(
+	it.each([0, SAVE_PAUSE_MS, SAVE_PAUSE_MS + 150, SAVE_PAUSE_MS + 250])(
 		'never brings back a song deleted %i ms after an edit',
 		async (ms) => {
 			const app = await editOldSong();
@@ -104,11 +105,11 @@ describe('autosave', () => {
 	it('keeps the last good copy when an edit breaks the song, until that is undone', async () => {
 		const app = await editOldSong();
 		app.editor.apply((song) => ({ ...song, bars: 0 }));
-		await wait(1000);
+		await wait(SAVE_PAUSE_MS);
 		expect(app.state().saveError).toMatch(/^Could not save/);
 		expect(await app.storedTempo()).toBe(90);
 		app.editor.undo();
-		await wait(1000);
+		await wait(SAVE_PAUSE_MS);
 		expect(app.state().saveError).toBeNull();
 		expect(await app.storedTempo()).toBe(120);
 	});

@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { DRAFT, fakeTheClock, launch, OLD, wait } from '@/test/support/library';
+import { SAVE_PAUSE_MS } from '@application/library/autosave';
 import { summarise } from '@domain/song/library-entry';
 import type { Song } from '@domain/song/song';
 
@@ -15,7 +16,7 @@ const ACTIONS: Record<string, (app: App) => Promise<unknown>> = {
 	save: async (app) => {
 		await app.library.open(OLD.id);
 		app.changeTempo(120);
-		await wait(1000);
+		await wait(SAVE_PAUSE_MS);
 		await app.library.close();
 	},
 	rename: (app) => app.library.rename(OLD.id, 'Renamed'),

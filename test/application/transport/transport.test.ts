@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createPlayer, settle } from '@/test/support/player';
 import { songAt120 } from '@/test/support/songs';
+import { AUDIO_IDLE_MS } from '@application/transport/audio-output';
 import { genreBand, patternById } from '@domain/accompaniment/patterns/pattern-library';
 import { setLevel } from '@domain/song/levels';
 
@@ -165,11 +166,11 @@ describe('the transport', () => {
 		await settle();
 		expect(engine.active).toBe(false);
 		await play({ song, source: 'song' });
-		vi.advanceTimersByTime(60_000);
+		vi.advanceTimersByTime(2 * AUDIO_IDLE_MS);
 		transport.stop();
-		vi.advanceTimersByTime(20_000);
+		vi.advanceTimersByTime(AUDIO_IDLE_MS - 1);
 		expect(engine.active).toBe(true);
-		vi.advanceTimersByTime(10_000);
+		vi.advanceTimersByTime(1);
 		expect(engine.active).toBe(false);
 	});
 });
