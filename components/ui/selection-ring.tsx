@@ -9,12 +9,14 @@ export function SelectionRing({ radius }: { readonly radius: number }): ReactNod
 	return <FadeIn style={[useStyles().ring, { borderRadius: radius + OUTSET }]} />;
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isDark }) => ({
 	ring: {
 		position: 'absolute',
 		inset: -OUTSET,
 		borderWidth: 2,
 		borderColor: colors.primary,
+		// In the dark theme the ring is as light as a chord's tile, so a wider gap parts them.
+		boxShadow: isDark ? `inset 0 0 0 3px ${colors.surfaceContainer}` : undefined,
 		pointerEvents: 'none',
 	},
 }));
