@@ -8,7 +8,7 @@ const FEWEST_FRETS = 4;
 const MARK_Y = 9;
 const MARK_RADIUS = 5.5;
 
-export interface DiagramPaths {
+interface DiagramPaths {
 	/** The fret at the top. At 1 the nut shows. */
 	readonly firstFret: number;
 	readonly firstFretY: number;

@@ -3,7 +3,7 @@ import type { Beats, Pitch } from '@domain/units';
 
 export type DrawnNote = Pick<MelodyNote, 'startBeat' | 'lengthBeats' | 'pitch'>;
 
-export interface PitchRange {
+interface PitchRange {
 	readonly lowest: Pitch;
 	readonly highest: Pitch;
 }

@@ -8,7 +8,7 @@ import type { Theme } from '@/lib/theme/theme';
 import type { Block } from '@domain/song/blocks';
 import type { Key } from '@domain/theory/key';
 
-export interface CardFace {
+interface CardFace {
 	readonly symbol: string;
 	readonly spoken: string;
 	readonly ground: string;

@@ -1,6 +1,6 @@
 import { seededRandom } from '@/dev/seeded-random';
 
-export interface Fitting<Example> {
+interface Fitting<Example> {
 	readonly start: Float64Array;
 	readonly examples: readonly Example[];
 	/** Adds the slope of one example's log likelihood to `slopes`. */

@@ -5,7 +5,7 @@ import { diceFor } from './dice';
 import { MOTIFS } from './motifs';
 import type { CoverShape } from './shapes';
 
-export interface CoverArt {
+interface CoverArt {
 	readonly ground: string;
 	readonly isMirrored: boolean;
 	/** From the back to the front. */

@@ -5,7 +5,7 @@ import type { Transport } from '../transport/transport';
 import type { PatternVisit } from './pattern-visit';
 
 /** The sound of the Pattern sheet. */
-export interface BandTrial {
+interface BandTrial {
 	/**
 	 * Lets a choice be heard at once. A playing song takes it in, and goes to the bars that it changed.
 	 * Otherwise the preview does, and starts by itself unless the user has stopped it.

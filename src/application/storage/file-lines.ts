@@ -4,7 +4,7 @@ const PIECE_BYTES = 256 * 1024;
 /** More than any song takes. The rest of a longer line is dropped, so no file can fill the memory. */
 const MAX_LINE_LENGTH = 10_000_000;
 
-export interface FileLine {
+interface FileLine {
 	readonly text: string;
 	/** How much of the file has been read, from 0 to 1. */
 	readonly progress: number;

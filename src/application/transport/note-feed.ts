@@ -12,7 +12,7 @@ import { createSentNotes, sameTrackAndPitch } from './sent-notes';
 const RING_OUT: Seconds = 2.5;
 
 /** Decides which notes start and end at the cursor, and hands them to the engine. */
-export interface NoteFeed {
+interface NoteFeed {
 	playUntil(beat: Beats): void;
 	/** Ends what is due by then, and starts nothing. */
 	skipUntil(beat: Beats): void;

@@ -10,7 +10,7 @@ export interface Contour {
 	readonly powers: readonly number[];
 }
 
-export interface ContourMeter extends Contour {
+interface ContourMeter extends Contour {
 	/** Takes the sound's next whole slices. */
 	measure(audio: Stereo): void;
 }

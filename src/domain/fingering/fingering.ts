@@ -18,7 +18,7 @@ export interface Fingering {
 }
 
 /** One finger at one fret. It lies flat, as a barre, if it covers several strings. */
-export interface FingerPlace {
+interface FingerPlace {
 	readonly finger: number;
 	readonly fret: number;
 	readonly firstString: number;

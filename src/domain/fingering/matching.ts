@@ -4,7 +4,7 @@ import type { Pitch, PitchClass, Semitones } from '../units';
 import { soundedPitches, type Fingering, type FrettedInstrument } from './fingering';
 
 /** A fingering and what it sounds. */
-export interface SoundedFingering {
+interface SoundedFingering {
 	readonly fingering: Fingering;
 	/** A bit for each pitch class. */
 	readonly notes: number;

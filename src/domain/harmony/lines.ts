@@ -10,7 +10,7 @@ export const WHOLE_TONE: Semitones = 2;
 const MAJOR_LINE = ['aug', '6', '7', 'maj7'];
 const MINOR_LINE = ['mb6', 'm6', 'm7', 'mMaj7'];
 
-export interface Lines {
+interface Lines {
 	/** Where a bass that has just stepped would step next. */
 	readonly bassGoals: readonly PitchClass[];
 	/** The bass has taken two steps one way. */

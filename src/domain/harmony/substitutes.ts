@@ -24,7 +24,7 @@ export interface Substitute {
 	readonly clash: boolean;
 }
 
-export interface RankedSubstitute extends Proposal, Scored {
+interface RankedSubstitute extends Proposal, Scored {
 	readonly clash: boolean;
 }
 

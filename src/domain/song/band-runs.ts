@@ -2,7 +2,7 @@ import { range } from '../numbers';
 import { bandsIn, bandsOf, sameBand } from './band';
 import { PARTS, type Band, type BarRange, type Song } from './song';
 
-export interface BandRun extends BarRange {
+interface BandRun extends BarRange {
 	readonly band: Band;
 }
 

@@ -19,7 +19,7 @@ export interface Block extends Span {
 	readonly chord: ChordEvent | null;
 }
 
-export interface Neighbours {
+interface Neighbours {
 	readonly previous: ChordEvent | null;
 	readonly next: ChordEvent | null;
 }

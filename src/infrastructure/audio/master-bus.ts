@@ -10,7 +10,7 @@ const CEILING = 0.93;
 /** Odd, so that silence falls on a point and stays silence. */
 const CURVE_POINTS = 1025;
 
-export interface MasterBus {
+interface MasterBus {
 	readonly input: AudioNode;
 	setVolume(volume: number): void;
 }

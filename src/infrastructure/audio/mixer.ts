@@ -13,7 +13,7 @@ const LEVEL_RAMP: Seconds = 0.02;
 const SILENT_FRAMES = 128;
 
 /** Gives each note its track's level, its place between the speakers and its share of the room. */
-export interface Mixer {
+interface Mixer {
 	inputFor(note: SampledNote): AudioNode;
 	setLevels(levels: Levels): void;
 	/** Lets its nodes be freed. */

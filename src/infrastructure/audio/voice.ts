@@ -13,7 +13,7 @@ export interface Strike extends TunedSample<DecodedSample> {
 	readonly offset?: Seconds;
 }
 
-export interface VoiceOutlet {
+interface VoiceOutlet {
 	readonly context: BaseAudioContext;
 	/** The time at which the context's own clock reads 0. */
 	readonly origin: Seconds;
@@ -31,7 +31,7 @@ export interface Voice {
 	cancel(): void;
 }
 
-export interface StartedVoice extends Voice {
+interface StartedVoice extends Voice {
 	/** Frees a phone's copy of the sample, once the voice has ended. */
 	dropSample(): void;
 }

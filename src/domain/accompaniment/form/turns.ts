@@ -6,7 +6,7 @@ import type { BarPlan } from './bar-plans';
 import { chooseFill } from './fills';
 
 /** Where the drummer leads from one section into another. Both are kept by bar. */
-export interface Turns {
+interface Turns {
 	readonly fills: ReadonlyMap<number, Pattern>;
 	/** The energy of the section whose first beat is marked there. */
 	readonly landings: ReadonlyMap<number, Energy>;

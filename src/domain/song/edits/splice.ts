@@ -23,7 +23,7 @@ import { indexFrom, shifted, startingIn } from '../spans';
 import { cutAt, joinAt, untied } from './ties';
 
 /** Whole bars taken out of a song, with beats counted from their own start. */
-export interface Clip {
+interface Clip {
 	/** One for each bar. */
 	readonly bands: readonly Band[];
 	readonly chords: readonly ChordEvent[];

@@ -13,7 +13,7 @@ export interface GuessedKey extends Key {
 /** What each sign is worth on each note above the tonic. `npm run build:keys` learns them. */
 export type KeyWeights = Readonly<Record<GuessedKey['scale'], KeySigns>>;
 
-export interface KeyFit {
+interface KeyFit {
 	readonly key: GuessedKey;
 	/** In log odds: a key that leads another by 1 is e times as likely. */
 	readonly fit: number;

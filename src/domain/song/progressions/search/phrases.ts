@@ -21,7 +21,7 @@ export function phraseOf(words: readonly string[]): string {
 		.join('');
 }
 
-export interface Phrases {
+interface Phrases {
 	readonly whole: string;
 	/** Every run of its words, each with a space on both sides. */
 	readonly parts: string;
