@@ -90,7 +90,7 @@ export const CREDITS: readonly Credit[] = [
 		icon: CodeXml,
 		subject: 'Open-source libraries',
 		source: 'React Native, Expo, Tonal, Lucide and others',
-		licence: 'MIT and ISC licences',
+		licence: 'MIT, ISC and BSD licences',
 		notices: licences.libraries,
 	},
 ];

@@ -33,16 +33,17 @@ function licenceOf(name: string): string {
 }
 
 /** Each text once, under the names of the libraries that share it. */
-function libraryLicences(): Notice[] {
-	const namesByText = new Map<string, string[]>();
-	for (const name of LIBRARIES) {
-		const text = licenceOf(name);
-		namesByText.set(text, [...(namesByText.get(text) ?? []), name]);
+function libraryLicences(bundled: readonly string[]): Notice[] {
+	const namesByText = new Map<string, Set<string>>();
+	for (const folder of [...LIBRARIES, ...bundled]) {
+		const text = licenceOf(folder);
+		const name = folder.replace(/.*node_modules\//, '');
+		namesByText.set(text, new Set(namesByText.get(text)).add(name));
 	}
-	return [...namesByText].map(([text, names]) => ({ heading: names.join(', '), text }));
+	return [...namesByText].map(([text, names]) => ({ heading: [...names].join(', '), text }));
 }
 
-export function collectLicences(): Record<string, Notice[]> {
+export function collectLicences(bundled: readonly string[]): Record<string, Notice[]> {
 	const font = readProse('node_modules/@expo-google-fonts/google-sans-flex/LICENSE_FONT');
 	// Debian's file tells how it was packaged before it comes to the notices.
 	const [, samples] = readProse('assets/samples/LICENSE.txt').split('\nLicence:\n\n');
@@ -50,6 +51,6 @@ export function collectLicences(): Record<string, Notice[]> {
 		samples: [{ heading: 'MuseScore General HQ', text: samples }],
 		font: [{ heading: 'Google Sans Flex', text: `${FONT_COPYRIGHT}\n\n${font}` }],
 		shapes: [{ heading: 'chords-db', text: licenceOf('@tombatossals/chords-db') }],
-		libraries: libraryLicences(),
+		libraries: libraryLicences(bundled),
 	};
 }
