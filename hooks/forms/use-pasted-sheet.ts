@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { defaultBand } from '@domain/accompaniment/patterns/pattern-library';
 import type { SongDraft } from '@domain/song/create-song';
 import type { SheetReading } from '@domain/song/sheet/read-sheet';
@@ -20,11 +20,20 @@ export interface PastedSheet extends SheetText {
 	readonly clear: () => void;
 }
 
+const PRACTICE_SHEET = 'Title\nKey: C\n\n[Verse]\nC Am7\nSome words\n| F | G |';
+/** The screen has slid in by then. */
+const PRACTISE_AFTER_MS = 300;
+
 function useReading(
 	text: string,
 	choices: SheetChoices,
 ): Pick<PastedSheet, 'readText' | 'reading'> {
 	const readText = useDeferredValue(text);
+	useEffect(() => {
+		// The reader's first run is its slowest, so it gets that over with before the user pastes.
+		const timer = setTimeout(() => readSongSheet(PRACTICE_SHEET, {}), PRACTISE_AFTER_MS);
+		return () => clearTimeout(timer);
+	}, []);
 	return { readText, reading: readSongSheet(readText, choices) };
 }
 
