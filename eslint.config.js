@@ -72,8 +72,9 @@ const MANUAL_MEMO = {
 	message: 'React Compiler does this.',
 };
 const NAVIGATION = { group: ['@react-navigation/*'], message: 'Only app/ knows navigation.' };
+const BARE_LIST = { group: ['@shopify/flash-list'], message: 'Use LongList.' };
 const PLATFORM = {
-	regex: '^(react|expo)($|[-/])|^@(react-native|expo|gorhom)',
+	regex: '^(react|expo)($|[-/])|^@(react-native|expo|gorhom|shopify)',
 	message: 'The domain and the application run without React Native or Expo.',
 };
 
@@ -149,7 +150,9 @@ module.exports = defineConfig([
 		files: typeScriptIn(SHIPPED),
 		rules: Object.fromEntries(COMPILER_SKIPS.map((name) => [`react-hooks/${name}`, 'error'])),
 	},
-	{ files: typeScriptIn(SHIPPED), ignores: ['app/**'], rules: restrictImports(NAVIGATION) },
+	{ files: typeScriptIn(SHIPPED), rules: restrictImports(NAVIGATION, BARE_LIST) },
+	{ files: ['components/ui/long-list.tsx'], rules: restrictImports(NAVIGATION) },
+	{ files: typeScriptIn(['app']), rules: restrictImports(BARE_LIST) },
 	{
 		files: typeScriptIn(['src/domain', 'src/application']),
 		rules: restrictImports(NAVIGATION, PLATFORM),

@@ -1,5 +1,5 @@
 // Jest runs only test/phone, which mounts the whole app as each phone would. Vitest runs the rest.
-const UNCOMPILED = ['@gorhom', 'chord-symbol'];
+const UNCOMPILED = ['@gorhom', '@shopify/flash-list', 'chord-symbol'];
 const SCRIPTS = '\\.[jt]sx?$';
 
 function phone(platform) {

@@ -1,8 +1,16 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+	useEffect,
+	useLayoutEffect,
+	useRef,
+	useState,
+	type ReactElement,
+	type ReactNode,
+} from 'react';
+import { createStore, useStore } from 'zustand';
 
 interface LongListProps<Item> extends Pick<
-	FlatListProps<Item>,
+	FlashListProps<Item>,
 	'contentContainerStyle' | 'keyboardDismissMode'
 > {
 	readonly items: readonly Item[];
@@ -12,7 +20,14 @@ interface LongListProps<Item> extends Pick<
 	readonly showsTopFor: unknown;
 }
 
-/** Draws only the rows near the view, a few at a time, so that the band plays on undisturbed. */
+const FOLLOW_NO_ROW = { disabled: true };
+
+/**
+ * Draws only the rows in view. FlashList is used through this alone, because in two ways it draws
+ * rows whose items are gone. It notes new items even in a render that React then abandons, so they
+ * reach it through a store, whose renders always finish. And it keeps spare rows that point past the
+ * end of a list that has shrunk, so it may keep none.
+ */
 export function LongList<Item>({
 	items,
 	idOf,
@@ -20,19 +35,19 @@ export function LongList<Item>({
 	showsTopFor,
 	...props
 }: LongListProps<Item>): ReactNode {
-	const list = useRef<FlatList<Item>>(null);
-	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [showsTopFor]);
+	const list = useRef<FlashListRef<Item>>(null);
+	const [shown] = useState(() => createStore(() => items));
+	useLayoutEffect(() => shown.setState(items, true), [shown, items]);
+	useEffect(() => list.current?.scrollToTop({ animated: false }), [showsTopFor]);
 
 	return (
-		<FlatList
+		<FlashList
 			ref={list}
-			data={items}
+			data={useStore(shown)}
 			keyExtractor={idOf}
-			renderItem={({ item }) => renderRow(item)}
-			initialNumToRender={8}
-			maxToRenderPerBatch={3}
-			updateCellsBatchingPeriod={16}
-			windowSize={5}
+			renderItem={({ item }) => (item === undefined ? null : renderRow(item))}
+			maxItemsInRecyclePool={0}
+			maintainVisibleContentPosition={FOLLOW_NO_ROW}
 			keyboardShouldPersistTaps="handled"
 			{...props}
 		/>

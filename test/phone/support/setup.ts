@@ -22,6 +22,17 @@ jest.mock('expo-keep-awake', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
+// The measuring half of FlashList's jestSetup; its other half names an export that is gone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+	const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+	return {
+		...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+		measureParentSize: box(844),
+		measureFirstChildLayout: box(844),
+		measureItemLayout: box(100),
+	};
+});
+
 const complaints = [];
 
 beforeEach(() => {
