@@ -14,10 +14,10 @@ export type StartLead = (request: PlayRequest) => Seconds;
 export function createStartLead(): StartLead {
 	const played = new Set<InstrumentId>();
 	return ({ source, song }) => {
-		// A lone chord has no rhythm to keep, so it starts at once, as a key does.
-		if (source === 'chord') return 0;
 		const unplayed = instrumentsOf(song).filter((instrument) => !played.has(instrument));
 		unplayed.forEach((instrument) => played.add(instrument));
+		// A lone chord has no rhythm to keep, so it starts at once, as a key does.
+		if (source === 'chord') return 0;
 		return unplayed.length > 0 ? FIRST_LEAD : LEAD;
 	};
 }

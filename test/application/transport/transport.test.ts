@@ -22,16 +22,21 @@ describe('the transport', () => {
 		expect(notesWhenTold[0]).toBeGreaterThan(0);
 	});
 
-	it('starts a lone chord at once, and gives a band more time only when it first plays', async () => {
+	it('starts a lone chord at once, and gives an instrument more time only when it first plays', async () => {
 		const { engine, play } = createPlayer();
 		const leads = [];
-		for (const source of ['chord', 'song', 'song']) {
+		for (const request of [
+			{ song, source: 'chord' },
+			{ song, source: 'song' },
+			{ song: punkSong, source: 'song' },
+			{ song: punkSong, source: 'song' },
+		]) {
 			const before = engine.notes.length;
-			await play({ song, source });
+			await play(request);
 			leads.push(Math.round(1000 * (engine.notes[before].time - engine.now())));
 			engine.advance(1);
 		}
-		expect(leads).toEqual([0, 35, 12]);
+		expect(leads).toEqual([0, 12, 35, 12]);
 	});
 
 	it('replaces what plays, and stops only the source that is named', async () => {
