@@ -49,7 +49,7 @@ export function createRun(request: PlayRequest, needs: RunNeeds): Run {
 	let isClosed = false;
 
 	function begin(song: Song, levels: Levels): void {
-		const range = { ...request, song, lead: startLead({ ...request, song }) };
+		const range = { ...request, song, lead: startLead(request.source, song) };
 		const begun = createScheduler(engine, range, levels, metronomeOn);
 		scheduler = begun;
 		cleanUps.push(

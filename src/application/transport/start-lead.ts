@@ -1,19 +1,20 @@
 import { instrumentsOf } from '@domain/accompaniment/arrange';
 import type { InstrumentId } from '@domain/accompaniment/instrument';
+import type { Song } from '@domain/song/song';
 import type { Seconds } from '@domain/units';
-import type { PlayRequest } from './play-request';
+import type { Source } from './source';
 
 /** Time to hand a note to the engine before it is due. */
 export const LEAD: Seconds = 0.012;
 /** An instrument's very first notes take longer to hand over than its later ones. */
 const FIRST_LEAD: Seconds = 0.035;
 
-/** How long a request's first beat waits, so that all of its notes start together. */
-export type StartLead = (request: PlayRequest) => Seconds;
+/** How long a song's first beat waits, so that all of its notes start together. */
+export type StartLead = (source: Source, song: Song) => Seconds;
 
 export function createStartLead(): StartLead {
 	const played = new Set<InstrumentId>();
-	return ({ source, song }) => {
+	return (source, song) => {
 		const unplayed = instrumentsOf(song).filter((instrument) => !played.has(instrument));
 		unplayed.forEach((instrument) => played.add(instrument));
 		// A lone chord has no rhythm to keep, so it starts at once, as a key does.

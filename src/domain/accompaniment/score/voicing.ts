@@ -74,6 +74,7 @@ const voicersOf = memoise((_quality: ChordEvent['quality']) =>
 			const candidates = candidatesFor(chord);
 			return memoise((last: Voicing | undefined) => nearestVoicing(candidates, last));
 		},
+		// One number for the root's pitch and whether there is a bass: cheaper to make than a string.
 		({ root, voicingOctave, bass }) =>
 			2 * inOctave(root, voicingOctave) + Number(bass !== null),
 	),
